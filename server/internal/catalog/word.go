@@ -24,7 +24,9 @@ func (word Word) Validate() []Problem {
 	c.checkEnum("cefr", word.CEFR, cefrLevels)
 	c.checkEnglish("ipa", word.IPA)
 	c.checkBangla("meaningBn", word.MeaningBn)
-	c.checkDistinctTexts("inflectedForms", word.InflectedForms)
+	for _, form := range word.InflectedForms {
+		c.checkEnglish("inflectedForms", form)
+	}
 	c.checkOptionalText("americanSpelling", word.AmericanSpelling)
 
 	minimumExampleCount := 1
