@@ -1,0 +1,901 @@
+openapi: 3.0.3
+info:
+  title: Moyna API
+  version: 1.0.0
+  description: >-
+    Dates are Asia/Dhaka calendar dates. Instants are RFC 3339. Text lengths count code points.
+    Every failure has the ErrorResponse body.
+security:
+  - bearerAuth: []
+paths:
+  /auth/guest:
+    post:
+      operationId: createGuest
+      summary: Creates an anonymous user for the teacher, word requests, reports and purchases.
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/code:
+    post:
+      operationId: requestCode
+      summary: Mails a one-time code. Earlier unexpired codes stay valid.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CodeRequest' } } }
+      responses:
+        '204': { description: The code was sent. }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      summary: Signs in. A guest's bearer token moves that guest's records to the account.
+      description: A wrong, expired or exhausted code is 400 invalid_code. An invalid bearer token is ignored.
+      security: [{}, { bearerAuth: [] }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/VerifyRequest' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Extends the session and returns a new token. The old token stays valid until it expires.
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Revokes the session and all its tokens.
+      responses:
+        '204': { description: The session is revoked. }
+        default: { $ref: '#/components/responses/Error' }
+  /account:
+    get:
+      operationId: getAccount
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateAccount
+      summary: Sets the display name, of 2 to 30 characters after trimming. A guest gets 403.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AccountUpdate' } } }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteAccount
+      summary: Deletes the user with every record and session.
+      responses:
+        '204': { description: The account is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /attempts:
+    post:
+      operationId: submitAttempts
+      summary: Stores each attempt once and returns the totals. An empty batch refreshes them. A guest gets 403.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AttemptsRequest' } } }
+      responses:
+        '200':
+          description: One result per attempt, in request order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AttemptsResponse' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sync:
+    post:
+      operationId: syncRecords
+      summary: Merges records by updatedAt. At most 500 mistakes and bookmarks together. A guest gets 403.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SyncRequest' } } }
+      responses:
+        '200':
+          description: The records changed since the cursor, and the winner of each record sent.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SyncResponse' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /league/week:
+    get:
+      operationId: getLeagueWeek
+      summary: The week's top 50 and the caller's rank. A guest gets 403.
+      responses:
+        '200':
+          description: The current week.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LeagueWeek' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /league/live:
+    get:
+      operationId: watchLeague
+      tags: [websocket]
+      summary: A websocket that pushes a LeagueWeek on connection and on change, at most once a second.
+      description: A browser passes the token as the subprotocols ["bearer", token].
+      responses:
+        '101': { description: The connection is upgraded. }
+        default: { $ref: '#/components/responses/Error' }
+  /content/manifest:
+    get:
+      operationId: getManifest
+      security: []
+      parameters:
+        - { name: If-None-Match, in: header, schema: { type: string } }
+      responses:
+        '200':
+          description: Every published chunk.
+          headers:
+            ETag: { required: true, schema: { type: string } }
+            Cache-Control: { required: true, schema: { type: string } }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Manifest' } } }
+        '304': { description: The manifest is unchanged. }
+        default: { $ref: '#/components/responses/Error' }
+  /content/{collection}:
+    get:
+      operationId: getContent
+      tags: [raw]
+      summary: A collection's published items, whole or one chunk. With hash, the response is immutable.
+      security: []
+      parameters:
+        - name: collection
+          in: path
+          required: true
+          schema:
+            type: string
+            enum: [outline, units, words, models, grammar-index, grammar, listening, twisters, ads]
+        - { name: chunk, in: query, schema: { type: string, pattern: '^[a-z0-9-]{1,100}$' } }
+        - { name: hash, in: query, schema: { type: string, pattern: '^[0-9a-f]{64}$' } }
+      responses:
+        '200':
+          description: A JSON array, gzip-encoded when the client accepts it.
+          content:
+            application/json:
+              schema:
+                anyOf:
+                  - $ref: '#/components/schemas/OutlineChunk'
+                  - $ref: '#/components/schemas/UnitChunk'
+                  - $ref: '#/components/schemas/WordChunk'
+                  - $ref: '#/components/schemas/ModelAnswerChunk'
+                  - $ref: '#/components/schemas/GrammarIndexChunk'
+                  - $ref: '#/components/schemas/GrammarChunk'
+                  - $ref: '#/components/schemas/ListeningChunk'
+                  - $ref: '#/components/schemas/TongueTwisterChunk'
+                  - $ref: '#/components/schemas/AdChunk'
+        default: { $ref: '#/components/responses/Error' }
+  /media/{name}:
+    get:
+      operationId: getMedia
+      tags: [raw]
+      summary: An immutable audio clip or image. Supports a single byte range.
+      security: []
+      parameters:
+        - { name: name, in: path, required: true, schema: { type: string, pattern: '^[0-9a-f]{64}\.[a-z0-9]{3,4}$' } }
+      responses:
+        '200': { description: The file. }
+        '206': { description: The requested range. }
+        default: { $ref: '#/components/responses/Error' }
+  /daily-words:
+    get:
+      operationId: listDailyWords
+      summary: The Word of the Day for today and the next 29 days.
+      security: []
+      responses:
+        '200':
+          description: In date order. Empty while the dictionary has no eligible word.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DailyWordList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /word-requests:
+    get:
+      operationId: listWordRequests
+      responses:
+        '200':
+          description: The caller's latest 200 requests, newest first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/WordRequestList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createWordRequest
+      summary: Requests a word of 1 to 40 characters after trimming. Limited to 10 a day.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/WordRequestInput' } } }
+      responses:
+        '200':
+          description: The dictionary has the word, so no request was created.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ExistingWord' } } }
+        '201':
+          description: The request. Repeating a word returns the earlier request.
+          content: { application/json: { schema: { $ref: '#/components/schemas/WordRequest' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /reports:
+    post:
+      operationId: createReport
+      summary: Reports an exercise, a word or one of the caller's teacher replies. Idempotent by id.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReportInput' } } }
+      responses:
+        '204': { description: The report is stored. }
+        default: { $ref: '#/components/responses/Error' }
+  /chat:
+    get:
+      operationId: getChat
+      responses:
+        '200':
+          description: The caller's latest 200 messages, oldest first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ChatHistory' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: askTeacher
+      summary: Answers a question. Repeating an id returns the stored reply and consumes no quota.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ChatRequest' } } }
+      responses:
+        '200':
+          description: The teacher's reply.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ChatResponse' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /ads/events:
+    post:
+      operationId: recordAdEvents
+      summary: Adds anonymous counts. Unknown campaigns are ignored.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AdEventsRequest' } } }
+      responses:
+        '204': { description: The counts are added. }
+        default: { $ref: '#/components/responses/Error' }
+  /subscription:
+    get:
+      operationId: getSubscription
+      responses:
+        '200': { $ref: '#/components/responses/Subscription' }
+        default: { $ref: '#/components/responses/Error' }
+  /subscription/purchases:
+    post:
+      operationId: verifyPurchase
+      summary: Verifies a purchase with its store and assigns it to the caller. Also restores one.
+      description: Fails with 400 invalid_purchase, 409 purchase_pending or 503 store_unavailable.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseRequest' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Subscription' }
+        default: { $ref: '#/components/responses/Error' }
+  /subscription/notifications/google:
+    post:
+      operationId: receiveGoogleNotification
+      summary: Google Play's Pub/Sub push endpoint, authenticated by Pub/Sub's OIDC token.
+      security: []
+      parameters:
+        - { name: Authorization, in: header, schema: { type: string } }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/GoogleNotification' } } }
+      responses:
+        '204': { description: The notification is processed. }
+        default: { $ref: '#/components/responses/Error' }
+  /subscription/notifications/apple:
+    post:
+      operationId: receiveAppleNotification
+      summary: The App Store Server Notifications V2 endpoint, authenticated by the payload's signature.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AppleNotification' } } }
+      responses:
+        '204': { description: The notification is processed. }
+        default: { $ref: '#/components/responses/Error' }
+  /healthz:
+    get:
+      operationId: getHealth
+      security: []
+      responses:
+        '204': { description: The process is running. }
+  /readyz:
+    get:
+      operationId: getReadiness
+      security: []
+      responses:
+        '204': { description: PostgreSQL and Redis are reachable. }
+        default: { $ref: '#/components/responses/Error' }
+  /privacy:
+    get:
+      operationId: getPrivacyPage
+      tags: [raw]
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Page' }
+  /terms:
+    get:
+      operationId: getTermsPage
+      tags: [raw]
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Page' }
+  /delete-account:
+    get:
+      operationId: getDeletionPage
+      tags: [raw]
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Page' }
+    post:
+      operationId: submitDeletionForm
+      tags: [raw]
+      summary: With email alone, mails a code. With email and code, deletes the account.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              type: object
+              required: [email]
+              properties:
+                email: { type: string }
+                code: { type: string, nullable: true }
+      responses:
+        default: { $ref: '#/components/responses/Page' }
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+  responses:
+    Error:
+      description: A failure. A 429 has a Retry-After header.
+      x-go-name: Failure
+      content: { application/json: { schema: { $ref: '#/components/schemas/ErrorResponse' } } }
+    Session:
+      description: A token and its user.
+      x-go-name: SessionResult
+      content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+    User:
+      description: The caller.
+      x-go-name: UserResult
+      content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+    Subscription:
+      description: The caller's subscription.
+      x-go-name: SubscriptionResult
+      content: { application/json: { schema: { $ref: '#/components/schemas/Subscription' } } }
+    Page:
+      description: An HTML page in Bangla and English.
+      content: { text/html: { schema: { type: string } } }
+  schemas:
+    DhakaDate: { type: string, pattern: '^\d{4}-\d{2}-\d{2}$' }
+    ErrorResponse:
+      type: object
+      required: [error]
+      properties:
+        error: { $ref: '#/components/schemas/ErrorDetail' }
+    ErrorDetail:
+      type: object
+      required: [code, message]
+      properties:
+        code: { type: string, description: One of the codes in docs/api.md. }
+        message: { type: string }
+    User:
+      type: object
+      required: [id, email, displayName, isGuest, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string, nullable: true }
+        displayName: { type: string, description: Empty until the learner chooses one. }
+        isGuest: { type: boolean }
+        createdAt: { type: string, format: date-time }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+    CodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { type: string, maxLength: 320 }
+    VerifyRequest:
+      type: object
+      required: [email, code]
+      properties:
+        email: { type: string, maxLength: 320 }
+        code: { type: string, maxLength: 32, description: Bangla digits and spaces are accepted. }
+    AccountUpdate:
+      type: object
+      required: [displayName]
+      properties:
+        displayName: { type: string, maxLength: 200 }
+    Attempt:
+      type: object
+      required: [id, type, lessonId, correct, total, dailyGoalXp, completedAt]
+      properties:
+        id: { type: string, format: uuid }
+        type: { type: string, enum: [lesson, unit_test, mistakes_drill] }
+        lessonId: { type: string, nullable: true, description: 'unit-<n>-test for a unit test; null for a drill.' }
+        correct: { type: integer, description: From 0 to total. }
+        total: { type: integer, description: 'From 1 to 15, or to 20 for a drill.' }
+        dailyGoalXp: { type: integer, description: '10, 20, 30 or 50.' }
+        completedAt: { type: string, format: date-time }
+    AttemptsRequest:
+      type: object
+      required: [attempts]
+      properties:
+        attempts:
+          type: array
+          maxItems: 100
+          items:
+            description: An Attempt. Any other value is rejected individually.
+            nullable: true
+            x-go-type: json.RawMessage
+            anyOf:
+              - $ref: '#/components/schemas/Attempt'
+              - { nullable: true }
+    AttemptResult:
+      type: object
+      required: [id, status, xpEarned]
+      properties:
+        id: { type: string }
+        status: { type: string, enum: [accepted, duplicate, rejected] }
+        xpEarned: { type: integer }
+        reason: { type: string, description: The cause of a rejection. }
+    DailyTotal:
+      type: object
+      required: [date, xp, dailyGoalXp]
+      properties:
+        date: { $ref: '#/components/schemas/DhakaDate' }
+        xp: { type: integer }
+        dailyGoalXp: { type: integer, description: The lowest goal among the date's attempts. }
+    BestResult:
+      type: object
+      required: [lessonId, correct, total, attemptCount]
+      properties:
+        lessonId: { type: string }
+        correct: { type: integer }
+        total: { type: integer }
+        attemptCount: { type: integer }
+    Progress:
+      type: object
+      required: [totalXp, weeklyXp, dailyTotals, bestResults]
+      properties:
+        totalXp: { type: integer }
+        weeklyXp: { type: integer }
+        dailyTotals: { type: array, items: { $ref: '#/components/schemas/DailyTotal' } }
+        bestResults: { type: array, items: { $ref: '#/components/schemas/BestResult' } }
+    AttemptsResponse:
+      type: object
+      required: [results, progress]
+      properties:
+        results: { type: array, items: { $ref: '#/components/schemas/AttemptResult' } }
+        progress: { $ref: '#/components/schemas/Progress' }
+    Mistake:
+      type: object
+      required: [exerciseId, chunkId, wrongCount, correctStreak, dueAt, resolved, updatedAt]
+      properties:
+        exerciseId: { type: string, minLength: 1, maxLength: 120 }
+        chunkId: { type: string, minLength: 1, maxLength: 120 }
+        wrongCount: { type: integer, minimum: 0, maximum: 1000000 }
+        correctStreak: { type: integer, minimum: 0, maximum: 1000000 }
+        dueAt: { type: string, format: date-time }
+        resolved: { type: boolean }
+        updatedAt: { type: string, format: date-time }
+    Bookmark:
+      type: object
+      required: [targetType, targetId, isDeleted, updatedAt]
+      properties:
+        targetType: { type: string, enum: [word, model, teacher_reply] }
+        targetId: { type: string, minLength: 1, maxLength: 120 }
+        isDeleted: { type: boolean }
+        updatedAt: { type: string, format: date-time }
+    Hearts:
+      type: object
+      required: [count, refillAt, rewardDate, rewardCount, updatedAt]
+      properties:
+        count: { type: integer, minimum: 0, maximum: 5 }
+        refillAt: { type: string, format: date-time, nullable: true }
+        rewardDate: { type: string, pattern: '^\d{4}-\d{2}-\d{2}$', nullable: true }
+        rewardCount: { type: integer, minimum: 0, maximum: 5 }
+        updatedAt: { type: string, format: date-time }
+    Settings:
+      type: object
+      required: [uiLanguage, theme, dailyGoalXp, reminderTime, isSoundOn, updatedAt]
+      properties:
+        uiLanguage: { type: string, enum: [bn, en] }
+        theme: { type: string, enum: [light, dark, system] }
+        dailyGoalXp: { type: integer, minimum: 10, maximum: 50 }
+        reminderTime: { type: string, pattern: '^([01]\d|2[0-3]):[0-5]\d$', nullable: true }
+        isSoundOn: { type: boolean }
+        updatedAt: { type: string, format: date-time }
+    Streak:
+      type: object
+      required: [streakDays, longestStreak, streakFreezes, lastActiveDate]
+      properties:
+        streakDays: { type: integer, minimum: 0, maximum: 100000 }
+        longestStreak: { type: integer, minimum: 0, maximum: 100000 }
+        streakFreezes: { type: integer, minimum: 0, maximum: 2 }
+        lastActiveDate: { type: string, pattern: '^\d{4}-\d{2}-\d{2}$', nullable: true }
+    UserBadge:
+      type: object
+      required: [badgeId, earnedAt]
+      properties:
+        badgeId: { type: string, minLength: 1, maxLength: 60 }
+        earnedAt: { type: string, format: date-time, description: The earliest reported instant wins. }
+    SyncRequest:
+      type: object
+      required: [cursor, mistakes, bookmarks, badges]
+      properties:
+        cursor: { type: integer, minimum: 0, maximum: 2147483647, description: 0 on the first sync. }
+        mistakes: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/Mistake' } }
+        bookmarks: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/Bookmark' } }
+        badges: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/UserBadge' } }
+        hearts: { $ref: '#/components/schemas/Hearts' }
+        settings: { $ref: '#/components/schemas/Settings' }
+        streak: { $ref: '#/components/schemas/Streak' }
+    SyncResponse:
+      type: object
+      description: hearts and settings are absent until a device has sent them.
+      required: [cursor, mistakes, bookmarks, badges]
+      properties:
+        cursor: { type: integer }
+        mistakes: { type: array, items: { $ref: '#/components/schemas/Mistake' } }
+        bookmarks: { type: array, items: { $ref: '#/components/schemas/Bookmark' } }
+        badges: { type: array, items: { $ref: '#/components/schemas/UserBadge' } }
+        hearts: { $ref: '#/components/schemas/Hearts' }
+        settings: { $ref: '#/components/schemas/Settings' }
+    LeagueEntry:
+      type: object
+      required: [rank, displayName, weeklyXp, isCurrentUser]
+      properties:
+        rank: { type: integer }
+        displayName: { type: string }
+        weeklyXp: { type: integer }
+        isCurrentUser: { type: boolean }
+    LeagueStanding:
+      type: object
+      required: [rank, weeklyXp, xpToNextRank]
+      properties:
+        rank: { type: integer, nullable: true, description: Null without XP this week. }
+        weeklyXp: { type: integer }
+        xpToNextRank: { type: integer, nullable: true, description: Null at rank 1 and without a rank. }
+    LeagueResult:
+      type: object
+      nullable: true
+      required: [rank, weeklyXp]
+      properties:
+        rank: { type: integer }
+        weeklyXp: { type: integer }
+    LeagueWeek:
+      type: object
+      required: [weekId, endsAt, entries, currentUser, lastWeek]
+      properties:
+        weekId: { type: string }
+        endsAt: { type: string, format: date-time }
+        entries: { type: array, items: { $ref: '#/components/schemas/LeagueEntry' } }
+        currentUser: { $ref: '#/components/schemas/LeagueStanding' }
+        lastWeek: { $ref: '#/components/schemas/LeagueResult' }
+    ManifestChunk:
+      type: object
+      required: [id, url, hash, byteCount]
+      properties:
+        id: { type: string }
+        url: { type: string, description: Relative to the server. }
+        hash: { type: string, description: SHA-256 of the uncompressed body in hexadecimal. }
+        byteCount: { type: integer, description: The gzipped size. }
+    Manifest:
+      type: object
+      required: [formatVersion, chunks]
+      properties:
+        formatVersion: { type: integer }
+        chunks: { type: array, items: { $ref: '#/components/schemas/ManifestChunk' } }
+    Exercise:
+      type: object
+      required: [id, type, promptEn, promptBn, options, answer, audioUrl]
+      properties:
+        id: { type: string }
+        type: { type: string, enum: [mcq, translate, fill, listen, match] }
+        promptEn: { type: string }
+        promptBn: { type: string }
+        options: { type: array, items: { type: string }, description: Empty when the learner types the answer. }
+        emojis: { type: array, items: { type: string } }
+        answer: { type: array, items: { type: string }, description: Always an array when served. }
+        isStrict: { type: boolean }
+        audioUrl: { type: string, nullable: true }
+        explanationBn: { type: string }
+    NewWord:
+      type: object
+      required: [textEn, meaningBn]
+      properties:
+        textEn: { type: string }
+        meaningBn: { type: string }
+        pronunciationBn: { type: string }
+        emoji: { type: string }
+    DialogueLine:
+      type: object
+      required: [speaker, textEn, textBn]
+      properties:
+        speaker: { type: string }
+        textEn: { type: string }
+        textBn: { type: string }
+    Lesson:
+      type: object
+      required: [id, order, kind, titleEn, titleBn, newWords, exercises]
+      properties:
+        id: { type: string }
+        order: { type: integer }
+        kind: { type: string }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        newWords: { type: array, items: { $ref: '#/components/schemas/NewWord' } }
+        dialogue: { type: array, items: { $ref: '#/components/schemas/DialogueLine' } }
+        exercises: { type: array, items: { $ref: '#/components/schemas/Exercise' } }
+    Unit:
+      type: object
+      required: [id, titleEn, titleBn, cefr, explanationBn, lessons, testExercises]
+      properties:
+        id: { type: integer }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        cefr: { type: string }
+        explanationBn: { type: string }
+        lessons: { type: array, items: { $ref: '#/components/schemas/Lesson' } }
+        testExercises: { type: array, items: { $ref: '#/components/schemas/Exercise' } }
+    LessonOutline:
+      type: object
+      required: [id, order, kind, titleEn, titleBn, exerciseCount]
+      properties:
+        id: { type: string }
+        order: { type: integer }
+        kind: { type: string }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        exerciseCount: { type: integer }
+    UnitOutline:
+      type: object
+      required: [id, titleEn, titleBn, cefr, lessons]
+      properties:
+        id: { type: integer }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        cefr: { type: string }
+        lessons: { type: array, items: { $ref: '#/components/schemas/LessonOutline' } }
+    Example:
+      type: object
+      required: [textEn, textBn]
+      properties:
+        textEn: { type: string }
+        textBn: { type: string }
+    Word:
+      type: object
+      required: [id, headword, pos, cefr, ipa, meaningBn, examples, inflectedForms, frequencyBand, audioUrl]
+      properties:
+        id: { type: string }
+        headword: { type: string }
+        pos: { type: string }
+        cefr: { type: string }
+        ipa: { type: string }
+        meaningBn: { type: string }
+        examples: { type: array, items: { $ref: '#/components/schemas/Example' } }
+        inflectedForms: { type: array, items: { type: string } }
+        americanSpelling: { type: string }
+        frequencyBand: { type: integer, description: Lower is more common. }
+        audioUrl: { type: string, nullable: true }
+    Envelope:
+      type: object
+      required: [from, to]
+      properties:
+        from: { type: string }
+        to: { type: string }
+    ModelAnswer:
+      type: object
+      required: [id, category, title, titleBn, exams, bodyEn, noteBn]
+      properties:
+        id: { type: string }
+        category: { type: string, enum: [paragraph, composition, dialogue, application, letter, report, story] }
+        title: { type: string }
+        titleBn: { type: string }
+        exams: { type: array, items: { type: string } }
+        bodyEn: { type: string }
+        envelope: { $ref: '#/components/schemas/Envelope' }
+        cvEn: { type: string }
+        noteBn: { type: string }
+    GrammarSummary:
+      type: object
+      required: [id, order, titleEn, titleBn, exams, exerciseCount]
+      properties:
+        id: { type: string }
+        order: { type: integer }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        exams: { type: array, items: { type: string } }
+        exerciseCount: { type: integer }
+    GrammarTopic:
+      type: object
+      required: [id, order, titleEn, titleBn, exams, keywords, summaryEn, explanationBn, exercises]
+      properties:
+        id: { type: string }
+        order: { type: integer }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        exams: { type: array, items: { type: string } }
+        keywords: { type: array, items: { type: string } }
+        summaryEn: { type: string }
+        explanationBn: { type: string }
+        exercises: { type: array, items: { $ref: '#/components/schemas/Exercise' } }
+    ListeningItem:
+      type: object
+      required: [id, contrast, level, audioUrl, audioByteCount, options, answerIndex, meaningBn, explanationBn]
+      properties:
+        id: { type: string }
+        contrast: { type: string }
+        level: { type: integer }
+        audioUrl: { type: string }
+        audioByteCount: { type: integer }
+        options: { type: array, items: { type: string } }
+        answerIndex: { type: integer }
+        meaningBn: { type: string }
+        explanationBn: { type: string }
+    TongueTwister:
+      type: object
+      required: [id, lines, level, sound, tipBn]
+      properties:
+        id: { type: string }
+        lines: { type: array, items: { type: string } }
+        level: { type: integer }
+        sound: { type: string }
+        tipBn: { type: string }
+    AdCampaign:
+      type: object
+      required: [id, isHouseAd, sponsorName, titleEn, titleBn, bodyEn, bodyBn, actionEn, actionBn, imageUrl, linkUrl, feature, startsAt, endsAt, weight]
+      properties:
+        id: { type: string }
+        isHouseAd: { type: boolean }
+        sponsorName: { type: string }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        bodyEn: { type: string }
+        bodyBn: { type: string }
+        actionEn: { type: string }
+        actionBn: { type: string }
+        imageUrl: { type: string, nullable: true }
+        linkUrl: { type: string, nullable: true }
+        feature: { type: string, nullable: true, description: 'A house ad opens dictionary, writing, listening, exams or teacher.' }
+        startsAt: { type: string, format: date-time, nullable: true }
+        endsAt: { type: string, format: date-time, nullable: true }
+        weight: { type: integer }
+    OutlineChunk: { type: array, items: { $ref: '#/components/schemas/UnitOutline' } }
+    UnitChunk: { type: array, items: { $ref: '#/components/schemas/Unit' } }
+    WordChunk: { type: array, items: { $ref: '#/components/schemas/Word' } }
+    ModelAnswerChunk: { type: array, items: { $ref: '#/components/schemas/ModelAnswer' } }
+    GrammarIndexChunk: { type: array, items: { $ref: '#/components/schemas/GrammarSummary' } }
+    GrammarChunk: { type: array, items: { $ref: '#/components/schemas/GrammarTopic' } }
+    ListeningChunk: { type: array, items: { $ref: '#/components/schemas/ListeningItem' } }
+    TongueTwisterChunk: { type: array, items: { $ref: '#/components/schemas/TongueTwister' } }
+    AdChunk: { type: array, items: { $ref: '#/components/schemas/AdCampaign' } }
+    DailyWord:
+      type: object
+      required: [date, word]
+      properties:
+        date: { $ref: '#/components/schemas/DhakaDate' }
+        word: { $ref: '#/components/schemas/Word' }
+    DailyWordList: { type: array, items: { $ref: '#/components/schemas/DailyWord' } }
+    WordRequestInput:
+      type: object
+      required: [word]
+      properties:
+        word: { type: string, maxLength: 200 }
+        note: { type: string, maxLength: 200 }
+    ExistingWord:
+      type: object
+      required: [wordId]
+      properties:
+        wordId: { type: string }
+    WordRequest:
+      type: object
+      required: [id, word, note, status, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        word: { type: string }
+        note: { type: string }
+        status: { type: string, enum: [pending, added, rejected] }
+        createdAt: { type: string, format: date-time }
+    WordRequestList: { type: array, items: { $ref: '#/components/schemas/WordRequest' } }
+    ReportInput:
+      type: object
+      required: [id, targetType, targetId, reason]
+      properties:
+        id: { type: string, format: uuid }
+        targetType: { type: string, enum: [exercise, word, teacher_reply] }
+        targetId: { type: string, minLength: 1, maxLength: 120 }
+        reason: { type: string, minLength: 1, maxLength: 500 }
+        answerText: { type: string, maxLength: 500 }
+    ChatTurn:
+      type: object
+      required: [role, text]
+      properties:
+        role: { type: string, enum: [user, teacher] }
+        text: { type: string, maxLength: 1200 }
+    ChatRequest:
+      type: object
+      required: [id, question, history]
+      properties:
+        id: { type: string, format: uuid }
+        question: { type: string, minLength: 1, maxLength: 500 }
+        history: { type: array, maxItems: 10, items: { $ref: '#/components/schemas/ChatTurn' } }
+    ChatLink:
+      type: object
+      required: [type, id, title]
+      properties:
+        type: { type: string, enum: [word, grammar, model] }
+        id: { type: string }
+        title: { type: string }
+    ChatReply:
+      type: object
+      required: [id, type, text, links]
+      properties:
+        id: { type: string, format: uuid }
+        type: { type: string }
+        text: { type: string }
+        links: { type: array, items: { $ref: '#/components/schemas/ChatLink' } }
+    ChatResponse:
+      type: object
+      required: [reply, remainingMessageCount]
+      properties:
+        reply: { $ref: '#/components/schemas/ChatReply' }
+        remainingMessageCount: { type: integer }
+    ChatMessage:
+      type: object
+      required: [id, role, text, links, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        role: { type: string, enum: [user, teacher] }
+        type: { type: string, description: Present on the teacher's messages. }
+        text: { type: string }
+        links: { type: array, items: { $ref: '#/components/schemas/ChatLink' } }
+        createdAt: { type: string, format: date-time }
+    ChatHistory:
+      type: object
+      required: [messages, remainingMessageCount]
+      properties:
+        messages: { type: array, items: { $ref: '#/components/schemas/ChatMessage' } }
+        remainingMessageCount: { type: integer }
+    AdEvent:
+      type: object
+      required: [campaignId, impressionCount, clickCount]
+      properties:
+        campaignId: { type: string, minLength: 1, maxLength: 120 }
+        impressionCount: { type: integer, minimum: 0, maximum: 1000 }
+        clickCount: { type: integer, minimum: 0, maximum: 1000 }
+    AdEventsRequest:
+      type: object
+      required: [events]
+      properties:
+        events: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/AdEvent' } }
+    Subscription:
+      type: object
+      required: [status, productId, expiresAt, isRevoked]
+      properties:
+        status: { type: string, enum: [active, grace, expired, none] }
+        productId: { type: string, nullable: true }
+        expiresAt: { type: string, format: date-time, nullable: true, description: The end of the paid period. Grace lasts 3 more days. }
+        isRevoked: { type: boolean, description: A refund ends the benefits without grace. }
+    PurchaseRequest:
+      type: object
+      required: [store, productId, evidence]
+      properties:
+        store: { type: string, enum: [google, apple] }
+        productId: { type: string, minLength: 1, maxLength: 200 }
+        evidence: { type: string, minLength: 1, maxLength: 20000, description: Google's purchase token or Apple's signed transaction. }
+    GoogleNotification:
+      type: object
+      required: [message]
+      properties:
+        message:
+          type: object
+          required: [data]
+          properties:
+            data: { type: string, maxLength: 20000 }
+    AppleNotification:
+      type: object
+      required: [signedPayload]
+      properties:
+        signedPayload: { type: string, maxLength: 100000 }
