@@ -1,0 +1,42 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const DICTIONARY_DIRECTORY = fileURLToPath(new URL('../../content/dictionary', import.meta.url));
+
+const parseRow = (row, frequencyBand) => {
+  const [headword, pos, cefr, ipa, meaningBn, ...cells] = row.split('\t');
+  const [firstEn, firstBn, secondEn, secondBn, forms, americanSpelling] = cells;
+  return {
+    id: `${headword}:${pos}`,
+    headword,
+    pos,
+    cefr,
+    ipa,
+    meaningBn,
+    examples: [
+      { textEn: firstEn, textBn: firstBn },
+      { textEn: secondEn, textBn: secondBn },
+    ].filter(({ textEn }) => textEn),
+    inflectedForms: forms
+      .split(',')
+      .map((form) => form.trim())
+      .filter(Boolean),
+    ...(americanSpelling && { americanSpelling }),
+    frequencyBand,
+    audioUrl: null,
+  };
+};
+
+/** Returns the dictionary's rows as the API's Word objects. `content:check` validates them. */
+export const readDictionary = (directory = DICTIONARY_DIRECTORY) =>
+  readdirSync(directory)
+    .filter((fileName) => fileName.endsWith('.tsv'))
+    .sort()
+    .flatMap((fileName) =>
+      readFileSync(path.join(directory, fileName), 'utf8')
+        .split(/\r?\n/)
+        .slice(1)
+        .filter((row) => row.trim() !== '')
+        .map((row) => parseRow(row, Number.parseInt(fileName, 10))),
+    );

@@ -1,0 +1,129 @@
+import { buildLetterSignature, buildSoundKey } from './englishSpelling';
+import { serialiseTable } from './indexParts';
+import { normaliseBangla, normaliseEnglish } from './normaliseText';
+import { encodeValue, getTier, MEANING_TIERS, SPELLING_TIERS } from './rankedValue';
+import { buildPhoneticKey, listRomanisations } from './romanisation';
+import { encodeRomanisation } from './romanisedSearch';
+import { addValue, buildTable, getValuesAt } from './sortedTable';
+
+const BATCH_SIZE = 250;
+const MAX_ROMANISED_WORD_COUNT = 2;
+
+const compareValues = (first, second) => Number(first > second) - Number(first < second);
+
+const compareCommonness = (first, second) =>
+  first.frequencyBand - second.frequencyBand ||
+  compareValues(first.cefr, second.cefr) ||
+  compareValues(first.headword, second.headword);
+
+const forEachInBatches = async (items, yieldToEventLoop, visitItem) => {
+  for (let index = 0; index < items.length; index += 1) {
+    if (index % BATCH_SIZE === 0) await yieldToEventLoop();
+    visitItem(items[index], index);
+  }
+};
+
+const buildEntryTable = (words) => ({
+  records: words.map(({ id, headword, pos, cefr, meaningBn, chunkId }) =>
+    JSON.stringify([id, headword, pos, cefr, meaningBn, chunkId]),
+  ),
+  positionsById: Array.from(words.keys()).sort((first, second) =>
+    compareValues(words[first].id, words[second].id),
+  ),
+});
+
+const addSpellings = (valuesByKey, word, position) => {
+  const addSpelling = (text, tier) =>
+    addValue(valuesByKey, normaliseEnglish(text), encodeValue(tier, position));
+  addSpelling(word.headword, SPELLING_TIERS.headword);
+  if (word.americanSpelling) addSpelling(word.americanSpelling, SPELLING_TIERS.americanSpelling);
+  word.inflectedForms.forEach((form) => addSpelling(form, SPELLING_TIERS.inflectedForm));
+  listAmericanForms(word).forEach((form) => addSpelling(form, SPELLING_TIERS.inflectedForm));
+};
+
+// Rows list British forms only, so "colored" is derived from colour, color and coloured.
+const listAmericanForms = ({ headword, americanSpelling, inflectedForms }) => {
+  if (!americanSpelling) return [];
+  const isFinalEShared = headword.endsWith('e') && americanSpelling.endsWith('e');
+  const [britishStem, americanStem] = [headword, americanSpelling].map((spelling) =>
+    isFinalEShared ? spelling.slice(0, -1) : spelling,
+  );
+  return inflectedForms
+    .filter((form) => form.startsWith(britishStem))
+    .map((form) => americanStem + form.slice(britishStem.length));
+};
+
+// Each meaning is a key, and so is its remainder from each later word, for prefix search by word.
+const addMeanings = (valuesByKey, word, position) => {
+  const meanings = word.meaningBn.replace(/\(.*?\)/g, ' ').split(/[,;/]/);
+  const notes = word.meaningBn.match(/\(.*?\)/g) ?? [];
+  meanings.concat(notes).forEach((meaning, meaningIndex) => {
+    const tokens = normaliseBangla(meaning).split(' ').filter(Boolean);
+    const wholeTier = meaningIndex === 0 ? MEANING_TIERS.firstMeaning : MEANING_TIERS.otherMeaning;
+    tokens.forEach((_, tokenIndex) => {
+      const isWhole = tokenIndex === 0 && meaningIndex < meanings.length;
+      const tier = isWhole ? wholeTier : MEANING_TIERS.partOfMeaning;
+      addValue(valuesByKey, tokens.slice(tokenIndex).join(' '), encodeValue(tier, position));
+    });
+  });
+};
+
+const buildSoundTable = async (spellings, yieldToEventLoop) => {
+  const keyIndexesBySound = new Map();
+  await forEachInBatches(spellings.keys, yieldToEventLoop, (key, keyIndex) => {
+    const isBaseForm = (value) => getTier(value) !== SPELLING_TIERS.inflectedForm;
+    if (getValuesAt(spellings, keyIndex).some(isBaseForm)) {
+      addValue(keyIndexesBySound, buildSoundKey(key), keyIndex);
+    }
+  });
+  return buildTable(keyIndexesBySound);
+};
+
+const buildRomanisationTable = async (meanings, yieldToEventLoop) => {
+  const texts = new Set();
+  meanings.keys.forEach((key) => {
+    const tokens = key.split(' ');
+    texts.add(tokens[0]);
+    if (tokens.length <= MAX_ROMANISED_WORD_COUNT) texts.add(key);
+  });
+  const valuesByKey = new Map();
+  await forEachInBatches(Array.from(texts), yieldToEventLoop, (text) =>
+    listRomanisations(text).forEach((romanisation) =>
+      addValue(valuesByKey, buildPhoneticKey(romanisation), encodeRomanisation(romanisation, text)),
+    ),
+  );
+  return buildTable(valuesByKey);
+};
+
+/**
+ * Builds the search index of `words` as strings, each under 240 KB of UTF-8, for `openIndex`.
+ * It awaits `yieldToEventLoop` between batches, so that the interface keeps responding.
+ */
+export const buildIndexParts = async (words, { yieldToEventLoop = () => {} } = {}) => {
+  const sortedWords = words.slice().sort(compareCommonness);
+  const valuesBySpelling = new Map();
+  const valuesByMeaning = new Map();
+  await forEachInBatches(sortedWords, yieldToEventLoop, (word, position) => {
+    addSpellings(valuesBySpelling, word, position);
+    addMeanings(valuesByMeaning, word, position);
+  });
+
+  const spellings = buildTable(valuesBySpelling);
+  const sounds = await buildSoundTable(spellings, yieldToEventLoop);
+  const meanings = buildTable(valuesByMeaning);
+  const romanisations = await buildRomanisationTable(meanings, yieldToEventLoop);
+  const tables = {
+    entries: buildEntryTable(sortedWords),
+    spellings: { ...spellings, signatures: spellings.keys.map(buildLetterSignature) },
+    sounds,
+    meanings,
+    romanisations,
+  };
+
+  const parts = [];
+  for (const [tableName, table] of Object.entries(tables)) {
+    await yieldToEventLoop();
+    parts.push(...serialiseTable(tableName, table));
+  }
+  return parts;
+};

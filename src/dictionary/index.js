@@ -1,0 +1,4 @@
+export { buildIndexParts } from './buildIndexParts';
+export { INDEX_FORMAT_VERSION } from './indexParts';
+export { openIndex } from './openIndex';
+export { sampleEntries } from './sampleEntries';

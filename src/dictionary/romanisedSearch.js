@@ -1,0 +1,82 @@
+import { createSubstitutionCosts, measureEditDistance } from './editDistance';
+import { buildConsonantKey, buildPhoneticKey, listTypedReadings } from './romanisation';
+import { findValues, findValuesByPrefix } from './sortedTable';
+
+const MAX_STRICT_COST = 0.45;
+const ENDING_COST = 0.55;
+const MAX_LENGTH_DIFFERENCE = 4;
+const ENDING_PATTERNS = [/(gul[oia]|der|e?ra|t[aie]|ke)$/, /y?e?r$/, /(gul[oia]|t[ai])(r|te|ke)$/];
+
+const isVowel = (letter) => 'aeiouO'.includes(letter);
+
+const getExtraCost = (typed, index) => {
+  const letter = typed[index];
+  if ('hyw'.includes(letter)) return 0.3;
+  if (!isVowel(letter)) return letter === 'g' && typed[index - 1] === 'n' ? 0.3 : 1;
+  return index === typed.length - 1 ? 0.4 : 0.55;
+};
+
+const getMissingCost = (target, index) => {
+  const letter = target[index];
+  if (letter === 'O') return index === target.length - 1 ? 0 : 0.08;
+  if (letter === 'w' || letter === 'y') return 0.15;
+  if (letter === 'h' || (letter === 'g' && target[index - 1] === 'n')) return 0.35;
+  return isVowel(letter) ? 0.6 : 1;
+};
+
+const ROMANISATION_COSTS = {
+  transpositionCost: 0.8,
+  getExtraCost,
+  getMissingCost,
+  getSubstitutionCost: createSubstitutionCosts(
+    // prettier-ignore
+    {
+      oO: 0.02, aO: 0.1, ao: 0.3, ou: 0.3, uO: 0.4, ei: 0.3, ae: 0.4, iy: 0.15, ey: 0.3, ow: 0.2,
+      uw: 0.3, wy: 0.3, cs: 0.35, fp: 0.35, bv: 0.3,
+    },
+    (first, second) => (isVowel(first) && isVowel(second) ? 0.65 : 1),
+  ),
+};
+
+/** Returns the value that the `romanisations` table stores for one spelling of `bangla`. */
+export const encodeRomanisation = (romanisation, bangla) => `${romanisation} ${bangla}`;
+
+const rankValues = (values, reading, baseCost) =>
+  values
+    .map((value) => ({ value, spaceIndex: value.indexOf(' ') }))
+    .filter(({ spaceIndex }) => Math.abs(spaceIndex - reading.length) <= MAX_LENGTH_DIFFERENCE)
+    .map(({ value, spaceIndex }) => ({
+      bangla: value.slice(spaceIndex + 1),
+      cost: baseCost + measureEditDistance(reading, value.slice(0, spaceIndex), ROMANISATION_COSTS),
+    }));
+
+/** Returns `{ bangla, cost }` for the Bangla words that share the consonants of `reading`. */
+export const findBanglaBySound = ({ romanisations }, reading, baseCost = 0) =>
+  rankValues(
+    findValuesByPrefix(romanisations, `${buildConsonantKey(reading)}:`),
+    reading,
+    baseCost,
+  );
+
+/** Returns `{ bangla, cost }` for each Bangla word that `query` may romanise, however loosely. */
+export const findRomanisedCandidates = (tables, query) => {
+  const maxCost = Math.min(0.4 + query.length * 0.15, 1.9);
+  return listTypedReadings(query)
+    .flatMap((reading) => {
+      const stems = ENDING_PATTERNS.map((pattern) => reading.replace(pattern, '')).filter(
+        (stem) => stem !== reading && stem.length > 1,
+      );
+      return findBanglaBySound(tables, reading).concat(
+        stems.flatMap((stem) => findBanglaBySound(tables, stem, ENDING_COST)),
+      );
+    })
+    .filter(({ cost }) => cost <= maxCost);
+};
+
+/** Returns only the close candidates, fast enough to accompany every exact or prefix search. */
+export const findCloseRomanisedCandidates = ({ romanisations }, query) =>
+  listTypedReadings(query)
+    .flatMap((reading) =>
+      rankValues(findValues(romanisations, buildPhoneticKey(reading)), reading, 0),
+    )
+    .filter(({ cost }) => cost <= MAX_STRICT_COST);

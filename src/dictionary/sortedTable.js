@@ -1,0 +1,61 @@
+// A table maps sorted string keys to lists of values. It is three flat arrays, so JSON.parse
+// restores it with no further work: the values of keys[i] lie from offsets[i] to offsets[i + 1].
+
+const MAX_CODE_UNIT = '\uFFFF';
+
+/** Appends `value` to the list under `key` in a Map, unless it is already that list's last. */
+export const addValue = (valuesByKey, key, value) => {
+  const values = valuesByKey.get(key);
+  if (!values) valuesByKey.set(key, [value]);
+  else if (values[values.length - 1] !== value) values.push(value);
+};
+
+export const buildTable = (valuesByKey) => {
+  const keys = Array.from(valuesByKey.keys()).sort();
+  const offsets = [0];
+  const values = [];
+  keys.forEach((key) => offsets.push(values.push(...valuesByKey.get(key))));
+  return { keys, offsets, values };
+};
+
+/** Returns the first index below `length` for which `isBelow` is false, by binary search. */
+export const findLowerBound = (length, isBelow) => {
+  let low = 0;
+  let high = length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (isBelow(middle)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+};
+
+const findKeyIndex = ({ keys }, key) => findLowerBound(keys.length, (index) => keys[index] < key);
+
+export const getValuesAt = ({ offsets, values }, keyIndex) =>
+  values.slice(offsets[keyIndex], offsets[keyIndex + 1]);
+
+export const findValues = (table, key) => {
+  const keyIndex = findKeyIndex(table, key);
+  return table.keys[keyIndex] === key ? getValuesAt(table, keyIndex) : [];
+};
+
+export const findValuesByPrefix = (table, prefix) =>
+  table.values.slice(
+    table.offsets[findKeyIndex(table, prefix)],
+    table.offsets[findKeyIndex(table, prefix + MAX_CODE_UNIT)],
+  );
+
+/** Returns the `count` smallest distinct `numbers` in ascending order, without a full sort. */
+export const selectSmallest = (numbers, count) => {
+  const smallest = [];
+  for (let index = 0; index < numbers.length; index += 1) {
+    const number = numbers[index];
+    if (smallest.length === count && number >= smallest[count - 1]) continue;
+    const insertionIndex = findLowerBound(smallest.length, (other) => smallest[other] < number);
+    if (smallest[insertionIndex] === number) continue;
+    smallest.splice(insertionIndex, 0, number);
+    if (smallest.length > count) smallest.pop();
+  }
+  return smallest;
+};
