@@ -14,8 +14,8 @@ paths:
       summary: Creates an anonymous user for the teacher, word requests, reports and purchases.
       security: []
       responses:
-        '200': { $ref: '#/components/responses/Session' }
-        default: { $ref: '#/components/responses/Error' }
+        '200': { $ref: '#/components/responses/SessionResult' }
+        default: { $ref: '#/components/responses/Failure' }
   /auth/code:
     post:
       operationId: requestCode
@@ -26,7 +26,7 @@ paths:
         content: { application/json: { schema: { $ref: '#/components/schemas/CodeRequest' } } }
       responses:
         '204': { description: The code was sent. }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /auth/verify:
     post:
       operationId: verifyCode
@@ -37,46 +37,48 @@ paths:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/VerifyRequest' } } }
       responses:
-        '200': { $ref: '#/components/responses/Session' }
-        default: { $ref: '#/components/responses/Error' }
+        '200': { $ref: '#/components/responses/SessionResult' }
+        default: { $ref: '#/components/responses/Failure' }
   /auth/refresh:
     post:
       operationId: refreshSession
       summary: Extends the session and returns a new token. The old token stays valid until it expires.
       responses:
-        '200': { $ref: '#/components/responses/Session' }
-        default: { $ref: '#/components/responses/Error' }
+        '200': { $ref: '#/components/responses/SessionResult' }
+        default: { $ref: '#/components/responses/Failure' }
   /auth/sign-out:
     post:
       operationId: signOut
       summary: Revokes the session and all its tokens.
       responses:
         '204': { description: The session is revoked. }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /account:
     get:
       operationId: getAccount
       responses:
-        '200': { $ref: '#/components/responses/User' }
-        default: { $ref: '#/components/responses/Error' }
+        '200': { $ref: '#/components/responses/UserResult' }
+        default: { $ref: '#/components/responses/Failure' }
     patch:
       operationId: updateAccount
+      x-requires-account: true
       summary: Sets the display name, of 2 to 30 characters after trimming. A guest gets 403.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/AccountUpdate' } } }
       responses:
-        '200': { $ref: '#/components/responses/User' }
-        default: { $ref: '#/components/responses/Error' }
+        '200': { $ref: '#/components/responses/UserResult' }
+        default: { $ref: '#/components/responses/Failure' }
     delete:
       operationId: deleteAccount
       summary: Deletes the user with every record and session.
       responses:
         '204': { description: The account is deleted. }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /attempts:
     post:
       operationId: submitAttempts
+      x-requires-account: true
       summary: Stores each attempt once and returns the totals. An empty batch refreshes them. A guest gets 403.
       requestBody:
         required: true
@@ -85,10 +87,11 @@ paths:
         '200':
           description: One result per attempt, in request order.
           content: { application/json: { schema: { $ref: '#/components/schemas/AttemptsResponse' } } }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /sync:
     post:
       operationId: syncRecords
+      x-requires-account: true
       summary: Merges records by updatedAt. At most 500 mistakes and bookmarks together. A guest gets 403.
       requestBody:
         required: true
@@ -97,25 +100,27 @@ paths:
         '200':
           description: The records changed since the cursor, and the winner of each record sent.
           content: { application/json: { schema: { $ref: '#/components/schemas/SyncResponse' } } }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /league/week:
     get:
       operationId: getLeagueWeek
+      x-requires-account: true
       summary: The week's top 50 and the caller's rank. A guest gets 403.
       responses:
         '200':
           description: The current week.
           content: { application/json: { schema: { $ref: '#/components/schemas/LeagueWeek' } } }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /league/live:
     get:
       operationId: watchLeague
+      x-requires-account: true
       tags: [websocket]
       summary: A websocket that pushes a LeagueWeek on connection and on change, at most once a second.
       description: A browser passes the token as the subprotocols ["bearer", token].
       responses:
         '101': { description: The connection is upgraded. }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /content/manifest:
     get:
       operationId: getManifest
@@ -130,7 +135,7 @@ paths:
             Cache-Control: { required: true, schema: { type: string } }
           content: { application/json: { schema: { $ref: '#/components/schemas/Manifest' } } }
         '304': { description: The manifest is unchanged. }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /content/{collection}:
     get:
       operationId: getContent
@@ -162,7 +167,7 @@ paths:
                   - $ref: '#/components/schemas/ListeningChunk'
                   - $ref: '#/components/schemas/TongueTwisterChunk'
                   - $ref: '#/components/schemas/AdChunk'
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /media/{name}:
     get:
       operationId: getMedia
@@ -174,7 +179,7 @@ paths:
       responses:
         '200': { description: The file. }
         '206': { description: The requested range. }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /daily-words:
     get:
       operationId: listDailyWords
@@ -184,7 +189,7 @@ paths:
         '200':
           description: In date order. Empty while the dictionary has no eligible word.
           content: { application/json: { schema: { $ref: '#/components/schemas/DailyWordList' } } }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /word-requests:
     get:
       operationId: listWordRequests
@@ -192,7 +197,7 @@ paths:
         '200':
           description: The caller's latest 200 requests, newest first.
           content: { application/json: { schema: { $ref: '#/components/schemas/WordRequestList' } } }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: createWordRequest
       summary: Requests a word of 1 to 40 characters after trimming. Limited to 10 a day.
@@ -206,7 +211,7 @@ paths:
         '201':
           description: The request. Repeating a word returns the earlier request.
           content: { application/json: { schema: { $ref: '#/components/schemas/WordRequest' } } }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /reports:
     post:
       operationId: createReport
@@ -216,7 +221,7 @@ paths:
         content: { application/json: { schema: { $ref: '#/components/schemas/ReportInput' } } }
       responses:
         '204': { description: The report is stored. }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /chat:
     get:
       operationId: getChat
@@ -224,7 +229,7 @@ paths:
         '200':
           description: The caller's latest 200 messages, oldest first.
           content: { application/json: { schema: { $ref: '#/components/schemas/ChatHistory' } } }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: askTeacher
       summary: Answers a question. Repeating an id returns the stored reply and consumes no quota.
@@ -235,7 +240,7 @@ paths:
         '200':
           description: The teacher's reply.
           content: { application/json: { schema: { $ref: '#/components/schemas/ChatResponse' } } }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /ads/events:
     post:
       operationId: recordAdEvents
@@ -246,13 +251,13 @@ paths:
         content: { application/json: { schema: { $ref: '#/components/schemas/AdEventsRequest' } } }
       responses:
         '204': { description: The counts are added. }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /subscription:
     get:
       operationId: getSubscription
       responses:
-        '200': { $ref: '#/components/responses/Subscription' }
-        default: { $ref: '#/components/responses/Error' }
+        '200': { $ref: '#/components/responses/SubscriptionResult' }
+        default: { $ref: '#/components/responses/Failure' }
   /subscription/purchases:
     post:
       operationId: verifyPurchase
@@ -262,8 +267,8 @@ paths:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseRequest' } } }
       responses:
-        '200': { $ref: '#/components/responses/Subscription' }
-        default: { $ref: '#/components/responses/Error' }
+        '200': { $ref: '#/components/responses/SubscriptionResult' }
+        default: { $ref: '#/components/responses/Failure' }
   /subscription/notifications/google:
     post:
       operationId: receiveGoogleNotification
@@ -276,7 +281,7 @@ paths:
         content: { application/json: { schema: { $ref: '#/components/schemas/GoogleNotification' } } }
       responses:
         '204': { description: The notification is processed. }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /subscription/notifications/apple:
     post:
       operationId: receiveAppleNotification
@@ -287,7 +292,7 @@ paths:
         content: { application/json: { schema: { $ref: '#/components/schemas/AppleNotification' } } }
       responses:
         '204': { description: The notification is processed. }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /healthz:
     get:
       operationId: getHealth
@@ -300,7 +305,7 @@ paths:
       security: []
       responses:
         '204': { description: PostgreSQL and Redis are reachable. }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: '#/components/responses/Failure' }
   /privacy:
     get:
       operationId: getPrivacyPage
@@ -343,21 +348,17 @@ components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
   responses:
-    Error:
+    Failure:
       description: A failure. A 429 has a Retry-After header.
-      x-go-name: Failure
       content: { application/json: { schema: { $ref: '#/components/schemas/ErrorResponse' } } }
-    Session:
+    SessionResult:
       description: A token and its user.
-      x-go-name: SessionResult
       content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
-    User:
+    UserResult:
       description: The caller.
-      x-go-name: UserResult
       content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
-    Subscription:
+    SubscriptionResult:
       description: The caller's subscription.
-      x-go-name: SubscriptionResult
       content: { application/json: { schema: { $ref: '#/components/schemas/Subscription' } } }
     Page:
       description: An HTML page in Bangla and English.

@@ -32,6 +32,7 @@ type Catalog struct {
 	ListeningItems []Sourced[ListeningItem]
 	TongueTwisters []Sourced[TongueTwister]
 	TeacherAnswers []Sourced[TeacherAnswer]
+	AdCampaigns    []Sourced[AdCampaign]
 }
 
 // Load reads and validates a content directory. The catalog is usable only without problems.
@@ -45,9 +46,10 @@ func Load(directory fs.FS) (Catalog, []Problem) {
 		ListeningItems: loadFiles(directory, "listening.json", parseArray[ListeningItem], &problems),
 		TongueTwisters: loadFiles(directory, "tongue-twisters.json", parseArray[TongueTwister], &problems),
 		TeacherAnswers: loadFiles(directory, "teacher/*.json", parseArray[TeacherAnswer], &problems),
+		AdCampaigns:    loadFiles(directory, "ads.json", parseArray[AdCampaign], &problems),
 	}
 	problems = append(problems, catalog.FindRepetitions()...)
-	return catalog, append(problems, findMissingClips(directory, catalog.ListeningItems)...)
+	return catalog, append(problems, findMediaProblems(directory, catalog.ListMediaReferences())...)
 }
 
 func loadFiles[Item interface{ Validate() []Problem }](
@@ -151,14 +153,4 @@ func ParseWordCells(cells []string) Word {
 		}
 	}
 	return word
-}
-
-func findMissingClips(directory fs.FS, items []Sourced[ListeningItem]) []Problem {
-	var problems []Problem
-	for _, sourced := range items {
-		if _, err := fs.Stat(directory, sourced.Item.AudioURL); err != nil {
-			problems = append(problems, Problem{sourced.File, sourced.Row, "audioUrl", err.Error()})
-		}
-	}
-	return problems
 }

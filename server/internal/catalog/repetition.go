@@ -21,6 +21,7 @@ var repetitionLimits = map[string]int{
 	"listening item id": 1,
 	"tongue twister id": 1,
 	"teacher answer id": 1,
+	"ad campaign id":    1,
 }
 
 type repetitionCounter struct {
@@ -88,6 +89,9 @@ func (catalog Catalog) FindRepetitions() []Problem {
 	}
 	for _, answer := range catalog.TeacherAnswers {
 		counter.countValue("teacher answer id", answer.Item.ID, answer.File, answer.Row)
+	}
+	for _, campaign := range catalog.AdCampaigns {
+		counter.countValue("ad campaign id", campaign.Item.ID, campaign.File, campaign.Row)
 	}
 	return counter.problems
 }

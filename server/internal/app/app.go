@@ -1,0 +1,115 @@
+// Package app wires the services together. Each entry point passes in its own adapters.
+package app
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"gorm.io/gorm"
+
+	"moyna/server/internal/account"
+	"moyna/server/internal/ads"
+	"moyna/server/internal/api"
+	"moyna/server/internal/apperror"
+	"moyna/server/internal/calendar"
+	"moyna/server/internal/content"
+	"moyna/server/internal/dailyword"
+	"moyna/server/internal/database"
+	"moyna/server/internal/devicesync"
+	"moyna/server/internal/httpserver"
+	"moyna/server/internal/league"
+	"moyna/server/internal/progress"
+	"moyna/server/internal/ratelimit"
+	"moyna/server/internal/report"
+	"moyna/server/internal/storage"
+	"moyna/server/internal/subscription"
+	"moyna/server/internal/teacher"
+	"moyna/server/internal/teacher/engine"
+	"moyna/server/internal/wordrequest"
+)
+
+const (
+	// A mobile carrier puts thousands of learners behind one address.
+	addressRequestsPerHour = 20_000
+	userRequestsPerMinute  = 1200
+)
+
+// Adapters are the dependencies that differ between production, development and tests.
+type Adapters struct {
+	Clock      calendar.Clock
+	CodeSender account.CodeSender
+	Stores     map[api.PurchaseRequestStore]subscription.Store
+}
+
+// App is one replica.
+type App struct {
+	httpserver.Services
+	DB    *gorm.DB
+	Redis database.Redis
+
+	config Config
+	clock  calendar.Clock
+}
+
+// Open connects to PostgreSQL and Redis, migrates, and builds the services.
+func Open(ctx context.Context, config Config, adapters Adapters) (*App, error) {
+	if err := config.validate(); err != nil {
+		return nil, err
+	}
+	db, err := database.OpenPostgres(ctx, config.DatabaseURL, config.DatabasePoolSize)
+	if err != nil {
+		return nil, err
+	}
+	app := &App{DB: db, config: config, clock: adapters.Clock}
+	if err = database.Migrate(ctx, db); err == nil {
+		app.Redis, err = database.OpenRedis(ctx, config.RedisURL, db)
+	}
+	if err != nil {
+		return nil, errors.Join(err, database.ClosePostgres(db))
+	}
+	app.Services = app.buildServices(adapters)
+	return app, nil
+}
+
+// Close releases the connections.
+func (app *App) Close() error {
+	return errors.Join(app.Redis.Close(), database.ClosePostgres(app.DB))
+}
+
+func (app *App) buildServices(adapters Adapters) httpserver.Services {
+	db, clock := app.DB, adapters.Clock
+	leagueService := &league.Service{DB: db, Redis: app.Redis, Clock: clock}
+	subscriptions := &subscription.Service{DB: db, Clock: clock, Stores: adapters.Stores}
+	accounts := &account.Service{
+		DB: db, Clock: clock, Secret: []byte(app.config.TokenSecret), CodeSender: adapters.CodeSender, League: leagueService,
+	}
+	engineOptions := engine.Options{ModelURL: app.config.TeacherModelURL, ModelName: app.config.TeacherModelName}
+	return httpserver.Services{
+		Accounts:       accounts,
+		Ads:            &ads.Service{DB: db, Clock: clock},
+		Content:        &content.Service{DB: db, Clock: clock, Bucket: storage.New(app.config.Storage)},
+		DailyWords:     &dailyword.Service{DB: db, Clock: clock},
+		DeviceSync:     &devicesync.Service{DB: db, Clock: clock},
+		League:         leagueService,
+		LeagueHub:      league.NewHub(leagueService, accounts),
+		Progress:       &progress.Service{DB: db, Clock: clock, League: leagueService},
+		Reports:        &report.Service{DB: db, Clock: clock},
+		Subscriptions:  subscriptions,
+		Teacher:        &teacher.Service{DB: db, Clock: clock, Subscriptions: subscriptions, EngineOptions: engineOptions},
+		WordRequests:   &wordrequest.Service{DB: db, Clock: clock},
+		AddressLimiter: ratelimit.Limiter{Redis: app.Redis, Clock: clock, Limit: addressRequestsPerHour, Window: time.Hour},
+		UserLimiter:    ratelimit.Limiter{Redis: app.Redis, Clock: clock, Limit: userRequestsPerMinute, Window: time.Minute},
+		CheckReadiness: app.checkReadiness,
+	}
+}
+
+func (app *App) checkReadiness(ctx context.Context) error {
+	if err := app.DB.WithContext(ctx).Exec("SELECT").Error; err != nil {
+		return apperror.New(apperror.Unavailable, "PostgreSQL is unreachable").WithCause(err)
+	}
+	if err := app.Redis.Ping(ctx).Err(); err != nil {
+		return apperror.New(apperror.Unavailable, "Redis is unreachable").WithCause(err)
+	}
+	return nil
+}

@@ -1,0 +1,75 @@
+package httpserver
+
+import (
+	"context"
+	"path"
+	"regexp"
+	"strings"
+
+	"github.com/gofiber/fiber/v3"
+
+	"moyna/server/internal/api"
+	"moyna/server/internal/catalog"
+	"moyna/server/internal/content"
+)
+
+const (
+	immutableCacheControl  = "public, max-age=31536000, immutable"
+	revalidateCacheControl = "public, no-cache"
+)
+
+// A Range header of any other form is ignored, as RFC 9110 allows.
+var singleRangePattern = regexp.MustCompile(`^bytes=(\d{1,15}-\d{0,15}|-\d{1,15})$`)
+
+func (h handlers) GetManifest(ctx context.Context, request api.GetManifestRequestObject) (api.GetManifestResponseObject, error) {
+	manifest, hash, err := h.Content.GetManifest(ctx)
+	if err != nil {
+		return nil, err
+	}
+	if request.Params.IfNoneMatch != nil && strings.Contains(*request.Params.IfNoneMatch, hash) {
+		return api.GetManifest304Response{}, nil
+	}
+	// The ETag is weak, so that compression leaves it alone.
+	headers := api.GetManifest200ResponseHeaders{ETag: `W/"` + hash + `"`, CacheControl: revalidateCacheControl}
+	return api.GetManifest200JSONResponse{Body: manifest, Headers: headers}, nil
+}
+
+func (h handlers) sendContent(c fiber.Ctx) (err error) {
+	collection, chunkID, hash := c.Params("collection"), c.Query("chunk"), c.Query("hash")
+	var body []byte
+	if chunkID == "" && hash == "" {
+		body, err = h.Content.GetCollection(c.Context(), collection)
+	} else {
+		body, err = h.Content.GetChunk(c.Context(), collection, chunkID, hash)
+	}
+	if err != nil {
+		return err
+	}
+	if c.Get(fiber.HeaderAcceptEncoding) != "" && c.AcceptsEncodings("gzip") != "" {
+		c.Set(fiber.HeaderContentEncoding, "gzip")
+	} else if body, err = content.Decompress(body); err != nil {
+		return err
+	}
+	c.Set(fiber.HeaderCacheControl, revalidateCacheControl)
+	if hash != "" {
+		c.Set(fiber.HeaderCacheControl, immutableCacheControl)
+	}
+	c.Vary(fiber.HeaderAcceptEncoding)
+	c.Set(fiber.HeaderContentType, fiber.MIMEApplicationJSONCharsetUTF8)
+	return c.Send(body)
+}
+
+func (h handlers) sendMedia(c fiber.Ctx) error {
+	name := c.Params("name")
+	object, err := h.Content.Bucket.GetObject(c.Context(), name, singleRangePattern.FindString(c.Get(fiber.HeaderRange)))
+	if err != nil {
+		return err
+	}
+	if object.ContentRange != "" {
+		c.Status(fiber.StatusPartialContent).Set(fiber.HeaderContentRange, object.ContentRange)
+	}
+	c.Set(fiber.HeaderAcceptRanges, "bytes")
+	c.Set(fiber.HeaderCacheControl, immutableCacheControl)
+	c.Set(fiber.HeaderContentType, catalog.MediaTypes[path.Ext(name)])
+	return c.Send(object.Body)
+}

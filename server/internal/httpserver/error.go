@@ -1,0 +1,84 @@
+package httpserver
+
+import (
+	"context"
+	"errors"
+	"math"
+	"strconv"
+	"strings"
+
+	"github.com/gofiber/fiber/v3"
+	"github.com/jackc/pgx/v5/pgconn"
+
+	"moyna/server/internal/api"
+	"moyna/server/internal/apperror"
+)
+
+var statusesByCode = map[apperror.Code]int{
+	apperror.InvalidRequest:       fiber.StatusBadRequest,
+	apperror.InvalidCode:          fiber.StatusBadRequest,
+	apperror.InvalidPurchase:      fiber.StatusBadRequest,
+	apperror.Unauthorized:         fiber.StatusUnauthorized,
+	apperror.AccountRequired:      fiber.StatusForbidden,
+	apperror.NotFound:             fiber.StatusNotFound,
+	apperror.MethodNotAllowed:     fiber.StatusMethodNotAllowed,
+	apperror.PurchasePending:      fiber.StatusConflict,
+	apperror.PayloadTooLarge:      fiber.StatusRequestEntityTooLarge,
+	apperror.UnsupportedMediaType: fiber.StatusUnsupportedMediaType,
+	apperror.InvalidRange:         fiber.StatusRequestedRangeNotSatisfiable,
+	apperror.QuotaExceeded:        fiber.StatusTooManyRequests,
+	apperror.RateLimited:          fiber.StatusTooManyRequests,
+	apperror.Internal:             fiber.StatusInternalServerError,
+	apperror.Unavailable:          fiber.StatusServiceUnavailable,
+	apperror.StoreUnavailable:     fiber.StatusServiceUnavailable,
+}
+
+// codesByFiberStatus covers Fiber's own errors. Its other client errors are invalid requests.
+var codesByFiberStatus = map[int]apperror.Code{
+	fiber.StatusNotFound:              apperror.NotFound,
+	fiber.StatusMethodNotAllowed:      apperror.MethodNotAllowed,
+	fiber.StatusNotImplemented:        apperror.MethodNotAllowed,
+	fiber.StatusRequestEntityTooLarge: apperror.PayloadTooLarge,
+}
+
+// PostgreSQL's SQLSTATE values.
+const (
+	characterNotInRepertoire = "22021"
+	untranslatableCharacter  = "22P05"
+	foreignKeyViolation      = "23503"
+)
+
+func writeError(c fiber.Ctx, err error) error {
+	codedError := convertError(err)
+	if codedError.RetryAfter > 0 {
+		c.Set(fiber.HeaderRetryAfter, strconv.Itoa(int(math.Ceil(codedError.RetryAfter.Seconds()))))
+	}
+	return c.Status(statusesByCode[codedError.Code]).
+		JSON(api.ErrorResponse{Error: api.ErrorDetail{Code: string(codedError.Code), Message: codedError.Message}})
+}
+
+func convertError(err error) *apperror.Error {
+	if codedError, isCoded := errors.AsType[*apperror.Error](err); isCoded {
+		return codedError
+	}
+	if fiberError, isFiberError := errors.AsType[*fiber.Error](err); isFiberError {
+		if code, isKnown := codesByFiberStatus[fiberError.Code]; isKnown {
+			return apperror.New(code, "%s", fiberError.Message)
+		}
+		if fiberError.Code < fiber.StatusInternalServerError {
+			return apperror.New(apperror.InvalidRequest, "%s", fiberError.Message)
+		}
+	}
+	if postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err); isPostgresError {
+		switch {
+		case postgresError.Code == characterNotInRepertoire || postgresError.Code == untranslatableCharacter:
+			return apperror.New(apperror.InvalidRequest, "text contains U+0000 or is not UTF-8")
+		case postgresError.Code == foreignKeyViolation && strings.HasSuffix(postgresError.ConstraintName, "_user_id_fkey"):
+			return apperror.New(apperror.Unauthorized, "the user no longer exists")
+		}
+	}
+	if _, isConnectError := errors.AsType[*pgconn.ConnectError](err); isConnectError || errors.Is(err, context.DeadlineExceeded) {
+		return apperror.New(apperror.Unavailable, "the server is temporarily unavailable")
+	}
+	return apperror.New(apperror.Internal, "internal server error")
+}

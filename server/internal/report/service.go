@@ -1,0 +1,60 @@
+// Package report stores learners' reports of faulty exercises, words and teacher replies.
+package report
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"moyna/server/internal/api"
+	"moyna/server/internal/apperror"
+	"moyna/server/internal/calendar"
+	"moyna/server/internal/database"
+	"moyna/server/internal/quota"
+	"moyna/server/internal/teacher"
+)
+
+var dailyQuota = quota.Quota{Name: "report", DailyLimit: 50}
+
+// Service stores reports.
+type Service struct {
+	DB    *gorm.DB
+	Clock calendar.Clock
+}
+
+type report struct {
+	api.ReportInput
+	UserID    uuid.UUID
+	CreatedAt time.Time
+}
+
+// Create stores a report once per id. An exercise or word is not looked up, since the app may hold
+// an older copy of the content.
+func (service *Service) Create(ctx context.Context, userID uuid.UUID, input api.ReportInput) error {
+	err := database.RunUserTransaction(ctx, service.DB, userID, func(tx *gorm.DB) error {
+		if result := tx.Find(&report{}, "user_id = ? AND id = ?", userID, input.ID); result.Error != nil || result.RowsAffected > 0 {
+			return result.Error
+		}
+		if input.TargetType == api.ReportInputTargetTypeTeacherReply {
+			hasReply, err := teacher.HasReply(tx, userID, input.TargetID)
+			if err != nil {
+				return err
+			}
+			if !hasReply {
+				return apperror.New(apperror.NotFound, "targetId %q is not one of the user's teacher replies", input.TargetID)
+			}
+		}
+		now := service.Clock()
+		if err := dailyQuota.Consume(tx, userID, now); err != nil {
+			return err
+		}
+		return tx.Create(&report{ReportInput: input, UserID: userID, CreatedAt: now}).Error
+	})
+	if err != nil {
+		return fmt.Errorf("create report id=%s: %w", input.ID, err)
+	}
+	return nil
+}

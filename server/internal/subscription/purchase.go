@@ -1,0 +1,86 @@
+package subscription
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"moyna/server/internal/api"
+	"moyna/server/internal/database"
+)
+
+type purchase struct {
+	Store          api.PurchaseRequestStore `gorm:"primaryKey"`
+	Key            string                   `gorm:"primaryKey"`
+	UserID         uuid.UUID
+	ProductID      string
+	ExpiresAt      time.Time
+	IsRevoked      bool
+	IsReplaced     bool
+	IsAcknowledged bool
+	FetchedAt      time.Time
+}
+
+// observation is a receipt with the time at which its request to the store began.
+type observation struct {
+	Receipt
+	storeName api.PurchaseRequestStore
+	fetchedAt time.Time
+}
+
+// saveObservation stores the receipt for claimantID, or for its present owner if claimantID is
+// uuid.Nil. It returns false if nobody owns the purchase.
+func (service *Service) saveObservation(ctx context.Context, observed observation, claimantID uuid.UUID) (bool, error) {
+	row := purchase{Store: observed.storeName, Key: observed.Key}
+	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := database.LockKey(tx, "purchase "+observed.Key); err != nil {
+			return err
+		}
+		if err := tx.Find(&row).Error; err != nil {
+			return err
+		}
+		if observed.ReplacedKey != "" {
+			replaced := purchase{Store: observed.storeName, Key: observed.ReplacedKey}
+			if err := tx.Model(&replaced).Clauses(clause.Returning{}).Update("is_replaced", true).Error; err != nil {
+				return err
+			}
+			row.UserID = cmp.Or(row.UserID, replaced.UserID)
+		}
+		if row.UserID = cmp.Or(claimantID, row.UserID); row.UserID == uuid.Nil {
+			return nil
+		}
+		row.applyObservation(observed)
+		return tx.Clauses(clause.OnConflict{
+			Columns: []clause.Column{{Name: "store"}, {Name: "key"}},
+			DoUpdates: clause.AssignmentColumns(
+				[]string{"user_id", "product_id", "expires_at", "is_revoked", "is_acknowledged", "fetched_at"}),
+		}).Create(&row).Error
+	})
+	if err != nil {
+		return false, fmt.Errorf("save purchase of store=%s: %w", observed.storeName, err)
+	}
+	return row.UserID != uuid.Nil, nil
+}
+
+func (row *purchase) applyObservation(observed observation) {
+	if observed.IsLapsed && observed.ExpiresAt.After(observed.fetchedAt) {
+		// The lapse keeps the time at which it was first seen, so that a refetch does not restart the grace.
+		observed.ExpiresAt = observed.fetchedAt
+		if !row.ExpiresAt.IsZero() && row.ExpiresAt.Before(observed.fetchedAt) {
+			observed.ExpiresAt = row.ExpiresAt
+		}
+	}
+	// A refund holds until a later payment extends the subscription.
+	if observed.fetchedAt.Before(row.FetchedAt) {
+		row.IsRevoked = row.IsRevoked || (observed.IsRevoked && !row.ExpiresAt.After(observed.ExpiresAt))
+		return
+	}
+	row.IsRevoked = observed.IsRevoked || (row.IsRevoked && !observed.ExpiresAt.After(row.ExpiresAt))
+	row.ProductID, row.ExpiresAt = observed.ProductID, observed.ExpiresAt
+	row.IsAcknowledged, row.FetchedAt = observed.IsAcknowledged, observed.fetchedAt
+}
