@@ -1,6 +1,7 @@
 package test
 
 import (
+	"fmt"
 	"maps"
 	"testing"
 	"time"
@@ -150,4 +151,17 @@ func TestXPBeyond5000InADayAddsOnlyToTheTotal(t *testing.T) {
 	progress := rina.submitAttempts().Progress
 
 	assert.Equal(t, []int{5700, 5000}, []int{progress.TotalXP, progress.WeeklyXP})
+}
+
+func TestBestResultsAreBounded(t *testing.T) {
+	rina := startServer(t).signIn(rinaEmail)
+	for batchIndex := range 21 {
+		attempts := make([]any, 100)
+		for index := range attempts {
+			attempts[index] = buildAttempt(object{"lessonId": fmt.Sprintf("lesson-%d-%d", batchIndex, index)})
+		}
+		rina.submitAttempts(attempts...)
+	}
+
+	assert.Len(t, rina.submitAttempts().Progress.BestResults, 2000)
 }

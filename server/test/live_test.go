@@ -1,6 +1,8 @@
 package test
 
 import (
+	"context"
+	"net"
 	"net/http"
 	"strings"
 	"testing"
@@ -93,4 +95,22 @@ func TestSixthSocketOfOneUserIsClosed(t *testing.T) {
 
 func TestLiveEndpointRefusesAPlainRequest(t *testing.T) {
 	startServer(t).signIn(rinaEmail).send("GET", "/league/live", nil).assertError(400, "invalid_request")
+}
+
+func TestShutdownClosesSockets(t *testing.T) {
+	server := startServer(t)
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	ctx, shutDown := context.WithCancel(t.Context())
+	stopped := make(chan error, 1)
+	go func() { stopped <- server.Serve(ctx, listener) }()
+	server.baseURL = "http://" + listener.Addr().String()
+	connection := server.signIn(rinaEmail).watchLeague()
+	readWeek(t, connection)
+
+	shutDown()
+
+	_, _, err = connection.ReadMessage()
+	assert.True(t, websocket.IsCloseError(err, websocket.CloseGoingAway), err)
+	assert.NoError(t, <-stopped)
 }

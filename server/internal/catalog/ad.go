@@ -30,7 +30,7 @@ type AdCampaign struct {
 // Validate returns the campaign's problems.
 func (campaign AdCampaign) Validate() []Problem {
 	c := newChecker()
-	c.checkSlug("id", campaign.ID)
+	c.checkID(campaign.ID)
 	c.checkText("sponsorName", campaign.SponsorName)
 	c.checkEnglish("titleEn", campaign.TitleEn)
 	c.checkBangla("titleBn", campaign.TitleBn)

@@ -16,7 +16,7 @@ func (c checker) checkExercises(field string, exercises []Exercise) {
 }
 
 func (c checker) checkExercise(exercise Exercise) {
-	c.checkSlug("id", exercise.ID)
+	c.checkID(exercise.ID)
 	c.checkEnum("type", exercise.Type, exerciseTypes)
 	c.checkOptionalText("promptEn", exercise.PromptEn)
 	c.checkRange("answer", "answer count", len(exercise.Answer), 1, 24)

@@ -23,7 +23,7 @@ var soundContrasts = []string{
 // Validate returns the model answer's problems.
 func (answer ModelAnswer) Validate() []Problem {
 	c := newChecker()
-	c.checkSlug("id", answer.ID)
+	c.checkID(answer.ID)
 	c.checkEnum("category", answer.Category, slices.Sorted(maps.Keys(modelAnswerWordRanges)))
 	c.checkEnglish("title", answer.Title)
 	c.checkBangla("titleBn", answer.TitleBn)
@@ -44,7 +44,7 @@ func (answer ModelAnswer) Validate() []Problem {
 // Validate returns the grammar topic's problems.
 func (topic GrammarTopic) Validate() []Problem {
 	c := newChecker()
-	c.checkSlug("id", topic.ID)
+	c.checkID(topic.ID)
 	c.checkEnglish("titleEn", topic.TitleEn)
 	c.checkBangla("titleBn", topic.TitleBn)
 	c.checkExams(topic.Exams)
@@ -59,7 +59,7 @@ func (topic GrammarTopic) Validate() []Problem {
 // Validate returns the listening item's problems.
 func (item ListeningItem) Validate() []Problem {
 	c := newChecker()
-	c.checkSlug("id", item.ID)
+	c.checkID(item.ID)
 	c.checkEnum("contrast", item.Contrast, soundContrasts)
 	c.checkRange("level", "level", item.Level, 1, 3)
 	c.checkText("audioUrl", item.AudioURL)
@@ -74,7 +74,7 @@ func (item ListeningItem) Validate() []Problem {
 // Validate returns the tongue twister's problems.
 func (twister TongueTwister) Validate() []Problem {
 	c := newChecker()
-	c.checkSlug("id", twister.ID)
+	c.checkID(twister.ID)
 	c.checkRange("lines", "line count", len(twister.Lines), 2, 8)
 	for _, line := range twister.Lines {
 		c.checkEnglish("lines", line)
@@ -88,7 +88,7 @@ func (twister TongueTwister) Validate() []Problem {
 // Validate returns the teacher answer's problems.
 func (answer TeacherAnswer) Validate() []Problem {
 	c := newChecker()
-	c.checkSlug("id", answer.ID)
+	c.checkID(answer.ID)
 	c.checkText("title", answer.Title)
 	c.checkRange("questions", "question count", len(answer.Questions), 2, 12)
 	c.checkDistinctTexts("questions", answer.Questions)

@@ -87,9 +87,9 @@ func (c checker) checkEnglish(field, text string) {
 	}
 }
 
-func (c checker) checkSlug(field, value string) {
-	if !slugPattern.MatchString(value) {
-		c.addProblem(field, "%q must be lower-case letters and digits joined by hyphens", value)
+func (c checker) checkID(id string) {
+	if !slugPattern.MatchString(id) {
+		c.addProblem("id", "%q must be lower-case letters and digits joined by hyphens", id)
 	}
 }
 

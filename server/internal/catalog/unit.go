@@ -43,7 +43,7 @@ func (unit Unit) ListExercises() []Exercise {
 }
 
 func (c checker) checkLesson(lesson Lesson) {
-	c.checkSlug("id", lesson.ID)
+	c.checkID(lesson.ID)
 	c.checkEnum("kind", lesson.Kind, lessonKinds)
 	c.checkEnglish("titleEn", lesson.TitleEn)
 	c.checkBangla("titleBn", lesson.TitleBn)

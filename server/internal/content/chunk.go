@@ -81,8 +81,7 @@ func compress(body []byte) ([]byte, error) {
 	return buffer.Bytes(), err
 }
 
-// Decompress returns the JSON of a gzipped chunk or collection.
-func Decompress(gzipBody []byte) ([]byte, error) {
+func decompress(gzipBody []byte) ([]byte, error) {
 	reader, err := gzip.NewReader(bytes.NewReader(gzipBody))
 	if err != nil {
 		return nil, fmt.Errorf("decompress chunk: %w", err)

@@ -93,7 +93,7 @@ func (service *Service) GetCollection(ctx context.Context, collection string) ([
 	}
 	elementLists := make([]string, len(rows))
 	for index, row := range rows {
-		body, err := Decompress(row.GzipBody)
+		body, err := decompress(row.GzipBody)
 		if err != nil {
 			return nil, err
 		}

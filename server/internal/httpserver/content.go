@@ -1,6 +1,8 @@
 package httpserver
 
 import (
+	"bytes"
+	"compress/gzip"
 	"context"
 	"path"
 	"regexp"
@@ -10,7 +12,6 @@ import (
 
 	"moyna/server/internal/api"
 	"moyna/server/internal/catalog"
-	"moyna/server/internal/content"
 )
 
 const (
@@ -45,18 +46,22 @@ func (h handlers) sendContent(c fiber.Ctx) (err error) {
 	if err != nil {
 		return err
 	}
-	if c.Get(fiber.HeaderAcceptEncoding) != "" && c.AcceptsEncodings("gzip") != "" {
-		c.Set(fiber.HeaderContentEncoding, "gzip")
-	} else if body, err = content.Decompress(body); err != nil {
-		return err
-	}
 	c.Set(fiber.HeaderCacheControl, revalidateCacheControl)
 	if hash != "" {
 		c.Set(fiber.HeaderCacheControl, immutableCacheControl)
 	}
 	c.Vary(fiber.HeaderAcceptEncoding)
 	c.Set(fiber.HeaderContentType, fiber.MIMEApplicationJSONCharsetUTF8)
-	return c.Send(body)
+	if c.Get(fiber.HeaderAcceptEncoding) != "" && c.AcceptsEncodings("gzip") != "" {
+		c.Set(fiber.HeaderContentEncoding, "gzip")
+		return c.Send(body)
+	}
+	// Streaming keeps a whole decompressed collection out of memory.
+	reader, err := gzip.NewReader(bytes.NewReader(body))
+	if err != nil {
+		return err
+	}
+	return c.SendStream(reader)
 }
 
 func (h handlers) sendMedia(c fiber.Ctx) error {

@@ -17,6 +17,8 @@ import (
 const (
 	maxLeagueAttemptAge = 14 * calendar.Day
 	maxLeagueXPPerDay   = 5000
+	// maxBestResultCount is far above the course's size. It bounds the totals, since lesson ids are not looked up.
+	maxBestResultCount = 2000
 )
 
 type dailyTotal struct {
@@ -83,6 +85,9 @@ func (totals userTotals) addAttempt(row attempt, now time.Time) int {
 func (totals userTotals) addResult(row attempt) {
 	result := totals.results[*row.LessonID]
 	if result == nil {
+		if len(totals.results) >= maxBestResultCount {
+			return
+		}
 		result = &bestResult{UserID: row.UserID, BestResult: api.BestResult{LessonID: *row.LessonID}}
 	}
 	// Cross-multiplying compares the two accuracies without rounding.

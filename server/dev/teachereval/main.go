@@ -1,0 +1,68 @@
+// Command teachereval measures the teacher's rules, without a language model, on the content directory.
+package main
+
+import (
+	"flag"
+	"fmt"
+	"log"
+	"os"
+	"path/filepath"
+	"time"
+
+	"moyna/server/internal/catalog"
+	"moyna/server/internal/teacher/engine"
+)
+
+func main() {
+	contentDirectory := flag.String("content", "../content", "content directory")
+	dataDirectory := flag.String("data", "dev/teachereval/testdata", "directory of questions.tsv and sentences.tsv")
+	isVerbose := flag.Bool("misses", false, "print each miss and each flagged sentence")
+	flag.Parse()
+
+	corpus, err := loadCorpus(*contentDirectory)
+	if err != nil {
+		log.Fatal(err)
+	}
+	questions, err := readRows(filepath.Join(*dataDirectory, "questions.tsv"), "question", 3)
+	if err != nil {
+		log.Fatal(err)
+	}
+	sentences, err := readRows(filepath.Join(*dataDirectory, "sentences.tsv"), "sentence", 2)
+	if err != nil {
+		log.Fatal(err)
+	}
+
+	startTime := time.Now()
+	run := &evaluation{teacher: engine.New(corpus, engine.Options{})}
+	fmt.Printf("Indexed %d dictionary rows, %d units, %d topics, %d model answers and %d written answers in %v\n",
+		len(corpus.Words), len(corpus.Units), len(corpus.GrammarTopics), len(corpus.ModelAnswers),
+		len(corpus.TeacherAnswers), time.Since(startTime).Round(time.Millisecond))
+
+	run.scoreQuestions(questions).print("Questions answered as expected (target 85% or more)", *isVerbose)
+	run.scoreSentences(sentences).print("Sentences corrected as expected (target 70% or more)", *isVerbose)
+	scoreSentenceFlags(corpus, listCourseSentences(corpus)).print("Dictionary and course sentences not flagged (target 99.5% or more)", *isVerbose)
+	scoreSentenceFlags(corpus, listModelAnswerSentences(corpus)).print("Model answer sentences not flagged", *isVerbose)
+	fmt.Printf("Reply p95 (budget 50 ms): %v\n", run.getPercentile95().Round(10*time.Microsecond))
+}
+
+func listItems[Item any](sourcedItems []catalog.Sourced[Item]) []Item {
+	var items []Item
+	for _, sourced := range sourcedItems {
+		items = append(items, sourced.Item)
+	}
+	return items
+}
+
+func loadCorpus(directory string) (engine.Corpus, error) {
+	content, problems := catalog.Load(os.DirFS(directory))
+	if len(problems) > 0 {
+		return engine.Corpus{}, fmt.Errorf("content=%s has %d problems, the first: %s", directory, len(problems), problems[0])
+	}
+	return engine.Corpus{
+		Words:          listItems(content.Words),
+		Units:          listItems(content.Units),
+		GrammarTopics:  listItems(content.GrammarTopics),
+		ModelAnswers:   listItems(content.ModelAnswers),
+		TeacherAnswers: listItems(content.TeacherAnswers),
+	}, nil
+}
