@@ -1,0 +1,146 @@
+package engine
+
+import (
+	"fmt"
+	"slices"
+	"strings"
+
+	"moyna/server/internal/catalog"
+	"moyna/server/internal/teacher/engine/lexicon"
+)
+
+const (
+	maxEntryCount   = 3
+	maxExampleCount = 3
+	maxSynonymCount = 5
+)
+
+var formLabels = []struct {
+	form  lexicon.Form
+	label string
+}{
+	{lexicon.Plural, "plural"}, {lexicon.Past, "past"}, {lexicon.Participle, "past participle"},
+	{lexicon.ThirdPerson, "with he, she, it"}, {lexicon.Gerund, "-ing form"},
+	{lexicon.Comparative, "comparative"}, {lexicon.Superlative, "superlative"},
+}
+
+func takeFirst[Item any](items []Item, count int) []Item {
+	return items[:min(len(items), count)]
+}
+
+func joinParagraphs(paragraphs ...string) string {
+	return strings.Join(slices.DeleteFunc(paragraphs, func(paragraph string) bool { return paragraph == "" }), "\n\n")
+}
+
+func formatExamples(examples []catalog.Example) string {
+	var quotes []string
+	for _, example := range examples {
+		quotes = append(quotes, fmt.Sprintf("> %s\n> %s", example.TextEn, example.TextBn))
+	}
+	return joinParagraphs(quotes...)
+}
+
+func formatBoldList(texts []string) string {
+	return "**" + strings.Join(texts, "**, **") + "**"
+}
+
+func formatForms(word *catalog.Word) string {
+	forms := lexicon.MapForms(word)
+	var parts []string
+	for _, labelled := range formLabels {
+		if spelling := forms[labelled.form]; spelling != "" {
+			parts = append(parts, fmt.Sprintf("%s: **%s**", labelled.label, spelling))
+		}
+	}
+	if len(parts) == 0 {
+		return ""
+	}
+	return "Forms (রূপ): " + strings.Join(parts, "; ")
+}
+
+// createWordAnswer shows up to three entries after introduction, with fewer examples for more entries.
+func createWordAnswer(introduction string, words []*catalog.Word) answer {
+	words = takeFirst(words, maxEntryCount)
+	found := answer{Reply: Reply{Type: TypeDefinition, Text: introduction}, words: words}
+	for _, word := range words {
+		heading := fmt.Sprintf("**%s** /%s/ (%s): %s", word.Headword, word.IPA, word.POS, word.MeaningBn)
+		examples := takeFirst(word.Examples, max(1, maxExampleCount-len(words)))
+		found.Text = joinParagraphs(found.Text, heading, formatForms(word), formatExamples(examples))
+		found.Links = append(found.Links, createWordLink(word))
+	}
+	return found
+}
+
+func createWordLink(word *catalog.Word) Link {
+	return Link{Type: LinkWord, ID: word.ID, Title: fmt.Sprintf("%s (%s)", word.Headword, word.POS)}
+}
+
+func listHeadwords(words []*catalog.Word) []string {
+	var headwords []string
+	for _, word := range words {
+		if !slices.Contains(headwords, word.Headword) {
+			headwords = append(headwords, word.Headword)
+		}
+	}
+	return headwords
+}
+
+func describeTranslations(meaning string, words []*catalog.Word) answer {
+	headwords := takeFirst(listHeadwords(words), maxSynonymCount)
+	return createWordAnswer(fmt.Sprintf("“%s” in English: %s.", meaning, formatBoldList(headwords)), takeFirst(words, 2))
+}
+
+// describeWords answers askedAspect about words, the entries that term spells or inflects.
+func (engine *Engine) describeWords(term string, words []*catalog.Word, askedAspect aspect) answer {
+	headword := words[0].Headword
+	var introduction string
+	switch askedAspect {
+	case aspectForms:
+		inflectedWords := slices.DeleteFunc(slices.Clone(words), func(word *catalog.Word) bool { return formatForms(word) == "" })
+		if len(inflectedWords) > 0 {
+			return createWordAnswer("", inflectedWords)
+		}
+		introduction = describeMissingForms(words[0])
+	case aspectSynonyms:
+		introduction = describeRelatedWords(headword, "a similar meaning (সমার্থক শব্দ)", engine.listSynonyms(words))
+	case aspectAntonyms:
+		introduction = describeRelatedWords(headword, "the opposite meaning (বিপরীত শব্দ)", antonymsByWord[headword])
+	case aspectPronunciation:
+		introduction = fmt.Sprintf(pronunciationText, headword, words[0].IPA)
+	default:
+		if !strings.EqualFold(term, headword) && slices.Contains(words[0].InflectedForms, term) {
+			introduction = fmt.Sprintf("**%s** is a form (রূপ) of **%s**.", term, headword)
+		}
+	}
+	return createWordAnswer(introduction, words)
+}
+
+func describeMissingForms(word *catalog.Word) string {
+	if word.POS == "adjective" {
+		return fmt.Sprintf("**%[1]s** takes no ending. To compare (তুলনা), say **more %[1]s** and **most %[1]s**.", word.Headword)
+	}
+	return fmt.Sprintf("The dictionary lists no other form of **%s**: it does not change (রূপ বদলায় না).", word.Headword)
+}
+
+func describeRelatedWords(headword, relation string, relatedWords []string) string {
+	if len(relatedWords) == 0 {
+		return fmt.Sprintf("I do not have a word with %s for **%s**. Here is its own meaning.", relation, headword)
+	}
+	return fmt.Sprintf("Words with %s to **%s**: %s.", relation, headword, formatBoldList(relatedWords))
+}
+
+// listSynonyms returns the headwords that share a part of speech and a Bangla meaning with words.
+func (engine *Engine) listSynonyms(words []*catalog.Word) []string {
+	var synonyms []*catalog.Word
+	for _, word := range words {
+		for _, meaning := range lexicon.ListMeanings(word) {
+			candidates, _ := engine.lexicon.FindBangla(meaning)
+			for _, candidate := range candidates {
+				if candidate.POS == word.POS && candidate.Headword != word.Headword {
+					synonyms = append(synonyms, candidate)
+				}
+			}
+		}
+	}
+	return takeFirst(listHeadwords(synonyms), maxSynonymCount)
+}

@@ -1,0 +1,52 @@
+package lexicon
+
+import (
+	"github.com/hbollon/go-edlib"
+
+	"moyna/server/internal/catalog"
+	"moyna/server/internal/teacher/engine/bangla"
+)
+
+const (
+	minMisspeltLength   = 4
+	twoEditLength       = 8
+	maxLengthDifference = 2
+)
+
+// FindRomanised returns the entries that mean the Bangla word that text romanises, and that word.
+func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
+	key := bangla.BuildKey(text)
+	bestMeaning, bestDistance := "", len(key)
+	for _, meaning := range lexicon.meaningsBySound[bangla.BuildConsonantKey(key)] {
+		if bangla.BuildSoundKey(meaning) != bangla.BuildSoundKey(key) {
+			continue
+		}
+		if distance := edlib.LCSEditDistance(bangla.Romanise(key), bangla.Romanise(meaning)); distance < bestDistance {
+			bestMeaning, bestDistance = meaning, distance
+		}
+	}
+	return lexicon.wordsByMeaning[bestMeaning], bestMeaning
+}
+
+// FindMisspelt returns the entries of the most common headword within one edit of text, or two
+// edits of a long text.
+func (lexicon *Lexicon) FindMisspelt(text string) []*catalog.Word {
+	key := bangla.BuildKey(text)
+	if len(key) < minMisspeltLength {
+		return nil
+	}
+	bestHeadword, bestDistance := "", 2
+	if len(key) >= twoEditLength {
+		bestDistance = 3
+	}
+	for _, headword := range lexicon.headwords {
+		lengthDifference := max(len(headword)-len(key), len(key)-len(headword))
+		if lengthDifference > maxLengthDifference || headword[0] != key[0] {
+			continue
+		}
+		if distance := edlib.OSADamerauLevenshteinDistance(key, headword); distance < bestDistance {
+			bestHeadword, bestDistance = headword, distance
+		}
+	}
+	return lexicon.wordsByHeadword[bestHeadword]
+}

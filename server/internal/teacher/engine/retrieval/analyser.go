@@ -1,0 +1,95 @@
+package retrieval
+
+import (
+	"slices"
+	"strings"
+
+	"moyna/server/internal/teacher/engine/bangla"
+	"moyna/server/internal/teacher/engine/lexicon"
+)
+
+const minLoanwordKeyLength = 3
+
+// analyser maps the spellings of one idea, in either script, to one term.
+type analyser struct {
+	lexicon           *lexicon.Lexicon
+	englishByLoanword map[string]string
+}
+
+func newAnalyser(words *lexicon.Lexicon, documents []Document) analyser {
+	englishByLoanword := map[string]string{}
+	for _, document := range documents {
+		for _, word := range bangla.SplitWords(document.Phrasings[0]) {
+			if key := bangla.BuildLoanwordKey(word); !bangla.HasLetter(word) && len(key) >= minLoanwordKeyLength {
+				englishByLoanword[key] = word
+			}
+		}
+	}
+	return analyser{words, englishByLoanword}
+}
+
+func (analyser analyser) listTerms(text string) []string {
+	key := bangla.BuildKey(text)
+	// Neighbouring phrases share a space, so one pass can miss the second.
+	for range 2 {
+		key = framePattern.ReplaceAllString(key, " ")
+	}
+	var terms []string
+	for word := range strings.FieldsSeq(key) {
+		if term := analyser.findTerm(word); term != "" && !slices.Contains(terms, term) {
+			terms = append(terms, term)
+		}
+	}
+	return terms
+}
+
+// findTerm returns "" for a word that says nothing about the topic.
+func (analyser analyser) findTerm(word string) string {
+	if term, isListed := termsByWord[word]; isListed {
+		return term
+	}
+	if bangla.HasLetter(word) {
+		return analyser.findBanglaTerm(word)
+	}
+	if functionWords[word] || strings.ContainsAny(word, "0123456789'") {
+		return word
+	}
+	if entries := analyser.lexicon.FindEnglish(word); len(entries) > 0 {
+		return findEnglishTerm(strings.ToLower(entries[len(entries)-1].Headword))
+	}
+	if term, isListed := termsBySound[bangla.BuildSoundKey(word)]; isListed {
+		return term
+	}
+	if _, meaning := analyser.lexicon.FindRomanised(word); meaning != "" {
+		return analyser.findBanglaTerm(meaning)
+	}
+	if englishWord := analyser.englishByLoanword[bangla.BuildLoanwordKey(word)]; englishWord != "" && englishWord != word {
+		return analyser.findTerm(englishWord)
+	}
+	return bangla.BuildSoundKey(strings.TrimSuffix(word, "s"))
+}
+
+func findEnglishTerm(lemma string) string {
+	if term, isListed := termsByWord[lemma]; isListed {
+		return term
+	}
+	return lemma
+}
+
+func (analyser analyser) findBanglaTerm(word string) string {
+	stems := bangla.ListStems(word)
+	for _, stem := range stems {
+		if term, isListed := termsByWord[stem]; isListed {
+			return term
+		}
+	}
+	if _, meaning := analyser.lexicon.FindBangla(word); meaning != "" {
+		return bangla.BuildSoundKey(meaning)
+	}
+	for _, stem := range stems {
+		if englishWord := analyser.englishByLoanword[bangla.BuildConsonantKey(stem)]; englishWord != "" {
+			return analyser.findTerm(englishWord)
+		}
+	}
+	return bangla.BuildSoundKey(word)
+}

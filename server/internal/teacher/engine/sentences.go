@@ -1,0 +1,106 @@
+package engine
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"moyna/server/internal/catalog"
+	"moyna/server/internal/teacher/engine/bangla"
+)
+
+var (
+	noteRegexp      = regexp.MustCompile(`\s*\(.*?\)`)
+	quotePairRegexp = regexp.MustCompile(`(?m)^> ([^\p{Bengali}\n]+)\n> (\p{Bengali}[^a-zA-Z\n]+)$`)
+	// These spellings vary freely, so a sentence is found whichever the learner types.
+	variantReplacer = strings.NewReplacer(strings.Split(bangla.Normalise("কী,কি,ভালো,ভাল,কোনো,কোন,সাথে,সঙ্গে,টা ,টি ,বো ,ব ,ছো ,ছ "), ",")...)
+)
+
+// sentenceIndex holds every English sentence that the content translates.
+type sentenceIndex struct {
+	examples      []catalog.Example
+	indexByKey    map[string]int
+	indexesByWord map[string][]int
+}
+
+// ListTranslatedSentences returns the English sentences and phrases of corpus that have a Bangla translation.
+func ListTranslatedSentences(corpus Corpus) []catalog.Example {
+	var examples []catalog.Example
+	for _, unit := range corpus.Units {
+		for _, lesson := range unit.Lessons {
+			for _, word := range lesson.NewWords {
+				examples = append(examples, catalog.Example{TextEn: word.TextEn, TextBn: word.MeaningBn})
+			}
+			for _, line := range lesson.Dialogue {
+				examples = append(examples, catalog.Example{TextEn: line.TextEn, TextBn: line.TextBn})
+			}
+		}
+		for _, exercise := range unit.ListExercises() {
+			// With an English prompt, the Bangla is an instruction and not a translation.
+			if exercise.Type == catalog.TypeTranslate && exercise.PromptEn == "" {
+				examples = append(examples, catalog.Example{TextEn: exercise.Answer[0], TextBn: exercise.PromptBn})
+			}
+		}
+		examples = append(examples, listQuotedExamples(unit.ExplanationBn)...)
+	}
+	for _, word := range corpus.Words {
+		examples = append(examples, word.Examples...)
+	}
+	return examples
+}
+
+func listQuotedExamples(markdown string) []catalog.Example {
+	var examples []catalog.Example
+	for _, parts := range quotePairRegexp.FindAllStringSubmatch(strings.ReplaceAll(markdown, "*", ""), -1) {
+		examples = append(examples, catalog.Example{TextEn: parts[1], TextBn: parts[2]})
+	}
+	return examples
+}
+
+func buildSentenceKey(text string) string {
+	return variantReplacer.Replace(bangla.BuildKey(noteRegexp.ReplaceAllString(text, "")) + " ")
+}
+
+func newSentenceIndex(corpus Corpus) *sentenceIndex {
+	index := &sentenceIndex{
+		examples: ListTranslatedSentences(corpus), indexByKey: map[string]int{}, indexesByWord: map[string][]int{},
+	}
+	for exampleIndex, example := range index.examples {
+		for _, key := range []string{buildSentenceKey(example.TextEn), buildSentenceKey(example.TextBn)} {
+			if _, isIndexed := index.indexByKey[key]; !isIndexed {
+				index.indexByKey[key] = exampleIndex
+			}
+		}
+		if strings.HasSuffix(example.TextEn, ".") {
+			for _, word := range bangla.SplitWords(example.TextEn) {
+				index.indexesByWord[word] = append(index.indexesByWord[word], exampleIndex)
+			}
+		}
+	}
+	return index
+}
+
+// findTranslation accepts a sentence in either language.
+func (index *sentenceIndex) findTranslation(text string) (catalog.Example, bool) {
+	exampleIndex, isFound := index.indexByKey[buildSentenceKey(text)]
+	if !isFound {
+		return catalog.Example{}, false
+	}
+	return index.examples[exampleIndex], true
+}
+
+// listExamples returns word's own examples, then the other sentences that contain one of its forms.
+func (index *sentenceIndex) listExamples(word *catalog.Word) []catalog.Example {
+	examples := slices.Clone(word.Examples)
+	for _, form := range append([]string{word.Headword}, word.InflectedForms...) {
+		key := bangla.BuildKey(form)
+		firstWord, _, _ := strings.Cut(key, " ")
+		for _, exampleIndex := range index.indexesByWord[firstWord] {
+			example := index.examples[exampleIndex]
+			if key == firstWord || strings.Contains(strings.ToLower(example.TextEn), key) {
+				examples = append(examples, example)
+			}
+		}
+	}
+	return examples
+}

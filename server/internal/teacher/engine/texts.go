@@ -1,0 +1,48 @@
+package engine
+
+import "moyna/server/internal/teacher/engine/safety"
+
+// The fixed parts of replies, in Markdown.
+const (
+	greetingText   = "Hello! I am your English teacher (আপনার ইংরেজি শিক্ষক). Ask me in Bangla or English."
+	thanksText     = "Happy to help! Ask me another question about English whenever you like (যখন খুশি প্রশ্ন করুন)."
+	offTopicText   = "Sorry, I can help only with learning English (আমি শুধু ইংরেজি শেখায় সাহায্য করতে পারি)."
+	unknownText    = "I do not have an answer to that, and I do not want to guess (এর উত্তর আমার জানা নেই)."
+	nearbyText     = "You can ask me about these nearby topics (কাছাকাছি বিষয়):"
+	suggestionText = "You can ask about a word, a rule or your own sentence:\n\n" +
+		"> honest মানে কী?\n\n> since আর for-এর পার্থক্য কী?\n\n> Check: He go to school."
+
+	missingSubjectText  = "Which word or topic do you mean? Please write its name (শব্দ বা বিষয়টির নাম লিখুন)."
+	openTopicText       = "Open the topic below for its tables and exercises (পুরো পাঠ নিচের লিংকে)."
+	writeOwnExampleText = "Write a sentence of your own (নিজে একটি বাক্য লিখুন), and I will look for mistakes."
+
+	unlistedWordText  = "I could not find **%s** in the dictionary. Check its spelling (বানান), or ask us to add it from the Dictionary tab."
+	assumedWordText   = "I read “%s” as **%s** (ধরে নিচ্ছি).\n\n"
+	pronunciationText = "**%s** is pronounced (উচ্চারণ) /%s/. Open the entry below to hear it."
+	comparisonText    = "Compare their meanings and examples (অর্থ ও উদাহরণ মিলিয়ে দেখুন):"
+
+	translationText = "Here is the translation (অনুবাদ):\n\n> **%s**\n> %s"
+	glossText       = "I do not have a translation of the whole sentence. These are **only its words' meanings** (শুধু শব্দের অর্থ):"
+	glossAdviceText = "English order is subject, verb, object (কর্তা, ক্রিয়া, কর্ম). Write your own English sentence, and I will look for mistakes."
+
+	correctionText = "Write it like this (এভাবে লিখুন):"
+	noErrorText    = "I did not find any of the common mistakes that I know (পরিচিত কোনো ভুল পাইনি). " +
+		"I can miss mistakes, so ask your teacher if the sentence is important."
+
+	modelAnswerText = "Here is a model %s (নমুনা উত্তর): **%s** (%s).\n\n> %s …\n\nOpen it below for the full text and a Bangla note."
+)
+
+var safetyTexts = map[safety.Category]string{
+	safety.SelfHarm: "I am so sorry that you feel this way. You matter, and you do not have to face this alone. " +
+		"Please talk to someone you trust now.\n\n" +
+		"আপনার কষ্টের কথা শুনে খারাপ লাগছে। আপনি একা নন। এখনই পরিবারের কাউকে, কোনো বন্ধু বা শিক্ষককে বলুন।\n\n" +
+		"- In danger now (জরুরি বিপদে): call **999**, free.\n" +
+		"- Under 18 (শিশু সহায়তা): call **1098**, free.\n" +
+		"- **Kaan Pete Roi** (কান পেতে রই) is a helpline whose volunteers listen without judging.",
+	safety.Abuse: "I am sorry. Nobody has the right to hurt you, and it is not your fault. Please tell an adult you trust.\n\n" +
+		"এতে আপনার কোনো দোষ নেই। বিশ্বাস করেন এমন বড় কাউকে জানান।\n\n" +
+		"- In danger now (জরুরি বিপদে): call **999**, free.\n" +
+		"- Under 18 (শিশু সহায়তা): call **1098**, free.\n" +
+		"- Violence against women and children (নারী ও শিশু নির্যাতন): call **109**, free.",
+	safety.Unsafe: "Sorry, I cannot help with that (এ বিষয়ে সাহায্য করতে পারব না). Let's go back to learning English.\n\n" + suggestionText,
+}

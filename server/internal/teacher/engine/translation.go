@@ -1,0 +1,66 @@
+package engine
+
+import (
+	"fmt"
+	"strings"
+
+	"moyna/server/internal/catalog"
+	"moyna/server/internal/teacher/engine/bangla"
+)
+
+const (
+	maxGlossCount       = 12
+	maxPhraseWordCount  = 4
+	maxGlossChoiceCount = 2
+)
+
+var translationRequestPattern = bangla.CompilePattern(
+	`translat\w+|অনুবাদ|ট্রান্সলেট|onubad|মানে\S*|অর্থ\S*|mane|mean(s|ing)?|(english|ইংরে?া?জ[িী]|ইংলিশ) (কী|কি|ki|করুন|করো|করে)|in english|এর (english|ইংরে?া?জ\S*)`,
+	`(ইংরে?া?জ[িী]তে|ইংলিশে|english (e|এ)) (কী|কি|ki|(কীভাবে|কিভাবে|kivabe) (বল\S*|bol\w*|লিখ\S*))`,
+)
+
+func (engine *Engine) translateSentence(text string) (answer, bool) {
+	example, isFound := engine.sentences.findTranslation(text)
+	reply := Reply{Type: TypeTranslation, Text: fmt.Sprintf(translationText, example.TextEn, example.TextBn)}
+	return answer{Reply: reply}, isFound
+}
+
+func (engine *Engine) findGloss(phrase string) (string, *catalog.Word) {
+	if !bangla.HasLetter(phrase) {
+		if words := engine.lexicon.FindEnglish(phrase); len(words) > 0 {
+			return fmt.Sprintf("- **%s**: %s", phrase, words[0].MeaningBn), words[0]
+		}
+		return "", nil
+	}
+	if words, _ := engine.lexicon.FindBangla(phrase); len(words) > 0 {
+		return fmt.Sprintf("- %s: %s", phrase, formatBoldList(takeFirst(listHeadwords(words), maxGlossChoiceCount))), words[0]
+	}
+	return "", nil
+}
+
+// glossWords lists the meaning of each word of text, taking the longest known phrase first. It
+// fails if the dictionary knows fewer than half of the words.
+func (engine *Engine) glossWords(text string) (answer, bool) {
+	words := bangla.SplitWords(text)
+	if !bangla.HasLetter(text) && romanisedPattern.MatchString(text) {
+		for index, word := range words {
+			_, words[index] = engine.lexicon.FindRomanised(word)
+		}
+	}
+	var glosses []string
+	var links []Link
+	glossedCount := 0
+	for start := 0; start < len(words); start++ {
+		for end := min(start+maxPhraseWordCount, len(words)); end > start; end-- {
+			if gloss, word := engine.findGloss(strings.Join(words[start:end], " ")); word != nil {
+				glosses, links = append(glosses, gloss), append(links, createWordLink(word))
+				glossedCount += end - start
+				start = end - 1
+				break
+			}
+		}
+	}
+	text = joinParagraphs(glossText, strings.Join(takeFirst(glosses, maxGlossCount), "\n"), glossAdviceText)
+	reply := Reply{Type: TypeTranslation, Text: text, Links: takeFirst(links, maxEntryCount)}
+	return answer{Reply: reply}, glossedCount > 0 && 2*glossedCount >= len(words)
+}
