@@ -1,0 +1,13 @@
+/**
+ * A failed API call. `code` is the server's error code, or one of `unreachable`,
+ * `invalid_response` and `owner_changed`. `status` is undefined when no response arrived.
+ */
+export default class ApiError extends Error {
+  constructor(code, message, { status, retryAfterMs } = {}) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.status = status;
+    this.retryAfterMs = retryAfterMs;
+  }
+}

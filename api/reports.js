@@ -1,0 +1,2 @@
+export const postReport = (client, report) =>
+  client.request({ method: 'post', url: '/reports', data: report });

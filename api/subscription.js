@@ -1,0 +1,12 @@
+import { zSubscription } from './generated/schemas';
+
+export const fetchSubscription = (client) =>
+  client.request({ url: '/subscription', schema: zSubscription });
+
+export const postPurchase = (client, { store, productId, evidence }) =>
+  client.request({
+    method: 'post',
+    url: '/subscription/purchases',
+    data: { store, productId, evidence },
+    schema: zSubscription,
+  });

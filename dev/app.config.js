@@ -1,0 +1,11 @@
+const { name, slug, scheme, version, orientation, userInterfaceStyle } = require('../app.config');
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['android', 'ios', 'web'],
+};

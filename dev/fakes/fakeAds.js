@@ -1,0 +1,13 @@
+import { createSponsorAds } from '../../src/services/sponsorAds';
+
+/** `outcomes.ad` is `sponsor` to show the real campaigns, or the outcome that every ad has at once. */
+export const createFakeAds = (runtime, outcomes) => {
+  const sponsorAds = createSponsorAds(runtime);
+  const showAd = async (showSponsorAd) =>
+    outcomes.ad === 'sponsor' ? showSponsorAd() : outcomes.ad;
+  return {
+    preload: sponsorAds.preload,
+    showInterstitial: () => showAd(sponsorAds.showInterstitial),
+    showRewarded: () => showAd(sponsorAds.showRewarded),
+  };
+};

@@ -1,0 +1,112 @@
+import path from 'node:path';
+
+import { createI18n } from '../../src/i18n/createI18n';
+import { buildStoredRows } from '../fakes/storedState';
+
+const APP_ORIGIN = 'http://localhost:8081';
+const API_ORIGIN = 'http://localhost:8080';
+const EXPORT_DIRECTORY = path.join(__dirname, '../dist');
+const SETTLE_MS = 700;
+
+const writeRows = (rows) =>
+  new Promise((resolve) => {
+    const request = indexedDB.open('keyval-store');
+    request.onupgradeneeded = () => request.result.createObjectStore('keyval');
+    request.onsuccess = () => {
+      const transaction = request.result.transaction('keyval', 'readwrite');
+      rows.forEach(([key, value]) => transaction.objectStore('keyval').put(value, key));
+      transaction.oncomplete = () => resolve(request.result.close());
+    };
+  });
+
+// A browser has no system font scale, so each text element is enlarged in place.
+const scaleText = (scale) => {
+  const elements = [
+    ...document.querySelectorAll('[dir=auto]:not([data-scaled]):not([aria-hidden])'),
+  ];
+  const sizes = elements.map((element) =>
+    ['fontSize', 'lineHeight'].map(
+      (name) => `${parseFloat(getComputedStyle(element)[name]) * scale}px`,
+    ),
+  );
+  elements.forEach((element, index) => {
+    [element.style.fontSize, element.style.lineHeight] = sizes[index];
+    element.dataset.scaled = 'true';
+  });
+};
+
+/** Opens the exported preview in a new browser context and returns the actions that flows use. */
+export const openPreview = async ({ browser, api, apiPort, variant, outputDirectory }) => {
+  const { language, theme, viewport, textScale } = variant;
+  const context = await browser.newContext({ viewport, deviceScaleFactor: 2, colorScheme: theme });
+  const page = await context.newPage();
+  const t = createI18n().getFixedT(language);
+  const network = { state: 'online' };
+  page.setDefaultTimeout(20_000);
+  page.on('pageerror', (error) => console.error(`page error: ${error.stack}`));
+
+  await page.routeWebSocket(/league/, () => {});
+  await page.route(`${APP_ORIGIN}/**`, (route) => {
+    const { pathname } = new URL(route.request().url());
+    if (pathname === '/blank') return route.fulfill({ body: '', contentType: 'text/html' });
+    return route
+      .fulfill({
+        path: path.join(
+          EXPORT_DIRECTORY,
+          pathname === '/' ? 'index.html' : decodeURIComponent(pathname),
+        ),
+      })
+      .catch(() => route.abort());
+  });
+  await page.route(`${API_ORIGIN}/**`, (route) => {
+    if (network.state === 'stalled') return undefined;
+    if (network.state === 'offline') return route.abort();
+    if (network.state === 'failing')
+      return route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
+    return route.continue({
+      url: route.request().url().replace(API_ORIGIN, `http://127.0.0.1:${apiPort}`),
+    });
+  });
+
+  const findControl = (name) =>
+    page
+      .locator(':is([role=button], [role=radio], [role=tab]):not([aria-hidden=true] *)')
+      .and(
+        page
+          .getByLabel(name, { exact: true })
+          .or(page.locator('*', { has: page.getByText(name, { exact: true }) }))
+          .or(page.getByText(name, { exact: true })),
+      )
+      .last();
+
+  return {
+    page,
+    t,
+    api,
+    /** Starts the app with `slices` as its stored state. */
+    launch: async (slices = {}) => {
+      const settings = { uiLanguage: language, ...slices.settings };
+      await page.goto(`${APP_ORIGIN}/blank`);
+      await page.evaluate(writeRows, await buildStoredRows({ ...slices, settings }));
+      await page.goto(APP_ORIGIN);
+    },
+    /** `state` is `online`, `offline`, `stalled` or `failing`. */
+    setNetwork: async (state) => {
+      network.state = state;
+      await context.setOffline(state === 'offline');
+    },
+    press: (name) => findControl(name).click(),
+    pressKey: (key, options) => findControl(t(key, options)).click(),
+    type: (key, text) =>
+      page
+        .getByRole('textbox', { name: t(key) })
+        .last()
+        .fill(text),
+    waitForText: (text) => page.getByText(text).last().waitFor(),
+    capture: async (name) => {
+      await page.waitForTimeout(SETTLE_MS);
+      if (textScale) await page.evaluate(scaleText, textScale);
+      await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });
+    },
+  };
+};

@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import App from './App';
+import { createBillingStore } from './src/services/billingStore';
+import { createCrashReporter } from './src/services/crashReporter';
+import { createDeviceServices } from './src/services/deviceServices';
+import { createSponsorAds } from './src/services/sponsorAds';
+
+const { apiUrl, subscriptionProductId } = Constants.expoConfig.extra;
+
+const services = {
+  ...createDeviceServices(),
+  apiUrl,
+  createAds: createSponsorAds,
+  billingStore: createBillingStore(subscriptionProductId),
+  crashReporter: createCrashReporter(),
+};
+
+const Root = () => <App services={services} />;
+
+registerRootComponent(Root);

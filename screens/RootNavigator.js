@@ -1,0 +1,79 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { useRuntime } from '../src/runtime/RuntimeContext';
+import { useTheme } from '../src/ui/theme';
+import { useToast } from '../src/ui/ToastProvider';
+import AdModal from './ads/AdModal';
+import { ACCOUNT_SCREENS, MAIN_SCREENS, ONBOARDING_SCREENS, SHEET_SCREENS } from './routes';
+
+const Stack = createStackNavigator();
+
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const SHEET_OPTIONS = { presentation: 'transparentModal', animation: 'none' };
+
+const renderScreens = (screens) =>
+  Object.entries(screens).map(([name, component]) => (
+    <Stack.Screen key={name} name={name} component={component} />
+  ));
+
+/** Reopens the session that was on screen when the app was killed. */
+const buildInitialState = ({ sessions: { openKind } }) =>
+  openKind
+    ? { routes: [{ name: 'Tabs' }, { name: 'Player', params: { kind: openKind } }] }
+    : undefined;
+
+const RootNavigator = () => {
+  const { t } = useTranslation();
+  const { store, services, readAloud } = useRuntime();
+  const { colors, isDark, isMotionReduced } = useTheme();
+  const showToast = useToast();
+  const navigationRef = useNavigationContainerRef();
+  const isOnboarded = useSelector((state) => state.device.isOnboarded);
+  const hasSaveFailed = useSelector((state) => state.environment.hasSaveFailed);
+  const [initialState] = useState(() => buildInitialState(store.getState()));
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+
+  useEffect(() => {
+    if (hasSaveFailed) showToast(t('errors.storageFull'));
+  }, [hasSaveFailed, showToast, t]);
+
+  const handleStateChange = () => {
+    const routeName = navigationRef.getCurrentRoute()?.name;
+    services.crashReporter.logScreen(routeName);
+    // The player starts its own audio as it opens.
+    if (routeName !== 'Player') readAloud.stop();
+  };
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={initialState}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      onReady={hideAsync}
+      onStateChange={handleStateChange}
+    >
+      <Stack.Navigator
+        screenOptions={isMotionReduced ? { ...STACK_OPTIONS, animation: 'fade' } : STACK_OPTIONS}
+      >
+        {renderScreens(isOnboarded ? MAIN_SCREENS : ONBOARDING_SCREENS)}
+        <Stack.Group navigationKey={String(isOnboarded)}>
+          {renderScreens(ACCOUNT_SCREENS)}
+        </Stack.Group>
+        <Stack.Group screenOptions={SHEET_OPTIONS}>{renderScreens(SHEET_SCREENS)}</Stack.Group>
+      </Stack.Navigator>
+      <AdModal onNavigate={(route) => navigationRef.navigate(...route)} />
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

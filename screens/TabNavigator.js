@@ -1,0 +1,51 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useSelector } from 'react-redux';
+
+import TabBar from '../src/navigation/TabBar';
+import { useReminder } from '../src/reminder/useReminder';
+import UnitMapScreen from './course/UnitMapScreen';
+import DictionaryScreen from './dictionary/DictionaryScreen';
+import HomeScreen from './home/HomeScreen';
+import LeagueScreen from './league/LeagueScreen';
+import NewBadgeModal from './profile/NewBadgeModal';
+import ProfileScreen from './profile/ProfileScreen';
+
+const Tab = createBottomTabNavigator();
+
+const renderTabBar = (props) => <TabBar {...props} />;
+
+/** Returns to sign-in once per expiry, and only from a tab, so that no lesson is interrupted. */
+const useSessionExpiryPrompt = (navigation, isFocused) => {
+  const isSessionExpired = useSelector((state) => state.device.isSessionExpired);
+  const hasPrompted = useRef(false);
+
+  useEffect(() => {
+    if (!isSessionExpired) hasPrompted.current = false;
+    if (!isSessionExpired || !isFocused || hasPrompted.current) return;
+    hasPrompted.current = true;
+    navigation.navigate('SignIn');
+  }, [isSessionExpired, isFocused, navigation]);
+};
+
+const TabNavigator = ({ navigation }) => {
+  const isFocused = useIsFocused();
+  useSessionExpiryPrompt(navigation, isFocused);
+  useReminder(navigation);
+
+  return (
+    <>
+      <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Learn" component={UnitMapScreen} />
+        <Tab.Screen name="Dictionary" component={DictionaryScreen} />
+        <Tab.Screen name="League" component={LeagueScreen} />
+        <Tab.Screen name="Profile" component={ProfileScreen} />
+      </Tab.Navigator>
+      {isFocused && <NewBadgeModal />}
+    </>
+  );
+};
+
+export default TabNavigator;

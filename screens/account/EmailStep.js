@@ -1,0 +1,72 @@
+import { useMutation } from '@tanstack/react-query';
+import { useSelector } from 'react-redux';
+
+import { requestSignInCode } from '../../api/account';
+import ApiError from '../../api/ApiError';
+import { isValidEmail, normaliseEmail } from '../../src/account/inputRules';
+import { useLocale } from '../../src/i18n/useLocale';
+import { useRuntime } from '../../src/runtime/RuntimeContext';
+import AppText from '../../src/ui/AppText';
+import Button from '../../src/ui/Button';
+import Header from '../../src/ui/Header';
+import MascotBubble from '../../src/ui/MascotBubble';
+import Notice from '../../src/ui/Notice';
+import Screen from '../../src/ui/Screen';
+import TextField from '../../src/ui/TextField';
+import LegalLinks from '../settings/LegalLinks';
+
+const EmailStep = ({ email, onChangeEmail, onCodeSent }) => {
+  const { t, describeError } = useLocale();
+  const { publicClient } = useRuntime();
+  const isSessionExpired = useSelector((state) => state.device.isSessionExpired);
+  const { mutate, reset, error, isPending } = useMutation({
+    mutationFn: async (address) => {
+      if (!isValidEmail(address)) throw new ApiError('invalid_email', 'email is not an address');
+      await requestSignInCode(publicClient, address);
+    },
+    onSuccess: onCodeSent,
+  });
+  const handleSubmit = () => mutate(normaliseEmail(email));
+
+  const handleChangeText = (text) => {
+    reset();
+    onChangeEmail(text);
+  };
+
+  return (
+    <Screen
+      gap={16}
+      header={<Header title={t('account.signInTitle')} />}
+      footer={
+        <Button
+          label={t('account.sendCode')}
+          isBusy={isPending}
+          isDisabled={!email.trim()}
+          onPress={handleSubmit}
+        />
+      }
+    >
+      {isSessionExpired && <Notice message={t('account.sessionExpired')} />}
+      <MascotBubble>
+        <AppText>{t('account.emailPrompt')}</AppText>
+      </MascotBubble>
+      <TextField
+        label={t('account.email')}
+        placeholder="name@example.com"
+        value={email}
+        error={error && describeError(error)}
+        autoFocus
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onChangeText={handleChangeText}
+        onSubmitEditing={handleSubmit}
+      />
+      <LegalLinks />
+    </Screen>
+  );
+};
+
+export default EmailStep;

@@ -1,0 +1,135 @@
+import { useSyncExternalStore } from 'react';
+import { Image, Linking, Modal, StyleSheet } from 'react-native';
+
+import { useLocale } from '../../src/i18n/useLocale';
+import { FEATURES } from '../../src/navigation/features';
+import { useRuntime } from '../../src/runtime/RuntimeContext';
+import AppText from '../../src/ui/AppText';
+import Button from '../../src/ui/Button';
+import Column from '../../src/ui/Column';
+import IconButton from '../../src/ui/IconButton';
+import IconTile from '../../src/ui/IconTile';
+import Mascot from '../../src/ui/Mascot';
+import ProgressBar from '../../src/ui/ProgressBar';
+import Row from '../../src/ui/Row';
+import Screen from '../../src/ui/Screen';
+import Tag from '../../src/ui/Tag';
+import { SCREEN_MARGIN } from '../../src/ui/theme';
+import { useElapsedSeconds } from '../../src/ui/useElapsedSeconds';
+
+const REQUIRED_SECONDS = { interstitial: 5, rewarded: 15 };
+
+const AdArtwork = ({ campaign: { imageUri, feature } }) => {
+  if (imageUri)
+    return (
+      <Image aria-hidden source={{ uri: imageUri }} resizeMode="contain" style={styles.image} />
+    );
+  return (
+    <Row gap={0} style={styles.artwork}>
+      <Mascot pose="wave" size={176} hasDisc />
+      {FEATURES[feature] && (
+        <IconTile icon={FEATURES[feature].icon} color={FEATURES[feature].color} size={72} />
+      )}
+    </Row>
+  );
+};
+
+const AdContent = ({ campaign, format, onClose, onNavigate }) => {
+  const { t, getLocalisedField } = useLocale();
+  const elapsedSeconds = useElapsedSeconds();
+  const remainingSeconds = Math.max(0, REQUIRED_SECONDS[format] - elapsedSeconds);
+  const isRewarded = format === 'rewarded';
+  const isCompleted = remainingSeconds === 0;
+  const isClosable = isRewarded || isCompleted;
+  // A rewarded ad is shown inside a lesson, which a link to another feature would leave.
+  const featureRoute = isRewarded ? undefined : FEATURES[campaign.feature]?.route;
+  const hasLink = campaign.linkUrl?.startsWith('https://');
+
+  const handleClose = () => isClosable && onClose({ isCompleted, isClicked: false });
+
+  const handleAction = () => {
+    onClose({ isCompleted, isClicked: true });
+    if (hasLink) Linking.openURL(campaign.linkUrl).catch(() => {});
+    else onNavigate(featureRoute);
+  };
+
+  const header = (
+    <Row style={styles.header}>
+      <Tag label={t('ads.label')} fill="highlight" color="onHighlight" />
+      <AppText variant="caption" color="textSecondary" style={styles.sponsor}>
+        {campaign.sponsorName}
+      </AppText>
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        isDisabled={!isClosable}
+        onPress={handleClose}
+      />
+    </Row>
+  );
+
+  const footer = isCompleted ? (
+    <>
+      {(hasLink || featureRoute) && (
+        <Button
+          tone="highlight"
+          label={getLocalisedField(campaign, 'action')}
+          onPress={handleAction}
+        />
+      )}
+      <Button
+        tone={isRewarded ? 'primary' : 'plain'}
+        label={t(isRewarded ? 'ads.claimHeart' : 'common.continue')}
+        onPress={handleClose}
+      />
+    </>
+  ) : (
+    <>
+      <AppText variant="captionBold" color="textSecondary" isCentered>
+        {t(`ads.countdown.${format}`, { count: remainingSeconds })}
+      </AppText>
+      <ProgressBar
+        progress={elapsedSeconds / REQUIRED_SECONDS[format]}
+        label={t('ads.label')}
+        color="goalProgress"
+      />
+    </>
+  );
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={handleClose}
+    >
+      <Screen header={header} footer={footer}>
+        <Column gap={12} isCentered style={styles.body}>
+          <AdArtwork campaign={campaign} />
+          <AppText role="heading" variant="title" isCentered>
+            {getLocalisedField(campaign, 'title')}
+          </AppText>
+          <AppText color="textSecondary" isCentered>
+            {getLocalisedField(campaign, 'body')}
+          </AppText>
+        </Column>
+      </Screen>
+    </Modal>
+  );
+};
+
+const AdModal = ({ onNavigate }) => {
+  const { visibleAd } = useRuntime();
+  const ad = useSyncExternalStore(visibleAd.subscribe, visibleAd.getValue);
+  return ad && <AdContent {...ad} onNavigate={onNavigate} />;
+};
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: SCREEN_MARGIN, paddingRight: 4, paddingVertical: 4 },
+  sponsor: { flex: 1 },
+  body: { flexGrow: 1, justifyContent: 'center' },
+  artwork: { alignItems: 'flex-end' },
+  image: { width: '100%', aspectRatio: 1, borderRadius: 18 },
+});
+
+export default AdModal;

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { recordSearch } from '../../src/store/dictionarySlice';
+import AppText from '../../src/ui/AppText';
+import Button from '../../src/ui/Button';
+import ItemList from '../../src/ui/ItemList';
+import MessageView from '../../src/ui/MessageView';
+import TextButton from '../../src/ui/TextButton';
+import WordRow from './WordRow';
+
+const RESULT_LIMIT = 30;
+const APPROXIMATE_MATCH_TYPES = ['inflected', 'misspelt', 'romanised'];
+
+const SearchResultList = ({ index, query: typedQuery }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const listRef = useRef(null);
+  const query = useDeferredValue(typedQuery);
+  const { entries, hasExactMatch, matchType, assumedBangla, assumedHeadword } = useMemo(
+    () => index.search(query, { limit: RESULT_LIMIT }),
+    [index, query],
+  );
+  const handleOpen = useCallback(() => dispatch(recordSearch(query)), [dispatch, query]);
+  const handleRequest = () => navigation.navigate('WordRequest', { word: query });
+
+  useEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  const header = entries.length > 0 && (
+    <>
+      {APPROXIMATE_MATCH_TYPES.includes(matchType) && (
+        <AppText variant="caption" color="textSecondary">
+          {t(`dictionary.matches.${matchType}`, {
+            word:
+              matchType === 'romanised' ? assumedBangla : (assumedHeadword ?? entries[0].headword),
+          })}
+        </AppText>
+      )}
+      {!hasExactMatch && (
+        <TextButton
+          icon="add-circle-outline"
+          label={t('dictionary.askToAdd')}
+          style={{ alignSelf: 'flex-start' }}
+          onPress={handleRequest}
+        />
+      )}
+    </>
+  );
+
+  const emptyView = (
+    <MessageView
+      title={t('dictionary.noResults', { query })}
+      message={t('dictionary.noResultsHint')}
+    >
+      <Button label={t('dictionary.askToAdd')} onPress={handleRequest} />
+    </MessageView>
+  );
+
+  return (
+    <ItemList
+      ref={listRef}
+      data={entries}
+      renderItem={({ item }) => (
+        <WordRow entry={item} highlight={assumedBangla ?? query} onOpen={handleOpen} />
+      )}
+      ListHeaderComponent={header || null}
+      ListEmptyComponent={emptyView}
+    />
+  );
+};
+
+export default SearchResultList;

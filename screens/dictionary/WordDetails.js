@@ -1,0 +1,127 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../src/ui/AppText';
+import Card from '../../src/ui/Card';
+import Column from '../../src/ui/Column';
+import Row from '../../src/ui/Row';
+import SectionTitle from '../../src/ui/SectionTitle';
+import SpeakerButton from '../../src/ui/SpeakerButton';
+import Tag from '../../src/ui/Tag';
+import TappableWords from '../../src/ui/TappableWords';
+
+const LONG_HEADWORD_LENGTH = 11;
+// A list of inflected forms is recognised by its length.
+const FORM_LABELS_BY_COUNT = {
+  2: ['Comparative', 'Superlative'],
+  4: ['He / she / it', 'Past', 'Past participle', '-ing form'],
+};
+
+const getFormLabels = ({ pos, inflectedForms }) => {
+  if (pos === 'noun') return inflectedForms.map(() => 'Plural');
+  const isLabelled = ['verb', 'phrasal verb', 'idiom', 'adjective', 'adverb'].includes(pos);
+  return (isLabelled && FORM_LABELS_BY_COUNT[inflectedForms.length]) || [];
+};
+
+const WordDetails = ({ word }) => {
+  const { t } = useTranslation();
+  const {
+    headword,
+    ipa,
+    pos,
+    cefr,
+    meaningBn,
+    examples,
+    inflectedForms,
+    americanSpelling,
+    audioUrl,
+  } = word;
+  const boldWords = [headword, ...inflectedForms].join(' ').toLowerCase().split(' ');
+  const formLabels = getFormLabels(word);
+
+  return (
+    <>
+      <Card color="banner" style={styles.banner}>
+        <Row>
+          <Column isFilling>
+            <AppText
+              role="heading"
+              variant="display"
+              color="onBanner"
+              style={headword.length > LONG_HEADWORD_LENGTH && styles.longHeadword}
+            >
+              {headword}
+            </AppText>
+            <AppText variant="phonetic" color="onBannerSecondary">{`/${ipa}/`}</AppText>
+          </Column>
+          <SpeakerButton
+            text={headword}
+            audioUrl={audioUrl}
+            size={56}
+            fill="highlight"
+            color="onHighlight"
+          />
+        </Row>
+        <Row isWrapping gap={6}>
+          {[
+            cefr,
+            t(`partsOfSpeech.${pos}`),
+            americanSpelling && t('dictionary.americanSpelling', { americanSpelling }),
+          ]
+            .filter(Boolean)
+            .map((label) => (
+              <Tag key={label} label={label} fill="mascotDisc" color="banner" />
+            ))}
+        </Row>
+      </Card>
+      <Card color="card" style={styles.row}>
+        <Column isFilling>
+          <AppText variant="captionBold" color="accent">
+            {t('dictionary.meaning')}
+          </AppText>
+          {meaningBn.split(/; ?/).map((sense) => (
+            <AppText key={sense} variant="heading">
+              {sense}
+            </AppText>
+          ))}
+        </Column>
+        <SpeakerButton text={meaningBn} fill={null} label={t('dictionary.readMeaning')} />
+      </Card>
+      <SectionTitle title={t('dictionary.examples')} />
+      {examples.map(({ textEn, textBn }) => (
+        <Card key={textEn} style={styles.row}>
+          <Column isFilling>
+            <AppText style={styles.example}>
+              <TappableWords text={textEn} boldWords={boldWords} />
+            </AppText>
+            <AppText color="textSecondary">{textBn}</AppText>
+          </Column>
+          <SpeakerButton text={textEn} fill={null} />
+        </Card>
+      ))}
+      {inflectedForms.length > 0 && <SectionTitle title={t('dictionary.forms')} />}
+      <Row isWrapping>
+        {inflectedForms.map((form, index) => (
+          <Card key={index} style={styles.form}>
+            {Boolean(formLabels[index]) && (
+              <AppText variant="caption" color="textSecondary">
+                {formLabels[index]}
+              </AppText>
+            )}
+            <AppText variant="label">{form}</AppText>
+          </Card>
+        ))}
+      </Row>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: { padding: 18, borderRadius: 22 },
+  longHeadword: { fontSize: 22, lineHeight: 32 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingVertical: 10, paddingRight: 4 },
+  example: { fontSize: 16 },
+  form: { flexGrow: 1, minWidth: '40%', alignItems: 'center', gap: 0, padding: 8 },
+});
+
+export default WordDetails;

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { useChunks, useDictionary } from '../../src/content/contentQueries';
+import { useRuntime } from '../../src/runtime/RuntimeContext';
+import BookmarkButton from '../../src/ui/BookmarkButton';
+import ContentGate from '../../src/ui/ContentGate';
+import Header from '../../src/ui/Header';
+import IconButton from '../../src/ui/IconButton';
+import MessageView from '../../src/ui/MessageView';
+import ReportButton from '../../src/ui/ReportButton';
+import Screen from '../../src/ui/Screen';
+import SectionTitle from '../../src/ui/SectionTitle';
+import DictionaryGate from './DictionaryGate';
+import WordDetails from './WordDetails';
+import WordRow from './WordRow';
+
+const formatForSharing = ({ headword, pos, meaningBn, examples: [example] }) =>
+  `${headword} (${pos}): ${meaningBn}\n${example.textEn}\n${example.textBn}\n\nMoyna`;
+
+const WordEntryScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const { wordId } = route.params;
+  const { sharing } = useRuntime().services;
+  const { data: index } = useDictionary();
+  const entry = index?.findById(wordId);
+  const chunkQuery = useChunks(entry ? [entry.chunkId] : []);
+  // A Word of the Day is stored whole, so it opens before the dictionary is downloaded.
+  const dailyWord = useSelector(
+    (state) => state.dailyWords.find(({ word }) => word.id === wordId)?.word,
+  );
+  const word = chunkQuery.data?.find(({ id }) => id === wordId) ?? dailyWord;
+
+  if (!word) {
+    const missingView = (
+      <MessageView title={t('content.emptyTitle')} message={t('content.emptyMessage')} />
+    );
+    return (
+      <Screen header={<Header />}>
+        <DictionaryGate>
+          {() => <ContentGate query={chunkQuery}>{() => missingView}</ContentGate>}
+        </DictionaryGate>
+      </Screen>
+    );
+  }
+
+  const otherEntries =
+    index
+      ?.findByHeadword(word.headword)
+      .filter(({ id, headword }) => id !== wordId && headword === word.headword) ?? [];
+  const header = (
+    <Header>
+      <ReportButton targetType="word" targetId={wordId} color="text" />
+      <IconButton
+        icon="share-social-outline"
+        label={t('common.share')}
+        onPress={() => sharing.shareText(formatForSharing(word))}
+      />
+      <BookmarkButton targetType="word" targetId={wordId} />
+    </Header>
+  );
+
+  return (
+    <Screen header={header}>
+      <WordDetails word={word} />
+      {otherEntries.length > 0 && <SectionTitle title={t('dictionary.otherUses')} />}
+      {otherEntries.map((otherEntry) => (
+        <WordRow key={otherEntry.id} entry={otherEntry} />
+      ))}
+    </Screen>
+  );
+};
+
+export default WordEntryScreen;

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../src/ui/AppText';
+import Card from '../../src/ui/Card';
+import Column from '../../src/ui/Column';
+import FlatPressable from '../../src/ui/FlatPressable';
+import Row from '../../src/ui/Row';
+import SpeakerButton from '../../src/ui/SpeakerButton';
+import Tag from '../../src/ui/Tag';
+
+// Whole words are made bold, because a style change inside a Bangla word can break its conjuncts.
+const renderMeaning = (meaningBn, highlight) =>
+  highlight
+    ? meaningBn.split(/([ ,;]+)/).map((part, index) =>
+        part.startsWith(highlight) ? (
+          <AppText key={index} variant="label">
+            {part}
+          </AppText>
+        ) : (
+          part
+        ),
+      )
+    : meaningBn;
+
+const WordRow = ({ entry: { id, headword, pos, cefr, meaningBn }, highlight, onOpen }) => {
+  const navigation = useNavigation();
+
+  const handlePress = () => {
+    navigation.push('WordEntry', { wordId: id });
+    onOpen?.();
+  };
+
+  return (
+    <Card color="card" style={styles.card}>
+      <FlatPressable
+        testID="word-row"
+        aria-label={`${headword}, ${pos}, ${meaningBn}`}
+        style={styles.word}
+        onPress={handlePress}
+      >
+        <Column isFilling>
+          <Row isWrapping style={styles.title}>
+            <AppText variant="headword" color="primary">
+              {headword}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {pos}
+            </AppText>
+          </Row>
+          <AppText numberOfLines={2}>{renderMeaning(meaningBn, highlight)}</AppText>
+        </Column>
+        <Tag label={cefr} />
+      </FlatPressable>
+      <SpeakerButton text={headword} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 8, paddingRight: 8 },
+  word: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { rowGap: 0 },
+});
+
+export default memo(WordRow);

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { buildUnitChunkId, OUTLINE_CHUNK_ID } from '../../src/content/chunkIds';
+import { useChunk } from '../../src/content/contentQueries';
+import { buildLessonPlan, buildUnitTestPlan } from '../../src/exercises/coursePlans';
+import { useLocale } from '../../src/i18n/useLocale';
+import { useStartSession } from '../../src/navigation/useStartSession';
+import { findNextLesson } from '../../src/progress/course';
+import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { selectCurrentUnitId, selectResults } from '../../src/store/progressSelectors';
+import { selectSession } from '../../src/store/sessionsSlice';
+import AppText from '../../src/ui/AppText';
+import Button from '../../src/ui/Button';
+import Card from '../../src/ui/Card';
+import Column from '../../src/ui/Column';
+import Mascot from '../../src/ui/Mascot';
+import SegmentBar from '../../src/ui/SegmentBar';
+import { useTheme } from '../../src/ui/theme';
+import { useToast } from '../../src/ui/ToastProvider';
+
+const ContinueCard = () => {
+  const { t, getLocalisedField, describeError } = useLocale();
+  const { colors } = useTheme();
+  const { content } = useRuntime();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const startSession = useStartSession();
+  const results = useSelector(selectResults);
+  const unitId = useSelector(selectCurrentUnitId);
+  const unfinishedLessonId = useSelector((state) => selectSession(state, 'lesson')?.sourceId);
+  const { data: outline } = useChunk(OUTLINE_CHUNK_ID);
+  const unit = outline?.find(({ id }) => id === unitId);
+  const lesson =
+    unit &&
+    (unit.lessons.find(({ id }) => id === unfinishedLessonId) ?? findNextLesson(results, unit));
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: async () => {
+      const [fullUnit] = await content.readChunk(buildUnitChunkId(unitId));
+      return lesson
+        ? buildLessonPlan(
+            fullUnit,
+            fullUnit.lessons.find(({ id }) => id === lesson.id),
+          )
+        : buildUnitTestPlan(fullUnit);
+    },
+    onSuccess: startSession,
+    onError: (error) => showToast(describeError(error)),
+  });
+
+  const isCourseComplete = Boolean(outline?.length) && !unit;
+  const unitCaption = lesson
+    ? t('home.nextLesson', { unit: unitId, lesson: lesson.order })
+    : t('home.nextTest', { unit: unitId });
+  const fallbackTitle = isCourseComplete ? t('home.courseComplete') : t('onboarding.tagline');
+
+  return (
+    <Card color="banner" style={styles.card}>
+      <View style={[styles.disc, { backgroundColor: colors.steel }]} />
+      <View style={styles.mascot}>
+        <Mascot pose={isCourseComplete ? 'cheer' : 'wave'} size={96} hasDisc={false} />
+      </View>
+      <Column gap={4} style={styles.text}>
+        {unit && (
+          <AppText variant="caption" color="onBannerSecondary">
+            {unitCaption}
+          </AppText>
+        )}
+        <AppText variant="heading" color="onBanner" style={styles.title}>
+          {unit ? getLocalisedField(unit, 'title') : fallbackTitle}
+        </AppText>
+        {unit && (
+          <SegmentBar
+            segmentCount={unit.lessons.length}
+            filledCount={unit.lessons.filter(({ id }) => results[id]).length}
+            color="highlight"
+            trackColor="bannerRaised"
+          />
+        )}
+      </Column>
+      <Button
+        tone="highlight"
+        label={t(isCourseComplete ? 'home.revise' : 'common.continue')}
+        isBusy={isPending}
+        onPress={() => (unit ? mutate() : navigation.navigate('Learn'))}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: 14, padding: 16, borderWidth: 0, borderRadius: 22, overflow: 'hidden' },
+  disc: { position: 'absolute', top: -40, right: -44, width: 170, height: 170, borderRadius: 85 },
+  mascot: { position: 'absolute', top: 6, right: 8 },
+  text: { minHeight: 76, marginRight: 116, justifyContent: 'space-between' },
+  title: { fontSize: 20, lineHeight: 30 },
+});
+
+export default ContinueCard;

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { selectNowMs } from '../../src/store/environmentSlice';
+import AppText from '../../src/ui/AppText';
+import Card from '../../src/ui/Card';
+import Icon from '../../src/ui/Icon';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/dhakaTime';
+
+const UNITS = [
+  ['days', DAY_MS],
+  ['hours', HOUR_MS],
+  ['minutes', MINUTE_MS],
+];
+
+const TimeLeftTag = ({ endsAt }) => {
+  const { t } = useTranslation();
+  const remainingMs = Math.max(MINUTE_MS, Date.parse(endsAt) - useSelector(selectNowMs));
+  const [unit, unitMs] = UNITS.find(([, durationMs]) => remainingMs >= durationMs);
+  return (
+    <Card style={styles.tag}>
+      <Icon name="time" size={18} color="accent" />
+      <AppText variant="captionBold" maxFontSizeMultiplier={1.2}>
+        {t(`league.timeLeft.${unit}`, { count: Math.floor(remainingMs / unitMs) })}
+      </AppText>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 4,
+    paddingHorizontal: 8,
+  },
+});
+
+export default TimeLeftTag;

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EMPTY_GAP_OPTION } from '../../src/exercises/checkAnswer';
+import AppText from '../../src/ui/AppText';
+import Column from '../../src/ui/Column';
+import RaisedPressable, { TONES } from '../../src/ui/RaisedPressable';
+import Row from '../../src/ui/Row';
+import { splitIntoGroups } from '../../utils/arrays';
+import { useSpeakOption } from './useSpeakOption';
+
+const MAX_GRID_OPTION_LENGTH = 12;
+
+const ChoiceInput = ({ exercise, response, answer, onChange }) => {
+  const { t } = useTranslation();
+  const speakOption = useSpeakOption();
+  const { type, options, emojis } = exercise;
+  const isGrid =
+    options.length === 4 &&
+    (Boolean(emojis) || options.every(({ length }) => length <= MAX_GRID_OPTION_LENGTH));
+
+  const getTone = (option) => {
+    if (!answer) return option === response ? 'selected' : 'plain';
+    if (exercise.answer.includes(option)) return 'correct';
+    return option === response ? 'wrong' : 'plain';
+  };
+
+  const handlePress = (option) => {
+    onChange(option);
+    // Speaking the transcripts would replace listening with comparing.
+    if (type !== 'listen') speakOption(option);
+  };
+
+  const renderOption = (option) => (
+    <RaisedPressable
+      key={option}
+      role="radio"
+      aria-checked={option === response}
+      disabled={Boolean(answer)}
+      tone={getTone(option)}
+      style={[styles.option, emojis && styles.pictureOption]}
+      onPress={() => handlePress(option)}
+    >
+      {emojis && (
+        <AppText variant="emoji" aria-hidden>
+          {emojis[options.indexOf(option)]}
+        </AppText>
+      )}
+      <AppText
+        variant={emojis ? 'headword' : 'prompt'}
+        color={TONES[getTone(option)].content}
+        isCentered
+      >
+        {option === EMPTY_GAP_OPTION ? t('player.noWord') : option}
+      </AppText>
+    </RaisedPressable>
+  );
+
+  return (
+    <Column role="radiogroup" gap={10}>
+      {splitIntoGroups(options, isGrid ? 2 : 1).map((row) => (
+        <Row key={row[0]} gap={10} style={styles.row}>
+          {row.map(renderOption)}
+        </Row>
+      ))}
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  option: { flex: 1, minHeight: 58, alignItems: 'center', padding: 10 },
+  pictureOption: { minHeight: 168, gap: 12 },
+});
+
+export default ChoiceInput;

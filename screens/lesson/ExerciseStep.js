@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { getInputMode } from '../../src/exercises/checkAnswer';
+import { SESSION_RULES } from '../../src/exercises/session';
+import { submitAnswer } from '../../src/store/sessionThunks';
+import Button from '../../src/ui/Button';
+import Screen from '../../src/ui/Screen';
+import TextButton from '../../src/ui/TextButton';
+import { useForegroundStopwatch } from '../../src/ui/useForegroundStopwatch';
+import { useSoundEffect } from '../../src/ui/useSoundEffect';
+import ChoiceInput from './ChoiceInput';
+import DialogueButton from './DialogueButton';
+import ExercisePrompt from './ExercisePrompt';
+import FeedbackPanel from './FeedbackPanel';
+import PairInput from './PairInput';
+import TileInput from './TileInput';
+import TypingInput from './TypingInput';
+
+const INPUTS = { choice: ChoiceInput, tiles: TileInput, typing: TypingInput, pairs: PairInput };
+
+/** One exercise, from its prompt to its feedback. `onSubmit` runs on every Check, also without hearts. */
+const ExerciseStep = ({ session, isListeningOff, onListeningOff, onSubmit, onContinue }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const playEffect = useSoundEffect();
+  const getElapsedMs = useForegroundStopwatch();
+  const { kind, exerciseIndex, dialogue } = session;
+  const exercise = session.exercises[exerciseIndex];
+  const { isFeedbackDeferred } = SESSION_RULES[kind];
+  const answer = isFeedbackDeferred ? undefined : session.answers[exerciseIndex];
+  const [response, setResponse] = useState(answer?.response ?? '');
+  const Input = INPUTS[getInputMode(exercise)];
+
+  const handleSubmit = (submittedResponse) => {
+    Keyboard.dismiss();
+    onSubmit();
+    const recordedAnswer = dispatch(
+      submitAnswer({
+        kind,
+        exerciseIndex,
+        response: submittedResponse,
+        durationMs: getElapsedMs(),
+      }),
+    );
+    if (isFeedbackDeferred) onContinue();
+    else if (recordedAnswer) playEffect(recordedAnswer.isCorrect ? 'correct' : 'wrong');
+  };
+
+  const footer = (
+    <>
+      {isFeedbackDeferred && (
+        <TextButton
+          label={t('exams.skip')}
+          color="textSecondary"
+          onPress={() => handleSubmit('')}
+        />
+      )}
+      <Button
+        label={t(isFeedbackDeferred ? 'common.next' : 'player.check')}
+        isDisabled={String(response).trim() === ''}
+        onPress={() => handleSubmit(response)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      hasTopInset={false}
+      gap={16}
+      footer={footer}
+      panel={
+        answer && (
+          <FeedbackPanel
+            exercise={exercise}
+            answer={answer}
+            isReportable={Boolean(exercise.chunkId)}
+            onContinue={onContinue}
+          />
+        )
+      }
+    >
+      <ExercisePrompt
+        exercise={exercise}
+        response={response}
+        isListeningOff={isListeningOff}
+        onListeningOff={onListeningOff}
+      />
+      <Input
+        exercise={exercise}
+        response={response}
+        answer={answer}
+        onChange={setResponse}
+        onSubmit={handleSubmit}
+      />
+      {dialogue.length > 0 && <DialogueButton lines={dialogue} />}
+    </Screen>
+  );
+};
+
+export default ExerciseStep;

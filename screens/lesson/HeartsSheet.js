@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { FEATURES } from '../../src/navigation/features';
+import { countRemainingRewards, MAX_HEART_COUNT } from '../../src/progress/hearts';
+import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { selectNowMs, selectToday } from '../../src/store/environmentSlice';
+import { grantRewardedHeart, selectHearts } from '../../src/store/heartsSlice';
+import AppText from '../../src/ui/AppText';
+import Column from '../../src/ui/Column';
+import ListRow from '../../src/ui/ListRow';
+import Mascot from '../../src/ui/Mascot';
+import Sheet from '../../src/ui/Sheet';
+import { useToast } from '../../src/ui/ToastProvider';
+import { MINUTE_MS } from '../../utils/dhakaTime';
+
+const FREE_PRACTICE_FEATURES = ['mistakes', 'listening', 'grammar'];
+
+const HeartsSheet = ({ onClose }) => {
+  const { t } = useTranslation();
+  const { ads } = useRuntime();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const hearts = useSelector(selectHearts);
+  const rewardCount = countRemainingRewards(hearts, useSelector(selectToday));
+  const minuteCount = Math.ceil(
+    (Date.parse(hearts.refillAt) - useSelector(selectNowMs)) / MINUTE_MS,
+  );
+  const [isWaiting, setIsWaiting] = useState(false);
+  const isFull = hearts.count === MAX_HEART_COUNT;
+  const refillText = t('hearts.nextHeart', { count: minuteCount });
+
+  const handleWatchAd = async () => {
+    const outcome = await ads.showRewarded();
+    if (outcome === 'completed') dispatch(grantRewardedHeart(Date.now()));
+    if (outcome === 'failed') showToast(t('hearts.adFailed'));
+  };
+
+  const refillOptions = (
+    <>
+      {!isFull && (
+        <>
+          <ListRow
+            icon="play"
+            color="listening"
+            title={t('hearts.watchAd')}
+            subtitle={
+              rewardCount > 0
+                ? t('hearts.rewardsLeft', { count: rewardCount })
+                : t('hearts.noRewardsLeft')
+            }
+            disabled={rewardCount === 0}
+            trailing={null}
+            onPress={handleWatchAd}
+          />
+          <ListRow
+            icon="time"
+            color="dictionary"
+            title={t('hearts.wait')}
+            subtitle={refillText}
+            trailing={null}
+            onPress={() => setIsWaiting(true)}
+          />
+        </>
+      )}
+      <ListRow
+        icon="infinite"
+        color="writing"
+        title={t('hearts.subscribe')}
+        subtitle={t('hearts.subscribeHint')}
+        trailing={null}
+        onPress={() => navigation.navigate('Subscription')}
+      />
+    </>
+  );
+
+  const practiceOptions = FREE_PRACTICE_FEATURES.map((name) => (
+    <ListRow
+      key={name}
+      icon={FEATURES[name].icon}
+      color={FEATURES[name].color}
+      title={t(`features.${name}`)}
+      onPress={() => navigation.replace(...FEATURES[name].route)}
+    />
+  ));
+
+  const countTitle =
+    hearts.count === 0 ? t('hearts.empty') : t('hearts.label', { count: hearts.count });
+  return (
+    <Sheet onClose={onClose}>
+      <Column gap={4} isCentered>
+        <Mascot pose={hearts.count === 0 && !isWaiting ? 'sad' : 'idle'} size={104} />
+        <AppText role="heading" variant="title" isCentered>
+          {isWaiting && !isFull ? refillText : countTitle}
+        </AppText>
+        {(isWaiting || hearts.count > 0) && (
+          <AppText color="textSecondary" isCentered>
+            {t(isWaiting ? 'hearts.waitHint' : 'hearts.rule')}
+          </AppText>
+        )}
+      </Column>
+      {isWaiting ? practiceOptions : refillOptions}
+    </Sheet>
+  );
+};
+
+export default HeartsSheet;

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../src/ui/AppText';
+import Button from '../../src/ui/Button';
+import Card from '../../src/ui/Card';
+import Column from '../../src/ui/Column';
+import EntranceView from '../../src/ui/EntranceView';
+import Screen from '../../src/ui/Screen';
+import SpeakerButton from '../../src/ui/SpeakerButton';
+import DialogueLines from './DialogueLines';
+
+const IntroductionStep = ({ session: { newWords, dialogue }, onContinue }) => {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      hasTopInset={false}
+      gap={8}
+      footer={<Button label={t('player.startExercises')} onPress={onContinue} />}
+    >
+      {newWords.length > 0 && (
+        <AppText role="heading" variant="title">
+          {t('player.newWords')}
+        </AppText>
+      )}
+      {newWords.map(({ textEn, meaningBn, pronunciationBn, emoji }, index) => (
+        <EntranceView key={textEn} order={index}>
+          <Card color="card" style={styles.word}>
+            <Column isFilling>
+              <AppText variant="headword" color="primary">
+                {textEn}
+              </AppText>
+              {Boolean(pronunciationBn) && (
+                <AppText variant="caption" color="textSecondary">
+                  {t('player.pronunciation', { pronunciationBn })}
+                </AppText>
+              )}
+              <AppText>{meaningBn}</AppText>
+            </Column>
+            {Boolean(emoji) && (
+              <AppText variant="emoji" aria-hidden style={styles.emoji}>
+                {emoji}
+              </AppText>
+            )}
+            <SpeakerButton text={textEn} />
+          </Card>
+        </EntranceView>
+      ))}
+      {dialogue.length > 0 && (
+        <>
+          <AppText role="heading" variant="title">
+            {t('player.dialogue')}
+          </AppText>
+          <DialogueLines lines={dialogue} />
+        </>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  word: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
+  emoji: { fontSize: 32, lineHeight: 44 },
+});
+
+export default IntroductionStep;

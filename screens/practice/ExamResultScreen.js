@@ -1,0 +1,89 @@
+import { useSelector } from 'react-redux';
+
+import { calculateTopicScores, getExamName } from '../../src/exercises/mockExam';
+import { calculateScore } from '../../src/exercises/session';
+import { useLocale } from '../../src/i18n/useLocale';
+import { isTestPassed } from '../../src/progress/xp';
+import AppText from '../../src/ui/AppText';
+import Card from '../../src/ui/Card';
+import Column from '../../src/ui/Column';
+import Header from '../../src/ui/Header';
+import ItemList from '../../src/ui/ItemList';
+import ListRow from '../../src/ui/ListRow';
+import Mascot from '../../src/ui/Mascot';
+import ProgressBar from '../../src/ui/ProgressBar';
+import Row from '../../src/ui/Row';
+import Screen from '../../src/ui/Screen';
+import SectionTitle from '../../src/ui/SectionTitle';
+import AnswerReviewCard from './AnswerReviewCard';
+
+const ExamResultScreen = ({ navigation, route }) => {
+  const { t, getLocalisedField } = useLocale();
+  const result = useSelector((state) =>
+    state.practice.examResults.find(({ id }) => id === route.params.result.id),
+  );
+  const score = calculateScore(result);
+  const topicScores = calculateTopicScores(result);
+  const [weakest] = topicScores;
+
+  const summary = (
+    <Column gap={12}>
+      <Card color="banner">
+        <Row gap={16}>
+          <Mascot pose={isTestPassed(score) ? 'cheer' : 'idle'} size={92} hasDisc />
+          <Column isFilling>
+            <AppText color="onBannerSecondary">{t('exams.yourScore')}</AppText>
+            <AppText variant="title" color="onBanner">
+              {t('exams.score', score)}
+            </AppText>
+          </Column>
+        </Row>
+      </Card>
+      {weakest.correct < weakest.total && (
+        <ListRow
+          tone="selected"
+          icon="shapes"
+          title={t('exams.weakestTopic')}
+          subtitle={getLocalisedField(weakest.topic, 'title')}
+          onPress={() => navigation.navigate('GrammarTopic', { topicId: weakest.topic.id })}
+        />
+      )}
+      <SectionTitle title={t('exams.byTopic')} />
+      <Card>
+        {topicScores.map(({ topic, correct, total }) => (
+          <Column key={topic.id} gap={2}>
+            <Row isSpread>
+              <AppText variant="captionBold">{getLocalisedField(topic, 'title')}</AppText>
+              <AppText variant="caption" color="textSecondary" style={{ flexShrink: 0 }}>
+                {t('exams.score', { correct, total })}
+              </AppText>
+            </Row>
+            <ProgressBar
+              progress={correct / total}
+              label={getLocalisedField(topic, 'title')}
+              height={8}
+            />
+          </Column>
+        ))}
+      </Card>
+      <SectionTitle title={t('exams.review')} />
+    </Column>
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<Header title={t(`exams.titles.${getExamName(result.sourceId)}`)} />}
+    >
+      <ItemList
+        data={result.exercises}
+        ListHeaderComponent={summary}
+        renderItem={({ item, index }) => (
+          <AnswerReviewCard exercise={item} answer={result.answers[index]} />
+        )}
+      />
+    </Screen>
+  );
+};
+
+export default ExamResultScreen;

@@ -1,0 +1,97 @@
+import { useMutation } from '@tanstack/react-query';
+import { useSelector } from 'react-redux';
+
+import { buildGrammarChunkId, GRAMMAR_INDEX_CHUNK_ID } from '../../src/content/chunkIds';
+import {
+  buildExamPlan,
+  buildExamSourceId,
+  countExamQuestions,
+  EXAMS,
+  getExamName,
+  pickExamTopicIds,
+} from '../../src/exercises/mockExam';
+import { calculateScore } from '../../src/exercises/session';
+import { useLocale } from '../../src/i18n/useLocale';
+import { useStartSession } from '../../src/navigation/useStartSession';
+import { useRuntime } from '../../src/runtime/RuntimeContext';
+import Header from '../../src/ui/Header';
+import ListRow from '../../src/ui/ListRow';
+import Notice from '../../src/ui/Notice';
+import Screen from '../../src/ui/Screen';
+import SectionTitle from '../../src/ui/SectionTitle';
+import Tag from '../../src/ui/Tag';
+import { useToast } from '../../src/ui/ToastProvider';
+import { getDhakaDate } from '../../utils/dhakaTime';
+import PracticeRow from './PracticeRow';
+
+const EXAM_TILES = {
+  ssc: { icon: 'school', color: 'dictionary' },
+  hsc: { icon: 'library', color: 'writing' },
+  job: { icon: 'briefcase', color: 'twisters' },
+};
+
+const loadExamPlan = async (content, examName) => {
+  const topicIds = pickExamTopicIds(examName, await content.readChunk(GRAMMAR_INDEX_CHUNK_ID));
+  const topics = await Promise.all(
+    topicIds.map((id) => content.readChunk(buildGrammarChunkId(id))),
+  );
+  return buildExamPlan(examName, topics.flat());
+};
+
+const ExamsScreen = ({ navigation }) => {
+  const { t, formatDate, describeError } = useLocale();
+  const { content } = useRuntime();
+  const startSession = useStartSession();
+  const showToast = useToast();
+  const examResults = useSelector((state) => state.practice.examResults);
+  const {
+    mutate,
+    error,
+    isPending,
+    variables: loadingExamName,
+  } = useMutation({
+    mutationFn: (examName) => loadExamPlan(content, examName),
+    onSuccess: (plan) =>
+      plan.exercises.length > 0 ? startSession(plan) : showToast(t('content.emptyTitle')),
+  });
+
+  return (
+    <Screen gap={8} header={<Header title={t('features.exams')} />}>
+      <Notice message={t('exams.disclaimer')} />
+      {error && (
+        <Notice
+          isError
+          icon="cloud-offline"
+          message={error.code === 'unreachable' ? t('content.offline') : describeError(error)}
+        />
+      )}
+      {Object.entries(EXAMS).map(([name, { minuteCount }]) => (
+        <PracticeRow
+          key={name}
+          {...EXAM_TILES[name]}
+          sourceId={buildExamSourceId(name)}
+          title={t(`exams.titles.${name}`)}
+          disabled={isPending}
+          onPress={() => mutate(name)}
+          subtitle={
+            isPending && loadingExamName === name
+              ? t('common.loading')
+              : t('exams.format', { questionCount: countExamQuestions(name), minuteCount })
+          }
+        />
+      ))}
+      {examResults.length > 0 && <SectionTitle title={t('exams.pastScores')} />}
+      {examResults.map((result) => (
+        <ListRow
+          key={result.id}
+          title={t(`exams.titles.${getExamName(result.sourceId)}`)}
+          subtitle={formatDate(getDhakaDate(Date.parse(result.completedAt)))}
+          trailing={<Tag label={t('exams.score', calculateScore(result))} />}
+          onPress={() => navigation.navigate('ExamResult', { result: { id: result.id } })}
+        />
+      ))}
+    </Screen>
+  );
+};
+
+export default ExamsScreen;

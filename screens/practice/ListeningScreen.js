@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LISTENING_CHUNK_ID } from '../../src/content/chunkIds';
+import { useChunk } from '../../src/content/contentQueries';
+import { buildListeningPlan, buildListeningSourceId } from '../../src/exercises/practicePlans';
+import { useStartSession } from '../../src/navigation/useStartSession';
+import ContentGate from '../../src/ui/ContentGate';
+import Header from '../../src/ui/Header';
+import Screen from '../../src/ui/Screen';
+import ClipDownloadRow from './ClipDownloadRow';
+import LevelFilter from './LevelFilter';
+import PracticeRow from './PracticeRow';
+
+const CONTRAST_EXAMPLES = {
+  'f-p': 'fan, pan · thirteen, thirty',
+  'v-b': 'vest, best · vote, boat',
+  's-sh': 'see, she · sip, ship',
+  'vowel-length': 'ship, sheep · walk, walked',
+  'z-j': 'zest, jest · buzz, budge',
+  clusters: 'state, estate · sport, support',
+  'th-vowels': 'thin, tin · pen, pan',
+  'w-stress': 'wet, vet · plum, plumber',
+};
+
+const ListeningScreen = () => {
+  const { t } = useTranslation();
+  const startSession = useStartSession();
+  const [level, setLevel] = useState(1);
+
+  const renderSets = (levelItems) => (
+    <>
+      <ClipDownloadRow key={level} items={levelItems} />
+      {Object.entries(CONTRAST_EXAMPLES).map(([contrast, examples]) => {
+        const items = levelItems.filter((item) => item.contrast === contrast);
+        return (
+          items.length > 0 && (
+            <PracticeRow
+              key={contrast}
+              sourceId={buildListeningSourceId(contrast, level)}
+              icon="headset"
+              color="listening"
+              title={t(`listening.contrasts.${contrast}`)}
+              subtitle={examples}
+              onPress={() => startSession(buildListeningPlan(items))}
+            />
+          )
+        );
+      })}
+    </>
+  );
+
+  return (
+    <Screen gap={8} header={<Header title={t('features.listening')} />}>
+      <LevelFilter level={level} onSelect={setLevel} />
+      <ContentGate
+        query={useChunk(LISTENING_CHUNK_ID)}
+        select={(items) => items.filter((item) => item.level === level)}
+      >
+        {renderSets}
+      </ContentGate>
+    </Screen>
+  );
+};
+
+export default ListeningScreen;

@@ -1,0 +1,75 @@
+import { useMutation } from '@tanstack/react-query';
+import { useSelector } from 'react-redux';
+
+import { loadMistakeExercises } from '../../src/content/mistakeExercises';
+import { useLocale } from '../../src/i18n/useLocale';
+import { useStartSession } from '../../src/navigation/useStartSession';
+import { getDueDate, MAX_DRILL_SIZE } from '../../src/progress/mistakes';
+import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { selectDueMistakes, selectOpenMistakes } from '../../src/store/mistakesSlice';
+import BenefitList from '../../src/ui/BenefitList';
+import Button from '../../src/ui/Button';
+import Header from '../../src/ui/Header';
+import MessageView from '../../src/ui/MessageView';
+import Notice from '../../src/ui/Notice';
+import Screen from '../../src/ui/Screen';
+
+const MistakesScreen = ({ navigation }) => {
+  const { t, formatDate, describeError } = useLocale();
+  const runtime = useRuntime();
+  const startSession = useStartSession();
+  const dueMistakes = useSelector(selectDueMistakes);
+  const openMistakes = useSelector(selectOpenMistakes);
+  const isDue = dueMistakes.length > 0;
+  const kind = isDue ? 'mistakesDrill' : 'mistakesPractice';
+
+  const { mutate, error, isPending } = useMutation({
+    mutationFn: () =>
+      loadMistakeExercises(runtime, (isDue ? dueMistakes : openMistakes).slice(0, MAX_DRILL_SIZE)),
+    onSuccess: (exercises) =>
+      exercises.length > 0 && startSession({ kind, sourceId: kind, exercises }),
+  });
+
+  const rules = [
+    { icon: 'calendar', color: 'dictionary', text: t('mistakes.schedule') },
+    { icon: 'heart', color: 'heart', text: t('mistakes.reward') },
+  ];
+  const emptyMessage =
+    openMistakes.length > 0
+      ? t('mistakes.nextDue', { date: formatDate(getDueDate(openMistakes[0])) })
+      : t('mistakes.emptyMessage');
+
+  const footer = (
+    <>
+      {error && <Notice isError icon="cloud-offline" message={describeError(error)} />}
+      {openMistakes.length > 0 && (
+        <Button
+          label={t(isDue ? 'common.start' : 'mistakes.practiseEarly')}
+          isBusy={isPending}
+          onPress={() => mutate()}
+        />
+      )}
+      {!isDue && (
+        <Button
+          tone="plain"
+          label={t('mistakes.goToLesson')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Learn' })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={<Header title={t('features.mistakes')} />} footer={footer}>
+      {isDue ? (
+        <MessageView pose="wave" title={t('mistakes.dueTitle', { count: dueMistakes.length })}>
+          <BenefitList benefits={rules} />
+        </MessageView>
+      ) : (
+        <MessageView pose="cheer" title={t('mistakes.emptyTitle')} message={emptyMessage} />
+      )}
+    </Screen>
+  );
+};
+
+export default MistakesScreen;

@@ -1,0 +1,131 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { updateDevice } from '../../src/store/deviceSlice';
+import AppText from '../../src/ui/AppText';
+import Button from '../../src/ui/Button';
+import Card from '../../src/ui/Card';
+import Column from '../../src/ui/Column';
+import Confetti from '../../src/ui/Confetti';
+import Header from '../../src/ui/Header';
+import IconButton from '../../src/ui/IconButton';
+import MessageView from '../../src/ui/MessageView';
+import Notice from '../../src/ui/Notice';
+import Row from '../../src/ui/Row';
+import Screen from '../../src/ui/Screen';
+import SegmentBar from '../../src/ui/SegmentBar';
+import SpeakerButton from '../../src/ui/SpeakerButton';
+import Stepper from '../../src/ui/Stepper';
+import Tag from '../../src/ui/Tag';
+import CountdownRing from './CountdownRing';
+import { useTwisterRun } from './useTwisterRun';
+
+const TwisterPracticeScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const { lines, sound, tipBn } = route.params.twister;
+  const dispatch = useDispatch();
+  const lineSeconds = useSelector((state) => state.device.twisterLineSeconds);
+  const { status, lineIndex, remainingSeconds, toggleRun, restartRun } = useTwisterRun(
+    lines.length,
+    lineSeconds,
+  );
+  const header = (
+    <Header title={t('twisters.title')}>
+      <Tag label={sound} />
+    </Header>
+  );
+
+  const speedCard = (
+    <Card style={styles.speed}>
+      <AppText variant="captionBold">{t('twisters.perLine')}</AppText>
+      <Stepper
+        name={t('twisters.perLine')}
+        valueLabel={t('twisters.seconds', { count: lineSeconds })}
+        value={lineSeconds}
+        minimum={3}
+        maximum={10}
+        onChange={(twisterLineSeconds) => dispatch(updateDevice({ twisterLineSeconds }))}
+      />
+    </Card>
+  );
+
+  if (status === 'finished') {
+    return (
+      <Screen
+        header={header}
+        footer={
+          <>
+            {speedCard}
+            <Button label={t('twisters.restart')} onPress={restartRun} />
+          </>
+        }
+        overlay={<Confetti />}
+      >
+        <MessageView
+          pose="cheer"
+          title={t('twisters.finishedTitle')}
+          message={t('twisters.finishedMessage')}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} footer={speedCard}>
+      <SegmentBar segmentCount={lines.length} filledCount={lineIndex + 1} color="selectedBorder" />
+      <Card color="card" style={styles.line}>
+        <AppText variant="caption" color="textSecondary">
+          {t('twisters.linePosition', { number: lineIndex + 1, total: lines.length })}
+        </AppText>
+        <AppText
+          variant="headword"
+          color="primary"
+          isCentered
+          aria-live="polite"
+          style={styles.lineText}
+        >
+          {lines[lineIndex]}
+        </AppText>
+      </Card>
+      <Column gap={16} isCentered style={styles.controls}>
+        <CountdownRing remainingSeconds={remainingSeconds} totalSeconds={lineSeconds} />
+        <Row gap={24}>
+          <IconButton
+            icon="refresh"
+            color="primary"
+            fill="primaryContainer"
+            label={t('twisters.restart')}
+            onPress={restartRun}
+          />
+          <IconButton
+            icon={status === 'running' ? 'pause' : 'play'}
+            size={72}
+            color="onPrimary"
+            fill="primary"
+            label={t(status === 'running' ? 'twisters.pause' : 'common.start')}
+            onPress={toggleRun}
+          />
+          <SpeakerButton text={lines[lineIndex]} />
+        </Row>
+      </Column>
+      <Notice icon="bulb" message={tipBn} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: { minHeight: 176, alignItems: 'center', justifyContent: 'center' },
+  lineText: { fontSize: 24, lineHeight: 36 },
+  controls: { flexGrow: 1, justifyContent: 'center' },
+  speed: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: 6,
+    paddingRight: 6,
+  },
+});
+
+export default TwisterPracticeScreen;

@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+const READY_RUN = { status: 'ready', lineIndex: 0, lineElapsedSeconds: 0 };
+
+const advanceRun = (run, lineCount, lineSeconds) => {
+  if (run.status !== 'running') return run;
+  if (run.lineElapsedSeconds + 1 < lineSeconds)
+    return { ...run, lineElapsedSeconds: run.lineElapsedSeconds + 1 };
+  return run.lineIndex + 1 < lineCount
+    ? { ...run, lineIndex: run.lineIndex + 1, lineElapsedSeconds: 0 }
+    : { ...run, status: 'finished' };
+};
+
+/** `status` is `ready`, `running`, `paused` or `finished`. Leaving the app pauses the run. */
+export const useTwisterRun = (lineCount, lineSeconds) => {
+  const [run, setRun] = useState(READY_RUN);
+  const [restartCount, setRestartCount] = useState(0);
+  const isRunning = run.status === 'running';
+
+  useEffect(() => {
+    if (!isRunning) return undefined;
+    const timer = setInterval(
+      () => setRun((current) => advanceRun(current, lineCount, lineSeconds)),
+      1000,
+    );
+    const subscription = AppState.addEventListener(
+      'change',
+      (appState) =>
+        appState !== 'active' && setRun((current) => ({ ...current, status: 'paused' })),
+    );
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [isRunning, lineCount, lineSeconds, restartCount]);
+
+  return {
+    ...run,
+    remainingSeconds: Math.max(1, lineSeconds - run.lineElapsedSeconds),
+    toggleRun: () => setRun({ ...run, status: isRunning ? 'paused' : 'running' }),
+    restartRun: () => {
+      setRun({ ...READY_RUN, status: 'running' });
+      setRestartCount(restartCount + 1);
+    },
+  };
+};

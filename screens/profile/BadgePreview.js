@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../src/ui/AppText';
+import Column from '../../src/ui/Column';
+import Row from '../../src/ui/Row';
+import BadgeMedal from './BadgeMedal';
+import { useBadges } from './useBadges';
+
+const PREVIEW_COUNT = 4;
+
+const BadgePreview = () => (
+  <Row gap={4} style={styles.row}>
+    {useBadges()
+      .slice(0, PREVIEW_COUNT)
+      .map(({ id, metric, isEarned, name }) => (
+        <Column key={id} gap={4} isFilling isCentered accessible>
+          <BadgeMedal metric={metric} isEarned={isEarned} />
+          <AppText
+            variant="caption"
+            color={isEarned ? 'text' : 'textSecondary'}
+            isCentered
+            maxFontSizeMultiplier={1.2}
+          >
+            {name}
+          </AppText>
+        </Column>
+      ))}
+  </Row>
+);
+
+const styles = StyleSheet.create({ row: { alignItems: 'flex-start', paddingBottom: 6 } });
+
+export default BadgePreview;

@@ -1,0 +1,53 @@
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { markBadgesCelebrated, selectEarnedBadges } from '../../src/store/badgesSlice';
+import AppText from '../../src/ui/AppText';
+import Button from '../../src/ui/Button';
+import Column from '../../src/ui/Column';
+import Confetti from '../../src/ui/Confetti';
+import Dialog from '../../src/ui/Dialog';
+import BadgeMedal from './BadgeMedal';
+import { useBadges } from './useBadges';
+
+const NewBadgeDialog = () => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const earnedBadges = useSelector(selectEarnedBadges);
+  const badges = useBadges().filter(({ id }) => earnedBadges[id]?.isNew);
+  const handleClose = () => dispatch(markBadgesCelebrated());
+  return (
+    <Dialog onClose={handleClose}>
+      <AppText role="heading" variant="title" color="accent" isCentered>
+        {t('badges.earned', { count: badges.length })}
+      </AppText>
+      {badges.map(({ id, metric, name, criterion }) => (
+        <Column key={id} gap={2} isCentered>
+          <BadgeMedal metric={metric} isEarned size={badges.length === 1 ? 104 : 64} />
+          <AppText variant="heading" isCentered>
+            {name}
+          </AppText>
+          <AppText color="textSecondary" isCentered>
+            {criterion}
+          </AppText>
+        </Column>
+      ))}
+      <Button label={t('badges.accept')} onPress={handleClose} />
+      <Confetti />
+    </Dialog>
+  );
+};
+
+const NewBadgeModal = () => {
+  const { visibleAd } = useRuntime();
+  const hasNewBadge = useSelector((state) =>
+    Object.values(selectEarnedBadges(state)).some(({ isNew }) => isNew),
+  );
+  // iOS presents only one modal at a time.
+  const isAdVisible = Boolean(useSyncExternalStore(visibleAd.subscribe, visibleAd.getValue));
+  return hasNewBadge && !isAdVisible && <NewBadgeDialog />;
+};
+
+export default NewBadgeModal;

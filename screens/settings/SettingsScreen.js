@@ -1,0 +1,96 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { LANGUAGE_NAMES } from '../../src/i18n/createI18n';
+import { DAILY_GOALS_XP } from '../../src/progress/xp';
+import { selectSettings, updateSettings } from '../../src/store/settingsSlice';
+import AppText from '../../src/ui/AppText';
+import Card from '../../src/ui/Card';
+import ChipGroup from '../../src/ui/ChipGroup';
+import Header from '../../src/ui/Header';
+import ListRow from '../../src/ui/ListRow';
+import Screen from '../../src/ui/Screen';
+import SectionTitle from '../../src/ui/SectionTitle';
+import AccountSection from './AccountSection';
+import LegalLinks from './LegalLinks';
+import ReminderSetting from './ReminderSetting';
+import StorageSection from './StorageSection';
+import SwitchRow from './SwitchRow';
+import { useRestorePurchase } from './useRestorePurchase';
+
+const SettingsScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const settings = useSelector(selectSettings);
+  const restoration = useRestorePurchase();
+
+  const renderChoice = (name, title, values, getLabel) => (
+    <>
+      <AppText variant="label">{title}</AppText>
+      <ChipGroup
+        values={values}
+        selectedValue={settings[name]}
+        getLabel={getLabel}
+        onSelect={(value) => dispatch(updateSettings({ [name]: value }))}
+      />
+    </>
+  );
+
+  return (
+    <Screen gap={10} header={<Header title={t('settings.title')} />}>
+      <Card>
+        {renderChoice(
+          'uiLanguage',
+          t('settings.language'),
+          Object.keys(LANGUAGE_NAMES),
+          (language) => LANGUAGE_NAMES[language],
+        )}
+        {renderChoice('theme', t('settings.theme'), ['light', 'dark', 'system'], (theme) =>
+          t(`settings.themes.${theme}`),
+        )}
+        {renderChoice('dailyGoalXp', t('settings.dailyGoal'), DAILY_GOALS_XP, (xp) =>
+          t('common.xp', { xp }),
+        )}
+      </Card>
+      <Card>
+        <SwitchRow
+          label={t('settings.sound')}
+          isOn={settings.isSoundOn}
+          onChange={(isSoundOn) => dispatch(updateSettings({ isSoundOn }))}
+        />
+        <ReminderSetting />
+      </Card>
+      <SectionTitle title={t('subscription.title')} />
+      <ListRow
+        icon="infinite"
+        color="writing"
+        title={t('subscription.manage')}
+        onPress={() => navigation.navigate('Subscription')}
+      />
+      <ListRow
+        icon="refresh"
+        color="listening"
+        title={t('subscription.restore')}
+        trailing={null}
+        disabled={restoration.isPending}
+        onPress={() => restoration.mutate()}
+      />
+      <StorageSection />
+      <AccountSection />
+      <SectionTitle title={t('settings.about')} />
+      <ListRow
+        icon="document-text"
+        color="teacher"
+        title={t('settings.licences')}
+        onPress={() => navigation.navigate('Licences')}
+      />
+      <LegalLinks />
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {t('settings.version', { version: Constants.expoConfig.version })}
+      </AppText>
+    </Screen>
+  );
+};
+
+export default SettingsScreen;

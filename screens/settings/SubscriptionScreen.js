@@ -1,0 +1,123 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { Linking, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useLocale } from '../../src/i18n/useLocale';
+import { GRACE_PERIOD_MS, hasBenefits } from '../../src/progress/subscription';
+import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { selectSubscriptionStatus } from '../../src/store/subscriptionSlice';
+import AppText from '../../src/ui/AppText';
+import BenefitList from '../../src/ui/BenefitList';
+import Button from '../../src/ui/Button';
+import Card from '../../src/ui/Card';
+import Header from '../../src/ui/Header';
+import Mascot from '../../src/ui/Mascot';
+import Notice from '../../src/ui/Notice';
+import Screen from '../../src/ui/Screen';
+import TextButton from '../../src/ui/TextButton';
+import { getDhakaDate } from '../../utils/dhakaTime';
+import LegalLinks from './LegalLinks';
+import { useRestorePurchase } from './useRestorePurchase';
+
+const SubscriptionScreen = () => {
+  const { t, formatDate } = useLocale();
+  const { billing, services } = useRuntime();
+  const { billingStore } = services;
+  const status = useSelector(selectSubscriptionStatus);
+  const expiresMs = Date.parse(useSelector((state) => state.subscription.expiresAt));
+  const { data: product, isError: isStoreUnavailable } = useQuery({
+    queryKey: ['storeProduct'],
+    queryFn: billingStore.getProduct,
+    networkMode: 'always',
+  });
+  const purchase = useMutation({ mutationFn: billing.purchase });
+  const restoration = useRestorePurchase();
+  const isSubscriber = hasBenefits(status);
+
+  const benefits = [
+    { icon: 'infinite', color: 'heart', text: t('subscription.benefitHearts') },
+    { icon: 'eye-off', color: 'dictionary', text: t('subscription.benefitAds') },
+    { icon: 'chatbubbles', color: 'teacher', text: t('subscription.benefitTeacher') },
+  ];
+
+  const formatOffer = () => {
+    const [, periodCount, periodUnit] = product.period.match(/^P(\d+)(\w)/);
+    return t(`subscription.price.${periodUnit}`, {
+      price: product.price,
+      count: Number(periodCount),
+    });
+  };
+
+  const footer = isSubscriber ? (
+    <Button
+      tone="plain"
+      label={t('subscription.manageInStore')}
+      onPress={() => Linking.openURL(billingStore.manageUrl)}
+    />
+  ) : (
+    <>
+      {isStoreUnavailable && (
+        <Notice isError icon="alert-circle" message={t('errors.store_unavailable')} />
+      )}
+      {purchase.error && (
+        <Notice
+          isError
+          icon="alert-circle"
+          message={t([`errors.${purchase.error.code}`, 'subscription.outcomes.failed'])}
+        />
+      )}
+      {['pending', 'cancelled'].includes(purchase.data) && (
+        <Notice message={t(`subscription.outcomes.${purchase.data}`)} />
+      )}
+      <Button
+        tone="highlight"
+        label={t('hearts.subscribe')}
+        isDisabled={!product}
+        isBusy={purchase.isPending}
+        onPress={() => purchase.mutate()}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<Header title={t('subscription.title')} />} footer={footer}>
+      <Card color="banner" style={styles.banner}>
+        <Mascot pose={isSubscriber ? 'cheer' : 'wave'} size={112} hasDisc />
+        <AppText variant="heading" color="onBanner" isCentered>
+          {t(isSubscriber ? 'subscription.thanks' : 'subscription.headline')}
+        </AppText>
+        {product && !isSubscriber && (
+          <AppText variant="title" color="highlight" isCentered>
+            {formatOffer()}
+          </AppText>
+        )}
+      </Card>
+      {status !== 'none' && (
+        <Notice
+          isError={status === 'grace'}
+          icon="calendar"
+          message={t(`subscription.details.${status}`, {
+            date: formatDate(getDhakaDate(expiresMs + (status === 'grace' ? GRACE_PERIOD_MS : 0))),
+          })}
+        />
+      )}
+      <BenefitList benefits={benefits} />
+      <AppText variant="captionBold" isCentered>
+        {t('subscription.contentIsFree')}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {t('subscription.renewal')}
+      </AppText>
+      <TextButton
+        label={t('subscription.restore')}
+        disabled={restoration.isPending}
+        onPress={() => restoration.mutate()}
+      />
+      <LegalLinks />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({ banner: { alignItems: 'center', gap: 4, borderRadius: 22 } });
+
+export default SubscriptionScreen;

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../src/ui/AppText';
+import Column from '../../src/ui/Column';
+import Mascot from '../../src/ui/Mascot';
+import Row from '../../src/ui/Row';
+import TextButton from '../../src/ui/TextButton';
+import QuestionBubble from './QuestionBubble';
+
+const PendingQuestion = ({ text, isSending, canRetry, onRetry }) => {
+  const { t } = useTranslation();
+  return (
+    <Column>
+      <QuestionBubble text={text} />
+      {isSending ? (
+        <Row style={styles.typing}>
+          <Mascot size={36} hasDisc />
+          <AppText variant="caption" color="textSecondary" aria-live="polite">
+            {t('teacher.typing')}
+          </AppText>
+        </Row>
+      ) : (
+        <Row style={styles.failure}>
+          <AppText variant="caption" color="accent">
+            {t('teacher.notSent')}
+          </AppText>
+          {canRetry && (
+            <TextButton icon="refresh" color="accent" label={t('common.retry')} onPress={onRetry} />
+          )}
+        </Row>
+      )}
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  typing: { minHeight: 48 },
+  failure: { minHeight: 48, justifyContent: 'flex-end' },
+});
+
+export default PendingQuestion;

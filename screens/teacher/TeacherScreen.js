@@ -1,0 +1,105 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { selectRemainingMessageCount } from '../../src/store/chatSlice';
+import { selectIsOnline } from '../../src/store/environmentSlice';
+import { askTeacher, refreshChat } from '../../src/teacher/chatThunks';
+import AppText from '../../src/ui/AppText';
+import Header from '../../src/ui/Header';
+import IconButton from '../../src/ui/IconButton';
+import ItemList from '../../src/ui/ItemList';
+import MessageView from '../../src/ui/MessageView';
+import Notice from '../../src/ui/Notice';
+import Screen from '../../src/ui/Screen';
+import PendingQuestion from './PendingQuestion';
+import QuestionBubble from './QuestionBubble';
+import QuestionComposer from './QuestionComposer';
+import ReplyBubble from './ReplyBubble';
+
+const CHAT_SCROLL_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 1 };
+
+const TeacherScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { crypto } = useRuntime().services;
+  const dispatch = useDispatch();
+  const { messages, pendingQuestion } = useSelector((state) => state.chat);
+  const remainingCount = useSelector(selectRemainingMessageCount);
+  const isOnline = useSelector(selectIsOnline);
+  const { mutate, isPending } = useMutation({
+    mutationFn: (question) => dispatch(askTeacher(question)),
+  });
+  // The history costs data, so it is fetched only while today's count is unknown.
+  useQuery({
+    queryKey: ['chat'],
+    queryFn: () => dispatch(refreshChat()).then(() => null),
+    enabled: remainingCount === undefined,
+  });
+  const canSend = isOnline && remainingCount !== 0 && !isPending;
+  const rows = pendingQuestion ? [...messages, { ...pendingQuestion, role: 'pending' }] : messages;
+
+  const renderItem = ({ item }) => {
+    if (item.role === 'pending')
+      return (
+        <PendingQuestion
+          text={item.text}
+          isSending={isPending}
+          canRetry={canSend}
+          onRetry={() => mutate(pendingQuestion)}
+        />
+      );
+    return item.role === 'user' ? (
+      <QuestionBubble text={item.text} />
+    ) : (
+      <ReplyBubble message={item} />
+    );
+  };
+
+  const header = (
+    <Header title={t('features.teacher')}>
+      {remainingCount !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {t('teacher.remaining', { count: remainingCount })}
+        </AppText>
+      )}
+      <IconButton
+        icon="bookmarks-outline"
+        label={t('teacher.savedAnswers')}
+        onPress={() => navigation.navigate('SavedAnswers')}
+      />
+    </Header>
+  );
+
+  const footer = (
+    <>
+      {!isOnline && <Notice icon="cloud-offline" message={t('teacher.offline')} />}
+      {remainingCount === 0 && <Notice icon="hourglass" message={t('teacher.limit')} />}
+      <QuestionComposer
+        canSend={canSend}
+        onSend={(text) => mutate({ id: crypto.createUuid(), text })}
+      />
+    </>
+  );
+
+  return (
+    <Screen isScrollable={rows.length === 0} header={header} footer={footer}>
+      {rows.length === 0 ? (
+        <MessageView
+          pose="wave"
+          title={t('teacher.welcomeTitle')}
+          message={t('teacher.welcomeMessage')}
+        />
+      ) : (
+        <ItemList
+          data={rows}
+          renderItem={renderItem}
+          getItemType={({ role }) => role}
+          maintainVisibleContentPosition={CHAT_SCROLL_OPTIONS}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default TeacherScreen;

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import ItemList from '../../src/ui/ItemList';
+import ListRow from '../../src/ui/ListRow';
+import MessageView from '../../src/ui/MessageView';
+import { CATEGORY_TILES } from './categories';
+
+const splitWords = (text) =>
+  text
+    .normalize('NFC')
+    .toLowerCase()
+    .split(/[\s'’-]+/)
+    .filter(Boolean);
+
+/** Lists the answers whose titles or category contain every word of `query`. */
+const ModelAnswerList = ({ answers, query = '' }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryWords = splitWords(query);
+  const matches = answers.filter(({ title, titleBn, category }) =>
+    queryWords.every((word) => `${title} ${titleBn} ${category}`.toLowerCase().includes(word)),
+  );
+
+  const renderItem = ({ item: { id, category, title, titleBn } }) => (
+    <ListRow
+      {...CATEGORY_TILES[category]}
+      title={title}
+      subtitle={query ? `${t(`writing.categories.${category}`)} · ${titleBn}` : titleBn}
+      onPress={() => navigation.navigate('ModelAnswer', { answerId: id })}
+    />
+  );
+
+  return (
+    <ItemList
+      data={matches}
+      renderItem={renderItem}
+      ListEmptyComponent={
+        <MessageView title={t('writing.noResults')} message={t('writing.noResultsHint')} />
+      }
+    />
+  );
+};
+
+export default ModelAnswerList;

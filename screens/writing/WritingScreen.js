@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { buildModelsChunkId } from '../../src/content/chunkIds';
+import { useChunks } from '../../src/content/contentQueries';
+import ContentGate from '../../src/ui/ContentGate';
+import Header from '../../src/ui/Header';
+import ItemList from '../../src/ui/ItemList';
+import ListRow from '../../src/ui/ListRow';
+import Screen from '../../src/ui/Screen';
+import SearchField from '../../src/ui/SearchField';
+import { CATEGORIES, CATEGORY_TILES } from './categories';
+import ModelAnswerList from './ModelAnswerList';
+
+const TitleSearchResults = ({ query }) => (
+  <ContentGate query={useChunks(CATEGORIES.map(buildModelsChunkId))}>
+    {(answers) => <ModelAnswerList answers={answers} query={query} />}
+  </ContentGate>
+);
+
+const WritingScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+
+  const renderCategory = ({ item: category }) => (
+    <ListRow
+      {...CATEGORY_TILES[category]}
+      title={t(`writing.categories.${category}`)}
+      subtitle={t(`writing.hints.${category}`)}
+      onPress={() => navigation.navigate('WritingCategory', { category })}
+    />
+  );
+
+  return (
+    <Screen isScrollable={false} header={<Header title={t('features.writing')} />}>
+      <SearchField label={t('writing.search')} value={query} onChangeText={setQuery} />
+      {query.trim() ? (
+        <TitleSearchResults query={query} />
+      ) : (
+        <ItemList data={CATEGORIES} keyExtractor={String} renderItem={renderCategory} />
+      )}
+    </Screen>
+  );
+};
+
+export default WritingScreen;

@@ -1,0 +1,60 @@
+import { shuffleArray } from '../../utils/arrays';
+import { sampleEntries } from '../dictionary';
+import { PRACTICE_SIZE } from './practicePlans';
+
+const DISTRACTOR_COUNT = 3;
+const CANDIDATE_COUNT = 60;
+
+const listMeanings = ({ meaningBn }) => meaningBn.split(/[,;] ?/);
+
+const formatShortMeaning = (entry) => listMeanings(entry).slice(0, 2).join(', ');
+
+const sharesMeaning = (entry, otherEntry) =>
+  listMeanings(entry).some((meaning) => listMeanings(otherEntry).includes(meaning));
+
+/** Prefers the entry's own part of speech, and skips synonyms, which would be right too. */
+const pickDistractors = (index, entry) => {
+  const candidates = sampleEntries(index, { count: CANDIDATE_COUNT, excludedIds: [entry.id] });
+  const distractors = [];
+  for (const candidate of candidates.sort(
+    (first, second) => (second.pos === entry.pos) - (first.pos === entry.pos),
+  )) {
+    const isDistinct = ![entry, ...distractors].some((chosen) => sharesMeaning(chosen, candidate));
+    if (isDistinct && distractors.length < DISTRACTOR_COUNT) distractors.push(candidate);
+  }
+  return distractors;
+};
+
+const buildExercise = (index, entry, isAskedInBangla) => {
+  const formatOption = isAskedInBangla ? ({ headword }) => headword : formatShortMeaning;
+  return {
+    id: entry.id,
+    type: 'mcq',
+    promptEn: isAskedInBangla ? '' : entry.headword,
+    promptBn: isAskedInBangla ? `“${formatShortMeaning(entry)}” ইংরেজিতে কী?` : 'শব্দটির অর্থ কী?',
+    options: [entry, ...pickDistractors(index, entry)].map(formatOption),
+    answer: [formatOption(entry)],
+    explanationBn: `${entry.headword}: ${entry.meaningBn}`,
+  };
+};
+
+export const buildWordQuizSourceId = (source) => `words/${source}`;
+
+/** `source` is `bookmarks` or a CEFR level. The words that were missed earlier come first. */
+export const buildWordQuizPlan = ({ index, source, bookmarkedIds, missedWordIds }) => {
+  const findEntries = (ids) => ids.map((id) => index.findById(id)).filter(Boolean);
+  const isFromBookmarks = source === 'bookmarks';
+  const missedEntries = findEntries(missedWordIds).filter(({ id, cefr }) =>
+    isFromBookmarks ? bookmarkedIds.includes(id) : cefr === source,
+  );
+  const otherEntries = isFromBookmarks
+    ? findEntries(shuffleArray(bookmarkedIds).filter((id) => !missedWordIds.includes(id)))
+    : sampleEntries(index, { count: PRACTICE_SIZE, cefr: source, excludedIds: missedWordIds });
+  return {
+    kind: 'words',
+    sourceId: buildWordQuizSourceId(source),
+    exercises: [...missedEntries, ...otherEntries]
+      .slice(0, PRACTICE_SIZE)
+      .map((entry, position) => buildExercise(index, entry, position % 2 === 1)),
+  };
+};

@@ -1,0 +1,63 @@
+import { sumValues } from '../../utils/arrays';
+import { getDhakaDate } from '../../utils/dhakaTime';
+import { calculateAttemptXp } from './xp';
+
+/** `days` maps a Dhaka date to {xp, dailyGoalXp}; `results` maps a lessonId to its best {correct, total}. */
+export const EMPTY_TOTALS = { days: {}, results: {} };
+
+const mergeDay = (day, otherDay) =>
+  day
+    ? { xp: day.xp + otherDay.xp, dailyGoalXp: Math.min(day.dailyGoalXp, otherDay.dailyGoalXp) }
+    : otherDay;
+
+const pickBetterResult = (result, otherResult) =>
+  result && result.correct / result.total >= otherResult.correct / otherResult.total
+    ? result
+    : otherResult;
+
+export const mergeTotals = (...totalsList) => {
+  const merged = { days: {}, results: {} };
+  for (const { days, results } of totalsList) {
+    for (const [date, day] of Object.entries(days))
+      merged.days[date] = mergeDay(merged.days[date], day);
+    for (const [lessonId, result] of Object.entries(results))
+      merged.results[lessonId] = pickBetterResult(merged.results[lessonId], result);
+  }
+  return merged;
+};
+
+const summariseAttempt = (attempt) => {
+  const { lessonId, correct, total, dailyGoalXp, completedAt } = attempt;
+  return {
+    days: {
+      [getDhakaDate(Date.parse(completedAt))]: { xp: calculateAttemptXp(attempt), dailyGoalXp },
+    },
+    results: lessonId ? { [lessonId]: { correct, total } } : {},
+  };
+};
+
+export const summariseAttempts = (attempts) => mergeTotals(...attempts.map(summariseAttempt));
+
+/** Only XP is subtracted: merging a goal or a best result a second time changes nothing. */
+export const subtractXp = (totals, subtrahend) => {
+  const days = { ...totals.days };
+  for (const [date, { xp }] of Object.entries(subtrahend.days))
+    days[date] = { ...days[date], xp: days[date].xp - xp };
+  return { ...totals, days };
+};
+
+export const convertServerTotals = ({ dailyTotals, bestResults }) => ({
+  days: Object.fromEntries(
+    dailyTotals.map(({ date, xp, dailyGoalXp }) => [date, { xp, dailyGoalXp }]),
+  ),
+  results: Object.fromEntries(
+    bestResults.map(({ lessonId, correct, total }) => [lessonId, { correct, total }]),
+  ),
+});
+
+export const calculateTotalXp = ({ days }) => sumValues(Object.values(days).map(({ xp }) => xp));
+
+export const listGoalDates = ({ days }) =>
+  Object.keys(days)
+    .filter((date) => days[date].xp >= days[date].dailyGoalXp)
+    .sort();

@@ -1,0 +1,64 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Provider } from 'react-redux';
+
+import ThemeProvider from '../ui/ThemeProvider';
+import ToastProvider from '../ui/ToastProvider';
+import { createRuntime } from './createRuntime';
+import { RuntimeContext } from './RuntimeContext';
+import { startBackgroundWork } from './startBackgroundWork';
+
+const followLanguageSetting = (store, i18n) => {
+  const applyLanguage = () => {
+    const { uiLanguage } = store.getState().settings;
+    if (i18n.language !== uiLanguage) i18n.changeLanguage(uiLanguage);
+  };
+  applyLanguage();
+  return store.subscribe(applyLanguage);
+};
+
+/** Renders `children` once the stored state is open. A failure to open it reaches the error boundary. */
+const RuntimeLoader = ({ services, children }) => {
+  const { i18n } = useTranslation();
+  const [{ runtime, error }, setResult] = useState({});
+  // useTranslation returns a new wrapper after each language change; the first one stays valid.
+  const [stableI18n] = useState(i18n);
+
+  useEffect(() => {
+    let isMounted = true;
+    let stopFunctions = [];
+    createRuntime(services).then(
+      (createdRuntime) => {
+        if (!isMounted) return;
+        stopFunctions = [
+          followLanguageSetting(createdRuntime.store, stableI18n),
+          startBackgroundWork(createdRuntime),
+        ];
+        setResult({ runtime: createdRuntime });
+      },
+      (loadError) => setResult({ error: loadError }),
+    );
+    return () => {
+      isMounted = false;
+      stopFunctions.forEach((stop) => stop());
+    };
+  }, [services, stableI18n]);
+
+  if (error) throw error;
+  if (!runtime) return null;
+
+  return (
+    <RuntimeContext value={runtime}>
+      <Provider store={runtime.store}>
+        <QueryClientProvider client={runtime.queryClient}>
+          <ThemeProvider>
+            <ToastProvider>{children}</ToastProvider>
+          </ThemeProvider>
+        </QueryClientProvider>
+      </Provider>
+    </RuntimeContext>
+  );
+};
+
+export default RuntimeLoader;

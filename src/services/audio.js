@@ -1,0 +1,35 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+
+const EFFECT_SOURCES = {
+  correct: require('../../assets/sounds/correct.mp3'),
+  wrong: require('../../assets/sounds/wrong.mp3'),
+  complete: require('../../assets/sounds/complete.mp3'),
+};
+
+export const createAudio = () => {
+  const effectPlayers = {};
+  let clipPlayer = null;
+
+  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+
+  const stopClip = () => {
+    clipPlayer?.pause();
+    clipPlayer?.release();
+    clipPlayer = null;
+  };
+
+  const playClip = (uri, rate) => {
+    stopClip();
+    clipPlayer = createAudioPlayer({ uri });
+    clipPlayer.setPlaybackRate(rate, 'high');
+    clipPlayer.play();
+  };
+
+  const playEffect = (name) => {
+    effectPlayers[name] ??= createAudioPlayer(EFFECT_SOURCES[name]);
+    effectPlayers[name].seekTo(0);
+    effectPlayers[name].play();
+  };
+
+  return { playClip, stopClip, playEffect };
+};

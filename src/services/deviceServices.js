@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createAudio } from './audio';
+import { crypto } from './crypto';
+import { haptics } from './haptics';
+import { mediaCache } from './mediaCache';
+import { network } from './network';
+import { notifier } from './notifier';
+import { sharing } from './sharing';
+import { speech } from './speech';
+import TimePicker from './TimePicker';
+import { tokenStore } from './tokenStore';
+
+/** The adapters for the phone's own facilities. An entry point adds the API address, ads, billing and crash reports. */
+export const createDeviceServices = () => ({
+  storage: AsyncStorage,
+  audio: createAudio(),
+  crypto,
+  haptics,
+  mediaCache,
+  network,
+  notifier,
+  sharing,
+  speech,
+  TimePicker,
+  tokenStore,
+});

@@ -1,0 +1,57 @@
+import * as Notifications from 'expo-notifications';
+
+const REMINDER_ID = 'daily-word';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+// Android 13 shows its permission prompt only after a channel exists. iOS ignores channels.
+const createChannel = (name) =>
+  Notifications.setNotificationChannelAsync(REMINDER_ID, {
+    name,
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+
+export const notifier = {
+  /** Resolves to `granted`, `denied` or `undetermined`. With `channelName`, it prompts the learner first. */
+  permission: async (channelName) => {
+    if (!channelName) return (await Notifications.getPermissionsAsync()).status;
+    await createChannel(channelName);
+    return (await Notifications.requestPermissionsAsync()).status;
+  },
+
+  /** Replaces the daily reminder. `time` is "HH:mm" in the phone's time zone. */
+  schedule: async (time, { title, body }) => {
+    const [hour, minute] = time.split(':').map(Number);
+    await createChannel(title);
+    await Notifications.scheduleNotificationAsync({
+      identifier: REMINDER_ID,
+      content: { title, body, sound: 'default' },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DAILY,
+        channelId: REMINDER_ID,
+        hour,
+        minute,
+      },
+    });
+  },
+
+  cancel: () => Notifications.cancelScheduledNotificationAsync(REMINDER_ID),
+
+  /** Calls `listener` for each tap on the reminder, including the one that launched the app. */
+  subscribeToTaps: (listener) => {
+    const handleResponse = () => {
+      Notifications.clearLastNotificationResponse();
+      listener();
+    };
+    if (Notifications.getLastNotificationResponse()) handleResponse();
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+};

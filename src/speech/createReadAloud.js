@@ -1,0 +1,62 @@
+import { createObservable } from '../../utils/createObservable';
+import { resolveWithin } from '../../utils/timeout';
+import { pickVoice, splitIntoUtterances } from './voices';
+
+const VOICE_QUERY_TIMEOUT_MS = 5_000;
+const CLIP_DOWNLOAD_TIMEOUT_MS = 4_000;
+
+/** Plays a text's recording where there is one, and otherwise speaks it with a voice of its own language. */
+export const createReadAloud = ({ apiUrl, speech, audio, mediaCache }) => {
+  const voices = createObservable([]);
+  let playbackCount = 0;
+  let handlePlaybackEnd;
+
+  const refreshVoices = async () =>
+    voices.setValue(
+      await resolveWithin(speech.listVoices(), VOICE_QUERY_TIMEOUT_MS, voices.getValue()),
+    );
+
+  // Engines list voices whose data is not installed; such a voice shows itself only by failing.
+  const removeVoice = (voice) =>
+    voices.setValue(voices.getValue().filter(({ identifier }) => identifier !== voice.identifier));
+
+  const stop = () => {
+    playbackCount += 1;
+    handlePlaybackEnd?.();
+    handlePlaybackEnd = undefined;
+    speech.stop();
+    audio.stopClip();
+  };
+
+  const speakText = (text, rate) => {
+    const utterances = splitIntoUtterances(text).map((utterance) => ({
+      ...utterance,
+      voice: pickVoice(voices.getValue(), utterance.language),
+    }));
+    const speakableUtterances = utterances.filter(({ voice }) => voice);
+    for (const utterance of speakableUtterances) {
+      const onDone = utterance === speakableUtterances.at(-1) ? handlePlaybackEnd : undefined;
+      speech.speak({ ...utterance, rate, onDone, onError: () => removeVoice(utterance.voice) });
+    }
+    return speakableUtterances.length > 0;
+  };
+
+  /** Resolves to false if there is neither a reachable clip nor a voice. `onEnd` runs when speech ends or is stopped. */
+  const play = async ({ text, audioUrl, rate = 1, onEnd }) => {
+    stop();
+    handlePlaybackEnd = onEnd;
+    if (!audioUrl) return speakText(text, rate);
+    const playbackId = playbackCount;
+    const uri = await resolveWithin(
+      mediaCache.downloadFile(apiUrl + audioUrl),
+      CLIP_DOWNLOAD_TIMEOUT_MS,
+      null,
+    );
+    if (playbackId !== playbackCount) return true;
+    if (!uri) return speakText(text, rate);
+    audio.playClip(uri, rate);
+    return true;
+  };
+
+  return { voices, refreshVoices, play, stop };
+};

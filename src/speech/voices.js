@@ -1,0 +1,26 @@
+import { hasBangla } from '../../utils/text';
+
+const PREFERRED_TAGS = { bn: 'bn-bd', en: 'en-us' };
+
+const normaliseTag = ({ language }) => language.toLowerCase().replace('_', '-');
+
+/** Prefers the language's main region, then a voice that works offline. Never returns another language's voice. */
+export const pickVoice = (voices, language) => {
+  const calculateScore = (voice) =>
+    (normaliseTag(voice) === PREFERRED_TAGS[language] ? 2 : 0) +
+    (/network/i.test(voice.identifier) ? 0 : 1);
+  return voices
+    .filter((voice) => normaliseTag(voice).split('-')[0] === language)
+    .sort((first, second) => calculateScore(second) - calculateScore(first))[0];
+};
+
+// A run starts at a letter and ends before a letter of the other script or after its sentence.
+const RUN_PATTERN =
+  /[\u0980-\u09FF][^A-Za-z।?!\n]*[।?!]?|[A-Za-z0-9](?:[^\u0980-\u09FF.?!\n]|\.(?=\S))*[.?!]?/g;
+
+/** Splits `text` into utterances of one sentence and one language each. */
+export const splitIntoUtterances = (text) =>
+  (text.replace(/_{2,}/g, ', ').match(RUN_PATTERN) ?? []).map((run) => ({
+    text: run.trim(),
+    language: hasBangla(run) ? 'bn' : 'en',
+  }));

@@ -1,0 +1,37 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const MAX_MESSAGE_COUNT = 200;
+
+/**
+ * `messages` holds the latest answered questions, their replies and every saved reply. `pendingQuestion` is the one without a
+ * reply, kept for Retry. `quota` is the server's last {date, remainingCount}.
+ */
+const chatSlice = createSlice({
+  name: 'chat',
+  initialState: { messages: [], pendingQuestion: null, quota: null },
+  reducers: {
+    setPendingQuestion: (state, { payload: question }) => {
+      state.pendingQuestion = question;
+    },
+    addMessages: (state, { payload: { messages, savedIds } }) => {
+      const knownIds = new Set(state.messages.map(({ id }) => id));
+      state.messages = [...state.messages, ...messages.filter(({ id }) => !knownIds.has(id))]
+        .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
+        .filter(
+          ({ id }, index, { length }) =>
+            index >= length - MAX_MESSAGE_COUNT || savedIds.includes(id),
+        );
+      if (messages.some(({ id }) => id === state.pendingQuestion?.id)) state.pendingQuestion = null;
+    },
+    setQuota: (state, { payload: quota }) => {
+      state.quota = quota;
+    },
+  },
+});
+
+/** Returns undefined until the server has reported today's count. */
+export const selectRemainingMessageCount = ({ chat, environment }) =>
+  chat.quota?.date === environment.today ? chat.quota.remainingCount : undefined;
+
+export const { setPendingQuestion, addMessages, setQuota } = chatSlice.actions;
+export default chatSlice.reducer;

@@ -1,0 +1,134 @@
+import { formatTimestamp } from '../../utils/dhakaTime';
+import { checkAnswer } from '../exercises/checkAnswer';
+import {
+  buildSession,
+  calculateElapsedMs,
+  calculateScore,
+  SESSION_RULES,
+} from '../exercises/session';
+import { calculateAttemptXp, calculatePercent } from '../progress/xp';
+import { awardAchievedBadges } from './awardAchievedBadges';
+import { advanceClock } from './environmentSlice';
+import { loseHeart } from './heartsSlice';
+import { recordCorrectAnswer, recordWrongAnswer } from './mistakesSlice';
+import { recordExamResult, recordPracticeScore, recordWordAnswer } from './practiceSlice';
+import { selectIsGoalMet } from './progressSelectors';
+import { enqueueAttempt } from './progressSlice';
+import {
+  addAnswer,
+  openSession,
+  removeSession,
+  selectSession,
+  setLessonsSinceAdCount,
+} from './sessionsSlice';
+import { selectIsSubscriber } from './subscriptionSlice';
+
+const LESSONS_PER_INTERSTITIAL = 2;
+
+/** Resumes the unfinished session that has `plan`'s kind and sourceId, or starts a new one. */
+export const startSession =
+  (plan) =>
+  (dispatch, getState, { services }) => {
+    const session = selectSession(getState(), plan.kind);
+    dispatch(
+      openSession(
+        session?.sourceId === plan.sourceId
+          ? session
+          : buildSession(services.crypto.createUuid(), plan),
+      ),
+    );
+  };
+
+export const selectIsOutOfHearts = (state, kind) =>
+  Boolean(SESSION_RULES[kind].costsHearts) &&
+  state.hearts.count === 0 &&
+  !selectIsSubscriber(state);
+
+/** Returns the recorded answer, or null if the exercise is already answered or no heart is left. */
+export const submitAnswer =
+  ({ kind, exerciseIndex, response, durationMs }) =>
+  (dispatch, getState) => {
+    const state = getState();
+    const session = selectSession(state, kind);
+    if (session?.answers.length !== exerciseIndex || selectIsOutOfHearts(state, kind)) return null;
+
+    const { costsHearts, mistakeMode } = SESSION_RULES[kind];
+    const exercise = session.exercises[exerciseIndex];
+    const isCorrect = checkAnswer(exercise, response);
+    const answer = { response, isCorrect, durationMs };
+    const nowMs = Date.now();
+    const mistake = { exerciseId: exercise.id, chunkId: exercise.chunkId, nowMs };
+
+    dispatch(advanceClock(nowMs));
+    dispatch(addAnswer({ kind, answer }));
+    if (!isCorrect && costsHearts && !selectIsSubscriber(state)) dispatch(loseHeart(nowMs));
+    if (!isCorrect && mistakeMode) dispatch(recordWrongAnswer(mistake));
+    if (isCorrect && mistakeMode === 'schedule') dispatch(recordCorrectAnswer(mistake));
+    if (kind === 'words') dispatch(recordWordAnswer({ wordId: exercise.id, isCorrect }));
+    return answer;
+  };
+
+const buildAttempt = (session, dailyGoalXp, completedAt) => {
+  const type = SESSION_RULES[session.kind].attemptType;
+  const lessonId = type === 'mistakes_drill' ? null : session.sourceId;
+  return { id: session.id, type, lessonId, ...calculateScore(session), dailyGoalXp, completedAt };
+};
+
+/** Records the session and resolves, once that is saved, to what Results shows; null if it is already finished. */
+export const finishSession =
+  (kind) =>
+  async (dispatch, getState, { persistence, syncTask }) => {
+    const nowMs = Date.now();
+    dispatch(advanceClock(nowMs));
+    const state = getState();
+    const session = selectSession(state, kind);
+    if (!session) return null;
+
+    const { id, sourceId } = session;
+    const score = calculateScore(session);
+    const completedAt = formatTimestamp(nowMs);
+    const attempt =
+      SESSION_RULES[kind].attemptType &&
+      buildAttempt(session, state.settings.dailyGoalXp, completedAt);
+
+    dispatch(
+      attempt
+        ? enqueueAttempt(attempt)
+        : recordPracticeScore({ sourceId, percent: calculatePercent(score) }),
+    );
+    if (kind === 'exam')
+      dispatch(
+        recordExamResult({
+          id,
+          sourceId,
+          completedAt,
+          exercises: session.exercises,
+          answers: session.answers,
+        }),
+      );
+    if (kind === 'lesson') dispatch(setLessonsSinceAdCount(state.sessions.lessonsSinceAdCount + 1));
+    dispatch(removeSession(kind));
+    dispatch(awardAchievedBadges());
+    const isGoalNewlyMet = !selectIsGoalMet(state) && selectIsGoalMet(getState());
+
+    await persistence.flushChanges();
+    syncTask.run();
+    return {
+      id,
+      kind,
+      sourceId,
+      ...score,
+      xp: attempt ? calculateAttemptXp(attempt) : null,
+      durationMs: calculateElapsedMs(session),
+      isGoalNewlyMet,
+    };
+  };
+
+export const showInterstitialIfDue =
+  () =>
+  async (dispatch, getState, { ads }) => {
+    const state = getState();
+    if (state.sessions.lessonsSinceAdCount < LESSONS_PER_INTERSTITIAL) return;
+    dispatch(setLessonsSinceAdCount(0));
+    if (!selectIsSubscriber(state)) await ads.showInterstitial();
+  };

@@ -1,0 +1,22 @@
+import { postAdEvents } from '../../api/ads';
+import { postReport } from '../../api/reports';
+import { removeAdEvents, removeReport } from '../store/outboxSlice';
+
+const MAX_AD_EVENT_COUNT = 50;
+// The server would refuse such a report on every retry.
+const PERMANENT_FAILURE_STATUSES = [400, 404];
+
+export const flushOutbox = async ({ store, publicClient }, client) => {
+  const { reports, adEvents } = store.getState().outbox;
+  if (adEvents.length > 0) {
+    const events = adEvents.slice(0, MAX_AD_EVENT_COUNT);
+    await postAdEvents(publicClient, events);
+    store.dispatch(removeAdEvents(events.length));
+  }
+  for (const report of reports) {
+    await postReport(client, report).catch((error) => {
+      if (!PERMANENT_FAILURE_STATUSES.includes(error.status)) throw error;
+    });
+    store.dispatch(removeReport(report.id));
+  }
+};

@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+
+import AppText from './AppText';
+import FlatPressable from './FlatPressable';
+import Icon from './Icon';
+import { useTheme } from './theme';
+
+/** A pill that is 40 points high; its hit area reaches 48. */
+const Chip = ({ label, icon, iconColor, isSelected, ...props }) => {
+  const { colors } = useTheme();
+  const colorStyle = isSelected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { backgroundColor: colors.surface, borderColor: colors.border };
+  return (
+    <FlatPressable hitSlop={4} style={[styles.chip, colorStyle]} {...props}>
+      {icon && <Icon name={icon} size={18} color={iconColor} />}
+      <AppText variant={icon ? 'label' : 'captionBold'} color={isSelected ? 'onPrimary' : 'text'}>
+        {label}
+      </AppText>
+    </FlatPressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: 40,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 11,
+    borderRadius: 999,
+    borderWidth: 2,
+  },
+});
+
+export default Chip;

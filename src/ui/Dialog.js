@@ -1,0 +1,31 @@
+import { Modal, ScrollView, StyleSheet } from 'react-native';
+
+import Card from './Card';
+import { useTheme } from './theme';
+
+/** A centred modal that is open while mounted. */
+const Dialog = ({ onClose, children }) => (
+  <Modal
+    transparent
+    statusBarTranslucent
+    navigationBarTranslucent
+    animationType="fade"
+    onRequestClose={onClose}
+  >
+    <ScrollView
+      style={{ backgroundColor: useTheme().colors.backdrop }}
+      contentContainerStyle={styles.backdrop}
+    >
+      <Card color="background" style={styles.card}>
+        {children}
+      </Card>
+    </ScrollView>
+  </Modal>
+);
+
+const styles = StyleSheet.create({
+  backdrop: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 20, paddingVertical: 48 },
+  card: { gap: 12, padding: 20, borderRadius: 28, overflow: 'hidden' },
+});
+
+export default Dialog;

@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import { Animated } from 'react-native';
+
+import { useTheme } from './theme';
+
+const STAGGER_MS = 70;
+
+/** Fades and slides in on mount, after the siblings with a lower `order`. Reduced motion keeps only the fade. */
+const EntranceView = ({ order = 0, offset = 16, style, ...props }) => {
+  const { isMotionReduced } = useTheme();
+  const [progress] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    Animated.timing(progress, {
+      toValue: 1,
+      duration: 220,
+      delay: order * STAGGER_MS,
+      useNativeDriver: true,
+    }).start();
+  }, [progress, order]);
+
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [isMotionReduced ? 0 : offset, 0],
+  });
+  return (
+    <Animated.View style={[style, { opacity: progress, transform: [{ translateY }] }]} {...props} />
+  );
+};
+
+export default EntranceView;

@@ -1,0 +1,147 @@
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+
+import AppText from './AppText';
+import Column from './Column';
+import Icon from './Icon';
+import Row from './Row';
+import TappableWords from './TappableWords';
+import { useTheme } from './theme';
+import { FONTS } from './typography';
+
+// Without these rules, links, images and code stay plain text and nothing remote is loaded or opened.
+const parser = MarkdownIt().disable([
+  'link',
+  'image',
+  'autolink',
+  'reference',
+  'code',
+  'fence',
+  'hr',
+  'lheading',
+]);
+
+const VERDICTS = {
+  '✗': { icon: 'close-circle', color: 'error' },
+  '✓': { icon: 'checkmark-circle', color: 'success' },
+};
+
+const getPlainText = (node) => node.content + node.children.map(getPlainText).join('');
+
+const findVerdict = (node) => node && VERDICTS[getPlainText(node).charAt(0)];
+
+const renderChildren = (node, children) => <Text key={node.key}>{children}</Text>;
+
+const renderBlocks = (node, children) => (
+  <Column key={node.key} gap={8}>
+    {children}
+  </Column>
+);
+
+const renderContainer = (node, children) => <View key={node.key}>{children}</View>;
+
+const renderCell = (node, children) => (
+  <View key={node.key} style={styles.cell}>
+    {children}
+  </View>
+);
+
+const renderLineBreak = () => '\n';
+
+const renderTextGroup = (node, children, parents) => {
+  const hasParent = (pattern) => parents.some(({ type }) => pattern.test(type));
+  const verdict = findVerdict(parents.find(({ type }) => type === 'list_item'));
+  if (hasParent(/^heading/))
+    return (
+      <AppText key={node.key} role="heading" variant="heading">
+        {children}
+      </AppText>
+    );
+  if (hasParent(/^t[hd]$/))
+    return (
+      <AppText key={node.key} variant={hasParent(/^th$/) ? 'captionBold' : 'caption'}>
+        {children}
+      </AppText>
+    );
+  return (
+    <AppText key={node.key} color={verdict?.color}>
+      {children}
+    </AppText>
+  );
+};
+
+const renderListItem = (node, children, [list]) => {
+  const verdict = findVerdict(node);
+  return (
+    <Row key={node.key} style={styles.listItem}>
+      {verdict ? (
+        <Icon name={verdict.icon} color={verdict.color} />
+      ) : (
+        <AppText color="textSecondary">
+          {list.type === 'ordered_list' ? `${node.index + 1}.` : '•'}
+        </AppText>
+      )}
+      <Column isFilling>{children}</Column>
+    </Row>
+  );
+};
+
+const buildRules = (colors) => ({
+  body: renderBlocks,
+  paragraph: renderContainer,
+  ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, renderContainer])),
+  textgroup: renderTextGroup,
+  text: (node) => <TappableWords key={node.key} text={node.content.replace(/^[✗✓] /, '')} />,
+  strong: (node, children) => (
+    <Text key={node.key} style={styles.bold}>
+      {children}
+    </Text>
+  ),
+  em: renderChildren,
+  s: renderChildren,
+  code_inline: (node) => node.content,
+  softbreak: renderLineBreak,
+  hardbreak: renderLineBreak,
+  list_item: renderListItem,
+  blockquote: (node, children) => (
+    <View key={node.key} style={[styles.example, { backgroundColor: colors.primaryContainer }]}>
+      {children}
+    </View>
+  ),
+  table: (node, children) => (
+    <View key={node.key} style={[styles.table, { borderColor: colors.border }]}>
+      {children}
+    </View>
+  ),
+  thead: (node, children) => (
+    <View key={node.key} style={{ backgroundColor: colors.primaryContainer }}>
+      {children}
+    </View>
+  ),
+  tr: (node, children) => (
+    <View key={node.key} style={[styles.tableRow, { borderColor: colors.border }]}>
+      {children}
+    </View>
+  ),
+  th: renderCell,
+  td: renderCell,
+});
+
+/** Explanations and teacher replies. A quote is an example; a list item that starts with ✗ or ✓ is an error or its correction. */
+const MarkdownText = ({ markdown }) => (
+  <Markdown markdownit={parser} rules={buildRules(useTheme().colors)}>
+    {markdown}
+  </Markdown>
+);
+
+const styles = StyleSheet.create({
+  bold: { fontFamily: FONTS.bold },
+  listItem: { alignItems: 'flex-start', paddingVertical: 1 },
+  example: { gap: 8, borderRadius: 14, paddingHorizontal: 12, paddingVertical: 8 },
+  table: { borderWidth: 1, borderBottomWidth: 0, borderRadius: 10, overflow: 'hidden' },
+  tableRow: { flexDirection: 'row', borderBottomWidth: 1 },
+  cell: { flex: 1, padding: 6 },
+});
+
+export default memo(MarkdownText);

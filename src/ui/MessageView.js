@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { heightPercentageToDP } from 'react-native-responsive-screen';
+
+import AppText from './AppText';
+import Column from './Column';
+import EntranceView from './EntranceView';
+import Mascot from './Mascot';
+
+/** The mascot with a message, for empty, error and offline states. `children` are its actions. */
+const MessageView = ({ pose = 'idle', title, message, children }) => (
+  <EntranceView style={styles.container}>
+    <Column gap={8} isCentered>
+      <Mascot pose={pose} size={heightPercentageToDP(21)} hasDisc />
+      <AppText role="heading" variant="heading" isCentered style={styles.title}>
+        {title}
+      </AppText>
+      {Boolean(message) && (
+        <AppText color="textSecondary" isCentered>
+          {message}
+        </AppText>
+      )}
+    </Column>
+    {children}
+  </EntranceView>
+);
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: 16, paddingVertical: 16 },
+  title: { marginTop: 12 },
+});
+
+export default MessageView;

@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from './AppText';
+import { useTheme } from './theme';
+
+const Tag = ({ label, fill = 'primaryContainer', color = 'primary' }) => (
+  <View style={[styles.tag, { backgroundColor: useTheme().colors[fill] }]}>
+    <AppText variant="captionBold" color={color}>
+      {label}
+    </AppText>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  tag: { borderRadius: 9, paddingHorizontal: 8, paddingVertical: 1 },
+});
+
+export default Tag;
