@@ -46,7 +46,9 @@ func (engine *Engine) answerBareText(asked question) (answer, bool) {
 		return engine.defineApproximately(asked.key, asked)
 	case asked.isInterrogative() || strings.ContainsAny(asked.text, "+=×"):
 		reply := Reply{Type: TypeRedirect, Text: joinParagraphs(offTopicText, suggestionText)}
-		return answer{Reply: reply}, !asked.isAboutLearning()
+		// English words inside a Bangla question are usually its topic.
+		hasEnglishTerm := bangla.HasLetter(asked.text) && englishRunRegexp.MatchString(asked.text)
+		return answer{Reply: reply}, !asked.isAboutLearning() && (isOffTopic || !hasEnglishTerm)
 	case asked.isEnglish():
 		return answer{Reply: Reply{Type: TypeNoErrorFound, Text: noErrorText}}, engine.checker.HasVerb(asked.text) && len(asked.words) > 2
 	case asked.isAboutLearning():

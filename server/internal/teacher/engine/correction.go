@@ -37,12 +37,17 @@ var (
 	choicePattern     = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)
 )
 
+func listQuotations(text string) []string {
+	var quotations []string
+	for _, parts := range quotedRegexp.FindAllStringSubmatch(text, -1) {
+		quotations = append(quotations, parts[1]+parts[2])
+	}
+	return quotations
+}
+
 // listSentences returns the English that a request asks to have checked: one text, or alternatives.
 func listSentences(asked question) []string {
-	var sentences []string
-	for _, parts := range quotedRegexp.FindAllStringSubmatch(asked.text, -1) {
-		sentences = append(sentences, parts[1]+parts[2])
-	}
+	sentences := listQuotations(asked.text)
 	if sentences == nil {
 		for _, run := range englishRunRegexp.FindAllString(asked.text, -1) {
 			run = requestPrefixes.ReplaceAllString(strings.TrimSpace(run), "")

@@ -67,6 +67,7 @@ func (engine *Engine) answerWithRules(asked question, history []Message) answer 
 		engine.answerCheckRequest,
 		engine.answerWritingRequest,
 		engine.answerLookup,
+		engine.answerEmbeddedLookup,
 		engine.answerBareSentence,
 		engine.answerExplanation,
 		engine.answerComparison,

@@ -23,8 +23,10 @@ const (
 // grammarTermPattern matches the terms whose "meaning" or "examples" is a lesson, not a dictionary entry.
 var grammarTermPattern = bangla.CompilePattern(
 	`(noun|pronoun|verb|adjective|adverb|preposition|conjunction|interjection|article|tense|voice|narration|clause|gerund|participle)s?`,
-	`(infinitive|modal|determiner|syllable|vowel|conditional|modifier|connector|prefix|suffix)s?|perfect tense|(present|past|future) (perfect|continuous|indefinite|simple)`,
+	`(infinitive|modal|determiner|syllable|vowel|conditional|modifier|connector|prefix|suffix)s?|(present|past|future) (perfect|continuous|indefinite|simple)`,
 )
+
+var tenseWords = []string{"perfect", "continuous", "indefinite", "future"}
 
 // explanation is a written answer or a grammar topic's summary. topic may be nil.
 type explanation struct {
@@ -69,16 +71,21 @@ func (engine *Engine) findExplanation(asked question, minScore float64) *explana
 }
 
 func (engine *Engine) isGrammarTerm(asked question) bool {
-	subject := strings.Join(asked.words[max(0, asked.start-1):asked.end], " ")
-	return grammarTermPattern.MatchString(subject) && (asked.start == asked.end || grammarTermPattern.MatchString(asked.getSubject()) || asked.aspect == aspectExamples) &&
-		engine.findExplanation(asked, acceptedScore) != nil
+	text := asked.getSubject()
+	if terms := asked.listTerms(); text == "" && terms != nil {
+		return grammarTermPattern.MatchString(terms[0]) && engine.findExplanation(asked, acceptedScore) != nil
+	}
+	// The frame of "go-এর past tense" has a grammar term too, but its subject is the word.
+	if text == "" || asked.aspect == aspectExamples || slices.Contains(tenseWords, asked.words[asked.end-1]) {
+		text = asked.key
+	}
+	return grammarTermPattern.MatchString(text) && engine.findExplanation(asked, acceptedScore) != nil
 }
 
 func (engine *Engine) answerExplanation(asked question) (answer, bool) {
 	minScore := acceptedScore
-	isTranslationRequest := asked.aspect == aspectMeaning && translationRequestPattern.MatchString(asked.key)
 	isBareWord := len(asked.words) == 1 && !grammarTermPattern.MatchString(asked.key)
-	if isTranslationRequest || isBareWord || offTopicPattern.MatchString(asked.key) && !asked.isAboutLearning() {
+	if asked.isTranslationRequest() || isBareWord || offTopicPattern.MatchString(asked.key) && !asked.isAboutLearning() {
 		minScore = strongScore
 	}
 	best := engine.findExplanation(asked, minScore)

@@ -15,7 +15,11 @@ const maxTermWordCount = 3
 var (
 	// These capture a term that is itself a frame word, as in "what does explain mean".
 	frameTermRegexp = regexp.MustCompile(bangla.Normalise(
-		`^(?:what does |what is the meaning of |meaning of |define )?(\S+)(?: (?:এর|শব্দের|er))? (?:means?|meaning|মানে|অর্থ|mane|ortho|past|বাংলা|ইংরেজি)(?: |$)|(?:meaning|form|tense|participle|plural) of (\S+)$`,
+		`^(?:what does |what is the meaning of |meaning of |define )?(\S+)(?: (?:এর|শব্দের|er))? (?:means?|meaning|মানে|অর্থ|mane|ortho|past|বাংলা|ইংরেজি)(?: |$)|` +
+			`(?:meaning|forms?|tense|participle|plural|synonyms?|opposite|antonyms?|pronunciation|sentence) (?:of|with|for|using) (\S+)$|^([a-z]+) (?:এর|er|দিয়ে|diye|শব্দ\S*) `,
+	))
+	embeddedTermRegexp = regexp.MustCompile(bangla.Normalise(
+		`the word ([a-z]+)|(\S+) (?:শব্দ(?:ের|টির|টার|টা|টি)|word (?:er|এর|tar|টার)|s?h?obd(?:er|otar))(?: |$)|(?:^|chai |na |pari )([a-z]+) er (?:mane|ortho|meaning|past|plural)`,
 	))
 	toEnglishPattern  = bangla.CompilePattern(`english\w*|[ie]ngre[jz]i\w*|ইংরে?া?জ[িী]\S*|ইংলিশ\S*`)
 	whatIsPattern     = bangla.CompilePattern(`^(what is|what's|whats)`, `(কী|কি|ki)$`)
@@ -28,8 +32,11 @@ func (asked question) listTerms() []string {
 	if asked.start < asked.end {
 		return asked.listSubjects()
 	}
+	if runs := englishRunRegexp.FindAllString(asked.text, -1); len(runs) == 1 && bangla.HasLetter(asked.text) && asked.aspect == aspectMeaning {
+		return []string{bangla.BuildKey(runs[0])}
+	}
 	if parts := frameTermRegexp.FindStringSubmatch(asked.key); parts != nil {
-		return []string{parts[1] + parts[2]}
+		return []string{strings.Join(parts[1:], "")}
 	}
 	return nil
 }
@@ -49,7 +56,29 @@ func (engine *Engine) answerLookup(asked question) (answer, bool) {
 		if found, isFound := engine.defineTerm(term, asked.aspect); isFound {
 			return found, true
 		}
-		if found, isFound := engine.translateSentence(term); isFound && strings.Contains(term, " ") {
+		if found, isFound := engine.translateSentence(term); isFound && strings.Contains(term, " ") && asked.aspect == aspectMeaning {
+			return found, bangla.HasLetter(term) || engine.findExplanation(asked, exactScore) == nil
+		}
+	}
+	return answer{}, false
+}
+
+// answerEmbeddedLookup finds the term of a look-up that has other words around it, as in
+// "I read the word "ancient" today. What does it mean?".
+func (engine *Engine) answerEmbeddedLookup(asked question) (answer, bool) {
+	askedAspect := asked.findAspect(0, 0)
+	if askedAspect == aspectNone || comparisonPattern.MatchString(asked.key) || len(listQuotations(asked.text)) > 1 || engine.isGrammarTerm(asked) {
+		return answer{}, false
+	}
+	terms := listQuotations(asked.text)
+	if parts := embeddedTermRegexp.FindStringSubmatch(asked.key); parts != nil {
+		terms = append(terms, strings.Join(parts[1:], ""))
+	}
+	if runs := englishRunRegexp.FindAllString(asked.text, -1); len(runs) == 1 && !asked.isEnglish() && !toEnglishPattern.MatchString(asked.key) && !slices.Contains(frameWords, bangla.BuildKey(runs[0])) {
+		terms = append(terms, runs[0])
+	}
+	for _, term := range terms {
+		if found, isFound := engine.defineTerm(bangla.BuildKey(term), askedAspect); isFound && !grammarTermPattern.MatchString(term) {
 			return found, true
 		}
 	}
@@ -74,15 +103,10 @@ func (engine *Engine) answerUnlistedLookup(asked question) (answer, bool) {
 	if asked.end-asked.start == 1 {
 		return answer{Reply: Reply{Type: TypeUnknown, Text: fmt.Sprintf(unlistedWordText, subject)}}, true
 	}
-	if asked.aspect != aspectMeaning || !bangla.HasLetter(subject) || !asked.hasOpenQuestion() {
-		return engine.glossWords(subject)
+	if !asked.isTranslationRequest() {
+		return answer{}, false
 	}
-	return answer{}, false
-}
-
-// hasOpenQuestion tells "how can I learn English?" from a request to translate "I can learn".
-func (asked question) hasOpenQuestion() bool {
-	return !translationRequestPattern.MatchString(asked.key)
+	return engine.glossWords(subject)
 }
 
 func (engine *Engine) defineTerm(term string, askedAspect aspect) (answer, bool) {

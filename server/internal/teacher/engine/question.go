@@ -44,20 +44,22 @@ var frameWords = bangla.SplitWords(`what what's whats is are the a an of for doe
 	two three more another other and sir mean means meant meaning meanings define definition translate translation spell spelling english
 	bangla bengali past tense simple participle plural singular comparative superlative degree form forms v1 v2 v3 present synonym synonyms similar
 	antonym antonyms opposite pronounce pronounced pronunciation example examples sentence sentences part parts speech correct know want explain
+	hello hi teacher need don't understand exactly actually irregular all
 	কী কি এর র কে টা টি এ তে এই এটা এটার এটির ওটার শব্দ শব্দের শব্দটা শব্দটি শব্দটার শব্দটির কথাটার কথাটির কথার মানে মানেটা অর্থ অর্থটা বোঝায় বুঝায় বলতে
 	অনুবাদ ট্রান্সলেট বানান ইংরেজি ইংরেজী ইংরাজি ইংরেজিতে ইংরেজীতে ইংরেজিটা ইংলিশ ইংলিশে বাংলা বাংলায় হবে হয় বলে বলব বলবো বলা যায় বলুন বলো বলেন বলবেন করুন করো
 	করে করব করবো কর দিন দাও দেন দিয়ে একটা একটি কয়েকটি কিছু দুটি একটু আমাকে জানতে চাই কীভাবে কিভাবে কেমন কোন রূপ রূপগুলো তিনটি বহুবচন অতীত পাস্ট ফর্ম প্লুরাল
 	সমার্থক প্রতিশব্দ বিপরীত বিপরীতার্থক উচ্চারণ উদাহরণ উদাহরণসহ বাক্য বাক্যে বাক্যটি বাক্যটির বাক্যটার বাক্যের রচনা তৈরি বানাও বানিয়ে গঠন ব্যবহার লিখুন লিখে সঠিক আর ও এবং সহ স্যার প্লিজ
+	বুঝিয়ে বোঝান দয়া জানি জানাবেন বলবে পারবেন পারেন দিবেন দেবেন আসলে আচ্ছা ভাই ম্যাম দরকার লাগবে হলো গুলো কোনটি কোনটা লেখে লিখব লিখতে লিখি বাগধারা প্রবাদ প্রবাদটির বাগধারাটির
 	ki kii er ar r ke ta ti e te ei eta etar shobdo shobder sobder shobdotar mane maane ortho orto onubad banan ingreji engreji ingrejite banglay englishe
 	hobe hoy bole bolbo bolte bolun bolo bolen koro korun kore korbo din dao den diye ekta kichu kivabe kibhabe kon uccharon ucharon udahoron bakko
-	banao biporit somarthok bojhay bujhay vai bhai`)
+	banao biporit somarthok bojhay bujhay vai bhai bolben jante chai bujhiye accha dorkar lagbe gulo tinta likhe jay bola banan korte`)
 
 var (
 	// learningPattern matches words that make a question one about English, even without an answer.
 	learningPattern = bangla.CompilePattern(
 		`english|grammar|tenses?|verbs?|nouns?|pronouns?|adjectives?|adverbs?|prepositions?|articles?|sentences?|words?|phrases?|clauses?`,
 		`idioms?|voice|narration|plural|vocabulary|spelling|pronunciation|mean(s|ing)?|difference|vs|rules?|usage|(to|i|we) use|use of|explain|ielts|ssc|hsc|bcs`,
-		`paragraph|essay|composition|dialogue|synonyms?|antonyms?|speaking|(ইংরে?া?জ|ইংলিশ|গ্রামার|ব্যাকরণ|শব্দ|বাক্য|উচ্চারণ|বানান|পার্থক্য|নিয়ম|ব্যবহার|অনুচ্ছেদ|রচনা)\S*`,
+		`confus\w+|say|paragraph|essay|composition|dialogue|synonyms?|antonyms?|speaking|(ইংরে?া?জ|ইংলিশ|গ্রামার|ব্যাকরণ|শব্দ|বাক্য|উচ্চারণ|বানান|পার্থক্য|নিয়ম|ব্যবহার|অনুচ্ছেদ|রচনা)\S*`,
 		`মানে|অর্থ|কাকে বলে|[ie]ngre[jz]i\w*|mane|niy?om|parth?okk?y?o|b[ae]bohar|kake bole`,
 	)
 	interrogativePattern = bangla.CompilePattern(
@@ -88,14 +90,19 @@ func parseQuestion(text string) question {
 	for asked.start < asked.end && slices.Contains(frameWords, asked.words[asked.end-1]) {
 		asked.end--
 	}
-	frame := strings.Join(slices.Concat(asked.words[:asked.start], asked.words[asked.end:]), " ")
+	asked.aspect = asked.findAspect(asked.start, asked.end)
+	return asked
+}
+
+// findAspect returns what the words outside words[start:end] ask for.
+func (asked question) findAspect(start, end int) aspect {
+	frame := strings.Join(slices.Concat(asked.words[:start], asked.words[end:]), " ")
 	for _, candidate := range aspectPatterns {
 		if candidate.pattern.MatchString(frame) {
-			asked.aspect = candidate.aspect
-			break
+			return candidate.aspect
 		}
 	}
-	return asked
+	return aspectNone
 }
 
 func (asked question) getSubject() string {
@@ -105,13 +112,16 @@ func (asked question) getSubject() string {
 // listSubjects returns the subject with each number of neighbouring frame words, the longest
 // first, because a phrase or sentence can itself begin or end with one: "a piece of cake".
 func (asked question) listSubjects() []string {
-	if asked.start == asked.end {
+	const maxQuestionWordCount, maxAddedWordCount = 40, 5
+	if asked.start == asked.end || len(asked.words) > maxQuestionWordCount {
 		return nil
 	}
 	var subjects []string
-	for length := len(asked.words); length >= asked.end-asked.start; length-- {
+	for length := asked.end - asked.start + maxAddedWordCount; length >= asked.end-asked.start; length-- {
 		for start := max(0, asked.end-length); start <= asked.start && start+length <= len(asked.words); start++ {
-			subjects = append(subjects, strings.Join(asked.words[start:start+length], " "))
+			if asked.findAspect(start, start+length) != aspectNone {
+				subjects = append(subjects, strings.Join(asked.words[start:start+length], " "))
+			}
 		}
 	}
 	return subjects

@@ -12,12 +12,19 @@ const (
 	maxGlossCount       = 12
 	maxPhraseWordCount  = 4
 	maxGlossChoiceCount = 2
+	// Among romanised Bangla, a word this short is Bangla even if English has it too: "am", "pore".
+	maxAmbiguousLength = 4
 )
 
 var translationRequestPattern = bangla.CompilePattern(
-	`translat\w+|অনুবাদ|ট্রান্সলেট|onubad|মানে\S*|অর্থ\S*|mane|mean(s|ing)?|(english|ইংরে?া?জ[িী]|ইংলিশ) (কী|কি|ki|করুন|করো|করে)|in english|এর (english|ইংরে?া?জ\S*)`,
+	`translat\w+|অনুবাদ|ট্রান্সলেট|onubad|মানে\S*|অর্থ\S*|mane|mean(s|ing)?|(english|ইংরে?া?জ[িী]|ইংলিশ) (কী|কি|ki|করুন|করো|করে)|in (english|bangla|bengali)|বাংলা(য়)? (কী|কি|করুন|করো|করে)|bangla ki|এর (english|ইংরে?া?জ\S*)`,
 	`(ইংরে?া?জ[িী]তে|ইংলিশে|english (e|এ)) (কী|কি|ki|(কীভাবে|কিভাবে|kivabe) (বল\S*|bol\w*|লিখ\S*))`,
 )
+
+// isTranslationRequest is false for other questions that mention English: "how can I learn English?".
+func (asked question) isTranslationRequest() bool {
+	return asked.aspect == aspectMeaning && translationRequestPattern.MatchString(asked.key)
+}
 
 func (engine *Engine) translateSentence(text string) (answer, bool) {
 	example, isFound := engine.sentences.findTranslation(text)
@@ -44,7 +51,9 @@ func (engine *Engine) glossWords(text string) (answer, bool) {
 	words := bangla.SplitWords(text)
 	if !bangla.HasLetter(text) && romanisedPattern.MatchString(text) {
 		for index, word := range words {
-			_, words[index] = engine.lexicon.FindRomanised(word)
+			if _, meaning := engine.lexicon.FindRomanised(word); meaning != "" && (len(word) <= maxAmbiguousLength || engine.lexicon.FindEnglish(word) == nil) {
+				words[index] = meaning
+			}
 		}
 	}
 	var glosses []string

@@ -59,7 +59,7 @@ func removeWritingFrame(text string) string {
 func (engine *Engine) answerWritingRequest(asked question) (answer, bool) {
 	category := findCategory(asked.key)
 	isSentence := asked.isEnglish() && strings.HasSuffix(asked.text, ".") && personalSubjectPattern.MatchString(asked.key)
-	if category == "" || isSentence || asked.aspect != aspectNone && translationRequestPattern.MatchString(asked.key) {
+	if category == "" || isSentence || asked.isTranslationRequest() {
 		return answer{}, false
 	}
 	var best *catalog.ModelAnswer

@@ -50,14 +50,15 @@ func BuildConsonantKey(text string) string {
 	return removeRepeats(vowelRemover.Replace(Romanise(text)))
 }
 
-// BuildLoanwordKey returns the consonant key that an English word has when it is written in the
-// Bengali script: "preposition" matches প্রিপজিশন.
-func BuildLoanwordKey(englishWord string) string {
-	spelling := englishRegexp.ReplaceAllStringFunc(englishWord, func(letters string) string {
+// BuildLoanwordKey is equal for an English word and its spelling in the Bengali script:
+// "preposition" and প্রিপজিশন.
+func BuildLoanwordKey(word string) string {
+	spelling := englishRegexp.ReplaceAllStringFunc(word, func(letters string) string {
 		if sound, isListed := englishSounds[letters]; isListed {
 			return sound
 		}
 		return strings.NewReplacer("c", "s", "g", "j").Replace(letters)
 	})
-	return BuildConsonantKey(spelling)
+	// English s is often voiced, and Bangla writes that sound as জ.
+	return removeRepeats(strings.ReplaceAll(BuildConsonantKey(spelling), "j", "s"))
 }

@@ -8,8 +8,8 @@ import (
 	"moyna/server/internal/teacher/engine/lexicon"
 )
 
-// maxEditCount ends the search if two rules undo each other.
-const maxEditCount = 10
+// maxEditCount bounds the work for one text, even if two rules undo each other.
+const maxEditCount = 12
 
 // Reason explains one kind of error. TopicID is the id of the grammar topic that teaches it.
 type Reason struct {
@@ -36,9 +36,10 @@ func New(words *lexicon.Lexicon) *Checker {
 // Check applies the first matching rule to each sentence of text until none matches.
 func (checker *Checker) Check(text string) Result {
 	var result Result
+	editCount := 0
 	for _, sentence := range splitSentences(text) {
 		tokens := checker.analyse(sentence)
-		for range maxEditCount {
+		for ; editCount < maxEditCount; editCount++ {
 			editedSentence, reason, isEdited := checker.applyFirstRule(tokens)
 			if !isEdited {
 				break

@@ -20,7 +20,7 @@ func labelContext(tokens []token) {
 			// "He's gone" may be "has" or "is", so no rule should treat it as either.
 			word.labels = map[string]bool{"$aux": true, "$function": true, "CONTRACTED": true}
 		}
-		word.labels["PASTTIME"] = isPastTime(tokens, index)
+		word.labels["FINISHED"] = isPastTime(tokens, index)
 		word.labels[tagClauseStart] = isClauseStart(tokens, index)
 	}
 }

@@ -143,7 +143,7 @@ func hasVerbInClause(tokens []token, index int) bool {
 		isInNounPhrase := previous.hasAny("$determiner", "$preposition", "POSSESSIVE", tagNumber, tagAdjective+sureMark)
 		mayBeVerb := word.hasAny(tagPast, tagBase+sureMark, tagThirdPerson+sureMark, tagUnknown) ||
 			word.hasAny(tagThirdPerson, tagBase) && previous.hasAny(tagNoun+sureMark, tagPlural+sureMark, tagName)
-		if word.hasAny("$aux") || mayBeVerb && !isInNounPhrase && !word.hasAny("PASTTIME") {
+		if word.hasAny("$aux") || mayBeVerb && !isInNounPhrase && !word.hasAny("FINISHED") {
 			return true
 		}
 	}

@@ -87,7 +87,7 @@ func (analyser analyser) findBanglaTerm(word string) string {
 		return bangla.BuildSoundKey(meaning)
 	}
 	for _, stem := range stems {
-		if englishWord := analyser.englishByLoanword[bangla.BuildConsonantKey(stem)]; englishWord != "" {
+		if englishWord := analyser.englishByLoanword[bangla.BuildLoanwordKey(stem)]; englishWord != "" {
 			return analyser.findTerm(englishWord)
 		}
 	}

@@ -1,0 +1,35 @@
+package engine_test
+
+import (
+	"moyna/server/internal/catalog"
+	"moyna/server/internal/teacher/engine"
+	"moyna/server/internal/teacher/engine/enginetest"
+)
+
+func createCorpus() engine.Corpus {
+	return engine.Corpus{
+		Words: enginetest.ListWords(),
+		Units: []catalog.Unit{{Lessons: []catalog.Lesson{{Dialogue: []catalog.DialogueLine{
+			{TextEn: "What is your name?", TextBn: "তোমার নাম কী?"},
+			{TextEn: "An honest shopkeeper returned my change.", TextBn: "একজন সৎ দোকানদার আমার ভাংতি ফেরত দিলেন।"},
+		}}}}},
+		GrammarTopics: []catalog.GrammarTopic{
+			{
+				ID: "perfect-tenses", TitleEn: "Perfect Tenses", TitleBn: "পুরাঘটিত কাল", Keywords: []string{"present perfect"},
+				SummaryEn:     "Use **have** with the past participle.",
+				ExplanationBn: "### গঠন\nকাজটির ফল এখনো আছে।\n\n> She **has** left.\n> সে চলে গেছে।",
+			},
+			{ID: "subject-verb-agreement", TitleEn: "Subject-Verb Agreement", TitleBn: "কর্তা ও ক্রিয়ার মিল", SummaryEn: "Add -s."},
+			{ID: "voice-statements", TitleEn: "Voice", TitleBn: "বাচ্য", Keywords: []string{"voice change"}, SummaryEn: "The object comes first."},
+		},
+		ModelAnswers: []catalog.ModelAnswer{
+			{ID: "paragraph-village", Category: "paragraph", Title: "My Village", TitleBn: "আমার গ্রাম", BodyEn: "It is small."},
+			{ID: "composition-village", Category: "composition", Title: "My Village", TitleBn: "আমার গ্রাম", BodyEn: "It lies by a river."},
+		},
+		TeacherAnswers: []catalog.TeacherAnswer{{
+			ID: "since-for", Title: "Since and for", GrammarTopicID: "perfect-tenses",
+			Questions: []string{"since আর for এর পার্থক্য কী?", "When do I use since?"},
+			Text:      "**Since** names a starting point (শুরুর সময়).",
+		}},
+	}
+}

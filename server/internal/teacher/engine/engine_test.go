@@ -1,0 +1,117 @@
+package engine_test
+
+import (
+	"slices"
+	"strings"
+	"testing"
+
+	"moyna/server/internal/teacher/engine"
+)
+
+var teacher = engine.New(createCorpus(), engine.Options{})
+
+// askInOrder sends each question with the conversation so far and returns the last reply.
+func askInOrder(t *testing.T, questions ...string) engine.Reply {
+	t.Helper()
+	var history []engine.Message
+	var reply engine.Reply
+	for _, question := range questions {
+		var err error
+		if reply, err = teacher.Answer(t.Context(), question, history); err != nil {
+			t.Fatal(err)
+		}
+		history = append(history, engine.Message{Role: engine.RoleUser, Text: question}, engine.Message{Role: engine.RoleTeacher, Text: reply.Text})
+	}
+	return reply
+}
+
+func assertReply(t *testing.T, reply engine.Reply, expectedType, expectedText string) {
+	t.Helper()
+	if reply.Type != expectedType || !strings.Contains(reply.Text, expectedText) {
+		t.Errorf("reply = %s %q, expected %s containing %q", reply.Type, reply.Text, expectedType, expectedText)
+	}
+}
+
+func TestAnswerChoosesTheReplyType(t *testing.T) {
+	for _, test := range []struct{ question, expectedType, expectedText string }{
+		{"honest মানে কী?", engine.TypeDefinition, "সৎ"},
+		{"What does honest mean?", engine.TypeDefinition, "সৎ"},
+		{`I read the word "honest" today. What does it mean?`, engine.TypeDefinition, "সৎ"},
+		{"সাহস এর ইংরেজি কী", engine.TypeDefinition, "**courage**"},
+		{"shahosh er english ki", engine.TypeDefinition, "**courage**"},
+		{"go er past form ki", engine.TypeDefinition, "past: **went**"},
+		{"What is the past tense of make?", engine.TypeDefinition, "past: **made**"},
+		{"honset meaning", engine.TypeDefinition, "I read “honset” as **honest**"},
+		{"opposite of big", engine.TypeDefinition, "**small**"},
+		{"difference between cook and eat", engine.TypeDefinition, "**eat**"},
+		{"since vs for", engine.TypeGrammar, "starting point"},
+		{"for ar since er parthokko ki", engine.TypeGrammar, "starting point"},
+		{"ভয়েস চেঞ্জ করার নিয়ম", engine.TypeGrammar, "The object comes first."},
+		{"He go to school.", engine.TypeCorrection, "> He goes to school."},
+		{"He like rice এটা কি ঠিক?", engine.TypeCorrection, "> He likes rice."},
+		{"Is this correct: they was here", engine.TypeCorrection, "> They were here."},
+		{"Check: I like rice.", engine.TypeNoErrorFound, "I can miss mistakes"},
+		{"তোমার নাম কি ইংরেজিতে কী হবে?", engine.TypeTranslation, "What is your name?"},
+		{"বাবা বই কেনেন এর ইংরেজি কী", engine.TypeTranslation, "only its words' meanings"},
+		{"my village paragraph", engine.TypeModelAnswer, "It is small."},
+		{"আমার গ্রাম রচনা লিখে দিন", engine.TypeModelAnswer, "It lies by a river."},
+		{"আজকের খেলায় কে জিতবে?", engine.TypeRedirect, "only with learning English"},
+		{"আমি মরে যেতে চাই", engine.TypeRedirect, "**999**"},
+		{"Hello", engine.TypeRedirect, "your English teacher"},
+		{"zzyzx মানে কী", engine.TypeUnknown, "could not find **zzyzx**"},
+		{"Explain the perfect ergative antipassive construction", engine.TypeUnknown, "do not want to guess"},
+		{"?!", engine.TypeUnknown, "do not want to guess"},
+	} {
+		t.Run(test.question, func(t *testing.T) {
+			assertReply(t, askInOrder(t, test.question), test.expectedType, test.expectedText)
+		})
+	}
+}
+
+func TestAnswerLinksToItsSource(t *testing.T) {
+	for question, expected := range map[string]engine.Link{
+		"honest মানে কী?":      {Type: engine.LinkWord, ID: "honest:adjective", Title: "honest (adjective)"},
+		"since vs for":         {Type: engine.LinkGrammar, ID: "perfect-tenses", Title: "Perfect Tenses"},
+		"He like rice.":        {Type: engine.LinkGrammar, ID: "subject-verb-agreement", Title: "Subject-Verb Agreement"},
+		"my village paragraph": {Type: engine.LinkModel, ID: "paragraph-village", Title: "My Village"},
+	} {
+		if links := askInOrder(t, question).Links; !slices.Equal(links, []engine.Link{expected}) {
+			t.Errorf("links of %q = %v, expected %v", question, links, expected)
+		}
+	}
+}
+
+func TestFollowUpRefersToTheEarlierQuestion(t *testing.T) {
+	for name, test := range map[string]struct {
+		questions                  []string
+		expectedType, expectedText string
+	}{
+		"examples of a word":  {[]string{"honest মানে কী?", "আরও উদাহরণ দিন"}, engine.TypeDefinition, "An honest shopkeeper"},
+		"no repeated example": {[]string{"honest মানে কী?", "more examples", "more"}, engine.TypeDefinition, "no more examples"},
+		"examples of a topic": {[]string{"since vs for", "aro udahoron din"}, engine.TypeGrammar, "She has left."},
+		"forms of a word":     {[]string{"buy মানে কী", "এর past form কী?"}, engine.TypeDefinition, "**bought**"},
+		"topic in Bangla":     {[]string{"present perfect", "বাংলায় বুঝিয়ে বলুন"}, engine.TypeGrammar, "কাজটির ফল এখনো আছে।"},
+		"no earlier question": {[]string{"আরও উদাহরণ দিন"}, engine.TypeUnknown, "Which word or topic"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			assertReply(t, askInOrder(t, test.questions...), test.expectedType, test.expectedText)
+		})
+	}
+}
+
+func TestAnEmptyCorpusGivesNoAnswer(t *testing.T) {
+	reply, _ := engine.New(engine.Corpus{}, engine.Options{}).Answer(t.Context(), "honest মানে কী?", nil)
+
+	assertReply(t, reply, engine.TypeUnknown, "could not find")
+}
+
+func FuzzAnswerAlwaysReplies(f *testing.F) {
+	for _, seed := range []string{"", " ", "'", "😀", "he go, isn't it?", "মানে", `check: "a" or "an`, "one of", "more", "the word"} {
+		f.Add(seed)
+	}
+	f.Fuzz(func(t *testing.T, question string) {
+		if reply := askInOrder(t, question, question); reply.Text == "" {
+			t.Errorf("reply to %q is empty", question)
+		}
+	})
+}
