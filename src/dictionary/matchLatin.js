@@ -8,6 +8,7 @@ import { findValues, findValuesByPrefix, selectSmallest } from './sortedTable';
 const LEADING_MATCH_COUNT = 6;
 const INSERTED_MATCH_COUNT = 4;
 const MAX_BANGLA_CANDIDATE_COUNT = 8;
+const MIN_ROMANISED_LENGTH = 2;
 
 // These are added to edit costs, in which one ordinary typing error is about 0.7.
 const RARITY_COST = 0.25;
@@ -49,7 +50,7 @@ const matchMisspelling = (tables, query) =>
 
 const matchRomanised = (tables, candidates, limit) =>
   sortByCost(candidates)
-    .slice(0, MAX_BANGLA_CANDIDATE_COUNT)
+    .slice(0, Math.min(limit, MAX_BANGLA_CANDIDATE_COUNT))
     .flatMap(({ bangla, cost }) =>
       findMeaningValues(tables, bangla, limit).map((value, index) => ({
         position: getPosition(value),
@@ -78,6 +79,8 @@ export const matchLatin = (tables, query, limit) => {
       ...matchRomanised(tables, findRomanisedCandidates(tables, query), limit),
     ]);
   }
+
+  if (query.length < MIN_ROMANISED_LENGTH) return directMatches;
 
   const candidates = findCloseRomanisedCandidates(tables, query);
   const romanisedMatches = sortByCost(matchRomanised(tables, candidates, INSERTED_MATCH_COUNT));

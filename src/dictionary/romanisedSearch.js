@@ -73,10 +73,19 @@ export const findRomanisedCandidates = (tables, query) => {
     .filter(({ cost }) => cost <= maxCost);
 };
 
+// Most words that share a key with a short query begin differently, which is cheap to test.
+const hasSimilarStart = (value, reading) => isVowel(value[0]) === isVowel(reading[0]);
+
 /** Returns only the close candidates, fast enough to accompany every exact or prefix search. */
 export const findCloseRomanisedCandidates = ({ romanisations }, query) =>
   listTypedReadings(query)
     .flatMap((reading) =>
-      rankValues(findValues(romanisations, buildPhoneticKey(reading)), reading, 0),
+      rankValues(
+        findValues(romanisations, buildPhoneticKey(reading)).filter((value) =>
+          hasSimilarStart(value, reading),
+        ),
+        reading,
+        0,
+      ),
     )
     .filter(({ cost }) => cost <= MAX_STRICT_COST);

@@ -49,13 +49,15 @@ export const findValuesByPrefix = (table, prefix) =>
 /** Returns the `count` smallest distinct `numbers` in ascending order, without a full sort. */
 export const selectSmallest = (numbers, count) => {
   const smallest = [];
+  let threshold = Infinity;
   for (let index = 0; index < numbers.length; index += 1) {
     const number = numbers[index];
-    if (smallest.length === count && number >= smallest[count - 1]) continue;
-    const insertionIndex = findLowerBound(smallest.length, (other) => smallest[other] < number);
-    if (smallest[insertionIndex] === number) continue;
-    smallest.splice(insertionIndex, 0, number);
-    if (smallest.length > count) smallest.pop();
+    if (number >= threshold || smallest.includes(number)) continue;
+    // The new number takes the last slot and moves left, dropping the largest of a full list.
+    let slot = Math.min(smallest.length, count - 1);
+    for (; slot > 0 && smallest[slot - 1] > number; slot -= 1) smallest[slot] = smallest[slot - 1];
+    smallest[slot] = number;
+    if (smallest.length === count) threshold = smallest[count - 1];
   }
   return smallest;
 };
