@@ -55,7 +55,9 @@ const captureScreenshots = async ({
         outputDirectory,
       });
       await runFlow(preview).catch(async (error) => {
-        console.error(`flow=${flowName} variant=${variantName} failed: ${error.message}`);
+        console.error(
+          `flow=${flowName} variant=${variantName} failed: ${error.message.split('\n', 3).join(' ')}`,
+        );
         await preview.capture(`failed-${flowName}`);
         process.exitCode = 1;
       });

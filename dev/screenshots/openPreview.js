@@ -63,9 +63,10 @@ export const openPreview = async ({ browser, api, apiPort, variant, outputDirect
     if (network.state === 'offline') return route.abort();
     if (network.state === 'failing')
       return route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
-    return route.continue({
-      url: route.request().url().replace(API_ORIGIN, `http://127.0.0.1:${apiPort}`),
-    });
+    return route
+      .fetch({ url: route.request().url().replace(API_ORIGIN, `http://127.0.0.1:${apiPort}`) })
+      .then((response) => route.fulfill({ response }))
+      .catch(() => {});
   });
 
   const findControl = (name) =>

@@ -24,7 +24,7 @@ const SectionBanner = ({ number, units, completedCount }) => {
 };
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10, marginBottom: 8 },
+  banner: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
 });
 
 export default SectionBanner;

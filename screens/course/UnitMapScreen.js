@@ -63,6 +63,7 @@ const UnitMapScreen = ({ navigation }) => {
       renderItem={renderItem}
       getItemType={({ type }) => type}
       ItemSeparatorComponent={null}
+      stickyHeaderIndices={[...rows.keys()].filter((index) => rows[index].type === 'section')}
       initialScrollIndex={Math.max(0, rows.findIndex(({ unit }) => unit?.id === currentUnitId) - 1)}
     />
   );

@@ -76,7 +76,7 @@ const UnitNode = ({ unit, status, onPress }) => {
             <Icon name={APPEARANCES[status].icon} size={30} color={content} />
           </View>
         </View>
-        <Column isFilling style={styles.text}>
+        <Column isFilling style={[styles.text, { backgroundColor: colors.background }]}>
           <AppText variant="caption" color="textSecondary" style={{ textAlign }}>
             {t('course.unitNumber', { unit: unit.id })}
           </AppText>

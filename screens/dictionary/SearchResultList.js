@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { recordSearch } from '../../src/store/dictionarySlice';
@@ -43,7 +44,7 @@ const SearchResultList = ({ index, query: typedQuery }) => {
         <TextButton
           icon="add-circle-outline"
           label={t('dictionary.askToAdd')}
-          style={{ alignSelf: 'flex-start' }}
+          style={styles.requestButton}
           onPress={handleRequest}
         />
       )}
@@ -71,5 +72,7 @@ const SearchResultList = ({ index, query: typedQuery }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({ requestButton: { alignSelf: 'flex-start' } });
 
 export default SearchResultList;

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useRuntime } from '../../src/runtime/RuntimeContext';
@@ -9,6 +10,7 @@ import Button from '../../src/ui/Button';
 import Column from '../../src/ui/Column';
 import Confetti from '../../src/ui/Confetti';
 import Dialog from '../../src/ui/Dialog';
+import Row from '../../src/ui/Row';
 import BadgeMedal from './BadgeMedal';
 import { useBadges } from './useBadges';
 
@@ -23,17 +25,19 @@ const NewBadgeDialog = () => {
       <AppText role="heading" variant="title" color="accent" isCentered>
         {t('badges.earned', { count: badges.length })}
       </AppText>
-      {badges.map(({ id, metric, name, criterion }) => (
-        <Column key={id} gap={2} isCentered>
-          <BadgeMedal metric={metric} isEarned size={badges.length === 1 ? 104 : 64} />
-          <AppText variant="heading" isCentered>
-            {name}
-          </AppText>
-          <AppText color="textSecondary" isCentered>
-            {criterion}
-          </AppText>
-        </Column>
-      ))}
+      <Row isWrapping style={styles.badges}>
+        {badges.map(({ id, metric, name, criterion }) => (
+          <Column key={id} gap={2} isCentered style={styles.badge}>
+            <BadgeMedal metric={metric} isEarned size={badges.length === 1 ? 104 : 60} />
+            <AppText variant="label" isCentered>
+              {name}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" isCentered>
+              {criterion}
+            </AppText>
+          </Column>
+        ))}
+      </Row>
       <Button label={t('badges.accept')} onPress={handleClose} />
       <Confetti />
     </Dialog>
@@ -49,5 +53,10 @@ const NewBadgeModal = () => {
   const isAdVisible = Boolean(useSyncExternalStore(visibleAd.subscribe, visibleAd.getValue));
   return hasNewBadge && !isAdVisible && <NewBadgeDialog />;
 };
+
+const styles = StyleSheet.create({
+  badges: { alignItems: 'flex-start' },
+  badge: { flexGrow: 1, flexBasis: '40%' },
+});
 
 export default NewBadgeModal;

@@ -9,11 +9,12 @@ const LegalLinks = () => {
   const { t } = useTranslation();
   const { apiUrl } = useRuntime().services;
   return (
-    <Row isWrapping style={styles.row}>
+    <Row gap={0} isWrapping style={styles.row}>
       {['terms', 'privacy'].map((page) => (
         <TextButton
           key={page}
           role="link"
+          style={styles.link}
           color="textSecondary"
           label={t(`settings.${page}`)}
           onPress={() => Linking.openURL(`${apiUrl}/${page}`)}
@@ -23,6 +24,9 @@ const LegalLinks = () => {
   );
 };
 
-const styles = StyleSheet.create({ row: { justifyContent: 'center', columnGap: 24, rowGap: 0 } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center' },
+  link: { paddingHorizontal: 12 },
+});
 
 export default LegalLinks;

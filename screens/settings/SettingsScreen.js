@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { LANGUAGE_NAMES } from '../../src/i18n/createI18n';
@@ -8,6 +9,7 @@ import { selectSettings, updateSettings } from '../../src/store/settingsSlice';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import ChipGroup from '../../src/ui/ChipGroup';
+import Column from '../../src/ui/Column';
 import Header from '../../src/ui/Header';
 import ListRow from '../../src/ui/ListRow';
 import Screen from '../../src/ui/Screen';
@@ -26,7 +28,7 @@ const SettingsScreen = ({ navigation }) => {
   const restoration = useRestorePurchase();
 
   const renderChoice = (name, title, values, getLabel) => (
-    <>
+    <Column gap={6} style={styles.choice}>
       <AppText variant="label">{title}</AppText>
       <ChipGroup
         values={values}
@@ -34,7 +36,7 @@ const SettingsScreen = ({ navigation }) => {
         getLabel={getLabel}
         onSelect={(value) => dispatch(updateSettings({ [name]: value }))}
       />
-    </>
+    </Column>
   );
 
   return (
@@ -92,5 +94,7 @@ const SettingsScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ choice: { paddingBottom: 6 } });
 
 export default SettingsScreen;

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { Linking, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { localiseDigits } from '../../src/i18n/format';
 import { useLocale } from '../../src/i18n/useLocale';
 import { GRACE_PERIOD_MS, hasBenefits } from '../../src/progress/subscription';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
@@ -20,7 +21,7 @@ import LegalLinks from './LegalLinks';
 import { useRestorePurchase } from './useRestorePurchase';
 
 const SubscriptionScreen = () => {
-  const { t, formatDate } = useLocale();
+  const { t, language, formatDate } = useLocale();
   const { billing, services } = useRuntime();
   const { billingStore } = services;
   const status = useSelector(selectSubscriptionStatus);
@@ -43,7 +44,7 @@ const SubscriptionScreen = () => {
   const formatOffer = () => {
     const [, periodCount, periodUnit] = product.period.match(/^P(\d+)(\w)/);
     return t(`subscription.price.${periodUnit}`, {
-      price: product.price,
+      price: localiseDigits(product.price, language),
       count: Number(periodCount),
     });
   };

@@ -28,13 +28,13 @@ const RaisedPressable = ({ tone = 'plain', style, ...props }) => {
   const colorStyle = {
     backgroundColor: colors[fill],
     borderColor: colors[border],
-    borderWidth: isSolid ? 0 : 2,
   };
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [
         styles.base,
+        !isSolid && styles.outlined,
         colorStyle,
         style,
         pressed ? styles.pressed : styles.released,
@@ -46,6 +46,7 @@ const RaisedPressable = ({ tone = 'plain', style, ...props }) => {
 
 const styles = StyleSheet.create({
   base: { minHeight: MIN_TOUCH_SIZE, borderRadius: 16, justifyContent: 'center' },
+  outlined: { borderWidth: 2 },
   released: { borderBottomWidth: 4 },
   pressed: { borderBottomWidth: 2, marginTop: 2 },
 });

@@ -1,0 +1,42 @@
+import { buildContent } from '../../test/fakes/content';
+import { buildIndexParts, openIndex } from '../dictionary';
+import { buildWordQuizPlan } from './wordQuiz';
+
+const openWords = async (words) =>
+  openIndex(
+    await buildIndexParts(
+      words.map((word) => ({ ...word, chunkId: 'words-0' })),
+      { yieldToEventLoop: async () => {} },
+    ),
+  );
+
+test('a missed word comes first in the next quiz of its level', async () => {
+  const index = await openWords(buildContent().words);
+
+  const { exercises } = buildWordQuizPlan({
+    index,
+    source: 'A2',
+    bookmarkedIds: [],
+    missedWordIds: ['book:noun'],
+  });
+
+  expect(exercises[0].id).toBe('book:noun');
+});
+
+test('a synonym is never a distractor', async () => {
+  const [book, courage] = buildContent().words;
+  const index = await openWords([
+    book,
+    courage,
+    { ...courage, id: 'bravery:noun', headword: 'bravery', meaningBn: 'বীরত্ব, সাহস' },
+  ]);
+
+  const { exercises } = buildWordQuizPlan({
+    index,
+    source: 'bookmarks',
+    bookmarkedIds: ['courage:noun'],
+    missedWordIds: [],
+  });
+
+  expect(exercises[0].options).toEqual(['সাহস', 'বই']);
+});

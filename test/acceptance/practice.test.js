@@ -1,0 +1,203 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { DAY_MS, EPOCH_TIMESTAMP, MINUTE_MS } from '../../utils/dhakaTime';
+import {
+  advanceTime,
+  answerCorrectly,
+  findControl,
+  leaveResults,
+  press,
+  renderApp,
+  returnAfter,
+  setAppState,
+  submitChoice,
+  typeText,
+} from '../renderApp';
+
+const buildDueMistake = (exerciseId) => ({
+  [exerciseId]: {
+    exerciseId,
+    chunkId: 'unit-1',
+    wrongCount: 1,
+    correctStreak: 0,
+    dueAt: '2027-01-12T18:00:00Z',
+    resolved: false,
+    updatedAt: EPOCH_TIMESTAMP,
+  },
+});
+
+const renderFeature = async (name, options) => {
+  const app = await renderApp(options);
+  await press(name);
+  return app;
+};
+
+const startTwister = async () => {
+  await renderFeature('Twisters');
+  await press(/^Line one/);
+  fireEvent.press(findControl('Start'));
+};
+
+const listVisibleLines = () =>
+  screen.queryAllByText(/^Line (one|two|three|four)$/).map(({ props }) => props.children);
+
+const startExam = async () => {
+  const app = await renderFeature('Exam practice');
+  await press(/^SSC mock test/);
+  return app;
+};
+
+test('a mistake answered correctly on its three due dates is resolved and the drill is empty', async () => {
+  const { readStoredState } = await renderFeature('Mistakes, 1 due', {
+    slices: { mistakes: buildDueMistake('u01-l1-1') },
+  });
+
+  for (const waitDayCount of [3, 7, 30]) {
+    await press('Start');
+    await answerCorrectly(1);
+    await leaveResults();
+    await returnAfter(waitDayCount * DAY_MS);
+  }
+
+  expect((await readStoredState()).mistakes['u01-l1-1'].resolved).toBe(true);
+  expect(screen.getByText('No mistakes to review')).toBeOnTheScreen();
+});
+
+test('a wrong answer in the Mistakes drill costs no heart', async () => {
+  await renderFeature('Mistakes, 1 due', { slices: { mistakes: buildDueMistake('u01-l1-1') } });
+  await press('Start');
+
+  await submitChoice('Good night');
+  await press('Got it');
+  await leaveResults();
+  await press('Back');
+
+  expect(findControl('5 hearts')).toBeOnTheScreen();
+});
+
+test('practising a mistake before it is due changes no schedule and gives no XP', async () => {
+  const mistakes = {
+    'u01-l1-1': { ...buildDueMistake('u01-l1-1')['u01-l1-1'], dueAt: '2027-01-15T18:00:00Z' },
+  };
+  const { readStoredState } = await renderFeature('Mistakes', { slices: { mistakes } });
+  expect(screen.getByText(/returns on 16 January 2027/)).toBeOnTheScreen();
+
+  await press('Practise now');
+  await answerCorrectly(1);
+
+  expect(screen.queryByText('XP')).toBeNull();
+  expect((await readStoredState()).mistakes).toEqual(mistakes);
+});
+
+test('a mistake whose exercise was unpublished disappears', async () => {
+  await renderFeature('Mistakes', { slices: { mistakes: buildDueMistake('removed-exercise') } });
+
+  expect(screen.getByText('No mistakes to review')).toBeOnTheScreen();
+});
+
+test('a four-line tongue twister at 5 s per line shows each line alone and ends after 20 s', async () => {
+  await startTwister();
+
+  for (const line of ['Line one', 'Line two', 'Line three', 'Line four']) {
+    await advanceTime(4_999);
+    expect(listVisibleLines()).toEqual([line]);
+    await advanceTime(1);
+  }
+
+  expect(screen.getByText('Well said!')).toBeOnTheScreen();
+});
+
+test('leaving the app pauses a tongue twister', async () => {
+  await startTwister();
+
+  await setAppState('background');
+  await advanceTime(30_000);
+  await setAppState('active');
+  await advanceTime(30_000);
+
+  expect(listVisibleLines()).toEqual(['Line one']);
+});
+
+test('a listening clip plays slowly on request', async () => {
+  const { services } = await renderFeature('Listening');
+  await press(/^v and b/);
+
+  await press('Play slowly');
+
+  expect(services.audio.playClip.mock.calls).toEqual([
+    ['file:///van.mp3', 1],
+    ['file:///van.mp3', 0.75],
+  ]);
+});
+
+test('a listening level can be downloaded in advance', async () => {
+  await renderFeature('Listening');
+
+  await press(/1 clip · 8 KB/);
+
+  expect(screen.getByText("This level's audio works offline.")).toBeOnTheScreen();
+});
+
+test('a practice card shows the times completed and the average score', async () => {
+  await renderFeature('Listening');
+  await press(/^v and b/);
+
+  await submitChoice('A van.');
+  await press('Continue');
+  await leaveResults();
+
+  expect(screen.getByText(/Done once · average 100%/)).toBeOnTheScreen();
+});
+
+test('a model answer is found by a word of its title', async () => {
+  await renderFeature('Writing');
+
+  await typeText('Search titles', ' RAINY ');
+  await press(/^A Rainy Day/);
+
+  expect(screen.getByText('I read books when it rains.')).toBeOnTheScreen();
+});
+
+test('content that was never downloaded shows the offline state', async () => {
+  const { setOnline } = await renderApp();
+  await setOnline(false);
+
+  await press('Grammar');
+
+  expect(screen.getByText(/This isn't on your phone yet/)).toBeOnTheScreen();
+});
+
+test('a mock test gives its score and weakest topic only at the end', async () => {
+  await startExam();
+
+  await press('Good morning');
+  await press('Next');
+  await typeText('Type your answer in English', ' Goes ');
+  await press('Next');
+  await press('Good night');
+  await press('Next');
+  await press('Skip this question');
+
+  expect(screen.getByText('2 / 4')).toBeOnTheScreen();
+  expect(findControl(/Revise your weakest topic/)).toHaveTextContent(/Connectors/);
+});
+
+test('a mock test resumes after the app is killed, with its used time deducted', async () => {
+  const { restartApp } = await startExam();
+  await advanceTime(5 * MINUTE_MS);
+  await press('Skip this question');
+
+  await restartApp();
+
+  expect(screen.getByLabelText('Type your answer in English')).toBeOnTheScreen();
+  expect(screen.getByRole('timer')).toHaveTextContent(/19:5\d/);
+});
+
+test('a mock test ends when its time is up', async () => {
+  await startExam();
+
+  await advanceTime(25 * MINUTE_MS);
+  await advanceTime(1_000);
+
+  expect(screen.getByText('0 / 4')).toBeOnTheScreen();
+});

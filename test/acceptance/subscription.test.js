@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+
+import { MINUTE_MS } from '../../utils/dhakaTime';
+import {
+  advanceTime,
+  answerCorrectly,
+  findControl,
+  press,
+  renderApp,
+  returnAfter,
+} from '../renderApp';
+
+const renderSubscription = async (outcome) => {
+  const app = await renderApp();
+  app.services.outcomes.purchase = outcome;
+  await press('Profile');
+  await press(/^Moyna Plus/);
+  return app;
+};
+
+const finishLesson = async ({ lessonsSinceAdCount, subscription, adOutcome = 'sponsor' }) => {
+  const app = await renderApp({
+    slices: {
+      sessions: { lessonsSinceAdCount },
+      subscription,
+      settings: { uiLanguage: 'en', dailyGoalXp: 50 },
+    },
+  });
+  app.services.outcomes.ad = adOutcome;
+  await press('Continue');
+  await answerCorrectly(8);
+  await press('Continue');
+  return app;
+};
+
+test('no interstitial follows the first completed lesson', async () => {
+  await finishLesson({ lessonsSinceAdCount: 0 });
+
+  expect(screen.queryByText('Ad')).toBeNull();
+});
+
+test('the interstitial after the second lesson can be closed after 5 seconds', async () => {
+  await finishLesson({ lessonsSinceAdCount: 1 });
+  expect(findControl('Close')).toBeDisabled();
+
+  await advanceTime(5_000);
+  await press('Close');
+
+  expect(screen.queryByText('Try listening')).toBeNull();
+});
+
+test('an ad click is counted without a token', async () => {
+  const { backend } = await finishLesson({ lessonsSinceAdCount: 1 });
+  await advanceTime(5_000);
+
+  await press('Open listening');
+  await returnAfter(1_000);
+
+  expect(backend.database.adEvents).toEqual([
+    { campaignId: 'house', impressionCount: 1, clickCount: 1 },
+  ]);
+  expect(backend.requests.find(({ url }) => url === '/ads/events').authorization).toBeUndefined();
+});
+
+test('an interstitial that fails to load is skipped silently', async () => {
+  await finishLesson({ lessonsSinceAdCount: 1, adOutcome: 'failed' });
+
+  expect(screen.queryByText(/^Ad$|couldn't load/)).toBeNull();
+});
+
+test('a subscriber sees no interstitial', async () => {
+  await finishLesson({
+    lessonsSinceAdCount: 1,
+    subscription: { expiresAt: '2027-02-13T06:00:00Z' },
+  });
+
+  expect(screen.queryByText('Ad')).toBeNull();
+});
+
+test("the subscription screen shows the store's price and period", async () => {
+  await renderSubscription('active');
+
+  expect(screen.getByText('৳149 a month')).toBeOnTheScreen();
+});
+
+test.each([
+  ['active', /Active until 12 February 2027/],
+  ['grace', /benefits continue until 15 January 2027/],
+  ['expired', /has ended/],
+  ['pending', /payment is pending/],
+  ['cancelled', /Purchase cancelled/],
+  ['failed', /didn't go through/],
+])("a guest's purchase with outcome %s shows its state", async (outcome, expectedText) => {
+  await renderSubscription(outcome);
+
+  await press('Get subscription');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
+});
+
+test('an unavailable store is explained and disables the purchase', async () => {
+  await renderSubscription('unavailable');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Purchases aren't available/);
+  expect(findControl('Get subscription')).toBeDisabled();
+});
+
+test('a purchase that the server missed is submitted on the next launch', async () => {
+  const { backend, restartApp } = await renderSubscription('active');
+  backend.intercept = ({ url }, send) => url !== '/subscription/purchases' && send();
+  await press('Get subscription');
+  backend.intercept = (request, send) => send();
+
+  await restartApp();
+
+  expect(findControl('Unlimited hearts')).toBeOnTheScreen();
+});
+
+test('Restore purchase reports when there is nothing to restore', async () => {
+  await renderSubscription('active');
+
+  await press('Restore purchase');
+
+  expect(screen.getByText('No active subscription was found.')).toBeOnTheScreen();
+});
+
+test('hearts are reset to 5 when the grace period ends, offline too', async () => {
+  const subscription = { expiresAt: '2027-01-10T06:01:00Z', isHeartResetPending: true };
+  const { setOnline } = await renderApp({ slices: { subscription, hearts: { count: 1 } } });
+  await setOnline(false);
+  expect(findControl('Unlimited hearts')).toBeOnTheScreen();
+
+  await returnAfter(MINUTE_MS);
+
+  expect(findControl('5 hearts')).toBeOnTheScreen();
+});

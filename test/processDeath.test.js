@@ -1,0 +1,86 @@
+import { createMemoryStorage } from '../dev/fakes/memoryStorage';
+import { buildAttempt } from '../dev/fakes/storedState';
+import { loadDictionaryIndex } from '../src/content/dictionaryIndex';
+import { refreshContent } from '../src/content/refreshContent';
+import { createRuntime } from '../src/runtime/createRuntime';
+import { updateEnvironment } from '../src/store/environmentSlice';
+import { DAY_MS } from '../utils/dhakaTime';
+import { buildContent } from './fakes/content';
+import { connectFixtureBackend } from './fakes/fixtureBackend';
+import { countServerAttempts, launchPhone, signInAs } from './fixturePhone';
+import { getTotalXp, playLesson } from './runtimeActions';
+
+const EMAIL = 'rina@example.com';
+const WRITE_METHODS = ['setItem', 'removeItem', 'multiSet', 'multiRemove'];
+
+/** Runs `act` and returns the storage rows as a kill before each of its writes, and after the last, would leave them. */
+const recordStorageStates = async (runtime, act) => {
+  const { storage } = runtime.services;
+  const states = [];
+  await runtime.persistence.flushChanges();
+  for (const method of WRITE_METHODS) {
+    const write = storage[method];
+    storage[method] = (...parameters) => {
+      states.push([...storage.rows]);
+      return write(...parameters);
+    };
+  }
+  await act();
+  await runtime.persistence.flushChanges();
+  return [...states, [...storage.rows]];
+};
+
+const relaunch = ({ services }, rows) =>
+  createRuntime({ ...services, storage: createMemoryStorage(rows) });
+
+test('a kill at any write of a lesson leaves the lesson resumable or counted once', async () => {
+  connectFixtureBackend();
+  const runtime = await launchPhone({ progress: { openAttempts: [buildAttempt()] } });
+  const states = await recordStorageStates(runtime, () => playLesson(runtime));
+
+  for (const rows of states) {
+    const relaunched = await relaunch(runtime, rows);
+    const hasSession = Boolean(relaunched.store.getState().sessions.byKind.lesson);
+    expect(hasSession ? [25] : [25, 48]).toContain(getTotalXp(relaunched));
+  }
+  expect(getTotalXp(await relaunch(runtime, states.at(-1)))).toBe(48);
+});
+
+test('a kill at any write of a sign-in and sync loses and doubles nothing', async () => {
+  const backend = connectFixtureBackend();
+  const runtime = await launchPhone({
+    progress: { openAttempts: Array.from({ length: 230 }, () => buildAttempt()) },
+  });
+  await runtime.syncTask.run();
+
+  for (const rows of await recordStorageStates(runtime, () => signInAs(runtime, EMAIL))) {
+    const relaunched = await relaunch(runtime, rows);
+    expect(getTotalXp(relaunched)).toBe(5750);
+    await signInAs(relaunched, EMAIL);
+    expect([getTotalXp(relaunched), countServerAttempts(backend, EMAIL)]).toEqual([5750, 230]);
+  }
+});
+
+test('a kill at any write of a content update leaves lessons and the dictionary usable offline', async () => {
+  // Building the index yields through setTimeout.
+  jest.useFakeTimers({ doNotFake: ['setTimeout', 'clearTimeout'] });
+  const backend = connectFixtureBackend();
+  const runtime = await launchPhone();
+  const updateContent = () => refreshContent(runtime).then(() => loadDictionaryIndex(runtime));
+  runtime.store.dispatch(updateEnvironment({ isMetered: false }));
+  await updateContent();
+  const content = buildContent();
+  content.units[0].titleEn = 'Revised';
+  content.words[0].meaningBn = 'বই, পুস্তক';
+  backend.publishContent(content);
+  jest.advanceTimersByTime(DAY_MS);
+
+  const states = await recordStorageStates(runtime, updateContent);
+
+  backend.isReachable = false;
+  for (const rows of states) {
+    const relaunched = await relaunch(runtime, rows);
+    expect((await playLesson(relaunched)).xp).toBe(23);
+    expect((await loadDictionaryIndex(relaunched)).search('book').entries[0].id).toBe('book:noun');
+  }
+});
