@@ -24,7 +24,7 @@ const App = ({ services }) => {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
           <ErrorBoundary onError={services.crashReporter.recordError}>
-            <RuntimeLoader services={services}>
+            <RuntimeLoader services={services} i18n={i18n}>
               {(areFontsLoaded || fontError) && <RootNavigator />}
             </RuntimeLoader>
           </ErrorBoundary>

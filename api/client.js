@@ -23,6 +23,7 @@ export const parseResponse = (schema, body, url) => {
 
 /** `request` takes axios options, a bearer `token`, and a zod `schema` for the response body. */
 export const createApiClient = (baseUrl) => {
+  if (!baseUrl) throw new Error('baseUrl is empty; a release build needs MOYNA_API_URL');
   const http = create({ baseURL: baseUrl, timeout: TIMEOUT_MS });
 
   const request = async ({ schema, token, ...options }) => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_MS, formatTimestamp, getDhakaDate } from '../../utils/dhakaTime';
 import { FIXTURE_CODE } from '../fixtures/accountRoutes';
 import { buildExperiencedLearner, ONBOARDED } from './sampleState';
 
@@ -77,6 +78,28 @@ export const accountFlows = {
     await setNetwork('offline');
     await pressKey('tabs.League');
     await capture('league-offline');
+  },
+
+  limits: async ({ launch, pressKey, capture }) => {
+    await launch({
+      ...ONBOARDED,
+      chat: { quota: { date: getDhakaDate(Date.now()), remainingCount: 0 } },
+      subscription: { expiresAt: formatTimestamp(Date.now() + 30 * DAY_MS) },
+    });
+    await pressKey('features.teacher');
+    await capture('teacher-limit');
+    await pressKey('teacher.savedAnswers');
+    await capture('teacher-saved-empty');
+    await pressKey('common.back');
+    await pressKey('common.back');
+    await capture('home-subscriber');
+    await pressKey('hearts.unlimited');
+    await capture('subscription-active');
+  },
+
+  recovery: async ({ launch, capture }) => {
+    await launch({}, [['moyna:state:head', 'unreadable']]);
+    await capture('recovery');
   },
 
   subscription: async ({ launch, pressKey, capture, page }) => {

@@ -66,7 +66,7 @@ export const openPreview = async ({ browser, api, apiPort, variant, outputDirect
     return route
       .fetch({ url: route.request().url().replace(API_ORIGIN, `http://127.0.0.1:${apiPort}`) })
       .then((response) => route.fulfill({ response }))
-      .catch(() => {});
+      .catch(() => route.abort().catch(() => {}));
   });
 
   const findControl = (name) =>
@@ -85,10 +85,13 @@ export const openPreview = async ({ browser, api, apiPort, variant, outputDirect
     t,
     api,
     /** Starts the app with `slices` as its stored state. */
-    launch: async (slices = {}) => {
+    launch: async (slices = {}, extraRows = []) => {
       const settings = { uiLanguage: language, ...slices.settings };
       await page.goto(`${APP_ORIGIN}/blank`);
-      await page.evaluate(writeRows, await buildStoredRows({ ...slices, settings }));
+      await page.evaluate(writeRows, [
+        ...(await buildStoredRows({ ...slices, settings })),
+        ...extraRows,
+      ]);
       await page.goto(APP_ORIGIN);
     },
     /** `state` is `online`, `offline`, `stalled` or `failing`. */

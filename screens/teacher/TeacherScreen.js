@@ -24,10 +24,14 @@ const TeacherScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { crypto } = useRuntime().services;
   const dispatch = useDispatch();
-  const { messages, pendingQuestion } = useSelector((state) => state.chat);
+  const { messages, pendingQuestions } = useSelector((state) => state.chat);
   const remainingCount = useSelector(selectRemainingMessageCount);
   const isOnline = useSelector(selectIsOnline);
-  const { mutate, isPending } = useMutation({
+  const {
+    mutate,
+    isPending,
+    variables: sentQuestion,
+  } = useMutation({
     mutationFn: (question) => dispatch(askTeacher(question)),
   });
   // The history costs data, so it is fetched only while today's count is unknown.
@@ -37,16 +41,19 @@ const TeacherScreen = ({ navigation }) => {
     enabled: remainingCount === undefined,
   });
   const canSend = isOnline && remainingCount !== 0 && !isPending;
-  const rows = pendingQuestion ? [...messages, { ...pendingQuestion, role: 'pending' }] : messages;
+  const rows = [
+    ...messages,
+    ...pendingQuestions.map((question) => ({ ...question, role: 'pending' })),
+  ];
 
   const renderItem = ({ item }) => {
     if (item.role === 'pending')
       return (
         <PendingQuestion
           text={item.text}
-          isSending={isPending}
+          isSending={isPending && sentQuestion.id === item.id}
           canRetry={canSend}
-          onRetry={() => mutate(pendingQuestion)}
+          onRetry={() => mutate({ id: item.id, text: item.text })}
         />
       );
     return item.role === 'user' ? (

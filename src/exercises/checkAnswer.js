@@ -17,17 +17,21 @@ const normaliseTyping = (text) =>
 const removeCaseAndPunctuation = (text) =>
   normaliseTyping(text)
     .toLowerCase()
-    .replace(/[.,!?;:"।()–—-]|(^| )'/g, ' ')
+    .replace(/[.,!?;:"।–—-]|(^| )'/g, ' ')
     .replace(/ +/g, ' ')
     .trim();
 
 const listEquivalents = (text) =>
   listExpansions(convertToBritishSpelling(removeCaseAndPunctuation(text)));
 
-const isSameText = (response, answer, isStrict) =>
-  isStrict
-    ? normaliseTyping(response) === normaliseTyping(answer)
-    : listEquivalents(response).includes(listEquivalents(answer)[0]);
+const hasDirectSpeech = (text) => /\s"/.test(normaliseTyping(text));
+
+const isSameText = (response, answer, isStrict) => {
+  if (isStrict) return normaliseTyping(response) === normaliseTyping(answer);
+  // Quotation marks can be all that separates direct speech from its reported form.
+  if (hasDirectSpeech(response) && !hasDirectSpeech(answer)) return false;
+  return listEquivalents(response).includes(listEquivalents(answer)[0]);
+};
 
 /** Returns how the learner responds: `pairs`, `typing`, `tiles` or `choice`. */
 export const getInputMode = ({ type, options }) => {

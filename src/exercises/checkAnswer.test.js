@@ -30,6 +30,7 @@ test.each([
   ['It has raining', "It's raining."],
   ['Rina is book', "Rina's book"],
   ['did not they', "didn't they"],
+  ['He said, “The sun is a star.”', 'He said the sun is a star.'],
   ['fine am I', 'I am fine.'],
   ['', 'I am fine.'],
 ])('%j is refused for %j', (response, answer) => {

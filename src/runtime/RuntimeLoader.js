@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Provider } from 'react-redux';
 
 import ThemeProvider from '../ui/ThemeProvider';
@@ -19,11 +18,8 @@ const followLanguageSetting = (store, i18n) => {
 };
 
 /** Renders `children` once the stored state is open. A failure to open it reaches the error boundary. */
-const RuntimeLoader = ({ services, children }) => {
-  const { i18n } = useTranslation();
+const RuntimeLoader = ({ services, i18n, children }) => {
   const [{ runtime, error }, setResult] = useState({});
-  // useTranslation returns a new wrapper after each language change; the first one stays valid.
-  const [stableI18n] = useState(i18n);
 
   useEffect(() => {
     let isMounted = true;
@@ -32,7 +28,7 @@ const RuntimeLoader = ({ services, children }) => {
       (createdRuntime) => {
         if (!isMounted) return;
         stopFunctions = [
-          followLanguageSetting(createdRuntime.store, stableI18n),
+          followLanguageSetting(createdRuntime.store, i18n),
           startBackgroundWork(createdRuntime),
         ];
         setResult({ runtime: createdRuntime });
@@ -43,7 +39,7 @@ const RuntimeLoader = ({ services, children }) => {
       isMounted = false;
       stopFunctions.forEach((stop) => stop());
     };
-  }, [services, stableI18n]);
+  }, [services, i18n]);
 
   if (error) throw error;
   if (!runtime) return null;

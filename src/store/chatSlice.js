@@ -3,15 +3,18 @@ import { createSlice } from '@reduxjs/toolkit';
 const MAX_MESSAGE_COUNT = 200;
 
 /**
- * `messages` holds the latest answered questions, their replies and every saved reply. `pendingQuestion` is the one without a
- * reply, kept for Retry. `quota` is the server's last {date, remainingCount}.
+ * `messages` holds the latest answered questions, their replies and every saved reply.
+ * `pendingQuestions` have no reply yet. `quota` is the server's last {date, remainingCount}.
  */
 const chatSlice = createSlice({
   name: 'chat',
-  initialState: { messages: [], pendingQuestion: null, quota: null },
+  initialState: { messages: [], pendingQuestions: [], quota: null },
   reducers: {
-    setPendingQuestion: (state, { payload: question }) => {
-      state.pendingQuestion = question;
+    addPendingQuestion: (state, { payload: question }) => {
+      state.pendingQuestions = [
+        ...state.pendingQuestions.filter(({ id }) => id !== question.id),
+        question,
+      ];
     },
     addMessages: (state, { payload: { messages, savedIds } }) => {
       const knownIds = new Set(state.messages.map(({ id }) => id));
@@ -21,7 +24,9 @@ const chatSlice = createSlice({
           ({ id }, index, { length }) =>
             index >= length - MAX_MESSAGE_COUNT || savedIds.includes(id),
         );
-      if (messages.some(({ id }) => id === state.pendingQuestion?.id)) state.pendingQuestion = null;
+      state.pendingQuestions = state.pendingQuestions.filter(
+        (question) => !messages.some(({ id }) => id === question.id),
+      );
     },
     setQuota: (state, { payload: quota }) => {
       state.quota = quota;
@@ -33,5 +38,5 @@ const chatSlice = createSlice({
 export const selectRemainingMessageCount = ({ chat, environment }) =>
   chat.quota?.date === environment.today ? chat.quota.remainingCount : undefined;
 
-export const { setPendingQuestion, addMessages, setQuota } = chatSlice.actions;
+export const { addPendingQuestion, addMessages, setQuota } = chatSlice.actions;
 export default chatSlice.reducer;

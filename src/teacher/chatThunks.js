@@ -2,7 +2,7 @@ import { fetchChatHistory, postQuestion } from '../../api/chat';
 import { formatTimestamp } from '../../utils/dhakaTime';
 import { hasServerIdentity } from '../account/ownerClient';
 import { selectBookmarkedIds } from '../store/bookmarksSlice';
-import { addMessages, setPendingQuestion, setQuota } from '../store/chatSlice';
+import { addMessages, addPendingQuestion, setQuota } from '../store/chatSlice';
 import { selectToday } from '../store/environmentSlice';
 
 export const MAX_QUESTION_LENGTH = 500;
@@ -22,7 +22,7 @@ export const askTeacher =
     const history = messages
       .slice(-HISTORY_MESSAGE_COUNT)
       .map(({ role, text }) => ({ role, text }));
-    dispatch(setPendingQuestion(question));
+    dispatch(addPendingQuestion(question));
     try {
       const { reply, remainingMessageCount } = await postQuestion(createOwnerClient(), {
         id: question.id,

@@ -17,8 +17,10 @@ jest.mock('@react-native-community/netinfo', () => ({
   configure: () => {},
   addEventListener: (listener) => listener({ isConnected: true }) ?? (() => {}),
 }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-firebase/app', () => ({ getApps: () => [] }));
 jest.mock('@react-native-firebase/crashlytics', () => ({}));
+jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [], stop: () => {} }));
 jest.mock('expo-audio', () => ({ setAudioModeAsync: () => {} }));
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'sha256' },

@@ -54,6 +54,17 @@ test('a failed question is kept across a restart and retried with the same id', 
   expect(screen.getByText(REPLY_PATTERN)).toBeOnTheScreen();
 });
 
+test('a failed question is still kept after a later one is answered', async () => {
+  const { backend } = await renderTeacher();
+  backend.intercept = ({ body }, send) => !body?.includes('"question":"First"') && send();
+  await askQuestion('First');
+
+  await askQuestion('Second');
+
+  expect(screen.getByText('First')).toBeOnTheScreen();
+  expect(findControl('Retry')).toBeOnTheScreen();
+});
+
 test('offline, the teacher shows a banner and disables sending', async () => {
   const { setOnline } = await renderTeacher();
   await typeText(INPUT_LABEL, 'Hello');

@@ -1,0 +1,215 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+import { fetchWordRequests, postWordRequest } from '../../api/words';
+import { loadDictionaryIndex } from '../../src/content/dictionaryIndex';
+import { refreshContent } from '../../src/content/refreshContent';
+import { updateDevice } from '../../src/store/deviceSlice';
+import { updateEnvironment } from '../../src/store/environmentSlice';
+import { fillFields, pressButton, publishItem, saveDraft, startConsole } from './consoleBrowser';
+import { createPhone, launchRuntime } from './launchRuntime';
+
+const CLIP_PATH = path.join(__dirname, '../../content/audio/f-p-01.mp3');
+
+let editorConsole;
+beforeAll(async () => {
+  editorConsole = await startConsole();
+  await editorConsole.signInAsEditor();
+}, 600_000);
+afterAll(() => editorConsole.close());
+
+const launchLearner = () => launchRuntime(createPhone(editorConsole.server));
+
+const launchLearnerWithAllContent = async () => {
+  const learner = await launchLearner();
+  learner.store.dispatch(updateEnvironment({ isMetered: false }));
+  await refreshContent(learner);
+  return learner;
+};
+
+/** Runs the app's next due refresh, and resolves to the gzipped size of every response that it read. */
+const measureRefresh = async (learner) => {
+  const request = jest.spyOn(learner.publicClient, 'request');
+  learner.store.dispatch(updateDevice({ contentRefreshedMs: 0 }));
+  await refreshContent(learner);
+  const bodies = await Promise.all(request.mock.results.map(({ value }) => value));
+  return bodies
+    .map((body) => gzipSync(typeof body === 'string' ? body : JSON.stringify(body)).length)
+    .reduce((total, byteCount) => total + byteCount);
+};
+
+const fillEntry = (page, headword) =>
+  fillFields(page, {
+    'Meaning in Bangla': 'মরুভূমির একটি গ্রাম',
+    Pronunciation: 'ˈzaɪzɪks',
+    'Sentence in English': `We drove past ${headword} before sunrise.`,
+    'Sentence in Bangla': 'ভোরের আগে আমরা গ্রামটি পার হলাম।',
+  });
+
+const openExercise = async (page) => {
+  await page.getByRole('button', { name: /^Lesson 1/ }).click();
+  await pressButton(page.getByRole('group', { name: 'Lesson 1', exact: true }), 'Add exercise');
+  return page
+    .getByRole('group', { name: /^Exercise/ })
+    .filter({ has: page.getByLabel('Prompt in Bangla') });
+};
+
+test('a requested word reaches the app with its clip in one small refresh', async () => {
+  const learner = await launchLearnerWithAllContent();
+  await postWordRequest(learner.createOwnerClient(), { word: 'zzyzx', note: 'On a road sign' });
+
+  const page = await editorConsole.openPage('/word-requests');
+  await page.getByRole('row', { name: /zzyzx/ }).getByRole('link', { name: 'Add word' }).click();
+  await fillEntry(page, 'zzyzx');
+  await page.locator('input[type=file]').setInputFiles(CLIP_PATH);
+  await page.getByRole('button', { name: 'Replace recording' }).waitFor();
+  await publishItem(page);
+  const byteCount = await measureRefresh(learner);
+
+  expect(byteCount).toBeLessThanOrEqual(150_000);
+  const [entry] = (await loadDictionaryIndex(learner)).search('zzyzx').entries;
+  expect(entry).toMatchObject({ id: 'zzyzx:noun', meaningBn: 'মরুভূমির একটি গ্রাম' });
+  const { audioUrl } = (await learner.content.readChunk(entry.chunkId)).find(
+    ({ id }) => id === entry.id,
+  );
+  const clip = await (await fetch(editorConsole.server.apiUrl + audioUrl)).arrayBuffer();
+  expect(Buffer.from(clip).equals(readFileSync(CLIP_PATH))).toBe(true);
+  expect(await fetchWordRequests(learner.createOwnerClient())).toMatchObject([
+    { word: 'zzyzx', status: 'added' },
+  ]);
+});
+
+test('a draft never reaches the app', async () => {
+  const page = await editorConsole.openPage('/word/edit?headword=qwyjibo');
+  await fillEntry(page, 'qwyjibo');
+  await saveDraft(page);
+
+  const index = await loadDictionaryIndex(await launchLearnerWithAllContent());
+
+  expect(index.findByHeadword('qwyjibo')).toEqual([]);
+});
+
+test("markup in a learner's note is displayed as text", async () => {
+  const note = '<b>bold</b><img src=x onerror="document.title=1">';
+  await postWordRequest((await launchLearner()).createOwnerClient(), { word: 'xyzzy', note });
+
+  const row = (await editorConsole.openPage('/word-requests')).getByRole('row', { name: /xyzzy/ });
+
+  expect(await row.innerText()).toContain(note);
+  expect(await row.locator('b, img').count()).toBe(0);
+});
+
+test('a learner cannot sign in to the console', async () => {
+  const page = await editorConsole.signInAs('rina@example.com');
+
+  expect(await page.getByRole('alert').innerText()).toContain('does not belong to an editor');
+});
+
+test('a problem is shown beside its field', async () => {
+  const page = await editorConsole.openPage('/word/edit?id=book:noun');
+  await fillFields(page, { 'Meaning in Bangla': 'boi' });
+
+  await pressButton(page, 'Publish');
+
+  const helperText = page.getByText('Has no Bangla: "boi"', { exact: true });
+  expect(await helperText.getAttribute('id')).toBe(
+    await page.getByLabel('Meaning in Bangla').getAttribute('aria-describedby'),
+  );
+});
+
+test('a concurrent edit gets a conflict message and keeps its text', async () => {
+  const [firstPage, secondPage] = [
+    await editorConsole.openPage('/word/edit?id=water:noun'),
+    await editorConsole.openPage('/word/edit?id=water:noun'),
+  ];
+  await fillFields(secondPage, { 'Meaning in Bangla': 'জলধারা' });
+  await fillFields(firstPage, { 'Meaning in Bangla': 'জলরাশি' });
+  await saveDraft(firstPage);
+
+  await pressButton(secondPage, 'Save draft');
+
+  expect(await secondPage.getByRole('alert').innerText()).toContain('Someone else changed this');
+  expect(await secondPage.getByLabel('Meaning in Bangla').inputValue()).toBe('জলধারা');
+});
+
+test('leaving an edited form asks first', async () => {
+  const page = await editorConsole.openPage('/word/edit?id=book:noun');
+  await fillFields(page, { 'Meaning in Bangla': 'গ্রন্থ' });
+
+  await page.getByRole('menuitem', { name: 'Reports' }).click();
+  await pressButton(page, 'Keep editing');
+
+  expect(await page.getByLabel('Meaning in Bangla').inputValue()).toBe('গ্রন্থ');
+});
+
+test.each([
+  {
+    unitId: 2,
+    typeLabel: 'Multiple choice',
+    texts: { Options: 'kite\nboat', 'Explanation in Bangla': 'Kite মানে ঘুড়ি।' },
+    checkedOption: 'kite',
+    expected: { type: 'mcq', options: ['kite', 'boat'], answer: ['kite'] },
+  },
+  {
+    unitId: 3,
+    typeLabel: 'Translate',
+    texts: {
+      Tiles: 'a\nkite\nboat',
+      'Accepted answers': 'a kite',
+      'Explanation in Bangla': 'আগে a বসে।',
+    },
+    expected: { type: 'translate', options: ['a', 'kite', 'boat'], answer: ['a kite'] },
+  },
+  {
+    unitId: 4,
+    typeLabel: 'Fill the gap',
+    texts: {
+      'Prompt in English': 'I fly a ___.',
+      'Accepted answers': 'kite',
+      'Explanation in Bangla': 'ঘুড়ি ওড়ে।',
+    },
+    expected: { type: 'fill', options: [], answer: ['kite'] },
+  },
+  {
+    unitId: 5,
+    typeLabel: 'Listen and choose',
+    texts: {
+      'Prompt in English': 'kite',
+      Options: 'kite\nkit',
+      'Explanation in Bangla': 'স্বরটি লম্বা।',
+    },
+    checkedOption: 'kite',
+    expected: { type: 'listen', options: ['kite', 'kit'], answer: ['kite'] },
+  },
+  {
+    unitId: 6,
+    typeLabel: 'Match pairs',
+    pairCount: 3,
+    texts: {
+      'Left 1': 'sky',
+      'Right 1': 'আকাশ',
+      'Left 2': 'boat',
+      'Right 2': 'নৌকা',
+      'Left 3': 'net',
+      'Right 3': 'জাল',
+    },
+    expected: { type: 'match', options: ['sky', 'boat', 'net'], answer: ['আকাশ', 'নৌকা', 'জাল'] },
+  },
+])(
+  'a “$typeLabel” exercise written in its form reaches the app',
+  async ({ unitId, typeLabel, pairCount = 0, texts, checkedOption, expected }) => {
+    const page = await editorConsole.openPage(`/unit/edit?id=${unitId}`);
+    const exercise = await openExercise(page);
+    await exercise.getByRole('combobox', { name: 'Type' }).click();
+    await page.getByRole('option', { name: typeLabel }).click();
+    for (let index = 0; index < pairCount; index += 1) await pressButton(exercise, 'Add pair');
+    await fillFields(exercise, { 'Prompt in Bangla': 'উত্তর দিন', ...texts });
+    if (checkedOption) await exercise.getByRole('checkbox', { name: checkedOption }).check();
+
+    await publishItem(page);
+
+    const [unit] = await (await launchLearner()).content.readChunk(`unit-${unitId}`);
+    expect(unit.lessons[0].exercises.at(-1)).toMatchObject(expected);
+  },
+);

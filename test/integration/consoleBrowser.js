@@ -1,0 +1,71 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { launchChromium } from '../../dev/browser/launchChromium';
+import { startRealServer } from './realServer';
+
+const EDITOR_EMAIL = 'editor@moyna.test';
+
+/** Serves a fresh build of the console from the real server, with the editor signed in. */
+export const startConsole = async () => {
+  const buildDirectory = mkdtempSync(path.join(tmpdir(), 'moyna-console-'));
+  execFileSync(
+    'npm',
+    ['run', 'build', '--workspace', 'console', '--', '--outDir', buildDirectory],
+    {
+      env: { ...process.env, NODE_ENV: 'production' },
+    },
+  );
+  const server = await startRealServer({ environment: { CONSOLE_DIRECTORY: buildDirectory } });
+  const browser = await launchChromium();
+  const editorContext = await browser.newContext();
+
+  const submitSignIn = async (context, email) => {
+    const page = await context.newPage();
+    await page.goto(`${server.apiUrl}/console`);
+    await page.getByLabel('Email address').fill(email);
+    await page.getByRole('button', { name: 'Send code' }).click();
+    await page.getByLabel('Code').fill(await server.readSignInCode(email));
+    await page.getByRole('button', { name: 'Sign in' }).click();
+    return page;
+  };
+
+  return {
+    server,
+    signInAsEditor: async () => {
+      const page = await submitSignIn(editorContext, EDITOR_EMAIL);
+      await page.getByRole('heading', { name: 'Dashboard' }).waitFor();
+    },
+    signInAs: async (email) => submitSignIn(await browser.newContext(), email),
+    openPage: async (route) => {
+      const page = await editorContext.newPage();
+      await page.goto(`${server.apiUrl}/console/#${route}`);
+      return page;
+    },
+    close: async () => {
+      await browser.close();
+      await server.close();
+      rmSync(buildDirectory, { recursive: true });
+    },
+  };
+};
+
+export const pressButton = (scope, name) =>
+  scope.getByRole('button', { name, exact: true }).click();
+
+export const fillFields = async (scope, textsByLabel) => {
+  for (const [label, text] of Object.entries(textsByLabel))
+    await scope.getByLabel(label, { exact: true }).fill(text);
+};
+
+export const saveDraft = async (page) => {
+  await pressButton(page, 'Save draft');
+  await page.getByRole('button', { name: 'Discard draft' }).waitFor();
+};
+
+export const publishItem = async (page) => {
+  await pressButton(page, 'Publish');
+  await page.getByText('Phones receive it at their next refresh').waitFor();
+};

@@ -1,0 +1,57 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+import { launchChromium } from '../../dev/browser/launchChromium';
+import { openPreview } from '../../dev/screenshots/openPreview';
+import { startRealServer } from './realServer';
+
+const EMAIL = 'rina@example.com';
+const [lesson] = JSON.parse(readFileSync('content/units/01.json')).lessons;
+
+let server;
+let browser;
+beforeAll(async () => {
+  execFileSync('npm', ['run', 'export', '--workspace', 'dev'], {
+    env: { ...process.env, NODE_ENV: 'production' },
+  });
+  [server, browser] = await Promise.all([startRealServer(), launchChromium()]);
+}, 900_000);
+afterAll(() => Promise.all([browser.close(), server.close()]));
+
+const answerExercise = async ({ press }, { type, options, answer }) => {
+  const labelsByType = {
+    match: () => options.flatMap((option, index) => [option, answer[index]]),
+    translate: () => [...answer[0].replace(/[.!?,]/g, '').split(' '), 'Check'],
+  };
+  for (const label of [...(labelsByType[type]?.() ?? [answer, 'Check']), 'Continue'])
+    await press(label);
+};
+
+test('on screen, a guest finishes a lesson with the server stopped, signs in and sees that XP in the League', async () => {
+  const variant = { language: 'en', theme: 'light', viewport: { width: 360, height: 780 } };
+  const preview = await openPreview({ browser, apiPort: new URL(server.apiUrl).port, variant });
+  const { launch, press, type, waitForText, page } = preview;
+  await launch();
+  for (const label of ['Start', 'Continue', 'Continue as guest']) await press(label);
+  await waitForText('Unit 1 · Lesson 1');
+
+  await server.stop();
+  await press('Continue');
+  await press('Start the exercises');
+  for (const exercise of lesson.exercises) await answerExercise(preview, exercise);
+  await waitForText('Perfect!');
+  await press('Continue');
+  await waitForText('1-day streak');
+  for (const label of ['Continue', 'Great!', 'League', 'Sign in']) await press(label);
+
+  await server.start();
+  await type('account.email', EMAIL);
+  await press('Send code');
+  await type('account.code', await server.readSignInCode(EMAIL));
+  await press('Confirm');
+  await type('account.name', 'Rina');
+  await press('Save');
+  await waitForText("You're in the lead!");
+
+  expect(await page.getByText('25 XP', { exact: true }).count()).toBe(2);
+}, 600_000);
