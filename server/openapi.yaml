@@ -4,7 +4,7 @@ info:
   version: 1.0.0
   description: >-
     Dates are Asia/Dhaka calendar dates. Instants are RFC 3339. Text lengths count code points.
-    Every failure has the ErrorResponse body.
+    Every failure has the ErrorResponse body. An operation tagged editor requires the editor role.
 security:
   - bearerAuth: []
 paths:
@@ -293,6 +293,253 @@ paths:
       responses:
         '204': { description: The notification is processed. }
         default: { $ref: '#/components/responses/Failure' }
+  /editor/dashboard:
+    get:
+      operationId: getDashboard
+      tags: [editor]
+      summary: The open work, and the active learners of the last 30 dates.
+      responses:
+        '200':
+          description: The counts.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Dashboard' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/items:
+    get:
+      operationId: listItems
+      tags: [editor]
+      summary: Searches published, unpublished and draft items.
+      parameters:
+        - { name: kind, in: query, schema: { $ref: '#/components/schemas/ItemKind' } }
+        - { name: status, in: query, schema: { type: string, enum: [published, unpublished, draft] } }
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Offset'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page, best match first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ItemPage' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/item:
+    get:
+      operationId: getItem
+      tags: [editor]
+      summary: One item with its publications. The body is the draft, if there is one.
+      parameters:
+        - { name: kind, in: query, required: true, schema: { $ref: '#/components/schemas/ItemKind' } }
+        - { name: id, in: query, required: true, schema: { type: string, maxLength: 200 } }
+      responses:
+        '200':
+          description: The item.
+          content: { application/json: { schema: { $ref: '#/components/schemas/EditorItem' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/item/save:
+    post:
+      operationId: saveDraft
+      tags: [editor]
+      summary: Stores a draft, which may be incomplete. Learners see no change.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ItemEdit' } } }
+      responses:
+        '200':
+          description: The item after the change.
+          content: { application/json: { schema: { $ref: '#/components/schemas/EditorItem' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/item/publish:
+    post:
+      operationId: publishItem
+      tags: [editor]
+      summary: Validates and publishes the body, and removes the draft.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ItemEdit' } } }
+      responses:
+        '200':
+          description: The item after the change.
+          content: { application/json: { schema: { $ref: '#/components/schemas/EditorItem' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/item/unpublish:
+    post:
+      operationId: unpublishItem
+      tags: [editor]
+      summary: Removes an item from the app. A unit is refused.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ItemReference' } } }
+      responses:
+        '200':
+          description: The item after the change.
+          content: { application/json: { schema: { $ref: '#/components/schemas/EditorItem' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/item/revert:
+    post:
+      operationId: revertPublication
+      tags: [editor]
+      summary: Restores what learners saw before a publication. The draft stays.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RevertRequest' } } }
+      responses:
+        '200':
+          description: The item after the change.
+          content: { application/json: { schema: { $ref: '#/components/schemas/EditorItem' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/item/discard:
+    post:
+      operationId: discardDraft
+      tags: [editor]
+      summary: Deletes the draft, and with it an item that was never published.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ItemReference' } } }
+      responses:
+        '204': { description: The draft is deleted. }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/media:
+    post:
+      operationId: uploadMedia
+      tags: [editor, raw]
+      summary: Stores a clip or an image of up to 2 MB. Its type is read from its content.
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/MediaUpload' } } }
+      responses:
+        '200':
+          description: The stored file.
+          content: { application/json: { schema: { $ref: '#/components/schemas/UploadedMedia' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/word-requests:
+    get:
+      operationId: listRequestedWords
+      tags: [editor]
+      summary: Word requests grouped by word, most requested first.
+      parameters:
+        - { name: status, in: query, required: true, schema: { type: string, enum: [pending, added, rejected] } }
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Offset'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/RequestedWordPage' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/word-requests/reject:
+    post:
+      operationId: rejectRequestedWord
+      tags: [editor]
+      summary: Rejects the word's pending requests.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/WordRejection' } } }
+      responses:
+        '204': { description: The requests are rejected. }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/reports:
+    get:
+      operationId: listReportGroups
+      tags: [editor]
+      summary: Open reports grouped by target, most reported first.
+      parameters:
+        - { name: targetType, in: query, schema: { type: string, enum: [exercise, word, teacher_reply] } }
+        - $ref: '#/components/parameters/Offset'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ReportGroupPage' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/reports/resolve:
+    post:
+      operationId: resolveReports
+      tags: [editor]
+      summary: Closes a target's open reports.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReportTarget' } } }
+      responses:
+        '204': { description: The reports are closed. }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/reports/accept-answer:
+    post:
+      operationId: acceptAnswer
+      tags: [editor]
+      summary: Adds an answer to the exercise in its item's draft, and closes the reports of that answer.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AnswerAcceptance' } } }
+      responses:
+        '200':
+          description: The item after the change.
+          content: { application/json: { schema: { $ref: '#/components/schemas/EditorItem' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/learners:
+    get:
+      operationId: listLearners
+      tags: [editor]
+      summary: The learners who have a display name, in this week's league order.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Offset'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LearnerPage' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/learners/reset-name:
+    post:
+      operationId: resetDisplayName
+      tags: [editor]
+      summary: Empties a display name, unless the learner has changed it.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NameReset' } } }
+      responses:
+        '204': { description: The name is empty. }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/daily-words:
+    get:
+      operationId: listScheduledWords
+      tags: [editor]
+      summary: Every Word of the Day from today on.
+      responses:
+        '200':
+          description: In date order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DailyWordList' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+    put:
+      operationId: scheduleWord
+      tags: [editor]
+      summary: Sets the word of a date from tomorrow to a year ahead.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/WordSchedule' } } }
+      responses:
+        '204': { description: The word is set. }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/dictionary/export:
+    get:
+      operationId: exportDictionary
+      tags: [editor, raw]
+      summary: The published entries as a spreadsheet.
+      parameters:
+        - { name: format, in: query, required: true, schema: { type: string, enum: [csv, xlsx] } }
+      responses:
+        '200': { description: The file. }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/dictionary/import:
+    post:
+      operationId: importDictionary
+      tags: [editor, raw]
+      summary: Previews a spreadsheet. With that preview's hash, publishes its changes.
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/SpreadsheetUpload' } } }
+      responses:
+        '200':
+          description: The changes and errors by row.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ImportPreview' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
   /healthz:
     get:
       operationId: getHealth
@@ -347,7 +594,14 @@ paths:
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+  parameters:
+    Search: { name: q, in: query, x-go-type-skip-optional-pointer: true, schema: { type: string, maxLength: 200 } }
+    Offset: { name: offset, in: query, required: true, schema: { type: integer, minimum: 0, maximum: 10000000 } }
+    Limit: { name: limit, in: query, required: true, schema: { type: integer, minimum: 1, maximum: 100 } }
   responses:
+    EditorFailure:
+      description: A failure. A 422 lists its problems by field.
+      content: { application/json: { schema: { $ref: '#/components/schemas/EditorErrorResponse' } } }
     Failure:
       description: A failure. A 429 has a Retry-After header.
       content: { application/json: { schema: { $ref: '#/components/schemas/ErrorResponse' } } }
@@ -900,3 +1154,230 @@ components:
       required: [signedPayload]
       properties:
         signedPayload: { type: string, maxLength: 100000 }
+    ItemKind: { type: string, enum: [unit, word, model_answer, grammar_topic, listening_item, tongue_twister, ad_campaign] }
+    FieldProblem:
+      type: object
+      required: [field, message]
+      properties:
+        field: { type: string, description: 'A dotted path in the body, or empty for the whole item.' }
+        message: { type: string }
+    EditorErrorResponse:
+      type: object
+      required: [error]
+      properties:
+        error: { $ref: '#/components/schemas/ErrorDetail' }
+        problems: { type: array, items: { $ref: '#/components/schemas/FieldProblem' } }
+    DailyCount:
+      type: object
+      required: [date, learnerCount]
+      properties:
+        date: { $ref: '#/components/schemas/DhakaDate' }
+        learnerCount: { type: integer }
+    Dashboard:
+      type: object
+      required: [pendingWordCount, openReportCount, draftCount, activeLearners]
+      properties:
+        pendingWordCount: { type: integer }
+        openReportCount: { type: integer }
+        draftCount: { type: integer }
+        activeLearners: { type: array, items: { $ref: '#/components/schemas/DailyCount' } }
+    ItemSummary:
+      type: object
+      required: [kind, id, title, subtitle, category, isPublished, wasPublished, hasDraft]
+      properties:
+        kind: { $ref: '#/components/schemas/ItemKind' }
+        id: { type: string }
+        title: { type: string }
+        subtitle: { type: string }
+        category: { type: string }
+        isPublished: { type: boolean }
+        wasPublished: { type: boolean }
+        hasDraft: { type: boolean }
+        updatedAt: { type: string, format: date-time }
+    ItemPage:
+      type: object
+      required: [items, totalCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ItemSummary' } }
+        totalCount: { type: integer }
+    Publication:
+      type: object
+      required: [id, action, editorEmail, hasPreviousVersion, createdAt]
+      properties:
+        id: { type: integer }
+        action: { type: string, enum: [publish, unpublish, revert, import] }
+        editorEmail: { type: string, nullable: true, description: Null once the account is deleted. }
+        hasPreviousVersion: { type: boolean }
+        createdAt: { type: string, format: date-time }
+    EditorItem:
+      type: object
+      required: [kind, id, revision, body, isPublished, wasPublished, hasDraft, publications]
+      properties:
+        kind: { $ref: '#/components/schemas/ItemKind' }
+        id: { type: string }
+        revision: { type: string }
+        body: { type: object, x-go-type: json.RawMessage, description: The fields of the kind's content schema. }
+        isPublished: { type: boolean }
+        wasPublished: { type: boolean }
+        hasDraft: { type: boolean }
+        editorEmail: { type: string }
+        updatedAt: { type: string, format: date-time }
+        publications: { type: array, items: { $ref: '#/components/schemas/Publication' } }
+    ItemEdit:
+      type: object
+      required: [kind, body]
+      properties:
+        kind: { $ref: '#/components/schemas/ItemKind' }
+        id: { type: string, maxLength: 200, x-go-type-skip-optional-pointer: true, description: Absent for a new item. }
+        revision: { type: string, maxLength: 200, x-go-type-skip-optional-pointer: true }
+        body: { type: object, x-go-type: json.RawMessage, description: The fields of the kind's content schema. }
+    ItemReference:
+      type: object
+      required: [kind, id, revision]
+      properties:
+        kind: { $ref: '#/components/schemas/ItemKind' }
+        id: { type: string, minLength: 1, maxLength: 200 }
+        revision: { type: string, minLength: 1, maxLength: 200 }
+    RevertRequest:
+      type: object
+      required: [item, publicationId]
+      properties:
+        item: { $ref: '#/components/schemas/ItemReference' }
+        publicationId: { type: integer }
+    MediaUpload:
+      type: object
+      required: [type, file]
+      properties:
+        type: { type: string, enum: [audio, image] }
+        file: { type: string, format: binary }
+    UploadedMedia:
+      type: object
+      required: [url]
+      properties:
+        url: { type: string }
+    RequestedWord:
+      type: object
+      required: [word, requestCount, notes, lastRequestedAt]
+      properties:
+        word: { type: string }
+        requestCount: { type: integer }
+        notes: { type: array, items: { type: string }, description: The latest 20. }
+        lastRequestedAt: { type: string, format: date-time }
+        draftId: { type: string, description: An entry with this headword that is not published. }
+    RequestedWordPage:
+      type: object
+      required: [items, totalCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RequestedWord' } }
+        totalCount: { type: integer }
+    WordRejection:
+      type: object
+      required: [word]
+      properties:
+        word: { type: string, minLength: 1, maxLength: 200 }
+    TextCount:
+      type: object
+      required: [text, count]
+      properties:
+        text: { type: string }
+        count: { type: integer }
+    ReportedItem:
+      type: object
+      required: [kind, id, title, field]
+      properties:
+        kind: { $ref: '#/components/schemas/ItemKind' }
+        id: { type: string }
+        title: { type: string }
+        field: { type: string, description: The path of the reported exercise. }
+        exercise: { type: object, x-go-type: json.RawMessage, x-go-type-skip-optional-pointer: true }
+    ReportGroup:
+      type: object
+      required: [targetType, targetId, reporterCount, lastReportedAt, reasons, answers]
+      properties:
+        targetType: { type: string }
+        targetId: { type: string }
+        reporterCount: { type: integer }
+        lastReportedAt: { type: string, format: date-time }
+        reasons: { type: array, items: { $ref: '#/components/schemas/TextCount' } }
+        answers: { type: array, items: { $ref: '#/components/schemas/TextCount' } }
+        item: { $ref: '#/components/schemas/ReportedItem' }
+        question: { type: string }
+        replyText: { type: string }
+    ReportGroupPage:
+      type: object
+      required: [items, totalCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ReportGroup' } }
+        totalCount: { type: integer }
+    ReportTarget:
+      type: object
+      required: [targetType, targetId]
+      properties:
+        targetType: { type: string, minLength: 1, maxLength: 200 }
+        targetId: { type: string, minLength: 1, maxLength: 200 }
+    AnswerAcceptance:
+      type: object
+      required: [exerciseId, answerText]
+      properties:
+        exerciseId: { type: string, minLength: 1, maxLength: 200 }
+        answerText: { type: string, minLength: 1, maxLength: 500 }
+    Learner:
+      type: object
+      required: [id, displayName, isInLeague, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string }
+        isInLeague: { type: boolean }
+        createdAt: { type: string, format: date-time }
+    LearnerPage:
+      type: object
+      required: [items, totalCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Learner' } }
+        totalCount: { type: integer }
+    NameReset:
+      type: object
+      required: [id, displayName]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string, minLength: 1, maxLength: 200 }
+    WordSchedule:
+      type: object
+      required: [date, wordId, replacedWordId]
+      properties:
+        date: { $ref: '#/components/schemas/DhakaDate' }
+        wordId: { type: string, minLength: 1, maxLength: 200 }
+        replacedWordId: { type: string, maxLength: 200, description: 'The word that the editor saw on the date, or empty.' }
+    SpreadsheetUpload:
+      type: object
+      required: [file]
+      properties:
+        file: { type: string, format: binary }
+        previewHash: { type: string }
+    CellChange:
+      type: object
+      required: [column, before, after]
+      properties:
+        column: { type: string }
+        before: { type: string }
+        after: { type: string }
+    ImportRow:
+      type: object
+      required: [rowNumber, headword, status, changes, problems]
+      properties:
+        rowNumber: { type: integer }
+        headword: { type: string }
+        status: { type: string, enum: [added, changed, invalid] }
+        changes: { type: array, items: { $ref: '#/components/schemas/CellChange' } }
+        problems: { type: array, items: { $ref: '#/components/schemas/FieldProblem' } }
+    ImportPreview:
+      type: object
+      required: [hash, addedCount, changedCount, unchangedCount, invalidCount, ignoredColumns, rows]
+      properties:
+        hash: { type: string }
+        addedCount: { type: integer }
+        changedCount: { type: integer }
+        unchangedCount: { type: integer }
+        invalidCount: { type: integer }
+        ignoredColumns: { type: array, items: { type: string } }
+        rows: { type: array, items: { $ref: '#/components/schemas/ImportRow' }, description: 'Every row but the unchanged, invalid ones first.' }

@@ -20,7 +20,10 @@ import (
 	"moyna/server/internal/mailer"
 )
 
-const s3Directory = "../.cache/s3"
+const (
+	s3Directory = "../.cache/s3"
+	editorEmail = "editor@moyna.test"
+)
 
 type settings struct {
 	// The default of every interface lets a phone on the same network connect.
@@ -28,6 +31,7 @@ type settings struct {
 	Port             string     `env:"PORT" envDefault:"8080"`
 	SMTPPort         int        `env:"SMTP_PORT" envDefault:"1025"`
 	ContentDirectory string     `env:"CONTENT_DIRECTORY" envDefault:"../content"`
+	ConsoleDirectory string     `env:"CONSOLE_DIRECTORY" envDefault:"../console/dist"`
 	LogLevel         slog.Level `env:"LOG_LEVEL" envDefault:"warn"`
 	TeacherModelURL  string     `env:"TEACHER_MODEL_URL"`
 	TeacherModelName string     `env:"TEACHER_MODEL_NAME"`
@@ -59,6 +63,7 @@ func runServer(ctx context.Context, hasSampleLeague bool) error {
 
 	config := standin.BuildConfig(standin.GetDatabaseURL(), storageConfig)
 	config.HTTP.AllowedOrigins = []string{"*"}
+	config.HTTP.ConsoleDirectory = options.ConsoleDirectory
 	config.TeacherModelURL, config.TeacherModelName = options.TeacherModelURL, options.TeacherModelName
 	application, err := openApp(ctx, config, options.SMTPPort)
 	if err != nil {
@@ -67,6 +72,9 @@ func runServer(ctx context.Context, hasSampleLeague bool) error {
 	defer func() { _ = application.Close() }()
 
 	if err := standin.ImportValidContent(ctx, application.Content, options.ContentDirectory); err != nil {
+		return err
+	}
+	if err := application.Accounts.GrantEditorRole(ctx, editorEmail); err != nil {
 		return err
 	}
 	if hasSampleLeague {

@@ -72,6 +72,7 @@ func (c client) send(method, path string, body any, headers ...string) response 
 }
 
 func (result response) checkContract(method, path string) {
+	path, _, _ = strings.Cut(path, "?")
 	pathItem := loadContract().Paths.Value(path)
 	if pathItem == nil || pathItem.GetOperation(method) == nil {
 		return

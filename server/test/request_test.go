@@ -27,16 +27,16 @@ func TestHealthEndpointsSucceed(t *testing.T) {
 }
 
 func TestEveryJSONEndpointRefusesMalformedBodies(t *testing.T) {
-	rina := startServer(t).signIn(rinaEmail)
+	editor := startServer(t).signInAsEditor()
 	for path, pathItem := range loadContract().Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			if operation.RequestBody == nil || operation.RequestBody.Value.Content.Get("application/json") == nil {
 				continue
 			}
 			for _, body := range []string{"", "{", "null", "[]", "{}", "1e999", strings.Repeat("[", 20_000)} {
-				rina.send(method, path, body).assertError(400, "invalid_request")
+				editor.send(method, path, body).assertError(400, "invalid_request")
 			}
-			rina.send(method, path, "a=b", "Content-Type", "text/plain").assertError(415, "unsupported_media_type")
+			editor.send(method, path, "a=b", "Content-Type", "text/plain").assertError(415, "unsupported_media_type")
 		}
 	}
 }

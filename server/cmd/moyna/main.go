@@ -9,13 +9,14 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"slices"
 	"syscall"
 
 	"moyna/server/internal/app"
 	"moyna/server/internal/catalog"
 )
 
-const usage = "usage: moyna serve | moyna import CONTENT_DIRECTORY"
+const usage = "usage: moyna serve | moyna import CONTENT_DIRECTORY | moyna grant-editor EMAIL | moyna revoke-editor EMAIL"
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -29,8 +30,8 @@ func main() {
 
 func runCommand(ctx context.Context, arguments []string) error {
 	isServe := len(arguments) == 1 && arguments[0] == "serve"
-	isImport := len(arguments) == 2 && arguments[0] == "import"
-	if !isServe && !isImport {
+	hasOperand := len(arguments) == 2 && slices.Contains([]string{"import", "grant-editor", "revoke-editor"}, arguments[0])
+	if !isServe && !hasOperand {
 		return errors.New(usage)
 	}
 	config, adapters, err := loadSettings(ctx)
@@ -42,9 +43,14 @@ func runCommand(ctx context.Context, arguments []string) error {
 	if err != nil {
 		return err
 	}
-	if isImport {
+	switch arguments[0] {
+	case "import":
 		err = importContent(ctx, application, arguments[1])
-	} else {
+	case "grant-editor":
+		err = application.Accounts.GrantEditorRole(ctx, arguments[1])
+	case "revoke-editor":
+		err = application.Accounts.RevokeEditorRole(ctx, arguments[1])
+	default:
 		err = serveRequests(ctx, application, config.Port)
 	}
 	return errors.Join(err, application.Close())

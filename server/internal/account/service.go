@@ -39,6 +39,7 @@ type User struct {
 	ID          uuid.UUID
 	Email       *string
 	DisplayName string
+	IsEditor    bool
 	CreatedAt   time.Time
 }
 

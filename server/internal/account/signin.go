@@ -47,10 +47,9 @@ func (service *Service) CreateGuest(ctx context.Context) (api.Session, error) {
 func (service *Service) SignIn(ctx context.Context, email, code string, caller *Identity) (api.Session, error) {
 	var response api.Session
 	err := service.redeemCode(ctx, email, code, func(tx *gorm.DB, email string) (err error) {
-		var user User
-		newUser := User{ID: uuid.New(), Email: &email, CreatedAt: service.Clock()}
-		if err := tx.Where("email = ?", email).Attrs(newUser).FirstOrCreate(&user).Error; err != nil {
-			return fmt.Errorf("find or create user: %w", err)
+		user, err := service.findOrCreateUser(tx, email)
+		if err != nil {
+			return err
 		}
 		if caller != nil && caller.User.IsGuest() {
 			if err := mergeGuest(tx, caller.User.ID, user.ID); err != nil {
@@ -61,6 +60,15 @@ func (service *Service) SignIn(ctx context.Context, email, code string, caller *
 		return err
 	})
 	return response, err
+}
+
+func (service *Service) findOrCreateUser(tx *gorm.DB, email string) (User, error) {
+	var user User
+	newUser := User{ID: uuid.New(), Email: &email, CreatedAt: service.Clock()}
+	if err := tx.Where("email = ?", email).Attrs(newUser).FirstOrCreate(&user).Error; err != nil {
+		return User{}, fmt.Errorf("find or create user: %w", err)
+	}
+	return user, nil
 }
 
 func mergeGuest(tx *gorm.DB, guestID, accountID uuid.UUID) error {

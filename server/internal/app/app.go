@@ -17,6 +17,7 @@ import (
 	"moyna/server/internal/dailyword"
 	"moyna/server/internal/database"
 	"moyna/server/internal/devicesync"
+	"moyna/server/internal/editor"
 	"moyna/server/internal/httpserver"
 	"moyna/server/internal/league"
 	"moyna/server/internal/progress"
@@ -84,11 +85,13 @@ func (app *App) buildServices(adapters Adapters) httpserver.Services {
 	accounts := &account.Service{
 		DB: db, Clock: clock, Secret: []byte(app.config.TokenSecret), CodeSender: adapters.CodeSender, League: leagueService,
 	}
+	contentService := &content.Service{DB: db, Clock: clock, Bucket: storage.New(app.config.Storage)}
 	engineOptions := engine.Options{ModelURL: app.config.TeacherModelURL, ModelName: app.config.TeacherModelName}
 	return httpserver.Services{
 		Accounts:       accounts,
 		Ads:            &ads.Service{DB: db, Clock: clock},
-		Content:        &content.Service{DB: db, Clock: clock, Bucket: storage.New(app.config.Storage)},
+		Content:        contentService,
+		Editor:         &editor.Service{DB: db, Clock: clock, Content: contentService},
 		DailyWords:     &dailyword.Service{DB: db, Clock: clock},
 		DeviceSync:     &devicesync.Service{DB: db, Clock: clock},
 		League:         leagueService,

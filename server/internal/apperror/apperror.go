@@ -5,6 +5,8 @@ import (
 	"errors"
 	"fmt"
 	"time"
+
+	"moyna/server/internal/api"
 )
 
 // Code identifies a failure to clients.
@@ -17,6 +19,9 @@ const (
 	InvalidPurchase      Code = "invalid_purchase"
 	Unauthorized         Code = "unauthorized"
 	AccountRequired      Code = "account_required"
+	EditorRequired       Code = "editor_required"
+	Conflict             Code = "conflict"
+	InvalidContent       Code = "invalid_content"
 	NotFound             Code = "not_found"
 	MethodNotAllowed     Code = "method_not_allowed"
 	PurchasePending      Code = "purchase_pending"
@@ -36,6 +41,7 @@ type Error struct {
 	Message    string
 	RetryAfter time.Duration
 	Cause      error
+	Problems   []api.FieldProblem
 }
 
 // New formats a coded error.
@@ -46,6 +52,12 @@ func New(code Code, format string, arguments ...any) *Error {
 // WithRetryAfter sets the delay after which the request may succeed.
 func (e *Error) WithRetryAfter(delay time.Duration) *Error {
 	e.RetryAfter = delay
+	return e
+}
+
+// WithProblems sets the failures by field.
+func (e *Error) WithProblems(problems []api.FieldProblem) *Error {
+	e.Problems = problems
 	return e
 }
 

@@ -16,6 +16,12 @@ var DictionaryColumns = []string{
 	"example_2_en", "example_2_bn", "inflected_forms", "american_spelling",
 }
 
+// DictionaryFields gives the Word field of each entry of DictionaryColumns.
+var DictionaryFields = []string{
+	"headword", "pos", "cefr", "ipa", "meaningBn", "examples.0.textEn", "examples.0.textBn",
+	"examples.1.textEn", "examples.1.textBn", "inflectedForms", "americanSpelling",
+}
+
 // Sourced is an item with the file and row that it was loaded from.
 type Sourced[Item any] struct {
 	File string
@@ -48,7 +54,7 @@ func Load(directory fs.FS) (Catalog, []Problem) {
 		TeacherAnswers: loadFiles(directory, "teacher/*.json", parseArray[TeacherAnswer], &problems),
 		AdCampaigns:    loadFiles(directory, "ads.json", parseArray[AdCampaign], &problems),
 	}
-	problems = append(problems, catalog.FindRepetitions()...)
+	problems = append(problems, FindRepetitions(catalog)...)
 	return catalog, append(problems, findMediaProblems(directory, catalog.ListMediaReferences())...)
 }
 
@@ -153,4 +159,14 @@ func ParseWordCells(cells []string) Word {
 		}
 	}
 	return word
+}
+
+// FormatWordCells is the inverse of ParseWordCells.
+func FormatWordCells(word Word) []string {
+	var examples [2]Example
+	copy(examples[:], word.Examples)
+	return []string{
+		word.Headword, word.POS, word.CEFR, word.IPA, word.MeaningBn, examples[0].TextEn, examples[0].TextBn,
+		examples[1].TextEn, examples[1].TextBn, strings.Join(word.InflectedForms, ","), word.AmericanSpelling,
+	}
 }

@@ -3,6 +3,7 @@ package catalog
 import (
 	"maps"
 	"slices"
+	"strings"
 	"unicode/utf8"
 )
 
@@ -25,6 +26,10 @@ func (answer ModelAnswer) Validate() []Problem {
 	c := newChecker()
 	c.checkID(answer.ID)
 	c.checkEnum("category", answer.Category, slices.Sorted(maps.Keys(modelAnswerWordRanges)))
+	// The app finds a bookmarked answer's chunk from its id.
+	if !strings.HasPrefix(answer.ID, answer.Category+"-") {
+		c.addProblem("category", "id %q must start with the category %q and a hyphen", answer.ID, answer.Category)
+	}
 	c.checkEnglish("title", answer.Title)
 	c.checkBangla("titleBn", answer.TitleBn)
 	c.checkExams(answer.Exams)

@@ -62,8 +62,16 @@ func (counter *repetitionCounter) countWord(word Sourced[Word]) {
 }
 
 // FindRepetitions returns the problems that involve several items: duplicate ids and repeated text.
-func (catalog Catalog) FindRepetitions() []Problem {
+// A repetition is reported at its later occurrence, in the order of catalogs.
+func FindRepetitions(catalogs ...Catalog) []Problem {
 	counter := repetitionCounter{locations: map[[2]string][]string{}}
+	for _, catalog := range catalogs {
+		counter.countCatalog(catalog)
+	}
+	return counter.problems
+}
+
+func (counter *repetitionCounter) countCatalog(catalog Catalog) {
 	for _, unit := range catalog.Units {
 		counter.countValue("unit id", strconv.Itoa(unit.Item.ID), unit.File, unit.Row)
 		for _, lesson := range unit.Item.Lessons {
@@ -93,5 +101,4 @@ func (catalog Catalog) FindRepetitions() []Problem {
 	for _, campaign := range catalog.AdCampaigns {
 		counter.countValue("ad campaign id", campaign.Item.ID, campaign.File, campaign.Row)
 	}
-	return counter.problems
 }

@@ -3,6 +3,7 @@ package catalog
 import (
 	"slices"
 	"strings"
+	"unicode"
 )
 
 // PartsOfSpeech lists the values of Word.POS.
@@ -28,6 +29,12 @@ func (word Word) Validate() []Problem {
 		c.checkEnglish("inflectedForms", form)
 	}
 	c.checkOptionalText("americanSpelling", word.AmericanSpelling)
+
+	for index, cell := range FormatWordCells(word) {
+		if strings.ContainsFunc(cell, unicode.IsControl) {
+			c.addProblem(DictionaryFields[index], "contains a line break, a tab or another control character")
+		}
+	}
 
 	minimumExampleCount := 1
 	if slices.Contains([]string{"A1", "A2", "B1"}, word.CEFR) {

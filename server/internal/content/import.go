@@ -8,7 +8,6 @@ import (
 	"gorm.io/gorm"
 
 	"moyna/server/internal/catalog"
-	"moyna/server/internal/database"
 )
 
 // Import makes the published items equal to the validated source, except for those that an editor
@@ -26,7 +25,7 @@ func (service *Service) Import(ctx context.Context, directory fs.FS, source cata
 		return 0, errors.New("the content directory has no items, and importing it would unpublish everything")
 	}
 	err = service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := database.LockKey(tx, publishLockKey); err != nil {
+		if err := Lock(tx); err != nil {
 			return err
 		}
 		changedItems, err := findChangedItems(tx, items)

@@ -9,7 +9,10 @@ import (
 	"moyna/server/internal/database"
 )
 
-const publishLockKey = "content"
+// Lock serializes changes to the content until the transaction ends.
+func Lock(tx *gorm.DB) error {
+	return database.LockKey(tx, "content")
+}
 
 // WriteItems stores items, published or not, and rebuilds only the chunks that they enter or leave.
 // tx must be a transaction. The keys of items must be distinct.
@@ -17,7 +20,7 @@ func (service *Service) WriteItems(tx *gorm.DB, items []Item) error {
 	if len(items) == 0 {
 		return nil
 	}
-	if err := database.LockKey(tx, publishLockKey); err != nil {
+	if err := Lock(tx); err != nil {
 		return err
 	}
 	storedItems, err := loadItemHeaders(tx)

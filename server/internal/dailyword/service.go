@@ -19,7 +19,10 @@ import (
 	"moyna/server/internal/database"
 )
 
-const scheduledDayCount = 30
+const (
+	scheduledDayCount = 30
+	scheduleLockKey   = "daily words"
+)
 
 // Service schedules and reads the Word of the Day.
 type Service struct {
@@ -36,13 +39,13 @@ type dailyWord struct {
 // ListUpcoming returns the words of today and the next 29 days. It first fills each date that has
 // no word, or whose word was unpublished.
 func (service *Service) ListUpcoming(ctx context.Context) ([]api.DailyWord, error) {
-	db, dates := service.DB.WithContext(ctx), listDates(service.Clock())
+	db, dates := service.DB.WithContext(ctx), listDates(service.Clock(), scheduledDayCount)
 	words, err := readSchedule(db, dates)
 	if err != nil || len(words) == len(dates) {
 		return words, err
 	}
 	err = db.Transaction(func(tx *gorm.DB) error {
-		if err := database.LockKey(tx, "daily words"); err != nil {
+		if err := database.LockKey(tx, scheduleLockKey); err != nil {
 			return err
 		}
 		return fillSchedule(tx, dates)
@@ -53,8 +56,8 @@ func (service *Service) ListUpcoming(ctx context.Context) ([]api.DailyWord, erro
 	return readSchedule(db, dates)
 }
 
-func listDates(now time.Time) []string {
-	dates := make([]string, scheduledDayCount)
+func listDates(now time.Time, dayCount int) []string {
+	dates := make([]string, dayCount)
 	for index := range dates {
 		dates[index] = calendar.FormatDate(now.AddDate(0, 0, index))
 	}
@@ -94,6 +97,10 @@ func fillSchedule(tx *gorm.DB, dates []string) error {
 			rows = append(rows, dailyWord{Date: date, WordID: word.ID, Headword: word.Headword})
 		}
 	}
+	return writeSchedule(tx, rows)
+}
+
+func writeSchedule(tx *gorm.DB, rows []dailyWord) error {
 	return tx.Clauses(clause.OnConflict{
 		Columns:   []clause.Column{{Name: "date"}},
 		DoUpdates: clause.AssignmentColumns([]string{"word_id", "headword"}),

@@ -20,6 +20,9 @@ var statusesByCode = map[apperror.Code]int{
 	apperror.InvalidPurchase:      fiber.StatusBadRequest,
 	apperror.Unauthorized:         fiber.StatusUnauthorized,
 	apperror.AccountRequired:      fiber.StatusForbidden,
+	apperror.EditorRequired:       fiber.StatusForbidden,
+	apperror.Conflict:             fiber.StatusConflict,
+	apperror.InvalidContent:       fiber.StatusUnprocessableEntity,
 	apperror.NotFound:             fiber.StatusNotFound,
 	apperror.MethodNotAllowed:     fiber.StatusMethodNotAllowed,
 	apperror.PurchasePending:      fiber.StatusConflict,
@@ -53,8 +56,12 @@ func writeError(c fiber.Ctx, err error) error {
 	if codedError.RetryAfter > 0 {
 		c.Set(fiber.HeaderRetryAfter, strconv.Itoa(int(math.Ceil(codedError.RetryAfter.Seconds()))))
 	}
-	return c.Status(statusesByCode[codedError.Code]).
-		JSON(api.ErrorResponse{Error: api.ErrorDetail{Code: string(codedError.Code), Message: codedError.Message}})
+	c.Status(statusesByCode[codedError.Code])
+	detail := api.ErrorDetail{Code: string(codedError.Code), Message: codedError.Message}
+	if len(codedError.Problems) > 0 {
+		return c.JSON(api.EditorErrorResponse{Error: detail, Problems: &codedError.Problems})
+	}
+	return c.JSON(api.ErrorResponse{Error: detail})
 }
 
 func convertError(err error) *apperror.Error {

@@ -47,6 +47,7 @@ func (h handlers) buildGuard(operation *openapi3.Operation, security openapi3.Se
 	requiresToken := acceptsToken &&
 		!slices.ContainsFunc(security, func(requirement openapi3.SecurityRequirement) bool { return len(requirement) == 0 })
 	requiresAccount := operation.Extensions["x-requires-account"] == true
+	requiresEditor := slices.Contains(operation.Tags, "editor")
 
 	return func(c fiber.Ctx) error {
 		if c.Locals(guardedKey{}) != nil {
@@ -58,6 +59,9 @@ func (h handlers) buildGuard(operation *openapi3.Operation, security openapi3.Se
 			if err != nil && (requiresToken || !apperror.HasCode(err, apperror.Unauthorized)) {
 				return err
 			}
+		}
+		if requiresEditor && !getCaller(c.Context()).User.IsEditor {
+			return apperror.New(apperror.EditorRequired, "the user does not have the editor role")
 		}
 		if !requiresToken && c.Method() != fiber.MethodGet {
 			if err := h.AddressLimiter.CountRequest(c.Context(), operation.OperationID+":"+c.IP()); err != nil {

@@ -17,6 +17,7 @@ import (
 	"moyna/server/internal/content"
 	"moyna/server/internal/dailyword"
 	"moyna/server/internal/devicesync"
+	"moyna/server/internal/editor"
 	"moyna/server/internal/league"
 	"moyna/server/internal/progress"
 	"moyna/server/internal/ratelimit"
@@ -37,10 +38,11 @@ const (
 
 // Config holds the HTTP settings. X-Forwarded-For is believed only from TrustedProxies.
 type Config struct {
-	TrustedProxies []string `env:"TRUSTED_PROXIES"`
-	AllowedOrigins []string `env:"ALLOWED_ORIGINS"`
-	OperatorName   string   `env:"OPERATOR_NAME,notEmpty"`
-	SupportEmail   string   `env:"SUPPORT_EMAIL,notEmpty"`
+	TrustedProxies   []string `env:"TRUSTED_PROXIES"`
+	AllowedOrigins   []string `env:"ALLOWED_ORIGINS"`
+	ConsoleDirectory string   `env:"CONSOLE_DIRECTORY" envDefault:"console/dist"`
+	OperatorName     string   `env:"OPERATOR_NAME,notEmpty"`
+	SupportEmail     string   `env:"SUPPORT_EMAIL,notEmpty"`
 }
 
 // Services holds what the handlers call.
@@ -50,6 +52,7 @@ type Services struct {
 	Content        *content.Service
 	DailyWords     *dailyword.Service
 	DeviceSync     *devicesync.Service
+	Editor         *editor.Service
 	League         *league.Service
 	LeagueHub      *league.Hub
 	Progress       *progress.Service
@@ -103,6 +106,8 @@ func New(config Config, services Services) (*fiber.App, error) {
 	api.RegisterHandlers(router, api.NewStrictHandler(h, nil))
 	router.Get("/content/:collection", h.sendContent)
 	h.registerPages(router)
+	h.registerEditorFiles(router)
+	h.registerConsole(router)
 	return router, nil
 }
 

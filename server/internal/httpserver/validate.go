@@ -3,6 +3,7 @@ package httpserver
 import (
 	"encoding/json"
 	"errors"
+	"strconv"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -43,15 +44,19 @@ func validateRequest(c fiber.Ctx, operation *openapi3.Operation) error {
 	return validateValue("body", mediaType.Schema.Value, body)
 }
 
-// validateParameter checks a path or query parameter. The contract's are all strings.
+// validateParameter checks a path or query parameter. The contract's are strings or integers.
 func validateParameter(c fiber.Ctx, parameter *openapi3.Parameter) error {
 	switch {
 	case parameter.In == openapi3.ParameterInPath:
 		if validateValue(parameter.Name, parameter.Schema.Value, c.Params(parameter.Name)) != nil {
 			return fiber.ErrNotFound
 		}
-	case parameter.In == openapi3.ParameterInQuery && c.Query(parameter.Name) != "":
-		return validateValue(parameter.Name, parameter.Schema.Value, c.Query(parameter.Name))
+	case parameter.In == openapi3.ParameterInQuery && (parameter.Required || c.Query(parameter.Name) != ""):
+		text := c.Query(parameter.Name)
+		if number, err := strconv.Atoi(text); err == nil && parameter.Schema.Value.Type.Is(openapi3.TypeInteger) {
+			return validateValue(parameter.Name, parameter.Schema.Value, number)
+		}
+		return validateValue(parameter.Name, parameter.Schema.Value, text)
 	}
 	return nil
 }

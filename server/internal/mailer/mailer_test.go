@@ -5,43 +5,22 @@ import (
 	"mime/quotedprintable"
 	"net"
 	"net/mail"
-	"net/textproto"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"moyna/server/dev/standin"
 	"moyna/server/internal/mailer"
 )
 
-// startSMTPServer accepts one plain-text connection and returns its messages.
 func startSMTPServer(t *testing.T) (mailer.Config, <-chan string) {
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	t.Cleanup(func() { _ = listener.Close() })
 	messages := make(chan string, 1)
-	go func() {
-		socket, err := listener.Accept()
-		if err != nil {
-			return
-		}
-		defer func() { _ = socket.Close() }()
-		connection := textproto.NewConn(socket)
-		for reply := "220 ready"; connection.PrintfLine("%s", reply) == nil; {
-			command, err := connection.ReadLine()
-			reply = "250 ok"
-			switch {
-			case err != nil:
-				return
-			case command == "QUIT":
-				reply = "221 closing"
-			case command == "DATA" && connection.PrintfLine("354 continue") == nil:
-				data, _ := connection.ReadDotBytes()
-				messages <- string(data)
-			}
-		}
-	}()
+	go standin.ServeSMTP(listener, messages)
 	return mailer.Config{Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, From: "Moyna <hello@moyna.test>"}, messages
 }
 

@@ -87,10 +87,16 @@ func (service *Service) List(ctx context.Context, userID uuid.UUID) ([]api.WordR
 	return requests, err
 }
 
-// MarkAdded resolves the pending requests whose words are now published.
+// MarkAdded resolves the requests whose words are now published.
 func (service *Service) MarkAdded(ctx context.Context) error {
-	db := service.DB.WithContext(ctx)
-	headwords := content.SelectPublished(db, content.KindWord).Select("lower(body ->> 'headword')")
-	return db.Model(&wordRequest{}).Where("status = ? AND word IN (?)", api.WordRequestStatusPending, headwords).
-		Update("status", api.WordRequestStatusAdded).Error
+	return MarkAdded(service.DB.WithContext(ctx))
+}
+
+// MarkAdded resolves, through db, the requests for a published headword or American spelling.
+func MarkAdded(db *gorm.DB) error {
+	// The literal kind lets PostgreSQL use the partial indexes.
+	return db.Model(&wordRequest{}).Where(`status <> ? AND EXISTS (
+		SELECT FROM content_items WHERE kind = 'word' AND is_published
+			AND (lower(body ->> 'headword') = word OR lower(body ->> 'americanSpelling') = word))`,
+		api.WordRequestStatusAdded).Update("status", api.WordRequestStatusAdded).Error
 }

@@ -36,7 +36,7 @@ func BuildExercises(idPrefix string, count int) []catalog.Exercise {
 func BuildUnit(id int) catalog.Unit {
 	lessonID := fmt.Sprintf("unit-%d-lesson-1", id)
 	return catalog.Unit{
-		ID: id, TitleEn: "Greetings", TitleBn: "শুভেচ্ছা", CEFR: "A1", ExplanationBn: strings.Repeat("কথা ", 150),
+		ID: id, TitleEn: "Greetings", TitleBn: "শুভেচ্ছা", CEFR: "A1", ExplanationBn: strings.Repeat("কথা ", 149) + "কথা",
 		Lessons: []catalog.Lesson{{
 			ID: lessonID, Order: 1, Kind: "vocabulary", TitleEn: "Hello", TitleBn: "সালাম", Exercises: BuildExercises(lessonID, 8),
 		}},
@@ -59,7 +59,7 @@ func BuildDictionary(rows ...string) *fstest.MapFile {
 func BuildModelAnswer() catalog.ModelAnswer {
 	return catalog.ModelAnswer{
 		ID: "paragraph-rain", Category: "paragraph", Title: "A Rainy Day", TitleBn: "বৃষ্টির দিন", Exams: []string{"ssc"},
-		BodyEn: strings.Repeat("rain ", 150), NoteBn: "টীকা",
+		BodyEn: strings.Repeat("rain ", 149) + "rain", NoteBn: "টীকা",
 	}
 }
 

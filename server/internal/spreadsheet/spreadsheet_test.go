@@ -1,0 +1,70 @@
+package spreadsheet
+
+import (
+	"bytes"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"github.com/xuri/excelize/v2"
+)
+
+var columns = []string{"headword", "meaning_bn"}
+
+func TestSavedFormsGiveTheSameCells(t *testing.T) {
+	for name, text := range map[string]string{
+		"byte order mark and CRLF": "\uFEFFheadword,meaning_bn\r\nbook,\"বই, খাতা\"\r\n",
+		"semicolons":               "sep=;\nheadword;meaning_bn\nbook;বই, খাতা\n",
+		"tabs":                     "headword\tmeaning_bn\nbook\tবই, খাতা",
+		"title and empty rows":     "New words,\n,\nheadword,meaning_bn\n\nbook,\"বই, খাতা\"\n,\n",
+		"header case and order":    "Meaning BN,Notes,HEADWORD\n\"বই, খাতা\",checked,book\n",
+	} {
+		table, err := Read([]byte(text), columns)
+
+		require.NoError(t, err, name)
+		require.Len(t, table.Rows, 1, name)
+		assert.Equal(t, []string{"book", "বই, খাতা"}, table.Rows[0].Cells, name)
+	}
+}
+
+func TestUnreadableFileNamesItsCause(t *testing.T) {
+	for expectedMessage, text := range map[string]string{
+		"not UTF-8":             "headword,meaning_bn\ncaf\xe9,?",
+		"no header row":         "book,বই",
+		"column headword twice": "headword,meaning_bn,Headword\na,b,c",
+		"no rows below":         "headword,meaning_bn\n",
+		"more than 30000 rows":  "headword,meaning_bn\n" + strings.Repeat("a,b\n", 30_001),
+		"not a readable .xlsx":  "PK\x03\x04truncated",
+	} {
+		_, err := Read([]byte(text), columns)
+
+		assert.ErrorContains(t, err, expectedMessage)
+	}
+}
+
+func TestUnquotedSeparatorIsFlagged(t *testing.T) {
+	table, err := Read([]byte("headword,meaning_bn\nbook,বই, খাতা"), columns)
+
+	require.NoError(t, err)
+	assert.True(t, table.Rows[0].HasExtraCells)
+}
+
+func TestCSVCellsNeverStartAFormula(t *testing.T) {
+	file, err := WriteCSV([][]string{{"=1+1", "+1", "-টি", "@SUM(A1)", "a=b"}})
+
+	require.NoError(t, err)
+	assert.Equal(t, "\uFEFF'=1+1,'+1,'-টি,'@SUM(A1),a=b\r\n", string(file))
+}
+
+func TestWorkbookCellsAreText(t *testing.T) {
+	file, err := WriteWorkbook([][]string{{"=1+1"}})
+	require.NoError(t, err)
+	workbook, err := excelize.OpenReader(bytes.NewReader(file))
+	require.NoError(t, err)
+
+	cellType, err := workbook.GetCellType("Sheet1", "A1")
+
+	require.NoError(t, err)
+	assert.Equal(t, excelize.CellTypeInlineString, cellType)
+}
