@@ -1,0 +1,28 @@
+import { Typography, useTheme } from '@mui/material';
+import { BarChart } from '@mui/x-charts/BarChart';
+
+import { formatCount, formatDate } from '../ui/format';
+import Section from '../ui/Section';
+
+const ActiveLearnersChart = ({ dailyCounts }) => (
+  <Section title="Active learners per day">
+    <Typography color="text.secondary">
+      {formatCount(dailyCounts.at(-1).learnerCount, 'signed-in learner')} finished a lesson, test or
+      drill today. Guests are not counted.
+    </Typography>
+    <BarChart
+      dataset={dailyCounts}
+      xAxis={[{ dataKey: 'date', valueFormatter: (date) => formatDate(date, 'd LLL') }]}
+      yAxis={[{ tickMinStep: 1, width: 60 }]}
+      series={[
+        { dataKey: 'learnerCount', label: 'Learners', color: useTheme().palette.primary.main },
+      ]}
+      grid={{ horizontal: true }}
+      height={320}
+      borderRadius={6}
+      hideLegend
+    />
+  </Section>
+);
+
+export default ActiveLearnersChart;

@@ -1,0 +1,57 @@
+import { Alert, AlertTitle, Box, Button } from '@mui/material';
+
+import { describeField } from '../inputs/problems';
+import ConfirmButton from '../ui/ConfirmButton';
+import { formatCount } from '../ui/format';
+
+const MAX_LISTED_PROBLEM_COUNT = 8;
+
+const FailureAlert = ({ error, onReload }) => {
+  if (error.status === 409) {
+    return (
+      <Alert severity="warning">
+        <AlertTitle>Someone else changed this while you were editing</AlertTitle>
+        Nothing was overwritten, and your text is still below. Copy it into their version, or drop
+        it.
+        <Box sx={{ mt: 1, ml: -1 }}>
+          <Button href={window.location.href} target="_blank">
+            Open their version in a new tab
+          </Button>
+          <ConfirmButton
+            label="Load their version"
+            title="Replace your changes?"
+            description="Your unsaved changes will be lost."
+            onConfirm={onReload}
+          />
+        </Box>
+      </Alert>
+    );
+  }
+  const problems = error.body?.problems;
+  if (!problems) {
+    return (
+      <Alert severity="error">
+        <AlertTitle>Nothing was saved, and your text is still below</AlertTitle>
+        {error.status === 401
+          ? 'Your session has ended. Sign in again in another tab, then try again here.'
+          : error.message}
+      </Alert>
+    );
+  }
+  return (
+    <Alert severity="error">
+      <AlertTitle>Not saved: {formatCount(problems.length, 'problem')} to fix</AlertTitle>
+      <Box component="ul" sx={{ m: 0, pl: 2 }}>
+        {problems.slice(0, MAX_LISTED_PROBLEM_COUNT).map(({ field, message }, index) => (
+          <li key={index}>
+            {field && `${describeField(field)}: `}
+            {message}
+          </li>
+        ))}
+      </Box>
+      {problems.length > MAX_LISTED_PROBLEM_COUNT && 'The others are beside their fields.'}
+    </Alert>
+  );
+};
+
+export default FailureAlert;

@@ -1,0 +1,76 @@
+import { Box, Stack } from '@mui/material';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+
+import { ProblemsContext } from '../inputs/problems';
+import { formatInstant } from '../ui/format';
+import Page from '../ui/Page';
+import ActionBar from './ActionBar';
+import FailureAlert from './FailureAlert';
+import { ITEM_KINDS } from './itemKinds';
+import PreviewDialog from './PreviewDialog';
+import PublicationHistory from './PublicationHistory';
+import StatusTags from './StatusTags';
+import UnsavedChangesGuard from './UnsavedChangesGuard';
+import { useItemActions } from './useItemActions';
+
+const NO_PROBLEMS = [];
+
+const getTitle = ({ kind, id, body }) => {
+  const { noun } = ITEM_KINDS[kind];
+  if (!id) return `New ${noun}`;
+  if (kind === 'unit') return `Unit ${id}: ${body.titleEn}`;
+  return body.headword || body.titleEn || body.title || `Edit ${noun}`;
+};
+
+const ItemEditor = ({ initialItem }) => {
+  const form = useForm({ defaultValues: initialItem.body });
+  const { item, error, runAction, pendingActionName } = useItemActions(initialItem, form);
+  const [previewBody, setPreviewBody] = useState(null);
+  const { Form } = ITEM_KINDS[item.kind];
+  const { isDirty } = form.formState;
+
+  return (
+    <FormProvider {...form}>
+      <Page
+        title={getTitle(item)}
+        description={
+          item.updatedAt &&
+          `Last edited by ${item.editorEmail ?? 'a deleted account'} on ${formatInstant(item.updatedAt)}`
+        }
+        actions={<StatusTags item={item} />}
+      >
+        {error && <FailureAlert error={error} onReload={() => runAction({ name: 'reload' })} />}
+        <Stack direction={{ lg: 'row' }} alignItems={{ lg: 'flex-start' }} gap={2}>
+          {/* A success resets the form, which would drop anything typed during the request. */}
+          <Stack gap={2} inert={Boolean(pendingActionName)} sx={{ flex: 1, minWidth: 0 }}>
+            <ProblemsContext value={error?.body?.problems ?? NO_PROBLEMS}>
+              <Form wasPublished={Boolean(item.wasPublished)} />
+            </ProblemsContext>
+          </Stack>
+          <Box sx={{ width: { lg: 290 } }}>
+            <PublicationHistory
+              item={item}
+              isDisabled={isDirty || Boolean(pendingActionName)}
+              onRevert={(publicationId) => runAction({ name: 'revert', publicationId })}
+            />
+          </Box>
+        </Stack>
+        <ActionBar
+          item={item}
+          isDirty={isDirty}
+          pendingActionName={pendingActionName}
+          onAction={(name) => runAction({ name })}
+          onSubmit={(name) => runAction({ name, body: form.getValues() })}
+          onPreview={() => setPreviewBody(form.getValues())}
+        />
+      </Page>
+      {previewBody && (
+        <PreviewDialog kind={item.kind} body={previewBody} onClose={() => setPreviewBody(null)} />
+      )}
+      <UnsavedChangesGuard isDirty={isDirty} />
+    </FormProvider>
+  );
+};
+
+export default ItemEditor;

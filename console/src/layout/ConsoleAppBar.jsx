@@ -1,0 +1,20 @@
+import { Typography } from '@mui/material';
+import { AppBar, ToggleThemeButton } from 'react-admin';
+
+import { BANNER_COLOR } from '../theme';
+import Mascot from '../ui/Mascot';
+
+const ConsoleAppBar = () => (
+  <AppBar
+    elevation={0}
+    toolbar={<ToggleThemeButton />}
+    sx={{ bgcolor: BANNER_COLOR, color: 'common.white' }}
+  >
+    <Mascot size={34} />
+    <Typography variant="h6" component="span" noWrap sx={{ flex: 1, ml: 1.5 }}>
+      Moyna console
+    </Typography>
+  </AppBar>
+);
+
+export default ConsoleAppBar;

@@ -1,0 +1,72 @@
+import { Alert, Stack, Typography } from '@mui/material';
+import { useMutation } from '@tanstack/react-query';
+
+import { uploadFile } from '../api/client';
+import FileButton from '../ui/FileButton';
+import { formatCount } from '../ui/format';
+import Page from '../ui/Page';
+import Section from '../ui/Section';
+import ExportButton from './ExportButton';
+import ImportPreview from './ImportPreview';
+
+const MAX_MEGABYTES = 8;
+
+const sendSpreadsheet = ({ file, previewHash = '' }) =>
+  uploadFile('/editor/dictionary/import', {
+    file,
+    maxMegabytes: MAX_MEGABYTES,
+    fields: { previewHash },
+  });
+
+const SpreadsheetScreen = () => {
+  const { mutate, data, error, variables, isPending } = useMutation({
+    mutationFn: sendSpreadsheet,
+  });
+  const isApplying = Boolean(variables?.previewHash);
+
+  return (
+    <Page
+      title="Import and export"
+      description="Edit many dictionary entries at once in Excel or Google Sheets."
+    >
+      <Section title="1. Export">
+        <Typography color="text.secondary">
+          Every published entry, with the header row that an import needs.
+        </Typography>
+        <Stack direction="row" flexWrap="wrap" gap={1.5}>
+          <ExportButton format="xlsx" label="Download for Excel" />
+          <ExportButton format="csv" label="Download CSV" />
+        </Stack>
+      </Section>
+      <Section title="2. Import">
+        <Typography color="text.secondary">
+          An .xlsx or CSV UTF-8 file of up to {MAX_MEGABYTES} MB. You see every change before it is
+          published. Entries that are not in the file stay as they are.
+        </Typography>
+        <FileButton
+          label="Choose a file"
+          accept=".csv,.tsv,.txt,.xlsx"
+          loading={isPending}
+          onSelect={(file) => mutate({ file })}
+          sx={{ alignSelf: 'flex-start' }}
+        />
+        {error && <Alert severity="error">Nothing was imported. {error.message}</Alert>}
+        {data && isApplying && (
+          <Alert severity="success">
+            Published {formatCount(data.addedCount + data.changedCount, 'row')} from{' '}
+            {variables.file.name}.
+          </Alert>
+        )}
+      </Section>
+      {data && !isApplying && (
+        <ImportPreview
+          fileName={variables.file.name}
+          preview={data}
+          onApply={() => mutate({ file: variables.file, previewHash: data.hash })}
+        />
+      )}
+    </Page>
+  );
+};
+
+export default SpreadsheetScreen;
