@@ -22,8 +22,8 @@ const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const SHEET_OPTIONS = { presentation: 'transparentModal', animation: 'none' };
 
 const renderScreens = (screens) =>
-  Object.entries(screens).map(([name, component]) => (
-    <Stack.Screen key={name} name={name} component={component} />
+  Object.entries(screens).map(([name, getComponent]) => (
+    <Stack.Screen key={name} name={name} getComponent={getComponent} />
   ));
 
 /** Reopens the session that was on screen when the app was killed. */

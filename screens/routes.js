@@ -1,77 +1,48 @@
-import DisplayNameScreen from './account/DisplayNameScreen';
-import SignInScreen from './account/SignInScreen';
-import UnitDetailScreen from './course/UnitDetailScreen';
-import BookmarksScreen from './dictionary/BookmarksScreen';
-import WordEntryScreen from './dictionary/WordEntryScreen';
-import WordMeaningScreen from './dictionary/WordMeaningScreen';
-import WordRequestScreen from './dictionary/WordRequestScreen';
-import HeartsScreen from './lesson/HeartsScreen';
-import PlayerScreen from './lesson/PlayerScreen';
-import ResultsScreen from './lesson/ResultsScreen';
-import AccountChoiceScreen from './onboarding/AccountChoiceScreen';
-import DailyGoalScreen from './onboarding/DailyGoalScreen';
-import FirstDownloadScreen from './onboarding/FirstDownloadScreen';
-import WelcomeScreen from './onboarding/WelcomeScreen';
-import ExamResultScreen from './practice/ExamResultScreen';
-import ExamsScreen from './practice/ExamsScreen';
-import GrammarScreen from './practice/GrammarScreen';
-import GrammarTopicScreen from './practice/GrammarTopicScreen';
-import ListeningScreen from './practice/ListeningScreen';
-import MistakesScreen from './practice/MistakesScreen';
-import TwisterPracticeScreen from './practice/TwisterPracticeScreen';
-import TwistersScreen from './practice/TwistersScreen';
-import WordPracticeScreen from './practice/WordPracticeScreen';
-import BadgesScreen from './profile/BadgesScreen';
-import ShareProgressScreen from './profile/ShareProgressScreen';
-import StreakScreen from './profile/StreakScreen';
-import LicencesScreen from './settings/LicencesScreen';
-import SettingsScreen from './settings/SettingsScreen';
-import SubscriptionScreen from './settings/SubscriptionScreen';
-import TabNavigator from './TabNavigator';
-import SavedAnswersScreen from './teacher/SavedAnswersScreen';
-import TeacherScreen from './teacher/TeacherScreen';
-import ModelAnswerScreen from './writing/ModelAnswerScreen';
-import WritingCategoryScreen from './writing/WritingCategoryScreen';
-import WritingScreen from './writing/WritingScreen';
-
+// A screen's module is evaluated when it first opens, so launch loads only what Home needs.
 // The first entry of ONBOARDING_SCREENS and of MAIN_SCREENS is the initial route.
 export const ONBOARDING_SCREENS = {
-  Welcome: WelcomeScreen,
-  DailyGoal: DailyGoalScreen,
-  AccountChoice: AccountChoiceScreen,
-  FirstDownload: FirstDownloadScreen,
+  Welcome: () => require('./onboarding/WelcomeScreen').default,
+  DailyGoal: () => require('./onboarding/DailyGoalScreen').default,
+  AccountChoice: () => require('./onboarding/AccountChoiceScreen').default,
+  FirstDownload: () => require('./onboarding/FirstDownloadScreen').default,
 };
 
 export const MAIN_SCREENS = {
-  Tabs: TabNavigator,
-  UnitDetail: UnitDetailScreen,
-  Player: PlayerScreen,
-  Results: ResultsScreen,
-  Streak: StreakScreen,
-  WordEntry: WordEntryScreen,
-  WordRequest: WordRequestScreen,
-  Bookmarks: BookmarksScreen,
-  WordPractice: WordPracticeScreen,
-  Mistakes: MistakesScreen,
-  Listening: ListeningScreen,
-  Twisters: TwistersScreen,
-  TwisterPractice: TwisterPracticeScreen,
-  Grammar: GrammarScreen,
-  GrammarTopic: GrammarTopicScreen,
-  Exams: ExamsScreen,
-  ExamResult: ExamResultScreen,
-  Writing: WritingScreen,
-  WritingCategory: WritingCategoryScreen,
-  ModelAnswer: ModelAnswerScreen,
-  Teacher: TeacherScreen,
-  SavedAnswers: SavedAnswersScreen,
-  Badges: BadgesScreen,
-  ShareProgress: ShareProgressScreen,
-  Settings: SettingsScreen,
-  Subscription: SubscriptionScreen,
-  Licences: LicencesScreen,
+  Tabs: () => require('./TabNavigator').default,
+  UnitDetail: () => require('./course/UnitDetailScreen').default,
+  Player: () => require('./lesson/PlayerScreen').default,
+  Results: () => require('./lesson/ResultsScreen').default,
+  Streak: () => require('./profile/StreakScreen').default,
+  WordEntry: () => require('./dictionary/WordEntryScreen').default,
+  WordRequest: () => require('./dictionary/WordRequestScreen').default,
+  Bookmarks: () => require('./dictionary/BookmarksScreen').default,
+  WordPractice: () => require('./practice/WordPracticeScreen').default,
+  Mistakes: () => require('./practice/MistakesScreen').default,
+  Listening: () => require('./practice/ListeningScreen').default,
+  Twisters: () => require('./practice/TwistersScreen').default,
+  TwisterPractice: () => require('./practice/TwisterPracticeScreen').default,
+  Grammar: () => require('./practice/GrammarScreen').default,
+  GrammarTopic: () => require('./practice/GrammarTopicScreen').default,
+  Exams: () => require('./practice/ExamsScreen').default,
+  ExamResult: () => require('./practice/ExamResultScreen').default,
+  Writing: () => require('./writing/WritingScreen').default,
+  WritingCategory: () => require('./writing/WritingCategoryScreen').default,
+  ModelAnswer: () => require('./writing/ModelAnswerScreen').default,
+  Teacher: () => require('./teacher/TeacherScreen').default,
+  SavedAnswers: () => require('./teacher/SavedAnswersScreen').default,
+  Badges: () => require('./profile/BadgesScreen').default,
+  ShareProgress: () => require('./profile/ShareProgressScreen').default,
+  Settings: () => require('./settings/SettingsScreen').default,
+  Subscription: () => require('./settings/SubscriptionScreen').default,
+  Licences: () => require('./settings/LicencesScreen').default,
 };
 
-export const ACCOUNT_SCREENS = { SignIn: SignInScreen, DisplayName: DisplayNameScreen };
+export const ACCOUNT_SCREENS = {
+  SignIn: () => require('./account/SignInScreen').default,
+  DisplayName: () => require('./account/DisplayNameScreen').default,
+};
 
-export const SHEET_SCREENS = { Hearts: HeartsScreen, WordMeaning: WordMeaningScreen };
+export const SHEET_SCREENS = {
+  Hearts: () => require('./lesson/HeartsScreen').default,
+  WordMeaning: () => require('./dictionary/WordMeaningScreen').default,
+};

@@ -8,13 +8,14 @@ const API_ORIGIN = 'http://localhost:8080';
 const EXPORT_DIRECTORY = path.join(__dirname, '../dist');
 const SETTLE_MS = 700;
 
+// This runs in the page, where the helper that Babel adds for destructuring does not exist.
 const writeRows = (rows) =>
   new Promise((resolve) => {
     const request = indexedDB.open('keyval-store');
     request.onupgradeneeded = () => request.result.createObjectStore('keyval');
     request.onsuccess = () => {
       const transaction = request.result.transaction('keyval', 'readwrite');
-      rows.forEach(([key, value]) => transaction.objectStore('keyval').put(value, key));
+      rows.forEach((row) => transaction.objectStore('keyval').put(row[1], row[0]));
       transaction.oncomplete = () => resolve(request.result.close());
     };
   });
