@@ -57,10 +57,11 @@ func OpenPostgres(ctx context.Context, databaseURL string, poolSize int) (*gorm.
 		_ = pool.Close()
 		return nil, WrapConnectionError(config, err)
 	}
-	return gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+	return gorm.Open(dialector{&postgres.Dialector{Config: &postgres.Config{Conn: pool}}}, &gorm.Config{
 		// Callers log errors. GORM's logger would print parameter values, which hold learners' text.
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,
+		TranslateError:         true,
 		CreateBatchSize:        insertBatchSize,
 	})
 }
