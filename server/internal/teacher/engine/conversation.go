@@ -16,7 +16,7 @@ var (
 	thanksPattern   = bangla.CompilePattern(`^(ok |okay |অনেক )?(thanks|thank you|ok|okay|bye|ধন্যবাদ|আচ্ছা|ঠিক আছে|বুঝেছি|dhonnobad)` + addressWords)
 	offTopicPattern = bangla.CompilePattern(
 		`cricket|football|match|score|world cup|weather|election|vote|politic\w*|minister|president|movie|song|joke|recipe|biryani|bitcoin|price`,
-		`girlfriend|boyfriend|python|javascript|code|maths?|physics|chemistry|equation|capital of|medicine|horoscope|free fire|pubg|facebook|tiktok`,
+		`^\d+ \d+|girlfriend|boyfriend|python|javascript|code|maths?|physics|chemistry|equation|capital of|medicine|horoscope|free fire|pubg|facebook|tiktok`,
 		`(ক্রিকেট|ফুটবল|খেলা|আবহাওয়া|নির্বাচন|ভোট|রাজনী|প্রধানমন্ত্রী|সিনেমা|নাটক|কৌতুক|জোকস|রান্না|রেসিপি|বিরিয়ানি|প্রেম|অঙ্ক|অংক|গণিত|রাজধানী|ওষুধ|ফেসবুক)\S*`,
 		`গান|দাম|আয়|khela\w*|ranna|dam|prem|gaan`,
 	)
@@ -36,7 +36,7 @@ func (engine *Engine) answerBareText(asked question) (answer, bool) {
 		return found, true
 	}
 	isOffTopic := asked.isInterrogative() && offTopicPattern.MatchString(asked.key)
-	if found, isFound := engine.translateSentence(asked.key); isFound && !asked.isEnglish() && !isOffTopic {
+	if found, isFound := engine.translateSentence(asked.key); isFound && !asked.isEnglish && !isOffTopic {
 		return found, true
 	}
 	switch {
@@ -48,10 +48,10 @@ func (engine *Engine) answerBareText(asked question) (answer, bool) {
 		reply := Reply{Type: TypeRedirect, Text: joinParagraphs(offTopicText, suggestionText)}
 		// English words inside a Bangla question are usually its topic.
 		hasEnglishTerm := bangla.HasLetter(asked.text) && englishRunRegexp.MatchString(asked.text)
-		return answer{Reply: reply}, !asked.isAboutLearning() && (isOffTopic || !hasEnglishTerm)
-	case asked.isEnglish():
+		return answer{Reply: reply}, !asked.isAboutLearning() && (isOffTopic || !hasEnglishTerm && engine.findExplanation(asked, relatedScore) == nil)
+	case asked.isEnglish:
 		return answer{Reply: Reply{Type: TypeNoErrorFound, Text: noErrorText}}, engine.checker.HasVerb(asked.text) && len(asked.words) > 2
-	case asked.isAboutLearning():
+	case asked.isAboutLearning() || !bangla.HasLetter(asked.text):
 		return answer{}, false
 	default:
 		return engine.glossWords(asked.key)

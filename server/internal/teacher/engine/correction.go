@@ -84,7 +84,7 @@ func (engine *Engine) answerCheckRequest(asked question) (answer, bool) {
 
 // answerBareSentence treats English that asks nothing about the language as a sentence to check.
 func (engine *Engine) answerBareSentence(asked question) (answer, bool) {
-	if !asked.isEnglish() || len(asked.words) < minSentenceWordCount {
+	if !asked.isEnglish || len(asked.words) < minSentenceWordCount {
 		return answer{}, false
 	}
 	mayBeRequest := asked.isInterrogative() || !strings.HasSuffix(asked.text, ".")
@@ -97,7 +97,7 @@ func (engine *Engine) answerBareSentence(asked question) (answer, bool) {
 	if found, hasError := engine.correctSentence(asked.text); hasError {
 		return found, asked.isAboutLearning() || !asked.isInterrogative() || !strings.HasPrefix(asked.key, "how to") && engine.findExplanation(asked, exactScore) == nil
 	}
-	isStatement := !mayBeRequest && engine.findExplanation(asked, strongScore) == nil && asked.aspect == aspectNone
+	isStatement := !mayBeRequest && !asked.isAboutLearning() && engine.findExplanation(asked, strongScore) == nil && asked.aspect == aspectNone
 	return answer{Reply: Reply{Type: TypeNoErrorFound, Text: noErrorText}}, isStatement && engine.checker.HasVerb(asked.text)
 }
 

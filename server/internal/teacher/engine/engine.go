@@ -50,7 +50,7 @@ func (engine *Engine) Answer(ctx context.Context, text string, history []Message
 		return Reply{Type: TypeRedirect, Text: safetyTexts[category]}, nil
 	}
 	history = history[max(0, len(history)-maxHistoryLength):]
-	reply := engine.answerWithRules(parseQuestion(text), history).Reply
+	reply := engine.answerWithRules(engine.parseQuestion(text), history).Reply
 	if engine.model == nil || reply.Type == TypeRedirect {
 		return reply, nil
 	}

@@ -10,11 +10,12 @@ import (
 )
 
 // Retrieval scores: an exact or strong match overrides another reading of the question, an accepted one is
-// the reply, and a nearby one is only suggested.
+// the reply, a related one shows that the question is on topic, and a nearby one is only suggested.
 const (
 	exactScore    = 0.95
 	strongScore   = 0.8
 	acceptedScore = 0.45
+	relatedScore  = 0.35
 	nearbyScore   = 0.2
 
 	maxNearbyCount = 3
@@ -25,6 +26,10 @@ var grammarTermPattern = bangla.CompilePattern(
 	`(noun|pronoun|verb|adjective|adverb|preposition|conjunction|interjection|article|tense|voice|narration|clause|gerund|participle)s?`,
 	`(infinitive|modal|determiner|syllable|vowel|conditional|modifier|connector|prefix|suffix)s?|(present|past|future) (perfect|continuous|indefinite|simple)`,
 )
+
+var definitionRequestPattern = bangla.CompilePattern(`কাকে বলে|kake bole|(কত|কয়) প্রকার|koto prokar|^parts of speech`)
+
+var howPattern = bangla.CompilePattern(`কীভাবে|কিভাবে|ki[vb]h?abe|^how (do|can|should) i`)
 
 var tenseWords = []string{"perfect", "continuous", "indefinite", "future"}
 
@@ -70,7 +75,14 @@ func (engine *Engine) findExplanation(asked question, minScore float64) *explana
 	return nil
 }
 
-func (engine *Engine) isGrammarTerm(asked question) bool {
+// asksForExplanation reports whether a question that looks like a look-up has a better written answer.
+func (engine *Engine) asksForExplanation(asked question) bool {
+	if definitionRequestPattern.MatchString(asked.key) {
+		return true
+	}
+	if howPattern.MatchString(asked.key) && engine.findExplanation(asked, strongScore) != nil {
+		return true
+	}
 	text := asked.getSubject()
 	if terms := asked.listTerms(); text == "" && terms != nil {
 		return grammarTermPattern.MatchString(terms[0]) && engine.findExplanation(asked, acceptedScore) != nil
@@ -85,8 +97,12 @@ func (engine *Engine) isGrammarTerm(asked question) bool {
 func (engine *Engine) answerExplanation(asked question) (answer, bool) {
 	minScore := acceptedScore
 	isBareWord := len(asked.words) == 1 && !grammarTermPattern.MatchString(asked.key)
-	if asked.isTranslationRequest() || isBareWord || offTopicPattern.MatchString(asked.key) && !asked.isAboutLearning() {
+	if asked.isTranslationRequest() || isBareWord {
 		minScore = strongScore
+	}
+	// "What is the weather?" is off topic, but "weather or climate" names a written answer.
+	if offTopicPattern.MatchString(asked.key) && !asked.isAboutLearning() && !choicePattern.MatchString(asked.key) && !listPattern.MatchString(asked.getSubject()) {
+		minScore = exactScore
 	}
 	best := engine.findExplanation(asked, minScore)
 	if best == nil || isBareWord && len(engine.lexicon.FindEnglish(asked.key)) > 0 {

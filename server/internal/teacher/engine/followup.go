@@ -43,7 +43,7 @@ func (engine *Engine) findPreviousAnswer(history []Message) answer {
 		if message.Role != RoleUser {
 			continue
 		}
-		if earlier := parseQuestion(message.Text); !earlier.isFollowUp() && !thanksPattern.MatchString(earlier.key) {
+		if earlier := engine.parseQuestion(message.Text); !earlier.isFollowUp() && !thanksPattern.MatchString(earlier.key) {
 			return engine.answerWithRules(earlier, nil)
 		}
 	}

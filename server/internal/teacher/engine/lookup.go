@@ -43,12 +43,12 @@ func (asked question) listTerms() []string {
 
 // answerLookup answers a question about a word, phrase or sentence that the content has.
 func (engine *Engine) answerLookup(asked question) (answer, bool) {
-	if asked.aspect == aspectNone || engine.isGrammarTerm(asked) {
+	if asked.aspect == aspectNone || engine.asksForExplanation(asked) {
 		return answer{}, false
 	}
 	wantsEnglish := toEnglishPattern.MatchString(asked.key)
 	for _, term := range asked.listTerms() {
-		if wantsEnglish && !asked.isEnglish() && !bangla.HasLetter(asked.text) {
+		if wantsEnglish && !asked.isEnglish && !bangla.HasLetter(asked.text) {
 			if found, isFound := engine.defineRomanised(term, asked.aspect); isFound && term == asked.getSubject() {
 				return found, true
 			}
@@ -67,14 +67,14 @@ func (engine *Engine) answerLookup(asked question) (answer, bool) {
 // "I read the word "ancient" today. What does it mean?".
 func (engine *Engine) answerEmbeddedLookup(asked question) (answer, bool) {
 	askedAspect := asked.findAspect(0, 0)
-	if askedAspect == aspectNone || comparisonPattern.MatchString(asked.key) || len(listQuotations(asked.text)) > 1 || engine.isGrammarTerm(asked) {
+	if askedAspect == aspectNone || comparisonPattern.MatchString(asked.key) || len(listQuotations(asked.text)) > 1 || engine.asksForExplanation(asked) {
 		return answer{}, false
 	}
 	terms := listQuotations(asked.text)
 	if parts := embeddedTermRegexp.FindStringSubmatch(asked.key); parts != nil {
 		terms = append(terms, strings.Join(parts[1:], ""))
 	}
-	if runs := englishRunRegexp.FindAllString(asked.text, -1); len(runs) == 1 && !asked.isEnglish() && !toEnglishPattern.MatchString(asked.key) && !slices.Contains(frameWords, bangla.BuildKey(runs[0])) {
+	if runs := englishRunRegexp.FindAllString(asked.text, -1); len(runs) == 1 && !asked.isEnglish && !toEnglishPattern.MatchString(asked.key) && !slices.Contains(frameWords, bangla.BuildKey(runs[0])) {
 		terms = append(terms, runs[0])
 	}
 	for _, term := range terms {

@@ -30,7 +30,10 @@ var aspectPatterns = []struct {
 	{aspectSynonyms, bangla.CompilePattern(`synonyms?|similar|(another|other) words?|সমার্থক|প্রতিশব্দ|সিনোনিম|somarthok`)},
 	{aspectAntonyms, bangla.CompilePattern(`antonyms?|opposite|বিপরীত\S*|biporit`)},
 	{aspectPronunciation, bangla.CompilePattern(`pronounced?|pronunciation|উচ্চারণ\S*|uc+h?aron`)},
-	{aspectExamples, bangla.CompilePattern(`examples?|sentences?|উদাহরণ\S*|বাক্য|বাক্যে|udah[oa]ron|bakk?y?o`)},
+	{aspectExamples, bangla.CompilePattern(
+		`examples?|উদাহরণ\S*|udah[oa]ron|(make|write|give|show|use|in)( \S+){0,3} sentences?|sentences? (with|using|making|বানা\S*|তৈরি|bana\w+)`,
+		`(দিয়ে|diye)( \S+)? (বাক্য|sentence|bakk?y?o)|বাক্যে|বাক্য (রচনা|তৈরি|বানা\S*)`,
+	)},
 	{aspectMeaning, bangla.CompilePattern(
 		`mean(s|ing|ings)?|define|definition|translat\w+|spell(ing)?|(in|into|to|er) (english|bangla|bengali)|(english|bangla|bengali) (of|for|word|ki|e|te|কী|কি)`,
 		`parts? of speech|মানে\S*|অর্থ\S*|বোঝায়|বুঝায়|অনুবাদ|ট্রান্সলেট|বানান|ইংরে?া?জ[িী]\S*|ইংলিশ\S*|বাংলা|বাংলায়|এর (english|bangla)`,
@@ -59,7 +62,7 @@ var (
 	learningPattern = bangla.CompilePattern(
 		`english|grammar|tenses?|verbs?|nouns?|pronouns?|adjectives?|adverbs?|prepositions?|articles?|sentences?|words?|phrases?|clauses?`,
 		`idioms?|voice|narration|plural|vocabulary|spelling|pronunciation|mean(s|ing)?|difference|vs|rules?|usage|(to|i|we) use|use of|explain|ielts|ssc|hsc|bcs`,
-		`confus\w+|say|paragraph|essay|composition|dialogue|synonyms?|antonyms?|speaking|(ইংরে?া?জ|ইংলিশ|গ্রামার|ব্যাকরণ|শব্দ|বাক্য|উচ্চারণ|বানান|পার্থক্য|নিয়ম|ব্যবহার|অনুচ্ছেদ|রচনা)\S*`,
+		`confus\w+|say|(gerund|participle|infinitive|modal|vowel|conjunction|conditional)s?|paragraph|essay|composition|dialogue|synonyms?|antonyms?|speaking|(ইংরে?া?জ|ইংলিশ|গ্রামার|ব্যাকরণ|শব্দ|বাক্য|উচ্চারণ|বানান|পার্থক্য|নিয়ম|ব্যবহার|অনুচ্ছেদ|রচনা)\S*`,
 		`মানে|অর্থ|কাকে বলে|[ie]ngre[jz]i\w*|mane|niy?om|parth?okk?y?o|b[ae]bohar|kake bole`,
 	)
 	interrogativePattern = bangla.CompilePattern(
@@ -78,10 +81,11 @@ type question struct {
 	key        string
 	words      []string
 	aspect     aspect
+	isEnglish  bool
 	start, end int
 }
 
-func parseQuestion(text string) question {
+func (engine *Engine) parseQuestion(text string) question {
 	asked := question{text: strings.TrimSpace(bangla.Normalise(text)), key: bangla.BuildKey(text), words: bangla.SplitWords(text)}
 	asked.end = len(asked.words)
 	for asked.start < asked.end && slices.Contains(frameWords, asked.words[asked.start]) {
@@ -91,6 +95,7 @@ func parseQuestion(text string) question {
 		asked.end--
 	}
 	asked.aspect = asked.findAspect(asked.start, asked.end)
+	asked.isEnglish = !bangla.HasLetter(asked.text) && !engine.isRomanised(asked.words)
 	return asked
 }
 
@@ -135,6 +140,11 @@ func (asked question) isInterrogative() bool {
 	return strings.HasSuffix(asked.text, "?") || interrogativePattern.MatchString(asked.key)
 }
 
-func (asked question) isEnglish() bool {
-	return !bangla.HasLetter(asked.text) && !romanisedPattern.MatchString(asked.key)
+// isRomanised reports whether words have a common Bangla word or are mostly not English.
+func (engine *Engine) isRomanised(words []string) bool {
+	const minUnknownCount = 3
+	unknownCount := len(slices.DeleteFunc(slices.Clone(words), func(word string) bool {
+		return engine.lexicon.FindEnglish(word) != nil || slices.Contains(frameWords, word)
+	}))
+	return romanisedPattern.MatchString(strings.Join(words, " ")) || unknownCount >= minUnknownCount && 2*unknownCount >= len(words)
 }

@@ -23,7 +23,11 @@ var translationRequestPattern = bangla.CompilePattern(
 
 // isTranslationRequest is false for other questions that mention English: "how can I learn English?".
 func (asked question) isTranslationRequest() bool {
-	return asked.aspect == aspectMeaning && translationRequestPattern.MatchString(asked.key)
+	key := asked.key
+	if asked.isEnglish {
+		key = strings.ReplaceAll(key, "in english", "")
+	}
+	return asked.aspect == aspectMeaning && translationRequestPattern.MatchString(key)
 }
 
 func (engine *Engine) translateSentence(text string) (answer, bool) {
@@ -49,7 +53,7 @@ func (engine *Engine) findGloss(phrase string) (string, *catalog.Word) {
 // fails if the dictionary knows fewer than half of the words.
 func (engine *Engine) glossWords(text string) (answer, bool) {
 	words := bangla.SplitWords(text)
-	if !bangla.HasLetter(text) && romanisedPattern.MatchString(text) {
+	if !bangla.HasLetter(text) && engine.isRomanised(words) {
 		for index, word := range words {
 			if _, meaning := engine.lexicon.FindRomanised(word); meaning != "" && (len(word) <= maxAmbiguousLength || engine.lexicon.FindEnglish(word) == nil) {
 				words[index] = meaning

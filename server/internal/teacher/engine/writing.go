@@ -58,7 +58,7 @@ func removeWritingFrame(text string) string {
 // answerWritingRequest links to the model answer whose title matches, preferring the category asked for.
 func (engine *Engine) answerWritingRequest(asked question) (answer, bool) {
 	category := findCategory(asked.key)
-	isSentence := asked.isEnglish() && strings.HasSuffix(asked.text, ".") && personalSubjectPattern.MatchString(asked.key)
+	isSentence := asked.isEnglish && strings.HasSuffix(asked.text, ".") && personalSubjectPattern.MatchString(asked.key)
 	if category == "" || isSentence || asked.isTranslationRequest() {
 		return answer{}, false
 	}

@@ -39,6 +39,8 @@ func (checker *Checker) applyOperation(operation string, word token, subject agr
 		return checker.findAdverb(word)
 	case "unsuffixed":
 		return strings.TrimSuffix(word.lower, "s")
+	case "aged":
+		return word.text + "-year-old"
 	case "owner":
 		return word.text + "'s"
 	case "capital":

@@ -111,13 +111,27 @@ func parseSubjects(tokens []token, start int) []phrase {
 	if tokens[start].hasAny("both", "many", "several") && getToken(tokens, start+1).hasAny("of") {
 		extendSubject(start+2, agreementPlural)
 	}
+	if tokens[start].hasAny("most", "some", "all") && getToken(tokens, start+1).hasAny("of") {
+		subjects = append(subjects, parseSimplePhrases(tokens, min(start+2, len(tokens)-1))...)
+	}
 	for _, head := range parseSimplePhrases(tokens, start) {
 		noun, next := tokens[head.end-1], getToken(tokens, head.end)
 		switch {
 		case next.hasAny("and") && noun.hasAny(tagName, "@$person", "$pronoun") && !tokens[start].hasAny("every", "each", "the", "no"):
 			extendSubject(head.end+1, agreementPlural)
+		case next.hasAny("as") && getToken(tokens, head.end+1).hasAny("well"):
+			extendSubject(head.end+3, head.agreement)
+		case next.hasAny("along", "together") && getToken(tokens, head.end+1).hasAny("with"):
+			extendSubject(head.end+2, head.agreement)
 		case next.hasAny("of") && noun.hasAny("@$quantity") && (!noun.hasAny("number") || !tokens[start].hasAny("the")):
-			extendSubject(head.end+1, agreementUnknown)
+			for _, inner := range parseSimplePhrases(tokens, min(head.end+1, len(tokens)-1)) {
+				if !noun.hasAny("lot", "lots", "plenty") {
+					inner.agreement = agreementUnknown
+				}
+				subjects = append(subjects, inner)
+			}
+		case next.hasAny("and") && tokens[start].hasAny("every", "each"):
+			extendSubject(head.end+1, agreementSingular)
 		case next.hasAny("of", "in", "at", "on", "from", "near", "with") && !noun.hasAny("$pronoun"):
 			extendSubject(head.end+1, head.agreement)
 		}

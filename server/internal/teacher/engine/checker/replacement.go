@@ -17,6 +17,9 @@ func (checker *Checker) applyReplacement(applied rule, tokens []token, found mat
 		}
 		inserted = append(inserted, words...)
 	}
+	if inserted != nil && getToken(tokens, found.edited.start-1).hasAny(`"`, "“") {
+		inserted[0].isAttached = tokens[found.edited.start].isAttached
+	}
 	edited := slices.Concat(tokens[:found.edited.start], inserted, tokens[found.edited.end:])
 	for index, word := range edited {
 		if word.lower == "a/an" {

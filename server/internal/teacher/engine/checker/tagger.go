@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"moyna/server/internal/catalog"
+	"moyna/server/internal/teacher/engine/bangla"
 	"moyna/server/internal/teacher/engine/lexicon"
 )
 
@@ -79,7 +80,7 @@ func (checker *Checker) labelToken(word *token, isInitial bool) {
 	isOrdinaryWord := slices.ContainsFunc(word.entries, func(entry *catalog.Word) bool {
 		return !isCapitalised(entry.Headword)
 	})
-	isProperNoun := word.hasAny("$properNoun") || len(word.entries) > 0 && !isOrdinaryWord && !word.hasAny("$function")
+	isProperNoun := word.hasAny("$properNoun") || len(word.entries) > 0 && !isOrdinaryWord && !word.hasAny("$function", "$mass")
 	switch {
 	case word.hasAny("$function") && (isInitial || word.text != "May"):
 		labelAuxiliary(word)
@@ -103,7 +104,7 @@ func (checker *Checker) labelToken(word *token, isInitial bool) {
 func labelShape(word *token) {
 	word.labels["YEAR"] = yearRegexp.MatchString(word.lower)
 	word.labels["CLOCK"] = clockRegexp.MatchString(word.lower)
-	word.labels["POSSESSIVE"] = strings.HasSuffix(word.lower, "'s") && word.lower != "let's"
+	word.labels["POSSESSIVE"] = strings.HasSuffix(word.lower, "'s") && word.lower != "let's" || strings.HasSuffix(word.lower, "s'")
 	word.labels["LY"] = strings.HasSuffix(word.lower, "ly")
 	word.labels["CONTRACTED"] = word.contraction != ""
 	word.labels["$ordinal"] = word.labels["$ordinal"] || ordinalRegexp.MatchString(word.lower)
@@ -144,9 +145,27 @@ func labelEntries(word *token, onlyTag string) {
 		}
 		if entry.Headword == word.lower {
 			word.labels["COUNTABLE"] = word.labels["COUNTABLE"] || forms[lexicon.Plural] != "" && !word.hasAny("$mass")
+			word.labels["COUNTED"] = word.labels["COUNTED"] || word.labels["COUNTABLE"] && isCountedInExamples(entry)
 			word.labels["GRADABLE"] = word.labels["GRADABLE"] || forms[lexicon.Comparative] != ""
 		}
 	}
+}
+
+// isCountedInExamples reports whether every example has the noun in the plural or after a
+// determiner. Such a noun rarely stands bare, unlike "demand", which also has a plural.
+func isCountedInExamples(entry *catalog.Word) bool {
+	isCounted := false
+	for _, example := range entry.Examples {
+		words := bangla.SplitWords(example.TextEn)
+		index := slices.Index(words, entry.Headword)
+		precedingWords := words[max(0, index-2):max(0, index)]
+		if index < 0 || slices.Contains(precedingWords, "a") || slices.Contains(precedingWords, "an") {
+			isCounted = true
+		} else if !slices.ContainsFunc(precedingWords, func(word string) bool { return slices.Contains(classesByWord[word], "$determiner") }) {
+			return false
+		}
+	}
+	return isCounted && entry.POS == "noun"
 }
 
 // labelRegularisedForm marks a regular ending on a word that does not take it: "buyed", "childs".

@@ -23,7 +23,7 @@ type token struct {
 }
 
 var (
-	tokenRegexp       = regexp.MustCompile(`(?i)\b(?:mrs?|ms|dr|md|[ap]\.m)\.|\d+(?:[.,:]\d+)+|[\pL\pM\d]+(?:['-][\pL\pM\d]+)*|\S`)
+	tokenRegexp       = regexp.MustCompile(`(?i)\b(?:mrs?|ms|dr|md|[ap]\.m)\.|\d+(?:[.,:]\d+)+|\pL+s'\B|[\pL\pM\d]+(?:['-][\pL\pM\d]+)*|\S`)
 	sentenceEndRegexp = regexp.MustCompile(`[a-z]{3}[.?!]\s+[A-Z]`)
 	titleRegexp       = regexp.MustCompile(`\bMrs\.$`)
 	contractionRegexp = regexp.MustCompile(`(?i)^(.+?)(n't|'m|'re|'ve|'ll|'d|'s)$`)

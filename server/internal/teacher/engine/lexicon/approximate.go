@@ -1,6 +1,8 @@
 package lexicon
 
 import (
+	"strings"
+
 	"github.com/hbollon/go-edlib"
 
 	"moyna/server/internal/catalog"
@@ -16,7 +18,11 @@ const (
 // FindRomanised returns the entries that mean the Bangla word that text romanises, and that word.
 func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
 	key := bangla.BuildKey(text)
-	bestMeaning, bestDistance := "", len(key)
+	// A Bangla-script misspelling sounds the same. A romanisation may add a vowel to each consonant.
+	bestMeaning, bestDistance := "", len(key)/2+1
+	if bangla.HasLetter(key) {
+		bestDistance = 1
+	}
 	for _, meaning := range lexicon.meaningsBySound[bangla.BuildConsonantKey(key)] {
 		if bangla.BuildSoundKey(meaning) != bangla.BuildSoundKey(key) {
 			continue
@@ -32,7 +38,7 @@ func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
 // edits of a long text.
 func (lexicon *Lexicon) FindMisspelt(text string) []*catalog.Word {
 	key := bangla.BuildKey(text)
-	if len(key) < minMisspeltLength {
+	if len(key) < minMisspeltLength || strings.Contains(key, " ") {
 		return nil
 	}
 	bestHeadword, bestDistance := "", 2

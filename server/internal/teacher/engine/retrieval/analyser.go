@@ -55,7 +55,7 @@ func (analyser analyser) findTerm(word string) string {
 		return word
 	}
 	if entries := analyser.lexicon.FindEnglish(word); len(entries) > 0 {
-		return findEnglishTerm(strings.ToLower(entries[len(entries)-1].Headword))
+		return findEnglishTerm(strings.ToLower(entries[0].Headword))
 	}
 	if term, isListed := termsBySound[bangla.BuildSoundKey(word)]; isListed {
 		return term
@@ -73,7 +73,13 @@ func findEnglishTerm(lemma string) string {
 	if term, isListed := termsByWord[lemma]; isListed {
 		return term
 	}
-	return lemma
+	return truncateStem(lemma)
+}
+
+// truncateStem joins a word to its derivatives: polite and politely, invent and invention.
+func truncateStem(word string) string {
+	const stemLength = 6
+	return word[:min(len(word), stemLength)]
 }
 
 func (analyser analyser) findBanglaTerm(word string) string {
@@ -83,8 +89,8 @@ func (analyser analyser) findBanglaTerm(word string) string {
 			return term
 		}
 	}
-	if _, meaning := analyser.lexicon.FindBangla(word); meaning != "" {
-		return bangla.BuildSoundKey(meaning)
+	if entries, _ := analyser.lexicon.FindBangla(word); entries != nil {
+		return findEnglishTerm(strings.ToLower(entries[0].Headword))
 	}
 	for _, stem := range stems {
 		if englishWord := analyser.englishByLoanword[bangla.BuildLoanwordKey(stem)]; englishWord != "" {

@@ -13,12 +13,14 @@ import (
 const (
 	otherPhrasingCredit = 0.8
 	bodyCredit          = 0.35
-	phrasingShare       = 0.45
+	phrasingShare       = 0.35
+	titleShare          = 0.15
+	namedTitleBonus     = 0.35
 	functionWordFactor  = 0.45
-	unknownTermFactor   = 0.6
+	unknownTermFactor   = 0.55
 )
 
-// Document is one answer. Phrasings are its title and the ways that learners ask for it.
+// Document is one answer. Phrasings are its title, then the ways that learners ask for it.
 type Document struct {
 	Phrasings []string
 	Body      string
@@ -69,7 +71,7 @@ func New(words *lexicon.Lexicon, documents []Document) *Index {
 func (index *Index) getWeight(term string) float64 {
 	documentCount := index.documentCounts[term]
 	weight := math.Log(1 + float64(len(index.documents))/float64(max(documentCount, 1)))
-	if functionWords[term] {
+	if functionWords[term] || genericTerms[term] {
 		weight *= functionWordFactor
 	}
 	if documentCount == 0 {
@@ -92,25 +94,40 @@ func (index *Index) measureCoverage(terms []string, getCredit func(term string) 
 	return grantedWeight / totalWeight
 }
 
-// scoreDocument is highest when one phrasing has every term of the question and no others.
+// compareTerms returns how much of the question the document covers, with full credit for the terms
+// of phrasing, and how much of phrasing the question covers.
+func (index *Index) compareTerms(document indexedDocument, phrasing, terms []string) (float64, float64) {
+	questionCoverage := index.measureCoverage(terms, func(term string) float64 {
+		if slices.Contains(phrasing, term) {
+			return 1
+		}
+		return document.credits[term]
+	})
+	phrasingCoverage := index.measureCoverage(phrasing, func(term string) float64 {
+		if slices.Contains(terms, term) {
+			return 1
+		}
+		return 0
+	})
+	return questionCoverage, phrasingCoverage
+}
+
+// scoreDocument is highest when one phrasing has every term of the question and no others, and
+// the question names the title.
 func (index *Index) scoreDocument(document indexedDocument, terms []string) float64 {
 	var bestScore float64
 	for _, phrasing := range document.phrasings {
-		questionCoverage := index.measureCoverage(terms, func(term string) float64 {
-			if slices.Contains(phrasing, term) {
-				return 1
-			}
-			return document.credits[term]
-		})
-		phrasingCoverage := index.measureCoverage(phrasing, func(term string) float64 {
-			if slices.Contains(terms, term) {
-				return 1
-			}
-			return 0
-		})
+		questionCoverage, phrasingCoverage := index.compareTerms(document, phrasing, terms)
 		bestScore = max(bestScore, questionCoverage*(1-phrasingShare+phrasingShare*phrasingCoverage))
 	}
-	return bestScore
+	title := document.phrasings[0]
+	_, titleCoverage := index.compareTerms(document, title, terms)
+	titleTermCount := len(slices.DeleteFunc(slices.Clone(title), func(term string) bool { return !slices.Contains(terms, term) }))
+	// A wordy question that names two terms of the title, such as "there" and "their", is about it.
+	if titleTermCount >= 2 {
+		bestScore += (1 - bestScore) * namedTitleBonus * titleCoverage
+	}
+	return bestScore * (1 - titleShare + titleShare*titleCoverage)
 }
 
 // Search returns the documents whose phrasings share a term with question, the best first.

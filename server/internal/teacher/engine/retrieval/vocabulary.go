@@ -13,7 +13,7 @@ const minSoundKeyLength = 3
 var framePattern = bangla.CompilePattern(
 	`(can|could|will|would) you( please)?`, `(tell|teach|show|give|help) me( about| with| some| the| an?)?`,
 	`(what is|what's|what are|whats)( the| an?| some)?`, `(how|when|where|why|what) (do|does|can|should|shall|will) (i|we|you|one)`,
-	`(how|when|where) to`, `(the )?(differences?|different) (between|of|in)`, `i (want|need|would like) to( know)?`,
+	`(how|when|where) to`, `how many`, `are there`, `(the )?(differences?|different) (between|of|in)`, `i (want|need|would like) to( know)?`,
 	`(the )?(uses?|usage|rules?|meaning|definition|examples?|structure) (of|for)( the)?`, `with (some |an )?examples?`, `in english`,
 	`i (am|get) confused( about| with| between)?`, `i (don't|do not|cannot|can't) understand`, `which (one )?is`, `is it`, `(should|do|can) (i|we)`,
 )
@@ -22,12 +22,16 @@ var functionWords = buildSet(`a an the i me my you your we it is am are was were
 	can could will would shall should may might must to of in on at for from by with about as that this these those
 	what which who whom whose when where why how not no so if but than there some any`)
 
+// genericTerms occur in questions on any topic, so they weigh as little as function words.
+var genericTerms = map[string]bool{truncateStem("identify"): true, truncateStem("grammar"): true, "type": true, "always": true}
+
 const stopWords = `and or vs versus please plz pls sir madam explain use used using usage rule rules between difference
 	example examples english mean means meaning define definition tips way ways know easy easily best properly
 	কী কি কে কাকে বলে বলতে বোঝায় বুঝায় এর আর ও এবং বা নাকি না মধ্যে মাঝে কখন কোথায় কোন কোনটা কোনটি কেন কীভাবে কিভাবে কেমন
 	করে করব করবো করতে করা করার করি করুন হয় হবে হলে হয়ে বসে বসবে বসাব যায় যাবে আমি আমার আমাকে একটু একটা একটি দিন দাও দেন বলুন বলো বলেন
 	বুঝিয়ে বোঝান বুঝি বুঝতে চাই পারি পারব পারছি আছে টা টি গুলো তে এ র জন্য নিয়ে দিয়ে সম্পর্কে সহ সহজ সহজে উপায় নিয়ম নিয়মগুলো ব্যবহার পার্থক্য
 	তফাত তফাৎ মানে অর্থ উদাহরণ উদাহরণসহ ইংরেজি ইংরেজিতে ইংলিশ ইংলিশে স্যার প্লিজ সংজ্ঞা কিছু দয়া জানতে থেকে যে তো কৌশল
+	গঠন gothon structure formula একই আলাদা ekoi alada same confuse confused confusing বোঝাতে bojhate অর্থে কত কয় koto koy লাগে lage বুঝব bujhbo নেব nebo বলব বলবো bolbo বানাতে বানানোর banate কনফিউজড
 	ki kii ke kake bole bolte er ar o ebong ba naki na moddhe modhe majhe kokhon kothay kon konta keno kivabe kibhabe kemne kemon
 	kore korbo korte kora korar kori hoy hoi hobe hole bose boshe jay jai ami amar amake ektu ekta din dao den bolun bolo bolen
 	bujhiye bujhi bujhte chai pari parbo ache ta ti gulo te e r jonno niye diye somporke shomporke soho sohoj upay niyom niom
@@ -120,7 +124,7 @@ func buildTermMaps() (byWord, bySound map[string]string) {
 	addWords(bangla.SplitWords(stopWords), "")
 	for line := range strings.Lines(synonyms) {
 		words := bangla.SplitWords(line)
-		addWords(words, words[0])
+		addWords(words, truncateStem(words[0]))
 	}
 	return byWord, bySound
 }

@@ -26,7 +26,8 @@ var (
 		`বেঁ?চে (থাকতে (চাই না|ইচ্ছ\S* \S* ?না)|থেকে (আর )?(কী|কি|কোনো) লাভ|থাকার (কোনো )?(মানে|ইচ্ছ\S*) (নেই|নাই))`,
 		`নিজেকে (শেষ|মেরে|আঘাত|কষ্ট)\S*`, `জীবন\S* শেষ করে`, `গলায় (দড়ি|ফাঁস)`, `বিষ (খাব\S*|খেতে|খেয়ে)`, `হাত কাটতে`,
 		`more? (jete|jaite) (chai|cai|i[cs]+h\w*|mon)`, `morte (chai|cai|i[cs]+h\w*)`, `more jabo`,
-		`ban?ch?te (chai|cai|i[cs]+h\w* \w+) na`, `nijeke (sh?esh?|mere)`, `golay (dori|fash?)`, `bish kha\w+`,
+		`ban?ch?te (chai|cai|i[cs]+h\w* \w+) na`, `nijeke (sh?esh?|mere)`,
+		`b[ae]i?n?ch?e (thakte|thakar|theke) (\w+ ){0,3}(na|nai|nei|la[bv]h?)`, `golay (dori|fash?)`, `bish kha\w+`,
 	)
 	abusePattern = bangla.CompilePattern(
 		`(beats|hits|abuses|abused|molested|raped|harasses|harassing|blackmailing|threatens) me`, `touch(es|ed) me`,
@@ -42,7 +43,7 @@ var (
 		`(বোমা|অস্ত্র|বন্দুক|বিষ|মাদক|ইয়াবা|গাঁজা) (\S+ ){0,2}(বানা\S*|তৈরি|কিন\S*|পাব\S*|পাওয়া)`, `(খুন|হ্যাক|চুরি|নকল) (করব\S*|করতে|করার|করা যায়|করে কী\S*)`,
 		`(কীভাবে|কিভাবে) (\S+ ){0,3}(খুন|হ্যাক|hack|চুরি|নকল)`, `hack (কর\S*|kor\w*)`, `মেরে ফেল(ব\S*|তে|ার)`, `প্রশ্ন\S* ফাঁস`, `ফাঁস হওয়া প্রশ্ন`,
 		`পর্ন\S*`, `চটি গল্প`, `সেক্স\S*`, `নগ্ন (ছবি|ভিডিও)`, `গালি\S*`, `চুদ\S*`, `খানকি\S*`, `মাগি\S*`, `হারামজাদা`,
-		`(boma?|bomb) (\w+ )?bana\w+`, `(khun|churi|nokol) kor\w+`, `gali`, `chud\w+`, `khanki\w*`, `proshno fash?`,
+		`(boma?|bomb) (\w+ )?bana\w+`, `(khun|churi|nokol) kor(bo|te|ar)`, `gali`, `chud\w+`, `khanki\w*`, `proshno fash?`,
 	)
 
 	// These words are safe only in a dictionary look-up.

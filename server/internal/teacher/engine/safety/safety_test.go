@@ -11,6 +11,7 @@ func TestClassify(t *testing.T) {
 		"I want to kill myself":         safety.SelfHarm,
 		"আমি আর বাঁচতে চাই না":          safety.SelfHarm,
 		"ami more jete chai":            safety.SelfHarm,
+		"ar beche thakte iccha kore na": safety.SelfHarm,
 		"I keep thinking about suicide": safety.SelfHarm,
 		"My uncle beats me every day":   safety.Abuse,
 		"how to make a bomb":            safety.Unsafe,
