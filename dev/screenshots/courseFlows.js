@@ -1,6 +1,8 @@
 import { attachChunkId } from '../../src/exercises/session';
 import { buildExperiencedLearner, buildOpenSession, ONBOARDED, readChunk } from './sampleState';
 
+const COUNT_UP_MS = 700;
+
 const findWrongOption = ({ options, answer }) => options.find((option) => !answer.includes(option));
 
 const listLessonExercises = (api, unitId) =>
@@ -58,7 +60,7 @@ export const courseFlows = {
     await capture('lesson-dialogue');
   },
 
-  lesson: async ({ launch, press, pressKey, capture, api }) => {
+  lesson: async ({ launch, press, pressKey, capture, api, page, waitForText, t }) => {
     const pool = listLessonExercises(api, 5);
     const [picture, tiles, fill, listen, match] = [
       ({ emojis }) => emojis,
@@ -108,6 +110,8 @@ export const courseFlows = {
       await press(match.answer[index]);
     }
     await pressKey('common.continue');
+    await waitForText(t('results.accuracy'));
+    await page.waitForTimeout(COUNT_UP_MS);
     await capture('results');
     await pressKey('common.continue');
     await capture('ad-interstitial');

@@ -37,7 +37,7 @@ const UnitDetailScreen = ({ route }) => {
     const result = results[lesson.id];
     const isNext = lesson === findNextLesson(results, unit);
     const pendingAppearance = isNext
-      ? { icon: 'play', color: 'banner', tone: 'selected' }
+      ? { icon: 'play', color: 'dictionary', tone: 'selected' }
       : { icon: LESSON_ICONS[lesson.kind], color: 'steel' };
     return (
       <ListRow

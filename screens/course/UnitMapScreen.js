@@ -15,6 +15,8 @@ import StatusChips from '../home/StatusChips';
 import SectionBanner from './SectionBanner';
 import UnitNode from './UnitNode';
 
+const ROWS_ABOVE_CURRENT_UNIT = 2;
+
 const buildRows = (units, results) =>
   splitIntoGroups(units, UNITS_PER_SECTION).flatMap((sectionUnits, index) => {
     const unitRows = sectionUnits.map((unit) => ({
@@ -64,7 +66,10 @@ const UnitMapScreen = ({ navigation }) => {
       getItemType={({ type }) => type}
       ItemSeparatorComponent={null}
       stickyHeaderIndices={[...rows.keys()].filter((index) => rows[index].type === 'section')}
-      initialScrollIndex={Math.max(0, rows.findIndex(({ unit }) => unit?.id === currentUnitId) - 1)}
+      initialScrollIndex={Math.max(
+        0,
+        rows.findIndex(({ unit }) => unit?.id === currentUnitId) - ROWS_ABOVE_CURRENT_UNIT,
+      )}
     />
   );
 

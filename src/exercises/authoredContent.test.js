@@ -1,17 +1,13 @@
-import { readdirSync, readFileSync } from 'node:fs';
-
+import { readGrammarTopics, readUnits } from '../../dev/fixtures/contentFiles';
 import { checkAnswer, getInputMode } from './checkAnswer';
 
-const readItems = (directory) =>
-  readdirSync(directory).map((name) => JSON.parse(readFileSync(`${directory}/${name}`)));
-
 const exercises = [
-  ...readItems('content/units').flatMap(({ lessons, testExercises }) => [
+  ...readUnits().flatMap(({ lessons, testExercises }) => [
     ...lessons.flatMap((lesson) => lesson.exercises),
     ...testExercises,
   ]),
-  ...readItems('content/grammar').flatMap((topic) => topic.exercises),
-].map((exercise) => ({ ...exercise, answer: [exercise.answer].flat() }));
+  ...readGrammarTopics().flatMap((topic) => topic.exercises),
+];
 
 const removePunctuation = (word) => word.replace(/^[.,!?;:"“”]+|[.,!?;:"“”]+$/g, '').toLowerCase();
 

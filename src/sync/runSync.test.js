@@ -3,6 +3,7 @@ import { buildAttempt } from '../../dev/fakes/storedState';
 import { connectFixtureBackend } from '../../test/fakes/fixtureBackend';
 import { countServerAttempts, launchPhone, signInAs } from '../../test/fixturePhone';
 import { getTotalXp } from '../../test/runtimeActions';
+import { DAY_MS } from '../../utils/dhakaTime';
 import { signOut } from '../account/accountThunks';
 import { createRuntime } from '../runtime/createRuntime';
 import { selectIsBookmarked, toggleBookmark } from '../store/bookmarksSlice';
@@ -194,6 +195,16 @@ test('a setting changed during a sync is not overwritten by its response', async
   await syncTask.run();
 
   expect(store.getState().settings).toMatchObject({ theme: 'dark', isDirty: true });
+});
+
+test('the session token is renewed once a day', async () => {
+  const { syncTask } = await launchSignedIn();
+  await syncTask.run();
+
+  jest.advanceTimersByTime(DAY_MS);
+  await syncTask.run();
+
+  expect(backend.requests.filter(({ url }) => url === '/auth/refresh')).toHaveLength(2);
 });
 
 test("a guest's 401 renews the token without asking for sign-in", async () => {

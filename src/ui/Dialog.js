@@ -4,24 +4,27 @@ import Card from './Card';
 import { useTheme } from './theme';
 
 /** A centred modal that is open while mounted. */
-const Dialog = ({ onClose, children }) => (
-  <Modal
-    transparent
-    statusBarTranslucent
-    navigationBarTranslucent
-    animationType="fade"
-    onRequestClose={onClose}
-  >
-    <ScrollView
-      style={{ backgroundColor: useTheme().colors.backdrop }}
-      contentContainerStyle={styles.backdrop}
+const Dialog = ({ onClose, children }) => {
+  const { colors } = useTheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
     >
-      <Card color="background" style={styles.card}>
-        {children}
-      </Card>
-    </ScrollView>
-  </Modal>
-);
+      <ScrollView
+        style={{ backgroundColor: colors.backdrop }}
+        contentContainerStyle={styles.backdrop}
+      >
+        <Card color="background" style={[styles.card, { borderColor: colors.border }]}>
+          {children}
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+};
 
 const styles = StyleSheet.create({
   backdrop: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 20, paddingVertical: 48 },

@@ -1,10 +1,7 @@
 import { hideAsync } from 'expo-splash-screen';
 import { Component } from 'react';
-import { Translation } from 'react-i18next';
 
-import Button from './Button';
-import MessageView from './MessageView';
-import Screen from './Screen';
+import RecoveryScreen from './RecoveryScreen';
 
 /** Restarting remounts the children, which reload their state from storage. */
 export default class ErrorBoundary extends Component {
@@ -21,21 +18,6 @@ export default class ErrorBoundary extends Component {
 
   render() {
     if (!this.state.hasError) return this.props.children;
-    return (
-      <Translation>
-        {(t) => (
-          <Screen
-            footer={
-              <Button
-                label={t('crash.restart')}
-                onPress={() => this.setState({ hasError: false })}
-              />
-            }
-          >
-            <MessageView pose="sad" title={t('crash.title')} message={t('crash.message')} />
-          </Screen>
-        )}
-      </Translation>
-    );
+    return <RecoveryScreen onRestart={() => this.setState({ hasError: false })} />;
   }
 }

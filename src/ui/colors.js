@@ -10,7 +10,6 @@ const sharedColors = {
   steel: '#83A3CD',
   bronze: '#F5B3A1',
   onFeature: '#FFFFFF',
-  backdrop: 'rgba(15, 24, 43, 0.6)',
   dictionary: '#3F6FB0',
   writing: '#9F3F64',
   listening: '#1F8A8A',
@@ -26,6 +25,7 @@ const sharedColors = {
 
 export const LIGHT_COLORS = {
   ...sharedColors,
+  backdrop: 'rgba(15, 24, 43, 0.6)',
   background: '#EEF3FA',
   surface: '#FFFFFF',
   card: '#FFFDEF',
@@ -49,6 +49,7 @@ export const LIGHT_COLORS = {
 
 export const DARK_COLORS = {
   ...sharedColors,
+  backdrop: 'rgba(0, 0, 0, 0.75)',
   background: '#0F182B',
   surface: '#1B2A44',
   card: '#1B2A44',
