@@ -13,7 +13,7 @@ const VERB_ENDINGS = splitWords(`
   েছি েছ েছো েছে েছেন েছিল েছিলে েছিলাম েছিলেন য়ে য়েছি য়েছ য়েছো য়েছে য়েছেন য়েছিল য়েছিলাম য়েছিলেন
   িয়ে িয়েছি িয়েছ িয়েছে িয়েছেন িয়েছিল িয়েছিলাম িয়েছিলেন িনি েনি েননি
 `);
-const VERBAL_NOUN_ENDINGS = splitWords('া ওয়া নো ানো');
+const VERBAL_NOUN_ENDINGS = splitWords('া ওয়া ানো');
 const IRREGULAR_ROOTS = { গে: 'যা', গি: 'যা', এস: 'আস', এন: 'আন' };
 
 // Conjugation raises a root's vowel: লেখা gives লিখি, শোনা gives শুনি, রাখা gives রেখে.
@@ -30,7 +30,7 @@ const listVerbalNouns = (word) =>
       IRREGULAR_ROOTS[root] ?? root,
       root.replace(/[িুেউ](?=[^িুেউ ]*$)/, (vowel) => LOWERED_VOWELS[vowel]),
     ])
-    .flatMap((root) => VERBAL_NOUN_ENDINGS.map((ending) => root + ending));
+    .flatMap((root) => VERBAL_NOUN_ENDINGS.map((ending) => (root + ending).replace('াা', 'া')));
 
 /**
  * Returns the dictionary forms that normalised `text` may inflect, the likeliest first. The list

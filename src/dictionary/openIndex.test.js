@@ -92,6 +92,7 @@ describe('Bangla search', () => {
     ['বাড়িতেই', 'house'],
     ['যাচ্ছি', 'go'],
     ['লিখেছিলাম', 'write'],
+    ['ফোটাচ্ছে', 'boil'],
   ])('the inflected word %s finds %s', (query, headword) => {
     expect(searchHeadwords(query)[0]).toBe(headword);
   });

@@ -14,7 +14,7 @@ var (
 		ছি ছ ছো ছে ছেন ছিল ছিলে ছিলাম ছিলেন চ্ছি চ্ছ চ্ছো চ্ছে চ্ছেন চ্ছিল চ্ছিলাম চ্ছিলেন
 		েছি েছ েছো েছে েছেন েছিল েছিলে েছিলাম েছিলেন য়ে য়েছি য়েছ য়েছে য়েছেন য়েছিল য়েছিলাম
 		িয়ে িয়েছি িয়েছে িয়েছেন িয়েছিল িয়েছিলাম িনি েনি েননি`)
-	verbalNounEndings = SplitWords("া ওয়া নো ানো")
+	verbalNounEndings = SplitWords("া ওয়া ানো")
 	irregularRoots    = map[string]string{"গে": "যা", "গি": "যা", "এস": "আস", "এন": "আন"}
 
 	// Conjugation raises a root's last vowel: লেখা gives লিখি, and রাখা gives রেখে.
@@ -34,6 +34,10 @@ func removeEndings(words, endings []string) []string {
 	return stems
 }
 
+func joinEnding(root, ending string) string {
+	return strings.ReplaceAll(root+ending, "াা", "া")
+}
+
 // ListStems returns normalised text and then the dictionary forms that it may inflect. The list
 // overgenerates, so the caller takes the first form that it knows.
 func ListStems(text string) []string {
@@ -48,7 +52,7 @@ func ListStems(text string) []string {
 		}
 		loweredRoot := lastVowelRegexp.ReplaceAllStringFunc(root, loweredVowels.Replace)
 		for _, ending := range verbalNounEndings {
-			forms = append(forms, root+ending, loweredRoot+ending)
+			forms = append(forms, joinEnding(root, ending), joinEnding(loweredRoot, ending))
 		}
 	}
 	return forms
