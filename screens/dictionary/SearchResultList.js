@@ -13,7 +13,8 @@ import TextButton from '../../src/ui/TextButton';
 import WordRow from './WordRow';
 
 const RESULT_LIMIT = 30;
-const APPROXIMATE_MATCH_TYPES = ['inflected', 'misspelt', 'romanised'];
+const GUESS_MATCH_TYPES = ['misspelt', 'romanised'];
+const APPROXIMATE_MATCH_TYPES = ['inflected', ...GUESS_MATCH_TYPES];
 
 const SearchResultList = ({ index, query: typedQuery }) => {
   const { t } = useTranslation();
@@ -51,6 +52,23 @@ const SearchResultList = ({ index, query: typedQuery }) => {
     </>
   );
 
+  // The header describes the first entry; a later guess of another kind gets its own note.
+  const renderItem = ({ item }) => {
+    const isOtherGuess =
+      GUESS_MATCH_TYPES.includes(item.matchType) &&
+      (item.matchType !== matchType || item.assumedBangla !== assumedBangla);
+    return (
+      <WordRow
+        entry={item}
+        highlight={item.assumedBangla ?? query}
+        note={
+          isOtherGuess && t(`dictionary.rowNotes.${item.matchType}`, { word: item.assumedBangla })
+        }
+        onOpen={handleOpen}
+      />
+    );
+  };
+
   const emptyView = (
     <MessageView
       title={t('dictionary.noResults', { query })}
@@ -64,9 +82,7 @@ const SearchResultList = ({ index, query: typedQuery }) => {
     <ItemList
       ref={listRef}
       data={entries}
-      renderItem={({ item }) => (
-        <WordRow entry={item} highlight={assumedBangla ?? query} onOpen={handleOpen} />
-      )}
+      renderItem={renderItem}
       ListHeaderComponent={header || null}
       ListEmptyComponent={emptyView}
     />

@@ -24,7 +24,7 @@ const renderMeaning = (meaningBn, highlight) =>
       )
     : meaningBn;
 
-const WordRow = ({ entry: { id, headword, pos, cefr, meaningBn }, highlight, onOpen }) => {
+const WordRow = ({ entry: { id, headword, pos, cefr, meaningBn }, highlight, note, onOpen }) => {
   const navigation = useNavigation();
 
   const handlePress = () => {
@@ -50,6 +50,11 @@ const WordRow = ({ entry: { id, headword, pos, cefr, meaningBn }, highlight, onO
             </AppText>
           </Row>
           <AppText numberOfLines={2}>{renderMeaning(meaningBn, highlight)}</AppText>
+          {Boolean(note) && (
+            <AppText variant="caption" color="accent">
+              {note}
+            </AppText>
+          )}
         </Column>
         <Tag label={cefr} />
       </FlatPressable>
