@@ -33,6 +33,18 @@ func TestReplicasServeWithoutRedisAndRecoverFromItsOldSnapshot(t *testing.T) {
 	l.verifyState()
 }
 
+func TestReplicasServeWhileRedisDoesNotRespond(t *testing.T) {
+	l := startLoad(t)
+
+	require.NoError(t, l.redis.command.Process.Signal(syscall.SIGSTOP))
+
+	l.waitForUploads()
+	_, err := l.replicas[0].fetchLeague(l.learners[0].token)
+	assert.NoError(t, err)
+	require.NoError(t, l.redis.command.Process.Signal(syscall.SIGCONT))
+	l.verifyRecovery()
+}
+
 func TestKilledReplicaLosesNothing(t *testing.T) {
 	l := startLoad(t)
 

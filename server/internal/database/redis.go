@@ -11,6 +11,9 @@ import (
 	"gorm.io/gorm"
 )
 
+// pipelineTimeout leaves a request the time to fall back to PostgreSQL when Redis does not respond.
+const pipelineTimeout = time.Second
+
 // Redis is a client with the key prefix of one PostgreSQL database.
 type Redis struct {
 	*redis.Client
@@ -20,6 +23,14 @@ type Redis struct {
 // BuildKey returns name inside the namespace.
 func (r Redis) BuildKey(name string) string {
 	return r.Namespace + ":" + name
+}
+
+// ExecutePipeline runs commands that a request waits for, within pipelineTimeout.
+func ExecutePipeline(ctx context.Context, pipeline redis.Pipeliner) error {
+	ctx, cancel := context.WithTimeout(ctx, pipelineTimeout)
+	defer cancel()
+	_, err := pipeline.Exec(ctx)
+	return err
 }
 
 // redisLogger demotes the client's retry messages, since callers log the final error.

@@ -8,6 +8,7 @@ import (
 	"github.com/redis/go-redis/v9"
 
 	"moyna/server/internal/calendar"
+	"moyna/server/internal/database"
 )
 
 const (
@@ -61,7 +62,7 @@ func (service *Service) AnnounceChange(ctx context.Context) {
 // executeAndAnnounce only logs a failure: the change is committed, and Reconcile repairs the index.
 func (service *Service) executeAndAnnounce(ctx context.Context, pipeline redis.Pipeliner) {
 	pipeline.Publish(ctx, service.Redis.BuildKey(changeChannel), "")
-	if _, err := pipeline.Exec(ctx); err != nil {
+	if err := database.ExecutePipeline(ctx, pipeline); err != nil {
 		slog.WarnContext(ctx, "league index not updated", "error", err)
 	}
 }

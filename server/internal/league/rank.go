@@ -61,7 +61,7 @@ func (service *Service) rankWithIndex(ctx context.Context, weekID string, rows [
 		rankCommands[index] = pipeline.ZRevRank(ctx, key, encodeMember(row.UserID))
 	}
 	pipeline.ZScore(ctx, key, completeMarker)
-	if _, err := pipeline.Exec(ctx); errors.Is(err, redis.Nil) {
+	if err := database.ExecutePipeline(ctx, pipeline); errors.Is(err, redis.Nil) {
 		return nil, errIndexIncomplete
 	} else if err != nil {
 		return nil, err
@@ -72,7 +72,7 @@ func (service *Service) rankWithIndex(ctx context.Context, weekID string, rows [
 		nextIndex := max(command.Val()-1, 0)
 		nextCommands[index] = pipeline.ZRevRangeWithScores(ctx, key, nextIndex, nextIndex)
 	}
-	if _, err := pipeline.Exec(ctx); err != nil {
+	if err := database.ExecutePipeline(ctx, pipeline); err != nil {
 		return nil, err
 	}
 	standings := make([]standing, len(rows))

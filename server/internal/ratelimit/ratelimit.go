@@ -29,7 +29,7 @@ func (limiter Limiter) CountRequest(ctx context.Context, key string) error {
 	pipeline := limiter.Redis.TxPipeline()
 	requestCount := pipeline.Incr(ctx, redisKey)
 	pipeline.ExpireNX(ctx, redisKey, limiter.Window)
-	if _, err := pipeline.Exec(ctx); err != nil {
+	if err := database.ExecutePipeline(ctx, pipeline); err != nil {
 		slog.WarnContext(ctx, "rate limit not checked", "error", err)
 		return nil
 	}

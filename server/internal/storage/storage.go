@@ -60,7 +60,7 @@ func (bucket *Bucket) PutObject(ctx context.Context, key, contentType string, bo
 		Bucket: bucket.name, Key: &key, ContentType: &contentType, Body: bytes.NewReader(body),
 	})
 	if err != nil {
-		return fmt.Errorf("put S3 object key=%s: %w", key, err)
+		return wrapUnavailable(fmt.Errorf("put S3 object key=%s: %w", key, err))
 	}
 	return nil
 }
@@ -108,5 +108,9 @@ func convertGetError(err error, key, byteRange string) error {
 			return apperror.New(apperror.InvalidRange, "range %q is outside the file", byteRange)
 		}
 	}
-	return apperror.New(apperror.Unavailable, "file storage is unavailable").WithCause(err)
+	return wrapUnavailable(err)
+}
+
+func wrapUnavailable(cause error) error {
+	return apperror.New(apperror.Unavailable, "file storage is unavailable").WithCause(cause)
 }
