@@ -2,6 +2,7 @@ package test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -94,9 +95,25 @@ func TestTeacherLearnsNewlyPublishedContent(t *testing.T) {
 
 	server.importWords("lantern")
 
-	links := decode[api.ChatResponse](guest.askTeacher(uuid.New(), "What does lantern mean?"), 200).Reply.Links
+	var links []api.ChatLink
+	for deadline := time.Now().Add(time.Minute); len(links) == 0 && time.Now().Before(deadline); time.Sleep(200 * time.Millisecond) {
+		links = decode[api.ChatResponse](server.createGuest().askTeacher(uuid.New(), "What does lantern mean?"), 200).Reply.Links
+	}
 	require.NotEmpty(t, links)
 	assert.Equal(t, "lantern:noun", links[0].ID)
+}
+
+func TestTeacherAnswersWhileItsNewContentCannotBeRead(t *testing.T) {
+	server := startServer(t)
+	guest := server.createGuest()
+	guest.askTeacher(uuid.New(), "What is a noun?").requireStatus(200)
+	server.importWords("lantern")
+
+	tx := server.DB.Begin()
+	defer tx.Rollback()
+	require.NoError(t, tx.Exec("LOCK TABLE content_items").Error)
+
+	guest.askTeacher(uuid.New(), "What is a verb?").requireStatus(200)
 }
 
 func TestRepeatedReportIsStoredOnce(t *testing.T) {

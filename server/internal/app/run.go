@@ -19,7 +19,7 @@ const shutdownTimeout = 20 * time.Second
 
 // Run serves listener and processes jobs until ctx is cancelled.
 func (app *App) Run(ctx context.Context, listener net.Listener) error {
-	if err := app.Teacher.PrepareEngine(ctx); err != nil {
+	if err := app.Teacher.RefreshEngine(ctx); err != nil {
 		return err
 	}
 	group, ctx := errgroup.WithContext(ctx)
@@ -36,6 +36,10 @@ func (app *App) Serve(ctx context.Context, listener net.Listener) error {
 	}
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return router.Listener(listener, fiber.ListenConfig{DisableStartupMessage: true}) })
+	group.Go(func() error {
+		app.Teacher.WatchContent(ctx)
+		return nil
+	})
 	group.Go(func() error {
 		app.LeagueHub.Run(ctx)
 		// Shutdown does not know the listener if ctx was cancelled before serving began.

@@ -3,6 +3,8 @@ package teacher
 import (
 	"context"
 	"errors"
+	"log/slog"
+	"time"
 
 	"gorm.io/gorm"
 
@@ -11,29 +13,59 @@ import (
 	"moyna/server/internal/teacher/engine"
 )
 
-// loadEngine returns the engine of the current content, rebuilding it after a content change.
-func (service *Service) loadEngine(ctx context.Context) (*engine.Engine, error) {
+const contentCheckInterval = 5 * time.Second
+
+// loadedEngine is an engine with the version of the content that it indexes.
+type loadedEngine struct {
+	*engine.Engine
+	contentVersion int
+}
+
+// RefreshEngine builds the engine unless it has the current content. Questions use the previous one meanwhile.
+func (service *Service) RefreshEngine(ctx context.Context) error {
+	service.refreshMutex.Lock()
+	defer service.refreshMutex.Unlock()
 	db := service.DB.WithContext(ctx)
 	version, err := content.ReadVersion(db)
 	if err != nil {
-		return nil, err
+		return err
 	}
-	service.engineMutex.Lock()
-	defer service.engineMutex.Unlock()
-	if service.contentVersion < version {
-		corpus, err := loadCorpus(db)
-		if err != nil {
-			return nil, err
-		}
-		service.engine, service.contentVersion = engine.New(corpus, service.EngineOptions), version
+	if current := service.engine.Load(); current != nil && current.contentVersion == version {
+		return nil
 	}
-	return service.engine, nil
+	corpus, err := loadCorpus(db)
+	if err != nil {
+		return err
+	}
+	service.engine.Store(&loadedEngine{Engine: engine.New(corpus, service.EngineOptions), contentVersion: version})
+	return nil
 }
 
-// PrepareEngine builds the engine before a question has to wait for it.
-func (service *Service) PrepareEngine(ctx context.Context) error {
-	_, err := service.loadEngine(ctx)
-	return err
+// WatchContent refreshes the engine after each content change, until ctx is cancelled.
+func (service *Service) WatchContent(ctx context.Context) {
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case <-time.After(contentCheckInterval):
+		}
+		if service.engine.Load() == nil {
+			continue
+		}
+		if err := service.RefreshEngine(ctx); err != nil && ctx.Err() == nil {
+			slog.WarnContext(ctx, "teacher engine not refreshed", "error", err)
+		}
+	}
+}
+
+// loadEngine waits for a build only if there is no engine yet.
+func (service *Service) loadEngine(ctx context.Context) (*engine.Engine, error) {
+	if service.engine.Load() == nil {
+		if err := service.RefreshEngine(ctx); err != nil {
+			return nil, err
+		}
+	}
+	return service.engine.Load().Engine, nil
 }
 
 func loadCorpus(db *gorm.DB) (engine.Corpus, error) {

@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"strings"
 	"sync"
+	"sync/atomic"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -32,9 +33,8 @@ type Service struct {
 	Subscriptions *subscription.Service
 	EngineOptions engine.Options
 
-	engineMutex    sync.Mutex
-	engine         *engine.Engine
-	contentVersion int
+	refreshMutex sync.Mutex
+	engine       atomic.Pointer[loadedEngine]
 }
 
 // Ask answers and stores a question. A repeated id returns the stored reply and consumes no quota.
