@@ -165,3 +165,15 @@ func TestBestResultsAreBounded(t *testing.T) {
 
 	assert.Len(t, rina.submitAttempts().Progress.BestResults, 2000)
 }
+
+func TestAttemptFromAClockResetTo1970KeepsItsXP(t *testing.T) {
+	rina := startServer(t).signIn(rinaEmail)
+
+	// Midnight in Dhaka on that date precedes the Unix epoch.
+	result := rina.submitAttempts(
+		buildAttempt(object{"completedAt": "1970-01-01T00:00:00.000Z"}), buildAttempt(object{"completedAt": "1970-01-01T00:00:00+06:00"}))
+
+	assert.EqualValues(t, "accepted", result.Results[0].Status)
+	assert.EqualValues(t, "accepted", result.Results[1].Status)
+	assert.Equal(t, 50, rina.submitAttempts().Progress.TotalXP)
+}
