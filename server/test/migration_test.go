@@ -1,0 +1,135 @@
+package test
+
+import (
+	"crypto/sha256"
+	"fmt"
+	"os"
+	"strings"
+	"testing"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"moyna/server/dev/standin"
+	"moyna/server/internal/api"
+)
+
+const (
+	fixturePath      = "../testdata/database-00005.sql"
+	fixtureUserID    = "2aea5c30-e4de-4b54-af56-8cf989b77562"
+	fixtureSessionID = "236075fb-8004-42f4-8a06-2beaf9f4f3a6"
+	fixtureAttemptID = "11111111-1111-4111-8111-111111111111"
+)
+
+// startServerFromFixture replaces a new database with the fixture, and starts a replica, which migrates it.
+func startServerFromFixture(t *testing.T) *testServer {
+	server := startServer(t)
+	dump, err := os.ReadFile(fixturePath)
+	require.NoError(t, err)
+	connection, err := pgx.Connect(t.Context(), server.Config.DatabaseURL)
+	require.NoError(t, err)
+	defer func() { _ = connection.Close(t.Context()) }()
+	_, err = connection.Exec(t.Context(), "DROP SCHEMA public CASCADE; CREATE SCHEMA public;\n"+string(dump))
+	require.NoError(t, err)
+	// The installation id selects the Redis namespace, which must remain this test's own.
+	_, err = connection.Exec(t.Context(), "UPDATE public.installation SET id = $1", strings.TrimPrefix(server.Redis.Namespace, "moyna-"))
+	require.NoError(t, err)
+	return server.startReplica()
+}
+
+func TestMigratedDatabaseKeepsSessions(t *testing.T) {
+	server := startServerFromFixture(t)
+	claims := jwt.RegisteredClaims{
+		Issuer: "moyna", Subject: fixtureUserID, ID: fixtureSessionID, ExpiresAt: jwt.NewNumericDate(startInstant.AddDate(0, 0, 1)),
+	}
+	rina := client{server: server, token: signToken(t, claims, jwt.SigningMethodHS256, []byte(standin.TokenSecret))}
+
+	assert.Equal(t, api.User{
+		ID: uuid.MustParse(fixtureUserID), Email: new(rinaEmail), DisplayName: "রিনা", CreatedAt: startInstant.AddDate(0, 0, -7),
+	}, fetch[api.User](rina, "/account"))
+}
+
+func TestMigratedDatabaseKeepsAttempts(t *testing.T) {
+	result := startServerFromFixture(t).signIn(rinaEmail).submitAttempts(buildAttempt(object{"id": fixtureAttemptID}))
+
+	assert.EqualValues(t, "duplicate", result.Results[0].Status)
+	assert.Equal(t, api.Progress{
+		TotalXP: 45, WeeklyXP: 20,
+		DailyTotals: []api.DailyTotal{{Date: "2026-08-26", XP: 25, DailyGoalXP: 20}, {Date: "2026-09-02", XP: 20, DailyGoalXP: 30}},
+		BestResults: []api.BestResult{
+			{LessonID: "unit-1-lesson-1", Correct: 10, Total: 10, AttemptCount: 1},
+			{LessonID: "unit-1-test", Correct: 12, Total: 15, AttemptCount: 1},
+		},
+	}, result.Progress)
+}
+
+func TestMigratedDatabaseKeepsSyncedRecords(t *testing.T) {
+	restored := startServerFromFixture(t).signIn(rinaEmail).sync(api.SyncRequest{})
+
+	state := buildDeviceState(2, earlierInstant)
+	assert.Equal(t, api.SyncResponse{
+		Cursor: 2, Mistakes: state.Mistakes, Bookmarks: state.Bookmarks, Hearts: state.Hearts, Settings: state.Settings,
+		Badges: []api.UserBadge{{BadgeID: "first-lesson", EarnedAt: earlierInstant}},
+	}, restored)
+}
+
+func TestMigratedDatabaseKeepsTheLeague(t *testing.T) {
+	week := fetch[api.LeagueWeek](startServerFromFixture(t).signIn(rinaEmail), "/league/week")
+
+	assert.Equal(t, []api.LeagueEntry{
+		{Rank: 1, DisplayName: "Karim", WeeklyXP: 25}, {Rank: 2, DisplayName: "রিনা", WeeklyXP: 20, IsCurrentUser: true},
+	}, week.Entries)
+	assert.Equal(t, &api.LeagueResult{Rank: 1, WeeklyXP: 25}, week.LastWeek)
+}
+
+func TestMigratedDatabaseKeepsTheSubscription(t *testing.T) {
+	assert.Equal(t, "active", startServerFromFixture(t).signIn(rinaEmail).fetchStatus())
+}
+
+func TestMigratedDatabaseKeepsTheChatAndItsQuota(t *testing.T) {
+	history := fetch[api.ChatHistory](startServerFromFixture(t).signIn(rinaEmail), "/chat")
+
+	require.Len(t, history.Messages, 2)
+	assert.Equal(t, "What is a noun?", history.Messages[0].Text)
+	assert.Equal(t, 99, history.RemainingMessageCount)
+}
+
+func TestMigratedDatabaseKeepsWordRequests(t *testing.T) {
+	requests := fetch[api.WordRequestList](startServerFromFixture(t).signIn(rinaEmail), "/word-requests")
+
+	require.Len(t, requests, 1)
+	assert.Equal(t, "zzyzx", requests[0].Word)
+	assert.EqualValues(t, "pending", requests[0].Status)
+}
+
+func TestMigratedDatabaseKeepsChunksThatMatchTheirHashes(t *testing.T) {
+	server := startServerFromFixture(t)
+
+	chunks := server.fetchChunks()
+
+	assert.Len(t, chunks, 11)
+	for _, chunk := range chunks {
+		body := server.connectAnonymously().send("GET", chunk.URL, nil).requireStatus(200).body
+		assert.Equal(t, chunk.Hash, fmt.Sprintf("%x", sha256.Sum256(body)), chunk.ID)
+	}
+}
+
+func TestMigratedDatabaseKeepsADraftApartFromItsPublishedItem(t *testing.T) {
+	editor := startServerFromFixture(t).signIn(editorEmail)
+
+	item := editor.fetchItem("word", "book:noun")
+
+	assert.Contains(t, string(item.Body), "পুস্তক")
+	assert.Len(t, item.Publications, 1)
+	assert.Equal(t, "বই", editor.fetchMeanings()["book"])
+}
+
+func TestMigratedDatabaseKeepsReports(t *testing.T) {
+	groups := startServerFromFixture(t).signIn(editorEmail).fetchReportGroups()
+
+	require.Len(t, groups, 1)
+	assert.Equal(t, 2, groups[0].ReporterCount)
+}
