@@ -12,7 +12,7 @@ const LIGHT_PALETTE = {
   success: { main: '#1B7A48' },
   error: { main: '#B3261E' },
   background: { default: '#EEF3FA', paper: '#FFFFFF' },
-  text: { primary: '#152039', secondary: '#566079' },
+  text: { primary: '#152039', secondary: '#566079', disabled: '#566079' },
   divider: '#D7DCE6',
   container: { primary: '#D1E3F1', success: '#DDF9E6', error: '#FFE3E1', study: '#FFFDEF' },
 };
@@ -22,7 +22,7 @@ const DARK_PALETTE = {
   success: { main: '#7FE3A4' },
   error: { main: '#FFB4AB' },
   background: { default: '#0F182B', paper: '#1B2A44' },
-  text: { primary: '#F4F6FB', secondary: '#A9B8D0' },
+  text: { primary: '#F4F6FB', secondary: '#A9B8D0', disabled: '#A9B8D0' },
   divider: '#2F4366',
   container: { primary: '#263B5C', success: '#143A2B', error: '#4A1F22', study: '#1B2A44' },
 };
@@ -38,11 +38,12 @@ const buildComponents = ({ container, divider, text }) => ({
     defaultProps: { elevation: 0 },
     styleOverrides: { root: { border: `2px solid ${divider}`, borderRadius: 18 } },
   },
+  MuiAutocomplete: { styleOverrides: { paper: { border: `2px solid ${divider}` } } },
   MuiTextField: { defaultProps: { variant: 'outlined' } },
   MuiFormControl: { defaultProps: { variant: 'outlined' } },
   MuiTableCell: {
     styleOverrides: {
-      root: { borderColor: divider, overflowWrap: 'anywhere', '&&': { padding: '10px 16px' } },
+      root: { borderColor: divider, overflowWrap: 'break-word', '&&': { padding: '10px 16px' } },
       head: { fontWeight: 700, color: text.secondary, whiteSpace: 'nowrap' },
     },
   },
@@ -64,8 +65,8 @@ const buildTheme = (baseTheme, palette) =>
     shape: { borderRadius: 12 },
     sidebar: { width: 230, closedWidth: 0 },
     typography: {
-      // Noto Sans supplies the IPA letters that Noto Sans Bengali lacks.
-      fontFamily: '"Noto Sans Bengali", "Noto Sans", sans-serif',
+      // Noto Sans has the same Latin letters as Noto Sans Bengali, and the IPA letters too.
+      fontFamily: '"Noto Sans", "Noto Sans Bengali", sans-serif',
       h1: { ...DISPLAY_FONT, fontSize: 24, lineHeight: 1.5 },
       h2: { ...DISPLAY_FONT, fontSize: 18, lineHeight: 1.55 },
       h3: { fontSize: 15, fontWeight: 700, lineHeight: 1.6 },

@@ -41,7 +41,7 @@ func TestRevokedEditorIsRefusedAtOnce(t *testing.T) {
 func TestDeletedEditorLeavesAnonymousPublications(t *testing.T) {
 	server := startServerWithContent(t)
 	editor := server.signInAsEditor()
-	editor.changeMeaning("publish", "book:noun", "বই")
+	editor.changeBookMeaning("publish", "বই")
 
 	editor.send("DELETE", "/account", nil).requireStatus(204)
 

@@ -57,8 +57,8 @@ func (c client) revertLatestPublication(item api.EditorItem) response {
 	return c.send("POST", "/editor/item/revert", api.RevertRequest{Item: buildReference(item), PublicationID: item.Publications[0].ID})
 }
 
-func (c client) changeMeaning(action, wordID, meaning string) api.EditorItem {
-	item := c.fetchItem("word", wordID)
+func (c client) changeBookMeaning(action, meaning string) api.EditorItem {
+	item := c.fetchItem("word", "book:noun")
 	var word catalog.Word
 	require.NoError(c.server.t, json.Unmarshal(item.Body, &word))
 	word.MeaningBn = meaning

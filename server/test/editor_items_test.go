@@ -24,7 +24,7 @@ func TestDraftNeverReachesTheApp(t *testing.T) {
 	editor := startEditor(t)
 
 	changedChunks := editor.server.listChangedChunks(func() {
-		editor.changeMeaning("save", "book:noun", "বই")
+		editor.changeBookMeaning("save", "বই")
 		editor.saveDraft(newWord, buildWord("zzyzx"))
 	})
 
@@ -35,10 +35,10 @@ func TestDraftNeverReachesTheApp(t *testing.T) {
 
 func TestPublishingChangesOneChunkAndRecordsTheEditor(t *testing.T) {
 	editor := startEditor(t)
-	editor.changeMeaning("save", "book:noun", "খাতা")
+	editor.changeBookMeaning("save", "খাতা")
 	var item api.EditorItem
 
-	changedChunks := editor.server.listChangedChunks(func() { item = editor.changeMeaning("publish", "book:noun", "বই") })
+	changedChunks := editor.server.listChangedChunks(func() { item = editor.changeBookMeaning("publish", "বই") })
 
 	assert.Equal(t, []string{"words-49"}, changedChunks)
 	assert.False(t, item.HasDraft)
@@ -84,15 +84,15 @@ func TestExerciseRepeatedFromAnotherUnitIsRefused(t *testing.T) {
 func TestTypedBanglaIsStoredAsNFC(t *testing.T) {
 	editor := startEditor(t)
 
-	editor.changeMeaning("publish", "book:noun", " প\u09DCা ")
+	editor.changeBookMeaning("publish", " প\u09DCা ")
 
 	assert.Equal(t, "প\u09A1\u09BCা", editor.fetchMeanings()["book"])
 }
 
 func TestRevertRestoresThePreviousVersionAndKeepsTheDraft(t *testing.T) {
 	editor := startEditor(t)
-	editor.changeMeaning("publish", "book:noun", "বই")
-	item := editor.changeMeaning("save", "book:noun", "খাতা")
+	editor.changeBookMeaning("publish", "বই")
+	item := editor.changeBookMeaning("save", "খাতা")
 
 	item = decode[api.EditorItem](editor.revertLatestPublication(item), 200)
 
@@ -174,14 +174,14 @@ func TestDiscardingADraftShowsThePublishedItemAgain(t *testing.T) {
 	editor := startEditor(t)
 	publishedBody := editor.fetchItem("word", "book:noun").Body
 
-	editor.send("POST", "/editor/item/discard", buildReference(editor.changeMeaning("save", "book:noun", "বই"))).requireStatus(204)
+	editor.send("POST", "/editor/item/discard", buildReference(editor.changeBookMeaning("save", "বই"))).requireStatus(204)
 
 	assert.Equal(t, publishedBody, editor.fetchItem("word", "book:noun").Body)
 }
 
 func TestImportKeepsWhatAnEditorChangedOrUnpublished(t *testing.T) {
 	editor := startEditor(t)
-	editor.changeMeaning("publish", "book:noun", "বই")
+	editor.changeBookMeaning("publish", "বই")
 	editor.unpublishItem(editor.fetchItem("word", "colour:noun")).requireStatus(200)
 	editor.publishItem(newWord, buildWord("zzyzx"))
 

@@ -97,7 +97,7 @@ func TestReportedTeacherReplyComesWithItsQuestion(t *testing.T) {
 
 func TestReportOfRemovedContentCanBeResolved(t *testing.T) {
 	editor := startEditor(t)
-	editor.server.createGuest().reportAnswer("removed", "feel")
+	editor.server.createGuest().reportAnswer("removed", "anything")
 	require.Nil(t, editor.fetchReportGroups()[0].Item)
 
 	editor.send("POST", "/editor/reports/resolve", api.ReportTarget{TargetType: "exercise", TargetID: "removed"}).requireStatus(204)
@@ -150,7 +150,7 @@ func TestTodaysWordCannotChange(t *testing.T) {
 func TestDashboardCountsOpenWorkAndActiveLearners(t *testing.T) {
 	editor := startEditor(t)
 	editor.server.signIn(rinaEmail).createAccountRecords()
-	editor.changeMeaning("save", "book:noun", "বই")
+	editor.changeBookMeaning("save", "বই")
 
 	dashboard := fetch[api.Dashboard](editor, "/editor/dashboard")
 

@@ -24,7 +24,7 @@ func (c client) previewSpreadsheet(file []byte) editor.ImportPreview {
 
 func TestExportImportsWithoutChanges(t *testing.T) {
 	c := startEditor(t)
-	c.changeMeaning("publish", "book:noun", `=বই, "খাতা"; পুস্তক`)
+	c.changeBookMeaning("publish", `=বই, "খাতা"; পুস্তক`)
 	for _, format := range []string{"csv", "xlsx"} {
 		preview := c.previewSpreadsheet(c.send("GET", "/editor/dictionary/export?format="+format, nil).requireStatus(200).body)
 
@@ -66,14 +66,14 @@ func TestOneInvalidRowStopsTheImport(t *testing.T) {
 func TestEditAfterThePreviewIsAConflict(t *testing.T) {
 	c, file := startEditor(t), catalogtest.BuildDictionary(changedBookRow).Data
 	preview := c.previewSpreadsheet(file)
-	c.changeMeaning("publish", "book:noun", "খাতা")
+	c.changeBookMeaning("publish", "খাতা")
 
 	c.sendSpreadsheet(file, preview.Hash).assertError(409, "conflict")
 }
 
 func TestSpreadsheetNeitherReplacesADraftNorRevivesAnEntry(t *testing.T) {
 	c := startEditor(t)
-	c.changeMeaning("save", "book:noun", "খাতা")
+	c.changeBookMeaning("save", "খাতা")
 	c.unpublishItem(c.fetchItem("word", "colour:noun")).requireStatus(200)
 
 	preview := c.previewSpreadsheet(catalogtest.BuildDictionary(changedBookRow, catalogtest.BuildWordRow("colour", "color")).Data)

@@ -2,12 +2,20 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { fetchWordRequests, postWordRequest } from '../../api/words';
+import { fetchDailyWords, fetchWordRequests, postWordRequest } from '../../api/words';
 import { loadDictionaryIndex } from '../../src/content/dictionaryIndex';
 import { refreshContent } from '../../src/content/refreshContent';
 import { updateDevice } from '../../src/store/deviceSlice';
 import { updateEnvironment } from '../../src/store/environmentSlice';
-import { fillFields, pressButton, publishItem, saveDraft, startConsole } from './consoleBrowser';
+import {
+  addExercise,
+  fillFields,
+  pressButton,
+  publishItem,
+  saveDraft,
+  startConsole,
+} from './consoleBrowser';
+import { EXERCISE_CASES } from './consoleExerciseCases';
 import { createPhone, launchRuntime } from './launchRuntime';
 
 const CLIP_PATH = path.join(__dirname, '../../content/audio/f-p-01.mp3');
@@ -46,14 +54,6 @@ const fillEntry = (page, headword) =>
     'Sentence in English': `We drove past ${headword} before sunrise.`,
     'Sentence in Bangla': 'ভোরের আগে আমরা গ্রামটি পার হলাম।',
   });
-
-const openExercise = async (page) => {
-  await page.getByRole('button', { name: /^Lesson 1/ }).click();
-  await pressButton(page.getByRole('group', { name: 'Lesson 1', exact: true }), 'Add exercise');
-  return page
-    .getByRole('group', { name: /^Exercise/ })
-    .filter({ has: page.getByLabel('Prompt in Bangla') });
-};
 
 test('a requested word reaches the app with its clip in one small refresh', async () => {
   const learner = await launchLearnerWithAllContent();
@@ -143,64 +143,57 @@ test('leaving an edited form asks first', async () => {
   expect(await page.getByLabel('Meaning in Bangla').inputValue()).toBe('গ্রন্থ');
 });
 
-test.each([
-  {
-    unitId: 2,
-    typeLabel: 'Multiple choice',
-    texts: { Options: 'kite\nboat', 'Explanation in Bangla': 'Kite মানে ঘুড়ি।' },
-    checkedOption: 'kite',
-    expected: { type: 'mcq', options: ['kite', 'boat'], answer: ['kite'] },
-  },
-  {
-    unitId: 3,
-    typeLabel: 'Translate',
-    texts: {
-      Tiles: 'a\nkite\nboat',
-      'Accepted answers': 'a kite',
-      'Explanation in Bangla': 'আগে a বসে।',
-    },
-    expected: { type: 'translate', options: ['a', 'kite', 'boat'], answer: ['a kite'] },
-  },
-  {
-    unitId: 4,
-    typeLabel: 'Fill the gap',
-    texts: {
-      'Prompt in English': 'I fly a ___.',
-      'Accepted answers': 'kite',
-      'Explanation in Bangla': 'ঘুড়ি ওড়ে।',
-    },
-    expected: { type: 'fill', options: [], answer: ['kite'] },
-  },
-  {
-    unitId: 5,
-    typeLabel: 'Listen and choose',
-    texts: {
-      'Prompt in English': 'kite',
-      Options: 'kite\nkit',
-      'Explanation in Bangla': 'স্বরটি লম্বা।',
-    },
-    checkedOption: 'kite',
-    expected: { type: 'listen', options: ['kite', 'kit'], answer: ['kite'] },
-  },
-  {
-    unitId: 6,
-    typeLabel: 'Match pairs',
-    pairCount: 3,
-    texts: {
-      'Left 1': 'sky',
-      'Right 1': 'আকাশ',
-      'Left 2': 'boat',
-      'Right 2': 'নৌকা',
-      'Left 3': 'net',
-      'Right 3': 'জাল',
-    },
-    expected: { type: 'match', options: ['sky', 'boat', 'net'], answer: ['আকাশ', 'নৌকা', 'জাল'] },
-  },
-])(
+test('reverting a publication restores the earlier text', async () => {
+  const page = await editorConsole.openPage('/word/edit?id=river:noun');
+  const earlierMeaning = await page.getByLabel('Meaning in Bangla').inputValue();
+  await fillFields(page, { 'Meaning in Bangla': 'তটিনী' });
+  await publishItem(page);
+
+  await pressButton(page, 'Revert');
+  await pressButton(page.getByRole('dialog'), 'Revert');
+
+  await page.getByRole('heading', { name: 'Reverted' }).waitFor();
+  expect(await page.getByLabel('Meaning in Bangla').inputValue()).toBe(earlierMeaning);
+});
+
+test("a chosen word becomes tomorrow's Word of the Day", async () => {
+  const page = await editorConsole.openPage('/daily-words');
+  await pressButton(page, 'Choose a word');
+  await page.getByLabel('Dictionary entry').fill('language');
+  await page.getByRole('option', { name: /^language \(noun\)/ }).click();
+
+  await pressButton(page, 'Save');
+
+  await page.getByText('Word of the Day set.').waitFor();
+  const [, tomorrow] = await fetchDailyWords((await launchLearner()).publicClient);
+  expect(tomorrow.word.id).toBe('language:noun');
+});
+
+test('an edited export is previewed, then published', async () => {
+  const page = await editorConsole.openPage('/spreadsheet');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'Download CSV'),
+  ]);
+  const text = `${readFileSync(await download.path(), 'utf8')}plugh,noun,C2,plʌg,জাদুর শব্দ,Say plugh in the cave.,গুহায় শব্দটি বলুন।,,,,`;
+  await page
+    .locator('input[type=file]')
+    .setInputFiles({ name: 'words.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+
+  await pressButton(page, 'Publish 1 row');
+
+  await page.getByText('Published 1 row').waitFor();
+  const result = await postWordRequest((await launchLearner()).createOwnerClient(), {
+    word: 'plugh',
+  });
+  expect(result).toEqual({ wordId: 'plugh:noun' });
+});
+
+test.each(EXERCISE_CASES)(
   'a “$typeLabel” exercise written in its form reaches the app',
   async ({ unitId, typeLabel, pairCount = 0, texts, checkedOption, expected }) => {
     const page = await editorConsole.openPage(`/unit/edit?id=${unitId}`);
-    const exercise = await openExercise(page);
+    const exercise = await addExercise(page);
     await exercise.getByRole('combobox', { name: 'Type' }).click();
     await page.getByRole('option', { name: typeLabel }).click();
     for (let index = 0; index < pairCount; index += 1) await pressButton(exercise, 'Add pair');
@@ -213,3 +206,29 @@ test.each([
     expect(unit.lessons[0].exercises.at(-1)).toMatchObject(expected);
   },
 );
+
+test('moving and removing exercises changes nothing but their order', async () => {
+  const readExercises = async () =>
+    (await (await launchLearner()).content.readChunk('grammar-articles'))[0].exercises;
+  const [first, second, , ...rest] = await readExercises();
+  const page = await editorConsole.openPage('/grammar_topic/edit?id=articles&field=exercises.2');
+
+  await pressButton(page, 'Remove exercise 3');
+  await pressButton(page.getByRole('dialog'), 'Remove');
+  await page.getByRole('button', { name: /^Exercise 1 / }).click();
+  await pressButton(page, 'Move exercise 1 down');
+  await page.getByRole('button', { name: /^Exercise 1 / }).click();
+  await publishItem(page);
+
+  expect(await readExercises()).toEqual([second, first, ...rest]);
+});
+
+test('an entry added in place of a removed one starts empty', async () => {
+  const page = await editorConsole.openPage('/word/edit?id=book:noun');
+  await pressButton(page, 'Remove example 2');
+  await pressButton(page.getByRole('dialog'), 'Remove');
+
+  await pressButton(page, 'Add example');
+
+  expect(await page.getByLabel('Sentence in English').nth(1).inputValue()).toBe('');
+});

@@ -13,7 +13,7 @@ export const startConsole = async () => {
   const buildDirectory = mkdtempSync(path.join(tmpdir(), 'moyna-console-'));
   execFileSync(
     'npm',
-    ['run', 'build', '--workspace', 'console', '--', '--outDir', buildDirectory],
+    ['run', 'build', '--workspace', 'console', '--', '--outDir', buildDirectory, '--emptyOutDir'],
     {
       env: { ...process.env, NODE_ENV: 'production' },
     },
@@ -68,4 +68,12 @@ export const saveDraft = async (page) => {
 export const publishItem = async (page) => {
   await pressButton(page, 'Publish');
   await page.getByText('Phones receive it at their next refresh').waitFor();
+};
+
+export const addExercise = async (page) => {
+  await page.getByRole('button', { name: /^Lesson 1/ }).click();
+  await pressButton(page.getByRole('group', { name: 'Lesson 1', exact: true }), 'Add exercise');
+  return page
+    .getByRole('group', { name: /^Exercise/ })
+    .filter({ has: page.getByLabel('Prompt in Bangla') });
 };

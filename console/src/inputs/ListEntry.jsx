@@ -1,15 +1,10 @@
-import {
-  ArrowDownward,
-  ArrowUpward,
-  DeleteOutlined,
-  ExpandLess,
-  ExpandMore,
-} from '@mui/icons-material';
+import { ArrowDownward, ArrowUpward, ExpandLess, ExpandMore } from '@mui/icons-material';
 import { Box, ButtonBase, IconButton, Stack, Typography } from '@mui/material';
 import { upperFirst } from 'lodash-es';
 import { use, useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import ConfirmButton from '../ui/ConfirmButton';
 import { formatCount } from '../ui/format';
 import Tag from '../ui/Tag';
 import { isWithinField, ProblemsContext } from './problems';
@@ -72,9 +67,15 @@ const ListEntry = ({
         <IconButton aria-label={`Move ${name} down`} disabled={!onMoveDown} onClick={onMoveDown}>
           <ArrowDownward fontSize="small" />
         </IconButton>
-        <IconButton aria-label={`Remove ${name}`} onClick={onRemove}>
-          <DeleteOutlined fontSize="small" />
-        </IconButton>
+        <ConfirmButton
+          label="Remove"
+          aria-label={`Remove ${name}`}
+          title={`Remove ${name}?`}
+          description="Everything in it is removed too."
+          color="error"
+          size="small"
+          onConfirm={onRemove}
+        />
       </Stack>
       {isOpen && (
         <Stack gap={1} sx={{ px: 1.5, pb: 1.5 }}>

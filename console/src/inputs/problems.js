@@ -8,6 +8,10 @@ const FIELD_NAMES = {
   audioUrl: 'Recording',
   imageUrl: 'Image',
   linkUrl: 'Link',
+  bodyEn: 'Text in English',
+  bodyBn: 'Text in Bangla',
+  actionEn: 'Button in English',
+  actionBn: 'Button in Bangla',
 };
 
 /** The server's problems from the last save, each with a dotted `field` path. */

@@ -10,7 +10,9 @@ const ActionBar = ({ item, isDirty, pendingActionName, onAction, onSubmit, onPre
     <Card
       sx={{
         position: 'sticky',
-        bottom: 8,
+        bottom: 0,
+        borderBottomLeftRadius: 0,
+        borderBottomRightRadius: 0,
         zIndex: 2,
         display: 'flex',
         flexWrap: 'wrap',

@@ -1,17 +1,19 @@
 import { Box, Stack } from '@mui/material';
-import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useMemo, useState } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
 
 import { ProblemsContext } from '../inputs/problems';
 import { formatInstant } from '../ui/format';
 import Page from '../ui/Page';
 import ActionBar from './ActionBar';
 import FailureAlert from './FailureAlert';
+import { isSameBody } from './isSameBody';
 import { ITEM_KINDS } from './itemKinds';
 import PreviewDialog from './PreviewDialog';
 import PublicationHistory from './PublicationHistory';
 import StatusTags from './StatusTags';
 import UnsavedChangesGuard from './UnsavedChangesGuard';
+import { useBodyForm } from './useBodyForm';
 import { useItemActions } from './useItemActions';
 
 const NO_PROBLEMS = [];
@@ -24,11 +26,15 @@ const getTitle = ({ kind, id, body }) => {
 };
 
 const ItemEditor = ({ initialItem }) => {
-  const form = useForm({ defaultValues: initialItem.body });
-  const { item, error, runAction, pendingActionName } = useItemActions(initialItem, form);
+  const { form, replaceBody } = useBodyForm(initialItem.body);
+  const { item, error, runAction, pendingActionName } = useItemActions(initialItem, replaceBody);
   const [previewBody, setPreviewBody] = useState(null);
-  const { Form } = ITEM_KINDS[item.kind];
-  const { isDirty } = form.formState;
+  // The inputs subscribe to their own values, so a keystroke need not render all of them.
+  const fields = useMemo(() => {
+    const { Form } = ITEM_KINDS[item.kind];
+    return <Form wasPublished={Boolean(item.wasPublished)} />;
+  }, [item.kind, item.wasPublished]);
+  const isDirty = !isSameBody(useWatch({ control: form.control }), item.body);
 
   return (
     <FormProvider {...form}>
@@ -44,9 +50,7 @@ const ItemEditor = ({ initialItem }) => {
         <Stack direction={{ lg: 'row' }} alignItems={{ lg: 'flex-start' }} gap={2}>
           {/* A success resets the form, which would drop anything typed during the request. */}
           <Stack gap={2} inert={Boolean(pendingActionName)} sx={{ flex: 1, minWidth: 0 }}>
-            <ProblemsContext value={error?.body?.problems ?? NO_PROBLEMS}>
-              <Form wasPublished={Boolean(item.wasPublished)} />
-            </ProblemsContext>
+            <ProblemsContext value={error?.body?.problems ?? NO_PROBLEMS}>{fields}</ProblemsContext>
           </Stack>
           <Box sx={{ width: { lg: 290 } }}>
             <PublicationHistory

@@ -25,8 +25,8 @@ const sendAction = async ({ kind, id, revision, wasPublished }, { name, body, pu
   return name === 'discard' && wasPublished ? fetchItem() : item;
 };
 
-/** Holds the item's current revision, and keeps `form` in step with each successful action. */
-export const useItemActions = (initialItem, form) => {
+/** Holds the item's current revision, and passes `replaceBody` the result of each action. */
+export const useItemActions = (initialItem, replaceBody) => {
   const [item, setItem] = useState(initialItem);
   const navigate = useNavigate();
   const notify = useNotify();
@@ -35,7 +35,7 @@ export const useItemActions = (initialItem, form) => {
     notify(SUCCESS_MESSAGES[name], { type: 'success' });
     if (nextItem && nextItem.id === item.id) {
       setItem(nextItem);
-      form.reset(nextItem.body);
+      replaceBody(nextItem.body);
       return;
     }
     const path = nextItem ? buildItemPath(item.kind, { id: nextItem.id }) : `/${item.kind}`;

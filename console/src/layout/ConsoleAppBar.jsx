@@ -6,6 +6,7 @@ import Mascot from '../ui/Mascot';
 
 const ConsoleAppBar = () => (
   <AppBar
+    alwaysOn
     elevation={0}
     toolbar={<ToggleThemeButton />}
     sx={{ bgcolor: BANNER_COLOR, color: 'common.white' }}

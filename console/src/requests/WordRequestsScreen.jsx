@@ -14,7 +14,7 @@ const STATUS_TABS = {
 
 const renderNotes = ({ notes }) =>
   notes.map((note, index) => (
-    <Typography key={index} variant="body2">
+    <Typography key={index} variant="body2" sx={{ overflowWrap: 'anywhere' }}>
       {note}
     </Typography>
   ));

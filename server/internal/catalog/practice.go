@@ -50,6 +50,7 @@ func (answer ModelAnswer) Validate() []Problem {
 func (topic GrammarTopic) Validate() []Problem {
 	c := newChecker()
 	c.checkID(topic.ID)
+	c.checkRange("order", "order", topic.Order, 1, 1000)
 	c.checkEnglish("titleEn", topic.TitleEn)
 	c.checkBangla("titleBn", topic.TitleBn)
 	c.checkExams(topic.Exams)

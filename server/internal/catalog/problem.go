@@ -108,7 +108,7 @@ func (c checker) checkRange(field, quantityName string, value, minimum, maximum 
 func (c checker) checkDistinctTexts(field string, texts []string) {
 	for index, text := range texts {
 		c.checkText(field, text)
-		if slices.Contains(texts[:index], text) {
+		if text != "" && slices.Contains(texts[:index], text) {
 			c.addProblem(field, "has the duplicate %q", text)
 		}
 	}

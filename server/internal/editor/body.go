@@ -68,9 +68,11 @@ func normalizeTree(tree any) any {
 	return tree
 }
 
-// normalizeText drops U+0000 too, since PostgreSQL stores it in json but cannot read it back as text.
+// Pasted text has no-break spaces. PostgreSQL stores U+0000 in json but cannot read it back as text.
+var characterReplacer = strings.NewReplacer("\u00A0", " ", "\x00", "")
+
 func normalizeText(text string) string {
-	return norm.NFC.String(strings.TrimSpace(strings.ReplaceAll(text, "\x00", "")))
+	return norm.NFC.String(strings.TrimSpace(characterReplacer.Replace(text)))
 }
 
 // locatedExercise points into its item. Field is its path there.

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -94,7 +95,7 @@ func (t transaction) publishValue(ctx context.Context, action api.PublicationAct
 		return err
 	}
 	if problems := append(problemsByID[state.ID], mediaProblems...); len(problems) > 0 {
-		return newProblemError(problems)
+		return newProblemError(slices.Compact(problems))
 	}
 	item, err := buildItem(value)
 	if err != nil {

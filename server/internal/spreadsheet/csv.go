@@ -16,7 +16,8 @@ import (
 const byteOrderMark = "\uFEFF"
 
 var (
-	separators = []rune{',', ';', '\t', '|'}
+	separators     = []rune{',', ';', '\t', '|'}
+	lineEndPattern = regexp.MustCompile(`\r\n?`)
 	// Leading apostrophes count too, so that escaping can be undone exactly.
 	formulaPattern = regexp.MustCompile(`^'*[=+\-@\t\r]`)
 )
@@ -58,6 +59,8 @@ func readCSV(file []byte, columns []string) (Table, error) {
 	if err != nil {
 		return Table{}, newFileError("the file is not UTF-8 text; save it as CSV UTF-8 or .xlsx")
 	}
+	// Excel's Macintosh format ends lines with CR alone, which encoding/csv does not accept.
+	text = lineEndPattern.ReplaceAll(text, []byte("\n"))
 	for _, separator := range separators {
 		rows, err := parseCSV(text, separator)
 		if headerIndex := findHeader(rows, columns); headerIndex >= 0 {

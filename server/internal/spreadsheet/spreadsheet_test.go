@@ -15,6 +15,7 @@ var columns = []string{"headword", "meaning_bn"}
 func TestSavedFormsGiveTheSameCells(t *testing.T) {
 	for name, text := range map[string]string{
 		"byte order mark and CRLF": "\uFEFFheadword,meaning_bn\r\nbook,\"বই, খাতা\"\r\n",
+		"CR":                       "headword,meaning_bn\rbook,\"বই, খাতা\"\r",
 		"semicolons":               "sep=;\nheadword;meaning_bn\nbook;বই, খাতা\n",
 		"tabs":                     "headword\tmeaning_bn\nbook\tবই, খাতা",
 		"title and empty rows":     "New words,\n,\nheadword,meaning_bn\n\nbook,\"বই, খাতা\"\n,\n",
