@@ -1,3 +1,5 @@
+export const QUOTA_EXHAUSTED_STATUS = 429;
+
 /**
  * A failed API call. `code` is the server's error code, or one of `unreachable`,
  * `invalid_response` and `owner_changed`. `status` is undefined when no response arrived.

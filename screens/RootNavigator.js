@@ -10,10 +10,12 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useVisibleAd } from '../src/ads/useVisibleAd';
 import { useRuntime } from '../src/runtime/RuntimeContext';
+import Column from '../src/ui/Column';
 import { useTheme } from '../src/ui/theme';
 import { useToast } from '../src/ui/ToastProvider';
-import AdModal from './ads/AdModal';
+import AdOverlay from './ads/AdOverlay';
 import { ACCOUNT_SCREENS, MAIN_SCREENS, ONBOARDING_SCREENS, SHEET_SCREENS } from './routes';
 
 const Stack = createStackNavigator();
@@ -38,6 +40,7 @@ const RootNavigator = () => {
   const { colors, isDark, isMotionReduced } = useTheme();
   const showToast = useToast();
   const navigationRef = useNavigationContainerRef();
+  const ad = useVisibleAd();
   const isOnboarded = useSelector((state) => state.device.isOnboarded);
   const hasSaveFailed = useSelector((state) => state.environment.hasSaveFailed);
   const [initialState] = useState(() => buildInitialState(store.getState()));
@@ -62,16 +65,18 @@ const RootNavigator = () => {
       onReady={hideAsync}
       onStateChange={handleStateChange}
     >
-      <Stack.Navigator
-        screenOptions={isMotionReduced ? { ...STACK_OPTIONS, animation: 'fade' } : STACK_OPTIONS}
-      >
-        {renderScreens(isOnboarded ? MAIN_SCREENS : ONBOARDING_SCREENS)}
-        <Stack.Group navigationKey={String(isOnboarded)}>
-          {renderScreens(ACCOUNT_SCREENS)}
-        </Stack.Group>
-        <Stack.Group screenOptions={SHEET_OPTIONS}>{renderScreens(SHEET_SCREENS)}</Stack.Group>
-      </Stack.Navigator>
-      <AdModal onNavigate={(route) => navigationRef.navigate(...route)} />
+      <Column isFilling aria-hidden={Boolean(ad)}>
+        <Stack.Navigator
+          screenOptions={isMotionReduced ? { ...STACK_OPTIONS, animation: 'fade' } : STACK_OPTIONS}
+        >
+          {renderScreens(isOnboarded ? MAIN_SCREENS : ONBOARDING_SCREENS)}
+          <Stack.Group navigationKey={String(isOnboarded)}>
+            {renderScreens(ACCOUNT_SCREENS)}
+          </Stack.Group>
+          <Stack.Group screenOptions={SHEET_OPTIONS}>{renderScreens(SHEET_SCREENS)}</Stack.Group>
+        </Stack.Navigator>
+      </Column>
+      {ad && <AdOverlay {...ad} onNavigate={(route) => navigationRef.navigate(...route)} />}
     </NavigationContainer>
   );
 };

@@ -33,6 +33,17 @@ const recordStorageStates = async (runtime, act) => {
 const relaunch = ({ services }, rows) =>
   createRuntime({ ...services, storage: createMemoryStorage(rows) });
 
+test('a closed runtime writes nothing more', async () => {
+  connectFixtureBackend();
+  const runtime = await launchPhone();
+  await runtime.content.readChunk('unit-1');
+  await runtime.persistence.close();
+
+  const states = await recordStorageStates(runtime, () => playLesson(runtime));
+
+  expect(states).toHaveLength(1);
+});
+
 test('a kill at any write of a lesson leaves the lesson resumable or counted once', async () => {
   connectFixtureBackend();
   const runtime = await launchPhone({ progress: { openAttempts: [buildAttempt()] } });

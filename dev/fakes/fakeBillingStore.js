@@ -19,6 +19,7 @@ export const createFakeBillingStore = (outcomes) => {
         store: 'google',
         productId: 'moyna_plus_monthly',
         evidence: `fake:${outcomes.purchase}:${accountId}`,
+        accountId,
         isFinished: false,
       },
     ];

@@ -60,6 +60,7 @@ const UnitMapScreen = ({ navigation }) => {
   const renderMap = (rows) => (
     // The key reopens the list at the current unit when that changes.
     <ItemList
+      isRecycling
       key={currentUnitId}
       data={rows}
       renderItem={renderItem}

@@ -32,7 +32,14 @@ const RandomWordList = ({ entries, onSearch }) => {
       <SectionTitle title={t('dictionary.randomWords')} />
     </>
   );
-  return <ItemList data={entries} renderItem={renderItem} ListHeaderComponent={header} />;
+  return (
+    <ItemList
+      initialNumToRender={entries.length}
+      data={entries}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+    />
+  );
 };
 
 export default RandomWordList;

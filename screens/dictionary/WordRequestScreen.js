@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { QUOTA_EXHAUSTED_STATUS } from '../../api/ApiError';
 import { postWordRequest } from '../../api/words';
 import { useDictionary } from '../../src/content/contentQueries';
 import { useLocale } from '../../src/i18n/useLocale';
@@ -86,7 +87,9 @@ const WordRequestScreen = ({ navigation, route }) => {
         <Notice
           isError
           icon="alert-circle"
-          message={error.status === 429 ? t('wordRequest.limit') : describeError(error)}
+          message={
+            error.status === QUOTA_EXHAUSTED_STATUS ? t('wordRequest.limit') : describeError(error)
+          }
         />
       )}
       <TextField

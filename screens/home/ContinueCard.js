@@ -29,10 +29,13 @@ const ContinueCard = () => {
   const showToast = useToast();
   const startSession = useStartSession();
   const results = useSelector(selectResults);
-  const unitId = useSelector(selectCurrentUnitId);
+  const currentUnitId = useSelector(selectCurrentUnitId);
   const unfinishedLessonId = useSelector((state) => selectSession(state, 'lesson')?.sourceId);
   const { data: outline } = useChunk(OUTLINE_CHUNK_ID);
-  const unit = outline?.find(({ id }) => id === unitId);
+  const unit =
+    outline?.find(({ lessons }) => lessons.some(({ id }) => id === unfinishedLessonId)) ??
+    outline?.find(({ id }) => id === currentUnitId);
+  const unitId = unit?.id;
   const lesson =
     unit &&
     (unit.lessons.find(({ id }) => id === unfinishedLessonId) ?? findNextLesson(results, unit));

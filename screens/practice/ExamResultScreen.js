@@ -76,6 +76,7 @@ const ExamResultScreen = ({ navigation, route }) => {
       header={<Header title={t(`exams.titles.${getExamName(result.sourceId)}`)} />}
     >
       <ItemList
+        isRecycling
         data={result.exercises}
         ListHeaderComponent={summary}
         renderItem={({ item, index }) => (

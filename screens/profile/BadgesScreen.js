@@ -53,7 +53,7 @@ const BadgesScreen = () => {
         </Header>
       }
     >
-      <ItemList data={badges} renderItem={renderItem} />
+      <ItemList isRecycling data={badges} renderItem={renderItem} />
     </Screen>
   );
 };

@@ -1,9 +1,9 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { useVisibleAd } from '../../src/ads/useVisibleAd';
 import { markBadgesCelebrated, selectEarnedBadges } from '../../src/store/badgesSlice';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
@@ -13,6 +13,8 @@ import Dialog from '../../src/ui/Dialog';
 import Row from '../../src/ui/Row';
 import BadgeMedal from './BadgeMedal';
 import { useBadges } from './useBadges';
+
+const OPEN_DELAY_MS = 400;
 
 const NewBadgeDialog = () => {
   const { t } = useTranslation();
@@ -44,14 +46,20 @@ const NewBadgeDialog = () => {
   );
 };
 
+// The delay lets the previous screen's transition end and an interstitial open first.
 const NewBadgeModal = () => {
-  const { visibleAd } = useRuntime();
   const hasNewBadge = useSelector((state) =>
     Object.values(selectEarnedBadges(state)).some(({ isNew }) => isNew),
   );
-  // iOS presents only one modal at a time.
-  const isAdVisible = Boolean(useSyncExternalStore(visibleAd.subscribe, visibleAd.getValue));
-  return hasNewBadge && !isAdVisible && <NewBadgeDialog />;
+  const isAdVisible = Boolean(useVisibleAd());
+  const [hasDelayPassed, setHasDelayPassed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(setHasDelayPassed, OPEN_DELAY_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return hasNewBadge && hasDelayPassed && !isAdVisible && <NewBadgeDialog />;
 };
 
 const styles = StyleSheet.create({

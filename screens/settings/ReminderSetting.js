@@ -14,25 +14,27 @@ import TextButton from '../../src/ui/TextButton';
 import SwitchRow from './SwitchRow';
 
 const DEFAULT_REMINDER_TIME = '19:00';
+const PERMISSION_QUERY_KEY = ['notificationPermission'];
 
 const ReminderSetting = () => {
   const { t, language } = useLocale();
-  const { notifier, TimePicker } = useRuntime().services;
+  const { services, queryClient } = useRuntime();
+  const { notifier, TimePicker } = services;
   const dispatch = useDispatch();
   const reminderTime = useSelector((state) => state.settings.reminderTime);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // The query runs again on foreground, which is when the learner returns from the phone's settings.
-  const { data: permission, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
+  const { data: permission } = useQuery({
+    queryKey: PERMISSION_QUERY_KEY,
     queryFn: () => notifier.permission(),
     networkMode: 'always',
   });
   const setReminderTime = (time) => dispatch(updateSettings({ reminderTime: time }));
 
   const handleToggle = async (isOn) => {
-    const isGranted = isOn && (await notifier.permission(t('reminder.title'))) === 'granted';
-    setReminderTime(isGranted ? (reminderTime ?? DEFAULT_REMINDER_TIME) : null);
-    refetch();
+    const status = isOn ? await notifier.permission(t('reminder.title')) : permission;
+    queryClient.setQueryData(PERMISSION_QUERY_KEY, status);
+    setReminderTime(isOn && status === 'granted' ? (reminderTime ?? DEFAULT_REMINDER_TIME) : null);
   };
 
   const isOn = Boolean(reminderTime) && permission === 'granted';

@@ -99,6 +99,7 @@ const TeacherScreen = ({ navigation }) => {
         />
       ) : (
         <ItemList
+          isRecycling
           data={rows}
           renderItem={renderItem}
           getItemType={({ role }) => role}

@@ -102,6 +102,7 @@ export const deleteAccount = () => async (dispatch, getState, runtime) => {
   dispatch(updateDevice({ isOnboarded: false }));
   await changeOwner(runtime, null, buildFreshSlices(state));
   await runtime.services.tokenStore.deleteToken(selectOwnerId(state));
+  await runtime.services.notifier.cancel();
 };
 
 export const saveDisplayName = (displayName) => async (dispatch, getState, runtime) => {

@@ -25,10 +25,11 @@ export const createOwnerClientFactory = ({ store, publicClient, services: { toke
 
   return () => {
     const ownerId = selectOwnerId(store.getState());
+    const { ownerSwitchCount } = store.getState().environment;
     const isGuest = ownerId === GUEST_OWNER_ID;
 
     const assertSameOwner = () => {
-      if (selectOwnerId(store.getState()) !== ownerId)
+      if (store.getState().environment.ownerSwitchCount !== ownerSwitchCount)
         throw new ApiError('owner_changed', 'the owner changed during the request');
     };
 

@@ -2,9 +2,11 @@ import { fetchAccount } from '../../api/account';
 import { fetchSubscription, postPurchase } from '../../api/subscription';
 import { hasServerIdentity } from '../account/ownerClient';
 import { hasBenefits } from '../progress/subscription';
+import { setQuota } from '../store/chatSlice';
 import { advanceClock } from '../store/environmentSlice';
 import {
   resetHeartsAfterExpiry,
+  selectIsSubscriber,
   selectSubscriptionStatus,
   setSubscription,
 } from '../store/subscriptionSlice';
@@ -16,7 +18,10 @@ export const createBilling = (runtime) => {
 
   const storeSubscription = (subscription) => {
     store.dispatch(advanceClock(Date.now()));
+    const wasSubscriber = selectIsSubscriber(store.getState());
     store.dispatch(setSubscription(subscription));
+    // The teacher's daily limit depends on the subscription.
+    if (selectIsSubscriber(store.getState()) !== wasSubscriber) store.dispatch(setQuota(null));
     store.dispatch(resetHeartsAfterExpiry());
   };
 
@@ -26,18 +31,26 @@ export const createBilling = (runtime) => {
     await billingStore.finishPurchase(purchase);
   };
 
+  // On a shared phone the store also delivers other learners' purchases; only Restore moves one.
+  const submitUnfinishedPurchases = async (client) => {
+    // A phone without a working store has no purchases to submit.
+    const purchases = await billingStore.listPurchases({ shouldSync: false }).catch(() => []);
+    for (const purchase of purchases.filter(({ isFinished }) => !isFinished)) {
+      if (purchase.accountId === (await fetchAccount(client)).id)
+        await submitPurchase(client, purchase);
+    }
+  };
+
   const getCachedStatus = () => selectSubscriptionStatus(store.getState());
 
   /** Submits the purchases that were interrupted or pending, and resolves to the current status. */
   const getStatus = async () => {
     const { device, environment } = store.getState();
     if (!environment.isOnline || device.isSessionExpired) return getCachedStatus();
+    if (!(await hasServerIdentity(runtime))) return getCachedStatus();
     const client = runtime.createOwnerClient();
-    if (await hasServerIdentity(runtime)) storeSubscription(await fetchSubscription(client));
-    // A phone without a working store has no purchases to submit.
-    const purchases = await billingStore.listPurchases({ shouldSync: false }).catch(() => []);
-    for (const purchase of purchases.filter(({ isFinished }) => !isFinished))
-      await submitPurchase(client, purchase);
+    storeSubscription(await fetchSubscription(client));
+    await submitUnfinishedPurchases(client);
     return getCachedStatus();
   };
 

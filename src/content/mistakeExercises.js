@@ -1,8 +1,12 @@
 import { attachChunkId } from '../exercises/session';
 import { removeMistakes, selectDueMistakes } from '../store/mistakesSlice';
 
+// A question about a lesson's dialogue cannot be answered without it.
+const listLessonExercises = ({ exercises, dialogue }) =>
+  exercises.map((exercise) => ({ ...exercise, dialogue }));
+
 const listItemExercises = ({ lessons = [], testExercises = [], exercises = [] }) => [
-  ...lessons.flatMap((lesson) => lesson.exercises),
+  ...lessons.flatMap(listLessonExercises),
   ...testExercises,
   ...exercises,
 ];

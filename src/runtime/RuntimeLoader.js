@@ -8,6 +8,9 @@ import { createRuntime } from './createRuntime';
 import { RuntimeContext } from './RuntimeContext';
 import { startBackgroundWork } from './startBackgroundWork';
 
+// After a restart from the recovery screen, two runtimes must never write to storage together.
+let previousShutdown = Promise.resolve();
+
 const followLanguageSetting = (store, i18n) => {
   const applyLanguage = () => {
     const { uiLanguage } = store.getState().settings;
@@ -24,7 +27,8 @@ const RuntimeLoader = ({ services, i18n, children }) => {
   useEffect(() => {
     let isMounted = true;
     let stopFunctions = [];
-    createRuntime(services).then(
+    const pendingRuntime = previousShutdown.then(() => createRuntime(services));
+    pendingRuntime.then(
       (createdRuntime) => {
         if (!isMounted) return;
         stopFunctions = [
@@ -38,6 +42,9 @@ const RuntimeLoader = ({ services, i18n, children }) => {
     return () => {
       isMounted = false;
       stopFunctions.forEach((stop) => stop());
+      previousShutdown = pendingRuntime
+        .then(({ persistence }) => persistence.close())
+        .catch(() => {});
     };
   }, [services, i18n]);
 

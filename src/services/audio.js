@@ -6,6 +6,9 @@ const EFFECT_SOURCES = {
   complete: require('../../assets/sounds/complete.mp3'),
 };
 
+// On iOS a player that ends would otherwise deactivate the audio session that speech is using.
+const PLAYER_OPTIONS = { keepAudioSessionActive: true };
+
 export const createAudio = () => {
   const effectPlayers = {};
   let clipPlayer = null;
@@ -20,13 +23,13 @@ export const createAudio = () => {
 
   const playClip = (uri, rate) => {
     stopClip();
-    clipPlayer = createAudioPlayer({ uri });
+    clipPlayer = createAudioPlayer({ uri }, PLAYER_OPTIONS);
     clipPlayer.setPlaybackRate(rate, 'high');
     clipPlayer.play();
   };
 
   const playEffect = (name) => {
-    effectPlayers[name] ??= createAudioPlayer(EFFECT_SOURCES[name]);
+    effectPlayers[name] ??= createAudioPlayer(EFFECT_SOURCES[name], PLAYER_OPTIONS);
     effectPlayers[name].seekTo(0);
     effectPlayers[name].play();
   };

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 /**
  * The store's own billing, through modules/store-billing. A purchase is {store, productId,
- * evidence, isFinished}. Every call rejects where the module or the store is unavailable.
+ * evidence, accountId, isFinished}. Every call rejects where the module or the store is unavailable.
  */
 export const createBillingStore = (productId) => {
   const nativeModule = requireOptionalNativeModule('StoreBilling');

@@ -21,7 +21,11 @@ const createChannel = (name) =>
 export const notifier = {
   /** Resolves to `granted`, `denied` or `undetermined`. With `channelName`, it prompts the learner first. */
   permission: async (channelName) => {
-    if (!channelName) return (await Notifications.getPermissionsAsync()).status;
+    if (!channelName) {
+      // Android 13 reports `denied` before it has ever prompted.
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      return status === 'denied' && canAskAgain ? 'undetermined' : status;
+    }
     await createChannel(channelName);
     return (await Notifications.requestPermissionsAsync()).status;
   },

@@ -11,14 +11,14 @@ export const createReadAloud = ({ apiUrl, speech, audio, mediaCache }) => {
   let playbackCount = 0;
   let handlePlaybackEnd;
 
-  const refreshVoices = async () =>
-    voices.setValue(
-      await resolveWithin(speech.listVoices(), VOICE_QUERY_TIMEOUT_MS, voices.getValue()),
-    );
-
   // Engines list voices whose data is not installed; such a voice shows itself only by failing.
-  const removeVoice = (voice) =>
-    voices.setValue(voices.getValue().filter(({ identifier }) => identifier !== voice.identifier));
+  const failedVoiceIds = new Set();
+
+  const setVoices = (listedVoices) =>
+    voices.setValue(listedVoices.filter(({ identifier }) => !failedVoiceIds.has(identifier)));
+
+  const refreshVoices = async () =>
+    setVoices(await resolveWithin(speech.listVoices(), VOICE_QUERY_TIMEOUT_MS, voices.getValue()));
 
   const stop = () => {
     playbackCount += 1;
@@ -29,6 +29,17 @@ export const createReadAloud = ({ apiUrl, speech, audio, mediaCache }) => {
   };
 
   const speakText = (text, rate) => {
+    const playbackId = playbackCount;
+
+    const handleVoiceError = ({ identifier }) => {
+      if (failedVoiceIds.has(identifier)) return;
+      failedVoiceIds.add(identifier);
+      setVoices(voices.getValue());
+      if (playbackId !== playbackCount) return;
+      speech.stop();
+      speakText(text, rate);
+    };
+
     const utterances = splitIntoUtterances(text).map((utterance) => ({
       ...utterance,
       voice: pickVoice(voices.getValue(), utterance.language),
@@ -36,7 +47,12 @@ export const createReadAloud = ({ apiUrl, speech, audio, mediaCache }) => {
     const speakableUtterances = utterances.filter(({ voice }) => voice);
     for (const utterance of speakableUtterances) {
       const onDone = utterance === speakableUtterances.at(-1) ? handlePlaybackEnd : undefined;
-      speech.speak({ ...utterance, rate, onDone, onError: () => removeVoice(utterance.voice) });
+      speech.speak({
+        ...utterance,
+        rate,
+        onDone,
+        onError: () => handleVoiceError(utterance.voice),
+      });
     }
     return speakableUtterances.length > 0;
   };

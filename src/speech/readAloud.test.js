@@ -63,6 +63,29 @@ test('a voice that fails is dropped', async () => {
   expect(readAloud.voices.getValue()).toEqual([ENGLISH_VOICE]);
 });
 
+test('a failed utterance is spoken again with the next voice', async () => {
+  const { services, readAloud, listSpoken } = await startReadAloud({
+    voices: [BANGLA_VOICE, { identifier: 'bn-in-local', language: 'bn-IN' }],
+  });
+  await readAloud.play({ text: 'বই' });
+
+  services.speech.speak.mock.lastCall[0].onError();
+
+  expect(listSpoken()).toEqual([
+    ['বই', 'bn-BD'],
+    ['বই', 'bn-IN'],
+  ]);
+});
+
+test("iOS's novelty voices are never picked", () => {
+  expect(
+    pickVoice(
+      [{ identifier: 'com.apple.speech.synthesis.voice.Bahh', language: 'en-US' }, ENGLISH_VOICE],
+      'en',
+    ),
+  ).toBe(ENGLISH_VOICE);
+});
+
 test('the English voice speaks when a clip is unreachable', async () => {
   const { readAloud, listSpoken } = await startReadAloud({
     fetchFile: () => Promise.reject(new Error('offline')),

@@ -56,6 +56,7 @@ const reduceRoot = (state, action) => {
   return {
     ...state,
     ...Object.fromEntries(sliceCopies),
+    environment: { ...state.environment, ownerSwitchCount: state.environment.ownerSwitchCount + 1 },
     device: { ...state.device, user, isSessionExpired: false, sessionRenewedMs: 0 },
   };
 };

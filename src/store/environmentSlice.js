@@ -5,7 +5,14 @@ import { getDhakaDate } from '../../utils/dhakaTime';
 /** What the app observes about the phone. It is never stored. */
 const environmentSlice = createSlice({
   name: 'environment',
-  initialState: { nowMs: 0, today: '', isOnline: true, isMetered: true, hasSaveFailed: false },
+  initialState: {
+    nowMs: 0,
+    today: '',
+    isOnline: true,
+    isMetered: true,
+    hasSaveFailed: false,
+    ownerSwitchCount: 0,
+  },
   reducers: {
     advanceClock: (state, { payload: nowMs }) =>
       void Object.assign(state, { nowMs, today: getDhakaDate(nowMs) }),

@@ -26,6 +26,7 @@ export const readStoredState = async (documents) => {
  */
 export const createPersistence = ({ store, documents, freeSpace, onSaveResult }) => {
   const unsavedDocuments = new Map();
+  let isClosed = false;
   let observedState = store.getState();
   let lastOperation = Promise.resolve();
 
@@ -58,6 +59,7 @@ export const createPersistence = ({ store, documents, freeSpace, onSaveResult })
   const flushChanges = () => enqueueOperation(commitUnsavedDocuments);
 
   const stageDocument = (name, value) => {
+    if (isClosed) return;
     unsavedDocuments.set(name, value);
     flushChanges();
   };
@@ -78,7 +80,15 @@ export const createPersistence = ({ store, documents, freeSpace, onSaveResult })
     observedState = state;
   });
 
+  /** Saves what is pending and ignores later changes, so that another runtime can open the storage. */
+  const close = async () => {
+    isClosed = true;
+    await flushChanges();
+    unsavedDocuments.clear();
+  };
+
   return {
+    close,
     flushChanges,
     stageDocument,
     readDocument,

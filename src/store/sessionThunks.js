@@ -25,24 +25,26 @@ import { selectIsSubscriber } from './subscriptionSlice';
 
 const LESSONS_PER_INTERSTITIAL = 2;
 
-/** Resumes the unfinished session that has `plan`'s kind and sourceId, or starts a new one. */
-export const startSession =
-  (plan) =>
-  (dispatch, getState, { services }) => {
-    const session = selectSession(getState(), plan.kind);
-    dispatch(
-      openSession(
-        session?.sourceId === plan.sourceId
-          ? session
-          : buildSession(services.crypto.createUuid(), plan),
-      ),
-    );
-  };
-
 export const selectIsOutOfHearts = (state, kind) =>
   Boolean(SESSION_RULES[kind].costsHearts) &&
   state.hearts.count === 0 &&
   !selectIsSubscriber(state);
+
+/**
+ * Starts `plan`, or resumes the unfinished session of its kind: if that has the same sourceId, or
+ * has answers and is waiting for a heart.
+ */
+export const startSession =
+  (plan) =>
+  (dispatch, getState, { services }) => {
+    const session = selectSession(getState(), plan.kind);
+    const isWaitingForHeart =
+      session?.answers.length > 0 && selectIsOutOfHearts(getState(), plan.kind);
+    const shouldResume = session?.sourceId === plan.sourceId || isWaitingForHeart;
+    dispatch(
+      openSession(shouldResume ? session : buildSession(services.crypto.createUuid(), plan)),
+    );
+  };
 
 /** Returns the recorded answer, or null if the exercise is already answered or no heart is left. */
 export const submitAnswer =

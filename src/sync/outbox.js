@@ -1,4 +1,5 @@
 import { postAdEvents } from '../../api/ads';
+import { QUOTA_EXHAUSTED_STATUS } from '../../api/ApiError';
 import { postReport } from '../../api/reports';
 import { removeAdEvents, removeReport } from '../store/outboxSlice';
 
@@ -14,9 +15,13 @@ export const flushOutbox = async ({ store, publicClient }, client) => {
     store.dispatch(removeAdEvents(events.length));
   }
   for (const report of reports) {
-    await postReport(client, report).catch((error) => {
-      if (!PERMANENT_FAILURE_STATUSES.includes(error.status)) throw error;
-    });
+    const error = await postReport(client, report).then(
+      () => null,
+      (failure) => failure,
+    );
+    // The rest wait for the next day's quota without delaying the sync of progress.
+    if (error?.status === QUOTA_EXHAUSTED_STATUS) return;
+    if (error && !PERMANENT_FAILURE_STATUSES.includes(error.status)) throw error;
     store.dispatch(removeReport(report.id));
   }
 };

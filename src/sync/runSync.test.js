@@ -4,7 +4,7 @@ import { connectFixtureBackend } from '../../test/fakes/fixtureBackend';
 import { countServerAttempts, launchPhone, signInAs } from '../../test/fixturePhone';
 import { getTotalXp } from '../../test/runtimeActions';
 import { DAY_MS } from '../../utils/dhakaTime';
-import { signOut } from '../account/accountThunks';
+import { deleteAccount, signOut } from '../account/accountThunks';
 import { createRuntime } from '../runtime/createRuntime';
 import { selectIsBookmarked, toggleBookmark } from '../store/bookmarksSlice';
 import { switchOwner } from '../store/createStore';
@@ -12,6 +12,7 @@ import { advanceClock } from '../store/environmentSlice';
 import { selectStreak } from '../store/progressSelectors';
 import { enqueueAttempt } from '../store/progressSlice';
 import { updateSettings } from '../store/settingsSlice';
+import { askTeacher } from '../teacher/chatThunks';
 
 const RINA = 'rina@example.com';
 const JOY = 'joy@example.com';
@@ -195,6 +196,38 @@ test('a setting changed during a sync is not overwritten by its response', async
   await syncTask.run();
 
   expect(store.getState().settings).toMatchObject({ theme: 'dark', isDirty: true });
+});
+
+test('an exhausted report quota does not delay the upload of attempts', async () => {
+  backend.intercept = ({ url }, send) =>
+    url === '/reports' ? { status: 429, text: '{}', headers: { 'retry-after': '3600' } } : send();
+  const runtime = await launchSignedIn({ outbox: { reports: [{ id: 'report' }] } });
+  queueAttempts(runtime, buildAttempts(1));
+
+  await runtime.syncTask.run();
+
+  expect(countServerAttempts(backend, RINA)).toBe(1);
+});
+
+test("a reply that arrives after a guest's data is deleted is dropped", async () => {
+  const { store } = await launchPhone();
+  backend.intercept = async ({ url }, send) => {
+    const reply = send();
+    if (url === '/chat') await store.dispatch(deleteAccount());
+    return reply;
+  };
+
+  await expect(
+    store.dispatch(askTeacher({ id: buildAttempt().id, text: 'Hello' })),
+  ).rejects.toMatchObject({ code: 'owner_changed' });
+});
+
+test('deleting the account cancels the reminder', async () => {
+  const { store, services } = await launchSignedIn();
+
+  await store.dispatch(deleteAccount());
+
+  expect(services.notifier.cancel).toHaveBeenCalled();
 });
 
 test('the session token is renewed once a day', async () => {

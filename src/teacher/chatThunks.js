@@ -1,3 +1,4 @@
+import { QUOTA_EXHAUSTED_STATUS } from '../../api/ApiError';
 import { fetchChatHistory, postQuestion } from '../../api/chat';
 import { formatTimestamp } from '../../utils/dhakaTime';
 import { hasServerIdentity } from '../account/ownerClient';
@@ -7,7 +8,6 @@ import { selectToday } from '../store/environmentSlice';
 
 export const MAX_QUESTION_LENGTH = 500;
 const HISTORY_MESSAGE_COUNT = 10;
-const QUOTA_EXHAUSTED_STATUS = 429;
 
 const storeMessages = (messages, remainingCount) => (dispatch, getState) => {
   dispatch(addMessages({ messages, savedIds: selectBookmarkedIds(getState(), 'teacher_reply') }));

@@ -15,7 +15,7 @@ const ConfirmationModal = ({
   onConfirm,
   onCancel,
 }) => (
-  <Dialog onClose={onCancel}>
+  <Dialog onClose={() => !isBusy && onCancel()}>
     <Column gap={8} isCentered>
       <Mascot pose="sad" size={96} />
       <AppText role="heading" variant="heading" isCentered>

@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, useTheme } from './theme';
+import { useBackButton } from './useBackButton';
 
 /** A bottom sheet that is open while mounted. Render it in a Screen's `overlay`. */
 const Sheet = ({ onClose, children }) => {
@@ -13,15 +14,7 @@ const Sheet = ({ onClose, children }) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useBackButton(onClose, useIsFocused());
 
   const renderBackdrop = useCallback(
     (props) => (

@@ -85,6 +85,16 @@ test('a lesson without hearts resumes at its position after a restart and a refi
   expect(screen.getByText('Question 2')).toBeOnTheScreen();
 });
 
+test('opening another lesson without hearts keeps the waiting one', async () => {
+  const { readStoredState } = await renderOutOfHearts();
+  for (const name of [/^Wait/, 'Listening', 'Back', 'Learn', 'Unit 1, Topic 1, available'])
+    await press(name);
+
+  await press(/^Every type/);
+
+  expect((await readStoredState()).sessions.byKind.lesson.sourceId).toBe('u01-l1');
+});
+
 test('a rewarded ad grants one heart after 15 seconds', async () => {
   await renderOutOfHearts();
   await press(/^Watch ad/);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DAY_MS, EPOCH_TIMESTAMP, MINUTE_MS } from '../../utils/dhakaTime';
+import { buildContent } from '../fakes/content';
 import {
   advanceTime,
   answerCorrectly,
@@ -61,6 +62,22 @@ test('a mistake answered correctly on its three due dates is resolved and the dr
 
   expect((await readStoredState()).mistakes['u01-l1-1'].resolved).toBe(true);
   expect(screen.getByText('No mistakes to review')).toBeOnTheScreen();
+});
+
+test('a mistake from a dialogue lesson can reopen its dialogue', async () => {
+  const content = buildContent();
+  content.units[0].lessons[0].dialogue = [
+    { speaker: 'Joy', textEn: 'I am a student.', textBn: 'আমি ছাত্র।' },
+  ];
+  await renderFeature('Mistakes, 1 due', {
+    content,
+    slices: { mistakes: buildDueMistake('u01-l1-1') },
+  });
+  await press('Start');
+
+  await press('See the conversation again');
+
+  expect(screen.getByText('I am a student.')).toBeOnTheScreen();
 });
 
 test('a wrong answer in the Mistakes drill costs no heart', async () => {

@@ -1,9 +1,7 @@
-import { useSyncExternalStore } from 'react';
-import { Image, Linking, Modal, StyleSheet } from 'react-native';
+import { Image, Linking, StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../src/i18n/useLocale';
 import { FEATURES } from '../../src/navigation/features';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Column from '../../src/ui/Column';
@@ -15,6 +13,7 @@ import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
 import Tag from '../../src/ui/Tag';
 import { SCREEN_MARGIN } from '../../src/ui/theme';
+import { useBackButton } from '../../src/ui/useBackButton';
 import { useElapsedSeconds } from '../../src/ui/useElapsedSeconds';
 
 const REQUIRED_SECONDS = { interstitial: 5, rewarded: 15 };
@@ -34,7 +33,8 @@ const AdArtwork = ({ campaign: { imageUri, feature } }) => {
   );
 };
 
-const AdContent = ({ campaign, format, onClose, onNavigate }) => {
+// This is not a native Modal, because iOS cannot present one while another is being dismissed.
+const AdOverlay = ({ campaign, format, onClose, onNavigate }) => {
   const { t, getLocalisedField } = useLocale();
   const elapsedSeconds = useElapsedSeconds();
   const remainingSeconds = Math.max(0, REQUIRED_SECONDS[format] - elapsedSeconds);
@@ -46,6 +46,8 @@ const AdContent = ({ campaign, format, onClose, onNavigate }) => {
   const hasLink = campaign.linkUrl?.startsWith('https://');
 
   const handleClose = () => isClosable && onClose({ isCompleted, isClicked: false });
+
+  useBackButton(handleClose);
 
   const handleAction = () => {
     onClose({ isCompleted, isClicked: true });
@@ -97,12 +99,7 @@ const AdContent = ({ campaign, format, onClose, onNavigate }) => {
   );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={handleClose}
-    >
+    <View aria-modal style={StyleSheet.absoluteFill}>
       <Screen header={header} footer={footer}>
         <Column gap={12} isCentered style={styles.body}>
           <AdArtwork campaign={campaign} />
@@ -114,14 +111,8 @@ const AdContent = ({ campaign, format, onClose, onNavigate }) => {
           </AppText>
         </Column>
       </Screen>
-    </Modal>
+    </View>
   );
-};
-
-const AdModal = ({ onNavigate }) => {
-  const { visibleAd } = useRuntime();
-  const ad = useSyncExternalStore(visibleAd.subscribe, visibleAd.getValue);
-  return ad && <AdContent {...ad} onNavigate={onNavigate} />;
 };
 
 const styles = StyleSheet.create({
@@ -132,4 +123,4 @@ const styles = StyleSheet.create({
   image: { width: '100%', aspectRatio: 1, borderRadius: 18 },
 });
 
-export default AdModal;
+export default AdOverlay;
