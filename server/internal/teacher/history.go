@@ -26,11 +26,15 @@ type chatExchange struct {
 	CreatedAt  time.Time
 }
 
-// GetHistory returns the user's latest messages, oldest first.
+// GetHistory returns the user's latest messages and every saved reply with its question, oldest first.
 func (service *Service) GetHistory(ctx context.Context, userID uuid.UUID) (api.ChatHistory, error) {
 	db := service.DB.WithContext(ctx)
 	var exchanges []chatExchange
-	if err := db.Order("reply_id DESC").Limit(historyExchangeCount).Find(&exchanges, "user_id = ?", userID).Error; err != nil {
+	latestIDs := db.Model(&chatExchange{}).Select("reply_id").Where("user_id = ?", userID).Order("reply_id DESC").Limit(historyExchangeCount)
+	savedIDs := db.Table("bookmarks").Select("target_id").Where("user_id = ? AND target_type = 'teacher_reply' AND NOT is_deleted", userID)
+	err := db.Where("user_id = ? AND (reply_id IN (?) OR reply_id::text IN (?))", userID, latestIDs, savedIDs).
+		Order("reply_id DESC").Find(&exchanges).Error
+	if err != nil {
 		return api.ChatHistory{}, fmt.Errorf("read chat of user_id=%s: %w", userID, err)
 	}
 	history := api.ChatHistory{Messages: []api.ChatMessage{}}
