@@ -11,16 +11,15 @@ import Tag from '../../src/ui/Tag';
 import TappableWords from '../../src/ui/TappableWords';
 
 const LONG_HEADWORD_LENGTH = 11;
-// A list of inflected forms is recognised by its length.
-const FORM_LABELS_BY_COUNT = {
-  2: ['Comparative', 'Superlative'],
-  4: ['He / she / it', 'Past', 'Past participle', '-ing form'],
-};
-
-const getFormLabels = ({ pos, inflectedForms }) => {
-  if (pos === 'noun') return inflectedForms.map(() => 'Plural');
-  const isLabelled = ['verb', 'phrasal verb', 'idiom', 'adjective', 'adverb'].includes(pos);
-  return (isLabelled && FORM_LABELS_BY_COUNT[inflectedForms.length]) || [];
+const VERB_FORM_LABELS = ['He / she / it', 'Past', 'Past participle', '-ing form'];
+const DEGREE_LABELS = ['Comparative', 'Superlative'];
+// A form beyond its list, such as "were" for "be", has no label.
+const FORM_LABELS_BY_POS = {
+  noun: ['Plural', 'Plural'],
+  verb: VERB_FORM_LABELS,
+  'phrasal verb': VERB_FORM_LABELS,
+  adjective: DEGREE_LABELS,
+  adverb: DEGREE_LABELS,
 };
 
 const WordDetails = ({ word }) => {
@@ -37,7 +36,7 @@ const WordDetails = ({ word }) => {
     audioUrl,
   } = word;
   const boldWords = [headword, ...inflectedForms].join(' ').toLowerCase().split(' ');
-  const formLabels = getFormLabels(word);
+  const formLabels = FORM_LABELS_BY_POS[pos] ?? [];
 
   return (
     <>
