@@ -117,8 +117,12 @@ func (l *load) retryUntilAcknowledged(ctx context.Context, user *learner, send f
 // waitForUploads returns after each learner has begun and completed another upload.
 func (l *load) waitForUploads() {
 	l.t.Helper()
+	expectedCounts := make([]int64, len(l.learners))
 	for index, user := range l.learners {
-		expectedCount := user.uploadCount.Load() + 2
+		expectedCounts[index] = user.uploadCount.Load() + 2
+	}
+	for index, user := range l.learners {
+		expectedCount := expectedCounts[index]
 		waitUntil(l.t, fmt.Sprintf("learner %d uploads", index), func() error {
 			if uploadCount := user.uploadCount.Load(); uploadCount < expectedCount {
 				return fmt.Errorf("upload count is %d, expected %d", uploadCount, expectedCount)
