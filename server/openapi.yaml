@@ -551,7 +551,7 @@ paths:
       operationId: getReadiness
       security: []
       responses:
-        '204': { description: PostgreSQL and Redis are reachable. }
+        '204': { description: PostgreSQL is reachable. }
         default: { $ref: '#/components/responses/Failure' }
   /privacy:
     get:

@@ -10,6 +10,7 @@ import (
 	"os"
 	"os/signal"
 	"slices"
+	"strconv"
 	"syscall"
 
 	"moyna/server/internal/app"
@@ -51,13 +52,13 @@ func runCommand(ctx context.Context, arguments []string) error {
 	case "revoke-editor":
 		err = application.Accounts.RevokeEditorRole(ctx, arguments[1])
 	default:
-		err = serveRequests(ctx, application, config.Port)
+		err = serveRequests(ctx, application, net.JoinHostPort(config.Host, strconv.Itoa(config.Port)))
 	}
 	return errors.Join(err, application.Close())
 }
 
-func serveRequests(ctx context.Context, application *app.App, port int) error {
-	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", port))
+func serveRequests(ctx context.Context, application *app.App, address string) error {
+	listener, err := net.Listen("tcp", address)
 	if err != nil {
 		return fmt.Errorf("PORT: %w", err)
 	}

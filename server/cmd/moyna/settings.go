@@ -21,6 +21,7 @@ import (
 const storeTimeout = 10 * time.Second
 
 type settings struct {
+	Host     string     `env:"BIND_ADDRESS"`
 	Port     int        `env:"PORT" envDefault:"8080"`
 	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	App      app.Config

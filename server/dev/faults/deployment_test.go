@@ -69,7 +69,7 @@ func (d *deployment) startReplica() *replica {
 	server := &replica{baseURL: "http://" + address.String()}
 	server.process = startProcess(d.t, syscall.SIGKILL, func() *exec.Cmd {
 		command := d.buildCommand("serve")
-		command.Env = append(command.Env, fmt.Sprint("PORT=", address.Port))
+		command.Env = append(command.Env, "BIND_ADDRESS="+address.IP.String(), fmt.Sprint("PORT=", address.Port))
 		return command
 	}, server.checkReadiness)
 	return server

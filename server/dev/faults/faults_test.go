@@ -28,6 +28,7 @@ func TestReplicasServeWithoutRedisAndRecoverFromItsOldSnapshot(t *testing.T) {
 
 	l.waitForUploads()
 	l.stop()
+	assert.NoError(t, l.replicas[0].checkReadiness())
 	l.verifyRanks(l.replicas[0])
 	l.redis.start()
 	l.verifyState()

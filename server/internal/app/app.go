@@ -11,7 +11,6 @@ import (
 	"moyna/server/internal/account"
 	"moyna/server/internal/ads"
 	"moyna/server/internal/api"
-	"moyna/server/internal/apperror"
 	"moyna/server/internal/calendar"
 	"moyna/server/internal/content"
 	"moyna/server/internal/dailyword"
@@ -107,12 +106,7 @@ func (app *App) buildServices(adapters Adapters) httpserver.Services {
 	}
 }
 
+// checkReadiness ignores Redis. Requests succeed without it, so its failure must not remove every replica from service.
 func (app *App) checkReadiness(ctx context.Context) error {
-	if err := app.DB.WithContext(ctx).Exec("SELECT").Error; err != nil {
-		return apperror.New(apperror.Unavailable, "PostgreSQL is unreachable").WithCause(err)
-	}
-	if err := app.Redis.Ping(ctx).Err(); err != nil {
-		return apperror.New(apperror.Unavailable, "Redis is unreachable").WithCause(err)
-	}
-	return nil
+	return app.DB.WithContext(ctx).Exec("SELECT").Error
 }

@@ -3,11 +3,14 @@ package catalog
 import (
 	"bytes"
 	"encoding/json"
+	"errors"
 	"fmt"
+	"io"
 	"io/fs"
 	"path"
 	"strconv"
 	"strings"
+	"unicode/utf8"
 )
 
 // DictionaryColumns is the header row of a dictionary file.
@@ -70,6 +73,9 @@ func loadFiles[Item interface{ Validate() []Problem }](
 	for _, file := range files {
 		var fileItems []Sourced[Item]
 		data, err := fs.ReadFile(directory, file)
+		if err == nil && !utf8.Valid(data) {
+			err = errors.New("file is not UTF-8")
+		}
 		if err == nil {
 			fileItems, err = parse(file, data)
 		}
@@ -90,7 +96,13 @@ func loadFiles[Item interface{ Validate() []Problem }](
 func decodeJSON(data []byte, target any) error {
 	decoder := json.NewDecoder(bytes.NewReader(data))
 	decoder.DisallowUnknownFields()
-	return decoder.Decode(target)
+	if err := decoder.Decode(target); err != nil {
+		return err
+	}
+	if _, err := decoder.Token(); !errors.Is(err, io.EOF) {
+		return fmt.Errorf("text follows the JSON value near byte %d", decoder.InputOffset())
+	}
+	return nil
 }
 
 func parseObject[Item any](file string, data []byte) ([]Sourced[Item], error) {

@@ -70,3 +70,18 @@ func buildSentenceFrame(word Word, sentence string) (string, bool) {
 	}
 	return "", false
 }
+
+// ListRepetitionTokens returns a lower-case ASCII token for each example. Any word that repeats the
+// example or its sentence frame contains that token, which is empty if there is none.
+func (word Word) ListRepetitionTokens() []string {
+	tokens := make([]string, len(word.Examples))
+	for index, example := range word.Examples {
+		frame, _ := buildSentenceFrame(word, example.TextEn)
+		for token := range strings.FieldsSeq(frame) {
+			if len(token) > len(tokens[index]) && slugPattern.MatchString(token) {
+				tokens[index] = token
+			}
+		}
+	}
+	return tokens
+}

@@ -2,12 +2,16 @@ package content
 
 import (
 	"fmt"
+	"slices"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"moyna/server/internal/database"
 )
+
+// lookupBatchSize keeps a query under PostgreSQL's limit of 65,535 parameters.
+const lookupBatchSize = 10_000
 
 // Lock serializes changes to the content until the transaction ends.
 func Lock(tx *gorm.DB) error {
@@ -23,17 +27,10 @@ func (service *Service) WriteItems(tx *gorm.DB, items []Item) error {
 	if err := Lock(tx); err != nil {
 		return err
 	}
-	storedItems, err := loadItemHeaders(tx)
+	chunkKinds, err := findAffectedChunks(tx, items)
 	if err != nil {
 		return err
 	}
-	chunkKinds := map[string]Kind{}
-	for _, item := range items {
-		chunkKinds[item.ChunkID] = item.Kind
-		chunkKinds[storedItems[item.getKey()].ChunkID] = item.Kind
-	}
-	delete(chunkKinds, "")
-
 	err = tx.Clauses(clause.OnConflict{
 		Columns: []clause.Column{{Name: "kind"}, {Name: "id"}},
 		DoUpdates: clause.AssignmentColumns(
@@ -46,6 +43,27 @@ func (service *Service) WriteItems(tx *gorm.DB, items []Item) error {
 		return err
 	}
 	return tx.Exec("UPDATE content_version SET version = version + 1").Error
+}
+
+// findAffectedChunks returns the kind of each chunk that items enter or leave, by chunk id.
+func findAffectedChunks(tx *gorm.DB, items []Item) (map[string]Kind, error) {
+	chunkKinds := map[string]Kind{}
+	for batch := range slices.Chunk(items, lookupBatchSize) {
+		ids := make([]string, len(batch))
+		for index, item := range batch {
+			ids[index] = item.ID
+		}
+		storedItems, err := loadItemHeaders(tx.Where("id IN ?", ids))
+		if err != nil {
+			return nil, err
+		}
+		for _, item := range batch {
+			chunkKinds[item.ChunkID] = item.Kind
+			chunkKinds[storedItems[item.getKey()].ChunkID] = item.Kind
+		}
+	}
+	delete(chunkKinds, "")
+	return chunkKinds, nil
 }
 
 func (service *Service) rebuildChunks(tx *gorm.DB, chunkKinds map[string]Kind) error {
@@ -77,7 +95,7 @@ func (item Item) getKey() itemKey {
 	return itemKey{item.Kind, item.ID}
 }
 
-// loadItemHeaders returns every stored item without its body.
+// loadItemHeaders returns the items that tx selects, without their bodies.
 func loadItemHeaders(tx *gorm.DB) (map[itemKey]Item, error) {
 	var items []Item
 	if err := tx.Omit("body").Find(&items).Error; err != nil {

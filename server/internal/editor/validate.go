@@ -39,7 +39,7 @@ func findProblems(db *gorm.DB, kind content.Kind, candidates []candidate) (map[s
 		}
 	}
 	var published []content.Item
-	if err := db.Find(&published, "kind IN ? AND is_published", comparedKinds[kind]).Error; err != nil {
+	if err := selectComparedItems(db, kind, candidates).Find(&published).Error; err != nil {
 		return nil, fmt.Errorf("read items to compare with kind=%s: %w", kind, err)
 	}
 	var others, edited catalog.Catalog
@@ -64,6 +64,19 @@ func findProblems(db *gorm.DB, kind content.Kind, candidates []candidate) (map[s
 		}
 	}
 	return problemsByID, nil
+}
+
+// selectComparedItems compares a single word only with the entries that can repeat its examples.
+func selectComparedItems(db *gorm.DB, kind content.Kind, candidates []candidate) *gorm.DB {
+	query := db.Where("kind IN ? AND is_published", comparedKinds[kind])
+	if len(candidates) != 1 {
+		return query
+	}
+	if word, isWord := candidates[0].value.(catalog.Word); isWord {
+		// The C collation lower-cases only ASCII, which is faster.
+		return query.Where(`lower(body::text COLLATE "C") ~ ?`, strings.Join(word.ListRepetitionTokens(), "|"))
+	}
+	return query
 }
 
 func buildLabel(kind content.Kind, id string) string {
