@@ -476,7 +476,7 @@ paths:
     get:
       operationId: listLearners
       tags: [editor]
-      summary: The learners who have a display name, in this week's league order.
+      summary: Named learners in league order. Without q, only this week's top 500.
       parameters:
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/Offset'

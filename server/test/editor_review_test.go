@@ -120,6 +120,19 @@ func TestAnswerThatWouldLeaveNoWrongOptionIsRefused(t *testing.T) {
 	startEditor(t).acceptAnswer("unit-1-lesson-1-1", "rice").assertError(400, "invalid_request")
 }
 
+func TestLearnerListWithoutASearchHasOnlyRankedLearners(t *testing.T) {
+	server := startServer(t)
+	editor, rankedLearners := server.signInAsEditor(), server.addLearners(5, 20)
+	for index, learner := range append(rankedLearners, server.signIn(rinaEmail)) {
+		learner.send("PATCH", "/account", object{"displayName": []string{"Second", "First", "Unranked"}[index]}).requireStatus(200)
+	}
+
+	learners := fetch[api.LearnerPage](editor, "/editor/learners?"+firstPage).Items
+
+	require.Len(t, learners, 2)
+	assert.Equal(t, "First", learners[0].DisplayName)
+}
+
 func TestEditorResetsADisplayName(t *testing.T) {
 	server := startServer(t)
 	editor, rina := server.signInAsEditor(), server.signIn(rinaEmail)

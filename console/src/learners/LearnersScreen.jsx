@@ -23,12 +23,15 @@ const LearnersScreen = () => {
   return (
     <Page
       title="Learner names"
-      description="The names that other learners see, in this week’s league order."
+      description="This week’s top 500, in league order. Search to find any other learner."
     >
       <PagedList
         resource="learners"
         searchLabel="Search"
-        empty={{ title: 'No names yet', hint: 'A name appears here when a learner chooses one.' }}
+        empty={{
+          title: 'No names yet',
+          hint: 'A name appears here when its learner earns XP this week.',
+        }}
       >
         <DataTable resource="learners" bulkActionButtons={false} rowClick={false}>
           <DataTable.Col

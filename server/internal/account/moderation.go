@@ -12,13 +12,21 @@ import (
 	"moyna/server/internal/database"
 )
 
-// ListLearners returns the users who have a display name, in this week's league order.
+// listedLeaderCount bounds the list without a search, which would otherwise sort every learner.
+const listedLeaderCount = 500
+
+// ListLearners returns named users in league order: this week's leaders, or everyone who matches params.Q.
 func (service *Service) ListLearners(ctx context.Context, params api.ListLearnersParams) (api.LearnerPage, error) {
-	query := service.DB.WithContext(ctx).Table("users").
-		Select("id, display_name, created_at, score IS NOT NULL AS is_in_league").
-		Joins("LEFT JOIN weekly_scores ON user_id = id AND week_id = ?", calendar.GetWeek(service.Clock()).ID).
-		Where("display_name <> '' AND strpos(lower(display_name), lower(?)) > 0", norm.NFC.String(params.Q)).
-		Order("score DESC NULLS LAST, id")
+	db := service.DB.WithContext(ctx)
+	scores := db.Table("weekly_scores").Where("week_id = ?", calendar.GetWeek(service.Clock()).ID)
+	query := db.Table("users").Select("id, display_name, created_at, score IS NOT NULL AS is_in_league").
+		Where("display_name <> ''").Order("score DESC NULLS LAST, id")
+	if params.Q == "" {
+		query = query.Joins("JOIN (?) AS scores ON user_id = id", scores.Order("score DESC").Limit(listedLeaderCount))
+	} else {
+		query = query.Joins("LEFT JOIN (?) AS scores ON user_id = id", scores).
+			Where("strpos(lower(display_name), lower(?)) > 0", norm.NFC.String(params.Q))
+	}
 	learners, totalCount, err := database.ReadPage[api.Learner](query, params.Offset, params.Limit)
 	return api.LearnerPage{Items: learners, TotalCount: totalCount}, err
 }
