@@ -11,7 +11,7 @@ import { installFakeWebSocket } from './fakes/fakeWebSocket';
 import { API_URL, connectFixtureBackend } from './fakes/fixtureBackend';
 
 /** 12:00 on Wednesday 2027-01-13 in Dhaka. */
-export const START_TIME = new Date('2027-01-13T06:00:00Z');
+const START_TIME = new Date('2027-01-13T06:00:00Z');
 const TRANSITION_MS = 700;
 
 const appStateListeners = new Set();

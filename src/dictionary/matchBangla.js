@@ -6,7 +6,7 @@ import { findValues, findValuesByPrefix, selectSmallest } from './sortedTable';
 
 const MAX_MISSPELLING_COST = 0.7;
 
-export const isWholeMeaning = (value) => getTier(value) !== MEANING_TIERS.partOfMeaning;
+const isWholeMeaning = (value) => getTier(value) !== MEANING_TIERS.partOfMeaning;
 
 /** Returns the values of the entries that mean `text`, then of those whose meaning contains it. */
 export const findMeaningValues = ({ meanings }, text, limit) => {

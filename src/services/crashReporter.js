@@ -2,7 +2,7 @@ import { getApps } from '@react-native-firebase/app';
 import { getCrashlytics, log, recordError } from '@react-native-firebase/crashlytics';
 
 /** An error's message can quote a learner's text or a token, so a report has only its type and stack frames. */
-export const redactError = (error) => {
+const redactError = (error) => {
   const redactedError = new Error(error?.name ?? 'Error');
   const frames = String(error?.stack)
     .replace(error?.message, '')

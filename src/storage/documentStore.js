@@ -3,7 +3,7 @@ const MAX_ROW_LENGTH = 80_000;
 const KEY_PREFIX = 'moyna:state:';
 const HEAD_KEY = `${KEY_PREFIX}head`;
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 const splitIntoRows = (text) => {
   const rows = [];

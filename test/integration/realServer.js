@@ -19,7 +19,7 @@ const findFreePort = async () => {
 };
 
 /** Resolves to the first truthy result of `readValue`, which may reject in the meantime. */
-export const waitUntil = async (description, readValue) => {
+const waitUntil = async (description, readValue) => {
   for (let pollCount = 0; pollCount < POLL_LIMIT; pollCount += 1) {
     const value = await Promise.resolve()
       .then(readValue)
