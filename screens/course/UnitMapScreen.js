@@ -38,6 +38,15 @@ const buildRows = (units, results) =>
     ];
   });
 
+const findInitialRowIndex = (rows, currentUnitId) => {
+  const index = Math.max(
+    0,
+    rows.findIndex(({ unit }) => unit?.id === currentUnitId) - ROWS_ABOVE_CURRENT_UNIT,
+  );
+  // Starting at a section's first unit would leave it under the section's sticky banner.
+  return rows[index - 1]?.type === 'section' ? index - 1 : index;
+};
+
 const UnitMapScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const showToast = useToast();
@@ -67,10 +76,7 @@ const UnitMapScreen = ({ navigation }) => {
       getItemType={({ type }) => type}
       ItemSeparatorComponent={null}
       stickyHeaderIndices={[...rows.keys()].filter((index) => rows[index].type === 'section')}
-      initialScrollIndex={Math.max(
-        0,
-        rows.findIndex(({ unit }) => unit?.id === currentUnitId) - ROWS_ABOVE_CURRENT_UNIT,
-      )}
+      initialScrollIndex={findInitialRowIndex(rows, currentUnitId)}
     />
   );
 
