@@ -35,6 +35,6 @@ func FuzzLoadAcceptsOnlyWellFormedFiles(f *testing.F) {
 			return
 		}
 		require.True(t, utf8.Valid(data), "%s is not UTF-8", name)
-		require.True(t, path.Ext(name) != ".json" || json.Valid(data), "%s is not JSON", name)
+		require.True(t, path.Ext(name) != ".json" || json.Valid(bytes.TrimPrefix(data, []byte("\uFEFF"))), "%s is not JSON", name)
 	})
 }

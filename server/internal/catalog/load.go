@@ -13,6 +13,9 @@ import (
 	"unicode/utf8"
 )
 
+// byteOrderMark starts the UTF-8 files that Excel and Notepad save.
+const byteOrderMark = "\uFEFF"
+
 // DictionaryColumns is the header row of a dictionary file.
 var DictionaryColumns = []string{
 	"headword", "pos", "cefr", "ipa", "meaning_bn", "example_1_en", "example_1_bn",
@@ -77,7 +80,7 @@ func loadFiles[Item interface{ Validate() []Problem }](
 			err = errors.New("file is not UTF-8")
 		}
 		if err == nil {
-			fileItems, err = parse(file, data)
+			fileItems, err = parse(file, bytes.TrimPrefix(data, []byte(byteOrderMark)))
 		}
 		if err != nil {
 			*problems = append(*problems, Problem{File: file, Message: err.Error()})
