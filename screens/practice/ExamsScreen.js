@@ -14,6 +14,7 @@ import { calculateScore } from '../../src/exercises/session';
 import { useLocale } from '../../src/i18n/useLocale';
 import { useStartSession } from '../../src/navigation/useStartSession';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { selectIsOnline } from '../../src/store/environmentSlice';
 import Header from '../../src/ui/Header';
 import ListRow from '../../src/ui/ListRow';
 import Notice from '../../src/ui/Notice';
@@ -30,8 +31,13 @@ const EXAM_TILES = {
   job: { icon: 'briefcase', color: 'twisters' },
 };
 
-const loadExamPlan = async (content, examName) => {
-  const topicIds = pickExamTopicIds(examName, await content.readChunk(GRAMMAR_INDEX_CHUNK_ID));
+const loadExamPlan = async ({ content, store }, examName) => {
+  const summaries = await content.readChunk(GRAMMAR_INDEX_CHUNK_ID);
+  const cachedSummaries = summaries.filter(({ id }) => content.isCached(buildGrammarChunkId(id)));
+  const cachedTopicIds = pickExamTopicIds(examName, cachedSummaries);
+  // Offline, the test is drawn from the topics that are on the phone.
+  const isDrawnFromCache = !selectIsOnline(store.getState()) && cachedTopicIds.length > 0;
+  const topicIds = isDrawnFromCache ? cachedTopicIds : pickExamTopicIds(examName, summaries);
   const topics = await Promise.all(
     topicIds.map((id) => content.readChunk(buildGrammarChunkId(id))),
   );
@@ -40,7 +46,7 @@ const loadExamPlan = async (content, examName) => {
 
 const ExamsScreen = ({ navigation }) => {
   const { t, formatDate, describeError } = useLocale();
-  const { content } = useRuntime();
+  const runtime = useRuntime();
   const startSession = useStartSession();
   const showToast = useToast();
   const examResults = useSelector((state) => state.practice.examResults);
@@ -50,7 +56,7 @@ const ExamsScreen = ({ navigation }) => {
     isPending,
     variables: loadingExamName,
   } = useMutation({
-    mutationFn: (examName) => loadExamPlan(content, examName),
+    mutationFn: (examName) => loadExamPlan(runtime, examName),
     onSuccess: (plan) =>
       plan.exercises.length > 0 ? startSession(plan) : showToast(t('content.emptyTitle')),
   });

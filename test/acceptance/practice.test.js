@@ -210,6 +210,16 @@ test('a mock test resumes after the app is killed, with its used time deducted',
   expect(screen.getByRole('timer')).toHaveTextContent(/19:5\d/);
 });
 
+test('offline, a mock test is drawn from the downloaded topics', async () => {
+  const { setOnline } = await renderFeature('Grammar');
+  for (const name of [/^Connectors/, 'Back', 'Back', 'Exam practice']) await press(name);
+  await setOnline(false);
+
+  await press(/^SSC mock test/);
+
+  expect(screen.getByText('Question 1')).toBeOnTheScreen();
+});
+
 test('a mock test ends when its time is up', async () => {
   await startExam();
 
