@@ -50,7 +50,9 @@ const ExerciseStep = ({ session, isListeningOff, onListeningOff, onSubmit, onCon
     else if (recordedAnswer) playEffect(recordedAnswer.isCorrect ? 'correct' : 'wrong');
   };
 
-  const footer = (
+  // Pairs submit themselves, and need Check only if the last one was matched without a heart.
+  const hasFooter = Input !== PairInput || response !== '';
+  const footer = hasFooter && (
     <>
       {isFeedbackDeferred && (
         <TextButton

@@ -120,6 +120,12 @@ test('adding and removing a tile ten times leaves the same tiles', async () => {
   expect(countTiles()).toBe(6);
 });
 
+test('a match exercise has no Check button', async () => {
+  await renderExercise(EXERCISES.match);
+
+  expect(screen.queryByText('Check')).toBeNull();
+});
+
 test('two wrong pairings in a match exercise cost one heart in total', async () => {
   await renderExercise(EXERCISES.match);
 
