@@ -17,7 +17,7 @@ const TwistersScreen = ({ navigation }) => {
 
   const renderItem = ({ item: twister }) => (
     <ListRow
-      title={twister.lines[0]}
+      title={twister.lines[0].replace(/[,.;:]$/, '')}
       subtitle={t('twisters.lineCount', { count: twister.lines.length })}
       trailing={<Tag label={twister.sound} />}
       onPress={() => navigation.navigate('TwisterPractice', { twister })}

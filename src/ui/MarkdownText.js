@@ -33,6 +33,12 @@ const findVerdict = (node) => node && VERDICTS[getPlainText(node).charAt(0)];
 
 const renderChildren = (node, children) => <Text key={node.key}>{children}</Text>;
 
+const renderBold = (node, children) => (
+  <Text key={node.key} style={styles.bold}>
+    {children}
+  </Text>
+);
+
 const renderBlocks = (node, children) => (
   <Column key={node.key} gap={8}>
     {children}
@@ -93,12 +99,9 @@ const buildRules = (colors) => ({
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, renderContainer])),
   textgroup: renderTextGroup,
   text: (node) => <TappableWords key={node.key} text={node.content.replace(/^[✗✓] /, '')} />,
-  strong: (node, children) => (
-    <Text key={node.key} style={styles.bold}>
-      {children}
-    </Text>
-  ),
-  em: renderChildren,
+  strong: renderBold,
+  // The bundled font has no italic.
+  em: renderBold,
   s: renderChildren,
   code_inline: (node) => node.content,
   softbreak: renderLineBreak,
