@@ -1,7 +1,7 @@
 // Reads one query per line from standard input and prints the top ten headwords of each as JSON.
 import { createInterface } from 'node:readline';
 
-import { buildIndexParts, openIndex } from '../src/dictionary/index.js';
+import { buildIndexParts, openIndex } from '../src/dictionary/search/index.js';
 import { readDictionary } from './content/readDictionary.mjs';
 
 const HEADWORD_COUNT = 10;

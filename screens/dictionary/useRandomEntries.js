@@ -2,7 +2,7 @@ import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'react-redux';
 
-import { sampleEntries } from '../../src/dictionary';
+import { sampleEntries } from '../../src/dictionary/search';
 import { recordVisit } from '../../src/store/dictionarySlice';
 
 const RANDOM_ENTRY_COUNT = 20;

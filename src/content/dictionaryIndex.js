@@ -1,4 +1,4 @@
-import { buildIndexParts, INDEX_FORMAT_VERSION, openIndex } from '../dictionary';
+import { buildIndexParts, INDEX_FORMAT_VERSION, openIndex } from '../dictionary/search';
 import { isWordChunkId } from './chunkIds';
 
 const KEY_PREFIX = 'moyna:index:';

@@ -1,5 +1,5 @@
 import { shuffleArray } from '../../utils/arrays';
-import { sampleEntries } from '../dictionary';
+import { sampleEntries } from '../dictionary/search';
 import { PRACTICE_SIZE } from './practicePlans';
 
 const DISTRACTOR_COUNT = 3;

@@ -1,5 +1,5 @@
 import { buildContent } from '../../test/fakes/content';
-import { buildIndexParts, openIndex } from '../dictionary';
+import { buildIndexParts, openIndex } from '../dictionary/search';
 import { buildWordQuizPlan } from './wordQuiz';
 
 const openWords = async (words) =>

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 import { createSubstitutionCosts, measureEditDistance } from './editDistance';
-import { applyReplacements } from './normaliseText';
+import { applyReplacements } from './normalizeText';
 import { findValues, getValuesAt } from './sortedTable';
 
 const MIN_QUERY_LENGTH = 3;

@@ -65,7 +65,7 @@ const matchRomanised = (tables, candidates, limit) =>
       })),
     );
 
-/** Returns the matches of a normalised Latin `query`, best first, possibly with repeats. */
+/** Returns the matches of a normalized Latin `query`, best first, possibly with repeats. */
 export const matchLatin = (tables, query, limit) => {
   const exactMatches = matchSpelling(tables, query);
   const directMatches = exactMatches.concat(

@@ -1,4 +1,4 @@
-import { applyReplacements } from './normaliseText';
+import { applyReplacements } from './normalizeText';
 
 // Romanisations use one Latin letter a sound, with h for aspiration. "O" is the inherent vowel,
 // which people type as o, as a, or not at all.
@@ -64,7 +64,7 @@ const listSounds = (letters, index) => {
   return hasInherentVowel ? sounds.map((sound) => `${sound}O`) : sounds;
 };
 
-/** Returns the ways to write normalised Bangla `text` in Latin letters, the usual one first. */
+/** Returns the ways to write normalized Bangla `text` in Latin letters, the usual one first. */
 export const listRomanisations = (text) => {
   const letters = text.match(LETTER_PATTERN) ?? [];
   let variants = [''];

@@ -1,5 +1,5 @@
 import { buildIndexParts, openIndex, sampleEntries } from './index';
-import { createWords } from '../../test/dictionaryWords';
+import { createWords } from '../../../test/dictionaryWords';
 
 let index;
 

@@ -1,7 +1,7 @@
 import { parseTables } from './indexParts';
 import { matchBangla } from './matchBangla';
 import { matchLatin, matchSpelling } from './matchLatin';
-import { hasBanglaScript, normaliseBangla, normaliseEnglish } from './normaliseText';
+import { hasBanglaScript, normalizeBangla, normalizeEnglish } from './normalizeText';
 import { findLowerBound } from './sortedTable';
 
 const DEFAULT_LIMIT = 30;
@@ -10,7 +10,7 @@ const MAX_QUERY_LENGTH = 80;
 const listMatches = (tables, query, limit) => {
   if (query.length > MAX_QUERY_LENGTH) return [];
   const isBangla = hasBanglaScript(query);
-  const key = isBangla ? normaliseBangla(query) : normaliseEnglish(query);
+  const key = isBangla ? normalizeBangla(query) : normalizeEnglish(query);
   if (key === '') return [];
   return isBangla ? matchBangla(tables, key, limit) : matchLatin(tables, key, limit);
 };
@@ -44,7 +44,7 @@ export const openIndex = (parts) => {
   };
 
   const findByHeadword = (text) => {
-    const key = normaliseEnglish(text);
+    const key = normalizeEnglish(text);
     const findEntries = (spelling) =>
       removeRepeats(matchSpelling(tables, spelling)).map(({ position }) => getEntry(position));
     const entries = findEntries(key);

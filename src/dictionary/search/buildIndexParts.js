@@ -1,6 +1,6 @@
 import { buildLetterSignature, buildSoundKey } from './englishSpelling';
 import { serialiseTable } from './indexParts';
-import { normaliseBangla, normaliseEnglish } from './normaliseText';
+import { normalizeBangla, normalizeEnglish } from './normalizeText';
 import { encodeValue, getTier, MEANING_TIERS, SPELLING_TIERS } from './rankedValue';
 import { buildPhoneticKey, listRomanisations } from './romanisation';
 import { encodeRomanisation } from './romanisedSearch';
@@ -34,7 +34,7 @@ const buildEntryTable = (words) => ({
 
 const addSpellings = (valuesByKey, word, position) => {
   const addSpelling = (text, tier) =>
-    addValue(valuesByKey, normaliseEnglish(text), encodeValue(tier, position));
+    addValue(valuesByKey, normalizeEnglish(text), encodeValue(tier, position));
   addSpelling(word.headword, SPELLING_TIERS.headword);
   if (word.americanSpelling) addSpelling(word.americanSpelling, SPELLING_TIERS.americanSpelling);
   word.inflectedForms.forEach((form) => addSpelling(form, SPELLING_TIERS.inflectedForm));
@@ -58,7 +58,7 @@ const addMeanings = (valuesByKey, word, position) => {
   const meanings = word.meaningBn.replace(/\(.*?\)/g, ' ').split(/[,;/]/);
   const notes = word.meaningBn.match(/\(.*?\)/g) ?? [];
   meanings.concat(notes).forEach((meaning, meaningIndex) => {
-    const tokens = normaliseBangla(meaning).split(' ').filter(Boolean);
+    const tokens = normalizeBangla(meaning).split(' ').filter(Boolean);
     const wholeTier = meaningIndex === 0 ? MEANING_TIERS.firstMeaning : MEANING_TIERS.otherMeaning;
     tokens.forEach((_, tokenIndex) => {
       const isWhole = tokenIndex === 0 && meaningIndex < meanings.length;

@@ -1,6 +1,6 @@
-import { normaliseBangla } from './normaliseText';
+import { normalizeBangla } from './normalizeText';
 
-const splitWords = (text) => normaliseBangla(text).split(' ');
+const splitWords = (text) => normalizeBangla(text).split(' ');
 
 const EMPHATIC_ENDINGS = splitWords('ই ও');
 const CASE_ENDINGS = splitWords('র ের য়ের এর কে েরকে রে ে য় য়ে তে েতে');
@@ -33,7 +33,7 @@ const listVerbalNouns = (word) =>
     .flatMap((root) => VERBAL_NOUN_ENDINGS.map((ending) => (root + ending).replace('াা', 'া')));
 
 /**
- * Returns the dictionary forms that normalised `text` may inflect, the likeliest first. The list
+ * Returns the dictionary forms that normalized `text` may inflect, the likeliest first. The list
  * overgenerates, so the caller keeps only the forms that are in the index.
  */
 export const listBanglaStems = (text) => {

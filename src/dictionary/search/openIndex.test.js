@@ -1,5 +1,5 @@
 import { buildIndexParts, openIndex } from './index';
-import { createWords } from '../../test/dictionaryWords';
+import { createWords } from '../../../test/dictionaryWords';
 
 let index;
 

@@ -33,8 +33,8 @@ export const applyReplacements = (text, replacements) =>
 export const hasBanglaScript = (text) => /[\u0980-\u09FF]/.test(text);
 
 /** Returns the search key of Bangla text: its words in one encoding, separated by one space. */
-export const normaliseBangla = (text) => applyReplacements(text, BANGLA_REPLACEMENTS).trim();
+export const normalizeBangla = (text) => applyReplacements(text, BANGLA_REPLACEMENTS).trim();
 
 /** Returns the search key of Latin text: lower-case letters and digits, without accents. */
-export const normaliseEnglish = (text) =>
+export const normalizeEnglish = (text) =>
   applyReplacements(text.toLowerCase(), ENGLISH_REPLACEMENTS).trim();

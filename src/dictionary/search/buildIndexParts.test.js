@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 
 import { buildIndexParts, INDEX_FORMAT_VERSION, openIndex } from './index';
-import { createWords } from '../../test/dictionaryWords';
+import { createWords } from '../../../test/dictionaryWords';
 
 const createManyWords = (count) =>
   Array.from({ length: count }, (_, number) => ({

@@ -41,7 +41,7 @@ const matchMisspelling = (tables, query, limit) =>
       }),
     );
 
-/** Returns the matches of a normalised Bangla `query`, best first, possibly with repeats. */
+/** Returns the matches of a normalized Bangla `query`, best first, possibly with repeats. */
 export const matchBangla = (tables, query, limit) => {
   const exactValues = selectSmallest(findValues(tables.meanings, query), limit).filter(
     isWholeMeaning,
