@@ -241,6 +241,20 @@ paths:
           description: The teacher's reply.
           content: { application/json: { schema: { $ref: '#/components/schemas/ChatResponse' } } }
         default: { $ref: '#/components/responses/Failure' }
+  /writing/check:
+    post:
+      operationId: checkWriting
+      summary: >-
+        Finds errors in English text. A user has 200 checks per Dhaka day. Repeating the latest
+        text consumes none.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/WritingCheckRequest' } } }
+      responses:
+        '200':
+          description: The findings, in text order. An empty list does not mean that the text is correct.
+          content: { application/json: { schema: { $ref: '#/components/schemas/WritingCheckResponse' } } }
+        default: { $ref: '#/components/responses/Failure' }
   /ads/events:
     post:
       operationId: recordAdEvents
@@ -1113,6 +1127,29 @@ components:
       properties:
         messages: { type: array, items: { $ref: '#/components/schemas/ChatMessage' } }
         remainingMessageCount: { type: integer }
+    WritingCheckRequest:
+      type: object
+      required: [text]
+      properties:
+        text: { type: string, maxLength: 4000 }
+    WritingFinding:
+      type: object
+      description: A span of the text, in code points. Spans are never empty and do not overlap.
+      required: [start, end, replacement, ruleId, reasonBn, topicId]
+      properties:
+        start: { type: integer }
+        end: { type: integer, description: Exclusive. }
+        replacement: { type: string, nullable: true, description: Replaces the span. Null where none is certain. }
+        ruleId: { type: string }
+        reasonBn: { type: string, description: Plain text. }
+        topicId: { type: string, nullable: true, description: The grammar topic to practise. Null for spelling. }
+    WritingCheckResponse:
+      type: object
+      required: [findings, remainingCheckCount, dailyCheckLimit]
+      properties:
+        findings: { type: array, items: { $ref: '#/components/schemas/WritingFinding' } }
+        remainingCheckCount: { type: integer }
+        dailyCheckLimit: { type: integer }
     AdEvent:
       type: object
       required: [campaignId, impressionCount, clickCount]

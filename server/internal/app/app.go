@@ -27,6 +27,7 @@ import (
 	"moyna/server/internal/teacher"
 	"moyna/server/internal/teacher/engine"
 	"moyna/server/internal/wordrequest"
+	"moyna/server/internal/writing"
 )
 
 const (
@@ -100,6 +101,7 @@ func (app *App) buildServices(adapters Adapters) httpserver.Services {
 		Subscriptions:  subscriptions,
 		Teacher:        &teacher.Service{DB: db, Clock: clock, Subscriptions: subscriptions, EngineOptions: engineOptions},
 		WordRequests:   &wordrequest.Service{DB: db, Clock: clock},
+		Writing:        &writing.Service{DB: db, Clock: clock},
 		AddressLimiter: ratelimit.Limiter{Redis: app.Redis, Clock: clock, Limit: addressRequestsPerHour, Window: time.Hour},
 		UserLimiter:    ratelimit.Limiter{Redis: app.Redis, Clock: clock, Limit: userRequestsPerMinute, Window: time.Minute},
 		CheckReadiness: app.checkReadiness,

@@ -25,6 +25,7 @@ import (
 	"moyna/server/internal/subscription"
 	"moyna/server/internal/teacher"
 	"moyna/server/internal/wordrequest"
+	"moyna/server/internal/writing"
 )
 
 const (
@@ -60,6 +61,7 @@ type Services struct {
 	Subscriptions  *subscription.Service
 	Teacher        *teacher.Service
 	WordRequests   *wordrequest.Service
+	Writing        *writing.Service
 	AddressLimiter ratelimit.Limiter
 	UserLimiter    ratelimit.Limiter
 	CheckReadiness func(ctx context.Context) error
