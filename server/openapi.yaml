@@ -680,10 +680,10 @@ components:
       required: [id, type, lessonId, correct, total, dailyGoalXp, completedAt]
       properties:
         id: { type: string, format: uuid }
-        type: { type: string, enum: [lesson, unit_test, mistakes_drill] }
-        lessonId: { type: string, nullable: true, description: 'unit-<n>-test for a unit test; null for a drill.' }
+        type: { type: string, enum: [lesson, unit_test, mistakes_drill, practice] }
+        lessonId: { type: string, nullable: true, description: 'unit-<n>-test for a unit test; null for a drill; null or a label of up to 120 characters for practice.' }
         correct: { type: integer, description: From 0 to total. }
-        total: { type: integer, description: 'From 1 to 15, or to 20 for a drill.' }
+        total: { type: integer, description: 'From 1 to 15, or to 20 for a drill. From 0 to 200 for practice, where 0 records only the goal.' }
         dailyGoalXp: { type: integer, description: '10, 20, 30 or 50.' }
         completedAt: { type: string, format: date-time }
     AttemptsRequest:

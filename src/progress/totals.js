@@ -27,12 +27,13 @@ export const mergeTotals = (...totalsList) => {
 };
 
 const summariseAttempt = (attempt) => {
-  const { lessonId, correct, total, dailyGoalXp, completedAt } = attempt;
+  const { type, lessonId, correct, total, dailyGoalXp, completedAt } = attempt;
+  const isCourseAttempt = type === 'lesson' || type === 'unit_test';
   return {
     days: {
       [getDhakaDate(Date.parse(completedAt))]: { xp: calculateAttemptXp(attempt), dailyGoalXp },
     },
-    results: lessonId ? { [lessonId]: { correct, total } } : {},
+    results: isCourseAttempt ? { [lessonId]: { correct, total } } : {},
   };
 };
 

@@ -11,6 +11,6 @@ export const isTestPassed = ({ correct, total }) => correct * 100 >= total * PAS
 
 export const calculateAttemptXp = ({ type, correct, total }) => {
   if (type === 'unit_test') return isTestPassed({ correct, total }) ? UNIT_TEST_XP : 0;
-  if (type === 'mistakes_drill') return correct;
+  if (type === 'mistakes_drill' || type === 'practice') return correct;
   return LESSON_BASE_XP + correct + (correct === total ? PERFECT_LESSON_BONUS_XP : 0);
 };

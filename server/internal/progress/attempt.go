@@ -22,14 +22,16 @@ const (
 	unitTestXP           = 20
 	unitTestPassPercent  = 80
 
-	maxLessonExerciseCount = 15
-	maxDrillExerciseCount  = 20
+	maxLessonExerciseCount   = 15
+	maxDrillExerciseCount    = 20
+	maxPracticeExerciseCount = 200
 )
 
 var (
-	dailyGoals        = []int{10, 20, 30, 50}
-	lessonIDPattern   = regexp.MustCompile(`^[a-z0-9-]{1,120}$`)
-	unitTestIDPattern = regexp.MustCompile(`^unit-([1-9]\d*)-test$`)
+	dailyGoals           = []int{10, 20, 30, 50}
+	lessonIDPattern      = regexp.MustCompile(`^[a-z0-9-]{1,120}$`)
+	practiceLabelPattern = regexp.MustCompile(`^\PC{1,120}$`)
+	unitTestIDPattern    = regexp.MustCompile(`^unit-([1-9]\d*)-test$`)
 )
 
 type attempt struct {
@@ -80,17 +82,14 @@ func parseAttempt(item json.RawMessage, userID uuid.UUID, now time.Time) (attemp
 }
 
 func validateAttempt(input api.Attempt) error {
-	maxTotal := maxLessonExerciseCount
-	if input.Type == api.AttemptTypeMistakesDrill {
-		maxTotal = maxDrillExerciseCount
-	}
+	minTotal, maxTotal := getTotalRange(input.Type)
 	switch {
 	case input.ID == uuid.Nil:
 		return errors.New("id is missing")
 	case !input.Type.Valid():
 		return fmt.Errorf("type %q is unknown", input.Type)
-	case input.Total < 1 || input.Total > maxTotal:
-		return fmt.Errorf("total is %d, expected 1 to %d", input.Total, maxTotal)
+	case input.Total < minTotal || input.Total > maxTotal:
+		return fmt.Errorf("total is %d, expected %d to %d", input.Total, minTotal, maxTotal)
 	case input.Correct < 0 || input.Correct > input.Total:
 		return fmt.Errorf("correct is missing or outside 0 to %d", input.Total)
 	case !slices.Contains(dailyGoals, input.DailyGoalXP):
@@ -103,7 +102,21 @@ func validateAttempt(input api.Attempt) error {
 	return nil
 }
 
+func getTotalRange(attemptType api.AttemptType) (minTotal, maxTotal int) {
+	switch attemptType {
+	case api.AttemptTypePractice:
+		return 0, maxPracticeExerciseCount
+	case api.AttemptTypeMistakesDrill:
+		return 1, maxDrillExerciseCount
+	default:
+		return 1, maxLessonExerciseCount
+	}
+}
+
 func isLessonIDValid(attemptType api.AttemptType, lessonID *string) bool {
+	if attemptType == api.AttemptTypePractice {
+		return lessonID == nil || practiceLabelPattern.MatchString(*lessonID)
+	}
 	if attemptType == api.AttemptTypeMistakesDrill || lessonID == nil {
 		return attemptType == api.AttemptTypeMistakesDrill && lessonID == nil
 	}

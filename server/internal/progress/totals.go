@@ -63,7 +63,7 @@ func loadTotals(tx *gorm.DB, userID uuid.UUID) (userTotals, error) {
 
 // addAttempt returns the part of the attempt's XP that counts in the league.
 func (totals userTotals) addAttempt(row attempt, now time.Time) int {
-	if row.LessonID != nil {
+	if row.Type == api.AttemptTypeLesson || row.Type == api.AttemptTypeUnitTest {
 		totals.addResult(row)
 	}
 	date := calendar.FormatDate(row.CompletedAt)
