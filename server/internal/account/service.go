@@ -27,11 +27,12 @@ type League interface {
 
 // Service manages accounts. Secret signs tokens and keys the code hashes.
 type Service struct {
-	DB         *gorm.DB
-	Clock      calendar.Clock
-	Secret     []byte
-	CodeSender CodeSender
-	League     League
+	DB           *gorm.DB
+	Clock        calendar.Clock
+	Secret       []byte
+	CodeSender   CodeSender
+	League       League
+	GuestMergers []GuestMerger
 }
 
 // User is an account, or a guest if Email is nil.

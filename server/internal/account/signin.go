@@ -2,31 +2,18 @@ package account
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"moyna/server/internal/api"
 )
 
-// A row that the account already has is left with the guest, and is deleted with it.
-var guestMergeStatements = []string{
-	`SELECT FROM users WHERE id = @guest FOR UPDATE`,
-	`SELECT FROM users WHERE id = @account FOR NO KEY UPDATE`,
-	`UPDATE word_requests SET user_id = @account
-	 WHERE user_id = @guest AND word NOT IN (SELECT word FROM word_requests WHERE user_id = @account)`,
-	`UPDATE chat_exchanges SET user_id = @account
-	 WHERE user_id = @guest AND id NOT IN (SELECT id FROM chat_exchanges WHERE user_id = @account)`,
-	`UPDATE reports SET user_id = @account
-	 WHERE user_id = @guest AND id NOT IN (SELECT id FROM reports WHERE user_id = @account)`,
-	`UPDATE purchases SET user_id = @account WHERE user_id = @guest`,
-	`INSERT INTO quota_usages (user_id, name, date, used_count)
-	 SELECT @account, name, date, used_count FROM quota_usages WHERE user_id = @guest
-	 ON CONFLICT (user_id, name, date) DO UPDATE SET used_count = quota_usages.used_count + excluded.used_count`,
-	`DELETE FROM users WHERE id = @guest`,
-}
+// GuestMerger moves one package's rows from a guest to an account, in the sign-in transaction.
+// Rows that it leaves are deleted with the guest.
+type GuestMerger func(tx *gorm.DB, guestID, accountID uuid.UUID) error
 
 // CreateGuest starts a session for a new anonymous user.
 func (service *Service) CreateGuest(ctx context.Context) (api.Session, error) {
@@ -52,8 +39,8 @@ func (service *Service) SignIn(ctx context.Context, email, code string, caller *
 			return err
 		}
 		if caller != nil && caller.User.IsGuest() {
-			if err := mergeGuest(tx, caller.User.ID, user.ID); err != nil {
-				return err
+			if err := service.mergeGuest(tx, caller.User.ID, user.ID); err != nil {
+				return fmt.Errorf("merge guest user_id=%s into user_id=%s: %w", caller.User.ID, user.ID, err)
 			}
 		}
 		response, err = service.CreateSession(tx, user)
@@ -71,11 +58,18 @@ func (service *Service) findOrCreateUser(tx *gorm.DB, email string) (User, error
 	return user, nil
 }
 
-func mergeGuest(tx *gorm.DB, guestID, accountID uuid.UUID) error {
-	for _, statement := range guestMergeStatements {
-		if err := tx.Exec(statement, sql.Named("guest", guestID), sql.Named("account", accountID)).Error; err != nil {
-			return fmt.Errorf("merge guest user_id=%s into user_id=%s: %w", guestID, accountID, err)
+func (service *Service) mergeGuest(tx *gorm.DB, guestID, accountID uuid.UUID) error {
+	// The locks wait for both users' writes in flight, and keep new ones out.
+	if err := tx.Clauses(clause.Locking{Strength: "UPDATE"}).Find(&User{ID: guestID}).Error; err != nil {
+		return err
+	}
+	if err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Find(&User{ID: accountID}).Error; err != nil {
+		return err
+	}
+	for _, merge := range service.GuestMergers {
+		if err := merge(tx, guestID, accountID); err != nil {
+			return err
 		}
 	}
-	return nil
+	return tx.Delete(&User{ID: guestID}).Error
 }

@@ -20,6 +20,7 @@ import (
 	"moyna/server/internal/httpserver"
 	"moyna/server/internal/league"
 	"moyna/server/internal/progress"
+	"moyna/server/internal/quota"
 	"moyna/server/internal/ratelimit"
 	"moyna/server/internal/report"
 	"moyna/server/internal/storage"
@@ -84,6 +85,9 @@ func (app *App) buildServices(adapters Adapters) httpserver.Services {
 	subscriptions := &subscription.Service{DB: db, Clock: clock, Stores: adapters.Stores}
 	accounts := &account.Service{
 		DB: db, Clock: clock, Secret: []byte(app.config.TokenSecret), CodeSender: adapters.CodeSender, League: leagueService,
+		GuestMergers: []account.GuestMerger{
+			quota.MergeGuest, report.MergeGuest, subscription.MergeGuest, teacher.MergeGuest, wordrequest.MergeGuest,
+		},
 	}
 	contentService := &content.Service{DB: db, Clock: clock, Bucket: storage.New(app.config.Storage)}
 	engineOptions := engine.Options{ModelURL: app.config.TeacherModelURL, ModelName: app.config.TeacherModelName}

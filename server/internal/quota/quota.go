@@ -18,10 +18,17 @@ type Quota struct {
 	DailyLimit int
 }
 
+type quotaUsage struct {
+	UserID    uuid.UUID
+	Name      string
+	Date      string
+	UsedCount int
+}
+
 // GetRemainingCount returns how many uses the user has left today.
 func (quota Quota) GetRemainingCount(db *gorm.DB, userID uuid.UUID, now time.Time) (int, error) {
 	var usedCount int
-	err := db.Table("quota_usages").Select("used_count").
+	err := db.Model(&quotaUsage{}).Select("used_count").
 		Where("user_id = ? AND name = ? AND date = ?", userID, quota.Name, calendar.FormatDate(now)).
 		Scan(&usedCount).Error
 	if err != nil {
@@ -54,5 +61,14 @@ func (quota Quota) BuildExceededError(now time.Time) error {
 
 // DeletePastUsages removes the counts of dates before today.
 func DeletePastUsages(db *gorm.DB, now time.Time) error {
-	return db.Exec("DELETE FROM quota_usages WHERE date < ?", calendar.FormatDate(now)).Error
+	return db.Delete(&quotaUsage{}, "date < ?", calendar.FormatDate(now)).Error
+}
+
+// MergeGuest adds the guest's counts to the account's, so that signing in renews no allowance.
+func MergeGuest(tx *gorm.DB, guestID, accountID uuid.UUID) error {
+	return tx.Exec(`
+		INSERT INTO quota_usages (user_id, name, date, used_count)
+		SELECT ?, name, date, used_count FROM quota_usages WHERE user_id = ?
+		ON CONFLICT (user_id, name, date) DO UPDATE SET used_count = quota_usages.used_count + excluded.used_count`,
+		accountID, guestID).Error
 }

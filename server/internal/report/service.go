@@ -58,3 +58,8 @@ func (service *Service) Create(ctx context.Context, userID uuid.UUID, input api.
 	}
 	return nil
 }
+
+// MergeGuest moves the guest's reports.
+func MergeGuest(tx *gorm.DB, guestID, accountID uuid.UUID) error {
+	return database.MoveUserRows(tx, &report{}, "id", guestID, accountID)
+}

@@ -84,3 +84,8 @@ func (row *purchase) applyObservation(observed observation) {
 	row.ProductID, row.ExpiresAt = observed.ProductID, observed.ExpiresAt
 	row.IsAcknowledged, row.FetchedAt = observed.IsAcknowledged, observed.fetchedAt
 }
+
+// MergeGuest moves the guest's purchases.
+func MergeGuest(tx *gorm.DB, guestID, accountID uuid.UUID) error {
+	return tx.Model(&purchase{}).Where("user_id = ?", guestID).Update("user_id", accountID).Error
+}

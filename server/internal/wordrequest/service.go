@@ -100,3 +100,8 @@ func MarkAdded(db *gorm.DB) error {
 			AND (lower(body ->> 'headword') = word OR lower(body ->> 'americanSpelling') = word))`,
 		api.WordRequestStatusAdded).Update("status", api.WordRequestStatusAdded).Error
 }
+
+// MergeGuest moves the guest's requests for the words that the account has not requested.
+func MergeGuest(tx *gorm.DB, guestID, accountID uuid.UUID) error {
+	return database.MoveUserRows(tx, &wordRequest{}, "word", guestID, accountID)
+}
