@@ -23,6 +23,7 @@ func (c client) createGuestRecords() {
 }
 
 func (c client) createAccountRecords() {
+	c.checkWriting("I like rice.").requireStatus(200)
 	c.createGuestRecords()
 	c.earnXP(10)
 	c.sync(api.SyncRequest{
