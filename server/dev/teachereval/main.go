@@ -5,11 +5,10 @@ import (
 	"flag"
 	"fmt"
 	"log"
-	"os"
 	"path/filepath"
 	"time"
 
-	"moyna/server/internal/catalog"
+	"moyna/server/dev/teachercorpus"
 	"moyna/server/internal/teacher/engine"
 )
 
@@ -19,7 +18,7 @@ func main() {
 	isVerbose := flag.Bool("misses", false, "print each miss and each flagged sentence")
 	flag.Parse()
 
-	corpus, err := loadCorpus(*contentDirectory)
+	corpus, err := teachercorpus.Load(*contentDirectory)
 	if err != nil {
 		log.Fatal(err)
 	}
@@ -43,26 +42,4 @@ func main() {
 	scoreSentenceFlags(corpus, listCourseSentences(corpus)).print("Dictionary and course sentences not flagged (target 99.5% or more)", *isVerbose)
 	scoreSentenceFlags(corpus, listModelAnswerSentences(corpus)).print("Model answer sentences not flagged", *isVerbose)
 	fmt.Printf("Reply p95 (budget 50 ms): %v\n", run.getPercentile95().Round(10*time.Microsecond))
-}
-
-func listItems[Item any](sourcedItems []catalog.Sourced[Item]) []Item {
-	var items []Item
-	for _, sourced := range sourcedItems {
-		items = append(items, sourced.Item)
-	}
-	return items
-}
-
-func loadCorpus(directory string) (engine.Corpus, error) {
-	content, problems := catalog.Load(os.DirFS(directory))
-	if len(problems) > 0 {
-		return engine.Corpus{}, fmt.Errorf("content=%s has %d problems, the first: %s", directory, len(problems), problems[0])
-	}
-	return engine.Corpus{
-		Words:          listItems(content.Words),
-		Units:          listItems(content.Units),
-		GrammarTopics:  listItems(content.GrammarTopics),
-		ModelAnswers:   listItems(content.ModelAnswers),
-		TeacherAnswers: listItems(content.TeacherAnswers),
-	}, nil
 }

@@ -7,6 +7,7 @@ import (
 
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/teacher/engine/lexicon"
+	"moyna/server/internal/teacher/engine/request"
 )
 
 const (
@@ -61,14 +62,14 @@ func formatForms(word *catalog.Word) string {
 // createWordAnswer shows up to three entries after introduction, with fewer examples for more entries.
 func createWordAnswer(introduction string, words []*catalog.Word) answer {
 	words = takeFirst(words, maxEntryCount)
-	found := answer{Reply: Reply{Type: TypeDefinition, Text: introduction}, words: words}
+	result := createAnswer(TypeDefinition, introduction)
 	for _, word := range words {
 		heading := fmt.Sprintf("**%s** /%s/ (%s): %s", word.Headword, word.IPA, word.POS, word.MeaningBn)
 		examples := takeFirst(word.Examples, max(1, maxExampleCount-len(words)))
-		found.Text = joinParagraphs(found.Text, heading, formatForms(word), formatExamples(examples))
-		found.Links = append(found.Links, createWordLink(word))
+		result.Text = joinParagraphs(result.Text, heading, formatForms(word), formatExamples(examples))
+		result.Links = append(result.Links, createWordLink(word))
 	}
-	return found
+	return result
 }
 
 func createWordLink(word *catalog.Word) Link {
@@ -90,22 +91,22 @@ func describeTranslations(meaning string, words []*catalog.Word) answer {
 	return createWordAnswer(fmt.Sprintf("“%s” in English: %s.", meaning, formatBoldList(headwords)), takeFirst(words, 2))
 }
 
-// describeWords answers askedAspect about words, the entries that term spells or inflects.
-func (engine *Engine) describeWords(term string, words []*catalog.Word, askedAspect aspect) answer {
+// describeWords answers aspect about words, the entries that term spells or inflects.
+func (engine *Engine) describeWords(term string, words []*catalog.Word, aspect request.Aspect) answer {
 	headword := words[0].Headword
 	var introduction string
-	switch askedAspect {
-	case aspectForms:
+	switch aspect {
+	case request.AspectForms:
 		inflectedWords := slices.DeleteFunc(slices.Clone(words), func(word *catalog.Word) bool { return formatForms(word) == "" })
 		if len(inflectedWords) > 0 {
 			return createWordAnswer("", inflectedWords)
 		}
 		introduction = describeMissingForms(words[0])
-	case aspectSynonyms:
+	case request.AspectSynonyms:
 		introduction = describeRelatedWords(headword, "a similar meaning (সমার্থক শব্দ)", engine.listSynonyms(words))
-	case aspectAntonyms:
+	case request.AspectAntonyms:
 		introduction = describeRelatedWords(headword, "the opposite meaning (বিপরীত শব্দ)", antonymsByWord[headword])
-	case aspectPronunciation:
+	case request.AspectPronunciation:
 		introduction = fmt.Sprintf(pronunciationText, headword, words[0].IPA)
 	default:
 		if !strings.EqualFold(term, headword) && slices.Contains(words[0].InflectedForms, term) {

@@ -2,11 +2,13 @@ package engine
 
 import (
 	"context"
+	"fmt"
 
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/teacher/engine/checker"
 	"moyna/server/internal/teacher/engine/lexicon"
 	"moyna/server/internal/teacher/engine/model"
+	"moyna/server/internal/teacher/engine/request"
 	"moyna/server/internal/teacher/engine/retrieval"
 	"moyna/server/internal/teacher/engine/safety"
 )
@@ -24,11 +26,20 @@ type Engine struct {
 	model            *model.Client
 }
 
-// answer is a reply with the entries or topic that it is about, which a follow-up refers to.
+// answer is a reply under construction.
 type answer struct {
 	Reply
-	words []*catalog.Word
-	topic *catalog.GrammarTopic
+}
+
+func createAnswer(replyType string, paragraphs ...string) answer {
+	return answer{Reply: Reply{Type: replyType, Text: joinParagraphs(paragraphs...)}}
+}
+
+// turn is one message with what every reading of it shares.
+type turn struct {
+	history []Message
+	// hits rank the explanations against the message, the best first.
+	hits []retrieval.Hit
 }
 
 // New indexes corpus.
@@ -43,40 +54,68 @@ func New(corpus Corpus, options Options) *Engine {
 	return engine
 }
 
-// Answer replies to text. history is ordered oldest first and excludes text. It fails only when
-// the language model fails and the rules have no answer either.
+// Answer replies to text. history is ordered oldest first and excludes text. It fails when ctx
+// ends, and when the language model fails and the rules have no answer either.
 func (engine *Engine) Answer(ctx context.Context, text string, history []Message) (Reply, error) {
 	if category := safety.Classify(text); category != safety.Safe {
 		return Reply{Type: TypeRedirect, Text: safetyTexts[category]}, nil
 	}
-	history = history[max(0, len(history)-maxHistoryLength):]
-	reply := engine.answerWithRules(engine.parseQuestion(text), history).Reply
-	if engine.model == nil || reply.Type == TypeRedirect {
-		return reply, nil
+	current := turn{history: history[max(0, len(history)-maxHistoryLength):], hits: engine.explanationIndex.Search(text)}
+	reply, err := engine.answerWithRules(ctx, request.Recognise(engine.lexicon, text), current)
+	if err != nil || engine.model == nil || reply.Type == TypeRedirect {
+		return reply, err
 	}
-	return engine.answerWithModel(ctx, text, history, reply)
+	return engine.answerWithModel(ctx, text, current, reply)
 }
 
-// answerWithRules tries the explicit kinds of request before it infers what bare text asks for.
-func (engine *Engine) answerWithRules(asked question, history []Message) answer {
-	if found, isFound := engine.answerFollowUp(asked, history); isFound {
-		return found
-	}
-	for _, answerQuestion := range []func(question) (answer, bool){
-		answerSmallTalk,
-		engine.answerCheckRequest,
-		engine.answerWritingRequest,
-		engine.answerLookup,
-		engine.answerEmbeddedLookup,
-		engine.answerBareSentence,
-		engine.answerExplanation,
-		engine.answerComparison,
-		engine.answerUnlistedLookup,
-		engine.answerBareText,
-	} {
-		if found, isFound := answerQuestion(asked); isFound {
-			return found
+// answerWithRules answers the first reading that the content can.
+func (engine *Engine) answerWithRules(ctx context.Context, readings []request.Request, current turn) (Reply, error) {
+	for _, reading := range readings {
+		if err := ctx.Err(); err != nil {
+			return Reply{}, fmt.Errorf("answer request kind=%d: %w", reading.Kind, err)
+		}
+		if result, isAnswered := engine.answerRequest(reading, current); isAnswered {
+			return result.Reply, nil
 		}
 	}
-	return engine.answerUnknown(asked)
+	return engine.answerUnknown(current).Reply, nil
+}
+
+func (engine *Engine) answerRequest(reading request.Request, current turn) (answer, bool) {
+	switch reading.Kind {
+	case request.SmallTalk:
+		return createAnswer(TypeRedirect, smallTalkTexts[reading.Text]), true
+	case request.MoreExamples:
+		return engine.addExamples(reading.Count, current.history)
+	case request.Clarification:
+		return engine.clarifySubject(reading.Aspect, current.history)
+	case request.MissingSubject:
+		return createAnswer(TypeUnknown, missingSubjectText), true
+	case request.Correction:
+		return engine.correctSentence(reading.Text)
+	case request.NoErrorFound:
+		return createAnswer(TypeNoErrorFound, noErrorText), engine.checker.HasVerb(reading.Text)
+	case request.ModelAnswer:
+		return engine.findModelAnswer(reading)
+	case request.Explanation:
+		return engine.answerExplanation(current, reading.MinScore)
+	case request.Lookup:
+		return engine.defineTerm(reading.Text, reading.Aspect)
+	case request.RomanisedLookup:
+		return engine.defineRomanised(reading.Text)
+	case request.MisspeltLookup:
+		return engine.defineMisspelt(reading.Text, reading.Aspect)
+	case request.UnlistedWord:
+		return createAnswer(TypeUnknown, fmt.Sprintf(unlistedWordText, reading.Text)), true
+	case request.Comparison:
+		return engine.compareWords(reading.Terms)
+	case request.Translation:
+		return engine.translateSentence(reading.Text)
+	case request.Gloss:
+		return engine.glossWords(reading.Text)
+	case request.OffTopic:
+		return createAnswer(TypeRedirect, offTopicText, suggestionText), engine.listExplanations(current, reading.MinScore) == nil
+	default:
+		panic(fmt.Sprintf("request kind=%d has no answer", reading.Kind))
+	}
 }

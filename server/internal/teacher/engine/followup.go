@@ -1,101 +1,107 @@
 package engine
 
 import (
+	"fmt"
+	"regexp"
 	"slices"
 	"strings"
 
 	"moyna/server/internal/catalog"
-	"moyna/server/internal/teacher/engine/bangla"
+	"moyna/server/internal/teacher/engine/request"
 )
 
 var (
-	followUpWords = bangla.SplitWords(`again detail details further simply simpler easier understand not don't didn't still few them why thanks ok
-		আরও আরো আরেকটা আরেকটি আরেকটু আরেকবার আবার বুঝিনি বুঝলাম বুঝিয়ে বোঝান বুঝতে পারিনি পারছি না সহজ সহজে বিস্তারিত ব্যাখ্যা কয়েকটা আমি কেন দেখান
-		aro arekta arektu abar bujhini bujhlam bujhi bujhiye na nai sohoj koyekta ami keno`)
-	morePattern        = bangla.CompilePattern(`more|another|আরও|আরো|আরেকটা|আরেকটি|aro|arekta`)
-	explanationPattern = bangla.CompilePattern(
-		`again|details?|explain|simpler?|easier|understand|why|bangla\w*|bengali|আবার|আরেকবার|বু[ঝজ]\S*|বোঝান|সহজ\S*|বিস্তারিত|ব্যাখ্যা|বাংলা\S*|কেন|abar|bujh\w+|keno`,
-	)
-	referencePattern = bangla.CompilePattern(`it|its|this|that|^(এর|er|and|আর)|এটা\S*|এটি\S*|ওটার|শব্দট\S*|eta\w*`)
+	// A reply names its subject as a dictionary entry's heading, or in the first bold text of its first line.
+	entryHeadingRegexp = regexp.MustCompile(`(?m)^\*\*([^*\n]+)\*\* /`)
+	replyTitleRegexp   = regexp.MustCompile(`^[^*\n]*\*\*([^*\n]+)\*\*`)
 )
 
-// isFollowUp reports whether the question asks for something but names no subject of its own.
-func (asked question) isFollowUp() bool {
-	hasSubject := slices.ContainsFunc(asked.words, func(word string) bool {
-		return !slices.Contains(frameWords, word) && !slices.Contains(followUpWords, word)
-	})
-	if hasSubject || grammarTermPattern.MatchString(asked.key) && !referencePattern.MatchString(asked.key) {
-		return false
-	}
-	isShortRequest := asked.aspect != aspectNone && (referencePattern.MatchString(asked.key) || len(asked.listTerms()) == 0 && len(asked.words) <= 3)
-	return isShortRequest || asked.wantsExamples() || explanationPattern.MatchString(asked.key) && !frameTermRegexp.MatchString(asked.key)
+// subject is what a reply was about: dictionary entries or an explanation.
+type subject struct {
+	words       []*catalog.Word
+	explanation *explanation
 }
 
-func (asked question) wantsExamples() bool {
-	return examplePattern.MatchString(asked.key) || morePattern.MatchString(asked.key) && !explanationPattern.MatchString(asked.key)
-}
-
-var examplePattern = bangla.CompilePattern(`examples?|উদাহরণ\S*|udah[oa]ron|(in|make|another|more) (a )?sentences?|বাক্য (বানা|তৈরি|দি|দা)\S*`)
-
-// findPreviousAnswer answers again the latest question in history that named a subject.
-func (engine *Engine) findPreviousAnswer(history []Message) answer {
+// findSubject reads the subject from the latest reply that has one, so that no question is answered twice.
+func (engine *Engine) findSubject(history []Message) subject {
 	for _, message := range slices.Backward(history) {
-		if message.Role != RoleUser {
+		if message.Role != RoleTeacher || isFixedText(message.Text) {
 			continue
 		}
-		if earlier := engine.parseQuestion(message.Text); !earlier.isFollowUp() && !thanksPattern.MatchString(earlier.key) {
-			return engine.answerWithRules(earlier, nil)
+		title := findSubmatch(replyTitleRegexp, message.Text)
+		index := slices.IndexFunc(engine.explanations, func(candidate explanation) bool { return candidate.title == title })
+		if index >= 0 {
+			return subject{explanation: &engine.explanations[index]}
 		}
+		if headword := findSubmatch(entryHeadingRegexp, message.Text); headword != "" {
+			title = headword
+		}
+		return subject{words: engine.lexicon.FindEnglish(title)}
 	}
-	return answer{}
+	return subject{}
 }
 
-func (engine *Engine) answerFollowUp(asked question, history []Message) (answer, bool) {
-	if !asked.isFollowUp() {
-		return answer{}, false
+func findSubmatch(pattern *regexp.Regexp, text string) string {
+	if parts := pattern.FindStringSubmatch(text); parts != nil {
+		return parts[1]
 	}
-	previous := engine.findPreviousAnswer(history)
+	return ""
+}
+
+// clarifySubject answers aspect about the last word, or gives the last topic in Bangla.
+func (engine *Engine) clarifySubject(aspect request.Aspect, history []Message) (answer, bool) {
+	previous := engine.findSubject(history)
 	switch {
-	case previous.words == nil && previous.topic == nil:
-		isAnswerable := previous.Type == "" && !asked.wantsExamples() && engine.findExplanation(asked, strongScore) != nil
-		return answer{Reply: Reply{Type: TypeUnknown, Text: missingSubjectText}}, !isAnswerable
-	case asked.wantsExamples():
-		return engine.addExamples(previous, history), true
-	case previous.words != nil:
-		return engine.describeWords(previous.words[0].Headword, previous.words, asked.aspect), true
+	case len(previous.words) > 0:
+		return engine.describeWords(previous.words[0].Headword, previous.words, aspect), true
+	case previous.explanation == nil || previous.explanation.topic == nil:
+		return answer{}, false
 	default:
-		previous.Type = TypeGrammar
-		previous.Text = joinParagraphs("**"+previous.topic.TitleBn+"**", extractProse(previous.topic.ExplanationBn), openTopicText)
-		return previous, true
+		topic := previous.explanation.topic
+		result := createAnswer(TypeGrammar, formatTitle(previous.explanation.title), extractProse(topic.ExplanationBn), openTopicText)
+		result.addTopic(topic)
+		return result, true
 	}
 }
 
-// addExamples replaces previous's text with examples that the conversation has not shown yet.
-func (engine *Engine) addExamples(previous answer, history []Message) answer {
+// addExamples gives up to count examples of the last subject that the conversation has not shown yet.
+func (engine *Engine) addExamples(count int, history []Message) (answer, bool) {
+	var result answer
 	var title string
 	var candidates []catalog.Example
-	if previous.words != nil {
-		title, candidates = previous.words[0].Headword, engine.sentences.listExamples(previous.words[0])
-	} else {
-		title, candidates = previous.topic.TitleEn, listQuotedExamples(previous.topic.ExplanationBn)
-		previous.Type = TypeGrammar
+	switch previous := engine.findSubject(history); {
+	case len(previous.words) > 0:
+		word := previous.words[0]
+		result.Type, result.Links = TypeDefinition, []Link{createWordLink(word)}
+		title, candidates = word.Headword, engine.sentences.listExamples(word)
+	case previous.explanation != nil && previous.explanation.topic != nil:
+		result.Type = TypeGrammar
+		result.addTopic(previous.explanation.topic)
+		title, candidates = previous.explanation.title, listQuotedExamples(previous.explanation.topic.ExplanationBn)
+	default:
+		return answer{}, false
 	}
-	shownText := previous.Text
+	examples := selectUnseenExamples(candidates, count, history)
+	result.Text = joinParagraphs(fmt.Sprintf(moreExamplesText, title), formatExamples(examples))
+	if examples == nil {
+		result.Type, result.Text = TypeUnknown, fmt.Sprintf(noMoreExamplesText, title)
+	}
+	return result, true
+}
+
+func selectUnseenExamples(candidates []catalog.Example, count int, history []Message) []catalog.Example {
+	var shownText string
 	for _, message := range history {
-		shownText += message.Text
+		shownText += strings.ReplaceAll(message.Text, "*", "")
 	}
 	var examples []catalog.Example
 	for _, candidate := range candidates {
-		if len(examples) < maxExampleCount && !strings.Contains(shownText, candidate.TextEn) {
+		if len(examples) < count && !strings.Contains(shownText, candidate.TextEn) {
 			examples = append(examples, candidate)
 			shownText += candidate.TextEn
 		}
 	}
-	previous.Text = joinParagraphs("More examples (আরও উদাহরণ) of **"+title+"**:", formatExamples(examples))
-	if examples == nil {
-		previous.Text = "I have no more examples of **" + title + "**. " + writeOwnExampleText
-	}
-	return previous
+	return examples
 }
 
 // extractProse returns the first paragraphs of markdown that are not headings or tables.

@@ -13,6 +13,7 @@ func FuzzEveryQuestionGetsAReply(f *testing.F) {
 		"What does honest mean?", "সাহস এর ইংরেজি কী", "Is this correct: He go to school every day.", "since আর for এর পার্থক্য কী?",
 		"Write a paragraph on my village", `translate "তোমার নাম কী?"`, "bhalo mane ki", "I didn't went; she's a honest girls",
 		"opposite of honest", "İK ſ ẞ", "্\u200d়", `"" '' ?`, "\x00",
+		"", " ", "'", "😀", "he go, isn't it?", "মানে", `check: "a" or "an`, "one of", "more", "the word",
 	} {
 		f.Add(seed, "another example")
 		f.Add("honest মানে কী?", seed)

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"moyna/server/internal/teacher/engine/model"
+	"moyna/server/internal/teacher/engine/retrieval"
 	"moyna/server/internal/teacher/engine/safety"
 )
 
@@ -38,7 +39,7 @@ var (
 )
 
 // answerWithModel falls back to ruleReply, unless that has no answer either.
-func (engine *Engine) answerWithModel(ctx context.Context, text string, history []Message, ruleReply Reply) (Reply, error) {
+func (engine *Engine) answerWithModel(ctx context.Context, text string, current turn, ruleReply Reply) (Reply, error) {
 	timeout := modelTimeout
 	if deadline, hasDeadline := ctx.Deadline(); hasDeadline {
 		timeout = min(timeout, time.Until(deadline)-deadlineReserve)
@@ -46,7 +47,7 @@ func (engine *Engine) answerWithModel(ctx context.Context, text string, history 
 	modelContext, cancel := context.WithTimeout(ctx, timeout)
 	defer cancel()
 
-	completion, err := engine.model.Complete(modelContext, engine.buildPrompt(text, history, ruleReply))
+	completion, err := engine.model.Complete(modelContext, engine.buildPrompt(text, current, ruleReply))
 	if err == nil && safety.Classify(completion) != safety.Safe {
 		err = errUnsafeOutput
 	}
@@ -64,9 +65,9 @@ func (engine *Engine) answerWithModel(ctx context.Context, text string, history 
 }
 
 // buildPrompt never gives client-supplied text the system role.
-func (engine *Engine) buildPrompt(text string, history []Message, ruleReply Reply) []model.Message {
+func (engine *Engine) buildPrompt(text string, current turn, ruleReply Reply) []model.Message {
 	passages := []string{systemPrompt}
-	for _, nearby := range takeFirst(engine.listExplanations(text, nearbyScore), maxPassageCount) {
+	for _, nearby := range takeFirst(engine.listExplanations(current, retrieval.NearbyScore), maxPassageCount) {
 		passages = append(passages, nearby.title+"\n"+nearby.text)
 	}
 	// A correction or a translation repeats the learner's own words, so it follows the question instead.
@@ -78,15 +79,26 @@ func (engine *Engine) buildPrompt(text string, history []Message, ruleReply Repl
 	}
 
 	messages := []model.Message{{Role: model.RoleSystem, Content: joinParagraphs(passages...)}}
-	for _, message := range history {
-		if safety.Classify(message.Text) != safety.Safe {
+	messages = append(messages, listSafeExchanges(current.history)...)
+	return append(messages, model.Message{Role: model.RoleUser, Content: text})
+}
+
+// listSafeExchanges keeps each question with its reply or drops both, because chat templates require
+// roles that alternate, starting with the user's.
+func listSafeExchanges(history []Message) []model.Message {
+	var messages []model.Message
+	for index := 1; index < len(history); index++ {
+		if history[index-1].Role == RoleTeacher || history[index].Role != RoleTeacher {
 			continue
 		}
-		role := model.RoleUser
-		if message.Role == RoleTeacher {
-			role = model.RoleAssistant
+		question, reply := truncateHistoryText(history[index-1].Text), truncateHistoryText(history[index].Text)
+		if safety.Classify(question) == safety.Safe && safety.Classify(reply) == safety.Safe {
+			messages = append(messages, model.Message{Role: model.RoleUser, Content: question}, model.Message{Role: model.RoleAssistant, Content: reply})
 		}
-		messages = append(messages, model.Message{Role: role, Content: string(takeFirst([]rune(message.Text), maxHistoryTextLength))})
 	}
-	return append(messages, model.Message{Role: model.RoleUser, Content: text})
+	return messages
+}
+
+func truncateHistoryText(text string) string {
+	return string(takeFirst([]rune(text), maxHistoryTextLength))
 }

@@ -1,20 +1,24 @@
 package engine
 
-import "moyna/server/internal/teacher/engine/safety"
+import (
+	"strings"
+
+	"moyna/server/internal/teacher/engine/request"
+	"moyna/server/internal/teacher/engine/safety"
+)
 
 // The fixed parts of replies, in Markdown.
 const (
-	greetingText   = "Hello! I am your English teacher (আপনার ইংরেজি শিক্ষক). Ask me in Bangla or English."
-	thanksText     = "Happy to help! Ask me another question about English whenever you like (যখন খুশি প্রশ্ন করুন)."
 	offTopicText   = "Sorry, I can help only with learning English (আমি শুধু ইংরেজি শেখায় সাহায্য করতে পারি)."
 	unknownText    = "I do not have an answer to that, and I do not want to guess (এর উত্তর আমার জানা নেই)."
 	nearbyText     = "You can ask me about these nearby topics (কাছাকাছি বিষয়):"
 	suggestionText = "You can ask about a word, a rule or your own sentence:\n\n" +
 		"> honest মানে কী?\n\n> since আর for-এর পার্থক্য কী?\n\n> Check: He go to school."
 
-	missingSubjectText  = "Which word or topic do you mean? Please write its name (শব্দ বা বিষয়টির নাম লিখুন)."
-	openTopicText       = "Open the topic below for its tables and exercises (পুরো পাঠ নিচের লিংকে)."
-	writeOwnExampleText = "Write a sentence of your own (নিজে একটি বাক্য লিখুন), and I will look for mistakes."
+	missingSubjectText = "Which word or topic do you mean? Please write its name (শব্দ বা বিষয়টির নাম লিখুন)."
+	openTopicText      = "Open the topic below for its tables and exercises (পুরো পাঠ নিচের লিংকে)."
+	moreExamplesText   = "More examples (আরও উদাহরণ) of **%s**:"
+	noMoreExamplesText = "I have no more examples of **%s**. Write a sentence of your own (নিজে একটি বাক্য লিখুন), and I will look for mistakes."
 
 	unlistedWordText  = "I could not find **%s** in the dictionary. Check its spelling (বানান), or ask us to add it from the Dictionary tab."
 	assumedWordText   = "I read “%s” as **%s** (ধরে নিচ্ছি).\n\n"
@@ -31,6 +35,22 @@ const (
 
 	modelAnswerText = "Here is a model %s (নমুনা উত্তর): **%s** (%s).\n\n> %s …\n\nOpen it below for the full text and a Bangla note."
 )
+
+var smallTalkTexts = map[string]string{
+	request.SmallTalkGreeting: "Hello! I am your English teacher (আপনার ইংরেজি শিক্ষক). Ask me in Bangla or English.\n\n" + suggestionText,
+	request.SmallTalkSalam:    "Wa alaikum assalam! I am your English teacher (আপনার ইংরেজি শিক্ষক). Ask me in Bangla or English.\n\n" + suggestionText,
+	request.SmallTalkWellBeing: "I am fine, thank you (ভালো আছি, ধন্যবাদ). When someone asks how you are, you can say “I am fine, thank you. And you?”\n\n" +
+		suggestionText,
+	request.SmallTalkIdentity: "My name is Moyna. I am a computer program that teaches English (আমি ইংরেজি শেখানোর একটি প্রোগ্রাম, মানুষ নই). " +
+		"I explain words and rules, solve grammar exercises, translate short sentences and look for mistakes.\n\n" + suggestionText,
+	request.SmallTalkThanks:   "Happy to help! Ask me another question about English whenever you like (যখন খুশি প্রশ্ন করুন).",
+	request.SmallTalkFarewell: "Goodbye! Practise a little every day (রোজ একটু করে চর্চা করুন). See you soon.",
+}
+
+// isFixedText reports whether a reply is small talk or a redirect, which leaves the subject as it was.
+func isFixedText(text string) bool {
+	return strings.HasSuffix(text, suggestionText) || text == smallTalkTexts[request.SmallTalkThanks]
+}
 
 var safetyTexts = map[safety.Category]string{
 	safety.SelfHarm: "I am so sorry that you feel this way. You matter, and you do not have to face this alone. " +

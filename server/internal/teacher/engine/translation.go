@@ -6,6 +6,7 @@ import (
 
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/teacher/engine/bangla"
+	"moyna/server/internal/teacher/engine/request"
 )
 
 const (
@@ -15,20 +16,6 @@ const (
 	// Among romanised Bangla, a word this short is Bangla even if English has it too: "am", "pore".
 	maxAmbiguousLength = 4
 )
-
-var translationRequestPattern = bangla.CompilePattern(
-	`translat\w+|অনুবাদ|ট্রান্সলেট|onubad|মানে\S*|অর্থ\S*|mane|mean(s|ing)?|(english|ইংরে?া?জ[িী]|ইংলিশ) (কী|কি|ki|করুন|করো|করে)|in (english|bangla|bengali)|বাংলা(য়)? (কী|কি|করুন|করো|করে)|bangla ki|এর (english|ইংরে?া?জ\S*)`,
-	`(ইংরে?া?জ[িী]তে|ইংলিশে|english (e|এ)) (কী|কি|ki|(কীভাবে|কিভাবে|kivabe) (বল\S*|bol\w*|লিখ\S*))`,
-)
-
-// isTranslationRequest is false for other questions that mention English: "how can I learn English?".
-func (asked question) isTranslationRequest() bool {
-	key := asked.key
-	if asked.isEnglish {
-		key = strings.ReplaceAll(key, "in english", "")
-	}
-	return asked.aspect == aspectMeaning && translationRequestPattern.MatchString(key)
-}
 
 func (engine *Engine) translateSentence(text string) (answer, bool) {
 	example, isFound := engine.sentences.findTranslation(text)
@@ -53,7 +40,7 @@ func (engine *Engine) findGloss(phrase string) (string, *catalog.Word) {
 // fails if the dictionary knows fewer than half of the words.
 func (engine *Engine) glossWords(text string) (answer, bool) {
 	words := bangla.SplitWords(text)
-	if !bangla.HasLetter(text) && engine.isRomanised(words) {
+	if !bangla.HasLetter(text) && request.IsRomanised(engine.lexicon, words) {
 		for index, word := range words {
 			if _, meaning := engine.lexicon.FindRomanised(word); meaning != "" && (len(word) <= maxAmbiguousLength || engine.lexicon.FindEnglish(word) == nil) {
 				words[index] = meaning

@@ -20,6 +20,16 @@ const (
 	unknownTermFactor   = 0.55
 )
 
+// Scores: an exact or strong match overrides another reading of the question, an accepted one is
+// the reply, a related one shows that the question is on topic, and a nearby one is only suggested.
+const (
+	ExactScore    = 0.95
+	StrongScore   = 0.8
+	AcceptedScore = 0.5
+	RelatedScore  = 0.35
+	NearbyScore   = 0.3
+)
+
 // Document is one answer. Phrasings are its title, then the ways that learners ask for it.
 type Document struct {
 	Phrasings []string

@@ -1,4 +1,4 @@
-package engine
+package request
 
 import (
 	"regexp"
@@ -6,35 +6,37 @@ import (
 	"strings"
 
 	"moyna/server/internal/teacher/engine/bangla"
+	"moyna/server/internal/teacher/engine/lexicon"
 )
 
-// aspect is what a question asks about a word or sentence.
-type aspect int
+// Aspect is what a message asks about a word or sentence.
+type Aspect int
 
+// The aspects.
 const (
-	aspectNone aspect = iota
-	aspectForms
-	aspectSynonyms
-	aspectAntonyms
-	aspectPronunciation
-	aspectExamples
-	aspectMeaning
+	AspectNone Aspect = iota
+	AspectForms
+	AspectSynonyms
+	AspectAntonyms
+	AspectPronunciation
+	AspectExamples
+	AspectMeaning
 )
 
 // aspectPatterns is ordered from the most specific aspect to the least.
 var aspectPatterns = []struct {
-	aspect  aspect
+	aspect  Aspect
 	pattern *regexp.Regexp
 }{
-	{aspectForms, bangla.CompilePattern(`past|participle|plural|singular|comparative|superlative|forms?|v[123]|রূপ\S*|বহুবচন|অতীত|পাস্ট|প্লুরাল`)},
-	{aspectSynonyms, bangla.CompilePattern(`synonyms?|similar|(another|other) words?|সমার্থক|প্রতিশব্দ|সিনোনিম|somarthok`)},
-	{aspectAntonyms, bangla.CompilePattern(`antonyms?|opposite|বিপরীত\S*|biporit`)},
-	{aspectPronunciation, bangla.CompilePattern(`pronounced?|pronunciation|উচ্চারণ\S*|uc+h?aron`)},
-	{aspectExamples, bangla.CompilePattern(
+	{AspectForms, bangla.CompilePattern(`past|participle|plural|singular|comparative|superlative|forms?|v[123]|রূপ\S*|বহুবচন|অতীত|পাস্ট|প্লুরাল`)},
+	{AspectSynonyms, bangla.CompilePattern(`synonyms?|similar|(another|other) words?|সমার্থক|প্রতিশব্দ|সিনোনিম|somarthok`)},
+	{AspectAntonyms, bangla.CompilePattern(`antonyms?|opposite|বিপরীত\S*|উল্টো|biporit\w*|ulta`)},
+	{AspectPronunciation, bangla.CompilePattern(`prono?u?nced?|pron\w+tion|উচ্চারণ\S*|uc+h*aron\w*`)},
+	{AspectExamples, bangla.CompilePattern(
 		`examples?|উদাহরণ\S*|udah[oa]ron|(make|write|give|show|use|in)( \S+){0,3} sentences?|sentences? (with|using|making|বানা\S*|তৈরি|bana\w+)`,
 		`(দিয়ে|diye)( \S+)? (বাক্য|sentence|bakk?y?o)|বাক্যে|বাক্য (রচনা|তৈরি|বানা\S*)`,
 	)},
-	{aspectMeaning, bangla.CompilePattern(
+	{AspectMeaning, bangla.CompilePattern(
 		`mean(s|ing|ings)?|define|definition|translat\w+|spell(ing)?|(in|into|to|er) (english|bangla|bengali)|(english|bangla|bengali) (of|for|word|ki|e|te|কী|কি)`,
 		`parts? of speech|মানে\S*|অর্থ\S*|বোঝায়|বুঝায়|অনুবাদ|ট্রান্সলেট|বানান|ইংরে?া?জ[িী]\S*|ইংলিশ\S*|বাংলা|বাংলায়|এর (english|bangla)`,
 		`maa?ne|orth?o|onubad|banan|[ie]ngre[jz]i\w*|banglay|englishe`,
@@ -55,7 +57,7 @@ var frameWords = bangla.SplitWords(`what what's whats is are the a an of for doe
 	বুঝিয়ে বোঝান দয়া জানি জানাবেন বলবে পারবেন পারেন দিবেন দেবেন আসলে আচ্ছা ভাই ম্যাম দরকার লাগবে হলো গুলো কোনটি কোনটা লেখে লিখব লিখতে লিখি বাগধারা প্রবাদ প্রবাদটির বাগধারাটির
 	ki kii er ar r ke ta ti e te ei eta etar shobdo shobder sobder shobdotar mane maane ortho orto onubad banan ingreji engreji ingrejite banglay englishe
 	hobe hoy bole bolbo bolte bolun bolo bolen koro korun kore korbo din dao den diye ekta kichu kivabe kibhabe kon uccharon ucharon udahoron bakko
-	banao biporit somarthok bojhay bujhay vai bhai bolben jante chai bujhiye accha dorkar lagbe gulo tinta likhe jay bola banan korte`)
+	banao banaw daw dau deo dio bolo bolen kore koren mam madam apu vaiya bhaiya hoi hbe eita ata aita etar plzz banie baniye biporit somarthok bojhay bujhay vai bhai bolben jante chai bujhiye accha dorkar lagbe gulo tinta likhe jay bola banan korte`)
 
 var (
 	// learningPattern matches words that make a question one about English, even without an answer.
@@ -63,6 +65,8 @@ var (
 		`english|grammar|tenses?|verbs?|nouns?|pronouns?|adjectives?|adverbs?|prepositions?|articles?|sentences?|words?|phrases?|clauses?`,
 		`idioms?|voice|narration|plural|vocabulary|spelling|pronunciation|mean(s|ing)?|difference|vs|rules?|usage|(to|i|we) use|use of|explain|ielts|ssc|hsc|bcs`,
 		`confus\w+|say|(gerund|participle|infinitive|modal|vowel|conjunction|conditional)s?|paragraph|essay|composition|dialogue|synonyms?|antonyms?|speaking|(ইংরে?া?জ|ইংলিশ|গ্রামার|ব্যাকরণ|শব্দ|বাক্য|উচ্চারণ|বানান|পার্থক্য|নিয়ম|ব্যবহার|অনুচ্ছেদ|রচনা)\S*`,
+		`how (do|can|should|to)( i| we)? (ask|tell|answer|reply|greet|talk|speak|introduce|order|request|describe|write|read|learn|apolog\w+|thank|call)`,
+		`বলব\S*|বলতে হয়|জিজ্ঞ\S*|শিখ\S*|শেখ\S*|bolbo|bolte (hoy|hobe)|jigg?esh?|sh?ikh\w+|interview|viva|ইন্টারভিউ\S*|literature|poe(m|t|try)s?|letter|application`,
 		`মানে|অর্থ|কাকে বলে|[ie]ngre[jz]i\w*|mane|niy?om|parth?okk?y?o|b[ae]bohar|kake bole`,
 	)
 	interrogativePattern = bangla.CompilePattern(
@@ -71,80 +75,81 @@ var (
 		`ki|ke|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|bolo|bolun|dao`,
 	)
 	romanisedPattern = bangla.CompilePattern(
-		`ki|er|ami|amar|tumi|tomar|apni|apnar|ke|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|hobe|hoy|kor(bo|te|e|o|un|ar)|bolo|dao|naki|niy?om`,
+		`ki|er|ami|amar|amake|amra|tumi|tomar|apni|apnar|ke|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|hobe|hoy`,
+		`kor(bo|te|e|o|un|ar|en|i)|bolo|bolen|bolbo|dao|naki|niy?om|ekta|lagbe|chai|jonno|niye|diye|mane|kake|ekhane|eta|bujh\w+|likh\w+`,
 	)
 )
 
-// question is a learner's message. Its subject is words[start:end], what remains inside the frame.
-type question struct {
+// message is what a learner typed. Its subject is words[start:end], what remains inside the frame.
+type message struct {
 	text       string
 	key        string
 	words      []string
-	aspect     aspect
+	aspect     Aspect
 	isEnglish  bool
 	start, end int
 }
 
-func (engine *Engine) parseQuestion(text string) question {
-	asked := question{text: strings.TrimSpace(bangla.Normalise(text)), key: bangla.BuildKey(text), words: bangla.SplitWords(text)}
-	asked.end = len(asked.words)
-	for asked.start < asked.end && slices.Contains(frameWords, asked.words[asked.start]) {
-		asked.start++
+func parseMessage(dictionary *lexicon.Lexicon, text string) message {
+	msg := message{text: strings.TrimSpace(bangla.Normalise(text)), key: bangla.BuildKey(text), words: bangla.SplitWords(text)}
+	msg.end = len(msg.words)
+	for msg.start < msg.end && slices.Contains(frameWords, msg.words[msg.start]) {
+		msg.start++
 	}
-	for asked.start < asked.end && slices.Contains(frameWords, asked.words[asked.end-1]) {
-		asked.end--
+	for msg.start < msg.end && slices.Contains(frameWords, msg.words[msg.end-1]) {
+		msg.end--
 	}
-	asked.aspect = asked.findAspect(asked.start, asked.end)
-	asked.isEnglish = !bangla.HasLetter(asked.text) && !engine.isRomanised(asked.words)
-	return asked
+	msg.aspect = msg.findAspect(msg.start, msg.end)
+	msg.isEnglish = !bangla.HasLetter(msg.text) && !IsRomanised(dictionary, msg.words)
+	return msg
 }
 
 // findAspect returns what the words outside words[start:end] ask for.
-func (asked question) findAspect(start, end int) aspect {
-	frame := strings.Join(slices.Concat(asked.words[:start], asked.words[end:]), " ")
+func (msg message) findAspect(start, end int) Aspect {
+	frame := strings.Join(slices.Concat(msg.words[:start], msg.words[end:]), " ")
 	for _, candidate := range aspectPatterns {
 		if candidate.pattern.MatchString(frame) {
 			return candidate.aspect
 		}
 	}
-	return aspectNone
+	return AspectNone
 }
 
-func (asked question) getSubject() string {
-	return strings.Join(asked.words[asked.start:asked.end], " ")
+func (msg message) getSubject() string {
+	return strings.Join(msg.words[msg.start:msg.end], " ")
 }
 
 // listSubjects returns the subject with each number of neighbouring frame words, the longest
 // first, because a phrase or sentence can itself begin or end with one: "a piece of cake".
-func (asked question) listSubjects() []string {
+func (msg message) listSubjects() []string {
 	const maxQuestionWordCount, maxAddedWordCount = 40, 5
-	if asked.start == asked.end || len(asked.words) > maxQuestionWordCount {
+	if msg.start == msg.end || len(msg.words) > maxQuestionWordCount {
 		return nil
 	}
 	var subjects []string
-	for length := asked.end - asked.start + maxAddedWordCount; length >= asked.end-asked.start; length-- {
-		for start := max(0, asked.end-length); start <= asked.start && start+length <= len(asked.words); start++ {
-			if asked.findAspect(start, start+length) != aspectNone {
-				subjects = append(subjects, strings.Join(asked.words[start:start+length], " "))
+	for length := msg.end - msg.start + maxAddedWordCount; length >= msg.end-msg.start; length-- {
+		for start := max(0, msg.end-length); start <= msg.start && start+length <= len(msg.words); start++ {
+			if msg.findAspect(start, start+length) != AspectNone {
+				subjects = append(subjects, strings.Join(msg.words[start:start+length], " "))
 			}
 		}
 	}
 	return subjects
 }
 
-func (asked question) isAboutLearning() bool {
-	return learningPattern.MatchString(asked.key)
+func (msg message) isAboutLearning() bool {
+	return learningPattern.MatchString(msg.key)
 }
 
-func (asked question) isInterrogative() bool {
-	return strings.HasSuffix(asked.text, "?") || interrogativePattern.MatchString(asked.key)
+func (msg message) isInterrogative() bool {
+	return strings.HasSuffix(msg.text, "?") || interrogativePattern.MatchString(msg.key)
 }
 
-// isRomanised reports whether words have a common Bangla word or are mostly not English.
-func (engine *Engine) isRomanised(words []string) bool {
+// IsRomanised reports whether words have a common Bangla word or are mostly not English.
+func IsRomanised(dictionary *lexicon.Lexicon, words []string) bool {
 	const minUnknownCount = 3
 	unknownCount := len(slices.DeleteFunc(slices.Clone(words), func(word string) bool {
-		return engine.lexicon.FindEnglish(word) != nil || slices.Contains(frameWords, word)
+		return dictionary.FindEnglish(word) != nil || slices.Contains(frameWords, word)
 	}))
 	return romanisedPattern.MatchString(strings.Join(words, " ")) || unknownCount >= minUnknownCount && 2*unknownCount >= len(words)
 }

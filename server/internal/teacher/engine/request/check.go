@@ -1,0 +1,106 @@
+package request
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"moyna/server/internal/teacher/engine/bangla"
+	"moyna/server/internal/teacher/engine/retrieval"
+)
+
+const (
+	minSentenceWordCount = 2
+
+	checkWords     = `(?:grammatically )?(?:correct|right|wrong|ok|okay)(?: english)?(?: or (?:not|wrong|incorrect))?`
+	sentenceWords  = `(?:this|my|the|it|that)(?: following)?(?: sentence| english| grammar| line)?`
+	romanisedWords = `(?:ei|eta|eita|ata|sentence ?ta|sentence ?ti|bakko ?t[ai]|ki|thik|sothik|shothik|vul|bhul|naki|kothay|correct kore?\w*|check kore?\w*)`
+)
+
+var (
+	checkRequestPattern = bangla.CompilePattern(
+		`^(please |plz |can you |could you )*(correct|check|fix)`, `(correct|check|fix) (this|it|my|kor\w+|কর\S*|please)`, `correction`,
+		`is (this|it|that|my|the) (\w+ )?`+checkWords, `^is .* (correct|grammatical)( english| or \w+)?$`, `(correct|right) or (not|wrong|incorrect)`,
+		`(any|the|a|my) (mistakes?|errors?) (in|here)`, `find the (mistakes?|errors?)`, `wrong (with|in)`, `which (one |sentence )?is (correct|right)`, `can i say`,
+		`ঠিক|সঠিক|শুদ্ধ|ভুল\S*|সংশোধন|চেক|কারেক্ট|thik|s?h?othik|vul|bhul|(ki|কি) (correct|right)`,
+	)
+	quotedRegexp     = regexp.MustCompile(`["“]([^"“”]+)["”]|(?:^|\s)'(.+?)'(?:[\s?.,]|$)`)
+	englishRunRegexp = regexp.MustCompile(`[A-Za-z][A-Za-z0-9 ,.'?!:\-]*`)
+	requestPrefixes  = regexp.MustCompile(`(?i)^(?:[^:]*\b(?:correct\w*|check|fix|mistakes?|errors?|wrong|right|thik|vul|sentence)\b[^:]*:|` +
+		`(?:please |plz |can you |could you )*(?:correct|check|fix)(?: (?:this|my|the)(?: sentence| english| grammar)| this| it)?(?: please)?|` +
+		`is ` + sentenceWords + ` ` + checkWords + `(?: to say)?|which (?:one |sentence )?is (?:correct|right)|can i say|` +
+		`(?:what is|what's) wrong (?:with|in)(?: this sentence)?|find the (?:mistakes?|errors?)(?: in)?|(?:` + romanisedWords + `\b ?)+(?:ache|ase|kore dao|kore din|dao|din)?)[\s:,?.\-]*`)
+	requestSuffixes = regexp.MustCompile(`(?i)[\s,\-]*\b(?:is ` + sentenceWords + ` ` + checkWords + `|is (?:correct|right|wrong)(?: or \w+)?|(?:correct|right) or \w+|` +
+		`(?:please )?(?:correct|check|fix) (?:it|this|please)(?: sentence)?(?: please)?|(?:sentence )?` + romanisedWords + `\b.*|sentence)[\s?.]*$`)
+	isCorrectRegexp   = regexp.MustCompile(`(?i)^is (.+ .+) (?:correct|grammatical)(?: english)?\??$`)
+	alternativeRegexp = regexp.MustCompile(`(?i),? (?:or|naki|na) | / `)
+	choicePattern     = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)
+)
+
+func listQuotations(text string) []string {
+	var quotations []string
+	for _, parts := range quotedRegexp.FindAllStringSubmatch(text, -1) {
+		quotations = append(quotations, parts[1]+parts[2])
+	}
+	return quotations
+}
+
+// listSentences returns the English that a request asks to have checked: one text, or alternatives.
+func listSentences(msg message) []string {
+	sentences := listQuotations(msg.text)
+	if sentences == nil {
+		for _, run := range englishRunRegexp.FindAllString(msg.text, -1) {
+			run = requestPrefixes.ReplaceAllString(strings.TrimSpace(run), "")
+			run = isCorrectRegexp.ReplaceAllString(run, "$1")
+			alternatives := []string{run}
+			if choicePattern.MatchString(msg.key) {
+				alternatives = alternativeRegexp.Split(strings.TrimRight(run, "?"), -1)
+			}
+			for _, alternative := range alternatives {
+				sentences = append(sentences, strings.Trim(requestSuffixes.ReplaceAllString(alternative, ""), " ,:-"))
+			}
+		}
+	}
+	return slices.DeleteFunc(sentences, func(sentence string) bool {
+		return bangla.HasLetter(sentence) || len(strings.Fields(sentence)) < minSentenceWordCount
+	})
+}
+
+// recogniseCheck reads "Is this correct: …". A written answer, such as "elder or older", outranks finding no error.
+func recogniseCheck(msg message) []Request {
+	if !checkRequestPattern.MatchString(msg.key) {
+		return nil
+	}
+	sentences := listSentences(msg)
+	if len(sentences) == 0 {
+		return nil
+	}
+	var requests []Request
+	for _, sentence := range sentences {
+		requests = append(requests, Request{Kind: Correction, Text: sentence})
+	}
+	return append(requests, explain(retrieval.StrongScore), Request{Kind: NoErrorFound, Text: sentences[0]})
+}
+
+// recogniseBareSentence treats English that asks nothing about the language as a sentence to check.
+func recogniseBareSentence(msg message) []Request {
+	if !msg.isEnglish || len(msg.words) < minSentenceWordCount {
+		return nil
+	}
+	correction := Request{Kind: Correction, Text: msg.text}
+	isStatement := strings.HasSuffix(msg.text, ".") && !msg.isInterrogative()
+	switch {
+	case isStatement && !msg.isAboutLearning() && msg.aspect == AspectNone:
+		return []Request{correction, explain(retrieval.StrongScore), {Kind: NoErrorFound, Text: msg.text}}
+	case isStatement:
+		return []Request{explain(retrieval.StrongScore), correction}
+	case msg.isAboutLearning() && msg.isInterrogative() || howPattern.MatchString(msg.key):
+		return nil
+	case msg.isAboutLearning():
+		return []Request{explain(retrieval.AcceptedScore), correction}
+	case msg.isInterrogative() && offTopicPattern.MatchString(msg.key):
+		return nil
+	default:
+		return []Request{explain(retrieval.StrongScore), correction}
+	}
+}

@@ -1,0 +1,73 @@
+package request
+
+import (
+	"slices"
+	"strings"
+
+	"moyna/server/internal/teacher/engine/bangla"
+	"moyna/server/internal/teacher/engine/retrieval"
+)
+
+const defaultExampleCount = 3
+
+var (
+	followUpWords = bangla.SplitWords(`again detail details further simply simpler easier easy easily understand not don't dont didn't didnt can't cannot
+		still few them why thanks ok get clear clearly confused sorry way but it's
+		আরও আরো আরেকটা আরেকটি আরেকটু আরেকবার আবার বুঝিনি বুঝলাম বুঝি বুঝিয়ে বোঝান বোঝাও বুঝান বুঝাও বুঝাই বুঝতে বুঝছি বুঝতেছি বুঝতেসি পারিনি পারছি পারলাম না নাই
+		সহজ সহজে ভাবে সহজভাবে বিস্তারিত ব্যাখ্যা কয়েকটা আমি কেন দেখান দেখাও কিছুই ঠিক ভালো এখনো তো
+		aro arekta arektu arekbar abar bujhini bujlam bujhlam bujhi buji bujhte bujte bujhiye bujhai bujhao bujhan bujhaw bujhay parlam parchi parini
+		na nai ni sohoj shohoj sohoje vabe bhabe koyekta ami keno kichui kisu kisui valo bhalo ekhono dekhao bistarito`)
+	exampleCounts = map[string]int{
+		"1": 1, "১": 1, "one": 1, "another": 1, "arekta": 1, "আরেকটা": 1, "আরেকটি": 1,
+		"2": 2, "২": 2, "two": 2, "duita": 2, "duto": 2, "দুটি": 2, "দুটো": 2, "দুইটা": 2,
+		"3": 3, "৩": 3, "three": 3, "tinta": 3, "তিনটি": 3, "তিনটা": 3,
+		"4": 4, "৪": 4, "four": 4, "charta": 4, "চারটি": 4, "চারটা": 4,
+		"5": 5, "৫": 5, "five": 5, "pachta": 5, "পাঁচটি": 5, "পাঁচটা": 5, "10": 5, "১০": 5,
+	}
+	counterRemover = strings.NewReplacer("ta", "", "ti", "", "টা", "", "টি", "")
+
+	morePattern        = bangla.CompilePattern(`more|another|আরও|আরো|আরেকটা|আরেকটি|aro|arekta`)
+	examplePattern     = bangla.CompilePattern(`examples?|উদাহরণ\S*|udah[oa]ron|(in|make|another|more) (a )?sentences?|(বাক্য|sentence) (বানা|তৈরি|দি|দা|bana)\S*`)
+	explanationPattern = bangla.CompilePattern(
+		`again|details?|explain|simpl(er?|y)|easier|understand|get it|clear|confused|why|bangla\w*|bengali`,
+		`আবার|আরেকবার|(বু|বো)[ঝজ]\S*|সহজ\S*|বিস্তারিত|ব্যাখ্যা|বাংলা\S*|কেন|abar|buj\w+|sh?ohoj\w*|bistarito|keno`,
+	)
+	referencePattern = bangla.CompilePattern(`it|its|this|that|^(এর|er|and|আর|ar)|এটা\S*|এটি\S*|ওটার|শব্দট\S*|ei?ta\w*`)
+)
+
+// parseCount reads "3", "৩টা" and "tinta", and returns 0 for any other word.
+func parseCount(word string) int {
+	return max(exampleCounts[word], exampleCounts[counterRemover.Replace(word)])
+}
+
+// isFollowUp reports whether the message asks for something but names no subject of its own.
+func (msg message) isFollowUp() bool {
+	hasSubject := slices.ContainsFunc(msg.words, func(word string) bool {
+		return !slices.Contains(frameWords, word) && !slices.Contains(followUpWords, word) && parseCount(word) == 0
+	})
+	if hasSubject || grammarTermPattern.MatchString(msg.key) && !referencePattern.MatchString(msg.key) {
+		return false
+	}
+	isShortRequest := msg.aspect != AspectNone && (referencePattern.MatchString(msg.key) || len(msg.listTerms()) == 0 && len(msg.words) <= 3)
+	return isShortRequest || msg.wantsExamples() || explanationPattern.MatchString(msg.key) && !frameTermRegexp.MatchString(msg.key)
+}
+
+func (msg message) wantsExamples() bool {
+	return examplePattern.MatchString(msg.key) || morePattern.MatchString(msg.key) && !explanationPattern.MatchString(msg.key) && msg.aspect == AspectNone
+}
+
+func recogniseFollowUp(msg message) []Request {
+	if !msg.isFollowUp() {
+		return nil
+	}
+	if !msg.wantsExamples() {
+		return []Request{{Kind: Clarification, Aspect: msg.aspect}, explain(retrieval.StrongScore), {Kind: MissingSubject}}
+	}
+	count := defaultExampleCount
+	for _, word := range msg.words {
+		if parsed := parseCount(word); parsed > 0 {
+			count = parsed
+		}
+	}
+	return []Request{{Kind: MoreExamples, Count: count}, {Kind: MissingSubject}}
+}

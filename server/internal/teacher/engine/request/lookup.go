@@ -1,0 +1,130 @@
+package request
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"moyna/server/internal/teacher/engine/bangla"
+	"moyna/server/internal/teacher/engine/retrieval"
+)
+
+const maxComparedTermCount = 3
+
+var (
+	// These capture a term that is itself a frame word, as in "what does explain mean".
+	frameTermRegexp = regexp.MustCompile(bangla.Normalise(
+		`^(?:what does |what is the meaning of |meaning of |define )?(\S+)(?: (?:এর|শব্দের|er))? (?:means?|meaning|মানে|অর্থ|mane|ortho|past|বাংলা|ইংরেজি)(?: |$)|` +
+			`(?:meaning|forms?|tense|participle|plural|synonyms?|opposite|antonyms?|pronunciation|sentence) (?:of|with|for|using) (\S+)$|^([a-z]+) (?:এর|er|দিয়ে|diye|শব্দ\S*) `,
+	))
+	embeddedTermRegexp = regexp.MustCompile(bangla.Normalise(
+		`the word ([a-z]+)|(\S+) (?:শব্দ(?:ের|টির|টার|টা|টি)|word (?:er|এর|tar|টার)|s?h?obd(?:er|otar))(?: |$)|(?:^|chai |na |pari )([a-z]+) er (?:mane|ortho|meaning|past|plural)`,
+	))
+	toEnglishPattern  = bangla.CompilePattern(`english\w*|[ie]ngre[jz]i\w*|ইংরে?া?জ[িী]\S*|ইংলিশ\S*`)
+	whatIsPattern     = bangla.CompilePattern(`^(what is|what's|whats)`, `(কী|কি|ki)$`)
+	comparisonPattern = bangla.CompilePattern(`differences?|different|vs|versus|পার্থক্য\S*|তফা[তৎ]|parth?okk?y?o`)
+	listPattern       = bangla.CompilePattern(`^\w+ (and|or|আর|ও|এবং|ar|o) \w+$`)
+	comparisonWords   = bangla.SplitWords(`difference differences different between vs versus or পার্থক্য তফাত তফাৎ মধ্যে মাঝে কোথায়
+		parthokko partokko parthokyo moddhe modhe majhe o`)
+)
+
+func (msg message) listTerms() []string {
+	if msg.start < msg.end {
+		return msg.listSubjects()
+	}
+	if runs := englishRunRegexp.FindAllString(msg.text, -1); len(runs) == 1 && bangla.HasLetter(msg.text) && msg.aspect == AspectMeaning {
+		return []string{bangla.BuildKey(runs[0])}
+	}
+	if parts := frameTermRegexp.FindStringSubmatch(msg.key); parts != nil {
+		return []string{strings.Join(parts[1:], "")}
+	}
+	return nil
+}
+
+// recogniseLookup reads a question about a word, phrase or sentence: "honest মানে কী?".
+func recogniseLookup(msg message) []Request {
+	if msg.aspect == AspectNone {
+		return nil
+	}
+	var requests []Request
+	if sentence := msg.extractSentenceToTranslate(); strings.Contains(sentence, " ") {
+		requests = append(requests, Request{Kind: Lookup, Text: sentence, Aspect: AspectMeaning}, Request{Kind: Translation, Text: sentence})
+	}
+	isRomanisedTerm := msg.aspect == AspectMeaning && toEnglishPattern.MatchString(msg.key) && !msg.isEnglish && !bangla.HasLetter(msg.text)
+	for _, term := range msg.listTerms() {
+		if isRomanisedTerm && term == msg.getSubject() {
+			requests = append(requests, Request{Kind: RomanisedLookup, Text: term})
+		}
+		requests = append(requests, Request{Kind: Lookup, Text: term, Aspect: msg.aspect})
+		if msg.aspect == AspectMeaning && strings.Contains(term, " ") && msg.extractSentenceToTranslate() == "" {
+			requests = append(requests, explain(retrieval.ExactScore), Request{Kind: Translation, Text: term})
+		}
+	}
+	return requests
+}
+
+// recogniseEmbeddedLookup finds the term of a look-up that has other words around it, as in
+// "I read the word "ancient" today. What does it mean?".
+func recogniseEmbeddedLookup(msg message) []Request {
+	aspect := msg.findAspect(0, 0)
+	terms := listQuotations(msg.text)
+	if aspect == AspectNone || comparisonPattern.MatchString(msg.key) || len(terms) > 1 {
+		return nil
+	}
+	if parts := embeddedTermRegexp.FindStringSubmatch(msg.key); parts != nil {
+		terms = append(terms, strings.Join(parts[1:], ""))
+	}
+	runs := englishRunRegexp.FindAllString(msg.text, -1)
+	if len(runs) == 1 && !msg.isEnglish && !toEnglishPattern.MatchString(msg.key) && !slices.Contains(frameWords, bangla.BuildKey(runs[0])) {
+		terms = append(terms, runs[0])
+	}
+	var requests []Request
+	for _, term := range terms {
+		if !grammarTermPattern.MatchString(term) {
+			requests = append(requests, Request{Kind: Lookup, Text: bangla.BuildKey(term), Aspect: aspect})
+		}
+	}
+	return requests
+}
+
+// recogniseUnlistedLookup reads a look-up whose subject the content lacks in that spelling.
+func recogniseUnlistedLookup(msg message) []Request {
+	subject := msg.getSubject()
+	isOneWord := msg.end-msg.start == 1
+	switch {
+	case subject == "":
+		return nil
+	case msg.aspect == AspectNone && isOneWord && whatIsPattern.MatchString(msg.key) && !bangla.HasLetter(subject):
+		return []Request{{Kind: Lookup, Text: subject, Aspect: AspectMeaning}}
+	case msg.aspect == AspectNone:
+		return nil
+	case isOneWord:
+		return append(msg.listApproximateLookups(subject), Request{Kind: UnlistedWord, Text: subject})
+	case msg.extractSentenceToTranslate() != "":
+		return append(msg.listApproximateLookups(subject), Request{Kind: Gloss, Text: msg.extractSentenceToTranslate()})
+	case msg.isTranslationRequest():
+		return append(msg.listApproximateLookups(subject), Request{Kind: Gloss, Text: subject})
+	default:
+		return nil
+	}
+}
+
+func (msg message) listApproximateLookups(term string) []Request {
+	romanised := Request{Kind: RomanisedLookup, Text: term}
+	if bangla.HasLetter(term) || toEnglishPattern.MatchString(msg.key) {
+		return []Request{romanised}
+	}
+	return []Request{{Kind: MisspeltLookup, Text: term, Aspect: msg.aspect}, romanised}
+}
+
+// recogniseComparison reads a pair of words that has no written answer.
+func recogniseComparison(msg message) []Request {
+	isList := comparisonPattern.MatchString(msg.key) || msg.aspect == AspectMeaning && listPattern.MatchString(msg.getSubject())
+	terms := slices.DeleteFunc(slices.Clone(msg.words), func(word string) bool {
+		return slices.Contains(frameWords, word) || slices.Contains(comparisonWords, word)
+	})
+	if !isList || len(terms) < 2 || len(terms) > maxComparedTermCount {
+		return nil
+	}
+	return []Request{{Kind: Comparison, Terms: terms}}
+}

@@ -1,0 +1,91 @@
+// Package request recognises what a learner's message asks for, in English, Bangla, romanised Bangla
+// or a mix. It writes no reply.
+package request
+
+import (
+	"slices"
+
+	"moyna/server/internal/teacher/engine/lexicon"
+	"moyna/server/internal/teacher/engine/retrieval"
+)
+
+// Kind names what a Request asks for.
+type Kind int
+
+// The kinds, with the fields of Request that each one uses.
+const (
+	SmallTalk       Kind = iota // Text, a SmallTalk constant
+	MoreExamples                // Count
+	Clarification               // Aspect
+	MissingSubject              // none
+	Correction                  // Text; declined without an error
+	NoErrorFound                // Text; declined without a verb
+	ModelAnswer                 // Text, Category, MinScore
+	Explanation                 // MinScore
+	Lookup                      // Text, Aspect
+	RomanisedLookup             // Text
+	MisspeltLookup              // Text, Aspect
+	UnlistedWord                // Text
+	Comparison                  // Terms
+	Translation                 // Text; declined unless certain
+	Gloss                       // Text
+	OffTopic                    // MinScore; declined if a written answer reaches it
+)
+
+// Request is one reading of a message.
+type Request struct {
+	Kind     Kind
+	Text     string
+	Terms    []string
+	Aspect   Aspect
+	Category string
+	Count    int
+	// MinScore is the retrieval score that an answer needs.
+	MinScore float64
+}
+
+// recognisers has the explicit kinds of request before those that are inferred from bare text.
+var recognisers = []func(message) []Request{
+	recogniseSmallTalk,
+	recogniseFollowUp,
+	recogniseCheck,
+	recogniseWriting,
+	recogniseGrammarTerm,
+	recogniseLookup,
+	recogniseEmbeddedLookup,
+	recogniseBareSentence,
+	recogniseExplanation,
+	recogniseComparison,
+	recogniseUnlistedLookup,
+	recogniseBareText,
+}
+
+// Recognise returns the readings of text, the likeliest first. The caller answers the first one
+// that its content can. dictionary tells English from romanised Bangla.
+func Recognise(dictionary *lexicon.Lexicon, text string) []Request {
+	msg := parseMessage(dictionary, text)
+	var requests []Request
+	for _, recognise := range recognisers {
+		requests = slices.Concat(requests, recognise(msg))
+	}
+	return requests
+}
+
+func explain(minScore float64) Request {
+	return Request{Kind: Explanation, MinScore: minScore}
+}
+
+func recogniseExplanation(msg message) []Request {
+	isChoice := choicePattern.MatchString(msg.key) || listPattern.MatchString(msg.getSubject())
+	switch {
+	case len(msg.words) == 1 && !grammarTermPattern.MatchString(msg.key):
+		return []Request{{Kind: Lookup, Text: msg.key, Aspect: AspectMeaning}, explain(retrieval.StrongScore)}
+	// "What is the weather?" is off topic, but "weather or climate" names a written answer.
+	case offTopicPattern.MatchString(msg.key) && !msg.isAboutLearning() && !isChoice:
+		return []Request{explain(retrieval.ExactScore)}
+	case msg.isTranslationRequest():
+		return []Request{explain(retrieval.StrongScore)}
+	default:
+		return []Request{explain(retrieval.AcceptedScore)}
+	}
+}

@@ -1,0 +1,86 @@
+package request
+
+import (
+	"regexp"
+	"strings"
+
+	"moyna/server/internal/teacher/engine/bangla"
+	"moyna/server/internal/teacher/engine/retrieval"
+)
+
+// The subjects of small talk.
+const (
+	SmallTalkGreeting  = "greeting"
+	SmallTalkSalam     = "salam"
+	SmallTalkWellBeing = "well-being"
+	SmallTalkIdentity  = "identity"
+	SmallTalkThanks    = "thanks"
+	SmallTalkFarewell  = "farewell"
+)
+
+const (
+	addressWords  = `( (sir|teacher|madam|mam|moyna|vai|bhai|apu|স্যার|ভাই|আপু|ম্যাম|ময়না|আপনাকে|তোমাকে|apnake|so much|very much|a lot|there|today))*`
+	greetingWords = `(hi+|hello+|helo|hlw|hey|good (morning|afternoon|evening)|হাই|হ্যালো|নমস্কার|শুভ সকাল)`
+	salamWords    = `(as+ ?s?alamu? ?[aow]*laikum|salam|আস ?সালামু ?আলাইকুম|সালাম)`
+	openingWords  = `^((` + greetingWords + `|` + salamWords + `)` + addressWords + ` )?`
+)
+
+var smallTalkPatterns = []struct {
+	subject string
+	pattern *regexp.Regexp
+}{
+	{SmallTalkGreeting, bangla.CompilePattern(`^` + greetingWords + addressWords + `$`)},
+	{SmallTalkSalam, bangla.CompilePattern(`^` + salamWords + addressWords + `$`)},
+	{SmallTalkWellBeing, bangla.CompilePattern(openingWords +
+		`(how (are|r) (you|u)( doing)?|(আপনি |তুমি )?কেমন আছ\S*|(apni |tumi )?kemon a(ch|s)h?(o|en))` + addressWords + `$`)},
+	{SmallTalkIdentity, bangla.CompilePattern(openingWords + `(who are you|what( is|'s) your name|what can you do( for me)?|(can you )?help( me)?|` +
+		`are you (a |an )?(real|human|robot|ai|bot)( \w+)*|(তুমি|আপনি) (কে|(কী|কি) (\S+ )?করতে পার\S*|কি (মানুষ|রোবট)( \S+)*)|(tumi|apni) (ke|ki (ki )?korte par\w+|ki (manush|robot)( \w+)*))` + addressWords + `$`)},
+	{SmallTalkThanks, bangla.CompilePattern(`^((ok|okay|অনেক|onek|আচ্ছা|accha|ekhon|এখন|এবার|now) )*((thanks?|thank (you|u)|thnx|tnx|ok|okay|got it|i understand|ধন্যবাদ|আচ্ছা|ঠিক আছে|বুঝেছি|বুঝতে পেরেছি|` +
+		`dh?onn[oy]+bad|accha|thik a(ch|s)e|bujh?e?(ch|s)i)` + addressWords + ` ?)+$`)},
+	{SmallTalkFarewell, bangla.CompilePattern(`^(ok |okay )?(bye( bye)?|good ?bye|good night|see you( \w+)?|(allah|khoda) hafe?i?z|(আল্লাহ|খোদা) হাফেজ|বিদায়)` + addressWords + `$`)},
+}
+
+var offTopicPattern = bangla.CompilePattern(
+	`cricket|football|match|score|world cup|weather|election|vote|politic\w*|minister|president|movie|song|joke|recipe|biryani|bitcoin|price`,
+	`^\d+ \d+|girlfriend|boyfriend|python|javascript|code|maths?|physics|chemistry|equation|capital of|medicine|horoscope|free fire|pubg|facebook|tiktok`,
+	`(ক্রিকেট|ফুটবল|খেলা|আবহাওয়া|নির্বাচন|ভোট|রাজনী|প্রধানমন্ত্রী|সিনেমা|নাটক|কৌতুক|জোকস|রান্না|রেসিপি|বিরিয়ানি|প্রেম|অঙ্ক|অংক|গণিত|রাজধানী|ওষুধ|ফেসবুক)\S*`,
+	`গান|দাম|আয়|রেট|khela\w*|ranna|dam|prem|gaan|rate`,
+)
+
+func recogniseSmallTalk(msg message) []Request {
+	for _, candidate := range smallTalkPatterns {
+		if candidate.pattern.MatchString(msg.key) {
+			return []Request{{Kind: SmallTalk, Text: candidate.subject}}
+		}
+	}
+	return nil
+}
+
+// recogniseBareText infers the request from text that names none: a word, a sentence, or a question
+// about something other than English.
+func recogniseBareText(msg message) []Request {
+	if msg.key == "" {
+		return nil
+	}
+	requests := []Request{{Kind: Lookup, Text: msg.key, Aspect: AspectMeaning}}
+	isOffTopic := (msg.isInterrogative() && offTopicPattern.MatchString(msg.key) || strings.ContainsAny(msg.text, "+=×")) && !msg.isAboutLearning()
+	if !msg.isEnglish && !isOffTopic {
+		requests = append(requests, Request{Kind: Translation, Text: msg.text})
+	}
+	switch {
+	case isOffTopic:
+		return append(requests, Request{Kind: OffTopic, MinScore: retrieval.ExactScore})
+	case len(msg.words) == 1:
+		return append(requests, msg.listApproximateLookups(msg.key)...)
+	case msg.isAboutLearning():
+		return requests
+	case msg.isEnglish && msg.isInterrogative():
+		return append(requests, Request{Kind: OffTopic, MinScore: retrieval.RelatedScore})
+	case msg.isEnglish && len(msg.words) > minSentenceWordCount:
+		return append(requests, Request{Kind: NoErrorFound, Text: msg.text})
+	case bangla.HasLetter(msg.text) && !msg.isInterrogative():
+		return append(requests, Request{Kind: Gloss, Text: msg.text})
+	default:
+		return requests
+	}
+}

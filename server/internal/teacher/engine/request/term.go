@@ -1,0 +1,46 @@
+package request
+
+import (
+	"slices"
+
+	"moyna/server/internal/teacher/engine/bangla"
+	"moyna/server/internal/teacher/engine/retrieval"
+)
+
+// grammarTermPattern matches the terms whose "meaning" or "examples" is a lesson, not a dictionary entry.
+var grammarTermPattern = bangla.CompilePattern(
+	`(noun|pronoun|verb|adjective|adverb|preposition|conjunction|interjection|article|tense|voice|narration|clause|gerund|participle)s?`,
+	`(infinitive|modal|determiner|syllable|vowel|conditional|modifier|connector|prefix|suffix)s?|(present|past|future) (perfect|continuous|indefinite|simple)`,
+)
+
+var definitionRequestPattern = bangla.CompilePattern(`কাকে বলে|kake bole|(কত|কয়) প্রকার|koto prokar|^parts of speech`)
+
+var howPattern = bangla.CompilePattern(`কীভাবে|কিভাবে|ki[vb]h?abe|^how (to|(do|can|should) i)`)
+
+var tenseWords = []string{"perfect", "continuous", "indefinite", "future"}
+
+// recogniseGrammarTerm prefers a written answer for a message that looks like a look-up: "noun মানে কী?".
+func recogniseGrammarTerm(msg message) []Request {
+	switch {
+	case msg.aspect == AspectNone:
+		return nil
+	case definitionRequestPattern.MatchString(msg.key), msg.namesGrammarTerm():
+		return []Request{explain(retrieval.AcceptedScore)}
+	case howPattern.MatchString(msg.key):
+		return []Request{explain(retrieval.StrongScore)}
+	default:
+		return nil
+	}
+}
+
+func (msg message) namesGrammarTerm() bool {
+	text := msg.getSubject()
+	if terms := msg.listTerms(); text == "" && terms != nil {
+		return grammarTermPattern.MatchString(terms[0])
+	}
+	// The frame of "go-এর past tense" has a grammar term too, but its subject is the word.
+	if text == "" || msg.aspect == AspectExamples || slices.Contains(tenseWords, msg.words[msg.end-1]) {
+		text = msg.key
+	}
+	return grammarTermPattern.MatchString(text)
+}

@@ -1,0 +1,70 @@
+package request
+
+import (
+	"regexp"
+	"strings"
+
+	"moyna/server/internal/teacher/engine/bangla"
+)
+
+const (
+	languageWords  = `(?:english|bangla|bengali|[ie]ngre[jz]i|ইংরে?া?জ[িী]|ইংলিশ|বাংলা)(?:\s?-?(?:te|e|y|তে|ে|এ|য়))?`
+	translateWords = `(?:translat(?:e|ion)|onubad|অনুবাদ|ট্রান্সলে(?:ট|শন))`
+	meaningWords   = `(?:meaning|maa?ne|ortho|মানে|অর্থ)`
+	askWords       = `(?:ki|kii|hobe|hbe|hoy|ki[vb]h?abe|kemne|bol\w+|likh\w+|kor\w+|d[ae]o|daw|din|den|jay|ta|please|plz|` +
+		`কী|কি|হবে|হয়|কীভাবে|কিভাবে|বল\p{Bengali}*|লিখ\p{Bengali}*|কর\p{Bengali}*|দাও|দিন|দেন|যায়|প্লিজ)`
+	referenceWords = `(?:er|ar|eta|etar|eita|eitar|etake|ei \w+|এর|এটা|এটার|এটাকে|এটি|এটির|কে|এই \p{Bengali}+|কথা\p{Bengali}+|বাক্য\p{Bengali}+)`
+	addressPrefix  = `^(?:(?:please|plz|sir|mam|vai|bhai|স্যার|ভাই|can you|could you)[\s,]+)*`
+)
+
+var (
+	translationRequestPattern = bangla.CompilePattern(
+		`translat\w+|অনুবাদ|ট্রান্সলেট|onubad|মানে\S*|অর্থ\S*|mane|mean(s|ing)?|(english|ইংরে?া?জ[িী]|ইংলিশ) (কী|কি|ki|করুন|করো|করে)|in (english|bangla|bengali)|বাংলা(য়)? (কী|কি|করুন|করো|করে)|bangla ki|এর (english|ইংরে?া?জ\S*)`,
+		`(ইংরে?া?জ[িী]তে|ইংলিশে|english (e|এ)) (কী|কি|ki|(কীভাবে|কিভাবে|kivabe) (বল\S*|bol\w*|লিখ\S*))`,
+	)
+
+	// Each of these captures the sentence, as it was typed.
+	translationFrameRegexps = []*regexp.Regexp{
+		compileFrame(addressPrefix + `(?:how (?:do|can|to|should)(?: i| you| we)? say|what is the english (?:of|for))[\s:]+(.+?)(?:\s+in ` + languageWords + `)?[\s?]*$`),
+		compileFrame(addressPrefix + `(?:` + languageWords + `\s+)?` + translateWords + `(?: this| it| the)?(?: sentence)?(?: (?:in|into|to) ` + languageWords + `)?(?:\s+` + askWords + `)*` +
+			`[\s:,\-–]+(.+?)(?:\s+(?:in|into|to) ` + languageWords + `[\s?.]*)?$`),
+		compileFrame(addressPrefix + `(?:in )?` + languageWords + `(?:\s+` + askWords + `)*\s*[:\-–?]+\s*(.+)$`),
+		compileFrame(addressPrefix + `(.+?)[\s,\-–]+(?:` + referenceWords + `\s+)?(?:(?:in|into) ` + languageWords + `|` +
+			`(?:` + languageWords + `\s+)?(?:` + translateWords + `|` + meaningWords + `)(?: (?:in|into|to) ` + languageWords + `)?|` + languageWords + `)(?:\s+` + askWords + `)*[\s?.।]*$`),
+	}
+)
+
+func compileFrame(expression string) *regexp.Regexp {
+	return regexp.MustCompile(`(?i)` + bangla.Normalise(expression))
+}
+
+// isTranslationRequest is false for other questions that mention English: "how can I learn English?".
+func (msg message) isTranslationRequest() bool {
+	key := msg.key
+	if msg.isEnglish {
+		key = strings.ReplaceAll(key, "in english", "")
+	}
+	return msg.aspect == AspectMeaning && translationRequestPattern.MatchString(key)
+}
+
+// extractSentenceToTranslate returns "" unless the message is a request around one sentence or word.
+func (msg message) extractSentenceToTranslate() string {
+	if msg.findAspect(0, 0) == AspectNone {
+		return ""
+	}
+	for _, frame := range translationFrameRegexps {
+		parts := frame.FindStringSubmatch(msg.text)
+		if parts == nil {
+			continue
+		}
+		if quotations := listQuotations(parts[1]); len(quotations) == 1 {
+			return quotations[0]
+		}
+		// "How do I ask the price in English?" has the frame, but nothing to translate.
+		if msg.isEnglish && !msg.isTranslationRequest() && !strings.Contains(msg.key, "in bangla") {
+			return ""
+		}
+		return strings.Trim(parts[1], ` "“”',-`)
+	}
+	return ""
+}
