@@ -1,16 +1,13 @@
 // Usage: npm run screenshots -- [--flow PATTERN] [--variant PATTERN] [--skip-export]
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { launchChromium } from '../browser/launchChromium';
 import { createFixtureServer } from '../fixtures/createFixtureServer';
-import { accountFlows } from './accountFlows';
-import { courseFlows } from './courseFlows';
+import { exportPreview } from './exportPreview';
 import { openPreview } from './openPreview';
-import { studyFlows } from './studyFlows';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const PHONE = { width: 360, height: 780 };
@@ -19,8 +16,16 @@ const VARIANTS = {
   'bn-dark': { language: 'bn', theme: 'dark', viewport: PHONE },
   'en-light': { language: 'en', theme: 'light', viewport: PHONE },
   'en-dark': { language: 'en', theme: 'dark', viewport: PHONE },
-  'bn-narrow': { language: 'bn', theme: 'light', viewport: { width: 320, height: 640 } },
-  'bn-large-text': { language: 'bn', theme: 'light', viewport: PHONE, textScale: 1.3 },
+  'bn-narrow': { language: 'bn', theme: 'light', viewport: { width: 320, height: 568 } },
+  'bn-large-text': { language: 'bn', theme: 'light', viewport: PHONE, textScale: 1.6 },
+};
+
+/** Each `*Flows.js` in this directory exports an object of flows under the file's own name. */
+const loadFlows = () => {
+  const flowGroups = readdirSync(__dirname)
+    .filter((fileName) => fileName.endsWith('Flows.js'))
+    .map((fileName) => require(`./${fileName}`)[path.basename(fileName, '.js')]);
+  return Object.assign({}, ...flowGroups);
 };
 
 const filterByName = (items, pattern) =>
@@ -31,11 +36,9 @@ const captureScreenshots = async ({
   variant: variantPattern,
   'skip-export': isExportSkipped,
 }) => {
-  if (!isExportSkipped)
-    execFileSync('npm', ['run', 'export', '--workspace', 'dev'], {
-      cwd: ROOT_DIRECTORY,
-      stdio: 'inherit',
-    });
+  const flows = filterByName(loadFlows(), flowPattern);
+  if (flows.length === 0) throw new Error(`no flow matches --flow=${flowPattern}`);
+  if (!isExportSkipped) exportPreview({ stdio: 'inherit' });
   const { server, api } = createFixtureServer();
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const browser = await launchChromium();
@@ -43,10 +46,7 @@ const captureScreenshots = async ({
   for (const [variantName, variant] of filterByName(VARIANTS, variantPattern)) {
     const outputDirectory = path.join(ROOT_DIRECTORY, 'screenshots', variantName);
     mkdirSync(outputDirectory, { recursive: true });
-    for (const [flowName, runFlow] of filterByName(
-      { ...courseFlows, ...studyFlows, ...accountFlows },
-      flowPattern,
-    )) {
+    for (const [flowName, runFlow] of flows) {
       const preview = await openPreview({
         browser,
         api,

@@ -110,7 +110,10 @@ export const openPreview = async ({ browser, api, apiPort, variant, outputDirect
     waitForText: (text) => page.getByText(text).last().waitFor(),
     capture: async (name) => {
       await page.waitForTimeout(SETTLE_MS);
-      if (textScale) await page.evaluate(scaleText, textScale);
+      if (textScale) {
+        await page.evaluate(scaleText, textScale);
+        await page.waitForTimeout(SETTLE_MS);
+      }
       await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });
     },
   };

@@ -4,6 +4,10 @@ const EFFECT_SOURCES = {
   correct: require('../../assets/sounds/correct.mp3'),
   wrong: require('../../assets/sounds/wrong.mp3'),
   complete: require('../../assets/sounds/complete.mp3'),
+  pair: require('../../assets/sounds/pair.mp3'),
+  run: require('../../assets/sounds/run.mp3'),
+  goal: require('../../assets/sounds/goal.mp3'),
+  streak: require('../../assets/sounds/streak.mp3'),
 };
 
 // On iOS a player that ends would otherwise deactivate the audio session that speech is using.

@@ -2,10 +2,11 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import AppText from './AppText';
 import Icon from './Icon';
+import Picture from './Picture';
 import RaisedPressable, { TONES } from './RaisedPressable';
 import { useTheme } from './theme';
 
-const Button = ({ label, icon, tone = 'primary', isDisabled, isBusy, onPress, style }) => {
+const Button = ({ label, icon, picture, tone = 'primary', isDisabled, isBusy, onPress, style }) => {
   const { colors } = useTheme();
   const shownTone = isDisabled ? 'disabled' : tone;
   const contentColor = shownTone === 'plain' ? 'primary' : TONES[shownTone].content;
@@ -23,6 +24,7 @@ const Button = ({ label, icon, tone = 'primary', isDisabled, isBusy, onPress, st
       ) : (
         icon && <Icon name={icon} size={20} color={contentColor} />
       )}
+      {picture && !isBusy && <Picture picture={picture} />}
       <AppText variant="label" color={contentColor} isCentered style={styles.label}>
         {label}
       </AppText>
@@ -37,9 +39,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 16,
-    paddingVertical: 8,
+    paddingTop: 9,
+    paddingBottom: 7,
   },
-  label: { fontSize: 17, lineHeight: 26 },
+  // Noto Sans Bengali reserves more space below its letters than above them.
+  label: { fontSize: 17, lineHeight: 26, paddingTop: 2, includeFontPadding: false },
 });
 
 export default Button;

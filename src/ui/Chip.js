@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native';
 import AppText from './AppText';
 import FlatPressable from './FlatPressable';
 import Icon from './Icon';
+import Picture from './Picture';
 import { useTheme } from './theme';
 
 /** A pill that is 40 points high; its hit area reaches 48. */
-const Chip = ({ label, icon, iconColor, isSelected, ...props }) => {
+const Chip = ({ label, icon, iconColor, picture, isSelected, ...props }) => {
   const { colors } = useTheme();
   const colorStyle = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
@@ -14,7 +15,11 @@ const Chip = ({ label, icon, iconColor, isSelected, ...props }) => {
   return (
     <FlatPressable hitSlop={4} style={[styles.chip, colorStyle]} {...props}>
       {icon && <Icon name={icon} size={18} color={iconColor} />}
-      <AppText variant={icon ? 'label' : 'captionBold'} color={isSelected ? 'onPrimary' : 'text'}>
+      {picture && <Picture picture={picture} size={20} />}
+      <AppText
+        variant={icon || picture ? 'label' : 'captionBold'}
+        color={isSelected ? 'onPrimary' : 'text'}
+      >
         {label}
       </AppText>
     </FlatPressable>

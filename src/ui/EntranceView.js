@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated } from 'react-native';
 
-import { useTheme } from './theme';
+import { REDUCED_MOTION_FADE_MS, useTheme } from './theme';
 
 const STAGGER_MS = 70;
 
@@ -13,11 +13,11 @@ const EntranceView = ({ order = 0, offset = 16, style, ...props }) => {
   useEffect(() => {
     Animated.timing(progress, {
       toValue: 1,
-      duration: 220,
-      delay: order * STAGGER_MS,
+      duration: isMotionReduced ? REDUCED_MOTION_FADE_MS : 220,
+      delay: isMotionReduced ? 0 : order * STAGGER_MS,
       useNativeDriver: true,
     }).start();
-  }, [progress, order]);
+  }, [progress, order, isMotionReduced]);
 
   const translateY = progress.interpolate({
     inputRange: [0, 1],

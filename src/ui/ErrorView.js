@@ -8,7 +8,7 @@ const ErrorView = ({ error, offlineMessage, onRetry }) => {
   const isOffline = error.code === 'unreachable';
   return (
     <MessageView
-      pose="sad"
+      pose={isOffline ? 'offline' : 'error'}
       title={t(isOffline ? 'common.offlineTitle' : 'common.errorTitle')}
       message={(isOffline && offlineMessage) || describeError(error)}
     >

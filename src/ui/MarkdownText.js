@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import Markdown, { MarkdownIt } from 'react-native-markdown-display';
 
@@ -23,13 +24,25 @@ const parser = MarkdownIt().disable([
 ]);
 
 const VERDICTS = {
-  '✗': { icon: 'close-circle', color: 'error' },
-  '✓': { icon: 'checkmark-circle', color: 'success' },
+  '✗': { icon: 'close-circle', color: 'error', labelKey: 'common.wrongExample' },
+  '✓': { icon: 'checkmark-circle', color: 'success', labelKey: 'common.rightExample' },
 };
 
-const getPlainText = (node) => node.content + node.children.map(getPlainText).join('');
+const getPlainText = (node) =>
+  node.type === 'text' ? node.content : node.children.map(getPlainText).join('');
+
+const findListItem = (parents) => parents.find(({ type }) => type === 'list_item');
 
 const findVerdict = (node) => node && VERDICTS[getPlainText(node).charAt(0)];
+
+const VerdictIcon = ({ verdict: { icon, color, labelKey } }) => {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="img" aria-label={t(labelKey)}>
+      <Icon name={icon} color={color} />
+    </View>
+  );
+};
 
 const renderChildren = (node, children) => <Text key={node.key}>{children}</Text>;
 
@@ -53,11 +66,17 @@ const renderCell = (node, children) => (
   </View>
 );
 
+const renderText = (node, children, parents) => {
+  const hasVerdictIcon = node.index === 0 && findVerdict(findListItem(parents));
+  const text = hasVerdictIcon ? node.content.replace(/^[✗✓] /, '') : node.content;
+  return <TappableWords key={node.key} text={text} />;
+};
+
 const renderLineBreak = () => '\n';
 
 const renderTextGroup = (node, children, parents) => {
   const hasParent = (pattern) => parents.some(({ type }) => pattern.test(type));
-  const verdict = findVerdict(parents.find(({ type }) => type === 'list_item'));
+  const verdict = findVerdict(findListItem(parents));
   if (hasParent(/^heading/))
     return (
       <AppText key={node.key} role="heading" variant="heading">
@@ -82,7 +101,7 @@ const renderListItem = (node, children, [list]) => {
   return (
     <Row key={node.key} style={styles.listItem}>
       {verdict ? (
-        <Icon name={verdict.icon} color={verdict.color} />
+        <VerdictIcon verdict={verdict} />
       ) : (
         <AppText color="textSecondary">
           {list.type === 'ordered_list' ? `${node.index + 1}.` : '•'}
@@ -98,7 +117,7 @@ const buildRules = (colors) => ({
   paragraph: renderContainer,
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, renderContainer])),
   textgroup: renderTextGroup,
-  text: (node) => <TappableWords key={node.key} text={node.content.replace(/^[✗✓] /, '')} />,
+  text: renderText,
   strong: renderBold,
   // The bundled font has no italic.
   em: renderBold,

@@ -1,25 +1,46 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
 
-import { buildMascotSvg } from './mascotSvg';
+import artwork from '../../assets/artwork.json';
+import AnimatedMascot from './artwork/AnimatedMascot';
+import Artwork from './artwork/Artwork';
 import { useTheme } from './theme';
 
-/** `pose` is `idle`, `wave`, `cheer` or `sad`. On a dark background the mascot always has its disc. */
+const MIN_ANIMATED_SIZE = 56;
+const DISC_ARTWORK_SCALE = 0.8;
+
+const buildStillSvg = ({ viewBox, layers }) => {
+  const visibleLayers = layers.filter(({ part }) => part !== 'eyelids');
+  return `<svg viewBox="${viewBox}">${visibleLayers.map(({ markup }) => markup).join('')}</svg>`;
+};
+
+/**
+ * `pose` is a file in assets/artwork/mascot. The plain poses (`idle`, `wave`, `cheer`, `sad`) are
+ * square and sit on a disc in the dark theme. The others have a background, and are `size` high
+ * and a quarter wider.
+ */
 const Mascot = ({ pose = 'idle', size, hasDisc }) => {
-  const { colors, isDark } = useTheme();
-  const isOnDisc = hasDisc ?? isDark;
-  const artworkSize = isOnDisc ? size * 0.8 : size;
+  const { colors, isDark, isMotionReduced } = useTheme();
+  const drawing = artwork.mascot[pose];
+  const isOnDisc = !drawing.hasBackground && (hasDisc ?? isDark);
+  const frameWidth = drawing.hasBackground ? size * drawing.aspectRatio : size;
+  const width = isOnDisc ? frameWidth * DISC_ARTWORK_SCALE : frameWidth;
   return (
     <View
       aria-hidden
       style={[
         styles.frame,
-        { width: size, height: size },
+        { width: frameWidth, height: size },
         isOnDisc && { backgroundColor: colors.mascotDisc },
       ]}
     >
-      <SvgXml xml={buildMascotSvg(pose)} width={artworkSize} height={artworkSize} />
+      <View style={{ width, height: width / drawing.aspectRatio }}>
+        {isMotionReduced || size < MIN_ANIMATED_SIZE ? (
+          <Artwork svg={buildStillSvg(drawing)} style={StyleSheet.absoluteFill} />
+        ) : (
+          <AnimatedMascot key={pose} viewBox={drawing.viewBox} layers={drawing.layers} />
+        )}
+      </View>
     </View>
   );
 };

@@ -1,18 +1,16 @@
 import { StyleSheet } from 'react-native';
 
-import Card from './Card';
 import Mascot from './Mascot';
 import Row from './Row';
+import SpeechBubble from './SpeechBubble';
 
-const MascotBubble = ({ children }) => (
-  <Row>
-    <Mascot size={88} />
-    <Card color="card" style={styles.bubble}>
-      {children}
-    </Card>
+const MascotBubble = ({ pose, children }) => (
+  <Row gap={12}>
+    <Mascot pose={pose} size={88} />
+    <SpeechBubble style={styles.bubble}>{children}</SpeechBubble>
   </Row>
 );
 
-const styles = StyleSheet.create({ bubble: { flex: 1, padding: 12 } });
+const styles = StyleSheet.create({ bubble: { flex: 1, gap: 8 } });
 
 export default MascotBubble;

@@ -6,11 +6,11 @@ import Column from './Column';
 import EntranceView from './EntranceView';
 import Mascot from './Mascot';
 
-/** The mascot with a message, for empty, error and offline states. `children` are its actions. */
-const MessageView = ({ pose = 'idle', title, message, children }) => (
+/** A state of a screen: the mascot in a `pose` that fits it, a message, and the next step as `children`. */
+const MessageView = ({ pose = 'empty', title, message, children }) => (
   <EntranceView style={styles.container}>
     <Column gap={8} isCentered>
-      <Mascot pose={pose} size={heightPercentageToDP(21)} hasDisc />
+      <Mascot pose={pose} size={heightPercentageToDP(24)} hasDisc />
       <AppText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>

@@ -3,21 +3,29 @@ import { Animated, StyleSheet, View } from 'react-native';
 
 import { useTheme } from './theme';
 
-/** `progress` is from 0 to 1. */
-const ProgressBar = ({ progress, label, color = 'lessonProgress', height = 14, style }) => {
+/** `progress` is from 0 to 1. The fill slides in from the left, which the native driver can animate. */
+const ProgressBar = ({
+  progress,
+  label,
+  color = 'lessonProgress',
+  trackColor = 'border',
+  height = 14,
+  style,
+}) => {
   const { colors, isMotionReduced } = useTheme();
   const fraction = Math.min(1, progress);
   const [animatedFraction] = useState(() => new Animated.Value(fraction));
+  const [width, setWidth] = useState(0);
 
   useEffect(() => {
     Animated.timing(animatedFraction, {
       toValue: fraction,
       duration: isMotionReduced ? 0 : 300,
-      useNativeDriver: false,
+      useNativeDriver: true,
     }).start();
   }, [animatedFraction, fraction, isMotionReduced]);
 
-  const width = animatedFraction.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
+  const translateX = animatedFraction.interpolate({ inputRange: [0, 1], outputRange: [-width, 0] });
   return (
     <View
       accessible
@@ -26,13 +34,22 @@ const ProgressBar = ({ progress, label, color = 'lessonProgress', height = 14, s
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(fraction * 100)}
-      style={[styles.track, { height, backgroundColor: colors.border }, style]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.track, { height, backgroundColor: colors[trackColor] }, style]}
     >
-      <Animated.View style={[styles.track, { height, width, backgroundColor: colors[color] }]} />
+      <Animated.View
+        style={[
+          styles.fill,
+          { width, height, backgroundColor: colors[color], transform: [{ translateX }] },
+        ]}
+      />
     </View>
   );
 };
 
-const styles = StyleSheet.create({ track: { borderRadius: 999, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  track: { borderRadius: 999, overflow: 'hidden' },
+  fill: { position: 'absolute', borderRadius: 999 },
+});
 
 export default ProgressBar;

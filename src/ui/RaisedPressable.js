@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 
+import { TINTS } from './colors';
 import { MIN_TOUCH_SIZE, useTheme } from './theme';
 
 /** The theme tokens of each appearance: background, border, bottom edge and content. */
@@ -19,6 +20,12 @@ export const TONES = {
   success: { fill: 'success', border: 'successBorder', content: 'onPrimary', isSolid: true },
   danger: { fill: 'error', border: 'errorBorder', content: 'onPrimary', isSolid: true },
   disabled: { fill: 'border', border: 'disabledBorder', content: 'textSecondary', isSolid: true },
+  ...Object.fromEntries(
+    TINTS.map((tint) => [
+      tint,
+      { fill: `${tint}Tint`, border: `${tint}TintBorder`, content: 'text' },
+    ]),
+  ),
 };
 
 /** A control whose bottom edge compresses when pressed. */

@@ -14,7 +14,7 @@ const RecoveryScreen = ({ onRestart }) => {
   return (
     <ThemeContext value={{ colors }}>
       <Screen footer={<Button label={t('crash.restart')} onPress={onRestart} />}>
-        <MessageView pose="sad" title={t('crash.title')} message={t('crash.message')} />
+        <MessageView pose="error" title={t('crash.title')} message={t('crash.message')} />
       </Screen>
     </ThemeContext>
   );

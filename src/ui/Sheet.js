@@ -1,14 +1,17 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, useTheme } from './theme';
 import { useBackButton } from './useBackButton';
 
-/** A bottom sheet that is open while mounted. Render it in a Screen's `overlay`. */
+/**
+ * A bottom sheet that is open while mounted. Render it in a Screen's `overlay`. The library can
+ * mount a sheet off screen, and its own backdrop then blocks every touch while unseen. This
+ * backdrop depends on no animation: it is always visible, and a press always calls `onClose`.
+ */
 const Sheet = ({ onClose, children }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -16,29 +19,19 @@ const Sheet = ({ onClose, children }) => {
 
   useBackButton(onClose, useIsFocused());
 
-  const renderBackdrop = useCallback(
-    (props) => (
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={1}
-        accessibilityLabel={t('common.close')}
-        accessibilityHint=""
-        style={[props.style, { backgroundColor: colors.backdrop }]}
-      />
-    ),
-    [colors, t],
-  );
-
   return (
     <View aria-modal style={StyleSheet.absoluteFill}>
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      />
       <BottomSheet
         enablePanDownToClose
         accessible={false}
         topInset={insets.top}
         onClose={onClose}
-        backdropComponent={renderBackdrop}
         backgroundStyle={[styles.background, { backgroundColor: colors.background }]}
         handleIndicatorStyle={[styles.handle, { backgroundColor: colors.disabledBorder }]}
       >

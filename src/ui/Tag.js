@@ -12,7 +12,7 @@ const Tag = ({ label, fill = 'primaryContainer', color = 'primary' }) => (
 );
 
 const styles = StyleSheet.create({
-  tag: { borderRadius: 9, paddingHorizontal: 8, paddingVertical: 1 },
+  tag: { borderRadius: 12, paddingHorizontal: 9, paddingTop: 2, paddingBottom: 1 },
 });
 
 export default Tag;

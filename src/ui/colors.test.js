@@ -1,4 +1,4 @@
-import { DARK_COLORS, LIGHT_COLORS } from './colors';
+import { DARK_COLORS, LIGHT_COLORS, TINTS } from './colors';
 
 const TEXT_PAIRS = [
   ...['background', 'surface', 'card', 'primaryContainer'].flatMap((fill) =>
@@ -6,6 +6,11 @@ const TEXT_PAIRS = [
   ),
   ...['background', 'surface', 'card'].map((fill) => ['accent', fill]),
   ...['primary', 'success', 'error'].map((fill) => ['onPrimary', fill]),
+  ...TINTS.flatMap((tint) => ['text', 'textOnTint'].map((color) => [color, `${tint}Tint`])),
+  ...['text', 'textSecondary'].map((color) => [color, 'mapGround']),
+  ['textSecondary', 'segmentTrack'],
+  ['primary', 'segmentThumb'],
+  ['onBanner', 'eveningSky'],
   ['success', 'successContainer'],
   ['error', 'errorContainer'],
   ['onBannerSecondary', 'banner'],

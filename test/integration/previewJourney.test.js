@@ -1,7 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 import { launchChromium } from '../../dev/browser/launchChromium';
+import { exportPreview } from '../../dev/screenshots/exportPreview';
 import { openPreview } from '../../dev/screenshots/openPreview';
 import { startRealServer } from './realServer';
 
@@ -11,9 +11,7 @@ const [lesson] = JSON.parse(readFileSync('content/units/01.json')).lessons;
 let server;
 let browser;
 beforeAll(async () => {
-  execFileSync('npm', ['run', 'export', '--workspace', 'dev'], {
-    env: { ...process.env, NODE_ENV: 'production' },
-  });
+  exportPreview({ stdio: 'pipe' });
   [server, browser] = await Promise.all([startRealServer(), launchChromium()]);
 }, 900_000);
 afterAll(() => Promise.all([browser.close(), server.close()]));
