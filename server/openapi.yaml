@@ -116,10 +116,16 @@ paths:
       operationId: watchLeague
       x-requires-account: true
       tags: [websocket]
-      summary: A websocket that pushes a LeagueWeek on connection and on change, at most once a second.
+      summary: A websocket that pushes the week on connection and on change, at under 200 bytes a second.
       description: A browser passes the token as the subprotocols ["bearer", token].
+      parameters:
+        - { name: format, in: query, description: With changes each message is a LeagueChange., schema: { type: string, enum: [changes] } }
       responses:
-        '101': { description: The connection is upgraded. }
+        '101':
+          description: The connection is upgraded. The schema is that of its messages.
+          content:
+            application/json:
+              schema: { anyOf: [{ $ref: '#/components/schemas/LeagueWeek' }, { $ref: '#/components/schemas/LeagueChange' }] }
         default: { $ref: '#/components/responses/Failure' }
   /content/manifest:
     get:
@@ -209,13 +215,13 @@ paths:
           description: The dictionary has the word, so no request was created.
           content: { application/json: { schema: { $ref: '#/components/schemas/ExistingWord' } } }
         '201':
-          description: The request. Repeating a word returns the earlier request.
+          description: The pending request. Repeating a word returns the earlier request, opened again if it was closed.
           content: { application/json: { schema: { $ref: '#/components/schemas/WordRequest' } } }
         default: { $ref: '#/components/responses/Failure' }
   /reports:
     post:
       operationId: createReport
-      summary: Reports an exercise, a word or one of the caller's teacher replies. Idempotent by id.
+      summary: Reports content, an ad, a League name or one of the caller's teacher replies. Idempotent by id.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/ReportInput' } } }
@@ -258,7 +264,8 @@ paths:
   /ads/events:
     post:
       operationId: recordAdEvents
-      summary: Adds anonymous counts. Unknown campaigns are ignored.
+      x-own-rate-limit: true
+      summary: Adds anonymous counts, up to 100 impressions and one click for each. Unknown campaigns are ignored.
       security: []
       requestBody:
         required: true
@@ -276,7 +283,7 @@ paths:
     post:
       operationId: verifyPurchase
       summary: Verifies a purchase with its store and assigns it to the caller. Also restores one.
-      description: Fails with 400 invalid_purchase, 409 purchase_pending or 503 store_unavailable.
+      description: Fails with 400 invalid_purchase, 409 purchase_pending, 409 purchase_owned (with keepsOwner) or 503 store_unavailable.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseRequest' } } }
@@ -454,7 +461,7 @@ paths:
       tags: [editor]
       summary: Open reports grouped by target, most reported first.
       parameters:
-        - { name: targetType, in: query, schema: { type: string, enum: [exercise, word, teacher_reply] } }
+        - { name: targetType, in: query, schema: { type: string, enum: [exercise, word, teacher_reply, ad, display_name] } }
         - $ref: '#/components/parameters/Offset'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -490,7 +497,7 @@ paths:
     get:
       operationId: listLearners
       tags: [editor]
-      summary: Named learners in league order. Without q, only this week's top 500.
+      summary: Learners in league order. Without q, only this week's top 500 and the excluded.
       parameters:
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/Offset'
@@ -504,12 +511,23 @@ paths:
     post:
       operationId: resetDisplayName
       tags: [editor]
-      summary: Empties a display name, unless the learner has changed it.
+      summary: Empties a display name, unless the learner has changed it, and blocks it for that learner for 30 days.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/NameReset' } } }
       responses:
         '204': { description: The name is empty. }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/learners/exclusion:
+    post:
+      operationId: setLeagueExclusion
+      tags: [editor]
+      summary: Takes a learner out of the League, or returns one to it with the XP earned meanwhile.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/LeagueExclusion' } } }
+      responses:
+        '204': { description: The change is made. }
         default: { $ref: '#/components/responses/EditorFailure' }
   /editor/daily-words:
     get:
@@ -643,6 +661,7 @@ components:
       required: [code, message]
       properties:
         code: { type: string, description: One of the codes in docs/api.md. }
+        reason: { type: string, x-go-type-skip-optional-pointer: true, description: Refines the code. See docs/api.md. }
         message: { type: string }
     User:
       type: object
@@ -826,6 +845,7 @@ components:
         rank: { type: integer, nullable: true, description: Null without XP this week. }
         weeklyXp: { type: integer }
         xpToNextRank: { type: integer, nullable: true, description: Null at rank 1 and without a rank. }
+        isExcluded: { type: boolean, x-go-type-skip-optional-pointer: true, description: An editor has taken the caller out of the League. }
     LeagueResult:
       type: object
       nullable: true
@@ -842,6 +862,19 @@ components:
         entries: { type: array, items: { $ref: '#/components/schemas/LeagueEntry' } }
         currentUser: { $ref: '#/components/schemas/LeagueStanding' }
         lastWeek: { $ref: '#/components/schemas/LeagueResult' }
+    LeagueChange:
+      type: object
+      description: A LeagueWeek whose entries refer to those of the connection's previous message.
+      required: [weekId, endsAt, currentUser, lastWeek, previousRanks, weeklyXps, newNames, ownEntryRank]
+      properties:
+        weekId: { type: string }
+        endsAt: { type: string, format: date-time }
+        currentUser: { $ref: '#/components/schemas/LeagueStanding' }
+        lastWeek: { $ref: '#/components/schemas/LeagueResult' }
+        previousRanks: { type: array, items: { type: integer }, description: "For each entry, the rank that had its name, or 0 for the next of newNames." }
+        weeklyXps: { type: array, items: { type: integer } }
+        newNames: { type: array, items: { type: string } }
+        ownEntryRank: { type: integer, description: The rank of the caller's entry. 0 if there is none. }
     ManifestChunk:
       type: object
       required: [id, url, hash, byteCount]
@@ -1052,7 +1085,7 @@ components:
       required: [word]
       properties:
         word: { type: string, maxLength: 200 }
-        note: { type: string, maxLength: 200 }
+        note: { type: string, maxLength: 200, x-go-type-skip-optional-pointer: true }
     ExistingWord:
       type: object
       required: [wordId]
@@ -1066,6 +1099,7 @@ components:
         word: { type: string }
         note: { type: string }
         status: { type: string, enum: [pending, added, rejected] }
+        wordId: { type: string, x-go-type-skip-optional-pointer: true, description: The entry of an added word. }
         createdAt: { type: string, format: date-time }
     WordRequestList: { type: array, items: { $ref: '#/components/schemas/WordRequest' } }
     ReportInput:
@@ -1073,7 +1107,7 @@ components:
       required: [id, targetType, targetId, reason]
       properties:
         id: { type: string, format: uuid }
-        targetType: { type: string, enum: [exercise, word, teacher_reply] }
+        targetType: { type: string, enum: [exercise, word, teacher_reply, ad, display_name] }
         targetId: { type: string, minLength: 1, maxLength: 120 }
         reason: { type: string, minLength: 1, maxLength: 500 }
         answerText: { type: string, maxLength: 500 }
@@ -1177,6 +1211,7 @@ components:
         store: { type: string, enum: [google, apple] }
         productId: { type: string, minLength: 1, maxLength: 200 }
         evidence: { type: string, minLength: 1, maxLength: 20000, description: Google's purchase token or Apple's signed transaction. }
+        keepsOwner: { type: boolean, x-go-type-skip-optional-pointer: true, description: Leaves another user's purchase with that user. }
     GoogleNotification:
       type: object
       required: [message]
@@ -1360,11 +1395,13 @@ components:
         answerText: { type: string, minLength: 1, maxLength: 500 }
     Learner:
       type: object
-      required: [id, displayName, isInLeague, createdAt]
+      required: [id, displayName, isInLeague, isExcluded, weeklyXp, createdAt]
       properties:
         id: { type: string, format: uuid }
         displayName: { type: string }
         isInLeague: { type: boolean }
+        isExcluded: { type: boolean }
+        weeklyXp: { type: integer }
         createdAt: { type: string, format: date-time }
     LearnerPage:
       type: object
@@ -1372,6 +1409,12 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Learner' } }
         totalCount: { type: integer }
+    LeagueExclusion:
+      type: object
+      required: [id, isExcluded]
+      properties:
+        id: { type: string, format: uuid }
+        isExcluded: { type: boolean }
     NameReset:
       type: object
       required: [id, displayName]

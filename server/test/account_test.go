@@ -26,6 +26,9 @@ func (c client) createAccountRecords() {
 	c.checkWriting("I like rice.").requireStatus(200)
 	c.createGuestRecords()
 	c.earnXP(10)
+	c.send("PATCH", "/account", object{"displayName": "Rude Name"}).requireStatus(200)
+	require.NoError(c.server.t, c.server.Accounts.ResetDisplayName(c.server.t.Context(), c.user.ID, "Rude Name"))
+	require.NoError(c.server.t, c.server.League.ExcludeUser(c.server.t.Context(), c.user.ID))
 	c.sync(api.SyncRequest{
 		Mistakes: []api.Mistake{buildMistake("e1", 1, startInstant)}, Bookmarks: []api.Bookmark{buildBookmark(false, startInstant)},
 		Badges: []api.UserBadge{{BadgeID: "first-lesson", EarnedAt: startInstant}}, Hearts: &api.Hearts{Count: 3, UpdatedAt: startInstant},

@@ -9,7 +9,6 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
-	"moyna/server/internal/api"
 	"moyna/server/internal/app"
 	"moyna/server/internal/calendar"
 	"moyna/server/internal/mailer"
@@ -42,15 +41,15 @@ func loadSettings(ctx context.Context) (settings, app.Adapters, error) {
 }
 
 // loadStores enables a store whose app id is set, and then requires its other settings.
-func loadStores(ctx context.Context) (map[api.PurchaseRequestStore]subscription.Store, error) {
-	stores := map[api.PurchaseRequestStore]subscription.Store{}
+func loadStores(ctx context.Context) (map[subscription.StoreName]subscription.Store, error) {
+	stores := map[subscription.StoreName]subscription.Store{}
 	httpClient := &http.Client{Timeout: storeTimeout}
 	if os.Getenv("GOOGLE_PLAY_PACKAGE_NAME") != "" {
 		config, err := env.ParseAs[playstore.Config]()
 		if err != nil {
 			return nil, err
 		}
-		if stores[api.PurchaseRequestStoreGoogle], err = playstore.New(ctx, config, httpClient); err != nil {
+		if stores[subscription.Google], err = playstore.New(ctx, config, httpClient); err != nil {
 			return nil, err
 		}
 	}
@@ -59,7 +58,7 @@ func loadStores(ctx context.Context) (map[api.PurchaseRequestStore]subscription.
 		if err != nil {
 			return nil, err
 		}
-		if stores[api.PurchaseRequestStoreApple], err = appstore.New(config, httpClient); err != nil {
+		if stores[subscription.Apple], err = appstore.New(config, httpClient); err != nil {
 			return nil, err
 		}
 	}

@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"moyna/server/internal/api"
 	"moyna/server/internal/apperror"
 	"moyna/server/internal/calendar"
 	"moyna/server/internal/subscription"
@@ -25,10 +24,10 @@ type store struct {
 }
 
 // NewStores returns a stand-in for both app stores.
-func NewStores(clock calendar.Clock) map[api.PurchaseRequestStore]subscription.Store {
-	return map[api.PurchaseRequestStore]subscription.Store{
-		api.PurchaseRequestStoreGoogle: store{clock},
-		api.PurchaseRequestStoreApple:  store{clock},
+func NewStores(clock calendar.Clock) map[subscription.StoreName]subscription.Store {
+	return map[subscription.StoreName]subscription.Store{
+		subscription.Google: store{clock},
+		subscription.Apple:  store{clock},
 	}
 }
 

@@ -10,7 +10,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"moyna/server/internal/api"
 	"moyna/server/internal/apperror"
 	"moyna/server/internal/calendar"
 	"moyna/server/internal/database"
@@ -27,6 +26,12 @@ type session struct {
 	ExpiresAt time.Time
 }
 
+// Credential is a bearer token with its user.
+type Credential struct {
+	Token string
+	User  User
+}
+
 // Identity is an authenticated caller.
 type Identity struct {
 	User      User
@@ -34,19 +39,19 @@ type Identity struct {
 }
 
 // CreateSession stores a session for user and returns its first token.
-func (service *Service) CreateSession(tx *gorm.DB, user User) (api.Session, error) {
+func (service *Service) CreateSession(tx *gorm.DB, user User) (Credential, error) {
 	row := session{ID: uuid.New(), UserID: user.ID, ExpiresAt: service.Clock().Add(sessionLifetime)}
 	if err := tx.Create(&row).Error; err != nil {
-		return api.Session{}, fmt.Errorf("create session for user_id=%s: %w", user.ID, err)
+		return Credential{}, fmt.Errorf("create session for user_id=%s: %w", user.ID, err)
 	}
 	return service.signToken(row, user)
 }
 
 // RefreshSession extends the caller's session and returns a token with the new expiry.
-func (service *Service) RefreshSession(ctx context.Context, caller Identity) (api.Session, error) {
+func (service *Service) RefreshSession(ctx context.Context, caller Identity) (Credential, error) {
 	row := session{ID: caller.SessionID, ExpiresAt: service.Clock().Add(sessionLifetime)}
 	if err := service.DB.WithContext(ctx).Model(&row).Update("expires_at", row.ExpiresAt).Error; err != nil {
-		return api.Session{}, fmt.Errorf("extend session_id=%s: %w", row.ID, err)
+		return Credential{}, fmt.Errorf("extend session_id=%s: %w", row.ID, err)
 	}
 	return service.signToken(row, caller.User)
 }
@@ -70,12 +75,23 @@ func (service *Service) Authenticate(ctx context.Context, token string) (Identit
 	err = service.DB.WithContext(ctx).Joins("JOIN sessions ON sessions.user_id = users.id").
 		Take(&user, "sessions.id = ? AND sessions.expires_at > ?", sessionID, service.Clock()).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Identity{}, apperror.New(apperror.Unauthorized, "the session is revoked or expired")
+		return Identity{}, service.buildMissingSessionError(ctx, sessionID)
 	}
 	if err != nil {
 		return Identity{}, fmt.Errorf("read session_id=%s: %w", sessionID, err)
 	}
 	return Identity{User: user, SessionID: sessionID}, nil
+}
+
+func (service *Service) buildMissingSessionError(ctx context.Context, sessionID uuid.UUID) error {
+	result := service.DB.WithContext(ctx).Find(&deletedSession{}, "id = ?", sessionID)
+	if result.Error != nil {
+		return fmt.Errorf("read deleted session_id=%s: %w", sessionID, result.Error)
+	}
+	if result.RowsAffected > 0 {
+		return apperror.New(apperror.Unauthorized, "the account is deleted").WithReason(apperror.AccountDeleted)
+	}
+	return apperror.New(apperror.Unauthorized, "the session is revoked or expired")
 }
 
 // FilterActiveSessions returns those of sessionIDs that are neither revoked nor expired.
@@ -87,12 +103,12 @@ func (service *Service) FilterActiveSessions(ctx context.Context, sessionIDs []u
 	return activeIDs, err
 }
 
-func (service *Service) signToken(row session, user User) (api.Session, error) {
+func (service *Service) signToken(row session, user User) (Credential, error) {
 	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{
 		Issuer: tokenIssuer, Subject: user.ID.String(), ID: row.ID.String(), ExpiresAt: jwt.NewNumericDate(row.ExpiresAt),
 	}).SignedString(service.Secret)
 	if err != nil {
-		return api.Session{}, fmt.Errorf("sign token: %w", err)
+		return Credential{}, fmt.Errorf("sign token: %w", err)
 	}
-	return api.Session{Token: token, User: user.ConvertToAPI()}, nil
+	return Credential{Token: token, User: user}, nil
 }

@@ -7,8 +7,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-
-	"moyna/server/internal/api"
 )
 
 // GuestMerger moves one package's rows from a guest to an account, in the sign-in transaction.
@@ -16,24 +14,24 @@ import (
 type GuestMerger func(tx *gorm.DB, guestID, accountID uuid.UUID) error
 
 // CreateGuest starts a session for a new anonymous user.
-func (service *Service) CreateGuest(ctx context.Context) (api.Session, error) {
-	var response api.Session
+func (service *Service) CreateGuest(ctx context.Context) (Credential, error) {
+	var credential Credential
 	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		guest := User{ID: uuid.New(), CreatedAt: service.Clock()}
 		if err := tx.Create(&guest).Error; err != nil {
 			return fmt.Errorf("create guest: %w", err)
 		}
-		response, err = service.CreateSession(tx, guest)
+		credential, err = service.CreateSession(tx, guest)
 		return err
 	})
-	return response, err
+	return credential, err
 }
 
 // SignIn redeems a code and creates the account if it is new. If caller is a guest, its records
 // move to the account. caller may be nil.
-func (service *Service) SignIn(ctx context.Context, email, code string, caller *Identity) (api.Session, error) {
-	var response api.Session
-	err := service.redeemCode(ctx, email, code, func(tx *gorm.DB, email string) (err error) {
+func (service *Service) SignIn(ctx context.Context, attempt CodeAttempt, caller *Identity) (Credential, error) {
+	var credential Credential
+	err := service.redeemCode(ctx, attempt, func(tx *gorm.DB, email string) (err error) {
 		user, err := service.findOrCreateUser(tx, email)
 		if err != nil {
 			return err
@@ -43,10 +41,10 @@ func (service *Service) SignIn(ctx context.Context, email, code string, caller *
 				return fmt.Errorf("merge guest user_id=%s into user_id=%s: %w", caller.User.ID, user.ID, err)
 			}
 		}
-		response, err = service.CreateSession(tx, user)
+		credential, err = service.CreateSession(tx, user)
 		return err
 	})
-	return response, err
+	return credential, err
 }
 
 func (service *Service) findOrCreateUser(tx *gorm.DB, email string) (User, error) {

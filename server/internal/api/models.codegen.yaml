@@ -7,4 +7,4 @@ compatibility:
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   additional-initialisms: [XP]
-  exclude-tags: [raw, websocket]
+  exclude-tags: [raw]

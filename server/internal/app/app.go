@@ -10,7 +10,6 @@ import (
 
 	"moyna/server/internal/account"
 	"moyna/server/internal/ads"
-	"moyna/server/internal/api"
 	"moyna/server/internal/calendar"
 	"moyna/server/internal/content"
 	"moyna/server/internal/dailyword"
@@ -34,6 +33,7 @@ import (
 const (
 	// A mobile carrier puts thousands of learners behind one address.
 	addressRequestsPerHour = 20_000
+	adBatchesPerHour       = 100_000
 	userRequestsPerMinute  = 1200
 )
 
@@ -41,7 +41,7 @@ const (
 type Adapters struct {
 	Clock      calendar.Clock
 	CodeSender account.CodeSender
-	Stores     map[api.PurchaseRequestStore]subscription.Store
+	Stores     map[subscription.StoreName]subscription.Store
 }
 
 // App is one replica.
@@ -91,9 +91,12 @@ func (app *App) buildServices(adapters Adapters) httpserver.Services {
 	}
 	contentService := &content.Service{DB: db, Clock: clock, Bucket: storage.New(app.config.Storage)}
 	engineOptions := engine.Options{ModelURL: app.config.TeacherModelURL, ModelName: app.config.TeacherModelName}
+	buildLimiter := func(limit int64, window time.Duration) ratelimit.Limiter {
+		return ratelimit.Limiter{Redis: app.Redis, Clock: clock, Limit: limit, Window: window}
+	}
 	return httpserver.Services{
 		Accounts:       accounts,
-		Ads:            &ads.Service{DB: db, Clock: clock},
+		Ads:            &ads.Service{DB: db, Clock: clock, Limiter: buildLimiter(adBatchesPerHour, time.Hour)},
 		Content:        contentService,
 		Editor:         &editor.Service{DB: db, Clock: clock, Content: contentService},
 		DailyWords:     &dailyword.Service{DB: db, Clock: clock},
@@ -106,8 +109,8 @@ func (app *App) buildServices(adapters Adapters) httpserver.Services {
 		Teacher:        &teacher.Service{DB: db, Clock: clock, Subscriptions: subscriptions, EngineOptions: engineOptions},
 		WordRequests:   &wordrequest.Service{DB: db, Clock: clock},
 		Writing:        &writing.Service{DB: db, Clock: clock},
-		AddressLimiter: ratelimit.Limiter{Redis: app.Redis, Clock: clock, Limit: addressRequestsPerHour, Window: time.Hour},
-		UserLimiter:    ratelimit.Limiter{Redis: app.Redis, Clock: clock, Limit: userRequestsPerMinute, Window: time.Minute},
+		AddressLimiter: buildLimiter(addressRequestsPerHour, time.Hour),
+		UserLimiter:    buildLimiter(userRequestsPerMinute, time.Minute),
 		CheckReadiness: app.checkReadiness,
 	}
 }

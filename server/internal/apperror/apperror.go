@@ -25,6 +25,7 @@ const (
 	NotFound             Code = "not_found"
 	MethodNotAllowed     Code = "method_not_allowed"
 	PurchasePending      Code = "purchase_pending"
+	PurchaseOwned        Code = "purchase_owned"
 	PayloadTooLarge      Code = "payload_too_large"
 	UnsupportedMediaType Code = "unsupported_media_type"
 	InvalidRange         Code = "invalid_range"
@@ -35,9 +36,19 @@ const (
 	StoreUnavailable     Code = "store_unavailable"
 )
 
+// Reason refines a Code, for a client that has a specific response to it.
+type Reason string
+
+// The reasons are listed in docs/api.md.
+const (
+	AccountDeleted Reason = "account_deleted"
+	NameBlocked    Reason = "name_blocked"
+)
+
 // Error has a message for the client. Cause is only logged.
 type Error struct {
 	Code       Code
+	Reason     Reason
 	Message    string
 	RetryAfter time.Duration
 	Cause      error
@@ -47,6 +58,12 @@ type Error struct {
 // New formats a coded error.
 func New(code Code, format string, arguments ...any) *Error {
 	return &Error{Code: code, Message: fmt.Sprintf(format, arguments...)}
+}
+
+// WithReason sets the reason.
+func (e *Error) WithReason(reason Reason) *Error {
+	e.Reason = reason
+	return e
 }
 
 // WithRetryAfter sets the delay after which the request may succeed.

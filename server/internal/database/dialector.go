@@ -5,6 +5,7 @@ import (
 	"errors"
 	"io"
 	"net"
+	"slices"
 	"strings"
 
 	"github.com/jackc/pgx/v5/pgconn"
@@ -15,29 +16,34 @@ import (
 
 // PostgreSQL's SQLSTATE classes.
 const (
-	connectionExceptionClass  = "08"
-	operatorInterventionClass = "57"
+	connectionExceptionClass   = "08"
+	insufficientResourcesClass = "53"
+	operatorInterventionClass  = "57"
 )
 
-// dialector gives a lost connection the code Unavailable, in every query and commit.
+var outageClasses = []string{connectionExceptionClass, insufficientResourcesClass, operatorInterventionClass}
+
+// dialector gives an outage the code Unavailable, in every query and commit.
 type dialector struct {
 	*postgres.Dialector
 }
 
 // Translate implements gorm.ErrorTranslator.
 func (dialector) Translate(err error) error {
-	if !isConnectionLost(err) || apperror.HasCode(err, apperror.Unavailable) {
+	if !IsOutage(err) || apperror.HasCode(err, apperror.Unavailable) {
 		return err
 	}
-	return apperror.New(apperror.Unavailable, "PostgreSQL is unreachable").WithCause(err)
+	return apperror.New(apperror.Unavailable, "PostgreSQL is unavailable").WithCause(err)
 }
 
-func isConnectionLost(err error) bool {
+// IsOutage reports whether err means that PostgreSQL is unreachable, stopping or out of disk, memory
+// or connections. GORM translates these itself, except in the rows of Row and Rows.
+func IsOutage(err error) bool {
 	if postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err); isPostgresError {
-		return strings.HasPrefix(postgresError.Code, connectionExceptionClass) ||
-			strings.HasPrefix(postgresError.Code, operatorInterventionClass)
+		return slices.ContainsFunc(outageClasses, func(class string) bool { return strings.HasPrefix(postgresError.Code, class) })
 	}
 	_, isNetworkError := errors.AsType[*net.OpError](err)
-	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, driver.ErrBadConn) ||
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	return isNetworkError || isConnectError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, driver.ErrBadConn) ||
 		errors.Is(err, pgconn.ErrConnClosed)
 }

@@ -45,16 +45,3 @@ func (h handlers) AcceptAnswer(
 	item, err := h.Editor.AcceptAnswer(ctx, getCaller(ctx).User.ID, *request.Body)
 	return api.AcceptAnswer200JSONResponse(item), err
 }
-
-func (h handlers) ListLearners(
-	ctx context.Context, request api.ListLearnersRequestObject,
-) (api.ListLearnersResponseObject, error) {
-	page, err := h.Accounts.ListLearners(ctx, request.Params)
-	return api.ListLearners200JSONResponse(page), err
-}
-
-func (h handlers) ResetDisplayName(
-	ctx context.Context, request api.ResetDisplayNameRequestObject,
-) (api.ResetDisplayNameResponseObject, error) {
-	return api.ResetDisplayName204Response{}, h.Accounts.ResetDisplayName(ctx, *request.Body)
-}

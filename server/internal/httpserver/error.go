@@ -12,6 +12,7 @@ import (
 
 	"moyna/server/internal/api"
 	"moyna/server/internal/apperror"
+	"moyna/server/internal/database"
 )
 
 var statusesByCode = map[apperror.Code]int{
@@ -26,6 +27,7 @@ var statusesByCode = map[apperror.Code]int{
 	apperror.NotFound:             fiber.StatusNotFound,
 	apperror.MethodNotAllowed:     fiber.StatusMethodNotAllowed,
 	apperror.PurchasePending:      fiber.StatusConflict,
+	apperror.PurchaseOwned:        fiber.StatusConflict,
 	apperror.PayloadTooLarge:      fiber.StatusRequestEntityTooLarge,
 	apperror.UnsupportedMediaType: fiber.StatusUnsupportedMediaType,
 	apperror.InvalidRange:         fiber.StatusRequestedRangeNotSatisfiable,
@@ -57,7 +59,7 @@ func writeError(c fiber.Ctx, err error) error {
 		c.Set(fiber.HeaderRetryAfter, strconv.Itoa(int(math.Ceil(codedError.RetryAfter.Seconds()))))
 	}
 	c.Status(statusesByCode[codedError.Code])
-	detail := api.ErrorDetail{Code: string(codedError.Code), Message: codedError.Message}
+	detail := api.ErrorDetail{Code: string(codedError.Code), Reason: string(codedError.Reason), Message: codedError.Message}
 	if len(codedError.Problems) > 0 {
 		return c.JSON(api.EditorErrorResponse{Error: detail, Problems: &codedError.Problems})
 	}
@@ -84,7 +86,7 @@ func convertError(err error) *apperror.Error {
 			return apperror.New(apperror.Unauthorized, "the user no longer exists")
 		}
 	}
-	if _, isConnectError := errors.AsType[*pgconn.ConnectError](err); isConnectError || errors.Is(err, context.DeadlineExceeded) {
+	if database.IsOutage(err) || errors.Is(err, context.DeadlineExceeded) {
 		return apperror.New(apperror.Unavailable, "the server is temporarily unavailable")
 	}
 	return apperror.New(apperror.Internal, "internal server error")

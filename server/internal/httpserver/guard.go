@@ -47,6 +47,7 @@ func (h handlers) buildGuard(operation *openapi3.Operation, security openapi3.Se
 	requiresToken := acceptsToken &&
 		!slices.ContainsFunc(security, func(requirement openapi3.SecurityRequirement) bool { return len(requirement) == 0 })
 	requiresAccount := operation.Extensions["x-requires-account"] == true
+	hasOwnRateLimit := operation.Extensions["x-own-rate-limit"] == true
 	requiresEditor := slices.Contains(operation.Tags, "editor")
 
 	return func(c fiber.Ctx) error {
@@ -63,8 +64,8 @@ func (h handlers) buildGuard(operation *openapi3.Operation, security openapi3.Se
 		if requiresEditor && !getCaller(c.Context()).User.IsEditor {
 			return apperror.New(apperror.EditorRequired, "the user does not have the editor role")
 		}
-		if !requiresToken && c.Method() != fiber.MethodGet {
-			if err := h.AddressLimiter.CountRequest(c.Context(), operation.OperationID+":"+c.IP()); err != nil {
+		if !requiresToken && !hasOwnRateLimit && c.Method() != fiber.MethodGet {
+			if err := h.AddressLimiter.CountRequest(c.Context(), operation.OperationID+":"+getClientNetwork(c.Context())); err != nil {
 				return err
 			}
 		}

@@ -1,8 +1,8 @@
 package httpserver
 
 import (
-	"bytes"
 	"encoding/json"
+	"reflect"
 	"time"
 
 	"github.com/gofiber/contrib/v3/websocket"
@@ -19,12 +19,18 @@ const (
 	socketWriteTimeout = 10 * time.Second
 	// Clients send only control frames.
 	maxIncomingByteCount = 256
+
+	// Each push is followed by a pause that holds the connection to this rate, since mobile data is costly.
+	pushBytesPerSecond = 180
+	// pushOverheadByteCount covers the websocket, TLS, TCP and IP headers of a push and its acknowledgement.
+	pushOverheadByteCount = 130
 )
 
 // liveRequest is what the upgraded connection needs from its HTTP request.
 type liveRequest struct {
-	caller      account.Identity
-	initialWeek api.LeagueWeek
+	caller       account.Identity
+	initialTable league.Table
+	sendsChanges bool
 }
 
 type liveRequestKey struct{}
@@ -33,11 +39,11 @@ func (h handlers) watchLeague() fiber.Handler {
 	upgrade := websocket.New(h.serveLeagueSocket, websocket.Config{Subprotocols: []string{bearerSubprotocol}})
 	return func(c fiber.Ctx) error {
 		caller := getCaller(c.Context())
-		week, err := h.League.GetWeek(c.Context(), caller.User.ID)
+		table, err := h.League.GetTable(c.Context(), caller.User.ID)
 		if err != nil {
 			return err
 		}
-		c.Locals(liveRequestKey{}, liveRequest{caller: *caller, initialWeek: week})
+		c.Locals(liveRequestKey{}, liveRequest{caller: *caller, initialTable: table, sendsChanges: c.Query("format") == "changes"})
 		return upgrade(c)
 	}
 }
@@ -55,30 +61,32 @@ func (h handlers) serveLeagueSocket(connection *websocket.Conn) {
 		readUntilClosed(connection)
 		h.LeagueHub.RemoveWatcher(watcher)
 	}()
-	if pushUpdates(connection, request.initialWeek, watcher.Updates) == nil {
+	if pushUpdates(connection, request, watcher.Updates) == nil {
 		writeCloseFrame(connection, websocket.CloseGoingAway, "")
 	}
 }
 
-// pushUpdates sends week, then each different update. It returns nil when updates is closed.
-func pushUpdates(connection *websocket.Conn, week api.LeagueWeek, updates <-chan api.LeagueWeek) error {
+// pushUpdates sends the initial table, then the latest different one after each pause. It returns
+// nil when updates is closed.
+func pushUpdates(connection *websocket.Conn, request liveRequest, updates <-chan league.Table) error {
 	pingTicker := time.NewTicker(pingInterval)
 	defer pingTicker.Stop()
-	var lastPayload []byte
-	for isOpen := true; isOpen; {
-		payload, err := json.Marshal(week)
-		if err != nil {
-			return err
-		}
-		if !bytes.Equal(payload, lastPayload) {
-			if err := writeMessage(connection, websocket.TextMessage, payload); err != nil {
-				return err
+	var sentWeek api.LeagueWeek
+	var pauseEnd <-chan time.Time
+	for table, isOpen := request.initialTable, true; isOpen; {
+		if pauseEnd == nil {
+			if week := convertLeagueTable(table); !reflect.DeepEqual(week, sentWeek) {
+				pause, err := request.pushWeek(connection, sentWeek, week)
+				if err != nil {
+					return err
+				}
+				sentWeek, pauseEnd = week, time.After(pause)
 			}
-			lastPayload = payload
-			time.Sleep(league.PushInterval)
 		}
 		select {
-		case week, isOpen = <-updates:
+		case table, isOpen = <-updates:
+		case <-pauseEnd:
+			pauseEnd = nil
 		case <-pingTicker.C:
 			if err := writeMessage(connection, websocket.PingMessage, nil); err != nil {
 				return err
@@ -86,6 +94,23 @@ func pushUpdates(connection *websocket.Conn, week api.LeagueWeek, updates <-chan
 		}
 	}
 	return nil
+}
+
+// pushWeek returns the pause that must follow the push.
+func (request liveRequest) pushWeek(connection *websocket.Conn, sentWeek, week api.LeagueWeek) (time.Duration, error) {
+	var message any = week
+	if request.sendsChanges {
+		message = buildLeagueChange(sentWeek, week)
+	}
+	payload, err := json.Marshal(message)
+	if err != nil {
+		return 0, err
+	}
+	return calculatePause(len(payload)), writeMessage(connection, websocket.TextMessage, payload)
+}
+
+func calculatePause(payloadByteCount int) time.Duration {
+	return time.Duration(payloadByteCount+pushOverheadByteCount) * time.Second / pushBytesPerSecond
 }
 
 func readUntilClosed(connection *websocket.Conn) {

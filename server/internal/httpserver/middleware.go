@@ -31,12 +31,13 @@ func logRequest(c fiber.Ctx) error {
 	return nil
 }
 
-// applyDefaults gives the request a deadline, which Fiber does not, and the response safe headers.
+// applyDefaults gives the request's context a deadline, which Fiber does not, and the client's network.
+// It gives the response safe headers.
 func applyDefaults(c fiber.Ctx) error {
 	c.Set(fiber.HeaderCacheControl, "no-store")
 	c.Set(fiber.HeaderXContentTypeOptions, "nosniff")
 	ctx, cancel := context.WithTimeout(context.Background(), requestTimeout)
 	defer cancel()
-	c.SetContext(ctx)
+	c.SetContext(context.WithValue(ctx, clientNetworkKey{}, formatNetwork(c.IP())))
 	return c.Next()
 }

@@ -7,6 +7,7 @@ import (
 
 	"github.com/gofiber/fiber/v3"
 
+	"moyna/server/internal/account"
 	"moyna/server/internal/apperror"
 )
 
@@ -34,12 +35,13 @@ func (h handlers) registerPages(router *fiber.App) {
 
 func (h handlers) submitDeletionForm(c fiber.Ctx) error {
 	data := pageData{Step: "code", Email: c.FormValue("email")}
+	attempt := account.CodeAttempt{Email: data.Email, Code: c.FormValue("code"), Network: getClientNetwork(c.Context())}
 	var err error
-	if code := c.FormValue("code"); code == "" {
-		if err = h.Accounts.RequestCode(c.Context(), data.Email); err != nil {
+	if attempt.Code == "" {
+		if err = h.Accounts.RequestCode(c.Context(), attempt.Email, attempt.Network); err != nil {
 			data.Step = ""
 		}
-	} else if err = h.Accounts.DeleteWithCode(c.Context(), data.Email, code); err == nil {
+	} else if err = h.Accounts.DeleteWithCode(c.Context(), attempt); err == nil {
 		data.Step = "done"
 	}
 	if err != nil {

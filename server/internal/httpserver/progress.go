@@ -26,10 +26,3 @@ func (h handlers) SyncRecords(
 	response, err := h.DeviceSync.Sync(ctx, getCaller(ctx).User.ID, *request.Body)
 	return api.SyncRecords200JSONResponse(response), err
 }
-
-func (h handlers) GetLeagueWeek(
-	ctx context.Context, _ api.GetLeagueWeekRequestObject,
-) (api.GetLeagueWeekResponseObject, error) {
-	week, err := h.League.GetWeek(ctx, getCaller(ctx).User.ID)
-	return api.GetLeagueWeek200JSONResponse(week), err
-}

@@ -37,7 +37,8 @@ const (
 	idleTimeout    = 75 * time.Second
 )
 
-// Config holds the HTTP settings. X-Forwarded-For is believed only from TrustedProxies.
+// Config holds the HTTP settings. X-Forwarded-For is believed only from TrustedProxies, or from
+// loopback and private addresses if that is empty.
 type Config struct {
 	TrustedProxies   []string `env:"TRUSTED_PROXIES"`
 	AllowedOrigins   []string `env:"ALLOWED_ORIGINS"`
@@ -86,7 +87,7 @@ func New(config Config, services Services) (*fiber.App, error) {
 		StrictRouting:           true,
 		DisableHeadAutoRegister: true,
 		TrustProxy:              true,
-		TrustProxyConfig:        fiber.TrustProxyConfig{Proxies: config.TrustedProxies},
+		TrustProxyConfig:        buildTrustProxyConfig(config.TrustedProxies),
 		ProxyHeader:             fiber.HeaderXForwardedFor,
 		EnableIPValidation:      true,
 	})

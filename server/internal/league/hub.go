@@ -10,14 +10,12 @@ import (
 
 	"github.com/google/uuid"
 
-	"moyna/server/internal/api"
 	"moyna/server/internal/apperror"
 	"moyna/server/internal/calendar"
 )
 
 const (
-	// PushInterval is the shortest time between two pushes to one connection.
-	PushInterval = time.Second
+	broadcastInterval = time.Second
 	// refreshInterval bounds the delay after a lost announcement or a revoked session.
 	refreshInterval  = 30 * time.Second
 	broadcastTimeout = 15 * time.Second
@@ -31,10 +29,10 @@ type SessionFilter interface {
 	FilterActiveSessions(ctx context.Context, sessionIDs []uuid.UUID) ([]uuid.UUID, error)
 }
 
-// Watcher is one live connection. Updates holds only the latest week, so a slow reader delays nobody.
+// Watcher is one live connection. Updates holds only the latest table, so a slow reader delays nobody.
 // It is closed when the session ends or the hub stops.
 type Watcher struct {
-	Updates   chan api.LeagueWeek
+	Updates   chan Table
 	userID    uuid.UUID
 	sessionID uuid.UUID
 }
@@ -65,7 +63,7 @@ func (hub *Hub) AddWatcher(userID, sessionID uuid.UUID) (*Watcher, error) {
 	if hub.watcherCounts[userID] >= maxWatcherCountPerUser {
 		return nil, apperror.New(apperror.RateLimited, "the user has %d live connections", maxWatcherCountPerUser)
 	}
-	watcher := &Watcher{Updates: make(chan api.LeagueWeek, 1), userID: userID, sessionID: sessionID}
+	watcher := &Watcher{Updates: make(chan Table, 1), userID: userID, sessionID: sessionID}
 	hub.watchers[watcher] = true
 	hub.watcherCounts[userID]++
 	return watcher, nil
@@ -103,7 +101,7 @@ func (hub *Hub) Run(ctx context.Context) {
 		}
 	}()
 
-	ticker := time.NewTicker(PushInterval)
+	ticker := time.NewTicker(broadcastInterval)
 	defer ticker.Stop()
 	var broadcastWeekID string
 	var broadcastAt time.Time
@@ -153,7 +151,7 @@ func (hub *Hub) broadcast(ctx context.Context) error {
 	}
 	for _, watcher := range watchers {
 		if isActive[watcher.sessionID] {
-			hub.replaceUpdate(watcher, view.buildResponse(watcher.userID))
+			hub.replaceUpdate(watcher, view.buildTable(watcher.userID))
 		} else {
 			hub.RemoveWatcher(watcher)
 		}
@@ -161,7 +159,7 @@ func (hub *Hub) broadcast(ctx context.Context) error {
 	return nil
 }
 
-func (hub *Hub) replaceUpdate(watcher *Watcher, week api.LeagueWeek) {
+func (hub *Hub) replaceUpdate(watcher *Watcher, table Table) {
 	hub.mutex.Lock()
 	defer hub.mutex.Unlock()
 	if !hub.watchers[watcher] {
@@ -171,7 +169,7 @@ func (hub *Hub) replaceUpdate(watcher *Watcher, week api.LeagueWeek) {
 	case <-watcher.Updates:
 	default:
 	}
-	watcher.Updates <- week
+	watcher.Updates <- table
 }
 
 func (hub *Hub) listWatchers() []*Watcher {

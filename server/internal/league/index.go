@@ -40,12 +40,15 @@ func (service *Service) addToIndex(ctx context.Context, pipeline redis.Pipeliner
 
 // PublishScore indexes a committed score and notifies every replica.
 func (service *Service) PublishScore(ctx context.Context, row WeeklyScore) {
+	if row.IsExcluded {
+		return
+	}
 	pipeline := service.Redis.Pipeline()
 	service.addToIndex(ctx, pipeline, row.WeekID, []WeeklyScore{row})
 	service.executeAndAnnounce(ctx, pipeline)
 }
 
-// RemoveUser removes a deleted user from the index and notifies every replica.
+// RemoveUser removes a deleted or excluded user from the index and notifies every replica.
 func (service *Service) RemoveUser(ctx context.Context, userID uuid.UUID) {
 	pipeline := service.Redis.Pipeline()
 	for _, week := range service.listIndexedWeeks() {

@@ -14,25 +14,35 @@ import (
 
 var errIndexIncomplete = errors.New("the league index is incomplete")
 
-// standing is a user's position. NextScore belongs to the rank above, and is 0 at rank 1.
-type standing struct {
+// Standing is a user's position, with Rank 0 if unranked. NextScore belongs to the rank above, and is 0 at rank 1.
+type Standing struct {
 	UserID    uuid.UUID
 	Rank      int
 	Score     int64
 	NextScore int64
 }
 
-// findStandings omits users without XP in the week.
+// GetXP returns the week's XP.
+func (standing Standing) GetXP() int {
+	return decodeXP(standing.Score)
+}
+
+// GetXPToNextRank returns the XP that passes the rank above. Equal XP ranks below, since it is reached later.
+func (standing Standing) GetXPToNextRank() int {
+	return decodeXP(standing.NextScore) - standing.GetXP() + 1
+}
+
+// findStandings omits excluded users and users without XP in the week.
 func (service *Service) findStandings(
 	ctx context.Context, weekID string, userIDs []uuid.UUID,
-) (map[uuid.UUID]standing, error) {
+) (map[uuid.UUID]Standing, error) {
 	var rows []WeeklyScore
 	err := service.selectWeek(ctx, weekID).Where("user_id = ANY(?::uuid[])", database.FormatUUIDArray(userIDs)).
 		Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("read scores of week_id=%s: %w", weekID, err)
 	}
-	standingsByUser := make(map[uuid.UUID]standing, len(rows))
+	standingsByUser := make(map[uuid.UUID]Standing, len(rows))
 	if len(rows) == 0 {
 		return standingsByUser, nil
 	}
@@ -45,13 +55,13 @@ func (service *Service) findStandings(
 			return nil, err
 		}
 	}
-	for _, position := range standings {
-		standingsByUser[position.UserID] = position
+	for _, standing := range standings {
+		standingsByUser[standing.UserID] = standing
 	}
 	return standingsByUser, nil
 }
 
-func (service *Service) rankWithIndex(ctx context.Context, weekID string, rows []WeeklyScore) ([]standing, error) {
+func (service *Service) rankWithIndex(ctx context.Context, weekID string, rows []WeeklyScore) ([]Standing, error) {
 	key := service.buildIndexKey(weekID)
 	pipeline := service.Redis.Pipeline()
 	// Writing the scores first keeps these users' ranks right even if an earlier write was lost.
@@ -75,13 +85,13 @@ func (service *Service) rankWithIndex(ctx context.Context, weekID string, rows [
 	if err := database.ExecutePipeline(ctx, pipeline); err != nil {
 		return nil, err
 	}
-	standings := make([]standing, len(rows))
+	standings := make([]Standing, len(rows))
 	for index, row := range rows {
 		nextEntries := nextCommands[index].Val()
 		if len(nextEntries) == 0 {
 			return nil, errIndexIncomplete
 		}
-		standings[index] = standing{UserID: row.UserID, Rank: int(rankCommands[index].Val()) + 1, Score: row.Score}
+		standings[index] = Standing{UserID: row.UserID, Rank: int(rankCommands[index].Val()) + 1, Score: row.Score}
 		if standings[index].Rank > 1 {
 			standings[index].NextScore = max(int64(nextEntries[0].Score), row.Score)
 		}
@@ -90,17 +100,17 @@ func (service *Service) rankWithIndex(ctx context.Context, weekID string, rows [
 }
 
 // rankWithSQL scans the ranking once, down to the lowest of rows.
-func (service *Service) rankWithSQL(ctx context.Context, weekID string, rows []WeeklyScore) ([]standing, error) {
+func (service *Service) rankWithSQL(ctx context.Context, weekID string, rows []WeeklyScore) ([]Standing, error) {
 	lowestScore := rows[0].Score
 	userIDs := make([]uuid.UUID, len(rows))
 	for index, row := range rows {
 		userIDs[index], lowestScore = row.UserID, min(lowestScore, row.Score)
 	}
-	var standings []standing
+	var standings []Standing
 	err := service.DB.WithContext(ctx).Raw(`
 		SELECT * FROM (
 			SELECT user_id, score, row_number() OVER ranking AS rank, lag(score, 1, 0) OVER ranking AS next_score
-			FROM weekly_scores WHERE week_id = ? AND score >= ?
+			FROM weekly_scores WHERE week_id = ? AND score >= ? AND `+isRankedSQL+`
 			WINDOW ranking AS (ORDER BY score DESC, user_id DESC ROWS CURRENT ROW)
 		) AS standings WHERE user_id IN (SELECT unnest(?::uuid[]))`,
 		weekID, lowestScore, database.FormatUUIDArray(userIDs)).Scan(&standings).Error

@@ -22,6 +22,8 @@ type WeeklyScore struct {
 	WeekID    string
 	Score     int64
 	ReachedAt time.Time
+	// IsExcluded is set only by AddXP.
+	IsExcluded bool `gorm:"->"`
 }
 
 // EncodeScore returns a number that is higher for more XP, and for equal XP reached earlier.
@@ -43,14 +45,18 @@ func (row WeeklyScore) GetXP() int {
 // passes a changed score to PublishScore after the commit.
 func AddXP(tx *gorm.DB, userID uuid.UUID, xp int, now time.Time) (WeeklyScore, error) {
 	row := WeeklyScore{UserID: userID, WeekID: calendar.GetWeek(now).ID}
-	if err := tx.Find(&row, "user_id = ? AND week_id = ?", userID, row.WeekID).Error; err != nil {
+	err := tx.Table("users").Select("score, reached_at, league_exclusions.user_id IS NOT NULL AS is_excluded").
+		Joins("LEFT JOIN weekly_scores ON weekly_scores.user_id = id AND week_id = ?", row.WeekID).
+		Joins("LEFT JOIN league_exclusions ON league_exclusions.user_id = id").
+		Where("id = ?", userID).Find(&row).Error
+	if err != nil {
 		return WeeklyScore{}, fmt.Errorf("read weekly score of user_id=%s: %w", userID, err)
 	}
 	if xp == 0 {
 		return row, nil
 	}
 	row.Score, row.ReachedAt = EncodeScore(row.GetXP()+xp, now), now
-	err := tx.Clauses(clause.OnConflict{
+	err = tx.Clauses(clause.OnConflict{
 		Columns:   []clause.Column{{Name: "user_id"}, {Name: "week_id"}},
 		DoUpdates: clause.AssignmentColumns([]string{"score", "reached_at"}),
 	}).Create(&row).Error
@@ -60,6 +66,7 @@ func AddXP(tx *gorm.DB, userID uuid.UUID, xp int, now time.Time) (WeeklyScore, e
 	return row, nil
 }
 
+// selectWeek selects the scores that the week ranks.
 func (service *Service) selectWeek(ctx context.Context, weekID string) *gorm.DB {
-	return service.DB.WithContext(ctx).Model(&WeeklyScore{}).Where("week_id = ?", weekID)
+	return service.DB.WithContext(ctx).Model(&WeeklyScore{}).Where("week_id = ?", weekID).Where(isRankedSQL)
 }

@@ -5,11 +5,11 @@ package league
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"moyna/server/internal/api"
 	"moyna/server/internal/calendar"
 	"moyna/server/internal/database"
 )
@@ -23,27 +23,41 @@ type Service struct {
 	Clock calendar.Clock
 }
 
-type leader struct {
+// Leader is one of the week's top learners.
+type Leader struct {
 	UserID      uuid.UUID
 	DisplayName string
 	Score       int64
 }
 
+// GetXP returns the week's XP.
+func (leader Leader) GetXP() int {
+	return decodeXP(leader.Score)
+}
+
+// Table is the league as one user sees it. Leaders is in rank order.
+type Table struct {
+	UserID           uuid.UUID
+	Week             calendar.Week
+	Leaders          []Leader
+	Standing         Standing
+	LastWeekStanding Standing
+	IsExcluded       bool
+}
+
 // snapshot holds the league as a set of users sees it.
 type snapshot struct {
 	week              calendar.Week
-	leaders           []leader
-	standings         map[uuid.UUID]standing
-	lastWeekStandings map[uuid.UUID]standing
+	leaders           []Leader
+	standings         map[uuid.UUID]Standing
+	lastWeekStandings map[uuid.UUID]Standing
+	excludedIDs       []uuid.UUID
 }
 
-// GetWeek returns the current week as userID sees it.
-func (service *Service) GetWeek(ctx context.Context, userID uuid.UUID) (api.LeagueWeek, error) {
+// GetTable returns the current week as userID sees it.
+func (service *Service) GetTable(ctx context.Context, userID uuid.UUID) (Table, error) {
 	view, err := service.loadSnapshot(ctx, []uuid.UUID{userID})
-	if err != nil {
-		return api.LeagueWeek{}, err
-	}
-	return view.buildResponse(userID), nil
+	return view.buildTable(userID), err
 }
 
 // loadSnapshot runs the same number of queries for any number of users.
@@ -58,26 +72,18 @@ func (service *Service) loadSnapshot(ctx context.Context, userIDs []uuid.UUID) (
 	if view.standings, err = service.findStandings(ctx, view.week.ID, userIDs); err != nil {
 		return snapshot{}, err
 	}
+	if len(view.standings) < len(userIDs) {
+		if view.excludedIDs, err = service.findExcludedUsers(ctx, userIDs); err != nil {
+			return snapshot{}, err
+		}
+	}
 	view.lastWeekStandings, err = service.findStandings(ctx, view.week.GetPrevious().ID, userIDs)
 	return view, err
 }
 
-func (view snapshot) buildResponse(userID uuid.UUID) api.LeagueWeek {
-	response := api.LeagueWeek{WeekID: view.week.ID, EndsAt: view.week.End, Entries: make([]api.LeagueEntry, len(view.leaders))}
-	for index, row := range view.leaders {
-		response.Entries[index] = api.LeagueEntry{
-			Rank: index + 1, DisplayName: row.DisplayName, WeeklyXP: decodeXP(row.Score), IsCurrentUser: row.UserID == userID,
-		}
+func (view snapshot) buildTable(userID uuid.UUID) Table {
+	return Table{
+		UserID: userID, Week: view.week, Leaders: view.leaders, IsExcluded: slices.Contains(view.excludedIDs, userID),
+		Standing: view.standings[userID], LastWeekStanding: view.lastWeekStandings[userID],
 	}
-	if current, isRanked := view.standings[userID]; isRanked {
-		response.CurrentUser = api.LeagueStanding{Rank: &current.Rank, WeeklyXP: decodeXP(current.Score)}
-		if current.Rank > 1 {
-			// Equal XP ranks below, since it is reached later.
-			response.CurrentUser.XPToNextRank = new(decodeXP(current.NextScore) - decodeXP(current.Score) + 1)
-		}
-	}
-	if last, wasRanked := view.lastWeekStandings[userID]; wasRanked {
-		response.LastWeek = &api.LeagueResult{Rank: last.Rank, WeeklyXP: decodeXP(last.Score)}
-	}
-	return response
 }

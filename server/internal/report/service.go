@@ -1,4 +1,4 @@
-// Package report stores learners' reports of faulty exercises, words and teacher replies.
+// Package report stores learners' reports of content, teacher replies, ads and league names.
 package report
 
 import (
@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"moyna/server/internal/api"
 	"moyna/server/internal/apperror"
 	"moyna/server/internal/calendar"
 	"moyna/server/internal/database"
@@ -25,20 +24,31 @@ type Service struct {
 	Clock calendar.Clock
 }
 
+const targetTypeTeacherReply = "teacher_reply"
+
+// Input is a report as its author sends it.
+type Input struct {
+	ID         uuid.UUID
+	TargetType string
+	TargetID   string
+	Reason     string
+	AnswerText *string
+}
+
 type report struct {
-	api.ReportInput
+	Input
 	UserID    uuid.UUID
 	CreatedAt time.Time
 }
 
-// Create stores a report once per id. An exercise or word is not looked up, since the app may hold
-// an older copy of the content.
-func (service *Service) Create(ctx context.Context, userID uuid.UUID, input api.ReportInput) error {
+// Create stores a report once per id. Only a teacher reply is looked up, since the app may hold an
+// older copy of any other target.
+func (service *Service) Create(ctx context.Context, userID uuid.UUID, input Input) error {
 	err := database.RunUserTransaction(ctx, service.DB, userID, func(tx *gorm.DB) error {
 		if result := tx.Find(&report{}, "user_id = ? AND id = ?", userID, input.ID); result.Error != nil || result.RowsAffected > 0 {
 			return result.Error
 		}
-		if input.TargetType == api.ReportInputTargetTypeTeacherReply {
+		if input.TargetType == targetTypeTeacherReply {
 			hasReply, err := teacher.HasReply(tx, userID, input.TargetID)
 			if err != nil {
 				return err
@@ -51,7 +61,7 @@ func (service *Service) Create(ctx context.Context, userID uuid.UUID, input api.
 		if err := dailyQuota.Consume(tx, userID, now); err != nil {
 			return err
 		}
-		return tx.Create(&report{ReportInput: input, UserID: userID, CreatedAt: now}).Error
+		return tx.Create(&report{Input: input, UserID: userID, CreatedAt: now}).Error
 	})
 	if err != nil {
 		return fmt.Errorf("create report id=%s: %w", input.ID, err)

@@ -10,13 +10,13 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"moyna/server/internal/api"
+	"moyna/server/internal/apperror"
 	"moyna/server/internal/database"
 )
 
 type purchase struct {
-	Store          api.PurchaseRequestStore `gorm:"primaryKey"`
-	Key            string                   `gorm:"primaryKey"`
+	Store          StoreName `gorm:"primaryKey"`
+	Key            string    `gorm:"primaryKey"`
 	UserID         uuid.UUID
 	ProductID      string
 	ExpiresAt      time.Time
@@ -29,13 +29,13 @@ type purchase struct {
 // observation is a receipt with the time at which its request to the store began.
 type observation struct {
 	Receipt
-	storeName api.PurchaseRequestStore
+	storeName StoreName
 	fetchedAt time.Time
 }
 
-// saveObservation stores the receipt for claimantID, or for its present owner if claimantID is
-// uuid.Nil. It returns false if nobody owns the purchase.
-func (service *Service) saveObservation(ctx context.Context, observed observation, claimantID uuid.UUID) (bool, error) {
+// saveObservation stores the receipt for the claim's user, or for its owner if claim is the zero
+// value. It returns false if nobody owns the purchase.
+func (service *Service) saveObservation(ctx context.Context, observed observation, claim Claim) (bool, error) {
 	row := purchase{Store: observed.storeName, Key: observed.Key}
 	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := database.LockKey(tx, "purchase "+observed.Key); err != nil {
@@ -51,10 +51,10 @@ func (service *Service) saveObservation(ctx context.Context, observed observatio
 			}
 			row.UserID = cmp.Or(row.UserID, replaced.UserID)
 		}
-		if row.UserID = cmp.Or(claimantID, row.UserID); row.UserID == uuid.Nil {
-			return nil
-		}
 		row.applyObservation(observed)
+		if err := row.assignOwner(tx, observed, claim); err != nil || row.UserID == uuid.Nil {
+			return err
+		}
 		return tx.Clauses(clause.OnConflict{
 			Columns: []clause.Column{{Name: "store"}, {Name: "key"}},
 			DoUpdates: clause.AssignmentColumns(
@@ -65,6 +65,34 @@ func (service *Service) saveObservation(ctx context.Context, observed observatio
 		return false, fmt.Errorf("save purchase of store=%s: %w", observed.storeName, err)
 	}
 	return row.UserID != uuid.Nil, nil
+}
+
+func (row *purchase) assignOwner(tx *gorm.DB, observed observation, claim Claim) (err error) {
+	if row.UserID == uuid.Nil {
+		if row.UserID, err = findBuyer(tx, observed); err != nil {
+			return err
+		}
+	}
+	switch {
+	case claim.IsTransferAllowed || row.UserID == uuid.Nil:
+		row.UserID = claim.UserID
+	case claim.UserID != uuid.Nil && claim.UserID != row.UserID && row.deriveStatus(observed.fetchedAt).hasBenefits():
+		return apperror.New(apperror.PurchaseOwned, "the purchase belongs to another user")
+	}
+	return nil
+}
+
+// findBuyer returns the user of a purchase that no app has claimed, or uuid.Nil. The expired purchase's
+// owner comes first, since a sign-in or a restore may have moved it since the store saw BuyerID.
+func findBuyer(tx *gorm.DB, observed observation) (uuid.UUID, error) {
+	var expired purchase
+	err := tx.Find(&expired, "store = ? AND key = ?", observed.storeName, observed.ExpiredKey).Error
+	if err != nil || expired.UserID != uuid.Nil {
+		return expired.UserID, err
+	}
+	var buyer struct{ ID uuid.UUID }
+	err = tx.Table("users").Select("id").Where("id = ?", observed.BuyerID).Scan(&buyer).Error
+	return buyer.ID, err
 }
 
 func (row *purchase) applyObservation(observed observation) {

@@ -11,7 +11,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"moyna/server/internal/api"
 	"moyna/server/internal/apperror"
 	"moyna/server/internal/calendar"
 )
@@ -27,28 +26,39 @@ const (
 type Service struct {
 	DB     *gorm.DB
 	Clock  calendar.Clock
-	Stores map[api.PurchaseRequestStore]Store
+	Stores map[StoreName]Store
 }
 
-// ClaimPurchase verifies a purchase and moves it to the user.
-func (service *Service) ClaimPurchase(ctx context.Context, userID uuid.UUID, request api.PurchaseRequest) (api.Subscription, error) {
-	store, err := service.getStore(request.Store)
+// Claim is a user's evidence of a purchase.
+type Claim struct {
+	UserID    uuid.UUID
+	Store     StoreName
+	ProductID string
+	Evidence  string
+	// IsTransferAllowed lets the claim take the purchase from another user.
+	IsTransferAllowed bool
+}
+
+// ClaimPurchase verifies a purchase and assigns it to the user. Unless claim.IsTransferAllowed, another
+// user's purchase stays with that user, and one that still has benefits fails with PurchaseOwned.
+func (service *Service) ClaimPurchase(ctx context.Context, claim Claim) (Subscription, error) {
+	store, err := service.getStore(claim.Store)
 	if err != nil {
-		return api.Subscription{}, err
+		return Subscription{}, err
 	}
-	observed := observation{storeName: request.Store, fetchedAt: service.Clock()}
-	if observed.Receipt, err = store.VerifyEvidence(ctx, request.ProductID, request.Evidence); err != nil {
-		return api.Subscription{}, err
+	observed := observation{storeName: claim.Store, fetchedAt: service.Clock()}
+	if observed.Receipt, err = store.VerifyEvidence(ctx, claim.ProductID, claim.Evidence); err != nil {
+		return Subscription{}, err
 	}
-	if err := service.saveAndAcknowledge(ctx, store, observed, userID); err != nil {
-		return api.Subscription{}, err
+	if err := service.saveAndAcknowledge(ctx, store, observed, claim); err != nil {
+		return Subscription{}, err
 	}
-	return service.Get(ctx, userID)
+	return service.Get(ctx, claim.UserID)
 }
 
 // HandleNotification refreshes the purchase that an authentic notification names.
 func (service *Service) HandleNotification(
-	ctx context.Context, storeName api.PurchaseRequestStore, authorization, payload string,
+	ctx context.Context, storeName StoreName, authorization, payload string,
 ) error {
 	store, err := service.getStore(storeName)
 	if err != nil {
@@ -86,7 +96,7 @@ func (service *Service) RefreshPurchases(ctx context.Context) error {
 	return ctx.Err()
 }
 
-func (service *Service) refreshPurchase(ctx context.Context, storeName api.PurchaseRequestStore, notification Notification) error {
+func (service *Service) refreshPurchase(ctx context.Context, storeName StoreName, notification Notification) error {
 	store, err := service.getStore(storeName)
 	if err != nil {
 		return err
@@ -99,12 +109,12 @@ func (service *Service) refreshPurchase(ctx context.Context, storeName api.Purch
 	isStillRevoked := notification.IsRevocation && observed.IsLapsed
 	isLatestOrderRefunded := notification.RefundedOrderID != "" && notification.RefundedOrderID == observed.OrderID
 	observed.IsRevoked = observed.IsRevoked || isStillRevoked || isLatestOrderRefunded
-	return service.saveAndAcknowledge(ctx, store, observed, uuid.Nil)
+	return service.saveAndAcknowledge(ctx, store, observed, Claim{})
 }
 
 // saveAndAcknowledge acknowledges only a stored purchase, so Google refunds one that reached nobody.
-func (service *Service) saveAndAcknowledge(ctx context.Context, store Store, observed observation, claimantID uuid.UUID) error {
-	isSaved, err := service.saveObservation(ctx, observed, claimantID)
+func (service *Service) saveAndAcknowledge(ctx context.Context, store Store, observed observation, claim Claim) error {
+	isSaved, err := service.saveObservation(ctx, observed, claim)
 	if err != nil || !isSaved || observed.IsAcknowledged {
 		return err
 	}
@@ -116,7 +126,7 @@ func (service *Service) saveAndAcknowledge(ctx context.Context, store Store, obs
 		Update("is_acknowledged", true).Error
 }
 
-func (service *Service) getStore(name api.PurchaseRequestStore) (Store, error) {
+func (service *Service) getStore(name StoreName) (Store, error) {
 	store, isConfigured := service.Stores[name]
 	if !isConfigured {
 		return nil, apperror.New(apperror.StoreUnavailable, "the server has no credentials for store %q", name)

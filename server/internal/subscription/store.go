@@ -3,6 +3,17 @@ package subscription
 import (
 	"context"
 	"time"
+
+	"github.com/google/uuid"
+)
+
+// StoreName identifies an app store.
+type StoreName string
+
+// The supported stores.
+const (
+	Google StoreName = "google"
+	Apple  StoreName = "apple"
 )
 
 // Receipt is a store's current statement about one subscription.
@@ -11,6 +22,10 @@ type Receipt struct {
 	Key string
 	// ReplacedKey identifies the subscription that this one supersedes, if any.
 	ReplacedKey string
+	// ExpiredKey identifies the expired subscription that the buyer renewed outside the app, if any.
+	ExpiredKey string
+	// BuyerID is the user id that the app gave the store, or uuid.Nil.
+	BuyerID uuid.UUID
 	// OrderID identifies the latest payment.
 	OrderID   string
 	ProductID string
@@ -19,6 +34,15 @@ type Receipt struct {
 	IsLapsed       bool
 	IsRevoked      bool
 	IsAcknowledged bool
+}
+
+// ParseBuyerID returns the user id in a store's account field, or uuid.Nil if it holds none.
+func ParseBuyerID(text string) uuid.UUID {
+	buyerID, err := uuid.Parse(text)
+	if err != nil {
+		return uuid.Nil
+	}
+	return buyerID
 }
 
 // Notification says that a subscription changed. An empty Key means that there is nothing to do.

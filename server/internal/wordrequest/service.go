@@ -2,17 +2,19 @@
 package wordrequest
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"strings"
+	"time"
 	"unicode"
 	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"golang.org/x/text/unicode/norm"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
-	"moyna/server/internal/api"
 	"moyna/server/internal/apperror"
 	"moyna/server/internal/calendar"
 	"moyna/server/internal/content"
@@ -34,74 +36,79 @@ type Service struct {
 }
 
 type wordRequest struct {
-	api.WordRequest
-	UserID uuid.UUID
+	ID        uuid.UUID
+	UserID    uuid.UUID
+	Word      string
+	Note      string
+	Status    Status
+	CreatedAt time.Time
 }
 
-// Result holds the id of the entry that already has the word, or else the request.
-type Result struct {
-	ExistingWordID string
-	Request        api.WordRequest
+// Request is a request as its author sees it. WordID is the published entry that answers it, if any.
+type Request struct {
+	ID        uuid.UUID
+	Word      string
+	Note      string
+	Status    Status
+	WordID    string
+	CreatedAt time.Time
 }
 
-// Create stores a request. Repeating a word returns the earlier request and consumes no quota.
-func (service *Service) Create(ctx context.Context, userID uuid.UUID, input api.WordRequestInput) (Result, error) {
-	word := norm.NFC.String(strings.ToLower(strings.Join(strings.Fields(input.Word), " ")))
-	if length := utf8.RuneCountInString(word); length < 1 || length > maxWordLength {
-		return Result{}, apperror.New(apperror.InvalidRequest, "word has %d characters, expected 1 to %d", length, maxWordLength)
-	}
-	if strings.ContainsFunc(word, unicode.IsControl) {
-		return Result{}, apperror.New(apperror.InvalidRequest, "word contains a control character")
+// Create returns the pending request for text, or only a WordID if the dictionary has the word.
+// Repeating a pending request consumes no quota. Repeating any other one opens it again.
+func (service *Service) Create(ctx context.Context, userID uuid.UUID, text, note string) (Request, error) {
+	word, err := normalizeWord(text)
+	if err != nil {
+		return Request{}, err
 	}
 	wordID, err := content.FindWordID(service.DB.WithContext(ctx), word)
 	if err != nil || wordID != "" {
-		return Result{ExistingWordID: wordID}, err
+		return Request{WordID: wordID}, err
 	}
-	var row wordRequest
+	var request Request
 	err = database.RunUserTransaction(ctx, service.DB, userID, func(tx *gorm.DB) error {
-		if result := tx.Find(&row, "user_id = ? AND word = ?", userID, word); result.Error != nil || result.RowsAffected > 0 {
-			return result.Error
-		}
-		row = wordRequest{UserID: userID, WordRequest: api.WordRequest{
-			ID: uuid.Must(uuid.NewV7()), Word: word, Status: api.WordRequestStatusPending, CreatedAt: service.Clock(),
-		}}
-		if input.Note != nil {
-			row.Note = strings.TrimSpace(*input.Note)
-		}
-		if err := dailyQuota.Consume(tx, userID, row.CreatedAt); err != nil {
+		if err := selectRequests(tx, userID).Where("word = ?", word).Scan(&request).Error; err != nil || request.WordID != "" {
 			return err
 		}
-		return tx.Create(&row).Error
+		if request.Status != StatusPending {
+			request.ID = cmp.Or(request.ID, uuid.Must(uuid.NewV7()))
+			request.Word, request.Status, request.CreatedAt = word, StatusPending, service.Clock()
+			if err := dailyQuota.Consume(tx, userID, request.CreatedAt); err != nil {
+				return err
+			}
+		}
+		request.Note = cmp.Or(strings.TrimSpace(note), request.Note)
+		return tx.Clauses(clause.OnConflict{
+			Columns:   []clause.Column{{Name: "id"}},
+			DoUpdates: clause.AssignmentColumns([]string{"note", "status", "created_at"}),
+		}).Create(&wordRequest{request.ID, userID, word, request.Note, request.Status, request.CreatedAt}).Error
 	})
 	if err != nil {
-		return Result{}, fmt.Errorf("create word request of user_id=%s: %w", userID, err)
+		return Request{}, fmt.Errorf("create word request of user_id=%s: %w", userID, err)
 	}
-	return Result{Request: row.WordRequest}, nil
+	return request, nil
 }
 
 // List returns the user's latest requests, newest first.
-func (service *Service) List(ctx context.Context, userID uuid.UUID) ([]api.WordRequest, error) {
-	requests := []api.WordRequest{}
-	err := service.DB.WithContext(ctx).Order("created_at DESC, id DESC").Limit(maxListLength).
-		Find(&requests, "user_id = ?", userID).Error
+func (service *Service) List(ctx context.Context, userID uuid.UUID) ([]Request, error) {
+	var requests []Request
+	err := selectRequests(service.DB.WithContext(ctx), userID).Order("created_at DESC, id DESC").Limit(maxListLength).
+		Scan(&requests).Error
 	return requests, err
-}
-
-// MarkAdded resolves the requests whose words are now published.
-func (service *Service) MarkAdded(ctx context.Context) error {
-	return MarkAdded(service.DB.WithContext(ctx))
-}
-
-// MarkAdded resolves, through db, the requests for a published headword or American spelling.
-func MarkAdded(db *gorm.DB) error {
-	// The literal kind lets PostgreSQL use the partial indexes.
-	return db.Model(&wordRequest{}).Where(`status <> ? AND EXISTS (
-		SELECT FROM content_items WHERE kind = 'word' AND is_published
-			AND (lower(body ->> 'headword') = word OR lower(body ->> 'americanSpelling') = word))`,
-		api.WordRequestStatusAdded).Update("status", api.WordRequestStatusAdded).Error
 }
 
 // MergeGuest moves the guest's requests for the words that the account has not requested.
 func MergeGuest(tx *gorm.DB, guestID, accountID uuid.UUID) error {
 	return database.MoveUserRows(tx, &wordRequest{}, "word", guestID, accountID)
+}
+
+func normalizeWord(text string) (string, error) {
+	word := norm.NFC.String(strings.ToLower(strings.Join(strings.Fields(text), " ")))
+	if length := utf8.RuneCountInString(word); length < 1 || length > maxWordLength {
+		return "", apperror.New(apperror.InvalidRequest, "word has %d characters, expected 1 to %d", length, maxWordLength)
+	}
+	if strings.ContainsFunc(word, unicode.IsControl) {
+		return "", apperror.New(apperror.InvalidRequest, "word contains a control character")
+	}
+	return word, nil
 }

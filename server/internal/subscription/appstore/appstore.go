@@ -22,7 +22,7 @@ type Config struct {
 	KeyID              string `env:"APP_STORE_KEY_ID,notEmpty"`
 	PrivateKeyPEM      string `env:"APP_STORE_PRIVATE_KEY_FILE,file,notEmpty"`
 	RootCertificatePEM string `env:"APP_STORE_ROOT_CERTIFICATE_FILE,file,notEmpty"`
-	IsSandboxAllowed   bool   `env:"APP_STORE_ALLOW_SANDBOX"`
+	IsSandboxAllowed   bool   `env:"APP_STORE_ALLOW_SANDBOX" envDefault:"true"`
 }
 
 // Store implements subscription.Store. A key is "<environment>:<original transaction id>".

@@ -28,6 +28,7 @@ type signedClaims struct {
 	BundleID               string `json:"bundleId"`
 	Environment            string `json:"environment"`
 	OriginalTransactionID  string `json:"originalTransactionId"`
+	AppAccountToken        string `json:"appAccountToken"`
 	ProductID              string `json:"productId"`
 	ExpiresDate            int64  `json:"expiresDate"`
 	RevocationDate         int64  `json:"revocationDate"`

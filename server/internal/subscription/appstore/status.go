@@ -106,6 +106,7 @@ func (store *Store) convertToReceipt(key string, last lastTransaction) (subscrip
 	}
 	return subscription.Receipt{
 		Key: key, ProductID: transaction.ProductID, ExpiresAt: time.UnixMilli(expiresDate).UTC(), IsAcknowledged: true,
+		BuyerID:   subscription.ParseBuyerID(transaction.AppAccountToken),
 		IsLapsed:  last.Status != statusActive && last.Status != statusGrace,
 		IsRevoked: last.Status == statusRevoked || transaction.RevocationDate != 0,
 	}, nil

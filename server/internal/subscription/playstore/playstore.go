@@ -2,6 +2,7 @@
 package playstore
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -10,6 +11,7 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
 	"golang.org/x/oauth2"
 	"golang.org/x/oauth2/google"
 	"google.golang.org/api/androidpublisher/v3"
@@ -82,6 +84,11 @@ func (store *Store) FetchReceipt(ctx context.Context, purchaseToken string) (sub
 		ReplacedKey:    purchase.LinkedPurchaseToken,
 		IsAcknowledged: purchase.AcknowledgementState == "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED",
 	}
+	receipt.BuyerID = getBuyerID(purchase.ExternalAccountIdentifiers)
+	if resubscription := purchase.OutOfAppPurchaseContext; resubscription != nil {
+		receipt.ExpiredKey = resubscription.ExpiredPurchaseToken
+		receipt.BuyerID = cmp.Or(receipt.BuyerID, getBuyerID(resubscription.ExpiredExternalAccountIdentifiers))
+	}
 	for _, item := range purchase.LineItems {
 		// An item that has not started has no expiry time.
 		if expiresAt, err := time.Parse(time.RFC3339, item.ExpiryTime); err == nil && expiresAt.After(receipt.ExpiresAt) {
@@ -104,6 +111,13 @@ func (store *Store) Acknowledge(ctx context.Context, receipt subscription.Receip
 		return convertError(err)
 	}
 	return nil
+}
+
+func getBuyerID(identifiers *androidpublisher.ExternalAccountIdentifiers) uuid.UUID {
+	if identifiers == nil {
+		return uuid.Nil
+	}
+	return subscription.ParseBuyerID(identifiers.ObfuscatedExternalAccountId)
 }
 
 func convertError(err error) error {
