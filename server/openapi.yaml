@@ -88,17 +88,30 @@ paths:
           description: One result per attempt, in request order.
           content: { application/json: { schema: { $ref: '#/components/schemas/AttemptsResponse' } } }
         default: { $ref: '#/components/responses/Failure' }
+  /records:
+    post:
+      operationId: exchangeRecords
+      x-requires-account: true
+      summary: Returns a page of the changes after the cursor or, if there are none, stores the records sent. A guest gets 403.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RecordsRequest' } } }
+      responses:
+        '200':
+          description: The outcome of the exchange.
+          content: { application/json: { schema: { $ref: '#/components/schemas/RecordsResponse' } } }
+        default: { $ref: '#/components/responses/Failure' }
   /sync:
     post:
       operationId: syncRecords
       x-requires-account: true
-      summary: Merges records by updatedAt. At most 500 mistakes and bookmarks together. A guest gets 403.
+      summary: For version 1.0 of the app. Merges records by updatedAt. At most 500 mistakes and bookmarks together. A guest gets 403.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/SyncRequest' } } }
       responses:
         '200':
-          description: The records changed since the cursor, and the winner of each record sent.
+          description: Up to 1,000 records changed since the cursor, and the winner of each record sent.
           content: { application/json: { schema: { $ref: '#/components/schemas/SyncResponse' } } }
         default: { $ref: '#/components/responses/Failure' }
   /league/week:
@@ -719,6 +732,9 @@ components:
             anyOf:
               - $ref: '#/components/schemas/Attempt'
               - { nullable: true }
+        cursor: { type: integer, minimum: 0, x-go-type: int64, x-go-type-skip-optional-pointer: true, description: Only totals that changed after it are listed. }
+        sentAt: { type: string, format: date-time, description: 'The device''s clock. With it, completedAt is corrected, and attempts must be in the order played.' }
+        lastAttemptId: { type: string, format: uuid, description: The latest attempt that was acknowledged to the device. }
     AttemptResult:
       type: object
       required: [id, status, xpEarned]
@@ -726,7 +742,8 @@ components:
         id: { type: string }
         status: { type: string, enum: [accepted, duplicate, rejected] }
         xpEarned: { type: integer }
-        reason: { type: string, description: The cause of a rejection. }
+        reason: { type: string, x-go-type-skip-optional-pointer: true, description: The cause of a rejection. }
+        correctedAt: { type: string, format: date-time, description: 'The completion time, if it differs from the one sent.' }
     DailyTotal:
       type: object
       required: [date, xp, dailyGoalXp]
@@ -752,10 +769,43 @@ components:
         bestResults: { type: array, items: { $ref: '#/components/schemas/BestResult' } }
     AttemptsResponse:
       type: object
-      required: [results, progress]
+      required: [results, progress, cursor]
       properties:
         results: { type: array, items: { $ref: '#/components/schemas/AttemptResult' } }
         progress: { $ref: '#/components/schemas/Progress' }
+        cursor: { type: integer, x-go-type: int64 }
+        clockOffsetMs: { type: integer, x-go-type: int64, x-go-type-skip-optional-pointer: true, description: 'The server''s clock minus sentAt, if they are over five minutes apart.' }
+        isLastAttemptMissing: { type: boolean, x-go-type-skip-optional-pointer: true, description: 'The database has gone back, so the device resends recent attempts.' }
+    SyncedRecord:
+      type: object
+      required: [collection, key, value]
+      properties:
+        collection: { type: string, pattern: '^[a-z][A-Za-z0-9]{0,39}$' }
+        key: { type: string, description: Up to 200 characters. }
+        value: { type: object, additionalProperties: true, x-go-type: json.RawMessage, description: Up to 64 KB. Only the app interprets it. }
+    RecordsRequest:
+      type: object
+      required: [deviceId, cursor]
+      properties:
+        deviceId: { type: string, format: uuid }
+        cursor: { type: integer, minimum: 0, x-go-type: int64, description: 0 on the first exchange. }
+        records: { type: array, maxItems: 500, x-go-type-skip-optional-pointer: true, items: { $ref: '#/components/schemas/SyncedRecord' } }
+    RecordsResponse:
+      type: object
+      required: [status, cursor, totalsCursor, displayName, serverTime]
+      properties:
+        status:
+          type: string
+          enum: [stored, behind, reset]
+          description: Only with stored was anything written. With reset, the device starts again from cursor 0.
+        cursor: { type: integer, x-go-type: int64 }
+        records: { type: array, x-go-type-skip-optional-pointer: true, items: { $ref: '#/components/schemas/SyncedRecord' } }
+        hasMore: { type: boolean, x-go-type-skip-optional-pointer: true }
+        rejectedIndexes: { type: array, x-go-type-skip-optional-pointer: true, items: { type: integer }, description: The records sent that exceed a limit. }
+        hasOtherDevices: { type: boolean, x-go-type-skip-optional-pointer: true, description: Another device has synced within seven days. }
+        totalsCursor: { type: integer, x-go-type: int64, description: The cursor that POST /attempts would return. }
+        displayName: { type: string }
+        serverTime: { type: string, format: date-time }
     Mistake:
       type: object
       required: [exerciseId, chunkId, wrongCount, correctStreak, dueAt, resolved, updatedAt]
@@ -825,6 +875,7 @@ components:
       required: [cursor, mistakes, bookmarks, badges]
       properties:
         cursor: { type: integer }
+        hasMore: { type: boolean, x-go-type-skip-optional-pointer: true }
         mistakes: { type: array, items: { $ref: '#/components/schemas/Mistake' } }
         bookmarks: { type: array, items: { $ref: '#/components/schemas/Bookmark' } }
         badges: { type: array, items: { $ref: '#/components/schemas/UserBadge' } }

@@ -66,7 +66,7 @@ func TestUserCannotReadAnotherUsersData(t *testing.T) {
 	assert.Equal(t, api.ChatHistory{Messages: []api.ChatMessage{}, RemainingMessageCount: 20}, fetch[api.ChatHistory](karim, "/chat"))
 	assert.Equal(t, api.SubscriptionStatusNone, fetch[api.Subscription](karim, "/subscription").Status)
 	assert.Equal(t, api.Progress{DailyTotals: []api.DailyTotal{}, BestResults: []api.BestResult{}}, karim.submitAttempts().Progress)
-	assert.Equal(t, api.SyncResponse{Cursor: 1, Mistakes: []api.Mistake{}, Bookmarks: []api.Bookmark{}, Badges: []api.UserBadge{}},
+	assert.Equal(t, api.SyncResponse{Mistakes: []api.Mistake{}, Bookmarks: []api.Bookmark{}, Badges: []api.UserBadge{}},
 		karim.sync(api.SyncRequest{}))
 	assert.NotContains(t, string(karim.send("GET", "/league/week", nil).requireStatus(200).body), "@")
 }

@@ -26,6 +26,7 @@ func (c client) createAccountRecords() {
 	c.checkWriting("I like rice.").requireStatus(200)
 	c.createGuestRecords()
 	c.earnXP(10)
+	c.send("POST", "/records", object{"deviceId": uuid.New(), "cursor": 0}).requireStatus(200)
 	c.send("PATCH", "/account", object{"displayName": "Rude Name"}).requireStatus(200)
 	require.NoError(c.server.t, c.server.Accounts.ResetDisplayName(c.server.t.Context(), c.user.ID, "Rude Name"))
 	require.NoError(c.server.t, c.server.League.ExcludeUser(c.server.t.Context(), c.user.ID))

@@ -71,7 +71,7 @@ func TestMigratedDatabaseKeepsSyncedRecords(t *testing.T) {
 
 	state := buildDeviceState(2, earlierInstant)
 	assert.Equal(t, api.SyncResponse{
-		Cursor: 2, Mistakes: state.Mistakes, Bookmarks: state.Bookmarks, Hearts: state.Hearts, Settings: state.Settings,
+		Cursor: 7, Mistakes: state.Mistakes, Bookmarks: state.Bookmarks, Hearts: state.Hearts, Settings: state.Settings,
 		Badges: []api.UserBadge{{BadgeID: "first-lesson", EarnedAt: earlierInstant}},
 	}, restored)
 }

@@ -14,13 +14,14 @@ import (
 	"moyna/server/internal/content"
 	"moyna/server/internal/dailyword"
 	"moyna/server/internal/database"
-	"moyna/server/internal/devicesync"
 	"moyna/server/internal/editor"
 	"moyna/server/internal/httpserver"
 	"moyna/server/internal/league"
+	"moyna/server/internal/legacysync"
 	"moyna/server/internal/progress"
 	"moyna/server/internal/quota"
 	"moyna/server/internal/ratelimit"
+	"moyna/server/internal/recordsync"
 	"moyna/server/internal/report"
 	"moyna/server/internal/storage"
 	"moyna/server/internal/subscription"
@@ -100,7 +101,8 @@ func (app *App) buildServices(adapters Adapters) httpserver.Services {
 		Content:        contentService,
 		Editor:         &editor.Service{DB: db, Clock: clock, Content: contentService},
 		DailyWords:     &dailyword.Service{DB: db, Clock: clock},
-		DeviceSync:     &devicesync.Service{DB: db, Clock: clock},
+		LegacySync:     &legacysync.Service{DB: db, Clock: clock},
+		RecordSync:     &recordsync.Service{DB: db, Clock: clock},
 		League:         leagueService,
 		LeagueHub:      league.NewHub(leagueService, accounts),
 		Progress:       &progress.Service{DB: db, Clock: clock, League: leagueService},

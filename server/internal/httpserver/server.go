@@ -16,11 +16,12 @@ import (
 	"moyna/server/internal/api"
 	"moyna/server/internal/content"
 	"moyna/server/internal/dailyword"
-	"moyna/server/internal/devicesync"
 	"moyna/server/internal/editor"
 	"moyna/server/internal/league"
+	"moyna/server/internal/legacysync"
 	"moyna/server/internal/progress"
 	"moyna/server/internal/ratelimit"
+	"moyna/server/internal/recordsync"
 	"moyna/server/internal/report"
 	"moyna/server/internal/subscription"
 	"moyna/server/internal/teacher"
@@ -53,7 +54,8 @@ type Services struct {
 	Ads            *ads.Service
 	Content        *content.Service
 	DailyWords     *dailyword.Service
-	DeviceSync     *devicesync.Service
+	LegacySync     *legacysync.Service
+	RecordSync     *recordsync.Service
 	Editor         *editor.Service
 	League         *league.Service
 	LeagueHub      *league.Hub

@@ -16,6 +16,8 @@ import (
 // score inside the 53 bits that Redis represents exactly.
 const tieBreakBitCount = 30
 
+const maxWeeklyXP = 7000
+
 // WeeklyScore is one user's result in one week. Equal scores rank by descending UserID.
 type WeeklyScore struct {
 	UserID    uuid.UUID
@@ -41,7 +43,7 @@ func (row WeeklyScore) GetXP() int {
 	return decodeXP(row.Score)
 }
 
-// AddXP adds xp, which may be 0, to the week of now. The caller holds the user's lock in tx, and
+// AddXP adds xp, which may be 0, to the week of now, up to maxWeeklyXP. The caller holds the user's lock in tx, and
 // passes a changed score to PublishScore after the commit.
 func AddXP(tx *gorm.DB, userID uuid.UUID, xp int, now time.Time) (WeeklyScore, error) {
 	row := WeeklyScore{UserID: userID, WeekID: calendar.GetWeek(now).ID}
@@ -52,7 +54,8 @@ func AddXP(tx *gorm.DB, userID uuid.UUID, xp int, now time.Time) (WeeklyScore, e
 	if err != nil {
 		return WeeklyScore{}, fmt.Errorf("read weekly score of user_id=%s: %w", userID, err)
 	}
-	if xp == 0 {
+	xp = min(xp, maxWeeklyXP-row.GetXP())
+	if xp <= 0 {
 		return row, nil
 	}
 	row.Score, row.ReachedAt = EncodeScore(row.GetXP()+xp, now), now

@@ -11,9 +11,16 @@ import (
 
 	"github.com/google/uuid"
 
-	"moyna/server/internal/api"
-	"moyna/server/internal/calendar"
 	"moyna/server/internal/catalog"
+)
+
+type attemptType string
+
+const (
+	typeLesson        attemptType = "lesson"
+	typeUnitTest      attemptType = "unit_test"
+	typeMistakesDrill attemptType = "mistakes_drill"
+	typePractice      attemptType = "practice"
 )
 
 const (
@@ -21,11 +28,15 @@ const (
 	perfectLessonBonusXP = 5
 	unitTestXP           = 20
 	unitTestPassPercent  = 80
-
-	maxLessonExerciseCount   = 15
-	maxDrillExerciseCount    = 20
-	maxPracticeExerciseCount = 200
 )
+
+// A practice attempt with a total of 0 records only the day's goal.
+var totalRangesByType = map[attemptType]struct{ min, max int }{
+	typeLesson:        {1, 15},
+	typeUnitTest:      {1, 15},
+	typeMistakesDrill: {1, 20},
+	typePractice:      {0, 200},
+}
 
 var (
 	dailyGoals           = []int{10, 20, 30, 50}
@@ -35,27 +46,34 @@ var (
 )
 
 type attempt struct {
-	api.Attempt
-	UserID   uuid.UUID
-	XPEarned int
+	ID          uuid.UUID   `json:"id"`
+	Type        attemptType `json:"type"`
+	LessonID    *string     `json:"lessonId"`
+	Correct     int         `json:"correct"`
+	Total       int         `json:"total"`
+	DailyGoalXP int         `json:"dailyGoalXp"`
+	CompletedAt time.Time   `json:"completedAt"`
 }
 
-// CalculateXP returns the XP of one attempt.
-func CalculateXP(attemptType api.AttemptType, correctCount, totalCount int) int {
-	switch attemptType {
-	case api.AttemptTypeLesson:
-		if correctCount == totalCount {
-			return lessonBaseXP + correctCount + perfectLessonBonusXP
+func (row attempt) calculateXP() int {
+	switch row.Type {
+	case typeLesson:
+		if row.Correct == row.Total {
+			return lessonBaseXP + row.Correct + perfectLessonBonusXP
 		}
-		return lessonBaseXP + correctCount
-	case api.AttemptTypeUnitTest:
-		if correctCount*100 >= totalCount*unitTestPassPercent {
+		return lessonBaseXP + row.Correct
+	case typeUnitTest:
+		if row.Correct*100 >= row.Total*unitTestPassPercent {
 			return unitTestXP
 		}
 		return 0
 	default:
-		return correctCount
+		return row.Correct
 	}
+}
+
+func (row attempt) isInCourse() bool {
+	return row.Type == typeLesson || row.Type == typeUnitTest
 }
 
 // readAttemptID returns the id as the client wrote it, or "" if the item has no string id.
@@ -68,65 +86,54 @@ func readAttemptID(item json.RawMessage) string {
 }
 
 // parseAttempt does not look the lesson up: it may have been unpublished since it was played.
-func parseAttempt(item json.RawMessage, userID uuid.UUID, now time.Time) (attempt, error) {
-	// The negative default makes a missing "correct" fail validation.
-	input := api.Attempt{Correct: -1}
+func parseAttempt(item json.RawMessage) (attempt, error) {
+	// The negative defaults make a missing "correct" or "total" fail validation.
+	input := attempt{Correct: -1, Total: -1}
 	if err := json.Unmarshal(item, &input); err != nil {
 		return attempt{}, fmt.Errorf("attempt is malformed: %w", err)
 	}
-	if err := validateAttempt(input); err != nil {
-		return attempt{}, err
-	}
-	input.CompletedAt = calendar.Clamp(input.CompletedAt, now)
-	return attempt{Attempt: input, UserID: userID, XPEarned: CalculateXP(input.Type, input.Correct, input.Total)}, nil
+	return input, validateAttempt(input)
 }
 
-func validateAttempt(input api.Attempt) error {
-	minTotal, maxTotal := getTotalRange(input.Type)
+func validateAttempt(input attempt) error {
+	totalRange, isTypeKnown := totalRangesByType[input.Type]
 	switch {
 	case input.ID == uuid.Nil:
 		return errors.New("id is missing")
-	case !input.Type.Valid():
+	case !isTypeKnown:
 		return fmt.Errorf("type %q is unknown", input.Type)
-	case input.Total < minTotal || input.Total > maxTotal:
-		return fmt.Errorf("total is %d, expected %d to %d", input.Total, minTotal, maxTotal)
+	case input.Total < totalRange.min || input.Total > totalRange.max:
+		return fmt.Errorf("total is missing or outside %d to %d", totalRange.min, totalRange.max)
 	case input.Correct < 0 || input.Correct > input.Total:
 		return fmt.Errorf("correct is missing or outside 0 to %d", input.Total)
 	case !slices.Contains(dailyGoals, input.DailyGoalXP):
 		return fmt.Errorf("dailyGoalXp is %d, expected one of %v", input.DailyGoalXP, dailyGoals)
 	case input.CompletedAt.IsZero():
 		return errors.New("completedAt is missing")
-	case !isLessonIDValid(input.Type, input.LessonID):
+	case !isLessonIDValid(input):
 		return fmt.Errorf("lessonId is not valid for type %q", input.Type)
 	}
 	return nil
 }
 
-func getTotalRange(attemptType api.AttemptType) (minTotal, maxTotal int) {
-	switch attemptType {
-	case api.AttemptTypePractice:
-		return 0, maxPracticeExerciseCount
-	case api.AttemptTypeMistakesDrill:
-		return 1, maxDrillExerciseCount
+func isLessonIDValid(input attempt) bool {
+	if input.LessonID == nil {
+		return !input.isInCourse()
+	}
+	lessonID := *input.LessonID
+	switch input.Type {
+	case typeLesson:
+		return lessonIDPattern.MatchString(lessonID) && !unitTestIDPattern.MatchString(lessonID)
+	case typeUnitTest:
+		match := unitTestIDPattern.FindStringSubmatch(lessonID)
+		if match == nil {
+			return false
+		}
+		unitID, err := strconv.Atoi(match[1])
+		return err == nil && unitID <= catalog.UnitCount
+	case typePractice:
+		return practiceLabelPattern.MatchString(lessonID)
 	default:
-		return 1, maxLessonExerciseCount
-	}
-}
-
-func isLessonIDValid(attemptType api.AttemptType, lessonID *string) bool {
-	if attemptType == api.AttemptTypePractice {
-		return lessonID == nil || practiceLabelPattern.MatchString(*lessonID)
-	}
-	if attemptType == api.AttemptTypeMistakesDrill || lessonID == nil {
-		return attemptType == api.AttemptTypeMistakesDrill && lessonID == nil
-	}
-	match := unitTestIDPattern.FindStringSubmatch(*lessonID)
-	if attemptType == api.AttemptTypeLesson {
-		return match == nil && lessonIDPattern.MatchString(*lessonID)
-	}
-	if match == nil {
 		return false
 	}
-	unitID, err := strconv.Atoi(match[1])
-	return err == nil && unitID <= catalog.UnitCount
 }

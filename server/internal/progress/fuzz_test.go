@@ -1,10 +1,10 @@
 package progress
 
 import (
+	"encoding/json"
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 )
 
@@ -15,12 +15,10 @@ func FuzzParsedAttemptIsWithinLimits(f *testing.F) {
 	f.Add([]byte(prefix + `"type":"mistakes_drill","lessonId":null,"completedAt":"2026-09-01T00:00:00Z"}`))
 	now := time.Date(2026, time.September, 2, 6, 0, 0, 0, time.UTC)
 	f.Fuzz(func(t *testing.T, item []byte) {
-		parsed, err := parseAttempt(item, uuid.Nil, now)
-		if err != nil {
-			return
+		for _, row := range parseBatch(Batch{Items: []json.RawMessage{item}, SentAt: &now}, now).attempts {
+			require.WithinRange(t, row.CompletedAt, time.Unix(0, 0), now)
+			require.GreaterOrEqual(t, row.calculateXP(), 0)
+			require.LessOrEqual(t, row.calculateXP(), 200)
 		}
-		require.WithinRange(t, parsed.CompletedAt, time.Unix(0, 0), now)
-		require.GreaterOrEqual(t, parsed.XPEarned, 0)
-		require.LessOrEqual(t, parsed.XPEarned, maxPracticeExerciseCount)
 	})
 }

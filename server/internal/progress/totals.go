@@ -10,50 +10,73 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"moyna/server/internal/api"
 	"moyna/server/internal/calendar"
 )
 
 const (
 	maxLeagueAttemptAge = 14 * calendar.Day
-	maxLeagueXPPerDay   = 5000
-	// maxBestResultCount is far above the course's size. It bounds the totals, since lesson ids are not looked up.
+	maxLeagueXPPerDay   = 1000
+	// maxBestResultCount is far above the course's size. It bounds the totals, since any lesson id is accepted.
 	maxBestResultCount = 2000
+	// maxAttemptCount allows 50 attempts a day for over ten years.
+	maxAttemptCount = 200_000
 )
 
-type dailyTotal struct {
-	api.DailyTotal
-	UserID uuid.UUID
+// DailyTotal sums the attempts of one Dhaka date. DailyGoalXP is the lowest goal among them.
+type DailyTotal struct {
+	UserID       uuid.UUID `gorm:"primaryKey"`
+	Date         string    `gorm:"primaryKey"`
+	XP           int
+	DailyGoalXP  int
+	AttemptCount int
+	Version      int64
 }
 
-type bestResult struct {
-	api.BestResult
-	UserID uuid.UUID
+// BestResult is the most accurate attempt at a lesson or unit test.
+type BestResult struct {
+	UserID       uuid.UUID `gorm:"primaryKey"`
+	LessonID     string    `gorm:"primaryKey"`
+	Correct      int
+	Total        int
+	AttemptCount int
+	Version      int64
 }
 
-// userTotals holds a user's totals by date and by lesson id, and the ones that need saving.
+// Totals holds the days and results that changed after a request's cursor.
+type Totals struct {
+	Cursor      int64
+	TotalXP     int
+	DailyTotals []*DailyTotal
+	BestResults []*BestResult
+}
+
+// userTotals holds all of a user's totals, by date and by lesson id.
 type userTotals struct {
-	days           map[string]*dailyTotal
-	results        map[string]*bestResult
-	changedDays    map[string]*dailyTotal
-	changedResults map[string]*bestResult
+	userID        uuid.UUID
+	days          map[string]*DailyTotal
+	results       map[string]*BestResult
+	attemptCount  int
+	storedVersion int64
 }
 
-func loadTotals(tx *gorm.DB, userID uuid.UUID) (userTotals, error) {
-	var days []*dailyTotal
+func newTotals(userID uuid.UUID) *userTotals {
+	return &userTotals{userID: userID, days: map[string]*DailyTotal{}, results: map[string]*BestResult{}}
+}
+
+func loadTotals(tx *gorm.DB, userID uuid.UUID) (*userTotals, error) {
+	var days []*DailyTotal
 	if err := tx.Find(&days, "user_id = ?", userID).Error; err != nil {
-		return userTotals{}, fmt.Errorf("read daily totals: %w", err)
+		return nil, fmt.Errorf("read daily totals: %w", err)
 	}
-	var results []*bestResult
+	var results []*BestResult
 	if err := tx.Find(&results, "user_id = ?", userID).Error; err != nil {
-		return userTotals{}, fmt.Errorf("read best results: %w", err)
+		return nil, fmt.Errorf("read best results: %w", err)
 	}
-	totals := userTotals{
-		days: map[string]*dailyTotal{}, results: map[string]*bestResult{},
-		changedDays: map[string]*dailyTotal{}, changedResults: map[string]*bestResult{},
-	}
+	totals := newTotals(userID)
 	for _, day := range days {
 		totals.days[day.Date] = day
+		totals.attemptCount += day.AttemptCount
+		totals.storedVersion = max(totals.storedVersion, day.Version)
 	}
 	for _, result := range results {
 		totals.results[result.LessonID] = result
@@ -61,72 +84,81 @@ func loadTotals(tx *gorm.DB, userID uuid.UUID) (userTotals, error) {
 	return totals, nil
 }
 
-// addAttempt returns the part of the attempt's XP that counts in the league.
-func (totals userTotals) addAttempt(row attempt, now time.Time) int {
-	if row.Type == api.AttemptTypeLesson || row.Type == api.AttemptTypeUnitTest {
-		totals.addResult(row)
+// addAttempt returns the part of the attempt's XP that is recent enough and within the day's league cap.
+func (totals *userTotals) addAttempt(row attempt, now time.Time) int {
+	// A version follows the clock, so that a cursor issued before a database restore precedes every later change.
+	version := max(now.UnixMilli(), totals.storedVersion+1)
+	if row.isInCourse() {
+		totals.addResult(row, version)
 	}
 	date := calendar.FormatDate(row.CompletedAt)
 	day := totals.days[date]
 	if day == nil {
-		day = &dailyTotal{UserID: row.UserID, DailyTotal: api.DailyTotal{Date: date, DailyGoalXP: row.DailyGoalXP}}
+		day = &DailyTotal{UserID: totals.userID, Date: date, DailyGoalXP: row.DailyGoalXP}
+		totals.days[date] = day
 	}
 	remainingLeagueXP := max(maxLeagueXPPerDay-day.XP, 0)
-	day.XP += row.XPEarned
+	day.XP += row.calculateXP()
 	day.DailyGoalXP = min(day.DailyGoalXP, row.DailyGoalXP)
-	totals.days[date], totals.changedDays[date] = day, day
+	day.AttemptCount++
+	day.Version = version
 
 	if now.Sub(row.CompletedAt) > maxLeagueAttemptAge {
 		return 0
 	}
-	return min(row.XPEarned, remainingLeagueXP)
+	return min(row.calculateXP(), remainingLeagueXP)
 }
 
-func (totals userTotals) addResult(row attempt) {
+func (totals *userTotals) addResult(row attempt, version int64) {
 	result := totals.results[*row.LessonID]
 	if result == nil {
 		if len(totals.results) >= maxBestResultCount {
 			return
 		}
-		result = &bestResult{UserID: row.UserID, BestResult: api.BestResult{LessonID: *row.LessonID}}
+		result = &BestResult{UserID: totals.userID, LessonID: *row.LessonID}
+		totals.results[result.LessonID] = result
 	}
-	// Cross-multiplying compares the two accuracies without rounding.
-	if result.AttemptCount == 0 || row.Correct*result.Total > result.Correct*row.Total {
+	// Cross-multiplying compares the accuracies without rounding. The longer attempt wins a tie.
+	advantage := row.Correct*result.Total - result.Correct*row.Total
+	if advantage > 0 || (advantage == 0 && row.Total > result.Total) {
 		result.Correct, result.Total = row.Correct, row.Total
 	}
 	result.AttemptCount++
-	totals.results[result.LessonID], totals.changedResults[result.LessonID] = result, result
+	result.Version = version
 }
 
-func (totals userTotals) saveChanges(tx *gorm.DB) error {
-	if err := upsertTotals(tx, totals.changedDays, "date", "xp", "daily_goal_xp"); err != nil {
+func (totals *userTotals) listChanges(cursor int64) Totals {
+	var changes Totals
+	for _, date := range slices.Sorted(maps.Keys(totals.days)) {
+		day := totals.days[date]
+		changes.TotalXP += day.XP
+		changes.Cursor = max(changes.Cursor, day.Version)
+		if day.Version > cursor {
+			changes.DailyTotals = append(changes.DailyTotals, day)
+		}
+	}
+	for _, lessonID := range slices.Sorted(maps.Keys(totals.results)) {
+		if result := totals.results[lessonID]; result.Version > cursor {
+			changes.BestResults = append(changes.BestResults, result)
+		}
+	}
+	return changes
+}
+
+func (totals *userTotals) saveChanges(tx *gorm.DB) error {
+	changes := totals.listChanges(totals.storedVersion)
+	if err := upsertRows(tx, changes.DailyTotals); err != nil {
 		return err
 	}
-	return upsertTotals(tx, totals.changedResults, "lesson_id", "correct", "total", "attempt_count")
+	return upsertRows(tx, changes.BestResults)
 }
 
-func upsertTotals[Row any](tx *gorm.DB, rows map[string]*Row, keyColumn string, valueColumns ...string) error {
+func upsertRows[Row any](tx *gorm.DB, rows []*Row) error {
 	if len(rows) == 0 {
 		return nil
 	}
-	err := tx.Clauses(clause.OnConflict{
-		Columns:   []clause.Column{{Name: "user_id"}, {Name: keyColumn}},
-		DoUpdates: clause.AssignmentColumns(valueColumns),
-	}).Create(slices.Collect(maps.Values(rows))).Error
-	if err != nil {
-		return fmt.Errorf("write totals by %s: %w", keyColumn, err)
+	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(rows).Error; err != nil {
+		return fmt.Errorf("write %T: %w", rows, err)
 	}
 	return nil
-}
-
-func (totals userTotals) convertToAPI(weeklyXP int) api.Progress {
-	progress := api.Progress{WeeklyXP: weeklyXP, DailyTotals: []api.DailyTotal{}, BestResults: []api.BestResult{}}
-	for _, date := range slices.Sorted(maps.Keys(totals.days)) {
-		progress.TotalXP += totals.days[date].XP
-		progress.DailyTotals = append(progress.DailyTotals, totals.days[date].DailyTotal)
-	}
-	for _, lessonID := range slices.Sorted(maps.Keys(totals.results)) {
-		progress.BestResults = append(progress.BestResults, totals.results[lessonID].BestResult)
-	}
-	return progress
 }

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"moyna/server/internal/api"
+	"moyna/server/internal/recordsync"
 )
 
 const historyExchangeCount = 100
@@ -31,8 +32,8 @@ func (service *Service) GetHistory(ctx context.Context, userID uuid.UUID) (api.C
 	db := service.DB.WithContext(ctx)
 	var exchanges []chatExchange
 	latestIDs := db.Model(&chatExchange{}).Select("reply_id").Where("user_id = ?", userID).Order("reply_id DESC").Limit(historyExchangeCount)
-	savedIDs := db.Table("bookmarks").Select("target_id").Where("user_id = ? AND target_type = 'teacher_reply' AND NOT is_deleted", userID)
-	err := db.Where("user_id = ? AND (reply_id IN (?) OR reply_id::text IN (?))", userID, latestIDs, savedIDs).
+	savedKeys := recordsync.SelectKeys(db, userID, "bookmarks")
+	err := db.Where("user_id = ? AND (reply_id IN (?) OR 'teacher_reply/' || reply_id IN (?))", userID, latestIDs, savedKeys).
 		Order("reply_id DESC").Find(&exchanges).Error
 	if err != nil {
 		return api.ChatHistory{}, fmt.Errorf("read chat of user_id=%s: %w", userID, err)
