@@ -13,10 +13,12 @@ export const SCENE_ASPECT_RATIO = 2;
 export const useSceneColors = (sectionNumber) => {
   const { colors, isDark } = useTheme();
   const isNightScene = sectionNumber === NIGHT_SECTION_NUMBER;
+  const isSkyDark = isDark || isNightScene;
   const { skyColor } = artwork.scenes[`section-${sectionNumber}`];
   return {
     skyColor: isDark && !isNightScene ? colors.eveningSky : skyColor,
-    textColor: isDark || isNightScene ? 'onBanner' : 'onHighlight',
+    isSkyDark,
+    textColor: isSkyDark ? 'onBanner' : 'onHighlight',
   };
 };
 
