@@ -2,10 +2,10 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
 import App from './App';
+import { createSponsorAds } from './src/ads/createSponsorAds';
 import { createBillingStore } from './src/services/billingStore';
 import { createCrashReporter } from './src/services/crashReporter';
 import { createDeviceServices } from './src/services/deviceServices';
-import { createSponsorAds } from './src/services/sponsorAds';
 
 const { apiUrl, subscriptionProductId } = Constants.expoConfig.extra;
 

@@ -3,12 +3,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
-import TabBar from '../src/navigation/TabBar';
 import { useReminder } from '../src/reminder/useReminder';
 import UnitMapScreen from './course/UnitMapScreen';
 import DictionaryScreen from './dictionary/DictionaryScreen';
 import HomeScreen from './home/HomeScreen';
 import LeagueScreen from './league/LeagueScreen';
+import TabBar from './navigation/TabBar';
 import NewBadgeModal from './profile/NewBadgeModal';
 import ProfileScreen from './profile/ProfileScreen';
 

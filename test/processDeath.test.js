@@ -1,9 +1,9 @@
 import { createMemoryStorage } from '../dev/fakes/memoryStorage';
 import { buildAttempt } from '../dev/fakes/storedState';
-import { loadDictionaryIndex } from '../src/content/dictionaryIndex';
 import { refreshContent } from '../src/content/refreshContent';
+import { loadDictionaryIndex } from '../src/dictionary/loadDictionaryIndex';
+import { updateEnvironment } from '../src/environment/environmentSlice';
 import { createRuntime } from '../src/runtime/createRuntime';
-import { updateEnvironment } from '../src/store/environmentSlice';
 import { DAY_MS } from '../utils/dhakaTime';
 import { buildContent } from './fakes/content';
 import { connectFixtureBackend } from './fakes/fixtureBackend';
@@ -51,8 +51,8 @@ test('a kill at any write of a lesson leaves the lesson resumable or counted onc
 
   for (const rows of states) {
     const relaunched = await relaunch(runtime, rows);
-    const hasSession = Boolean(relaunched.store.getState().sessions.byKind.lesson);
-    expect(hasSession ? [25] : [25, 48]).toContain(getTotalXp(relaunched));
+    const hasQuiz = Boolean(relaunched.store.getState().sessions.byKind.lesson);
+    expect(hasQuiz ? [25] : [25, 48]).toContain(getTotalXp(relaunched));
   }
   expect(getTotalXp(await relaunch(runtime, states.at(-1)))).toBe(48);
 });

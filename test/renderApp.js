@@ -5,7 +5,7 @@ import App from '../App';
 import { buildStoredRows } from '../dev/fakes/storedState';
 import { FIXTURE_CODE } from '../dev/fixtures/accountRoutes';
 import { openDocumentStore } from '../src/storage/documentStore';
-import { readStoredState } from '../src/store/persistence';
+import { readStoredState } from '../src/storage/persistence';
 import { createServices } from './fakes/createServices';
 import { installFakeWebSocket } from './fakes/fakeWebSocket';
 import { API_URL, connectFixtureBackend } from './fakes/fixtureBackend';

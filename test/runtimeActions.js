@@ -1,18 +1,15 @@
-import { buildLessonPlan } from '../src/exercises/coursePlans';
+import { buildLessonPlan } from '../src/course/coursePlans';
 import { getInputMode } from '../src/exercises/checkAnswer';
-import { selectTotalXp } from '../src/store/progressSelectors';
-import { selectSession } from '../src/store/sessionsSlice';
-import { finishSession, startSession, submitAnswer } from '../src/store/sessionThunks';
+import { finishQuiz, startQuiz, submitAnswer } from '../src/player/quizThunks';
+import { selectQuiz } from '../src/player/quizzesSlice';
+import { selectTotalXp } from '../src/progress/progressSelectors';
 
 /** Plays, or resumes, the first lesson of unit 1 without a mistake. */
 export const playLesson = async ({ store, content, persistence }) => {
   const kind = 'lesson';
   const [unit] = await content.readChunk('unit-1');
-  store.dispatch(startSession(buildLessonPlan(unit, unit.lessons[0])));
-  for (const [exerciseIndex, exercise] of selectSession(
-    store.getState(),
-    kind,
-  ).exercises.entries()) {
+  store.dispatch(startQuiz(buildLessonPlan(unit, unit.lessons[0])));
+  for (const [exerciseIndex, exercise] of selectQuiz(store.getState(), kind).exercises.entries()) {
     store.dispatch(
       submitAnswer({
         kind,
@@ -23,7 +20,7 @@ export const playLesson = async ({ store, content, persistence }) => {
     );
     await persistence.flushChanges();
   }
-  return store.dispatch(finishSession(kind));
+  return store.dispatch(finishQuiz(kind));
 };
 
 export const getTotalXp = ({ store }) => selectTotalXp(store.getState());

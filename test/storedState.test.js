@@ -1,6 +1,6 @@
+import { selectBookmarkedIds } from '../src/bookmarks/bookmarksSlice';
+import { selectStreak } from '../src/progress/progressSelectors';
 import { createRuntime } from '../src/runtime/createRuntime';
-import { selectBookmarkedIds } from '../src/store/bookmarksSlice';
-import { selectStreak } from '../src/store/progressSelectors';
 import { createServices } from './fakes/createServices';
 import { API_URL, connectFixtureBackend } from './fakes/fixtureBackend';
 import { countServerAttempts, signInAs } from './fixturePhone';

@@ -1,4 +1,4 @@
-import { createSponsorAds } from '../../src/services/sponsorAds';
+import { createSponsorAds } from '../../src/ads/createSponsorAds';
 
 /** `outcomes.ad` is `sponsor` to show the real campaigns, or the outcome that every ad has at once. */
 export const createFakeAds = (runtime, outcomes) => {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { createStore } from '../../src/runtime/createStore';
+import { GUEST_OWNER_ID } from '../../src/settings/deviceSlice';
 import { openDocumentStore } from '../../src/storage/documentStore';
-import { createStore } from '../../src/store/createStore';
-import { GUEST_OWNER_ID } from '../../src/store/deviceSlice';
-import { buildDocumentName } from '../../src/store/persistence';
+import { buildDocumentName } from '../../src/storage/persistence';
 import { DAY_MS, formatTimestamp } from '../../utils/dhakaTime';
 import { createMemoryStorage } from './memoryStorage';
 

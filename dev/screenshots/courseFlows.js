@@ -1,5 +1,5 @@
-import { attachChunkId } from '../../src/exercises/session';
-import { buildExperiencedLearner, buildOpenSession, ONBOARDED, readChunk } from './sampleState';
+import { attachChunkId } from '../../src/player/quiz';
+import { buildExperiencedLearner, buildOpenQuiz, ONBOARDED, readChunk } from './sampleState';
 
 const COUNT_UP_MS = 700;
 
@@ -72,7 +72,7 @@ export const courseFlows = {
     ].map((isMatch) => pool.find(isMatch));
     await launch({
       ...buildExperiencedLearner(),
-      ...buildOpenSession({
+      ...buildOpenQuiz({
         kind: 'lesson',
         sourceId: 'u03-l2',
         exercises: [picture, tiles, fill, listen, match],
@@ -128,7 +128,7 @@ export const courseFlows = {
     await launch({
       ...ONBOARDED,
       hearts: { count: 1 },
-      ...buildOpenSession({ kind: 'lesson', sourceId: 'u01-l1', exercises }),
+      ...buildOpenQuiz({ kind: 'lesson', sourceId: 'u01-l1', exercises }),
     });
     await press(findWrongOption(exercises[0]));
     await pressKey('player.check');

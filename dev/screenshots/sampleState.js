@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildSession } from '../../src/exercises/session';
+import { buildQuiz } from '../../src/player/quiz';
 import { buildAttempt } from '../fakes/storedState';
 
 export const ONBOARDED = { device: { isOnboarded: true } };
@@ -28,10 +28,10 @@ export const buildExperiencedLearner = () => ({
   },
 });
 
-export const buildOpenSession = (plan) => ({
+export const buildOpenQuiz = (plan) => ({
   sessions: {
     openKind: plan.kind,
-    byKind: { [plan.kind]: buildSession(randomUUID(), plan) },
+    byKind: { [plan.kind]: buildQuiz(randomUUID(), plan) },
     lessonsSinceAdCount: 1,
   },
 });

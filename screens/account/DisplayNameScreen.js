@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { saveDisplayName } from '../../src/account/accountThunks';
 import { isValidNameLength, normaliseName } from '../../src/account/inputRules';
 import { useLocale } from '../../src/i18n/useLocale';
-import { selectUser } from '../../src/store/deviceSlice';
+import { selectUser } from '../../src/settings/deviceSlice';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Header from '../../src/ui/Header';

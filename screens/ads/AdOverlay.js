@@ -1,7 +1,6 @@
 import { Image, Linking, StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../src/i18n/useLocale';
-import { FEATURES } from '../../src/navigation/features';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Column from '../../src/ui/Column';
@@ -15,6 +14,7 @@ import Tag from '../../src/ui/Tag';
 import { SCREEN_MARGIN } from '../../src/ui/theme';
 import { useBackButton } from '../../src/ui/useBackButton';
 import { useElapsedSeconds } from '../../src/ui/useElapsedSeconds';
+import { DESTINATIONS } from '../navigation/destinations';
 
 const REQUIRED_SECONDS = { interstitial: 5, rewarded: 15 };
 
@@ -26,8 +26,8 @@ const AdArtwork = ({ campaign: { imageUri, feature } }) => {
   return (
     <Row gap={0} style={styles.artwork}>
       <Mascot pose="wave" size={176} hasDisc />
-      {FEATURES[feature] && (
-        <IconTile icon={FEATURES[feature].icon} color={FEATURES[feature].color} size={72} />
+      {DESTINATIONS[feature] && (
+        <IconTile icon={DESTINATIONS[feature].icon} color={DESTINATIONS[feature].color} size={72} />
       )}
     </Row>
   );
@@ -42,7 +42,7 @@ const AdOverlay = ({ campaign, format, onClose, onNavigate }) => {
   const isCompleted = remainingSeconds === 0;
   const isClosable = isRewarded || isCompleted;
   // A rewarded ad is shown inside a lesson, which a link to another feature would leave.
-  const featureRoute = isRewarded ? undefined : FEATURES[campaign.feature]?.route;
+  const featureRoute = isRewarded ? undefined : DESTINATIONS[campaign.feature]?.route;
   const hasLink = campaign.linkUrl?.startsWith('https://');
 
   const handleClose = () => isClosable && onClose({ isCompleted, isClicked: false });

@@ -2,14 +2,14 @@ import { useSelector } from 'react-redux';
 
 import { buildUnitChunkId } from '../../src/content/chunkIds';
 import { useChunk } from '../../src/content/contentQueries';
-import { buildLessonPlan, buildUnitTestPlan } from '../../src/exercises/coursePlans';
+import { buildLessonPlan, buildUnitTestPlan } from '../../src/course/coursePlans';
+import { buildUnitTestId, findNextLesson } from '../../src/course/courseRules';
 import { useLocale } from '../../src/i18n/useLocale';
-import { useStartSession } from '../../src/navigation/useStartSession';
-import { buildUnitTestId, findNextLesson } from '../../src/progress/course';
+import { useStartQuiz } from '../../src/player/useStartQuiz';
+import { selectResults } from '../../src/progress/progressSelectors';
 import { calculatePercent, PASS_PERCENT } from '../../src/progress/xp';
-import { selectResults } from '../../src/store/progressSelectors';
+import ExplanationCard from '../../src/speech/ExplanationCard';
 import ContentGate from '../../src/ui/ContentGate';
-import ExplanationCard from '../../src/ui/ExplanationCard';
 import Header from '../../src/ui/Header';
 import ListRow from '../../src/ui/ListRow';
 import Screen from '../../src/ui/Screen';
@@ -29,7 +29,7 @@ const UnitDetailScreen = ({ route }) => {
   const { unitId } = route.params;
   const query = useChunk(buildUnitChunkId(unitId));
   const results = useSelector(selectResults);
-  const startSession = useStartSession();
+  const startQuiz = useStartQuiz();
   const testResult = results[buildUnitTestId(unitId)];
   const formatResult = (result) => t('course.bestResult', { percent: calculatePercent(result) });
 
@@ -49,7 +49,7 @@ const UnitDetailScreen = ({ route }) => {
             ? formatResult(result)
             : t('common.questionCount', { count: lesson.exercises.length })
         }
-        onPress={() => startSession(buildLessonPlan(unit, lesson))}
+        onPress={() => startQuiz(buildLessonPlan(unit, lesson))}
       />
     );
   };
@@ -71,7 +71,7 @@ const UnitDetailScreen = ({ route }) => {
         subtitle={
           testResult ? formatResult(testResult) : t('course.testHint', { percent: PASS_PERCENT })
         }
-        onPress={() => startSession(buildUnitTestPlan(unit))}
+        onPress={() => startQuiz(buildUnitTestPlan(unit))}
       />
     </>
   );

@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { OUTLINE_CHUNK_ID } from '../../src/content/chunkIds';
 import { useChunk } from '../../src/content/contentQueries';
-import { getUnitStatus, UNITS_PER_SECTION } from '../../src/progress/course';
-import { selectCurrentUnitId, selectResults } from '../../src/store/progressSelectors';
+import { getUnitStatus, UNITS_PER_SECTION } from '../../src/course/courseRules';
+import { selectCurrentUnitId, selectResults } from '../../src/progress/progressSelectors';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import ItemList from '../../src/ui/ItemList';

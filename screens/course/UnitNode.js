@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import { UNITS_PER_SECTION } from '../../src/course/courseRules';
 import { useLocale } from '../../src/i18n/useLocale';
-import { UNITS_PER_SECTION } from '../../src/progress/course';
 import AppText from '../../src/ui/AppText';
 import Column from '../../src/ui/Column';
 import FlatPressable from '../../src/ui/FlatPressable';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { selectBookmarkedIds } from '../../src/bookmarks/bookmarksSlice';
 import { useChunks } from '../../src/content/contentQueries';
-import { selectBookmarkedIds } from '../../src/store/bookmarksSlice';
 import Button from '../../src/ui/Button';
 import ChipGroup from '../../src/ui/ChipGroup';
 import ContentGate from '../../src/ui/ContentGate';

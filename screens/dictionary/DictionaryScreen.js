@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRandomEntries } from '../../src/dictionary/useRandomEntries';
 import Header from '../../src/ui/Header';
 import IconButton from '../../src/ui/IconButton';
 import Screen from '../../src/ui/Screen';
@@ -8,7 +9,6 @@ import SearchField from '../../src/ui/SearchField';
 import DictionaryGate from './DictionaryGate';
 import RandomWordList from './RandomWordList';
 import SearchResultList from './SearchResultList';
-import { useRandomEntries } from './useRandomEntries';
 
 const DictionaryBrowser = ({ index }) => {
   const { t } = useTranslation();

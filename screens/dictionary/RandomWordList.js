@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { clearRecentSearches } from '../../src/store/dictionarySlice';
+import { clearRecentSearches } from '../../src/dictionary/dictionarySlice';
 import Chip from '../../src/ui/Chip';
 import ItemList from '../../src/ui/ItemList';
 import Row from '../../src/ui/Row';

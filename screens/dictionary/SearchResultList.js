@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { recordSearch } from '../../src/store/dictionarySlice';
+import { recordSearch } from '../../src/dictionary/dictionarySlice';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import ItemList from '../../src/ui/ItemList';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
 import Row from '../../src/ui/Row';
 import SectionTitle from '../../src/ui/SectionTitle';
-import SpeakerButton from '../../src/ui/SpeakerButton';
 import Tag from '../../src/ui/Tag';
 import TappableWords from '../../src/ui/TappableWords';
 

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import BookmarkButton from '../../src/bookmarks/BookmarkButton';
 import { useChunks, useDictionary } from '../../src/content/contentQueries';
+import ReportButton from '../../src/reports/ReportButton';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
-import BookmarkButton from '../../src/ui/BookmarkButton';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import IconButton from '../../src/ui/IconButton';
 import MessageView from '../../src/ui/MessageView';
-import ReportButton from '../../src/ui/ReportButton';
 import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';
 import DictionaryGate from './DictionaryGate';

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
 import FlatPressable from '../../src/ui/FlatPressable';
 import Row from '../../src/ui/Row';
-import SpeakerButton from '../../src/ui/SpeakerButton';
 import Tag from '../../src/ui/Tag';
 
 // Whole words are made bold, because a style change inside a Bangla word can break its conjuncts.

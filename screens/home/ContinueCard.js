@@ -5,13 +5,13 @@ import { useSelector } from 'react-redux';
 
 import { buildUnitChunkId, OUTLINE_CHUNK_ID } from '../../src/content/chunkIds';
 import { useChunk } from '../../src/content/contentQueries';
-import { buildLessonPlan, buildUnitTestPlan } from '../../src/exercises/coursePlans';
+import { buildLessonPlan, buildUnitTestPlan } from '../../src/course/coursePlans';
+import { findNextLesson } from '../../src/course/courseRules';
 import { useLocale } from '../../src/i18n/useLocale';
-import { useStartSession } from '../../src/navigation/useStartSession';
-import { findNextLesson } from '../../src/progress/course';
+import { selectQuiz } from '../../src/player/quizzesSlice';
+import { useStartQuiz } from '../../src/player/useStartQuiz';
+import { selectCurrentUnitId, selectResults } from '../../src/progress/progressSelectors';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
-import { selectCurrentUnitId, selectResults } from '../../src/store/progressSelectors';
-import { selectSession } from '../../src/store/sessionsSlice';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Card from '../../src/ui/Card';
@@ -27,10 +27,10 @@ const ContinueCard = () => {
   const { content } = useRuntime();
   const navigation = useNavigation();
   const showToast = useToast();
-  const startSession = useStartSession();
+  const startQuiz = useStartQuiz();
   const results = useSelector(selectResults);
   const currentUnitId = useSelector(selectCurrentUnitId);
-  const unfinishedLessonId = useSelector((state) => selectSession(state, 'lesson')?.sourceId);
+  const unfinishedLessonId = useSelector((state) => selectQuiz(state, 'lesson')?.sourceId);
   const { data: outline } = useChunk(OUTLINE_CHUNK_ID);
   const unit =
     outline?.find(({ lessons }) => lessons.some(({ id }) => id === unfinishedLessonId)) ??
@@ -50,7 +50,7 @@ const ContinueCard = () => {
           )
         : buildUnitTestPlan(fullUnit);
     },
-    onSuccess: startSession,
+    onSuccess: startQuiz,
     onError: (error) => showToast(describeError(error)),
   });
 

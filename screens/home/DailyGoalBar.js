@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectTodayXp } from '../../src/store/progressSelectors';
+import { selectTodayXp } from '../../src/progress/progressSelectors';
 import AppText from '../../src/ui/AppText';
 import ProgressBar from '../../src/ui/ProgressBar';
 import Row from '../../src/ui/Row';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectDailyWord } from '../../src/store/dailyWordsSlice';
+import { selectDailyWord } from '../../src/dailyWord/dailyWordsSlice';
+import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import FlatPressable from '../../src/ui/FlatPressable';
 import Row from '../../src/ui/Row';
-import SpeakerButton from '../../src/ui/SpeakerButton';
 import Tag from '../../src/ui/Tag';
 
 const DailyWordCard = () => {

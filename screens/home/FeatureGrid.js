@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useLocale } from '../../src/i18n/useLocale';
-import { FEATURES } from '../../src/navigation/features';
-import { selectDueMistakes } from '../../src/store/mistakesSlice';
+import { selectDueMistakes } from '../../src/mistakes/mistakesSlice';
 import AppText from '../../src/ui/AppText';
 import Column from '../../src/ui/Column';
 import Icon from '../../src/ui/Icon';
@@ -12,6 +11,7 @@ import IconTile from '../../src/ui/IconTile';
 import RaisedPressable from '../../src/ui/RaisedPressable';
 import Row from '../../src/ui/Row';
 import Tag from '../../src/ui/Tag';
+import { DESTINATIONS } from '../navigation/destinations';
 
 const TILE_ROWS = [
   ['dictionary', 'writing', 'listening'],
@@ -23,7 +23,7 @@ const FeatureGrid = () => {
   const { t, formatNumber } = useLocale();
   const navigation = useNavigation();
   const dueCount = useSelector((state) => selectDueMistakes(state).length);
-  const openFeature = (name) => navigation.navigate(...FEATURES[name].route);
+  const openFeature = (name) => navigation.navigate(...DESTINATIONS[name].route);
 
   const renderTile = (name) => {
     const hasDueCount = name === 'mistakes' && dueCount > 0;
@@ -36,7 +36,7 @@ const FeatureGrid = () => {
         style={styles.tile}
         onPress={() => openFeature(name)}
       >
-        <IconTile icon={FEATURES[name].icon} color={FEATURES[name].color} />
+        <IconTile icon={DESTINATIONS[name].icon} color={DESTINATIONS[name].color} />
         <AppText variant="captionBold" isCentered maxFontSizeMultiplier={1.3}>
           {t(`features.${name}`)}
         </AppText>
@@ -59,7 +59,7 @@ const FeatureGrid = () => {
       <Row gap={10} style={styles.row}>
         {WIDE_TILES.map((name) => (
           <RaisedPressable key={name} style={styles.wideTile} onPress={() => openFeature(name)}>
-            <Icon name={FEATURES[name].icon} color="primary" />
+            <Icon name={DESTINATIONS[name].icon} color="primary" />
             <AppText variant="captionBold">{t(`features.${name}`)}</AppText>
           </RaisedPressable>
         ))}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectNowMs } from '../../src/store/environmentSlice';
+import { selectNowMs } from '../../src/environment/environmentSlice';
 import EntranceView from '../../src/ui/EntranceView';
 import Header from '../../src/ui/Header';
 import Screen from '../../src/ui/Screen';

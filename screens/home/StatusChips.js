@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
+import { useHeartLabels } from '../../src/hearts/useHeartLabels';
 import { useLocale } from '../../src/i18n/useLocale';
-import { selectStreak } from '../../src/store/progressSelectors';
+import { selectStreak } from '../../src/progress/progressSelectors';
 import Chip from '../../src/ui/Chip';
-import { useHeartLabels } from '../lesson/useHeartLabels';
 
 const StatusChips = () => {
   const { t, formatNumber } = useLocale();

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectUser } from '../../src/store/deviceSlice';
-import { selectIsOnline } from '../../src/store/environmentSlice';
+import { selectIsOnline } from '../../src/environment/environmentSlice';
+import { useLeagueWeek } from '../../src/league/useLeagueWeek';
+import { selectUser } from '../../src/settings/deviceSlice';
 import Button from '../../src/ui/Button';
 import Column from '../../src/ui/Column';
 import ErrorView from '../../src/ui/ErrorView';
@@ -15,7 +16,6 @@ import Skeleton from '../../src/ui/Skeleton';
 import Podium, { PODIUM_SIZE } from './Podium';
 import RankRow from './RankRow';
 import TimeLeftTag from './TimeLeftTag';
-import { useLeagueWeek } from './useLeagueWeek';
 
 const LeagueStandings = ({ navigation, user }) => {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectNowMs } from '../../src/store/environmentSlice';
+import { selectNowMs } from '../../src/environment/environmentSlice';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Icon from '../../src/ui/Icon';

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EMPTY_GAP_OPTION } from '../../src/exercises/checkAnswer';
+import { useSpeakOption } from '../../src/player/useSpeakOption';
 import AppText from '../../src/ui/AppText';
 import Column from '../../src/ui/Column';
 import RaisedPressable, { TONES } from '../../src/ui/RaisedPressable';
 import Row from '../../src/ui/Row';
 import { splitIntoGroups } from '../../utils/arrays';
-import { useSpeakOption } from './useSpeakOption';
 
 const MAX_GRID_OPTION_LENGTH = 12;
 

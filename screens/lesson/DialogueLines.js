@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
-import SpeakerButton from '../../src/ui/SpeakerButton';
 
 const DialogueLines = ({ lines }) =>
   lines.map(({ speaker, textEn, textBn }, index) => {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { GAP_MARKER, getInputMode } from '../../src/exercises/checkAnswer';
+import SpeakerButton from '../../src/speech/SpeakerButton';
 import { useCanReadAloud } from '../../src/speech/useCanReadAloud';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import MascotBubble from '../../src/ui/MascotBubble';
 import Row from '../../src/ui/Row';
-import SpeakerButton from '../../src/ui/SpeakerButton';
 import ListeningControls from './ListeningControls';
 
 const MAX_TITLE_LENGTH = 32;

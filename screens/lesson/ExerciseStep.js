@@ -4,13 +4,13 @@ import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { getInputMode } from '../../src/exercises/checkAnswer';
-import { SESSION_RULES } from '../../src/exercises/session';
-import { submitAnswer } from '../../src/store/sessionThunks';
+import { QUIZ_RULES } from '../../src/player/quiz';
+import { submitAnswer } from '../../src/player/quizThunks';
+import { useSoundEffect } from '../../src/settings/useSoundEffect';
 import Button from '../../src/ui/Button';
 import Screen from '../../src/ui/Screen';
 import TextButton from '../../src/ui/TextButton';
 import { useForegroundStopwatch } from '../../src/ui/useForegroundStopwatch';
-import { useSoundEffect } from '../../src/ui/useSoundEffect';
 import ChoiceInput from './ChoiceInput';
 import DialogueButton from './DialogueButton';
 import ExercisePrompt from './ExercisePrompt';
@@ -30,7 +30,7 @@ const ExerciseStep = ({ session, isListeningOff, onListeningOff, onSubmit, onCon
   const { kind, exerciseIndex } = session;
   const exercise = session.exercises[exerciseIndex];
   const dialogue = exercise.dialogue ?? session.dialogue;
-  const { isFeedbackDeferred } = SESSION_RULES[kind];
+  const { isFeedbackDeferred } = QUIZ_RULES[kind];
   const answer = isFeedbackDeferred ? undefined : session.answers[exerciseIndex];
   const [response, setResponse] = useState(answer?.response ?? '');
   const Input = INPUTS[getInputMode(exercise)];

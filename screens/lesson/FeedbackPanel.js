@@ -4,11 +4,11 @@ import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatAnswer, formatResponse, markDifferingWords } from '../../src/exercises/checkAnswer';
+import ReportButton from '../../src/reports/ReportButton';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import EntranceView from '../../src/ui/EntranceView';
 import Icon from '../../src/ui/Icon';
-import ReportButton from '../../src/ui/ReportButton';
 import Row from '../../src/ui/Row';
 import { SCREEN_MARGIN, useTheme } from '../../src/ui/theme';
 

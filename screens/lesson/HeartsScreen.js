@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
-import { selectIsSubscriber } from '../../src/store/subscriptionSlice';
+import { selectIsSubscriber } from '../../src/subscription/subscriptionSlice';
 import HeartsSheet from './HeartsSheet';
 
 /** The hearts sheet over a tab. It closes when the learner returns to it as a subscriber. */

@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { FEATURES } from '../../src/navigation/features';
-import { countRemainingRewards, MAX_HEART_COUNT } from '../../src/progress/hearts';
+import { selectNowMs, selectToday } from '../../src/environment/environmentSlice';
+import { countRemainingRewards, MAX_HEART_COUNT } from '../../src/hearts/heartRules';
+import { grantRewardedHeart, selectHearts } from '../../src/hearts/heartsSlice';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
-import { selectNowMs, selectToday } from '../../src/store/environmentSlice';
-import { grantRewardedHeart, selectHearts } from '../../src/store/heartsSlice';
 import AppText from '../../src/ui/AppText';
 import Column from '../../src/ui/Column';
 import ListRow from '../../src/ui/ListRow';
@@ -15,6 +14,7 @@ import Mascot from '../../src/ui/Mascot';
 import Sheet from '../../src/ui/Sheet';
 import { useToast } from '../../src/ui/ToastProvider';
 import { MINUTE_MS } from '../../utils/dhakaTime';
+import { DESTINATIONS } from '../navigation/destinations';
 
 const FREE_PRACTICE_FEATURES = ['mistakes', 'listening', 'grammar'];
 
@@ -80,10 +80,10 @@ const HeartsSheet = ({ onClose }) => {
   const practiceOptions = FREE_PRACTICE_FEATURES.map((name) => (
     <ListRow
       key={name}
-      icon={FEATURES[name].icon}
-      color={FEATURES[name].color}
+      icon={DESTINATIONS[name].icon}
+      color={DESTINATIONS[name].color}
       title={t(`features.${name}`)}
-      onPress={() => navigation.replace(...FEATURES[name].route)}
+      onPress={() => navigation.replace(...DESTINATIONS[name].route)}
     />
   ));
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
 import EntranceView from '../../src/ui/EntranceView';
 import Screen from '../../src/ui/Screen';
-import SpeakerButton from '../../src/ui/SpeakerButton';
 import DialogueLines from './DialogueLines';
 
 const IntroductionStep = ({ session: { newWords, dialogue }, onContinue }) => {

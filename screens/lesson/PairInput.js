@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useSpeakOption } from '../../src/player/useSpeakOption';
+import { useSoundEffect } from '../../src/settings/useSoundEffect';
 import AppText from '../../src/ui/AppText';
 import Column from '../../src/ui/Column';
 import RaisedPressable, { TONES } from '../../src/ui/RaisedPressable';
 import Row from '../../src/ui/Row';
-import { useSoundEffect } from '../../src/ui/useSoundEffect';
-import { useSpeakOption } from './useSpeakOption';
 
 /** Submits the count of wrong pairings once every pair is matched. A cell is {side, pairIndex}. */
 const PairInput = ({ exercise, answer, onChange, onSubmit }) => {

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { calculateElapsedMs, SESSION_RULES } from '../../src/exercises/session';
+import { useHeartLabels } from '../../src/hearts/useHeartLabels';
+import { calculateElapsedMs, QUIZ_RULES } from '../../src/player/quiz';
 import AppText from '../../src/ui/AppText';
 import Icon from '../../src/ui/Icon';
 import IconButton from '../../src/ui/IconButton';
@@ -10,7 +11,6 @@ import ProgressBar from '../../src/ui/ProgressBar';
 import Row from '../../src/ui/Row';
 import { SCREEN_MARGIN } from '../../src/ui/theme';
 import ExamTimer from './ExamTimer';
-import { useHeartLabels } from './useHeartLabels';
 
 const PlayerHeader = ({ session, onClose, onTimeUp }) => {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ const PlayerHeader = ({ session, onClose, onTimeUp }) => {
         label={t('player.progress')}
         style={styles.bar}
       />
-      {SESSION_RULES[kind].costsHearts && (
+      {QUIZ_RULES[kind].costsHearts && (
         <Row gap={4} accessible aria-label={hearts.accessibilityLabel}>
           <Icon name="heart" size={26} color="heart" />
           <AppText variant="heading" color="error">

@@ -3,15 +3,15 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { finishQuiz, selectIsOutOfHearts } from '../../src/player/quizThunks';
 import {
-  advanceSession,
+  advanceQuiz,
   finishIntroduction,
-  removeSession,
-  selectSession,
-  suspendSession,
-} from '../../src/store/sessionsSlice';
-import { finishSession, selectIsOutOfHearts } from '../../src/store/sessionThunks';
+  removeQuiz,
+  selectQuiz,
+  suspendQuiz,
+} from '../../src/player/quizzesSlice';
+import { useRuntime } from '../../src/runtime/RuntimeContext';
 import ConfirmationModal from '../../src/ui/ConfirmationModal';
 import Screen from '../../src/ui/Screen';
 import ExerciseStep from './ExerciseStep';
@@ -25,7 +25,7 @@ const PlayerScreen = ({ navigation, route }) => {
   const { kind } = route.params;
   const { store, readAloud } = useRuntime();
   const dispatch = useDispatch();
-  const session = useSelector((state) => selectSession(state, kind));
+  const session = useSelector((state) => selectQuiz(state, kind));
   const isBlocked =
     useSelector((state) => selectIsOutOfHearts(state, kind)) &&
     session?.answers.length < session?.exercises.length;
@@ -35,28 +35,28 @@ const PlayerScreen = ({ navigation, route }) => {
 
   useEffect(() => readAloud.stop, [readAloud, session?.exerciseIndex]);
 
-  const leaveSession = (storeAction, navigationAction) => {
+  const leaveQuiz = (storeAction, navigationAction) => {
     dispatch(storeAction);
     navigation.dispatch(navigationAction);
   };
 
   usePreventRemove(Boolean(session), ({ data: { action } }) => {
-    const answerCount = selectSession(store.getState(), kind)?.answers.length;
-    if (isBlocked) leaveSession(suspendSession(), action);
+    const answerCount = selectQuiz(store.getState(), kind)?.answers.length;
+    if (isBlocked) leaveQuiz(suspendQuiz(), action);
     else if (answerCount) setExitAction(action);
-    else leaveSession(removeSession(kind), action);
+    else leaveQuiz(removeQuiz(kind), action);
   });
 
   const handleFinish = async () => {
-    const result = await dispatch(finishSession(kind));
+    const result = await dispatch(finishQuiz(kind));
     if (result) navigation.replace(kind === 'exam' ? 'ExamResult' : 'Results', { result });
   };
 
   const handleContinue = () => {
-    const { answers, exercises } = selectSession(store.getState(), kind) ?? session;
+    const { answers, exercises } = selectQuiz(store.getState(), kind) ?? session;
     setIsSheetDismissed(false);
     if (answers.length === exercises.length) handleFinish();
-    else dispatch(advanceSession(kind));
+    else dispatch(advanceQuiz(kind));
   };
 
   if (!session) return <Screen />;
@@ -83,7 +83,7 @@ const PlayerScreen = ({ navigation, route }) => {
           message={t('player.exitMessage')}
           confirmLabel={t('player.exit')}
           cancelLabel={t('player.stay')}
-          onConfirm={() => leaveSession(removeSession(kind), exitAction)}
+          onConfirm={() => leaveQuiz(removeQuiz(kind), exitAction)}
           onCancel={() => setExitAction(null)}
         />
       )}

@@ -4,8 +4,9 @@ import { heightPercentageToDP } from 'react-native-responsive-screen';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useLocale } from '../../src/i18n/useLocale';
+import { showInterstitialIfDue } from '../../src/player/quizThunks';
 import { calculatePercent, isTestPassed, PASS_PERCENT } from '../../src/progress/xp';
-import { showInterstitialIfDue } from '../../src/store/sessionThunks';
+import { useSoundEffect } from '../../src/settings/useSoundEffect';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Confetti from '../../src/ui/Confetti';
@@ -14,7 +15,6 @@ import Mascot from '../../src/ui/Mascot';
 import Notice from '../../src/ui/Notice';
 import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
-import { useSoundEffect } from '../../src/ui/useSoundEffect';
 import StreakWeekCard from '../profile/StreakWeekCard';
 import ResultStatCard from './ResultStatCard';
 

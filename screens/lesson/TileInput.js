@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { markDifferingWords } from '../../src/exercises/checkAnswer';
+import { useSpeakOption } from '../../src/player/useSpeakOption';
 import AppText from '../../src/ui/AppText';
 import RaisedPressable, { TONES } from '../../src/ui/RaisedPressable';
 import Row from '../../src/ui/Row';
 import { MIN_TOUCH_SIZE, useTheme } from '../../src/ui/theme';
-import { useSpeakOption } from './useSpeakOption';
 
 /** Recovers the chosen tiles from a saved response. Two identical tiles have different indexes. */
 const findTileIndexes = (tiles, response) => {

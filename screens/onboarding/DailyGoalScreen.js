@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { DAILY_GOALS_XP } from '../../src/progress/xp';
-import { selectSettings, updateSettings } from '../../src/store/settingsSlice';
+import { selectSettings, updateSettings } from '../../src/settings/settingsSlice';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import EntranceView from '../../src/ui/EntranceView';

@@ -4,8 +4,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { buildUnitChunkId, OUTLINE_CHUNK_ID } from '../../src/content/chunkIds';
 import { useChunks, useContentDownload } from '../../src/content/contentQueries';
-import { updateDevice } from '../../src/store/deviceSlice';
-import { selectCurrentUnitId } from '../../src/store/progressSelectors';
+import { selectCurrentUnitId } from '../../src/progress/progressSelectors';
+import { updateDevice } from '../../src/settings/deviceSlice';
 import ErrorView from '../../src/ui/ErrorView';
 import MessageView from '../../src/ui/MessageView';
 import ProgressBar from '../../src/ui/ProgressBar';

@@ -4,7 +4,7 @@ import { heightPercentageToDP } from 'react-native-responsive-screen';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { LANGUAGE_NAMES } from '../../src/i18n/createI18n';
-import { selectSettings, updateSettings } from '../../src/store/settingsSlice';
+import { selectSettings, updateSettings } from '../../src/settings/settingsSlice';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import EntranceView from '../../src/ui/EntranceView';

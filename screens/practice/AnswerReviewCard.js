@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import ReportButton from '../../src/reports/ReportButton';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Icon from '../../src/ui/Icon';
-import ReportButton from '../../src/ui/ReportButton';
 import Row from '../../src/ui/Row';
 
 const AnswerLine = ({ isCorrect, text }) => (

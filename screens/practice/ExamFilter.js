@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EXAMS } from '../../src/exercises/mockExam';
+import { EXAMS } from '../../src/exams/mockExam';
 import ChipGroup from '../../src/ui/ChipGroup';
 
 export const ALL_EXAMS = 'all';

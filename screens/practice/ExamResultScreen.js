@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 
-import { calculateTopicScores, getExamName } from '../../src/exercises/mockExam';
-import { calculateScore } from '../../src/exercises/session';
+import { calculateTopicScores, getExamName } from '../../src/exams/mockExam';
 import { useLocale } from '../../src/i18n/useLocale';
+import { calculateScore } from '../../src/player/quiz';
 import { isTestPassed } from '../../src/progress/xp';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 
 import { buildGrammarChunkId, GRAMMAR_INDEX_CHUNK_ID } from '../../src/content/chunkIds';
+import { selectIsOnline } from '../../src/environment/environmentSlice';
 import {
   buildExamPlan,
   buildExamSourceId,
@@ -9,12 +10,11 @@ import {
   EXAMS,
   getExamName,
   pickExamTopicIds,
-} from '../../src/exercises/mockExam';
-import { calculateScore } from '../../src/exercises/session';
+} from '../../src/exams/mockExam';
 import { useLocale } from '../../src/i18n/useLocale';
-import { useStartSession } from '../../src/navigation/useStartSession';
+import { calculateScore } from '../../src/player/quiz';
+import { useStartQuiz } from '../../src/player/useStartQuiz';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
-import { selectIsOnline } from '../../src/store/environmentSlice';
 import Header from '../../src/ui/Header';
 import ListRow from '../../src/ui/ListRow';
 import Notice from '../../src/ui/Notice';
@@ -47,7 +47,7 @@ const loadExamPlan = async ({ content, store }, examName) => {
 const ExamsScreen = ({ navigation }) => {
   const { t, formatDate, describeError } = useLocale();
   const runtime = useRuntime();
-  const startSession = useStartSession();
+  const startQuiz = useStartQuiz();
   const showToast = useToast();
   const examResults = useSelector((state) => state.practice.examResults);
   const {
@@ -58,7 +58,7 @@ const ExamsScreen = ({ navigation }) => {
   } = useMutation({
     mutationFn: (examName) => loadExamPlan(runtime, examName),
     onSuccess: (plan) =>
-      plan.exercises.length > 0 ? startSession(plan) : showToast(t('content.emptyTitle')),
+      plan.exercises.length > 0 ? startQuiz(plan) : showToast(t('content.emptyTitle')),
   });
 
   return (

@@ -2,17 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { buildGrammarChunkId } from '../../src/content/chunkIds';
 import { useChunk } from '../../src/content/contentQueries';
-import { buildGrammarPlan } from '../../src/exercises/practicePlans';
-import { useStartSession } from '../../src/navigation/useStartSession';
+import { useStartQuiz } from '../../src/player/useStartQuiz';
+import { buildGrammarPlan } from '../../src/practice/practicePlans';
+import ExplanationCard from '../../src/speech/ExplanationCard';
 import Button from '../../src/ui/Button';
 import ContentGate from '../../src/ui/ContentGate';
-import ExplanationCard from '../../src/ui/ExplanationCard';
 import Header from '../../src/ui/Header';
 import Screen from '../../src/ui/Screen';
 
 const GrammarTopicScreen = ({ route }) => {
   const { t } = useTranslation();
-  const startSession = useStartSession();
+  const startQuiz = useStartQuiz();
   const query = useChunk(buildGrammarChunkId(route.params.topicId));
   const topic = query.data?.[0];
   return (
@@ -20,10 +20,7 @@ const GrammarTopicScreen = ({ route }) => {
       header={<Header title={topic?.titleEn ?? t('features.grammar')} />}
       footer={
         topic && (
-          <Button
-            label={t('practice.start')}
-            onPress={() => startSession(buildGrammarPlan(topic))}
-          />
+          <Button label={t('practice.start')} onPress={() => startQuiz(buildGrammarPlan(topic))} />
         )
       }
     >

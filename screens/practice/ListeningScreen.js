@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { LISTENING_CHUNK_ID } from '../../src/content/chunkIds';
 import { useChunk } from '../../src/content/contentQueries';
-import { buildListeningPlan, buildListeningSourceId } from '../../src/exercises/practicePlans';
-import { useStartSession } from '../../src/navigation/useStartSession';
+import { useStartQuiz } from '../../src/player/useStartQuiz';
+import { buildListeningPlan, buildListeningSourceId } from '../../src/practice/practicePlans';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import Screen from '../../src/ui/Screen';
@@ -25,7 +25,7 @@ const CONTRAST_EXAMPLES = {
 
 const ListeningScreen = () => {
   const { t } = useTranslation();
-  const startSession = useStartSession();
+  const startQuiz = useStartQuiz();
   const [level, setLevel] = useState(1);
 
   const renderSets = (levelItems) => (
@@ -42,7 +42,7 @@ const ListeningScreen = () => {
               color="listening"
               title={t(`listening.contrasts.${contrast}`)}
               subtitle={examples}
-              onPress={() => startSession(buildListeningPlan(items))}
+              onPress={() => startQuiz(buildListeningPlan(items))}
             />
           )
         );

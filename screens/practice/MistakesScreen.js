@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 
-import { loadMistakeExercises } from '../../src/content/mistakeExercises';
 import { useLocale } from '../../src/i18n/useLocale';
-import { useStartSession } from '../../src/navigation/useStartSession';
-import { getDueDate, MAX_DRILL_SIZE } from '../../src/progress/mistakes';
+import { loadMistakeExercises } from '../../src/mistakes/mistakeExercises';
+import { getDueDate, MAX_DRILL_SIZE } from '../../src/mistakes/mistakeRules';
+import { selectDueMistakes, selectOpenMistakes } from '../../src/mistakes/mistakesSlice';
+import { useStartQuiz } from '../../src/player/useStartQuiz';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
-import { selectDueMistakes, selectOpenMistakes } from '../../src/store/mistakesSlice';
 import BenefitList from '../../src/ui/BenefitList';
 import Button from '../../src/ui/Button';
 import Header from '../../src/ui/Header';
@@ -17,7 +17,7 @@ import Screen from '../../src/ui/Screen';
 const MistakesScreen = ({ navigation }) => {
   const { t, formatDate, describeError } = useLocale();
   const runtime = useRuntime();
-  const startSession = useStartSession();
+  const startQuiz = useStartQuiz();
   const dueMistakes = useSelector(selectDueMistakes);
   const openMistakes = useSelector(selectOpenMistakes);
   const isDue = dueMistakes.length > 0;
@@ -27,7 +27,7 @@ const MistakesScreen = ({ navigation }) => {
     mutationFn: () =>
       loadMistakeExercises(runtime, (isDue ? dueMistakes : openMistakes).slice(0, MAX_DRILL_SIZE)),
     onSuccess: (exercises) =>
-      exercises.length > 0 && startSession({ kind, sourceId: kind, exercises }),
+      exercises.length > 0 && startQuiz({ kind, sourceId: kind, exercises }),
   });
 
   const rules = [

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { updateDevice } from '../../src/store/deviceSlice';
+import { useTwisterRun } from '../../src/practice/useTwisterRun';
+import { updateDevice } from '../../src/settings/deviceSlice';
+import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Card from '../../src/ui/Card';
@@ -15,11 +17,9 @@ import Notice from '../../src/ui/Notice';
 import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
 import SegmentBar from '../../src/ui/SegmentBar';
-import SpeakerButton from '../../src/ui/SpeakerButton';
 import Stepper from '../../src/ui/Stepper';
 import Tag from '../../src/ui/Tag';
 import CountdownRing from './CountdownRing';
-import { useTwisterRun } from './useTwisterRun';
 
 const TwisterPracticeScreen = ({ route }) => {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { buildWordQuizPlan, buildWordQuizSourceId } from '../../src/exercises/wordQuiz';
-import { useStartSession } from '../../src/navigation/useStartSession';
-import { selectBookmarkedIds } from '../../src/store/bookmarksSlice';
+import { selectBookmarkedIds } from '../../src/bookmarks/bookmarksSlice';
+import { useStartQuiz } from '../../src/player/useStartQuiz';
+import { buildWordQuizPlan, buildWordQuizSourceId } from '../../src/practice/wordQuiz';
 import Header from '../../src/ui/Header';
 import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';
@@ -22,14 +22,14 @@ const LEVEL_COLORS = {
 
 const WordPracticeScreen = () => {
   const { t } = useTranslation();
-  const startSession = useStartSession();
+  const startQuiz = useStartQuiz();
   const showToast = useToast();
   const bookmarkedIds = useSelector((state) => selectBookmarkedIds(state, 'word'));
   const missedWordIds = useSelector((state) => state.practice.missedWordIds);
 
   const startQuiz = (index, source) => {
     const plan = buildWordQuizPlan({ index, source, bookmarkedIds, missedWordIds });
-    if (plan.exercises.length > 0) startSession(plan);
+    if (plan.exercises.length > 0) startQuiz(plan);
     else showToast(t(source === 'bookmarks' ? 'bookmarks.empty.word' : 'content.emptyTitle'));
   };
 

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import { useBadges } from '../../src/badges/useBadges';
 import AppText from '../../src/ui/AppText';
 import Column from '../../src/ui/Column';
 import Row from '../../src/ui/Row';
 import BadgeMedal from './BadgeMedal';
-import { useBadges } from './useBadges';
 
 const PREVIEW_COUNT = 4;
 

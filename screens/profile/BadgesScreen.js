@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useBadges } from '../../src/badges/useBadges';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
@@ -11,7 +12,6 @@ import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
 import Tag from '../../src/ui/Tag';
 import BadgeMedal from './BadgeMedal';
-import { useBadges } from './useBadges';
 
 const BadgesScreen = () => {
   const { t } = useTranslation();

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useVisibleAd } from '../../src/ads/useVisibleAd';
-import { markBadgesCelebrated, selectEarnedBadges } from '../../src/store/badgesSlice';
+import { markBadgesCelebrated, selectEarnedBadges } from '../../src/badges/badgesSlice';
+import { useBadges } from '../../src/badges/useBadges';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Column from '../../src/ui/Column';
@@ -12,7 +13,6 @@ import Confetti from '../../src/ui/Confetti';
 import Dialog from '../../src/ui/Dialog';
 import Row from '../../src/ui/Row';
 import BadgeMedal from './BadgeMedal';
-import { useBadges } from './useBadges';
 
 const OPEN_DELAY_MS = 400;
 

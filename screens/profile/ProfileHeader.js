@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectUser } from '../../src/store/deviceSlice';
-import { selectIsSubscriber } from '../../src/store/subscriptionSlice';
+import { selectUser } from '../../src/settings/deviceSlice';
+import { selectIsSubscriber } from '../../src/subscription/subscriptionSlice';
 import AppText from '../../src/ui/AppText';
 import Avatar from '../../src/ui/Avatar';
 import Column from '../../src/ui/Column';

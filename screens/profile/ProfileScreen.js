@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectUser } from '../../src/store/deviceSlice';
-import { selectSubscriptionStatus } from '../../src/store/subscriptionSlice';
+import { selectUser } from '../../src/settings/deviceSlice';
+import { selectSubscriptionStatus } from '../../src/subscription/subscriptionSlice';
 import ListRow from '../../src/ui/ListRow';
 import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useLocale } from '../../src/i18n/useLocale';
+import { selectBadgeMetrics } from '../../src/progress/progressSelectors';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
-import { selectUser } from '../../src/store/deviceSlice';
-import { selectBadgeMetrics } from '../../src/store/progressSelectors';
+import { selectUser } from '../../src/settings/deviceSlice';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Card from '../../src/ui/Card';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { selectToday } from '../../src/environment/environmentSlice';
 import { useLocale } from '../../src/i18n/useLocale';
-import { selectToday } from '../../src/store/environmentSlice';
-import { selectGoalDates, selectStreak } from '../../src/store/progressSelectors';
+import { selectGoalDates, selectStreak } from '../../src/progress/progressSelectors';
 import AppText from '../../src/ui/AppText';
 import Column from '../../src/ui/Column';
 import IconTile from '../../src/ui/IconTile';

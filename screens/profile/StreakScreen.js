@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { selectIsGoalMet, selectStreak } from '../../src/progress/progressSelectors';
 import { MAX_FREEZE_COUNT } from '../../src/progress/streak';
-import { selectIsGoalMet, selectStreak } from '../../src/store/progressSelectors';
 import AppText from '../../src/ui/AppText';
 import BenefitList from '../../src/ui/BenefitList';
 import Button from '../../src/ui/Button';

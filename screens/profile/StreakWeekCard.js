@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectIsGoalMet, selectStreak, selectTodayXp } from '../../src/store/progressSelectors';
+import { selectIsGoalMet, selectStreak, selectTodayXp } from '../../src/progress/progressSelectors';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import StreakDays from './StreakDays';

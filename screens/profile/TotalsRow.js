@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useLocale } from '../../src/i18n/useLocale';
-import { selectStreak, selectTotalXp } from '../../src/store/progressSelectors';
+import { selectStreak, selectTotalXp } from '../../src/progress/progressSelectors';
 import Row from '../../src/ui/Row';
 import StatisticCard from './StatisticCard';
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { selectToday } from '../../src/environment/environmentSlice';
 import { useLocale } from '../../src/i18n/useLocale';
-import { selectToday } from '../../src/store/environmentSlice';
-import { selectTotals } from '../../src/store/progressSelectors';
+import { selectTotals } from '../../src/progress/progressSelectors';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { fetchWordRequests } from '../../api/words';
-import { hasServerIdentity } from '../../src/account/ownerClient';
+import { setWordRequests } from '../../src/dictionary/dictionarySlice';
+import { hasServerIdentity } from '../../src/owner/ownerClient';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
-import { selectOwnerId } from '../../src/store/deviceSlice';
-import { setWordRequests } from '../../src/store/dictionarySlice';
+import { selectOwnerId } from '../../src/settings/deviceSlice';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Row from '../../src/ui/Row';

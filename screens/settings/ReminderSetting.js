@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { localiseDigits } from '../../src/i18n/format';
 import { useLocale } from '../../src/i18n/useLocale';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
-import { updateSettings } from '../../src/store/settingsSlice';
+import { updateSettings } from '../../src/settings/settingsSlice';
 import AppText from '../../src/ui/AppText';
 import Chip from '../../src/ui/Chip';
 import Row from '../../src/ui/Row';

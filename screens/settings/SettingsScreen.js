@@ -5,7 +5,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { LANGUAGE_NAMES } from '../../src/i18n/createI18n';
 import { DAILY_GOALS_XP } from '../../src/progress/xp';
-import { selectSettings, updateSettings } from '../../src/store/settingsSlice';
+import { selectSettings, updateSettings } from '../../src/settings/settingsSlice';
+import { useRestorePurchase } from '../../src/subscription/useRestorePurchase';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import ChipGroup from '../../src/ui/ChipGroup';
@@ -19,7 +20,6 @@ import LegalLinks from './LegalLinks';
 import ReminderSetting from './ReminderSetting';
 import StorageSection from './StorageSection';
 import SwitchRow from './SwitchRow';
-import { useRestorePurchase } from './useRestorePurchase';
 
 const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation();

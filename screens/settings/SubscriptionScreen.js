@@ -4,9 +4,10 @@ import { useSelector } from 'react-redux';
 
 import { localiseDigits } from '../../src/i18n/format';
 import { useLocale } from '../../src/i18n/useLocale';
-import { GRACE_PERIOD_MS, hasBenefits } from '../../src/progress/subscription';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
-import { selectSubscriptionStatus } from '../../src/store/subscriptionSlice';
+import { selectSubscriptionStatus } from '../../src/subscription/subscriptionSlice';
+import { GRACE_PERIOD_MS, hasBenefits } from '../../src/subscription/subscriptionStatus';
+import { useRestorePurchase } from '../../src/subscription/useRestorePurchase';
 import AppText from '../../src/ui/AppText';
 import BenefitList from '../../src/ui/BenefitList';
 import Button from '../../src/ui/Button';
@@ -18,7 +19,6 @@ import Screen from '../../src/ui/Screen';
 import TextButton from '../../src/ui/TextButton';
 import { getDhakaDate } from '../../utils/dhakaTime';
 import LegalLinks from './LegalLinks';
-import { useRestorePurchase } from './useRestorePurchase';
 
 const SubscriptionScreen = () => {
   const { t, language, formatDate } = useLocale();

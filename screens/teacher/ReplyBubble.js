@@ -3,15 +3,15 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import BookmarkButton from '../../src/bookmarks/BookmarkButton';
+import ReportButton from '../../src/reports/ReportButton';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
-import BookmarkButton from '../../src/ui/BookmarkButton';
+import SpeakerButton from '../../src/speech/SpeakerButton';
 import Card from '../../src/ui/Card';
 import IconButton from '../../src/ui/IconButton';
 import MarkdownText from '../../src/ui/MarkdownText';
 import Mascot from '../../src/ui/Mascot';
-import ReportButton from '../../src/ui/ReportButton';
 import Row from '../../src/ui/Row';
-import SpeakerButton from '../../src/ui/SpeakerButton';
 import TextButton from '../../src/ui/TextButton';
 import { stripMarkdown } from '../../utils/text';
 

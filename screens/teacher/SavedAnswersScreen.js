@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectBookmarkedIds } from '../../src/store/bookmarksSlice';
+import { selectBookmarkedIds } from '../../src/bookmarks/bookmarksSlice';
 import Header from '../../src/ui/Header';
 import ItemList from '../../src/ui/ItemList';
 import MessageView from '../../src/ui/MessageView';

@@ -2,9 +2,9 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { selectIsOnline } from '../../src/environment/environmentSlice';
 import { useRuntime } from '../../src/runtime/RuntimeContext';
-import { selectRemainingMessageCount } from '../../src/store/chatSlice';
-import { selectIsOnline } from '../../src/store/environmentSlice';
+import { selectRemainingMessageCount } from '../../src/teacher/chatSlice';
 import { askTeacher, refreshChat } from '../../src/teacher/chatThunks';
 import AppText from '../../src/ui/AppText';
 import Header from '../../src/ui/Header';

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import BookmarkButton from '../../src/bookmarks/BookmarkButton';
 import { useChunks } from '../../src/content/contentQueries';
-import { updateDevice } from '../../src/store/deviceSlice';
+import { updateDevice } from '../../src/settings/deviceSlice';
+import ExplanationCard from '../../src/speech/ExplanationCard';
+import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
-import BookmarkButton from '../../src/ui/BookmarkButton';
 import ContentGate from '../../src/ui/ContentGate';
-import ExplanationCard from '../../src/ui/ExplanationCard';
 import Header from '../../src/ui/Header';
 import Notice from '../../src/ui/Notice';
 import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
-import SpeakerButton from '../../src/ui/SpeakerButton';
 import Stepper from '../../src/ui/Stepper';
 import AnswerSheet from './AnswerSheet';
 import { listModelChunkIds } from './categories';

@@ -4,12 +4,12 @@ import {
   updateDisplayName,
   verifySignInCode,
 } from '../../api/account';
-import { completeOwnerSlices, switchOwner } from '../store/createStore';
-import { GUEST_OWNER_ID, selectOwnerId, updateDevice } from '../store/deviceSlice';
-import reduceProgress from '../store/progressSlice';
-import { BATCH_SIZE, stageSegment } from '../sync/attemptQueue';
+import { hasServerIdentity } from '../owner/ownerClient';
+import { BATCH_SIZE, stageSegment } from '../progress/attemptQueue';
+import reduceProgress from '../progress/progressSlice';
+import { completeOwnerSlices, switchOwner } from '../runtime/createStore';
+import { GUEST_OWNER_ID, selectOwnerId, updateDevice } from '../settings/deviceSlice';
 import { mergeGuestState } from './mergeGuestState';
-import { hasServerIdentity } from './ownerClient';
 
 /** The next owner keeps only the interface language and theme, so that the screen stays readable. */
 const buildFreshSlices = ({ settings: { uiLanguage, theme } }) => {

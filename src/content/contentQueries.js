@@ -1,8 +1,8 @@
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+import { loadDictionaryIndex } from '../dictionary/loadDictionaryIndex';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { loadDictionaryIndex } from './dictionaryIndex';
 
 // Content is read from the phone, so these queries must run offline too.
 const CONTENT_QUERY_OPTIONS = {

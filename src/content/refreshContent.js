@@ -1,10 +1,10 @@
 import { fetchDailyWords } from '../../api/words';
 import { HOUR_MS, isWithinLastDay } from '../../utils/dhakaTime';
-import { setDailyWords } from '../store/dailyWordsSlice';
-import { updateDevice } from '../store/deviceSlice';
-import { selectCurrentUnitId } from '../store/progressSelectors';
+import { setDailyWords } from '../dailyWord/dailyWordsSlice';
+import { removeUnpublishedMistakes } from '../mistakes/mistakeExercises';
+import { selectCurrentUnitId } from '../progress/progressSelectors';
+import { updateDevice } from '../settings/deviceSlice';
 import { ADS_CHUNK_ID, buildUnitChunkId, OUTLINE_CHUNK_ID } from './chunkIds';
-import { removeUnpublishedMistakes } from './mistakeExercises';
 
 const UNMETERED_REFRESH_INTERVAL_MS = HOUR_MS / 4;
 

@@ -3,7 +3,7 @@ import { connectFixtureBackend } from '../../test/fakes/fixtureBackend';
 import { launchPhone } from '../../test/fixturePhone';
 import { playLesson } from '../../test/runtimeActions';
 import { DAY_MS, HOUR_MS } from '../../utils/dhakaTime';
-import { updateEnvironment } from '../store/environmentSlice';
+import { updateEnvironment } from '../environment/environmentSlice';
 import { refreshContent } from './refreshContent';
 
 let backend;

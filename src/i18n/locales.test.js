@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { BADGES } from '../progress/badges';
+import { BADGES } from '../badges/badgeRules';
 import { createI18n } from './createI18n';
 import { formatNumber } from './format';
 import bn from './locales/bn.json';

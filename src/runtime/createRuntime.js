@@ -4,18 +4,18 @@ import ApiError from '../../api/ApiError';
 import { createApiClient } from '../../api/client';
 import { createObservable } from '../../utils/createObservable';
 import { createRetryingTask } from '../../utils/createRetryingTask';
-import { createOwnerClientFactory } from '../account/ownerClient';
-import { createBilling } from '../billing/createBilling';
 import { openContentLibrary } from '../content/contentLibrary';
 import { invalidateContent } from '../content/invalidateContent';
 import { refreshContent } from '../content/refreshContent';
+import { advanceClock, updateEnvironment } from '../environment/environmentSlice';
+import { createOwnerClientFactory } from '../owner/ownerClient';
+import { GUEST_OWNER_ID } from '../settings/deviceSlice';
 import { createReadAloud } from '../speech/createReadAloud';
 import { openDocumentStore } from '../storage/documentStore';
-import { createStore } from '../store/createStore';
-import { GUEST_OWNER_ID } from '../store/deviceSlice';
-import { advanceClock, updateEnvironment } from '../store/environmentSlice';
-import { createPersistence, readStoredState } from '../store/persistence';
+import { createPersistence, readStoredState } from '../storage/persistence';
+import { createBilling } from '../subscription/createBilling';
 import { runSync } from '../sync/runSync';
+import { createStore } from './createStore';
 
 /** Opens the stored state and wires everything that screens use. It makes no network request. */
 export const createRuntime = async (services) => {

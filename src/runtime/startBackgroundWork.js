@@ -1,9 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import { advanceClock, updateEnvironment } from '../store/environmentSlice';
-import { selectCurrentUnitId } from '../store/progressSelectors';
-import { resetHeartsAfterExpiry } from '../store/subscriptionSlice';
+import { advanceClock, updateEnvironment } from '../environment/environmentSlice';
+import { selectCurrentUnitId } from '../progress/progressSelectors';
+import { resetHeartsAfterExpiry } from '../subscription/subscriptionSlice';
 
 const CLOCK_INTERVAL_MS = 15_000;
 // A restored mobile network reconnects thousands of phones in the same second.

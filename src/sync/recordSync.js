@@ -1,6 +1,6 @@
 import { postRecords } from '../../api/progress';
-import { selectStreak } from '../store/progressSelectors';
-import { receiveRecords } from '../store/syncedRecord';
+import { selectStreak } from '../progress/progressSelectors';
+import { receiveRecords } from './syncedRecord';
 
 const MAX_RECORDS_PER_KIND = 250;
 

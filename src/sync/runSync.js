@@ -1,8 +1,8 @@
 import { refreshSession } from '../../api/account';
 import { isWithinLastDay } from '../../utils/dhakaTime';
-import { updateDevice } from '../store/deviceSlice';
-import { sealFullSegments, uploadAttempts } from './attemptQueue';
-import { flushOutbox } from './outbox';
+import { sealFullSegments, uploadAttempts } from '../progress/attemptQueue';
+import { flushOutbox } from '../reports/uploadReports';
+import { updateDevice } from '../settings/deviceSlice';
 import { syncRecords } from './recordSync';
 
 const renewSession = async ({ store, services }, client) => {

@@ -5,13 +5,13 @@ import { countServerAttempts, launchPhone, signInAs } from '../../test/fixturePh
 import { getTotalXp } from '../../test/runtimeActions';
 import { DAY_MS } from '../../utils/dhakaTime';
 import { deleteAccount, signOut } from '../account/accountThunks';
+import { selectIsBookmarked, toggleBookmark } from '../bookmarks/bookmarksSlice';
+import { advanceClock } from '../environment/environmentSlice';
+import { selectStreak } from '../progress/progressSelectors';
+import { enqueueAttempt } from '../progress/progressSlice';
 import { createRuntime } from '../runtime/createRuntime';
-import { selectIsBookmarked, toggleBookmark } from '../store/bookmarksSlice';
-import { switchOwner } from '../store/createStore';
-import { advanceClock } from '../store/environmentSlice';
-import { selectStreak } from '../store/progressSelectors';
-import { enqueueAttempt } from '../store/progressSlice';
-import { updateSettings } from '../store/settingsSlice';
+import { switchOwner } from '../runtime/createStore';
+import { updateSettings } from '../settings/settingsSlice';
 import { askTeacher } from '../teacher/chatThunks';
 
 const RINA = 'rina@example.com';

@@ -1,10 +1,10 @@
 import { QUOTA_EXHAUSTED_STATUS } from '../../api/ApiError';
 import { fetchChatHistory, postQuestion } from '../../api/chat';
 import { formatTimestamp } from '../../utils/dhakaTime';
-import { hasServerIdentity } from '../account/ownerClient';
-import { selectBookmarkedIds } from '../store/bookmarksSlice';
-import { addMessages, addPendingQuestion, setQuota } from '../store/chatSlice';
-import { selectToday } from '../store/environmentSlice';
+import { selectBookmarkedIds } from '../bookmarks/bookmarksSlice';
+import { selectToday } from '../environment/environmentSlice';
+import { hasServerIdentity } from '../owner/ownerClient';
+import { addMessages, addPendingQuestion, setQuota } from './chatSlice';
 
 export const MAX_QUESTION_LENGTH = 500;
 const HISTORY_MESSAGE_COUNT = 10;

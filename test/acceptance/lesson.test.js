@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAttempt } from '../../dev/fakes/storedState';
-import { buildSession } from '../../src/exercises/session';
+import { buildQuiz } from '../../src/player/quiz';
 import { EXERCISES } from '../fakes/content';
 import {
   advanceTime,
@@ -14,7 +14,7 @@ import {
 } from '../renderApp';
 
 const renderExercise = (exercise, options) => {
-  const session = buildSession('1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed', {
+  const session = buildQuiz('1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed', {
     kind: 'lesson',
     sourceId: 'u01-l2',
     exercises: [{ ...exercise, chunkId: 'unit-1' }, EXERCISES.fill],

@@ -3,10 +3,10 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { fetchDailyWords, fetchWordRequests, postWordRequest } from '../../api/words';
-import { loadDictionaryIndex } from '../../src/content/dictionaryIndex';
 import { refreshContent } from '../../src/content/refreshContent';
-import { updateDevice } from '../../src/store/deviceSlice';
-import { updateEnvironment } from '../../src/store/environmentSlice';
+import { loadDictionaryIndex } from '../../src/dictionary/loadDictionaryIndex';
+import { updateEnvironment } from '../../src/environment/environmentSlice';
+import { updateDevice } from '../../src/settings/deviceSlice';
 import {
   addExercise,
   fillFields,

@@ -2,12 +2,12 @@ import { readFileSync } from 'node:fs';
 
 import { fetchLeagueWeek } from '../../api/league';
 import { saveDisplayName } from '../../src/account/accountThunks';
-import { loadDictionaryIndex } from '../../src/content/dictionaryIndex';
+import { toggleBookmark } from '../../src/bookmarks/bookmarksSlice';
 import { refreshContent } from '../../src/content/refreshContent';
-import { toggleBookmark } from '../../src/store/bookmarksSlice';
-import { loseHeart } from '../../src/store/heartsSlice';
-import { recordWrongAnswer } from '../../src/store/mistakesSlice';
-import { updateSettings } from '../../src/store/settingsSlice';
+import { loadDictionaryIndex } from '../../src/dictionary/loadDictionaryIndex';
+import { loseHeart } from '../../src/hearts/heartsSlice';
+import { recordWrongAnswer } from '../../src/mistakes/mistakesSlice';
+import { updateSettings } from '../../src/settings/settingsSlice';
 import { askTeacher, refreshChat } from '../../src/teacher/chatThunks';
 import { getTotalXp, playLesson } from '../runtimeActions';
 import { createPhone, launchRuntime, signInByMail } from './launchRuntime';

@@ -1,0 +1,42 @@
+import { findCurrentUnitId, isUnitTestId } from '../course/courseRules';
+import { calculateTotalXp, listGoalDates } from '../progress/totals';
+
+/** A badge is earned when its `metric` reaches its `target`. Ids are stored, so they never change. */
+export const BADGES = Object.entries({
+  lessons: [1, 10, 50, 200, 500],
+  streak: [3, 7, 30, 100, 365],
+  perfect: [1, 10, 50],
+  xp: [100, 1000, 5000, 10000],
+  units: [1, 8, 32, 64],
+  mistakes: [1, 25],
+  bookmarks: [10, 100],
+  goals: [50],
+  dayXp: [100],
+}).flatMap(([metric, targets]) =>
+  targets.map((target) => ({ id: `${metric}-${target}`, metric, target })),
+);
+
+export const calculateBadgeMetrics = ({
+  totals,
+  longestStreak,
+  resolvedMistakeCount,
+  bookmarkCount,
+}) => {
+  const lessonResults = Object.entries(totals.results).filter(
+    ([lessonId]) => !isUnitTestId(lessonId),
+  );
+  return {
+    lessons: lessonResults.length,
+    streak: longestStreak,
+    perfect: lessonResults.filter(([, { correct, total }]) => correct === total).length,
+    xp: calculateTotalXp(totals),
+    units: findCurrentUnitId(totals.results) - 1,
+    mistakes: resolvedMistakeCount,
+    bookmarks: bookmarkCount,
+    goals: listGoalDates(totals).length,
+    dayXp: Math.max(0, ...Object.values(totals.days).map(({ xp }) => xp)),
+  };
+};
+
+export const listAchievedBadges = (metrics) =>
+  BADGES.filter(({ metric, target }) => metrics[metric] >= target);

@@ -1,0 +1,26 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { receiveRecords } from '../sync/syncedRecord';
+
+/** Earned badges by id. `isNew` is set until the badge's celebration has been shown. */
+const badgesSlice = createSlice({
+  name: 'badges',
+  initialState: {},
+  reducers: {
+    awardBadges: (state, { payload: { badgeIds, earnedAt } }) => {
+      for (const badgeId of badgeIds)
+        state[badgeId] ??= { badgeId, earnedAt, isNew: true, isDirty: true };
+    },
+    markBadgesCelebrated: (state) => Object.values(state).forEach((badge) => delete badge.isNew),
+  },
+  extraReducers: (builder) =>
+    builder.addCase(receiveRecords, (state, { payload: { response } }) => {
+      for (const badge of response.badges)
+        state[badge.badgeId] = { ...state[badge.badgeId], ...badge, isDirty: false };
+    }),
+});
+
+export const selectEarnedBadges = (state) => state.badges;
+
+export const { awardBadges, markBadgesCelebrated } = badgesSlice.actions;
+export default badgesSlice.reducer;

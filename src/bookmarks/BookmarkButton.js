@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { awardAchievedBadges } from '../badges/awardAchievedBadges';
+import IconButton from '../ui/IconButton';
+import { selectIsBookmarked, toggleBookmark } from './bookmarksSlice';
+
+const BookmarkButton = ({ targetType, targetId }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const isBookmarked = useSelector((state) => selectIsBookmarked(state, { targetType, targetId }));
+
+  const handlePress = () => {
+    dispatch(toggleBookmark({ targetType, targetId }));
+    dispatch(awardAchievedBadges());
+  };
+
+  return (
+    <IconButton
+      icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
+      color={isBookmarked ? 'accent' : 'text'}
+      label={t(isBookmarked ? 'common.removeBookmark' : 'common.addBookmark')}
+      onPress={handlePress}
+    />
+  );
+};
+
+export default BookmarkButton;

@@ -1,0 +1,21 @@
+import { sampleArray } from '../../utils/arrays';
+import { buildUnitChunkId } from '../content/chunkIds';
+import { attachChunkId } from '../player/quiz';
+import { buildUnitTestId, UNIT_TEST_SIZE } from './courseRules';
+
+export const buildLessonPlan = (unit, { id, newWords, dialogue, exercises }) => ({
+  kind: 'lesson',
+  sourceId: id,
+  newWords,
+  dialogue,
+  exercises: attachChunkId(exercises, buildUnitChunkId(unit.id)),
+});
+
+export const buildUnitTestPlan = (unit) => ({
+  kind: 'unitTest',
+  sourceId: buildUnitTestId(unit.id),
+  exercises: attachChunkId(
+    sampleArray(unit.testExercises, UNIT_TEST_SIZE),
+    buildUnitChunkId(unit.id),
+  ),
+});

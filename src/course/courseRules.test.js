@@ -1,0 +1,35 @@
+import fc from 'fast-check';
+
+import { PROPERTY_OPTIONS } from '../../test/propertyOptions';
+import { findCurrentUnitId, getUnitStatus } from './courseRules';
+
+const passUnits = (unitCount) =>
+  Object.fromEntries(
+    Array.from({ length: unitCount }, (_, index) => [
+      `unit-${index + 1}-test`,
+      { correct: 12, total: 15 },
+    ]),
+  );
+
+test('unit 64 unlocks after the 63 tests before it are passed', () => {
+  expect([62, 63].map((unitCount) => getUnitStatus(passUnits(unitCount), 64))).toEqual([
+    'locked',
+    'available',
+  ]);
+});
+
+test('11 of 15 does not unlock the next unit', () => {
+  expect(getUnitStatus({ 'unit-1-test': { correct: 11, total: 15 } }, 2)).toBe('locked');
+});
+
+test('the current unit is the only available one', () => {
+  fc.assert(
+    fc.property(fc.nat(63), fc.integer({ min: 1, max: 64 }), (passedCount, unitId) => {
+      const results = passUnits(passedCount);
+      expect(getUnitStatus(results, unitId) === 'available').toBe(
+        unitId === findCurrentUnitId(results),
+      );
+    }),
+    PROPERTY_OPTIONS,
+  );
+});

@@ -1,0 +1,12 @@
+import { hasBangla } from '../../utils/text';
+import { EMPTY_GAP_OPTION } from '../exercises/checkAnswer';
+import { useRuntime } from '../runtime/RuntimeContext';
+
+/** Returns a function that speaks a tapped option if it is English and sound is on. */
+export const useSpeakOption = () => {
+  const { store, readAloud } = useRuntime();
+  return (text) => {
+    if (store.getState().settings.isSoundOn && !hasBangla(text) && text !== EMPTY_GAP_OPTION)
+      readAloud.play({ text });
+  };
+};

@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+
+import { startQuiz } from './quizThunks';
+
+/** Returns a function that opens the player on a session plan. */
+export const useStartQuiz = () => {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  return (plan) => {
+    dispatch(startQuiz(plan));
+    navigation.navigate('Player', { kind: plan.kind });
+  };
+};

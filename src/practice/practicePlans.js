@@ -1,0 +1,40 @@
+import { sampleArray } from '../../utils/arrays';
+import { buildGrammarChunkId } from '../content/chunkIds';
+import { attachChunkId } from '../player/quiz';
+
+export const PRACTICE_SIZE = 10;
+
+export const buildGrammarSourceId = (topicId) => `grammar/${topicId}`;
+
+export const buildListeningSourceId = (contrast, level) => `listening/${contrast}/${level}`;
+
+/** A random selection in the topic's own order, which runs from easy to exam level. */
+export const buildGrammarPlan = ({ id, exercises }) => {
+  const selection = new Set(sampleArray(exercises, PRACTICE_SIZE));
+  return {
+    kind: 'grammar',
+    sourceId: buildGrammarSourceId(id),
+    exercises: attachChunkId(
+      exercises.filter((exercise) => selection.has(exercise)),
+      buildGrammarChunkId(id),
+    ),
+  };
+};
+
+/** `items` are the listening items of one contrast and level. */
+export const buildListeningPlan = (items) => ({
+  kind: 'listening',
+  sourceId: buildListeningSourceId(items[0].contrast, items[0].level),
+  exercises: sampleArray(items, PRACTICE_SIZE).map(
+    ({ id, audioUrl, options, answerIndex, meaningBn, explanationBn }) => ({
+      id,
+      type: 'listen',
+      promptEn: options[answerIndex],
+      promptBn: meaningBn,
+      options,
+      answer: [options[answerIndex]],
+      audioUrl,
+      explanationBn,
+    }),
+  ),
+});

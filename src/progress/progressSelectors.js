@@ -1,0 +1,58 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { calculateBadgeMetrics } from '../badges/badgeRules';
+import { selectBookmarkedIds } from '../bookmarks/bookmarksSlice';
+import { findCurrentUnitId } from '../course/courseRules';
+import { calculateStreak } from './streak';
+import { calculateTotalXp, listGoalDates, mergeTotals, summariseAttempts } from './totals';
+
+// A phone whose battery ran flat can restart with a date long before the app existed.
+const EARLIEST_PLAUSIBLE_DATE = '2026-01-01';
+
+/** The server's totals plus every queued attempt. */
+export const selectTotals = createSelector(
+  [
+    (state) => state.progress.serverTotals,
+    (state) => state.progress.segmentTotals,
+    (state) => state.progress.openAttempts,
+  ],
+  (serverTotals, segmentTotals, openAttempts) =>
+    mergeTotals(serverTotals, segmentTotals, summariseAttempts(openAttempts)),
+);
+
+export const selectResults = (state) => selectTotals(state).results;
+
+export const selectTotalXp = createSelector([selectTotals], calculateTotalXp);
+
+export const selectGoalDates = createSelector([selectTotals], listGoalDates);
+
+export const selectStreak = createSelector(
+  [selectGoalDates, (state) => state.environment.today],
+  (goalDates, today) =>
+    calculateStreak(
+      goalDates,
+      today < EARLIEST_PLAUSIBLE_DATE ? (goalDates.at(-1) ?? today) : today,
+    ),
+);
+
+export const selectTodayXp = (state) => selectTotals(state).days[state.environment.today]?.xp ?? 0;
+
+export const selectIsGoalMet = (state) => selectGoalDates(state).includes(state.environment.today);
+
+export const selectCurrentUnitId = createSelector([selectResults], findCurrentUnitId);
+
+export const selectBadgeMetrics = createSelector(
+  [
+    selectTotals,
+    selectStreak,
+    (state) => state.mistakes,
+    (state) => selectBookmarkedIds(state, 'word'),
+  ],
+  (totals, { longestStreak }, mistakes, bookmarkedIds) =>
+    calculateBadgeMetrics({
+      totals,
+      longestStreak,
+      resolvedMistakeCount: Object.values(mistakes).filter(({ resolved }) => resolved).length,
+      bookmarkCount: bookmarkedIds.length,
+    }),
+);

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRuntime } from '../runtime/RuntimeContext';
+import IconButton from '../ui/IconButton';
+import { useCanReadAloud } from './useCanReadAloud';
+
+const STOPPABLE_TEXT_LENGTH = 200;
+
+/** Renders nothing when the phone has no voice for the text's language and there is no clip. */
+const SpeakerButton = ({ text, audioUrl, language, ...props }) => {
+  const { t } = useTranslation();
+  const { readAloud } = useRuntime();
+  const [playingText, setPlayingText] = useState(null);
+  if (!useCanReadAloud({ text, audioUrl, language })) return null;
+
+  const isStoppable = playingText === text && text.length > STOPPABLE_TEXT_LENGTH;
+
+  const handlePlay = () => {
+    readAloud.play({ text, audioUrl, onEnd: () => setPlayingText(null) });
+    setPlayingText(text);
+  };
+
+  return (
+    <IconButton
+      icon={isStoppable ? 'stop' : 'volume-high'}
+      color="primary"
+      fill="primaryContainer"
+      label={t(isStoppable ? 'common.stopReading' : 'common.readAloud')}
+      onPress={isStoppable ? readAloud.stop : handlePlay}
+      {...props}
+    />
+  );
+};
+
+export default SpeakerButton;

@@ -1,0 +1,34 @@
+import { connectFixtureBackend } from '../../test/fakes/fixtureBackend';
+import { launchPhone, signInAs } from '../../test/fixturePhone';
+import { selectRemainingMessageCount } from '../teacher/chatSlice';
+
+beforeEach(() => connectFixtureBackend());
+
+const launchWithAnotherLearnersPurchase = async () => {
+  const runtime = await launchPhone();
+  await runtime.services.billingStore.startPurchase('1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed');
+  await signInAs(runtime, 'rina@example.com');
+  return runtime;
+};
+
+test("another learner's purchase on the same phone is not claimed automatically", async () => {
+  const { billing } = await launchWithAnotherLearnersPurchase();
+
+  expect(await billing.getStatus()).toBe('none');
+});
+
+test("Restore moves the store's purchase to the current learner", async () => {
+  const { billing } = await launchWithAnotherLearnersPurchase();
+
+  expect(await billing.restore()).toBe('restored');
+});
+
+test("subscribing lifts the teacher's exhausted daily limit", async () => {
+  const { billing, store } = await launchPhone({
+    chat: { quota: { date: '2027-01-13', remainingCount: 0 } },
+  });
+
+  await billing.purchase();
+
+  expect(selectRemainingMessageCount(store.getState())).toBeUndefined();
+});
