@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import RootNavigator from './screens/RootNavigator';
 import { createI18n } from './src/i18n/createI18n';
+import { TRANSLATIONS } from './src/runtime/features';
 import RuntimeLoader from './src/runtime/RuntimeLoader';
 import ErrorBoundary from './src/ui/ErrorBoundary';
 import { FONT_ASSETS } from './src/ui/typography';
@@ -16,7 +17,7 @@ import { FONT_ASSETS } from './src/ui/typography';
 SplashScreen.preventAutoHideAsync();
 
 const App = ({ services }) => {
-  const [i18n] = useState(createI18n);
+  const [i18n] = useState(() => createI18n(TRANSLATIONS));
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
 
   return (

@@ -47,7 +47,7 @@ const services = {
     ? require('./browser/browserServices').createBrowserServices()
     : require('../src/services/deviceServices').createDeviceServices()),
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `http://${metroHost}:${API_PORT}`,
-  createAds: (runtime) => createFakeAds(runtime, outcomes),
+  createAds: (dependencies) => createFakeAds(dependencies, outcomes),
   billingStore: createFakeBillingStore(outcomes),
   crashReporter: { recordError: console.error, logScreen: () => {} },
 };

@@ -8,10 +8,11 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
-import { useVisibleAd } from '../src/ads/useVisibleAd';
-import { useRuntime } from '../src/runtime/RuntimeContext';
+import { closeAd, selectVisibleAd } from '../src/ads/adSlices';
+import { useLogScreen } from '../src/environment/useLogScreen';
+import { useReadAloud } from '../src/speech/useReadAloud';
 import Column from '../src/ui/Column';
 import { useTheme } from '../src/ui/theme';
 import { useToast } from '../src/ui/ToastProvider';
@@ -28,19 +29,21 @@ const renderScreens = (screens) =>
     <Stack.Screen key={name} name={name} getComponent={getComponent} />
   ));
 
-/** Reopens the session that was on screen when the app was killed. */
-const buildInitialState = ({ sessions: { openKind } }) =>
+/** Reopens the quiz that was on screen when the app was killed. */
+const buildInitialState = ({ quizzes: { openKind } }) =>
   openKind
     ? { routes: [{ name: 'Tabs' }, { name: 'Player', params: { kind: openKind } }] }
     : undefined;
 
 const RootNavigator = () => {
   const { t } = useTranslation();
-  const { store, services, readAloud } = useRuntime();
+  const store = useStore();
+  const readAloud = useReadAloud();
+  const logScreen = useLogScreen();
   const { colors, isDark, isMotionReduced } = useTheme();
   const showToast = useToast();
   const navigationRef = useNavigationContainerRef();
-  const ad = useVisibleAd();
+  const ad = useSelector(selectVisibleAd);
   const isOnboarded = useSelector((state) => state.device.isOnboarded);
   const hasSaveFailed = useSelector((state) => state.environment.hasSaveFailed);
   const [initialState] = useState(() => buildInitialState(store.getState()));
@@ -52,7 +55,7 @@ const RootNavigator = () => {
 
   const handleStateChange = () => {
     const routeName = navigationRef.getCurrentRoute()?.name;
-    services.crashReporter.logScreen(routeName);
+    logScreen(routeName);
     // The player starts its own audio as it opens.
     if (routeName !== 'Player') readAloud.stop();
   };
@@ -76,7 +79,13 @@ const RootNavigator = () => {
           <Stack.Group screenOptions={SHEET_OPTIONS}>{renderScreens(SHEET_SCREENS)}</Stack.Group>
         </Stack.Navigator>
       </Column>
-      {ad && <AdOverlay {...ad} onNavigate={(route) => navigationRef.navigate(...route)} />}
+      {ad && (
+        <AdOverlay
+          {...ad}
+          onClose={(outcome) => store.dispatch(closeAd(outcome))}
+          onNavigate={(route) => navigationRef.navigate(...route)}
+        />
+      )}
     </NavigationContainer>
   );
 };

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
+import { selectIsSessionExpired } from '../src/owner/ownerSlice';
 import { useReminder } from '../src/reminder/useReminder';
 import UnitMapScreen from './course/UnitMapScreen';
 import DictionaryScreen from './dictionary/DictionaryScreen';
@@ -18,7 +19,7 @@ const renderTabBar = (props) => <TabBar {...props} />;
 
 /** Returns to sign-in once per expiry, and only from a tab, so that no lesson is interrupted. */
 const useSessionExpiryPrompt = (navigation, isFocused) => {
-  const isSessionExpired = useSelector((state) => state.device.isSessionExpired);
+  const isSessionExpired = useSelector(selectIsSessionExpired);
   const hasPrompted = useRef(false);
 
   useEffect(() => {

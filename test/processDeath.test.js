@@ -15,7 +15,7 @@ const WRITE_METHODS = ['setItem', 'removeItem', 'multiSet', 'multiRemove'];
 
 /** Runs `act` and returns the storage rows as a kill before each of its writes, and after the last, would leave them. */
 const recordStorageStates = async (runtime, act) => {
-  const { storage } = runtime.services;
+  const { storage } = runtime;
   const states = [];
   await runtime.persistence.flushChanges();
   for (const method of WRITE_METHODS) {
@@ -30,8 +30,8 @@ const recordStorageStates = async (runtime, act) => {
   return [...states, [...storage.rows]];
 };
 
-const relaunch = ({ services }, rows) =>
-  createRuntime({ ...services, storage: createMemoryStorage(rows) });
+const relaunch = (runtime, rows) =>
+  createRuntime({ ...runtime, storage: createMemoryStorage(rows) });
 
 test('a closed runtime writes nothing more', async () => {
   connectFixtureBackend();
@@ -51,7 +51,7 @@ test('a kill at any write of a lesson leaves the lesson resumable or counted onc
 
   for (const rows of states) {
     const relaunched = await relaunch(runtime, rows);
-    const hasQuiz = Boolean(relaunched.store.getState().sessions.byKind.lesson);
+    const hasQuiz = Boolean(relaunched.store.getState().quizzes.byKind.lesson);
     expect(hasQuiz ? [25] : [25, 48]).toContain(getTotalXp(relaunched));
   }
   expect(getTotalXp(await relaunch(runtime, states.at(-1)))).toBe(48);

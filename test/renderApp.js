@@ -2,10 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import App from '../App';
-import { buildStoredRows } from '../dev/fakes/storedState';
+import { buildStoredRows, readStoredSlices } from '../dev/fakes/storedState';
 import { FIXTURE_CODE } from '../dev/fixtures/accountRoutes';
-import { openDocumentStore } from '../src/storage/documentStore';
-import { readStoredState } from '../src/storage/persistence';
 import { createServices } from './fakes/createServices';
 import { installFakeWebSocket } from './fakes/fakeWebSocket';
 import { API_URL, connectFixtureBackend } from './fakes/fixtureBackend';
@@ -79,7 +77,7 @@ export const renderApp = async ({ slices, content, league, voices, isMetered = t
     backend,
     services,
     sockets,
-    readStoredState: async () => readStoredState(await openDocumentStore(services.storage)),
+    readStoredState: () => readStoredSlices(services.storage),
     restartApp: async () => {
       screen.unmount();
       await startApp();

@@ -27,7 +27,7 @@ test('version 1 state opens with its records', async () => {
     hearts: { count: 4 },
     mistakes: { 'u01-l1-1': { wrongCount: 1 } },
     badges: { 'lessons-1': { badgeId: 'lessons-1' } },
-    sessions: { openKind: 'lesson', byKind: { lesson: { answers: [{ isCorrect: false }] } } },
+    quizzes: { openKind: 'lesson', byKind: { lesson: { answers: [{ isCorrect: false }] } } },
     chat: { messages: [{ text: 'since আর for?' }, { role: 'teacher' }] },
   });
 });

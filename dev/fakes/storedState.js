@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { createStore } from '../../src/runtime/createStore';
-import { GUEST_OWNER_ID } from '../../src/settings/deviceSlice';
-import { openDocumentStore } from '../../src/storage/documentStore';
-import { buildDocumentName } from '../../src/storage/persistence';
+import { GUEST_OWNER_ID } from '../../src/owner/ownerSlice';
+import { SLICES } from '../../src/runtime/features';
+import { openStorage } from '../../src/runtime/openStorage';
 import { DAY_MS, formatTimestamp } from '../../utils/dhakaTime';
 import { createMemoryStorage } from './memoryStorage';
 
@@ -19,16 +18,23 @@ export const buildAttempt = ({ daysAgo = 0, ...fields } = {}) => ({
   ...fields,
 });
 
-/** Returns the storage rows of a guest whose slices have the given fields. */
-export const buildStoredRows = async (slices) => {
-  const initialState = createStore().getState();
+const openRows = (storage) =>
+  openStorage({ storage, mediaCache: {}, tokenStore: { deleteToken: () => {} } });
+
+/** Returns the storage rows of a guest whose slices store only the given fields. */
+export const buildStoredRows = async (valuesBySliceName) => {
   const storage = createMemoryStorage();
-  const documents = await openDocumentStore(storage);
-  await documents.commitDocuments(
-    Object.entries(slices).map(([name, fields]) => [
-      buildDocumentName(GUEST_OWNER_ID, name),
-      { ...initialState[name], ...fields },
-    ]),
-  );
+  const { database, sliceStore } = await openRows(storage);
+  await database.runTransaction((transaction) => {
+    for (const [name, value] of Object.entries(valuesBySliceName)) {
+      const slice = SLICES.find((candidate) => candidate.name === name);
+      if (!slice) throw new Error(`no slice has name=${name}`);
+      sliceStore.writeSlice(transaction, { slice, ownerId: GUEST_OWNER_ID, value });
+    }
+  });
   return [...storage.rows];
 };
+
+/** Resolves to the slices that a launch would read from `storage`, which it leaves untouched. */
+export const readStoredSlices = async (storage) =>
+  (await openRows(createMemoryStorage(storage.rows))).storedState;

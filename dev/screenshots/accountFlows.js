@@ -98,7 +98,7 @@ export const accountFlows = {
   },
 
   recovery: async ({ launch, capture }) => {
-    await launch({}, [['moyna:state:head', 'unreadable']]);
+    await launch({}, [['moyna:head', 'unreadable']]);
     await capture('recovery');
   },
 

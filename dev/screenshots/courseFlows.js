@@ -1,4 +1,4 @@
-import { attachChunkId } from '../../src/player/quiz';
+import { attachChunkId } from '../../src/exercises/attachChunkId';
 import { buildExperiencedLearner, buildOpenQuiz, ONBOARDED, readChunk } from './sampleState';
 
 const COUNT_UP_MS = 700;

@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { createI18n } from '../../src/i18n/createI18n';
+import { TRANSLATIONS } from '../../src/runtime/features';
 import { buildStoredRows } from '../fakes/storedState';
 
 const APP_ORIGIN = 'http://localhost:8081';
@@ -41,7 +42,7 @@ export const openPreview = async ({ browser, api, apiPort, variant, outputDirect
   const { language, theme, viewport, textScale } = variant;
   const context = await browser.newContext({ viewport, deviceScaleFactor: 2, colorScheme: theme });
   const page = await context.newPage();
-  const t = createI18n().getFixedT(language);
+  const t = createI18n(TRANSLATIONS).getFixedT(language);
   const network = { state: 'online' };
   page.setDefaultTimeout(20_000);
   page.on('pageerror', (error) => console.error(`page error: ${error.stack}`));

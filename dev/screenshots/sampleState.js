@@ -29,7 +29,7 @@ export const buildExperiencedLearner = () => ({
 });
 
 export const buildOpenQuiz = (plan) => ({
-  sessions: {
+  quizzes: {
     openKind: plan.kind,
     byKind: { [plan.kind]: buildQuiz(randomUUID(), plan) },
     lessonsSinceAdCount: 1,

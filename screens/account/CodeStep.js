@@ -3,11 +3,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { requestSignInCode } from '../../api/account';
-import { signIn } from '../../src/account/accountThunks';
-import { CODE_LENGTH, normaliseCode, normaliseEmail } from '../../src/account/inputRules';
+import { sendSignInCode, signIn } from '../../src/account/accountThunks';
+import { CODE_LENGTH, normalizeCode, normalizeEmail } from '../../src/account/inputRules';
 import { useLocale } from '../../src/i18n/useLocale';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Header from '../../src/ui/Header';
@@ -20,21 +18,20 @@ import { FONTS } from '../../src/ui/typography';
 
 const CodeStep = ({ email: typedEmail, onBack, onSignedIn }) => {
   const { t, describeError } = useLocale();
-  const { publicClient } = useRuntime();
   const dispatch = useDispatch();
   const showToast = useToast();
   const [code, setCode] = useState('');
-  const email = normaliseEmail(typedEmail);
+  const email = normalizeEmail(typedEmail);
   const verification = useMutation({ mutationFn: () => dispatch(signIn({ email, code })) });
   const resending = useMutation({
-    mutationFn: () => requestSignInCode(publicClient, email),
+    mutationFn: () => dispatch(sendSignInCode(email)),
     onSuccess: () => showToast(t('account.codeResent')),
     onError: (error) => showToast(describeError(error)),
   });
 
   const handleChangeText = (text) => {
     if (verification.isError) verification.reset();
-    setCode(normaliseCode(text).slice(0, CODE_LENGTH));
+    setCode(normalizeCode(text).slice(0, CODE_LENGTH));
   };
 
   return (

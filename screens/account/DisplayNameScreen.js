@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { saveDisplayName } from '../../src/account/accountThunks';
-import { isValidNameLength, normaliseName } from '../../src/account/inputRules';
+import { isValidNameLength, normalizeName } from '../../src/account/inputRules';
 import { useLocale } from '../../src/i18n/useLocale';
-import { selectUser } from '../../src/settings/deviceSlice';
+import { selectUser } from '../../src/owner/ownerSlice';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Header from '../../src/ui/Header';
@@ -19,7 +19,7 @@ const DisplayNameScreen = () => {
   const dispatch = useDispatch();
   const leaveSignIn = useLeaveSignIn();
   const [typedName, setTypedName] = useState(useSelector(selectUser)?.displayName ?? '');
-  const name = normaliseName(typedName);
+  const name = normalizeName(typedName);
   const { mutate, error, isPending } = useMutation({
     mutationFn: () => dispatch(saveDisplayName(name)),
   });

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { requestSignInCode } from '../../api/account';
 import ApiError from '../../api/ApiError';
-import { isValidEmail, normaliseEmail } from '../../src/account/inputRules';
+import { sendSignInCode } from '../../src/account/accountThunks';
+import { isValidEmail, normalizeEmail } from '../../src/account/inputRules';
 import { useLocale } from '../../src/i18n/useLocale';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { selectIsSessionExpired } from '../../src/owner/ownerSlice';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Header from '../../src/ui/Header';
@@ -17,16 +17,16 @@ import LegalLinks from '../settings/LegalLinks';
 
 const EmailStep = ({ email, onChangeEmail, onCodeSent }) => {
   const { t, describeError } = useLocale();
-  const { publicClient } = useRuntime();
-  const isSessionExpired = useSelector((state) => state.device.isSessionExpired);
+  const dispatch = useDispatch();
+  const isSessionExpired = useSelector(selectIsSessionExpired);
   const { mutate, reset, error, isPending } = useMutation({
     mutationFn: async (address) => {
       if (!isValidEmail(address)) throw new ApiError('invalid_email', 'email is not an address');
-      await requestSignInCode(publicClient, address);
+      await dispatch(sendSignInCode(address));
     },
     onSuccess: onCodeSent,
   });
-  const handleSubmit = () => mutate(normaliseEmail(email));
+  const handleSubmit = () => mutate(normalizeEmail(email));
 
   const handleChangeText = (text) => {
     reset();

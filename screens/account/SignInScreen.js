@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { selectUser } from '../../src/settings/deviceSlice';
+import { selectUser } from '../../src/owner/ownerSlice';
 import CodeStep from './CodeStep';
 import EmailStep from './EmailStep';
 import { useLeaveSignIn } from './useLeaveSignIn';

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
-import { buildUnitChunkId } from '../../src/content/chunkIds';
 import { useChunk } from '../../src/content/contentQueries';
+import { buildUnitChunkId } from '../../src/course/courseChunks';
 import { buildLessonPlan, buildUnitTestPlan } from '../../src/course/coursePlans';
 import { buildUnitTestId, findNextLesson } from '../../src/course/courseRules';
 import { useLocale } from '../../src/i18n/useLocale';

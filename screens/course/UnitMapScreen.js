@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { OUTLINE_CHUNK_ID } from '../../src/content/chunkIds';
 import { useChunk } from '../../src/content/contentQueries';
+import { OUTLINE_CHUNK_ID } from '../../src/course/courseChunks';
 import { getUnitStatus, UNITS_PER_SECTION } from '../../src/course/courseRules';
-import { selectCurrentUnitId, selectResults } from '../../src/progress/progressSelectors';
+import { selectCurrentUnitId } from '../../src/course/courseSelectors';
+import { selectResults } from '../../src/progress/progressSelectors';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import ItemList from '../../src/ui/ItemList';

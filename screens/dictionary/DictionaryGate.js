@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { isWordChunkId } from '../../src/content/chunkIds';
-import { useContentDownload, useDictionary } from '../../src/content/contentQueries';
+import { useContentDownload } from '../../src/content/contentQueries';
+import { isWordChunkId } from '../../src/dictionary/dictionaryChunks';
+import { useDictionary } from '../../src/dictionary/useDictionary';
 import DownloadView from '../../src/ui/DownloadView';
 import ErrorView from '../../src/ui/ErrorView';
 import Skeleton from '../../src/ui/Skeleton';

@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import BookmarkButton from '../../src/bookmarks/BookmarkButton';
-import { useChunks, useDictionary } from '../../src/content/contentQueries';
+import { useChunks } from '../../src/content/contentQueries';
+import { selectDailyWordById } from '../../src/dailyWord/dailyWordsSlice';
+import { useDictionary } from '../../src/dictionary/useDictionary';
 import ReportButton from '../../src/reports/ReportButton';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { useSharing } from '../../src/sharing/useSharing';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import IconButton from '../../src/ui/IconButton';
@@ -21,14 +23,11 @@ const formatForSharing = ({ headword, pos, meaningBn, examples: [example] }) =>
 const WordEntryScreen = ({ route }) => {
   const { t } = useTranslation();
   const { wordId } = route.params;
-  const { sharing } = useRuntime().services;
+  const sharing = useSharing();
   const { data: index } = useDictionary();
   const entry = index?.findById(wordId);
   const chunkQuery = useChunks(entry ? [entry.chunkId] : []);
-  // A Word of the Day is stored whole, so it opens before the dictionary is downloaded.
-  const dailyWord = useSelector(
-    (state) => state.dailyWords.find(({ word }) => word.id === wordId)?.word,
-  );
+  const dailyWord = useSelector((state) => selectDailyWordById(state, wordId));
   const word = chunkQuery.data?.find(({ id }) => id === wordId) ?? dailyWord;
 
   if (!word) {

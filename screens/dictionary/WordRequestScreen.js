@@ -4,18 +4,16 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { QUOTA_EXHAUSTED_STATUS } from '../../api/ApiError';
-import { postWordRequest } from '../../api/words';
-import { useDictionary } from '../../src/content/contentQueries';
-import { addWordRequest } from '../../src/dictionary/dictionarySlice';
+import { useDictionary } from '../../src/dictionary/useDictionary';
 import { selectIsOnline } from '../../src/environment/environmentSlice';
 import { useLocale } from '../../src/i18n/useLocale';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
 import Button from '../../src/ui/Button';
 import Header from '../../src/ui/Header';
 import MessageView from '../../src/ui/MessageView';
 import Notice from '../../src/ui/Notice';
 import Screen from '../../src/ui/Screen';
 import TextField from '../../src/ui/TextField';
+import { submitWordRequest } from '../../src/wordRequests/wordRequestThunks';
 import { countCodePoints } from '../../utils/text';
 
 const MAX_WORD_LENGTH = 40;
@@ -23,7 +21,6 @@ const MAX_NOTE_LENGTH = 200;
 
 const WordRequestScreen = ({ navigation, route }) => {
   const { t, describeError } = useLocale();
-  const { createOwnerClient } = useRuntime();
   const dispatch = useDispatch();
   const { data: index } = useDictionary();
   const isOnline = useSelector(selectIsOnline);
@@ -45,12 +42,9 @@ const WordRequestScreen = ({ navigation, route }) => {
       const [entry] = index?.findByHeadword(word) ?? [];
       return entry
         ? { wordId: entry.id }
-        : postWordRequest(createOwnerClient(), { word, note: note.trim() });
+        : dispatch(submitWordRequest({ word, note: note.trim() }));
     },
-    onSuccess: (response) =>
-      response.wordId
-        ? navigation.replace('WordEntry', { wordId: response.wordId })
-        : dispatch(addWordRequest(response)),
+    onSuccess: ({ wordId }) => wordId && navigation.replace('WordEntry', { wordId }),
   });
 
   const header = <Header title={t('wordRequest.title')} />;

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { buildUnitChunkId, OUTLINE_CHUNK_ID } from '../../src/content/chunkIds';
 import { useChunk } from '../../src/content/contentQueries';
-import { buildLessonPlan, buildUnitTestPlan } from '../../src/course/coursePlans';
+import { OUTLINE_CHUNK_ID } from '../../src/course/courseChunks';
 import { findNextLesson } from '../../src/course/courseRules';
+import { selectCurrentUnitId } from '../../src/course/courseSelectors';
+import { loadCoursePlan } from '../../src/course/loadCoursePlan';
 import { useLocale } from '../../src/i18n/useLocale';
 import { selectQuiz } from '../../src/player/quizzesSlice';
 import { useStartQuiz } from '../../src/player/useStartQuiz';
-import { selectCurrentUnitId, selectResults } from '../../src/progress/progressSelectors';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { selectResults } from '../../src/progress/progressSelectors';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Card from '../../src/ui/Card';
@@ -24,7 +24,7 @@ import { useToast } from '../../src/ui/ToastProvider';
 const ContinueCard = () => {
   const { t, getLocalisedField, describeError } = useLocale();
   const { colors } = useTheme();
-  const { content } = useRuntime();
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
   const startQuiz = useStartQuiz();
@@ -41,15 +41,7 @@ const ContinueCard = () => {
     (unit.lessons.find(({ id }) => id === unfinishedLessonId) ?? findNextLesson(results, unit));
 
   const { mutate, isPending } = useMutation({
-    mutationFn: async () => {
-      const [fullUnit] = await content.readChunk(buildUnitChunkId(unitId));
-      return lesson
-        ? buildLessonPlan(
-            fullUnit,
-            fullUnit.lessons.find(({ id }) => id === lesson.id),
-          )
-        : buildUnitTestPlan(fullUnit);
-    },
+    mutationFn: () => dispatch(loadCoursePlan({ unitId, lessonId: lesson?.id })),
     onSuccess: startQuiz,
     onError: (error) => showToast(describeError(error)),
   });

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { selectIsOnline } from '../../src/environment/environmentSlice';
 import { useLeagueWeek } from '../../src/league/useLeagueWeek';
-import { selectUser } from '../../src/settings/deviceSlice';
+import { selectIsSessionExpired, selectUser } from '../../src/owner/ownerSlice';
 import Button from '../../src/ui/Button';
 import Column from '../../src/ui/Column';
 import ErrorView from '../../src/ui/ErrorView';
@@ -96,7 +96,7 @@ const LeagueStandings = ({ navigation, user }) => {
 const LeagueScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const user = useSelector(selectUser);
-  const isSessionExpired = useSelector((state) => state.device.isSessionExpired);
+  const isSessionExpired = useSelector(selectIsSessionExpired);
   if (user && !isSessionExpired) return <LeagueStandings navigation={navigation} user={user} />;
   return (
     <Screen

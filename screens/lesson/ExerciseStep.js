@@ -22,16 +22,16 @@ import TypingInput from './TypingInput';
 const INPUTS = { choice: ChoiceInput, tiles: TileInput, typing: TypingInput, pairs: PairInput };
 
 /** One exercise, from its prompt to its feedback. `onSubmit` runs on every Check, also without hearts. */
-const ExerciseStep = ({ session, isListeningOff, onListeningOff, onSubmit, onContinue }) => {
+const ExerciseStep = ({ quiz, isListeningOff, onListeningOff, onSubmit, onContinue }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const playEffect = useSoundEffect();
   const getElapsedMs = useForegroundStopwatch();
-  const { kind, exerciseIndex } = session;
-  const exercise = session.exercises[exerciseIndex];
-  const dialogue = exercise.dialogue ?? session.dialogue;
+  const { kind, exerciseIndex } = quiz;
+  const exercise = quiz.exercises[exerciseIndex];
+  const dialogue = exercise.dialogue ?? quiz.dialogue;
   const { isFeedbackDeferred } = QUIZ_RULES[kind];
-  const answer = isFeedbackDeferred ? undefined : session.answers[exerciseIndex];
+  const answer = isFeedbackDeferred ? undefined : quiz.answers[exerciseIndex];
   const [response, setResponse] = useState(answer?.response ?? '');
   const Input = INPUTS[getInputMode(exercise)];
 

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { showRewardedAd } from '../../src/ads/adThunks';
 import { selectNowMs, selectToday } from '../../src/environment/environmentSlice';
 import { countRemainingRewards, MAX_HEART_COUNT } from '../../src/hearts/heartRules';
-import { grantRewardedHeart, selectHearts } from '../../src/hearts/heartsSlice';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { selectHearts } from '../../src/hearts/heartsSlice';
 import AppText from '../../src/ui/AppText';
 import Column from '../../src/ui/Column';
 import ListRow from '../../src/ui/ListRow';
@@ -20,7 +20,6 @@ const FREE_PRACTICE_FEATURES = ['mistakes', 'listening', 'grammar'];
 
 const HeartsSheet = ({ onClose }) => {
   const { t } = useTranslation();
-  const { ads } = useRuntime();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -34,8 +33,7 @@ const HeartsSheet = ({ onClose }) => {
   const refillText = t('hearts.nextHeart', { count: minuteCount });
 
   const handleWatchAd = async () => {
-    const outcome = await ads.showRewarded();
-    if (outcome === 'completed') dispatch(grantRewardedHeart(Date.now()));
+    const outcome = await dispatch(showRewardedAd());
     if (outcome === 'failed') showToast(t('hearts.adFailed'));
   };
 

@@ -10,7 +10,7 @@ import EntranceView from '../../src/ui/EntranceView';
 import Screen from '../../src/ui/Screen';
 import DialogueLines from './DialogueLines';
 
-const IntroductionStep = ({ session: { newWords, dialogue }, onContinue }) => {
+const IntroductionStep = ({ quiz: { newWords, dialogue }, onContinue }) => {
   const { t } = useTranslation();
   return (
     <Screen

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { useReadAloud } from '../../src/speech/useReadAloud';
 import AppText from '../../src/ui/AppText';
 import Column from '../../src/ui/Column';
 import Icon from '../../src/ui/Icon';
@@ -14,7 +14,7 @@ const SLOW_RATE = 0.75;
 
 const ListeningControls = ({ text, audioUrl, onListeningOff }) => {
   const { t } = useTranslation();
-  const { readAloud } = useRuntime();
+  const readAloud = useReadAloud();
 
   const playAudio = async (rate) => {
     if (!(await readAloud.play({ text, audioUrl, rate }))) onListeningOff();

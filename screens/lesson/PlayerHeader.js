@@ -12,11 +12,11 @@ import Row from '../../src/ui/Row';
 import { SCREEN_MARGIN } from '../../src/ui/theme';
 import ExamTimer from './ExamTimer';
 
-const PlayerHeader = ({ session, onClose, onTimeUp }) => {
+const PlayerHeader = ({ quiz, onClose, onTimeUp }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const hearts = useHeartLabels();
-  const { kind, answers, exercises, timeLimitMs } = session;
+  const { kind, answers, exercises, timeLimitMs } = quiz;
   return (
     <Row style={[styles.header, { paddingTop: insets.top }]}>
       <IconButton
@@ -42,7 +42,7 @@ const PlayerHeader = ({ session, onClose, onTimeUp }) => {
       {Boolean(timeLimitMs) && (
         <ExamTimer
           key={answers.length}
-          availableMs={timeLimitMs - calculateElapsedMs(session)}
+          availableMs={timeLimitMs - calculateElapsedMs(quiz)}
           onTimeUp={onTimeUp}
         />
       )}

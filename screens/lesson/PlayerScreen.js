@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { finishQuiz, selectIsOutOfHearts } from '../../src/player/quizThunks';
 import {
@@ -11,7 +11,7 @@ import {
   selectQuiz,
   suspendQuiz,
 } from '../../src/player/quizzesSlice';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { useReadAloud } from '../../src/speech/useReadAloud';
 import ConfirmationModal from '../../src/ui/ConfirmationModal';
 import Screen from '../../src/ui/Screen';
 import ExerciseStep from './ExerciseStep';
@@ -19,28 +19,29 @@ import HeartsSheet from './HeartsSheet';
 import IntroductionStep from './IntroductionStep';
 import PlayerHeader from './PlayerHeader';
 
-/** Plays every kind of session: lessons, unit tests, drills, practice and mock exams. */
+/** Plays every kind of quiz: lessons, unit tests, drills, practice and mock exams. */
 const PlayerScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { kind } = route.params;
-  const { store, readAloud } = useRuntime();
+  const store = useStore();
+  const readAloud = useReadAloud();
   const dispatch = useDispatch();
-  const session = useSelector((state) => selectQuiz(state, kind));
+  const quiz = useSelector((state) => selectQuiz(state, kind));
   const isBlocked =
     useSelector((state) => selectIsOutOfHearts(state, kind)) &&
-    session?.answers.length < session?.exercises.length;
+    quiz?.answers.length < quiz?.exercises.length;
   const [isSheetDismissed, setIsSheetDismissed] = useState(false);
   const [isListeningOff, setIsListeningOff] = useState(false);
   const [exitAction, setExitAction] = useState(null);
 
-  useEffect(() => readAloud.stop, [readAloud, session?.exerciseIndex]);
+  useEffect(() => readAloud.stop, [readAloud, quiz?.exerciseIndex]);
 
   const leaveQuiz = (storeAction, navigationAction) => {
     dispatch(storeAction);
     navigation.dispatch(navigationAction);
   };
 
-  usePreventRemove(Boolean(session), ({ data: { action } }) => {
+  usePreventRemove(Boolean(quiz), ({ data: { action } }) => {
     const answerCount = selectQuiz(store.getState(), kind)?.answers.length;
     if (isBlocked) leaveQuiz(suspendQuiz(), action);
     else if (answerCount) setExitAction(action);
@@ -53,23 +54,23 @@ const PlayerScreen = ({ navigation, route }) => {
   };
 
   const handleContinue = () => {
-    const { answers, exercises } = selectQuiz(store.getState(), kind) ?? session;
+    const { answers, exercises } = selectQuiz(store.getState(), kind) ?? quiz;
     setIsSheetDismissed(false);
     if (answers.length === exercises.length) handleFinish();
     else dispatch(advanceQuiz(kind));
   };
 
-  if (!session) return <Screen />;
+  if (!quiz) return <Screen />;
 
   return (
     <>
-      <PlayerHeader session={session} onClose={navigation.goBack} onTimeUp={handleFinish} />
-      {session.isIntroductionVisible ? (
-        <IntroductionStep session={session} onContinue={() => dispatch(finishIntroduction(kind))} />
+      <PlayerHeader quiz={quiz} onClose={navigation.goBack} onTimeUp={handleFinish} />
+      {quiz.isIntroductionVisible ? (
+        <IntroductionStep quiz={quiz} onContinue={() => dispatch(finishIntroduction(kind))} />
       ) : (
         <ExerciseStep
-          key={session.exerciseIndex}
-          session={session}
+          key={quiz.exerciseIndex}
+          quiz={quiz}
           isListeningOff={isListeningOff}
           onListeningOff={() => setIsListeningOff(true)}
           onSubmit={() => setIsSheetDismissed(false)}

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { heightPercentageToDP } from 'react-native-responsive-screen';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { showInterstitialIfDue } from '../../src/ads/adThunks';
 import { useLocale } from '../../src/i18n/useLocale';
-import { showInterstitialIfDue } from '../../src/player/quizThunks';
 import { calculatePercent, isTestPassed, PASS_PERCENT } from '../../src/progress/xp';
 import { useSoundEffect } from '../../src/settings/useSoundEffect';
 import AppText from '../../src/ui/AppText';

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { buildUnitChunkId, OUTLINE_CHUNK_ID } from '../../src/content/chunkIds';
 import { useChunks, useContentDownload } from '../../src/content/contentQueries';
-import { selectCurrentUnitId } from '../../src/progress/progressSelectors';
+import { buildUnitChunkId, OUTLINE_CHUNK_ID } from '../../src/course/courseChunks';
+import { selectCurrentUnitId } from '../../src/course/courseSelectors';
 import { updateDevice } from '../../src/settings/deviceSlice';
 import ErrorView from '../../src/ui/ErrorView';
 import MessageView from '../../src/ui/MessageView';

@@ -1,20 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { buildGrammarChunkId, GRAMMAR_INDEX_CHUNK_ID } from '../../src/content/chunkIds';
-import { selectIsOnline } from '../../src/environment/environmentSlice';
+import { loadExamPlan } from '../../src/exams/loadExamPlan';
 import {
-  buildExamPlan,
   buildExamSourceId,
   countExamQuestions,
   EXAMS,
   getExamName,
-  pickExamTopicIds,
 } from '../../src/exams/mockExam';
 import { useLocale } from '../../src/i18n/useLocale';
 import { calculateScore } from '../../src/player/quiz';
 import { useStartQuiz } from '../../src/player/useStartQuiz';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
 import Header from '../../src/ui/Header';
 import ListRow from '../../src/ui/ListRow';
 import Notice from '../../src/ui/Notice';
@@ -31,22 +27,9 @@ const EXAM_TILES = {
   job: { icon: 'briefcase', color: 'twisters' },
 };
 
-const loadExamPlan = async ({ content, store }, examName) => {
-  const summaries = await content.readChunk(GRAMMAR_INDEX_CHUNK_ID);
-  const cachedSummaries = summaries.filter(({ id }) => content.isCached(buildGrammarChunkId(id)));
-  const cachedTopicIds = pickExamTopicIds(examName, cachedSummaries);
-  // Offline, the test is drawn from the topics that are on the phone.
-  const isDrawnFromCache = !selectIsOnline(store.getState()) && cachedTopicIds.length > 0;
-  const topicIds = isDrawnFromCache ? cachedTopicIds : pickExamTopicIds(examName, summaries);
-  const topics = await Promise.all(
-    topicIds.map((id) => content.readChunk(buildGrammarChunkId(id))),
-  );
-  return buildExamPlan(examName, topics.flat());
-};
-
 const ExamsScreen = ({ navigation }) => {
   const { t, formatDate, describeError } = useLocale();
-  const runtime = useRuntime();
+  const dispatch = useDispatch();
   const startQuiz = useStartQuiz();
   const showToast = useToast();
   const examResults = useSelector((state) => state.practice.examResults);
@@ -56,7 +39,7 @@ const ExamsScreen = ({ navigation }) => {
     isPending,
     variables: loadingExamName,
   } = useMutation({
-    mutationFn: (examName) => loadExamPlan(runtime, examName),
+    mutationFn: (examName) => dispatch(loadExamPlan(examName)),
     onSuccess: (plan) =>
       plan.exercises.length > 0 ? startQuiz(plan) : showToast(t('content.emptyTitle')),
   });

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { GRAMMAR_INDEX_CHUNK_ID } from '../../src/content/chunkIds';
 import { useChunk } from '../../src/content/contentQueries';
 import { useLocale } from '../../src/i18n/useLocale';
+import { GRAMMAR_INDEX_CHUNK_ID } from '../../src/practice/practiceChunks';
 import { buildGrammarSourceId } from '../../src/practice/practicePlans';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { buildGrammarChunkId } from '../../src/content/chunkIds';
 import { useChunk } from '../../src/content/contentQueries';
 import { useStartQuiz } from '../../src/player/useStartQuiz';
+import { buildGrammarChunkId } from '../../src/practice/practiceChunks';
 import { buildGrammarPlan } from '../../src/practice/practicePlans';
 import ExplanationCard from '../../src/speech/ExplanationCard';
 import Button from '../../src/ui/Button';

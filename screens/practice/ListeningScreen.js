@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LISTENING_CHUNK_ID } from '../../src/content/chunkIds';
 import { useChunk } from '../../src/content/contentQueries';
 import { useStartQuiz } from '../../src/player/useStartQuiz';
+import { LISTENING_CHUNK_ID } from '../../src/practice/practiceChunks';
 import { buildListeningPlan, buildListeningSourceId } from '../../src/practice/practicePlans';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';

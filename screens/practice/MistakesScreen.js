@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useLocale } from '../../src/i18n/useLocale';
 import { loadMistakeExercises } from '../../src/mistakes/mistakeExercises';
 import { getDueDate, MAX_DRILL_SIZE } from '../../src/mistakes/mistakeRules';
 import { selectDueMistakes, selectOpenMistakes } from '../../src/mistakes/mistakesSlice';
 import { useStartQuiz } from '../../src/player/useStartQuiz';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
 import BenefitList from '../../src/ui/BenefitList';
 import Button from '../../src/ui/Button';
 import Header from '../../src/ui/Header';
@@ -16,7 +15,7 @@ import Screen from '../../src/ui/Screen';
 
 const MistakesScreen = ({ navigation }) => {
   const { t, formatDate, describeError } = useLocale();
-  const runtime = useRuntime();
+  const dispatch = useDispatch();
   const startQuiz = useStartQuiz();
   const dueMistakes = useSelector(selectDueMistakes);
   const openMistakes = useSelector(selectOpenMistakes);
@@ -25,7 +24,7 @@ const MistakesScreen = ({ navigation }) => {
 
   const { mutate, error, isPending } = useMutation({
     mutationFn: () =>
-      loadMistakeExercises(runtime, (isDue ? dueMistakes : openMistakes).slice(0, MAX_DRILL_SIZE)),
+      dispatch(loadMistakeExercises((isDue ? dueMistakes : openMistakes).slice(0, MAX_DRILL_SIZE))),
     onSuccess: (exercises) =>
       exercises.length > 0 && startQuiz({ kind, sourceId: kind, exercises }),
   });

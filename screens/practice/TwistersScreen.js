@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TWISTERS_CHUNK_ID } from '../../src/content/chunkIds';
 import { useChunk } from '../../src/content/contentQueries';
+import { TWISTERS_CHUNK_ID } from '../../src/practice/practiceChunks';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import ItemList from '../../src/ui/ItemList';

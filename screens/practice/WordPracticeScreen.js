@@ -27,7 +27,7 @@ const WordPracticeScreen = () => {
   const bookmarkedIds = useSelector((state) => selectBookmarkedIds(state, 'word'));
   const missedWordIds = useSelector((state) => state.practice.missedWordIds);
 
-  const startQuiz = (index, source) => {
+  const startWordQuiz = (index, source) => {
     const plan = buildWordQuizPlan({ index, source, bookmarkedIds, missedWordIds });
     if (plan.exercises.length > 0) startQuiz(plan);
     else showToast(t(source === 'bookmarks' ? 'bookmarks.empty.word' : 'content.emptyTitle'));
@@ -41,7 +41,7 @@ const WordPracticeScreen = () => {
         color="mistakes"
         title={t('wordPractice.bookmarked')}
         subtitle={t('wordPractice.wordCount', { count: bookmarkedIds.length })}
-        onPress={() => startQuiz(index, 'bookmarks')}
+        onPress={() => startWordQuiz(index, 'bookmarks')}
       />
       <SectionTitle title={t('wordPractice.byLevel')} />
       {Object.entries(LEVEL_COLORS).map(([level, color]) => (
@@ -52,7 +52,7 @@ const WordPracticeScreen = () => {
           color={color}
           title={level}
           subtitle={t(`wordPractice.levels.${level}`)}
-          onPress={() => startQuiz(index, level)}
+          onPress={() => startWordQuiz(index, level)}
         />
       ))}
     </>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useVisibleAd } from '../../src/ads/useVisibleAd';
+import { selectVisibleAd } from '../../src/ads/adSlices';
 import { markBadgesCelebrated, selectEarnedBadges } from '../../src/badges/badgesSlice';
 import { useBadges } from '../../src/badges/useBadges';
 import AppText from '../../src/ui/AppText';
@@ -51,7 +51,7 @@ const NewBadgeModal = () => {
   const hasNewBadge = useSelector((state) =>
     Object.values(selectEarnedBadges(state)).some(({ isNew }) => isNew),
   );
-  const isAdVisible = Boolean(useVisibleAd());
+  const isAdVisible = Boolean(useSelector(selectVisibleAd));
   const [hasDelayPassed, setHasDelayPassed] = useState(false);
 
   useEffect(() => {

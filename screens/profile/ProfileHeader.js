@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectUser } from '../../src/settings/deviceSlice';
+import { selectUser } from '../../src/owner/ownerSlice';
 import { selectIsSubscriber } from '../../src/subscription/subscriptionSlice';
 import AppText from '../../src/ui/AppText';
 import Avatar from '../../src/ui/Avatar';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectUser } from '../../src/settings/deviceSlice';
+import { selectIsSessionExpired, selectUser } from '../../src/owner/ownerSlice';
 import { selectSubscriptionStatus } from '../../src/subscription/subscriptionSlice';
 import ListRow from '../../src/ui/ListRow';
 import Screen from '../../src/ui/Screen';
@@ -16,7 +16,7 @@ import WordRequestList from './WordRequestList';
 const ProfileScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const user = useSelector(selectUser);
-  const isSessionExpired = useSelector((state) => state.device.isSessionExpired);
+  const isSessionExpired = useSelector(selectIsSessionExpired);
   const status = useSelector(selectSubscriptionStatus);
 
   return (

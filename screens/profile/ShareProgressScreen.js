@@ -3,10 +3,10 @@ import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { selectBadgeMetrics } from '../../src/badges/badgeSelectors';
 import { useLocale } from '../../src/i18n/useLocale';
-import { selectBadgeMetrics } from '../../src/progress/progressSelectors';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
-import { selectUser } from '../../src/settings/deviceSlice';
+import { selectUser } from '../../src/owner/ownerSlice';
+import { useSharing } from '../../src/sharing/useSharing';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Card from '../../src/ui/Card';
@@ -21,7 +21,7 @@ import TotalsRow from './TotalsRow';
 
 const ShareProgressScreen = () => {
   const { t, formatNumber, describeError } = useLocale();
-  const { sharing } = useRuntime().services;
+  const sharing = useSharing();
   const showToast = useToast();
   const cardRef = useRef(null);
   const name = useSelector(selectUser)?.displayName;

@@ -1,18 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { fetchWordRequests } from '../../api/words';
-import { setWordRequests } from '../../src/dictionary/dictionarySlice';
-import { hasServerIdentity } from '../../src/owner/ownerClient';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
-import { selectOwnerId } from '../../src/settings/deviceSlice';
+import { selectOwnerId } from '../../src/owner/ownerSlice';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Row from '../../src/ui/Row';
 import SectionTitle from '../../src/ui/SectionTitle';
 import Tag from '../../src/ui/Tag';
+import { selectWordRequests } from '../../src/wordRequests/wordRequestsSlice';
+import { refreshWordRequests } from '../../src/wordRequests/wordRequestThunks';
 import { MINUTE_MS } from '../../utils/dhakaTime';
 
 const MAX_SHOWN_COUNT = 20;
@@ -22,20 +20,14 @@ const STATUS_COLORS = {
   rejected: { fill: 'errorContainer', color: 'error' },
 };
 
-const refreshWordRequests = async (runtime) => {
-  if (await hasServerIdentity(runtime))
-    runtime.store.dispatch(setWordRequests(await fetchWordRequests(runtime.createOwnerClient())));
-  return null;
-};
-
 /** Shows the stored requests, so that they are there offline too. */
 const WordRequestList = () => {
   const { t } = useTranslation();
-  const runtime = useRuntime();
-  const requests = useSelector((state) => state.dictionary.wordRequests);
+  const dispatch = useDispatch();
+  const requests = useSelector(selectWordRequests);
   useQuery({
     queryKey: ['wordRequests', useSelector(selectOwnerId)],
-    queryFn: () => refreshWordRequests(runtime),
+    queryFn: () => dispatch(refreshWordRequests()).then(() => null),
     enabled: useIsFocused(),
     staleTime: MINUTE_MS,
   });

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { deleteAccount, signOut } from '../../src/account/accountThunks';
 import { useLocale } from '../../src/i18n/useLocale';
-import { selectUser } from '../../src/settings/deviceSlice';
+import { selectUser } from '../../src/owner/ownerSlice';
 import ConfirmationModal from '../../src/ui/ConfirmationModal';
 import ListRow from '../../src/ui/ListRow';
 import SectionTitle from '../../src/ui/SectionTitle';

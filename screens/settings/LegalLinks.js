@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { useOpenLegalPage } from '../../src/settings/useOpenLegalPage';
 import Row from '../../src/ui/Row';
 import TextButton from '../../src/ui/TextButton';
 
 const LegalLinks = () => {
   const { t } = useTranslation();
-  const { apiUrl } = useRuntime().services;
+  const openLegalPage = useOpenLegalPage();
   return (
     <Row gap={0} isWrapping style={styles.row}>
       {['terms', 'privacy'].map((page) => (
@@ -17,7 +17,7 @@ const LegalLinks = () => {
           style={styles.link}
           color="textSecondary"
           label={t(`settings.${page}`)}
-          onPress={() => Linking.openURL(`${apiUrl}/${page}`)}
+          onPress={() => openLegalPage(page)}
         />
       ))}
     </Row>

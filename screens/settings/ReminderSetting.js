@@ -1,46 +1,24 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Linking } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 
 import { localiseDigits } from '../../src/i18n/format';
 import { useLocale } from '../../src/i18n/useLocale';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
-import { updateSettings } from '../../src/settings/settingsSlice';
+import { useReminderSetting } from '../../src/reminder/useReminderSetting';
 import AppText from '../../src/ui/AppText';
 import Chip from '../../src/ui/Chip';
 import Row from '../../src/ui/Row';
 import TextButton from '../../src/ui/TextButton';
 import SwitchRow from './SwitchRow';
 
-const DEFAULT_REMINDER_TIME = '19:00';
-const PERMISSION_QUERY_KEY = ['notificationPermission'];
-
 const ReminderSetting = () => {
   const { t, language } = useLocale();
-  const { services, queryClient } = useRuntime();
-  const { notifier, TimePicker } = services;
-  const dispatch = useDispatch();
-  const reminderTime = useSelector((state) => state.settings.reminderTime);
+  const { isOn, setIsOn, permission, reminderTime, setReminderTime, TimePicker } =
+    useReminderSetting();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  // The query runs again on foreground, which is when the learner returns from the phone's settings.
-  const { data: permission } = useQuery({
-    queryKey: PERMISSION_QUERY_KEY,
-    queryFn: () => notifier.permission(),
-    networkMode: 'always',
-  });
-  const setReminderTime = (time) => dispatch(updateSettings({ reminderTime: time }));
 
-  const handleToggle = async (isOn) => {
-    const status = isOn ? await notifier.permission(t('reminder.title')) : permission;
-    queryClient.setQueryData(PERMISSION_QUERY_KEY, status);
-    setReminderTime(isOn && status === 'granted' ? (reminderTime ?? DEFAULT_REMINDER_TIME) : null);
-  };
-
-  const isOn = Boolean(reminderTime) && permission === 'granted';
   return (
     <>
-      <SwitchRow label={t('settings.reminder')} isOn={isOn} onChange={handleToggle} />
+      <SwitchRow label={t('settings.reminder')} isOn={isOn} onChange={setIsOn} />
       {permission === 'denied' && (
         <TextButton
           icon="notifications-off"

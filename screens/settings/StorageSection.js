@@ -1,8 +1,5 @@
-import { useIsMutating, useQuery } from '@tanstack/react-query';
-
 import { useLocale } from '../../src/i18n/useLocale';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
-import { measureStorageByteCount } from '../../src/storage/measureStorage';
+import { useStorageUsage } from '../../src/settings/useStorageUsage';
 import ListRow from '../../src/ui/ListRow';
 import SectionTitle from '../../src/ui/SectionTitle';
 import Tag from '../../src/ui/Tag';
@@ -10,22 +7,7 @@ import OfflineDownloadRow from './OfflineDownloadRow';
 
 const StorageSection = () => {
   const { t, formatByteCount } = useLocale();
-  const { storage, mediaCache } = useRuntime().services;
-  const isDownloading = useIsMutating() > 0;
-  const { data: usage, refetch } = useQuery({
-    queryKey: ['storageUsage'],
-    queryFn: async () => ({
-      textByteCount: await measureStorageByteCount(storage),
-      mediaByteCount: mediaCache.getByteCount(),
-    }),
-    networkMode: 'always',
-    enabled: !isDownloading,
-  });
-
-  const handleClear = () => {
-    mediaCache.clearFiles();
-    refetch();
-  };
+  const { usage, clearMedia } = useStorageUsage();
 
   return (
     <>
@@ -40,7 +22,7 @@ const StorageSection = () => {
           title={t('settings.clearMedia')}
           subtitle={formatByteCount(usage.mediaByteCount)}
           trailing={null}
-          onPress={handleClear}
+          onPress={clearMedia}
         />
       )}
     </>

@@ -1,13 +1,12 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
 import { Linking, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { localiseDigits } from '../../src/i18n/format';
 import { useLocale } from '../../src/i18n/useLocale';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
 import { selectSubscriptionStatus } from '../../src/subscription/subscriptionSlice';
 import { GRACE_PERIOD_MS, hasBenefits } from '../../src/subscription/subscriptionStatus';
 import { useRestorePurchase } from '../../src/subscription/useRestorePurchase';
+import { useStoreOffer } from '../../src/subscription/useStoreOffer';
 import AppText from '../../src/ui/AppText';
 import BenefitList from '../../src/ui/BenefitList';
 import Button from '../../src/ui/Button';
@@ -22,16 +21,9 @@ import LegalLinks from './LegalLinks';
 
 const SubscriptionScreen = () => {
   const { t, language, formatDate } = useLocale();
-  const { billing, services } = useRuntime();
-  const { billingStore } = services;
   const status = useSelector(selectSubscriptionStatus);
   const expiresMs = Date.parse(useSelector((state) => state.subscription.expiresAt));
-  const { data: product, isError: isStoreUnavailable } = useQuery({
-    queryKey: ['storeProduct'],
-    queryFn: billingStore.getProduct,
-    networkMode: 'always',
-  });
-  const purchase = useMutation({ mutationFn: billing.purchase });
+  const { product, isStoreUnavailable, purchase, manageUrl } = useStoreOffer();
   const restoration = useRestorePurchase();
   const isSubscriber = hasBenefits(status);
 
@@ -53,7 +45,7 @@ const SubscriptionScreen = () => {
     <Button
       tone="plain"
       label={t('subscription.manageInStore')}
-      onPress={() => Linking.openURL(billingStore.manageUrl)}
+      onPress={() => Linking.openURL(manageUrl)}
     />
   ) : (
     <>

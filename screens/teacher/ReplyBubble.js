@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import BookmarkButton from '../../src/bookmarks/BookmarkButton';
 import ReportButton from '../../src/reports/ReportButton';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
+import { useSharing } from '../../src/sharing/useSharing';
 import SpeakerButton from '../../src/speech/SpeakerButton';
 import Card from '../../src/ui/Card';
 import IconButton from '../../src/ui/IconButton';
@@ -24,7 +24,7 @@ const LINK_TARGETS = {
 const ReplyBubble = ({ message: { id, text, links } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sharing } = useRuntime().services;
+  const sharing = useSharing();
   const plainText = stripMarkdown(text);
   return (
     <Row gap={6} style={styles.row}>

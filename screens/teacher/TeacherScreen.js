@@ -1,11 +1,11 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectIsOnline } from '../../src/environment/environmentSlice';
-import { useRuntime } from '../../src/runtime/RuntimeContext';
 import { selectRemainingMessageCount } from '../../src/teacher/chatSlice';
-import { askTeacher, refreshChat } from '../../src/teacher/chatThunks';
+import { refreshChat } from '../../src/teacher/chatThunks';
+import { useAskTeacher } from '../../src/teacher/useAskTeacher';
 import AppText from '../../src/ui/AppText';
 import Header from '../../src/ui/Header';
 import IconButton from '../../src/ui/IconButton';
@@ -22,25 +22,18 @@ const CHAT_SCROLL_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottom
 
 const TeacherScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { crypto } = useRuntime().services;
   const dispatch = useDispatch();
   const { messages, pendingQuestions } = useSelector((state) => state.chat);
   const remainingCount = useSelector(selectRemainingMessageCount);
   const isOnline = useSelector(selectIsOnline);
-  const {
-    mutate,
-    isPending,
-    variables: sentQuestion,
-  } = useMutation({
-    mutationFn: (question) => dispatch(askTeacher(question)),
-  });
+  const { sendingQuestionId, sendQuestion, retryQuestion } = useAskTeacher();
   // The history costs data, so it is fetched only while today's count is unknown.
   useQuery({
     queryKey: ['chat'],
     queryFn: () => dispatch(refreshChat()).then(() => null),
     enabled: remainingCount === undefined,
   });
-  const canSend = isOnline && remainingCount !== 0 && !isPending;
+  const canSend = isOnline && remainingCount !== 0 && !sendingQuestionId;
   const rows = [
     ...messages,
     ...pendingQuestions.map((question) => ({ ...question, role: 'pending' })),
@@ -51,9 +44,9 @@ const TeacherScreen = ({ navigation }) => {
       return (
         <PendingQuestion
           text={item.text}
-          isSending={isPending && sentQuestion.id === item.id}
+          isSending={sendingQuestionId === item.id}
           canRetry={canSend}
-          onRetry={() => mutate({ id: item.id, text: item.text })}
+          onRetry={() => retryQuestion(item)}
         />
       );
     return item.role === 'user' ? (
@@ -82,10 +75,7 @@ const TeacherScreen = ({ navigation }) => {
     <>
       {!isOnline && <Notice icon="cloud-offline" message={t('teacher.offline')} />}
       {remainingCount === 0 && <Notice icon="hourglass" message={t('teacher.limit')} />}
-      <QuestionComposer
-        canSend={canSend}
-        onSend={(text) => mutate({ id: crypto.createUuid(), text })}
-      />
+      <QuestionComposer canSend={canSend} onSend={sendQuestion} />
     </>
   );
 

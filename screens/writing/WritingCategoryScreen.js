@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildModelsChunkId } from '../../src/content/chunkIds';
 import { useChunk } from '../../src/content/contentQueries';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import Screen from '../../src/ui/Screen';
+import { buildModelsChunkId } from '../../src/writing/writingChunks';
 import ExamFilter, { ALL_EXAMS, filterByExam } from '../practice/ExamFilter';
 import ModelAnswerList from './ModelAnswerList';
 

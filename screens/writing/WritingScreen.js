@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildModelsChunkId } from '../../src/content/chunkIds';
 import { useChunks } from '../../src/content/contentQueries';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
@@ -9,6 +8,7 @@ import ItemList from '../../src/ui/ItemList';
 import ListRow from '../../src/ui/ListRow';
 import Screen from '../../src/ui/Screen';
 import SearchField from '../../src/ui/SearchField';
+import { buildModelsChunkId } from '../../src/writing/writingChunks';
 import { CATEGORIES, CATEGORY_TILES } from './categories';
 import ModelAnswerList from './ModelAnswerList';
 

@@ -1,4 +1,4 @@
-import { buildModelsChunkId } from '../../src/content/chunkIds';
+import { buildModelsChunkId } from '../../src/writing/writingChunks';
 
 export const CATEGORY_TILES = {
   paragraph: { icon: 'reorder-four', color: 'writing' },

@@ -4,13 +4,13 @@ export const CODE_LENGTH = 6;
 const MAX_NAME_LENGTH = 30;
 const MIN_NAME_LENGTH = 2;
 
-export const normaliseEmail = (text) => text.trim().toLowerCase();
+export const normalizeEmail = (text) => text.trim().toLowerCase();
 
 export const isValidEmail = (email) => /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email);
 
-export const normaliseCode = (text) => convertToAsciiDigits(text).replace(/\D/g, '');
+export const normalizeCode = (text) => convertToAsciiDigits(text).replace(/\D/g, '');
 
-export const normaliseName = (text) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+export const normalizeName = (text) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
 
 export const isValidNameLength = (name) =>
   countCodePoints(name) >= MIN_NAME_LENGTH && countCodePoints(name) <= MAX_NAME_LENGTH;

@@ -1,15 +1,22 @@
-import { ADS_CHUNK_ID } from '../content/chunkIds';
-import { enqueueAdEvent } from '../reports/reportsSlice';
 import { selectIsSubscriber } from '../subscription/subscriptionSlice';
+import { enqueueAdEvent, openAd } from './adSlices';
 import { isCampaignRunning, pickCampaign } from './campaigns';
 
+export const ADS_CHUNK_ID = 'ads';
+
+/** Resolves to the {isCompleted, isClicked} with which the visible ad is closed. */
+const waitUntilClosed = (store) =>
+  new Promise((resolve) => {
+    const unsubscribe = store.subscribe(() => {
+      const { outcome } = store.getState().adOverlay;
+      if (!outcome) return;
+      unsubscribe();
+      resolve(outcome);
+    });
+  });
+
 /** The production `Ads`: campaigns from Moyna's own server, shown only once they are on the phone. */
-export const createSponsorAds = ({
-  store,
-  content,
-  visibleAd,
-  services: { apiUrl, mediaCache },
-}) => {
+export const createSponsorAds = ({ store, content, apiUrl, mediaCache }) => {
   const listRunningCampaigns = async () => {
     const campaigns = content.isCached(ADS_CHUNK_ID) ? await content.readChunk(ADS_CHUNK_ID) : [];
     return campaigns.filter((campaign) => isCampaignRunning(campaign, Date.now()));
@@ -36,10 +43,9 @@ export const createSponsorAds = ({
     const campaign = pickCampaign(campaigns, Math.random());
     if (!campaign) return 'failed';
 
-    const { isCompleted, isClicked } = await new Promise((onClose) =>
-      visibleAd.setValue({ campaign, format, onClose }),
-    );
-    visibleAd.setValue(null);
+    const pendingOutcome = waitUntilClosed(store);
+    store.dispatch(openAd({ campaign, format }));
+    const { isCompleted, isClicked } = await pendingOutcome;
     store.dispatch(
       enqueueAdEvent({
         campaignId: campaign.id,

@@ -1,13 +1,17 @@
 import { buildContent } from '../../test/fakes/content';
 import { connectFixtureBackend } from '../../test/fakes/fixtureBackend';
 import { launchPhone } from '../../test/fixturePhone';
+import { closeAd, selectVisibleAd } from './adSlices';
 
 const launchWithCampaign = async (fields) => {
   const content = buildContent();
   const backend = connectFixtureBackend({ ...content, ads: [{ ...content.ads[0], ...fields }] });
   const runtime = await launchPhone();
   await runtime.content.readChunk('ads');
-  runtime.visibleAd.subscribe((ad) => ad?.onClose({ isCompleted: true }));
+  const { store } = runtime;
+  store.subscribe(() => {
+    if (selectVisibleAd(store.getState())) store.dispatch(closeAd({ isCompleted: true }));
+  });
   return { backend, ads: runtime.ads };
 };
 

@@ -1,6 +1,6 @@
 import { formatTimestamp } from '../../utils/dhakaTime';
-import { selectBadgeMetrics } from '../progress/progressSelectors';
 import { listAchievedBadges } from './badgeRules';
+import { selectBadgeMetrics } from './badgeSelectors';
 import { awardBadges } from './badgesSlice';
 
 export const awardAchievedBadges = () => (dispatch, getState) => {

@@ -1,11 +1,13 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-import { receiveRecords } from '../sync/syncedRecord';
+import { defineSlice } from '../storage/defineSlice';
+import { listDirtyRecords, receiveRecords } from '../sync/syncedRecord';
 
 /** Earned badges by id. `isNew` is set until the badge's celebration has been shown. */
-const badgesSlice = createSlice({
+export const badgesSlice = defineSlice({
   name: 'badges',
+  scope: 'learner',
   initialState: {},
+  mergeGuest: (account, guest) => ({ ...guest, ...account }),
+  sync: { selectFields: (state) => ({ badges: listDirtyRecords(state.badges) }) },
   reducers: {
     awardBadges: (state, { payload: { badgeIds, earnedAt } }) => {
       for (const badgeId of badgeIds)
@@ -23,4 +25,3 @@ const badgesSlice = createSlice({
 export const selectEarnedBadges = (state) => state.badges;
 
 export const { awardBadges, markBadgesCelebrated } = badgesSlice.actions;
-export default badgesSlice.reducer;

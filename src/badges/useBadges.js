@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectBadgeMetrics } from '../progress/progressSelectors';
 import { BADGES } from './badgeRules';
+import { selectBadgeMetrics } from './badgeSelectors';
 import { selectEarnedBadges } from './badgesSlice';
 
 /** Every badge with its texts and progress: earned ones first, then the nearest to being earned. */

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { awardAchievedBadges } from '../badges/awardAchievedBadges';
 import IconButton from '../ui/IconButton';
 import { selectIsBookmarked, toggleBookmark } from './bookmarksSlice';
 
@@ -10,17 +9,12 @@ const BookmarkButton = ({ targetType, targetId }) => {
   const dispatch = useDispatch();
   const isBookmarked = useSelector((state) => selectIsBookmarked(state, { targetType, targetId }));
 
-  const handlePress = () => {
-    dispatch(toggleBookmark({ targetType, targetId }));
-    dispatch(awardAchievedBadges());
-  };
-
   return (
     <IconButton
       icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
       color={isBookmarked ? 'accent' : 'text'}
       label={t(isBookmarked ? 'common.removeBookmark' : 'common.addBookmark')}
-      onPress={handlePress}
+      onPress={() => dispatch(toggleBookmark({ targetType, targetId }))}
     />
   );
 };

@@ -1,13 +1,24 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
-import { markChanged, receiveRecords, resolveRecordMap } from '../sync/syncedRecord';
+import { defineSlice } from '../storage/defineSlice';
+import {
+  listDirtyRecords,
+  markChanged,
+  mergeRecordMaps,
+  receiveRecords,
+  resolveRecordMap,
+} from '../sync/syncedRecord';
 
 const buildBookmarkKey = ({ targetType, targetId }) => `${targetType}/${targetId}`;
 
 /** Bookmarks by target. A removed bookmark stays as a tombstone, so that its removal syncs. */
-const bookmarksSlice = createSlice({
+export const bookmarksSlice = defineSlice({
   name: 'bookmarks',
+  scope: 'learner',
   initialState: {},
+  recordsPerSegment: 40,
+  mergeGuest: mergeRecordMaps,
+  sync: { selectFields: (state) => ({ bookmarks: listDirtyRecords(state.bookmarks) }) },
   reducers: {
     toggleBookmark: {
       prepare: (target) => ({ payload: { target, nowMs: Date.now() } }),
@@ -41,4 +52,3 @@ export const selectBookmarkedIds = createSelector(
 );
 
 export const { toggleBookmark } = bookmarksSlice.actions;
-export default bookmarksSlice.reducer;

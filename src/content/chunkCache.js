@@ -1,33 +1,26 @@
-const KEY_PREFIX = 'moyna:chunk:';
+const NAME_PREFIX = 'chunk/';
 
-const buildKey = (chunkId, hash) => `${KEY_PREFIX}${chunkId}:${hash}`;
+const buildName = (chunkId, hash) => `${NAME_PREFIX}${chunkId}/${hash}`;
 
-/**
- * Chunk bodies in storage. A key holds its chunk's hash, so the key list is the inventory and a
- * new version is written before the old one is removed.
- */
-export const openChunkCache = async ({ storage, crypto }) => {
-  const hashesById = new Map();
-  const supersededKeys = [];
-  for (const key of await storage.getAllKeys()) {
-    if (!key.startsWith(KEY_PREFIX)) continue;
-    const [chunkId, hash] = key.slice(KEY_PREFIX.length).split(':');
-    if (hashesById.has(chunkId)) supersededKeys.push(key);
-    else hashesById.set(chunkId, hash);
-  }
-  if (supersededKeys.length > 0) await storage.multiRemove(supersededKeys);
+/** Chunk bodies in the database. A document's name holds its chunk's hash, so the names are the inventory. */
+export const openChunkCache = ({ database, crypto }) => {
+  const hashesById = new Map(
+    database.listNames(NAME_PREFIX).map((name) => name.split('/').slice(1)),
+  );
+
+  const removeVersions = (transaction, chunkId) =>
+    database.listNames(buildName(chunkId, '')).forEach(transaction.removeDocument);
 
   const removeChunk = async (chunkId) => {
-    const key = buildKey(chunkId, hashesById.get(chunkId));
     hashesById.delete(chunkId);
-    await storage.removeItem(key);
+    await database.runTransaction((transaction) => removeVersions(transaction, chunkId));
   };
 
   /** Resolves to undefined for a chunk that is absent or corrupt. */
   const readChunkText = async (chunkId) => {
     const hash = hashesById.get(chunkId);
     if (!hash) return undefined;
-    const text = await storage.getItem(buildKey(chunkId, hash));
+    const text = await database.readText(buildName(chunkId, hash));
     if (text && (await crypto.hashText(text)) === hash) return text;
     if (hashesById.get(chunkId) !== hash) return readChunkText(chunkId);
     await removeChunk(chunkId);
@@ -35,10 +28,11 @@ export const openChunkCache = async ({ storage, crypto }) => {
   };
 
   const writeChunk = async ({ id, hash }, text) => {
-    await storage.setItem(buildKey(id, hash), text);
-    const previousHash = hashesById.get(id);
+    await database.runTransaction((transaction) => {
+      removeVersions(transaction, id);
+      transaction.writeText(buildName(id, hash), text);
+    });
     hashesById.set(id, hash);
-    if (previousHash && previousHash !== hash) await storage.removeItem(buildKey(id, previousHash));
   };
 
   return {

@@ -1,35 +1,21 @@
 import ApiError from '../../api/ApiError';
 import { fetchChunkText, fetchManifest, validateChunkText } from '../../api/content';
 import { splitIntoGroups, sumValues } from '../../utils/arrays';
-import { createObservable } from '../../utils/createObservable';
 import { openChunkCache } from './chunkCache';
+import { reportChunkChange, reportManifestChange } from './contentSlices';
 
 const FORMAT_VERSION = 1;
-const MANIFEST_KEY = 'moyna:manifest';
+const MANIFEST_NAME = 'manifest';
 const CONCURRENT_DOWNLOAD_COUNT = 4;
 
 const sumByteCounts = (chunks) => sumValues(chunks.map(({ byteCount }) => byteCount));
 
-const readStoredManifest = async (storage) => {
-  try {
-    return JSON.parse(await storage.getItem(MANIFEST_KEY));
-  } catch {
-    // The next refresh replaces a corrupt manifest.
-    return null;
-  }
-};
-
 /** Published content, read from the cache and downloaded when absent. */
-export const openContentLibrary = async ({ services, publicClient, onChunkChange }) => {
-  const [cache, storedManifest] = await Promise.all([
-    openChunkCache(services),
-    readStoredManifest(services.storage),
-  ]);
-  let manifest = storedManifest;
+export const openContentLibrary = async ({ store, database, crypto, publicClient }) => {
+  const cache = openChunkCache({ database, crypto });
+  // The next refresh replaces a corrupt manifest.
+  let manifest = await database.readJson(MANIFEST_NAME).catch(() => undefined);
   const pendingDownloads = new Map();
-  // Changes whenever the manifest or the set of cached chunks does.
-  const revision = createObservable(0);
-  const advanceRevision = () => revision.setValue(revision.getValue() + 1);
 
   const listChunks = () => manifest?.chunks ?? [];
   const findChunk = (chunkId) => listChunks().find(({ id }) => id === chunkId);
@@ -43,18 +29,20 @@ export const openContentLibrary = async ({ services, publicClient, onChunkChange
         `formatVersion=${nextManifest.formatVersion}, expected ${FORMAT_VERSION}`,
       );
     }
-    await services.storage.setItem(MANIFEST_KEY, JSON.stringify(nextManifest));
+    await database.runTransaction((transaction) =>
+      transaction.writeJson(MANIFEST_NAME, nextManifest),
+    );
     manifest = nextManifest;
     for (const chunkId of cache.listChunkIds().filter((id) => !findChunk(id))) {
       await cache.removeChunk(chunkId);
-      onChunkChange(chunkId);
+      store.dispatch(reportChunkChange(chunkId));
     }
-    advanceRevision();
+    store.dispatch(reportManifestChange());
   };
 
   const fetchAndStoreChunk = async (chunk) => {
     const text = await fetchChunkText(publicClient, chunk);
-    if ((await services.crypto.hashText(text)) !== chunk.hash) {
+    if ((await crypto.hashText(text)) !== chunk.hash) {
       throw new ApiError(
         'invalid_response',
         `chunk id=${chunk.id} does not match hash=${chunk.hash}`,
@@ -62,8 +50,7 @@ export const openContentLibrary = async ({ services, publicClient, onChunkChange
     }
     validateChunkText(chunk, text);
     await cache.writeChunk(chunk, text);
-    advanceRevision();
-    onChunkChange(chunk.id);
+    store.dispatch(reportChunkChange(chunk.id));
   };
 
   const downloadChunk = (chunk) => {
@@ -116,7 +103,6 @@ export const openContentLibrary = async ({ services, publicClient, onChunkChange
   };
 
   return {
-    revision,
     listChunks,
     isCached,
     getCachedHash: cache.getHash,

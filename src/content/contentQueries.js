@@ -1,11 +1,11 @@
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useSelector } from 'react-redux';
 
-import { loadDictionaryIndex } from '../dictionary/loadDictionaryIndex';
-import { useRuntime } from '../runtime/RuntimeContext';
+import { useDependency } from '../dependencies/useDependency';
+import { selectContentRevision } from './contentSlices';
 
 // Content is read from the phone, so these queries must run offline too.
-const CONTENT_QUERY_OPTIONS = {
+export const CONTENT_QUERY_OPTIONS = {
   networkMode: 'always',
   staleTime: Infinity,
   retry: false,
@@ -16,7 +16,7 @@ const DOWNLOAD_MUTATION_KEY = ['download'];
 
 /** Resolves to the items of every chunk in `chunkIds`. */
 export const useChunks = (chunkIds) => {
-  const { content } = useRuntime();
+  const content = useDependency('content');
   return useQuery({
     ...CONTENT_QUERY_OPTIONS,
     queryKey: ['content', 'chunks', ...chunkIds],
@@ -26,22 +26,10 @@ export const useChunks = (chunkIds) => {
 
 export const useChunk = (chunkId) => useChunks([chunkId]);
 
-/** `data` is null until the dictionary is downloaded. */
-export const useDictionary = ({ isEnabled = true } = {}) => {
-  const runtime = useRuntime();
-  return useQuery({
-    ...CONTENT_QUERY_OPTIONS,
-    queryKey: ['content', 'dictionary'],
-    queryFn: () => loadDictionaryIndex(runtime),
-    gcTime: Infinity,
-    enabled: isEnabled,
-  });
-};
-
 /** The size, progress and trigger of an optional download: the chunks whose id satisfies `isIncluded`. */
 export const useContentDownload = (isIncluded) => {
-  const { content } = useRuntime();
-  useSyncExternalStore(content.revision.subscribe, content.revision.getValue);
+  const content = useDependency('content');
+  useSelector(selectContentRevision);
   const { mutate, error } = useMutation({
     mutationKey: DOWNLOAD_MUTATION_KEY,
     networkMode: 'always',

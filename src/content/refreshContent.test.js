@@ -76,10 +76,10 @@ test('a chunk that fails its hash leaves the old version usable', async () => {
 
 test('a corrupt cached chunk is downloaded again', async () => {
   const runtime = await launchRefreshed();
-  const { rows } = runtime.services.storage;
+  const { rows } = runtime.storage;
 
   rows.set(
-    [...rows.keys()].find((key) => key.includes('chunk:unit-1')),
+    [...rows.keys()].find((key) => key.includes('chunk/unit-1/')),
     '[{"id":',
   );
 
@@ -96,7 +96,7 @@ test('a chunk that changed since the stored manifest is still readable on demand
 
 test('when storage is full at the end of a lesson, cached media is evicted and the write is retried', async () => {
   const runtime = await launchRefreshed();
-  const { storage, mediaCache } = runtime.services;
+  const { storage, mediaCache } = runtime;
   const { multiSet } = storage;
   await mediaCache.downloadFile('/media/van.mp3');
   storage.multiSet = (rows) =>

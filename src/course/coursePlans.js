@@ -1,6 +1,6 @@
 import { sampleArray } from '../../utils/arrays';
-import { buildUnitChunkId } from '../content/chunkIds';
-import { attachChunkId } from '../player/quiz';
+import { attachChunkId } from '../exercises/attachChunkId';
+import { buildUnitChunkId } from './courseChunks';
 import { buildUnitTestId, UNIT_TEST_SIZE } from './courseRules';
 
 export const buildLessonPlan = (unit, { id, newWords, dialogue, exercises }) => ({

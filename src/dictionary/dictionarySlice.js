@@ -1,11 +1,13 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { defineSlice } from '../storage/defineSlice';
 
 const EXCLUDED_VISIT_COUNT = 3;
 const MAX_RECENT_SEARCH_COUNT = 8;
 
-const dictionarySlice = createSlice({
+export const dictionarySlice = defineSlice({
   name: 'dictionary',
-  initialState: { recentVisits: [], recentSearches: [], wordRequests: [] },
+  scope: 'learner',
+  initialState: { recentVisits: [], recentSearches: [] },
+  mergeGuest: (account, guest) => guest,
   reducers: {
     recordVisit: (state, { payload: wordIds }) => {
       state.recentVisits = [wordIds, ...state.recentVisits].slice(0, EXCLUDED_VISIT_COUNT);
@@ -19,15 +21,7 @@ const dictionarySlice = createSlice({
     clearRecentSearches: (state) => {
       state.recentSearches = [];
     },
-    addWordRequest: (state, { payload: request }) => {
-      state.wordRequests = [request, ...state.wordRequests.filter(({ id }) => id !== request.id)];
-    },
-    setWordRequests: (state, { payload: requests }) => {
-      state.wordRequests = requests;
-    },
   },
 });
 
-export const { recordVisit, recordSearch, clearRecentSearches, addWordRequest, setWordRequests } =
-  dictionarySlice.actions;
-export default dictionarySlice.reducer;
+export const { recordVisit, recordSearch, clearRecentSearches } = dictionarySlice.actions;

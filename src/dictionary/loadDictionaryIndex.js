@@ -1,21 +1,19 @@
-import { isWordChunkId } from '../content/chunkIds';
+import { listWordChunks } from './dictionaryChunks';
 import { buildIndexParts, INDEX_FORMAT_VERSION, openIndex } from './search';
 
-const KEY_PREFIX = 'moyna:index:';
-const HEAD_KEY = `${KEY_PREFIX}head`;
+export const DICTIONARY_QUERY_KEY = ['content', 'dictionary'];
+
+const NAME_PREFIX = 'index/';
+const HEAD_NAME = `${NAME_PREFIX}head`;
 
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 
-const listPartKeys = (partCount) =>
-  Array.from({ length: partCount }, (_, index) => KEY_PREFIX + index);
-
-const readStoredIndex = async (storage, signature) => {
+const readStoredIndex = async (database, signature) => {
   try {
-    const head = JSON.parse(await storage.getItem(HEAD_KEY));
+    const head = await database.readJson(HEAD_NAME);
     if (head?.signature !== signature) return null;
-    const parts = (await storage.multiGet(listPartKeys(head.partLengths.length))).map(
-      ([, part]) => part,
-    );
+    const names = head.partLengths.map((_, index) => NAME_PREFIX + index);
+    const parts = (await database.readTexts(names)).map((part) => part ?? '');
     return parts.every((part, index) => part.length === head.partLengths[index])
       ? openIndex(parts)
       : null;
@@ -25,28 +23,22 @@ const readStoredIndex = async (storage, signature) => {
   }
 };
 
-// The head row is removed first and written last, so it never describes a partial index.
-const writeIndex = async (storage, signature, parts) => {
-  await storage.removeItem(HEAD_KEY);
-  await storage.multiSet(listPartKeys(parts.length).map((key, index) => [key, parts[index]]));
-  await storage.setItem(
-    HEAD_KEY,
-    JSON.stringify({ signature, partLengths: parts.map(({ length }) => length) }),
-  );
-};
+const writeIndex = (database, signature, parts) =>
+  database.runTransaction((transaction) => {
+    database.listNames(NAME_PREFIX).forEach(transaction.removeDocument);
+    parts.forEach((part, index) => transaction.writeText(NAME_PREFIX + index, part));
+    transaction.writeJson(HEAD_NAME, { signature, partLengths: parts.map(({ length }) => length) });
+  });
 
 /** Resolves to the search index, which is built once per dictionary version; to null until every word chunk is cached. */
-export const loadDictionaryIndex = async ({ content, services }) => {
-  const chunkIds = content
-    .listChunks()
-    .map(({ id }) => id)
-    .filter(isWordChunkId);
+export const loadDictionaryIndex = async ({ content, database, crypto, reportError }) => {
+  const chunkIds = listWordChunks(content).map(({ id }) => id);
   if (chunkIds.length === 0 || !chunkIds.every(content.isCached)) return null;
 
-  const signature = await services.crypto.hashText(
+  const signature = await crypto.hashText(
     [INDEX_FORMAT_VERSION, ...chunkIds.map(content.getCachedHash)].join(),
   );
-  const storedIndex = await readStoredIndex(services.storage, signature);
+  const storedIndex = await readStoredIndex(database, signature);
   if (storedIndex) return storedIndex;
 
   const words = [];
@@ -57,6 +49,6 @@ export const loadDictionaryIndex = async ({ content, services }) => {
   }
   const parts = await buildIndexParts(words, { yieldToEventLoop });
   // Without free space the index still serves this launch, and the next one builds it again.
-  await writeIndex(services.storage, signature, parts).catch(services.crashReporter.recordError);
+  await writeIndex(database, signature, parts).catch(reportError);
   return openIndex(parts);
 };

@@ -1,17 +1,16 @@
-import { createSlice } from '@reduxjs/toolkit';
-
 import { getDhakaDate } from '../../utils/dhakaTime';
+import { defineSlice } from '../storage/defineSlice';
 
-/** What the app observes about the phone. It is never stored. */
-const environmentSlice = createSlice({
+/** What the app observes about the phone. */
+export const environmentSlice = defineSlice({
   name: 'environment',
+  scope: 'memory',
   initialState: {
     nowMs: 0,
     today: '',
     isOnline: true,
     isMetered: true,
     hasSaveFailed: false,
-    ownerSwitchCount: 0,
   },
   reducers: {
     advanceClock: (state, { payload: nowMs }) =>
@@ -27,4 +26,3 @@ export const selectToday = (state) => state.environment.today;
 export const selectIsOnline = (state) => state.environment.isOnline;
 
 export const { advanceClock, updateEnvironment } = environmentSlice.actions;
-export default environmentSlice.reducer;

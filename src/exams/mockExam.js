@@ -1,7 +1,7 @@
 import { sampleArray, shuffleArray } from '../../utils/arrays';
 import { MINUTE_MS } from '../../utils/dhakaTime';
-import { buildGrammarChunkId } from '../content/chunkIds';
 import { getInputMode } from '../exercises/checkAnswer';
+import { buildGrammarChunkId } from '../practice/practiceChunks';
 
 const EXAM_TOPIC_COUNT = 10;
 

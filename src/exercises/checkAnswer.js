@@ -5,7 +5,7 @@ import { convertToBritishSpelling } from './spelling';
 export const GAP_MARKER = '___';
 export const EMPTY_GAP_OPTION = '(nothing)';
 
-const normaliseTyping = (text) =>
+const normalizeTyping = (text) =>
   convertToAsciiDigits(text.normalize('NFC'))
     .replace(/[\u200B-\u200D\uFEFF]/g, '')
     .replace(/[‘’`´]/g, "'")
@@ -15,7 +15,7 @@ const normaliseTyping = (text) =>
     .trim();
 
 const removeCaseAndPunctuation = (text) =>
-  normaliseTyping(text)
+  normalizeTyping(text)
     .toLowerCase()
     .replace(/[.,!?;:"।–—-]|(^| )'/g, ' ')
     .replace(/ +/g, ' ')
@@ -24,10 +24,10 @@ const removeCaseAndPunctuation = (text) =>
 const listEquivalents = (text) =>
   listExpansions(convertToBritishSpelling(removeCaseAndPunctuation(text)));
 
-const hasDirectSpeech = (text) => /\s"/.test(normaliseTyping(text));
+const hasDirectSpeech = (text) => /\s"/.test(normalizeTyping(text));
 
 const isSameText = (response, answer, isStrict) => {
-  if (isStrict) return normaliseTyping(response) === normaliseTyping(answer);
+  if (isStrict) return normalizeTyping(response) === normalizeTyping(answer);
   // Quotation marks can be all that separates direct speech from its reported form.
   if (hasDirectSpeech(response) && !hasDirectSpeech(answer)) return false;
   return listEquivalents(response).includes(listEquivalents(answer)[0]);
@@ -67,7 +67,7 @@ export const checkAnswer = (exercise, response) => {
 
 /** Splits `text` into words and flags those that `otherText` lacks. */
 export const markDifferingWords = (text, otherText, isStrict) => {
-  const normalise = isStrict ? normaliseTyping : removeCaseAndPunctuation;
+  const normalise = isStrict ? normalizeTyping : removeCaseAndPunctuation;
   const otherWords = otherText.split(' ').map(normalise);
   return text
     .split(' ')

@@ -1,18 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
 import { fetchLeagueWeek } from '../../api/league';
+import { useDependency } from '../dependencies/useDependency';
 import { selectIsOnline } from '../environment/environmentSlice';
-import { useRuntime } from '../runtime/RuntimeContext';
-import { selectOwnerId } from '../settings/deviceSlice';
+import { selectOwnerId } from '../owner/ownerSlice';
 import { useIsForeground } from '../ui/useIsForeground';
 import { watchLeague } from './watchLeague';
 
 /** Fetches the week, and keeps it live only while the screen is visible. */
 export const useLeagueWeek = () => {
-  const { services, queryClient, createOwnerClient } = useRuntime();
+  const apiUrl = useDependency('apiUrl');
+  const tokenStore = useDependency('tokenStore');
+  const createOwnerClient = useDependency('createOwnerClient');
+  const queryClient = useQueryClient();
   const ownerId = useSelector(selectOwnerId);
   const isOnline = useSelector(selectIsOnline);
   const isFocused = useIsFocused();
@@ -20,10 +23,10 @@ export const useLeagueWeek = () => {
 
   useEffect(() => {
     if (!isLive) return undefined;
-    return watchLeague(services, ownerId, (week) =>
+    return watchLeague({ apiUrl, tokenStore }, ownerId, (week) =>
       queryClient.setQueryData(['league', ownerId], week),
     );
-  }, [isLive, services, ownerId, queryClient]);
+  }, [isLive, apiUrl, tokenStore, ownerId, queryClient]);
 
   return useQuery({
     queryKey: ['league', ownerId],

@@ -1,7 +1,14 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
 import { selectToday } from '../environment/environmentSlice';
-import { markChanged, receiveRecords, resolveRecordMap } from '../sync/syncedRecord';
+import { defineSlice } from '../storage/defineSlice';
+import {
+  listDirtyRecords,
+  markChanged,
+  mergeRecordMaps,
+  receiveRecords,
+  resolveRecordMap,
+} from '../sync/syncedRecord';
 import {
   applyCorrectAnswer,
   applyWrongAnswer,
@@ -10,9 +17,13 @@ import {
 } from './mistakeRules';
 
 /** Mistakes by exercise id. */
-const mistakesSlice = createSlice({
+export const mistakesSlice = defineSlice({
   name: 'mistakes',
+  scope: 'learner',
   initialState: {},
+  recordsPerSegment: 40,
+  mergeGuest: mergeRecordMaps,
+  sync: { selectFields: (state) => ({ mistakes: listDirtyRecords(state.mistakes) }) },
   reducers: {
     recordWrongAnswer: (state, { payload }) => {
       const mistake = state[payload.exerciseId];
@@ -46,4 +57,3 @@ export const selectDueMistakes = createSelector(
 );
 
 export const { recordWrongAnswer, recordCorrectAnswer, removeMistakes } = mistakesSlice.actions;
-export default mistakesSlice.reducer;

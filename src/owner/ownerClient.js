@@ -1,6 +1,6 @@
 import { createGuestSession } from '../../api/account';
 import ApiError from '../../api/ApiError';
-import { GUEST_OWNER_ID, selectOwnerId, updateDevice } from '../settings/deviceSlice';
+import { GUEST_OWNER_ID, selectOwnerId, updateOwner } from './ownerSlice';
 
 const UNAUTHORISED_STATUS = 401;
 
@@ -8,7 +8,7 @@ const UNAUTHORISED_STATUS = 401;
  * Returns a function that creates an API client bound to the current owner. Once the owner has
  * changed, that client's calls fail, so a response is never stored under another owner.
  */
-export const createOwnerClientFactory = ({ store, publicClient, services: { tokenStore } }) => {
+export const createOwnerClientFactory = ({ store, publicClient, tokenStore }) => {
   let pendingGuestToken = null;
 
   const issueGuestToken = () => {
@@ -25,11 +25,11 @@ export const createOwnerClientFactory = ({ store, publicClient, services: { toke
 
   return () => {
     const ownerId = selectOwnerId(store.getState());
-    const { ownerSwitchCount } = store.getState().environment;
+    const { switchCount } = store.getState().owner;
     const isGuest = ownerId === GUEST_OWNER_ID;
 
     const assertSameOwner = () => {
-      if (store.getState().environment.ownerSwitchCount !== ownerSwitchCount)
+      if (store.getState().owner.switchCount !== switchCount)
         throw new ApiError('owner_changed', 'the owner changed during the request');
     };
 
@@ -48,7 +48,7 @@ export const createOwnerClientFactory = ({ store, publicClient, services: { toke
         if (isGuest) return send(options, await issueGuestToken());
         // A request that was sent before a new sign-in says nothing about the new session.
         if (token === (await tokenStore.readToken(ownerId)))
-          store.dispatch(updateDevice({ isSessionExpired: true }));
+          store.dispatch(updateOwner({ isSessionExpired: true }));
         throw error;
       }
     };
@@ -58,5 +58,5 @@ export const createOwnerClientFactory = ({ store, publicClient, services: { toke
 };
 
 /** A guest has no record on the server until the first request that needs a token. */
-export const hasServerIdentity = async ({ store, services }) =>
-  Boolean(await services.tokenStore.readToken(selectOwnerId(store.getState())));
+export const hasServerIdentity = async ({ store, tokenStore }) =>
+  Boolean(await tokenStore.readToken(selectOwnerId(store.getState())));

@@ -1,7 +1,7 @@
 import { shuffleArray, sumValues } from '../../utils/arrays';
 
 /**
- * What each kind of session changes. `attemptType` is set where finishing earns XP. `mistakeMode`
+ * What each kind of quiz changes. `attemptType` is set where finishing earns XP. `mistakeMode`
  * is `record` where a wrong answer creates a Mistake and `schedule` where a right one counts too.
  */
 export const QUIZ_RULES = {
@@ -29,7 +29,7 @@ const shuffleOptions = (exercise) => {
 };
 
 /**
- * A session holds its own copy of the exercises, so a content update cannot change it. `id`
+ * A quiz holds its own copy of the exercises, so a content update cannot change it. `id`
  * becomes the attempt's id. Each exercise carries the `chunkId` that a Mistake refers to.
  */
 export const buildQuiz = (
@@ -47,9 +47,6 @@ export const buildQuiz = (
   exerciseIndex: 0,
   answers: [],
 });
-
-export const attachChunkId = (exercises, chunkId) =>
-  exercises.map((exercise) => ({ ...exercise, chunkId }));
 
 export const calculateElapsedMs = ({ answers }) =>
   sumValues(answers.map(({ durationMs }) => durationMs));

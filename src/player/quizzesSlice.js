@@ -1,13 +1,15 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { defineSlice } from '../storage/defineSlice';
 
-/** One unfinished session per kind. `openKind` is the one on screen, which a relaunch reopens. */
-const sessionsSlice = createSlice({
-  name: 'sessions',
-  initialState: { byKind: {}, openKind: null, lessonsSinceAdCount: 0 },
+/** One unfinished quiz per kind. `openKind` is the one on screen, which a relaunch reopens. */
+export const quizzesSlice = defineSlice({
+  name: 'quizzes',
+  scope: 'learner',
+  initialState: { byKind: {}, openKind: null },
+  mergeGuest: (account, guest) => ({ ...guest, byKind: { ...account.byKind, ...guest.byKind } }),
   reducers: {
-    openQuiz: (state, { payload: session }) => {
-      state.byKind[session.kind] = session;
-      state.openKind = session.kind;
+    openQuiz: (state, { payload: quiz }) => {
+      state.byKind[quiz.kind] = quiz;
+      state.openKind = quiz.kind;
     },
     finishIntroduction: (state, { payload: kind }) => {
       state.byKind[kind].isIntroductionVisible = false;
@@ -24,21 +26,10 @@ const sessionsSlice = createSlice({
       delete state.byKind[kind];
       state.openKind = null;
     },
-    setLessonsSinceAdCount: (state, { payload: count }) => {
-      state.lessonsSinceAdCount = count;
-    },
   },
 });
 
-export const selectQuiz = (state, kind) => state.sessions.byKind[kind];
+export const selectQuiz = (state, kind) => state.quizzes.byKind[kind];
 
-export const {
-  openQuiz,
-  finishIntroduction,
-  addAnswer,
-  advanceQuiz,
-  suspendQuiz,
-  removeQuiz,
-  setLessonsSinceAdCount,
-} = sessionsSlice.actions;
-export default sessionsSlice.reducer;
+export const { openQuiz, finishIntroduction, addAnswer, advanceQuiz, suspendQuiz, removeQuiz } =
+  quizzesSlice.actions;

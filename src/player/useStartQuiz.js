@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { startQuiz } from './quizThunks';
 
-/** Returns a function that opens the player on a session plan. */
+/** Returns a function that opens the player on a quiz plan. */
 export const useStartQuiz = () => {
   const navigation = useNavigation();
   const dispatch = useDispatch();

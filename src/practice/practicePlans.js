@@ -1,6 +1,6 @@
 import { sampleArray } from '../../utils/arrays';
-import { buildGrammarChunkId } from '../content/chunkIds';
-import { attachChunkId } from '../player/quiz';
+import { attachChunkId } from '../exercises/attachChunkId';
+import { buildGrammarChunkId } from './practiceChunks';
 
 export const PRACTICE_SIZE = 10;
 

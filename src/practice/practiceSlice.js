@@ -1,12 +1,29 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { defineSlice } from '../storage/defineSlice';
 
 const MAX_EXAM_RESULT_COUNT = 10;
 const MAX_MISSED_WORD_COUNT = 200;
 
-/** Practice that earns no XP. `statistics` maps a session's sourceId to {count, percentSum}. */
-const practiceSlice = createSlice({
+const mergeStatistics = (accountStatistics, guestStatistics) => {
+  const merged = { ...accountStatistics };
+  for (const [sourceId, { count, percentSum }] of Object.entries(guestStatistics)) {
+    merged[sourceId] = {
+      count: count + (merged[sourceId]?.count ?? 0),
+      percentSum: percentSum + (merged[sourceId]?.percentSum ?? 0),
+    };
+  }
+  return merged;
+};
+
+/** Practice that earns no XP. `statistics` maps a quiz's sourceId to {count, percentSum}. */
+export const practiceSlice = defineSlice({
   name: 'practice',
+  scope: 'learner',
   initialState: { statistics: {}, examResults: [], missedWordIds: [] },
+  mergeGuest: (account, guest) => ({
+    statistics: mergeStatistics(account.statistics, guest.statistics),
+    examResults: [...guest.examResults, ...account.examResults],
+    missedWordIds: [...new Set([...account.missedWordIds, ...guest.missedWordIds])],
+  }),
   reducers: {
     recordPracticeScore: (state, { payload: { sourceId, percent } }) => {
       const { count = 0, percentSum = 0 } = state.statistics[sourceId] ?? {};
@@ -25,4 +42,3 @@ const practiceSlice = createSlice({
 });
 
 export const { recordPracticeScore, recordExamResult, recordWordAnswer } = practiceSlice.actions;
-export default practiceSlice.reducer;

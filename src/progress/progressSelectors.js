@@ -1,10 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { calculateBadgeMetrics } from '../badges/badgeRules';
-import { selectBookmarkedIds } from '../bookmarks/bookmarksSlice';
-import { findCurrentUnitId } from '../course/courseRules';
 import { calculateStreak } from './streak';
-import { calculateTotalXp, listGoalDates, mergeTotals, summariseAttempts } from './totals';
+import { calculateTotalXp, listGoalDates, mergeTotals, summarizeAttempts } from './totals';
 
 // A phone whose battery ran flat can restart with a date long before the app existed.
 const EARLIEST_PLAUSIBLE_DATE = '2026-01-01';
@@ -17,7 +14,7 @@ export const selectTotals = createSelector(
     (state) => state.progress.openAttempts,
   ],
   (serverTotals, segmentTotals, openAttempts) =>
-    mergeTotals(serverTotals, segmentTotals, summariseAttempts(openAttempts)),
+    mergeTotals(serverTotals, segmentTotals, summarizeAttempts(openAttempts)),
 );
 
 export const selectResults = (state) => selectTotals(state).results;
@@ -38,21 +35,3 @@ export const selectStreak = createSelector(
 export const selectTodayXp = (state) => selectTotals(state).days[state.environment.today]?.xp ?? 0;
 
 export const selectIsGoalMet = (state) => selectGoalDates(state).includes(state.environment.today);
-
-export const selectCurrentUnitId = createSelector([selectResults], findCurrentUnitId);
-
-export const selectBadgeMetrics = createSelector(
-  [
-    selectTotals,
-    selectStreak,
-    (state) => state.mistakes,
-    (state) => selectBookmarkedIds(state, 'word'),
-  ],
-  (totals, { longestStreak }, mistakes, bookmarkedIds) =>
-    calculateBadgeMetrics({
-      totals,
-      longestStreak,
-      resolvedMistakeCount: Object.values(mistakes).filter(({ resolved }) => resolved).length,
-      bookmarkCount: bookmarkedIds.length,
-    }),
-);

@@ -1,12 +1,12 @@
-import { createSlice } from '@reduxjs/toolkit';
-
+import { defineSlice } from '../storage/defineSlice';
 import { receiveRecords } from '../sync/syncedRecord';
+import { selectStreak } from './progressSelectors';
 import {
   convertServerTotals,
   EMPTY_TOTALS,
   mergeTotals,
   subtractXp,
-  summariseAttempts,
+  summarizeAttempts,
 } from './totals';
 
 const MAX_REJECTED_ATTEMPT_COUNT = 200;
@@ -15,8 +15,9 @@ const MAX_REJECTED_ATTEMPT_COUNT = 200;
  * The attempt queue is `segmentNames` followed by `openAttempts`. A segment is a stored document
  * of attempts; `segmentTotals` summarises all segments, so launch never reads them.
  */
-const progressSlice = createSlice({
+export const progressSlice = defineSlice({
   name: 'progress',
+  scope: 'learner',
   initialState: {
     serverTotals: EMPTY_TOTALS,
     segmentNames: [],
@@ -25,11 +26,23 @@ const progressSlice = createSlice({
     rejectedAttempts: [],
     syncCursor: 0,
   },
+  mergeGuest: (account, guest) => ({
+    ...account,
+    segmentNames: [...account.segmentNames, ...guest.segmentNames],
+    segmentTotals: mergeTotals(account.segmentTotals, guest.segmentTotals),
+    openAttempts: [...account.openAttempts, ...guest.openAttempts],
+  }),
+  sync: {
+    selectFields: (state) => {
+      const { frozenDates, ...streak } = selectStreak(state);
+      return { cursor: state.progress.syncCursor, streak };
+    },
+  },
   reducers: {
     enqueueAttempt: (state, { payload: attempt }) => void state.openAttempts.push(attempt),
-    sealSegment: (state, { payload: { name, attempts } }) => {
+    appendSegment: (state, { payload: { name, attempts } }) => {
       state.segmentNames.push(name);
-      state.segmentTotals = mergeTotals(state.segmentTotals, summariseAttempts(attempts));
+      state.segmentTotals = mergeTotals(state.segmentTotals, summarizeAttempts(attempts));
       state.openAttempts.splice(0, attempts.length);
     },
     receiveAttemptResults: (state, { payload: { segmentName, attempts, response } }) => {
@@ -44,7 +57,7 @@ const progressSlice = createSlice({
       state.segmentNames = state.segmentNames.filter((name) => name !== segmentName);
       state.segmentTotals =
         state.segmentNames.length > 0
-          ? subtractXp(state.segmentTotals, summariseAttempts(attempts))
+          ? subtractXp(state.segmentTotals, summarizeAttempts(attempts))
           : EMPTY_TOTALS;
     },
   },
@@ -57,5 +70,4 @@ const progressSlice = createSlice({
 export const selectHasQueuedAttempts = ({ progress }) =>
   progress.segmentNames.length > 0 || progress.openAttempts.length > 0;
 
-export const { enqueueAttempt, sealSegment, receiveAttemptResults } = progressSlice.actions;
-export default progressSlice.reducer;
+export const { enqueueAttempt, appendSegment, receiveAttemptResults } = progressSlice.actions;

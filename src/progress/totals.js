@@ -26,7 +26,7 @@ export const mergeTotals = (...totalsList) => {
   return merged;
 };
 
-const summariseAttempt = (attempt) => {
+const summarizeAttempt = (attempt) => {
   const { type, lessonId, correct, total, dailyGoalXp, completedAt } = attempt;
   const isCourseAttempt = type === 'lesson' || type === 'unit_test';
   return {
@@ -37,7 +37,7 @@ const summariseAttempt = (attempt) => {
   };
 };
 
-export const summariseAttempts = (attempts) => mergeTotals(...attempts.map(summariseAttempt));
+export const summarizeAttempts = (attempts) => mergeTotals(...attempts.map(summarizeAttempt));
 
 /** Only XP is subtracted: merging a goal or a best result a second time changes nothing. */
 export const subtractXp = (totals, subtrahend) => {

@@ -2,14 +2,14 @@ import fc from 'fast-check';
 
 import { buildAttempt } from '../../dev/fakes/storedState';
 import { PROPERTY_OPTIONS } from '../../test/propertyOptions';
-import { listGoalDates, mergeTotals, summariseAttempts } from './totals';
+import { listGoalDates, mergeTotals, summarizeAttempts } from './totals';
 
 test('goals met at 17:59Z and 18:01Z are two days', () => {
   const attempts = ['2027-01-13T17:59:00Z', '2027-01-13T18:01:00Z'].map((completedAt) =>
     buildAttempt({ completedAt }),
   );
 
-  expect(listGoalDates(summariseAttempts(attempts))).toEqual(['2027-01-13', '2027-01-14']);
+  expect(listGoalDates(summarizeAttempts(attempts))).toEqual(['2027-01-13', '2027-01-14']);
 });
 
 test('raising the goal later in a day does not undo that day', () => {
@@ -17,7 +17,7 @@ test('raising the goal later in a day does not undo that day', () => {
     buildAttempt({ dailyGoalXp, correct: 5, completedAt: '2027-01-13T06:00:00Z' }),
   );
 
-  expect(listGoalDates(summariseAttempts(attempts))).toEqual(['2027-01-13']);
+  expect(listGoalDates(summarizeAttempts(attempts))).toEqual(['2027-01-13']);
 });
 
 test('totals are the same however the attempts are split and ordered', () => {
@@ -32,8 +32,8 @@ test('totals are the same however the attempts are split and ordered', () => {
 
   fc.assert(
     fc.property(fc.array(attempt), fc.array(attempt), (first, second) => {
-      expect(mergeTotals(summariseAttempts(second), summariseAttempts(first))).toEqual(
-        summariseAttempts([...first, ...second]),
+      expect(mergeTotals(summarizeAttempts(second), summarizeAttempts(first))).toEqual(
+        summarizeAttempts([...first, ...second]),
       );
     }),
     PROPERTY_OPTIONS,

@@ -1,15 +1,17 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import { getDhakaDate } from '../../utils/dhakaTime';
-import { useRuntime } from '../runtime/RuntimeContext';
+import { selectDailyWord } from '../dailyWord/dailyWordsSlice';
+import { useDependency } from '../dependencies/useDependency';
 
 /** Keeps the scheduled reminder equal to the setting, and opens the Word of the Day when it is tapped. */
 export const useReminder = (navigation) => {
   const { t } = useTranslation();
-  const { store, services, reportError } = useRuntime();
-  const { notifier } = services;
+  const store = useStore();
+  const notifier = useDependency('notifier');
+  const reportError = useDependency('reportError');
   const reminderTime = useSelector((state) => state.settings.reminderTime);
   const title = t('reminder.title');
   const body = t('reminder.body');
@@ -23,9 +25,8 @@ export const useReminder = (navigation) => {
   useEffect(
     () =>
       notifier.subscribeToTaps(() => {
-        const today = getDhakaDate(Date.now());
-        const dailyWord = store.getState().dailyWords.find(({ date }) => date === today);
-        if (dailyWord) navigation.navigate('WordEntry', { wordId: dailyWord.word.id });
+        const word = selectDailyWord(store.getState(), getDhakaDate(Date.now()));
+        if (word) navigation.navigate('WordEntry', { wordId: word.id });
       }),
     [notifier, navigation, store],
   );

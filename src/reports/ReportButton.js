@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { useRuntime } from '../runtime/RuntimeContext';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Dialog from '../ui/Dialog';
 import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';
 import { useToast } from '../ui/ToastProvider';
-import { enqueueReport } from './reportsSlice';
+import { submitReport } from './submitReport';
 
 const REASONS_BY_TARGET_TYPE = {
   exercise: ['answer_was_right', 'wrong_meaning', 'audio_problem'],
@@ -20,7 +19,6 @@ const REASONS_BY_TARGET_TYPE = {
 /** `answerText` is the learner's answer that was marked wrong, if there is one. */
 const ReportButton = ({ targetType, targetId, answerText, color = 'textSecondary' }) => {
   const { t } = useTranslation();
-  const { services, syncTask } = useRuntime();
   const dispatch = useDispatch();
   const showToast = useToast();
   const [isOpen, setIsOpen] = useState(false);
@@ -30,10 +28,7 @@ const ReportButton = ({ targetType, targetId, answerText, color = 'textSecondary
   const handleClose = () => setIsOpen(false);
 
   const handleReport = (reason) => {
-    dispatch(
-      enqueueReport({ id: services.crypto.createUuid(), targetType, targetId, reason, answerText }),
-    );
-    syncTask.run();
+    dispatch(submitReport({ targetType, targetId, reason, answerText }));
     handleClose();
     showToast(t('report.thanks'));
   };

@@ -1,18 +1,19 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { defineSlice } from '../storage/defineSlice';
 
-/** Reports and anonymous ad counts that wait for a connection. */
-const outboxSlice = createSlice({
-  name: 'outbox',
-  initialState: { reports: [], adEvents: [] },
+/** Reports that wait for a connection. */
+export const reportsSlice = defineSlice({
+  name: 'reports',
+  scope: 'learner',
+  initialState: { pendingReports: [] },
+  mergeGuest: (account, guest) => ({
+    pendingReports: [...account.pendingReports, ...guest.pendingReports],
+  }),
   reducers: {
-    enqueueReport: (state, { payload: report }) => void state.reports.push(report),
+    enqueueReport: (state, { payload: report }) => void state.pendingReports.push(report),
     removeReport: (state, { payload: reportId }) => {
-      state.reports = state.reports.filter(({ id }) => id !== reportId);
+      state.pendingReports = state.pendingReports.filter(({ id }) => id !== reportId);
     },
-    enqueueAdEvent: (state, { payload: event }) => void state.adEvents.push(event),
-    removeAdEvents: (state, { payload: count }) => void state.adEvents.splice(0, count),
   },
 });
 
-export const { enqueueReport, removeReport, enqueueAdEvent, removeAdEvents } = outboxSlice.actions;
-export default outboxSlice.reducer;
+export const { enqueueReport, removeReport } = reportsSlice.actions;

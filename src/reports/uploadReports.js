@@ -1,20 +1,12 @@
-import { postAdEvents } from '../../api/ads';
 import { QUOTA_EXHAUSTED_STATUS } from '../../api/ApiError';
 import { postReport } from '../../api/reports';
-import { removeAdEvents, removeReport } from './reportsSlice';
+import { removeReport } from './reportsSlice';
 
-const MAX_AD_EVENT_COUNT = 50;
 // The server would refuse such a report on every retry.
 const PERMANENT_FAILURE_STATUSES = [400, 404];
 
-export const flushOutbox = async ({ store, publicClient }, client) => {
-  const { reports, adEvents } = store.getState().outbox;
-  if (adEvents.length > 0) {
-    const events = adEvents.slice(0, MAX_AD_EVENT_COUNT);
-    await postAdEvents(publicClient, events);
-    store.dispatch(removeAdEvents(events.length));
-  }
-  for (const report of reports) {
+export const uploadReports = async ({ store }, client) => {
+  for (const report of store.getState().reports.pendingReports) {
     const error = await postReport(client, report).then(
       () => null,
       (failure) => failure,

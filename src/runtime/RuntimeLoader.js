@@ -2,10 +2,10 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
-import ThemeProvider from '../ui/ThemeProvider';
+import { DependencyContext } from '../dependencies/useDependency';
+import SettingsThemeProvider from '../settings/SettingsThemeProvider';
 import ToastProvider from '../ui/ToastProvider';
 import { createRuntime } from './createRuntime';
-import { RuntimeContext } from './RuntimeContext';
 import { startBackgroundWork } from './startBackgroundWork';
 
 // After a restart from the recovery screen, two runtimes must never write to storage together.
@@ -52,15 +52,15 @@ const RuntimeLoader = ({ services, i18n, children }) => {
   if (!runtime) return null;
 
   return (
-    <RuntimeContext value={runtime}>
+    <DependencyContext value={runtime}>
       <Provider store={runtime.store}>
         <QueryClientProvider client={runtime.queryClient}>
-          <ThemeProvider>
+          <SettingsThemeProvider>
             <ToastProvider>{children}</ToastProvider>
-          </ThemeProvider>
+          </SettingsThemeProvider>
         </QueryClientProvider>
       </Provider>
-    </RuntimeContext>
+    </DependencyContext>
   );
 };
 

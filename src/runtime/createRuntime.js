@@ -2,65 +2,77 @@ import { QueryClient } from '@tanstack/react-query';
 
 import ApiError from '../../api/ApiError';
 import { createApiClient } from '../../api/client';
-import { createObservable } from '../../utils/createObservable';
 import { createRetryingTask } from '../../utils/createRetryingTask';
 import { openContentLibrary } from '../content/contentLibrary';
-import { invalidateContent } from '../content/invalidateContent';
 import { refreshContent } from '../content/refreshContent';
 import { advanceClock, updateEnvironment } from '../environment/environmentSlice';
 import { createOwnerClientFactory } from '../owner/ownerClient';
-import { GUEST_OWNER_ID } from '../settings/deviceSlice';
+import { selectOwnerId } from '../owner/ownerSlice';
 import { createReadAloud } from '../speech/createReadAloud';
-import { openDocumentStore } from '../storage/documentStore';
-import { createPersistence, readStoredState } from '../storage/persistence';
+import { createPersistence } from '../storage/persistence';
 import { createBilling } from '../subscription/createBilling';
 import { runSync } from '../sync/runSync';
 import { createStore } from './createStore';
+import { FEATURES, SLICES } from './features';
+import { openStorage } from './openStorage';
 
-/** Opens the stored state and wires everything that screens use. It makes no network request. */
+/**
+ * Builds each dependency once, in order, and resolves to all of them and `services` by name.
+ * It makes no network request.
+ */
 export const createRuntime = async (services) => {
-  const runtime = {
-    services,
-    publicClient: createApiClient(services.apiUrl),
-    queryClient: new QueryClient({
-      defaultOptions: { queries: { retry: false }, mutations: { networkMode: 'always' } },
-    }),
-    visibleAd: createObservable(null),
-    // A failed request is an expected event on these networks, not a defect.
-    reportError: (error) => error instanceof ApiError || services.crashReporter.recordError(error),
+  const { apiUrl, audio, billingStore, crashReporter, crypto, mediaCache, speech, tokenStore } =
+    services;
+  const { database, sliceStore, storedState } = await openStorage(services);
+  const { store, connect } = createStore(storedState);
+  const persistence = createPersistence({
+    store,
+    database,
+    sliceStore,
+    slices: SLICES,
+    selectOwnerId,
+    onSaveResult: (error) => store.dispatch(updateEnvironment({ hasSaveFailed: Boolean(error) })),
+  });
+
+  // A failed request is an expected event on these networks, not a defect.
+  const reportError = (error) => error instanceof ApiError || crashReporter.recordError(error);
+  const publicClient = createApiClient(apiUrl);
+  const createOwnerClient = createOwnerClientFactory({ store, publicClient, tokenStore });
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { retry: false }, mutations: { networkMode: 'always' } },
+  });
+  const content = await openContentLibrary({ store, database, crypto, publicClient });
+  const readAloud = createReadAloud({ store, apiUrl, speech, audio, mediaCache });
+  const billing = createBilling({ store, billingStore, tokenStore, createOwnerClient });
+  const ads = services.createAds({ store, content, apiUrl, mediaCache });
+
+  const taskDependencies = {
+    ...services,
+    features: FEATURES,
+    slices: SLICES,
+    database,
+    store,
+    persistence,
+    reportError,
+    publicClient,
+    createOwnerClient,
+    queryClient,
+    content,
+    readAloud,
+    billing,
+    ads,
+  };
+  const dependencies = {
+    ...taskDependencies,
+    syncTask: createRetryingTask(() => runSync(taskDependencies), reportError),
+    contentTask: createRetryingTask(
+      () => refreshContent(taskDependencies).then(ads.preload),
+      reportError,
+    ),
+    subscriptionTask: createRetryingTask(billing.getStatus, reportError),
   };
 
-  const documents = await openDocumentStore(services.storage);
-  // The iOS keychain outlives an uninstall.
-  if (documents.isNewInstall) await services.tokenStore.deleteToken(GUEST_OWNER_ID);
-  const [storedState, content] = await Promise.all([
-    readStoredState(documents),
-    openContentLibrary({
-      ...runtime,
-      onChunkChange: (chunkId) => invalidateContent(runtime, chunkId),
-    }),
-  ]);
-
-  runtime.content = content;
-  runtime.store = createStore(storedState, runtime);
-  runtime.persistence = createPersistence({
-    store: runtime.store,
-    documents,
-    freeSpace: services.mediaCache.clearFiles,
-    onSaveResult: (error) =>
-      runtime.store.dispatch(updateEnvironment({ hasSaveFailed: Boolean(error) })),
-  });
-  runtime.store.dispatch(advanceClock(Date.now()));
-
-  runtime.createOwnerClient = createOwnerClientFactory(runtime);
-  runtime.readAloud = createReadAloud(services);
-  runtime.billing = createBilling(runtime);
-  runtime.ads = services.createAds(runtime);
-  runtime.syncTask = createRetryingTask(() => runSync(runtime), runtime.reportError);
-  runtime.contentTask = createRetryingTask(
-    () => refreshContent(runtime).then(runtime.ads.preload),
-    runtime.reportError,
-  );
-  runtime.subscriptionTask = createRetryingTask(runtime.billing.getStatus, runtime.reportError);
-  return runtime;
+  connect(dependencies);
+  store.dispatch(advanceClock(Date.now()));
+  return dependencies;
 };

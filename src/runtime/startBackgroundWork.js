@@ -2,27 +2,28 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { advanceClock, updateEnvironment } from '../environment/environmentSlice';
-import { selectCurrentUnitId } from '../progress/progressSelectors';
-import { resetHeartsAfterExpiry } from '../subscription/subscriptionSlice';
 
 const CLOCK_INTERVAL_MS = 15_000;
 // A restored mobile network reconnects thousands of phones in the same second.
 const MAX_RECONNECT_JITTER_MS = 5_000;
 
 /** Connects the runtime to the clock, the network and the app's lifecycle. Returns the function that disconnects it. */
-export const startBackgroundWork = (runtime) => {
-  const { store, services, persistence, readAloud, syncTask, contentTask, subscriptionTask } =
-    runtime;
+export const startBackgroundWork = ({
+  store,
+  persistence,
+  network,
+  billingStore,
+  readAloud,
+  syncTask,
+  contentTask,
+  subscriptionTask,
+}) => {
   const tasks = [syncTask, contentTask, subscriptionTask];
   const runTasks = () => tasks.forEach((task) => task.run());
   let reconnectTimer;
   let hasNetworkState = false;
-  let currentUnitId = selectCurrentUnitId(store.getState());
 
-  const handleClockTick = () => {
-    store.dispatch(advanceClock(Date.now()));
-    store.dispatch(resetHeartsAfterExpiry());
-  };
+  const handleClockTick = () => store.dispatch(advanceClock(Date.now()));
 
   const handleNetworkChange = ({ isOnline, isMetered }) => {
     store.dispatch(updateEnvironment({ isOnline, isMetered }));
@@ -49,20 +50,13 @@ export const startBackgroundWork = (runtime) => {
     }
   };
 
-  const handleStateChange = () => {
-    const unitId = selectCurrentUnitId(store.getState());
-    if (unitId !== currentUnitId) contentTask.run();
-    currentUnitId = unitId;
-  };
-
   handleClockTick();
   readAloud.refreshVoices();
   const clockTimer = setInterval(handleClockTick, CLOCK_INTERVAL_MS);
   const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
   const unsubscribeFunctions = [
-    services.network.subscribe(handleNetworkChange),
-    services.billingStore.subscribe(subscriptionTask.run),
-    store.subscribe(handleStateChange),
+    network.subscribe(handleNetworkChange),
+    billingStore.subscribe(subscriptionTask.run),
   ];
 
   return () => {

@@ -1,10 +1,10 @@
-import { createSlice } from '@reduxjs/toolkit';
-
 import { EPOCH_TIMESTAMP } from '../../utils/dhakaTime';
-import { markChanged, receiveRecords, resolveRecord } from '../sync/syncedRecord';
+import { defineSlice } from '../storage/defineSlice';
+import { markChanged, pickDirtyRecord, receiveRecords, resolveRecord } from '../sync/syncedRecord';
 
-const settingsSlice = createSlice({
+export const settingsSlice = defineSlice({
   name: 'settings',
+  scope: 'learner',
   initialState: {
     uiLanguage: 'bn',
     theme: 'system',
@@ -13,6 +13,12 @@ const settingsSlice = createSlice({
     isSoundOn: true,
     updatedAt: EPOCH_TIMESTAMP,
   },
+  // With the earliest updatedAt, the guest's settings apply only to an account that has none.
+  mergeGuest: (account, guest) =>
+    account.updatedAt === EPOCH_TIMESTAMP
+      ? { ...guest, updatedAt: EPOCH_TIMESTAMP, isDirty: true }
+      : account,
+  sync: { selectFields: (state) => ({ settings: pickDirtyRecord(state.settings) }) },
   reducers: {
     updateSettings: {
       prepare: (changes) => ({ payload: { changes, nowMs: Date.now() } }),
@@ -29,4 +35,3 @@ const settingsSlice = createSlice({
 export const selectSettings = (state) => state.settings;
 
 export const { updateSettings } = settingsSlice.actions;
-export default settingsSlice.reducer;

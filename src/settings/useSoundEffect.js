@@ -1,15 +1,18 @@
 import { useCallback } from 'react';
+import { useStore } from 'react-redux';
 
-import { useRuntime } from '../runtime/RuntimeContext';
+import { useDependency } from '../dependencies/useDependency';
 
 /** Returns `playEffect(name)`, which gives a haptic and, if sound is on, a sound. */
 export const useSoundEffect = () => {
-  const { store, services } = useRuntime();
+  const store = useStore();
+  const audio = useDependency('audio');
+  const haptics = useDependency('haptics');
   return useCallback(
     (name) => {
-      services.haptics.notifyResult(name !== 'wrong');
-      if (store.getState().settings.isSoundOn) services.audio.playEffect(name);
+      haptics.notifyResult(name !== 'wrong');
+      if (store.getState().settings.isSoundOn) audio.playEffect(name);
     },
-    [store, services],
+    [store, audio, haptics],
   );
 };

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from '../runtime/RuntimeContext';
 import IconButton from '../ui/IconButton';
 import { useCanReadAloud } from './useCanReadAloud';
+import { useReadAloud } from './useReadAloud';
 
 const STOPPABLE_TEXT_LENGTH = 200;
 
 /** Renders nothing when the phone has no voice for the text's language and there is no clip. */
 const SpeakerButton = ({ text, audioUrl, language, ...props }) => {
   const { t } = useTranslation();
-  const { readAloud } = useRuntime();
+  const readAloud = useReadAloud();
   const [playingText, setPlayingText] = useState(null);
   if (!useCanReadAloud({ text, audioUrl, language })) return null;
 

@@ -1,24 +1,25 @@
-import { createObservable } from '../../utils/createObservable';
 import { resolveWithin } from '../../utils/timeout';
 import { pickVoice, splitIntoUtterances } from './voices';
+import { selectVoices, setVoices } from './voicesSlice';
 
 const VOICE_QUERY_TIMEOUT_MS = 5_000;
 const CLIP_DOWNLOAD_TIMEOUT_MS = 4_000;
 
 /** Plays a text's recording where there is one, and otherwise speaks it with a voice of its own language. */
-export const createReadAloud = ({ apiUrl, speech, audio, mediaCache }) => {
-  const voices = createObservable([]);
+export const createReadAloud = ({ store, apiUrl, speech, audio, mediaCache }) => {
   let playbackCount = 0;
   let handlePlaybackEnd;
 
   // Engines list voices whose data is not installed; such a voice shows itself only by failing.
   const failedVoiceIds = new Set();
 
-  const setVoices = (listedVoices) =>
-    voices.setValue(listedVoices.filter(({ identifier }) => !failedVoiceIds.has(identifier)));
+  const getVoices = () => selectVoices(store.getState());
+
+  const storeVoices = (voices) =>
+    store.dispatch(setVoices(voices.filter(({ identifier }) => !failedVoiceIds.has(identifier))));
 
   const refreshVoices = async () =>
-    setVoices(await resolveWithin(speech.listVoices(), VOICE_QUERY_TIMEOUT_MS, voices.getValue()));
+    storeVoices(await resolveWithin(speech.listVoices(), VOICE_QUERY_TIMEOUT_MS, getVoices()));
 
   const stop = () => {
     playbackCount += 1;
@@ -34,7 +35,7 @@ export const createReadAloud = ({ apiUrl, speech, audio, mediaCache }) => {
     const handleVoiceError = ({ identifier }) => {
       if (failedVoiceIds.has(identifier)) return;
       failedVoiceIds.add(identifier);
-      setVoices(voices.getValue());
+      storeVoices(getVoices());
       if (playbackId !== playbackCount) return;
       speech.stop();
       speakText(text, rate);
@@ -42,7 +43,7 @@ export const createReadAloud = ({ apiUrl, speech, audio, mediaCache }) => {
 
     const utterances = splitIntoUtterances(text).map((utterance) => ({
       ...utterance,
-      voice: pickVoice(voices.getValue(), utterance.language),
+      voice: pickVoice(getVoices(), utterance.language),
     }));
     const speakableUtterances = utterances.filter(({ voice }) => voice);
     for (const utterance of speakableUtterances) {
@@ -74,5 +75,5 @@ export const createReadAloud = ({ apiUrl, speech, audio, mediaCache }) => {
     return true;
   };
 
-  return { voices, refreshVoices, play, stop };
+  return { refreshVoices, play, stop };
 };

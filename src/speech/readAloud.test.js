@@ -1,14 +1,17 @@
 import { BANGLA_VOICE, createServices, ENGLISH_VOICE } from '../../test/fakes/createServices';
+import { createStore } from '../runtime/createStore';
 import { createReadAloud } from './createReadAloud';
 import { pickVoice } from './voices';
+import { selectVoices } from './voicesSlice';
 
 const startReadAloud = async (options) => {
   const services = createServices({ apiUrl: '', ...options });
-  const readAloud = createReadAloud(services);
+  const { store } = createStore();
+  const readAloud = createReadAloud({ ...services, store });
   await readAloud.refreshVoices();
   const listSpoken = () =>
     services.speech.speak.mock.calls.map(([{ text, voice }]) => [text, voice.language]);
-  return { services, readAloud, listSpoken };
+  return { services, store, readAloud, listSpoken };
 };
 
 test.each([
@@ -55,12 +58,12 @@ test('Bangla is never read with an English voice', async () => {
 });
 
 test('a voice that fails is dropped', async () => {
-  const { services, readAloud } = await startReadAloud();
+  const { services, store, readAloud } = await startReadAloud();
   await readAloud.play({ text: 'বই' });
 
   services.speech.speak.mock.lastCall[0].onError();
 
-  expect(readAloud.voices.getValue()).toEqual([ENGLISH_VOICE]);
+  expect(selectVoices(store.getState())).toEqual([ENGLISH_VOICE]);
 });
 
 test('a failed utterance is spoken again with the next voice', async () => {

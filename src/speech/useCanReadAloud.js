@@ -1,14 +1,11 @@
-import { useSyncExternalStore } from 'react';
+import { useSelector } from 'react-redux';
 
 import { hasBangla } from '../../utils/text';
-import { useRuntime } from '../runtime/RuntimeContext';
 import { pickVoice } from './voices';
+import { selectVoices } from './voicesSlice';
 
 /** A text with any Bangla in it needs a Bangla voice, unless `language` says which part matters. */
 export const useCanReadAloud = ({ text, audioUrl, language = hasBangla(text) ? 'bn' : 'en' }) => {
-  const { voices } = useRuntime().readAloud;
-  const hasVoice = useSyncExternalStore(voices.subscribe, () =>
-    Boolean(pickVoice(voices.getValue(), language)),
-  );
+  const hasVoice = useSelector((state) => Boolean(pickVoice(selectVoices(state), language)));
   return hasVoice || Boolean(audioUrl);
 };

@@ -2,7 +2,7 @@ import { hasBangla } from '../../utils/text';
 
 const PREFERRED_TAGS = { bn: 'bn-bd', en: 'en-us' };
 
-const normaliseTag = ({ language }) => language.toLowerCase().replace('_', '-');
+const normalizeTag = ({ language }) => language.toLowerCase().replace('_', '-');
 
 // iOS lists novelty and robotic voices, such as Bahh and Zarvox, beside its natural ones.
 const UNNATURAL_VOICE_PATTERN = /^com\.apple\.(eloquence|speech\.synthesis\.voice)/;
@@ -10,12 +10,12 @@ const UNNATURAL_VOICE_PATTERN = /^com\.apple\.(eloquence|speech\.synthesis\.voic
 /** Prefers the language's main region, then a voice that works offline. Never returns another language's voice. */
 export const pickVoice = (voices, language) => {
   const calculateScore = (voice) =>
-    (normaliseTag(voice) === PREFERRED_TAGS[language] ? 2 : 0) +
+    (normalizeTag(voice) === PREFERRED_TAGS[language] ? 2 : 0) +
     (/network/i.test(voice.identifier) ? 0 : 1);
   return voices
     .filter(
       (voice) =>
-        normaliseTag(voice).split('-')[0] === language &&
+        normalizeTag(voice).split('-')[0] === language &&
         !UNNATURAL_VOICE_PATTERN.test(voice.identifier),
     )
     .sort((first, second) => calculateScore(second) - calculateScore(first))[0];

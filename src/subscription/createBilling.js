@@ -2,27 +2,14 @@ import { fetchAccount } from '../../api/account';
 import { fetchSubscription, postPurchase } from '../../api/subscription';
 import { advanceClock } from '../environment/environmentSlice';
 import { hasServerIdentity } from '../owner/ownerClient';
-import { setQuota } from '../teacher/chatSlice';
-import {
-  resetHeartsAfterExpiry,
-  selectIsSubscriber,
-  selectSubscriptionStatus,
-  setSubscription,
-} from './subscriptionSlice';
+import { selectSubscriptionStatus, setSubscription } from './subscriptionSlice';
 import { hasBenefits } from './subscriptionStatus';
 
 /** The store supplies evidence of a purchase; only the server decides the status. */
-export const createBilling = (runtime) => {
-  const { store } = runtime;
-  const { billingStore } = runtime.services;
-
+export const createBilling = ({ store, billingStore, tokenStore, createOwnerClient }) => {
   const storeSubscription = (subscription) => {
     store.dispatch(advanceClock(Date.now()));
-    const wasSubscriber = selectIsSubscriber(store.getState());
     store.dispatch(setSubscription(subscription));
-    // The teacher's daily limit depends on the subscription.
-    if (selectIsSubscriber(store.getState()) !== wasSubscriber) store.dispatch(setQuota(null));
-    store.dispatch(resetHeartsAfterExpiry());
   };
 
   // The store is told last, so it redelivers a purchase that the server has not yet recorded.
@@ -45,10 +32,10 @@ export const createBilling = (runtime) => {
 
   /** Submits the purchases that were interrupted or pending, and resolves to the current status. */
   const getStatus = async () => {
-    const { device, environment } = store.getState();
-    if (!environment.isOnline || device.isSessionExpired) return getCachedStatus();
-    if (!(await hasServerIdentity(runtime))) return getCachedStatus();
-    const client = runtime.createOwnerClient();
+    const { owner, environment } = store.getState();
+    if (!environment.isOnline || owner.isSessionExpired) return getCachedStatus();
+    if (!(await hasServerIdentity({ store, tokenStore }))) return getCachedStatus();
+    const client = createOwnerClient();
     storeSubscription(await fetchSubscription(client));
     await submitUnfinishedPurchases(client);
     return getCachedStatus();
@@ -56,7 +43,7 @@ export const createBilling = (runtime) => {
 
   /** Resolves to `purchased`, `pending` or `cancelled`. */
   const purchase = async () => {
-    const client = runtime.createOwnerClient();
+    const client = createOwnerClient();
     const account = await fetchAccount(client);
     const result = await billingStore.startPurchase(account.id);
     if (result.outcome === 'purchased') await submitPurchase(client, result.purchase);
@@ -65,7 +52,7 @@ export const createBilling = (runtime) => {
 
   /** Resolves to `restored` or `nothingToRestore`. */
   const restore = async () => {
-    const client = runtime.createOwnerClient();
+    const client = createOwnerClient();
     for (const storedPurchase of await billingStore.listPurchases({ shouldSync: true }))
       await submitPurchase(client, storedPurchase);
     return hasBenefits(getCachedStatus()) ? 'restored' : 'nothingToRestore';

@@ -6,7 +6,7 @@ beforeEach(() => connectFixtureBackend());
 
 const launchWithAnotherLearnersPurchase = async () => {
   const runtime = await launchPhone();
-  await runtime.services.billingStore.startPurchase('1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed');
+  await runtime.billingStore.startPurchase('1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed');
   await signInAs(runtime, 'rina@example.com');
   return runtime;
 };

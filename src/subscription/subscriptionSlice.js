@@ -1,22 +1,22 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-import { resetHearts } from '../hearts/heartsSlice';
+import { defineSlice } from '../storage/defineSlice';
 import { deriveSubscriptionStatus, hasBenefits } from './subscriptionStatus';
 
 /** The server's last record. `isHeartResetPending` is set from a period with benefits until its end. */
-const subscriptionSlice = createSlice({
+export const subscriptionSlice = defineSlice({
   name: 'subscription',
+  scope: 'learner',
   initialState: { expiresAt: null, isRevoked: false, isHeartResetPending: false },
+  mergeGuest: (account, guest) => (guest.expiresAt ? guest : account),
   reducers: {
     setSubscription: (state, { payload: { status, expiresAt, isRevoked } }) => {
       Object.assign(state, { expiresAt, isRevoked });
       if (hasBenefits(status)) state.isHeartResetPending = true;
     },
-  },
-  extraReducers: (builder) =>
-    builder.addCase(resetHearts, (state) => {
+    // Its payload is the time, at which the hearts are reset.
+    endBenefits: (state) => {
       state.isHeartResetPending = false;
-    }),
+    },
+  },
 });
 
 export const selectSubscriptionStatus = (state) =>
@@ -24,11 +24,4 @@ export const selectSubscriptionStatus = (state) =>
 
 export const selectIsSubscriber = (state) => hasBenefits(selectSubscriptionStatus(state));
 
-export const resetHeartsAfterExpiry = () => (dispatch, getState) => {
-  const state = getState();
-  if (state.subscription.isHeartResetPending && !selectIsSubscriber(state))
-    dispatch(resetHearts(state.environment.nowMs));
-};
-
-export const { setSubscription } = subscriptionSlice.actions;
-export default subscriptionSlice.reducer;
+export const { setSubscription, endBenefits } = subscriptionSlice.actions;

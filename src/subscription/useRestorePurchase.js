@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from '../runtime/RuntimeContext';
+import { useDependency } from '../dependencies/useDependency';
 import { useToast } from '../ui/ToastProvider';
 
 export const useRestorePurchase = () => {
   const { t } = useTranslation();
-  const { billing } = useRuntime();
+  const billing = useDependency('billing');
   const showToast = useToast();
   return useMutation({
     mutationFn: billing.restore,

@@ -1,36 +1,15 @@
 import { postRecords } from '../../api/progress';
-import { selectStreak } from '../progress/progressSelectors';
-import { receiveRecords } from './syncedRecord';
+import { MAX_RECORDS_PER_KIND, receiveRecords } from './syncedRecord';
 
-const MAX_RECORDS_PER_KIND = 250;
+const isFullPage = (field) => Array.isArray(field) && field.length === MAX_RECORDS_PER_KIND;
 
-const removeLocalFields = ({ isDirty, isNew, ...record }) => record;
-
-const listDirtyRecords = (recordsByKey) =>
-  Object.values(recordsByKey)
-    .filter(({ isDirty }) => isDirty)
-    .slice(0, MAX_RECORDS_PER_KIND)
-    .map(removeLocalFields);
-
-const buildRequest = (state) => {
-  const { frozenDates, ...streak } = selectStreak(state);
-  return {
-    cursor: state.progress.syncCursor,
-    mistakes: listDirtyRecords(state.mistakes),
-    bookmarks: listDirtyRecords(state.bookmarks),
-    badges: listDirtyRecords(state.badges),
-    hearts: state.hearts.isDirty ? removeLocalFields(state.hearts) : undefined,
-    settings: state.settings.isDirty ? removeLocalFields(state.settings) : undefined,
-    streak,
-  };
-};
-
-/** Exchanges mistakes, bookmarks, badges, hearts and settings with the server. */
-export const syncRecords = async ({ store }, client) => {
+/** Exchanges the fields that each slice's `sync.selectFields` returns with the server. */
+export const syncRecords = async ({ store, slices }, client) => {
   let sent;
   do {
-    sent = buildRequest(store.getState());
+    const state = store.getState();
+    sent = Object.assign({}, ...slices.map(({ sync }) => sync?.selectFields(state)));
     const response = await postRecords(client, sent);
     store.dispatch(receiveRecords({ sent, response, nowMs: Date.now() }));
-  } while (Math.max(sent.mistakes.length, sent.bookmarks.length) === MAX_RECORDS_PER_KIND);
+  } while (Object.values(sent).some(isFullPage));
 };

@@ -1,29 +1,18 @@
-import { refreshSession } from '../../api/account';
-import { isWithinLastDay } from '../../utils/dhakaTime';
-import { sealFullSegments, uploadAttempts } from '../progress/attemptQueue';
-import { flushOutbox } from '../reports/uploadReports';
-import { updateDevice } from '../settings/deviceSlice';
+import { selectIsOnline } from '../environment/environmentSlice';
+import { selectIsSessionExpired, selectUser } from '../owner/ownerSlice';
 import { syncRecords } from './recordSync';
 
-const renewSession = async ({ store, services }, client) => {
-  if (isWithinLastDay(store.getState().device.sessionRenewedMs, Date.now())) return;
-  const { token, user } = await refreshSession(client);
-  store.dispatch(updateDevice({ user, sessionRenewedMs: Date.now() }));
-  await services.tokenStore.writeToken(user.id, token);
-};
+/** One pass over everything that waits for the server. A guest's attempts and records stay on the phone. */
+export const runSync = async (dependencies) => {
+  const { store, features, createOwnerClient } = dependencies;
+  features.forEach((feature) => feature.prepareSync?.(dependencies));
+  const state = store.getState();
+  if (!selectIsOnline(state) || selectIsSessionExpired(state)) return;
 
-/** One pass over everything that waits for the server. A guest's attempts stay queued. */
-export const runSync = async (runtime) => {
-  sealFullSegments(runtime);
-  const { device, environment } = runtime.store.getState();
-  if (!environment.isOnline || device.isSessionExpired) return;
-
-  const client = runtime.createOwnerClient();
-  if (device.user) {
-    await uploadAttempts(runtime, client);
-    runtime.queryClient.invalidateQueries({ queryKey: ['league'] });
-    await syncRecords(runtime, client);
-    await renewSession(runtime, client);
+  const client = createOwnerClient();
+  if (selectUser(state)) {
+    for (const feature of features) await feature.syncAccount?.(dependencies, client);
+    await syncRecords(dependencies, client);
   }
-  await flushOutbox(runtime, client);
+  for (const feature of features) await feature.syncOptional?.(dependencies, client);
 };

@@ -7,10 +7,10 @@ import { DAY_MS } from '../../utils/dhakaTime';
 import { deleteAccount, signOut } from '../account/accountThunks';
 import { selectIsBookmarked, toggleBookmark } from '../bookmarks/bookmarksSlice';
 import { advanceClock } from '../environment/environmentSlice';
+import { switchOwner } from '../owner/ownerSlice';
 import { selectStreak } from '../progress/progressSelectors';
-import { enqueueAttempt } from '../progress/progressSlice';
+import { enqueueAttempt, progressSlice } from '../progress/progressSlice';
 import { createRuntime } from '../runtime/createRuntime';
-import { switchOwner } from '../runtime/createStore';
 import { updateSettings } from '../settings/settingsSlice';
 import { askTeacher } from '../teacher/chatThunks';
 
@@ -130,9 +130,9 @@ test("a guest's long queue is summarised, so launch reads no segment", async () 
   const runtime = await launchPhone({ progress: { openAttempts: buildAttempts(250) } });
   await runtime.syncTask.run();
   await runtime.persistence.flushChanges();
-  const multiGet = jest.spyOn(runtime.services.storage, 'multiGet');
+  const multiGet = jest.spyOn(runtime.storage, 'multiGet');
 
-  const relaunchedRuntime = await createRuntime(runtime.services);
+  const relaunchedRuntime = await createRuntime(runtime);
 
   expect(getTotalXp(relaunchedRuntime)).toBe(6250);
   expect(JSON.stringify(multiGet.mock.calls)).not.toContain('segment/');
@@ -151,7 +151,8 @@ test('a long queue uploads in batches of at most 100', async () => {
 test('a response that arrives after the owner has changed is not stored', async () => {
   const runtime = await launchSignedIn({ progress: { openAttempts: buildAttempts(4) } });
   backend.intercept = async ({ url }, send) => {
-    if (url === '/attempts') runtime.store.dispatch(switchOwner({ user: null, slices: {} }));
+    if (url === '/attempts')
+      runtime.store.dispatch(switchOwner(null, { progress: progressSlice.getInitialState() }));
     return send();
   };
 
@@ -201,7 +202,7 @@ test('a setting changed during a sync is not overwritten by its response', async
 test('an exhausted report quota does not delay the upload of attempts', async () => {
   backend.intercept = ({ url }, send) =>
     url === '/reports' ? { status: 429, text: '{}', headers: { 'retry-after': '3600' } } : send();
-  const runtime = await launchSignedIn({ outbox: { reports: [{ id: 'report' }] } });
+  const runtime = await launchSignedIn({ reports: { pendingReports: [{ id: 'report' }] } });
   queueAttempts(runtime, buildAttempts(1));
 
   await runtime.syncTask.run();
@@ -223,11 +224,11 @@ test("a reply that arrives after a guest's data is deleted is dropped", async ()
 });
 
 test('deleting the account cancels the reminder', async () => {
-  const { store, services } = await launchSignedIn();
+  const { store, notifier } = await launchSignedIn();
 
   await store.dispatch(deleteAccount());
 
-  expect(services.notifier.cancel).toHaveBeenCalled();
+  expect(notifier.cancel).toHaveBeenCalled();
 });
 
 test('the session token is renewed once a day', async () => {
@@ -242,7 +243,7 @@ test('the session token is renewed once a day', async () => {
 
 test("a guest's 401 renews the token without asking for sign-in", async () => {
   const runtime = await launchPhone();
-  await runtime.services.tokenStore.writeToken('guest', 'expired-token');
+  await runtime.tokenStore.writeToken('guest', 'expired-token');
 
   await expect(fetchAccount(runtime.createOwnerClient())).resolves.toMatchObject({ isGuest: true });
 });

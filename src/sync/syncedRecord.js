@@ -24,3 +24,30 @@ export const resolveRecordMap = (recordsByKey, sentRecords, serverRecords, getKe
     recordsByKey[key] = resolveRecord(recordsByKey[key], sentRecordsByKey.get(key), serverRecord);
   }
 };
+
+export const MAX_RECORDS_PER_KIND = 250;
+
+const removeLocalFields = ({ isDirty, isNew, ...record }) => record;
+
+export const pickDirtyRecord = (record) => (record.isDirty ? removeLocalFields(record) : undefined);
+
+export const listDirtyRecords = (recordsByKey) =>
+  Object.values(recordsByKey)
+    .filter(({ isDirty }) => isDirty)
+    .slice(0, MAX_RECORDS_PER_KIND)
+    .map(removeLocalFields);
+
+export const pickLaterRecord = (record, otherRecord) =>
+  record && Date.parse(record.updatedAt) >= Date.parse(otherRecord.updatedAt)
+    ? record
+    : otherRecord;
+
+export const mergeRecordMaps = (records, otherRecords) => ({
+  ...records,
+  ...Object.fromEntries(
+    Object.entries(otherRecords).map(([key, record]) => [
+      key,
+      pickLaterRecord(records[key], record),
+    ]),
+  ),
+});

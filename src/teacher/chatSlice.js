@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { defineSlice } from '../storage/defineSlice';
 
 const MAX_MESSAGE_COUNT = 200;
 
@@ -6,9 +6,15 @@ const MAX_MESSAGE_COUNT = 200;
  * `messages` holds the latest answered questions, their replies and every saved reply.
  * `pendingQuestions` have no reply yet. `quota` is the server's last {date, remainingCount}.
  */
-const chatSlice = createSlice({
+export const chatSlice = defineSlice({
   name: 'chat',
+  scope: 'learner',
   initialState: { messages: [], pendingQuestions: [], quota: null },
+  mergeGuest: (account, guest) => ({
+    ...guest,
+    messages: [...account.messages, ...guest.messages],
+    quota: null,
+  }),
   reducers: {
     addPendingQuestion: (state, { payload: question }) => {
       state.pendingQuestions = [
@@ -39,4 +45,3 @@ export const selectRemainingMessageCount = ({ chat, environment }) =>
   chat.quota?.date === environment.today ? chat.quota.remainingCount : undefined;
 
 export const { addPendingQuestion, addMessages, setQuota } = chatSlice.actions;
-export default chatSlice.reducer;

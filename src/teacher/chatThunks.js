@@ -48,8 +48,10 @@ export const askTeacher =
     }
   };
 
-export const refreshChat = () => async (dispatch, getState, runtime) => {
-  if (!(await hasServerIdentity(runtime))) return;
-  const { messages, remainingMessageCount } = await fetchChatHistory(runtime.createOwnerClient());
-  dispatch(storeMessages(messages, remainingMessageCount));
-};
+export const refreshChat =
+  () =>
+  async (dispatch, getState, { store, tokenStore, createOwnerClient }) => {
+    if (!(await hasServerIdentity({ store, tokenStore }))) return;
+    const { messages, remainingMessageCount } = await fetchChatHistory(createOwnerClient());
+    dispatch(storeMessages(messages, remainingMessageCount));
+  };

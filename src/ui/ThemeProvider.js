@@ -1,13 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
 import { ThemeContext } from './theme';
 
-const ThemeProvider = ({ children }) => {
-  const themeSetting = useSelector((state) => state.settings.theme);
+/** `themeSetting` is `light`, `dark` or `system`. */
+const ThemeProvider = ({ themeSetting, children }) => {
   const systemScheme = useColorScheme();
   const [isMotionReduced, setIsMotionReduced] = useState(false);
   const isDark = (themeSetting === 'system' ? systemScheme : themeSetting) === 'dark';

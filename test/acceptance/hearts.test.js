@@ -92,7 +92,7 @@ test('opening another lesson without hearts keeps the waiting one', async () => 
 
   await press(/^Every type/);
 
-  expect((await readStoredState()).sessions.byKind.lesson.sourceId).toBe('u01-l1');
+  expect((await readStoredState()).quizzes.byKind.lesson.sourceId).toBe('u01-l1');
 });
 
 test('a rewarded ad grants one heart after 15 seconds', async () => {

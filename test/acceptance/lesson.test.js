@@ -14,13 +14,13 @@ import {
 } from '../renderApp';
 
 const renderExercise = (exercise, options) => {
-  const session = buildQuiz('1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed', {
+  const quiz = buildQuiz('1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed', {
     kind: 'lesson',
     sourceId: 'u01-l2',
     exercises: [{ ...exercise, chunkId: 'unit-1' }, EXERCISES.fill],
   });
   return renderApp({
-    slices: { sessions: { openKind: 'lesson', byKind: { lesson: session } } },
+    slices: { quizzes: { openKind: 'lesson', byKind: { lesson: quiz } } },
     ...options,
   });
 };
@@ -43,7 +43,7 @@ test('the first download without a connection explains why and succeeds on Retry
   const { backend, services, restartApp } = await renderApp({ slices: { device: {} } });
   backend.isReachable = false;
   await services.storage.multiRemove(
-    (await services.storage.getAllKeys()).filter((key) => !key.startsWith('moyna:state')),
+    (await services.storage.getAllKeys()).filter((key) => /:(chunk\/|manifest)/.test(key)),
   );
   await restartApp();
   await pressAll(['Start', 'Continue', 'Continue as guest']);

@@ -21,7 +21,7 @@ const renderSubscription = async (outcome) => {
 const finishLesson = async ({ lessonsSinceAdCount, subscription, adOutcome = 'sponsor' }) => {
   const app = await renderApp({
     slices: {
-      sessions: { lessonsSinceAdCount },
+      interstitial: { lessonsSinceAdCount },
       subscription,
       settings: { uiLanguage: 'en', dailyGoalXp: 50 },
     },

@@ -3,7 +3,6 @@ import { createHash, randomUUID } from 'node:crypto';
 import { createFakeAds } from '../../dev/fakes/fakeAds';
 import { createFakeBillingStore } from '../../dev/fakes/fakeBillingStore';
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
-import { createObservable } from '../../utils/createObservable';
 import { createFakeNotifier } from './fakeNotifier';
 
 export const ENGLISH_VOICE = { identifier: 'en-us-local', language: 'en-US' };
@@ -19,13 +18,18 @@ const createTokenStore = () => {
 };
 
 const createNetwork = () => {
-  const state = createObservable({ isOnline: true, isMetered: true });
+  let state = { isOnline: true, isMetered: true };
+  const listeners = new Set();
   return {
-    getState: state.getValue,
-    setState: (changes) => state.setValue({ ...state.getValue(), ...changes }),
+    getState: () => state,
+    setState: (changes) => {
+      state = { ...state, ...changes };
+      listeners.forEach((listener) => listener(state));
+    },
     subscribe: (listener) => {
-      listener(state.getValue());
-      return state.subscribe(listener);
+      listener(state);
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
   };
 };
@@ -65,7 +69,7 @@ export const createServices = ({
       createUuid: randomUUID,
       hashText: async (text) => createHash('sha256').update(text).digest('hex'),
     },
-    createAds: (runtime) => createFakeAds(runtime, outcomes),
+    createAds: (dependencies) => createFakeAds(dependencies, outcomes),
     billingStore: createFakeBillingStore(outcomes),
     speech: { listVoices: jest.fn(async () => voices), speak: jest.fn(), stop: jest.fn() },
     audio: { playClip: jest.fn(), stopClip: jest.fn(), playEffect: jest.fn() },

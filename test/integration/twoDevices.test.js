@@ -37,7 +37,7 @@ test('on two devices and the server, XP is the sum of the distinct attempts', as
       const devices = await Promise.all([0, 1].map(() => launchRuntime(createPhone(server))));
       const earnedXpValues = [];
       const signInOnce = (device) =>
-        device.store.getState().device.user ?? signInByMail(device, server, email);
+        device.store.getState().owner.user ?? signInByMail(device, server, email);
       const actions = {
         lesson: async (index) => earnedXpValues.push((await playLesson(devices[index])).xp),
         sync: (index) => devices[index].syncTask.run(),

@@ -1,0 +1,7 @@
+import { renewSession } from './renewSession';
+import translations from './translations.json';
+
+export const accountFeature = {
+  translations,
+  syncOptional: renewSession,
+};

@@ -1,0 +1,21 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectBookmarkedIds } from '../bookmarks/bookmarksSlice';
+import { selectStreak, selectTotals } from '../progress/progressSelectors';
+import { calculateBadgeMetrics } from './badgeRules';
+
+export const selectBadgeMetrics = createSelector(
+  [
+    selectTotals,
+    selectStreak,
+    (state) => state.mistakes,
+    (state) => selectBookmarkedIds(state, 'word'),
+  ],
+  (totals, { longestStreak }, mistakes, bookmarkedIds) =>
+    calculateBadgeMetrics({
+      totals,
+      longestStreak,
+      resolvedMistakeCount: Object.values(mistakes).filter(({ resolved }) => resolved).length,
+      bookmarkCount: bookmarkedIds.length,
+    }),
+);

@@ -1,0 +1,18 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { toggleBookmark } from '../bookmarks/bookmarksSlice';
+import { enqueueAttempt } from '../progress/progressSlice';
+import { awardAchievedBadges } from './awardAchievedBadges';
+import { badgesSlice } from './badgesSlice';
+import translations from './translations.json';
+
+export const badgesFeature = {
+  translations,
+  slices: [badgesSlice],
+  listeners: [
+    {
+      matcher: isAnyOf(enqueueAttempt, toggleBookmark),
+      effect: (action, { dispatch }) => dispatch(awardAchievedBadges()),
+    },
+  ],
+};

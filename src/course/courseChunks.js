@@ -1,0 +1,3 @@
+export const OUTLINE_CHUNK_ID = 'outline';
+
+export const buildUnitChunkId = (unitId) => `unit-${unitId}`;

@@ -1,0 +1,7 @@
+import { heartsSlice } from './heartsSlice';
+import translations from './translations.json';
+
+export const heartsFeature = {
+  translations,
+  slices: [heartsSlice],
+};

@@ -1,0 +1,7 @@
+import { practiceSlice } from './practiceSlice';
+import translations from './translations.json';
+
+export const practiceFeature = {
+  translations,
+  slices: [practiceSlice],
+};

@@ -1,0 +1,3 @@
+import translations from './translations.json';
+
+export const reminderFeature = { translations };

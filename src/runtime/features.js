@@ -1,0 +1,65 @@
+import { accountFeature } from '../account/feature';
+import { adsFeature } from '../ads/feature';
+import { badgesFeature } from '../badges/feature';
+import { bookmarksFeature } from '../bookmarks/feature';
+import { contentFeature } from '../content/feature';
+import { courseFeature } from '../course/feature';
+import { dailyWordFeature } from '../dailyWord/feature';
+import { dictionaryFeature } from '../dictionary/feature';
+import { environmentSlice } from '../environment/environmentSlice';
+import { examsFeature } from '../exams/feature';
+import { heartsFeature } from '../hearts/feature';
+import { leagueFeature } from '../league/feature';
+import { mistakesFeature } from '../mistakes/feature';
+import { ownerSlice } from '../owner/ownerSlice';
+import { playerFeature } from '../player/feature';
+import { practiceFeature } from '../practice/feature';
+import { progressFeature } from '../progress/feature';
+import { reminderFeature } from '../reminder/feature';
+import { reportsFeature } from '../reports/feature';
+import { settingsFeature } from '../settings/feature';
+import { speechFeature } from '../speech/feature';
+import { subscriptionFeature } from '../subscription/feature';
+import { teacherFeature } from '../teacher/feature';
+import { wordRequestsFeature } from '../wordRequests/feature';
+import { writingFeature } from '../writing/feature';
+
+/**
+ * Everything that a feature registers, each part optional:
+ *
+ * - `slices`, `translations` ({bn, en}) and `listeners` (for Redux Toolkit's listener middleware);
+ * - `selectRequiredChunkIds(state)`: the chunks that download unasked, on mobile data too;
+ * - `refreshContent(dependencies)`: runs after each check of the manifest;
+ * - `prepareSync(dependencies)`, `syncAccount(dependencies, client)` and
+ *   `syncOptional(dependencies, client)`: the steps of a sync, which run in this list's order.
+ */
+export const FEATURES = [
+  { slices: [environmentSlice, ownerSlice] },
+  contentFeature,
+  settingsFeature,
+  speechFeature,
+  reportsFeature,
+  progressFeature,
+  subscriptionFeature,
+  heartsFeature,
+  adsFeature,
+  bookmarksFeature,
+  courseFeature,
+  mistakesFeature,
+  dailyWordFeature,
+  reminderFeature,
+  dictionaryFeature,
+  wordRequestsFeature,
+  practiceFeature,
+  examsFeature,
+  writingFeature,
+  playerFeature,
+  badgesFeature,
+  teacherFeature,
+  leagueFeature,
+  accountFeature,
+];
+
+export const SLICES = FEATURES.flatMap((feature) => feature.slices ?? []);
+
+export const TRANSLATIONS = FEATURES.flatMap((feature) => feature.translations ?? []);

@@ -1,0 +1,5 @@
+import { voicesSlice } from './voicesSlice';
+
+export const speechFeature = {
+  slices: [voicesSlice],
+};

@@ -1,0 +1,1 @@
+export const buildModelsChunkId = (category) => `models-${category}`;
