@@ -251,7 +251,7 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: askTeacher
-      summary: Answers a question. Repeating an id returns the stored reply and consumes no quota.
+      summary: Answers a question. A repeated id returns the stored reply. That, a failure and a reply of type `redirect` or `unknown` consume no quota.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/ChatRequest' } } }
@@ -1182,6 +1182,14 @@ components:
         type: { type: string, enum: [word, grammar, model] }
         id: { type: string }
         title: { type: string }
+    ChatExtraLink:
+      description: A link that a client ignores unless it knows the type, such as `plan`. ChatLink's types cannot grow, because clients reject a reply with another one.
+      type: object
+      required: [type, id, title]
+      properties:
+        type: { type: string }
+        id: { type: string }
+        title: { type: string }
     ChatReply:
       type: object
       required: [id, type, text, links]
@@ -1190,6 +1198,7 @@ components:
         type: { type: string }
         text: { type: string }
         links: { type: array, items: { $ref: '#/components/schemas/ChatLink' } }
+        extraLinks: { type: array, items: { $ref: '#/components/schemas/ChatExtraLink' } }
     ChatResponse:
       type: object
       required: [reply, remainingMessageCount]
@@ -1205,6 +1214,7 @@ components:
         type: { type: string, description: Present on the teacher's messages. }
         text: { type: string }
         links: { type: array, items: { $ref: '#/components/schemas/ChatLink' } }
+        extraLinks: { type: array, items: { $ref: '#/components/schemas/ChatExtraLink' } }
         createdAt: { type: string, format: date-time }
     ChatHistory:
       type: object

@@ -9,6 +9,7 @@ import (
 	"testing"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -114,4 +115,12 @@ func decode[Value any](result response, status int) Value {
 func fetch[Value any](c client, path string) Value {
 	c.server.t.Helper()
 	return decode[Value](c.send("GET", path, nil), 200)
+}
+
+func (c client) askTeacher(id uuid.UUID, question string) response {
+	return c.send("POST", "/chat", api.ChatRequest{ID: id, Question: question, History: []api.ChatTurn{}})
+}
+
+func (c client) sendReport(id uuid.UUID, targetType, targetID string) response {
+	return c.send("POST", "/reports", object{"id": id, "targetType": targetType, "targetId": targetID, "reason": "wrong"})
 }

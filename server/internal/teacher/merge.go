@@ -9,5 +9,5 @@ import (
 
 // MergeGuest moves the guest's conversation.
 func MergeGuest(tx *gorm.DB, guestID, accountID uuid.UUID) error {
-	return database.MoveUserRows(tx, &chatExchange{}, "id", guestID, accountID)
+	return database.MoveUserRows(tx, &Exchange{}, "id", guestID, accountID)
 }

@@ -10,20 +10,16 @@ import (
 	"sync/atomic"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/singleflight"
 	"gorm.io/gorm"
 
-	"moyna/server/internal/api"
 	"moyna/server/internal/apperror"
 	"moyna/server/internal/calendar"
 	"moyna/server/internal/database"
 	"moyna/server/internal/quota"
 	"moyna/server/internal/subscription"
 	"moyna/server/internal/teacher/engine"
-)
-
-var (
-	freeQuota       = quota.Quota{Name: "teacher message", DailyLimit: 20}
-	subscriberQuota = quota.Quota{Name: freeQuota.Name, DailyLimit: 100}
+	"moyna/server/internal/teacher/engine/safety"
 )
 
 // Service answers questions.
@@ -35,89 +31,97 @@ type Service struct {
 
 	refreshMutex sync.Mutex
 	engine       atomic.Pointer[loadedEngine]
+	// Concurrent retries of one question share its reservation, so they must share its work too.
+	pendingQuestions singleflight.Group
 }
 
-// Ask answers and stores a question. A repeated id returns the stored reply and consumes no quota.
-func (service *Service) Ask(ctx context.Context, userID uuid.UUID, request api.ChatRequest) (api.ChatResponse, error) {
-	request.Question = strings.TrimSpace(request.Question)
-	if request.Question == "" {
-		return api.ChatResponse{}, apperror.New(apperror.InvalidRequest, "question is blank")
+// Question is a learner's message with the conversation before it, oldest first.
+type Question struct {
+	ID      uuid.UUID
+	Text    string
+	History []engine.Message
+}
+
+// Ask answers and stores a question, and returns how many messages the user has left today.
+// A repeated id returns the stored exchange and consumes no quota.
+func (service *Service) Ask(ctx context.Context, userID uuid.UUID, question Question) (Exchange, int, error) {
+	question.Text = strings.TrimSpace(question.Text)
+	if question.Text == "" {
+		return Exchange{}, 0, apperror.New(apperror.InvalidRequest, "question is blank")
 	}
 	dailyQuota, err := service.getQuota(ctx, userID)
 	if err != nil {
-		return api.ChatResponse{}, err
+		return Exchange{}, 0, err
 	}
-	db := service.DB.WithContext(ctx)
-	exchange, err := findExchange(db, userID, request.ID)
-	if err == nil && exchange == nil {
-		exchange, err = service.createExchange(ctx, userID, request, dailyQuota)
-	}
+	exchange, err, _ := service.pendingQuestions.Do(userID.String()+question.ID.String(), func() (any, error) {
+		return service.findOrCreateExchange(ctx, userID, question, dailyQuota)
+	})
 	if err != nil {
-		return api.ChatResponse{}, fmt.Errorf("answer question id=%s: %w", request.ID, err)
+		return Exchange{}, 0, fmt.Errorf("answer question id=%s: %w", question.ID, err)
 	}
-	remainingCount, err := dailyQuota.GetRemainingCount(db, userID, service.Clock())
-	reply := api.ChatReply{ID: exchange.ReplyID, Type: exchange.ReplyType, Text: exchange.ReplyText, Links: exchange.ReplyLinks}
-	return api.ChatResponse{Reply: reply, RemainingMessageCount: remainingCount}, err
+	remainingCount, err := dailyQuota.GetRemainingCount(service.DB.WithContext(ctx), userID, service.Clock())
+	return *exchange.(*Exchange), remainingCount, err
 }
 
-// createExchange holds no lock while the engine works, and consumes quota only with a stored reply.
-func (service *Service) createExchange(
-	ctx context.Context, userID uuid.UUID, request api.ChatRequest, dailyQuota quota.Quota,
-) (*chatExchange, error) {
-	now := service.Clock()
-	remainingCount, err := dailyQuota.GetRemainingCount(service.DB.WithContext(ctx), userID, now)
-	if err != nil {
-		return nil, err
-	}
-	if remainingCount == 0 {
-		return nil, dailyQuota.BuildExceededError(now)
-	}
-	reply, err := service.generateReply(ctx, request)
-	if err != nil {
-		return nil, err
-	}
-	var exchange *chatExchange
+// findOrCreateExchange reserves a message before the engine works, and holds no lock meanwhile.
+func (service *Service) findOrCreateExchange(
+	ctx context.Context, userID uuid.UUID, question Question, dailyQuota quota.Quota,
+) (exchange *Exchange, err error) {
+	// A learner in distress gets the helplines even with no message left.
+	isDistress := safety.Classify(question.Text).IsDistress()
 	err = database.RunUserTransaction(ctx, service.DB, userID, func(tx *gorm.DB) (err error) {
-		// A concurrent retry may have stored its reply first.
-		if exchange, err = findExchange(tx, userID, request.ID); err != nil || exchange != nil {
+		if exchange, err = findExchange(tx, userID, question.ID); err != nil || exchange != nil || isDistress {
 			return err
 		}
-		if err := dailyQuota.Consume(tx, userID, now); err != nil {
+		return reserveMessage(tx, dailyQuota, userID, question.ID, service.Clock())
+	})
+	if err != nil || exchange != nil {
+		return exchange, err
+	}
+	reply, err := service.generateReply(ctx, question)
+	if err == nil {
+		exchange, err = service.storeExchange(ctx, userID, question, reply, dailyQuota)
+	}
+	if err != nil {
+		service.releaseReservation(ctx, userID, question.ID)
+	}
+	return exchange, err
+}
+
+func (service *Service) generateReply(ctx context.Context, question Question) (engine.Reply, error) {
+	currentEngine, err := service.loadEngine(ctx)
+	if err != nil {
+		return engine.Reply{}, err
+	}
+	reply, err := currentEngine.Answer(ctx, question.Text, question.History)
+	if err != nil {
+		return engine.Reply{}, apperror.New(apperror.Unavailable, "the teacher could not answer").WithCause(err)
+	}
+	return reply, nil
+}
+
+// storeExchange replaces the question's reservation with its reply and its charge.
+func (service *Service) storeExchange(
+	ctx context.Context, userID uuid.UUID, question Question, reply engine.Reply, dailyQuota quota.Quota,
+) (exchange *Exchange, err error) {
+	err = database.RunUserTransaction(ctx, service.DB, userID, func(tx *gorm.DB) (err error) {
+		if err := deleteReservation(tx, userID, question.ID); err != nil {
 			return err
 		}
-		exchange = &chatExchange{
-			UserID: userID, ID: request.ID, Question: request.Question, CreatedAt: now,
-			ReplyID: reply.ID, ReplyType: reply.Type, ReplyText: reply.Text, ReplyLinks: reply.Links,
+		// A retry on another replica may have stored its reply first.
+		if exchange, err = findExchange(tx, userID, question.ID); err != nil || exchange != nil {
+			return err
+		}
+		now := service.Clock()
+		if err := chargeMessage(tx, dailyQuota, userID, reply.IsAnswer(), now); err != nil {
+			return err
+		}
+		exchange = &Exchange{
+			UserID: userID, ID: question.ID, Question: question.Text, CreatedAt: now,
+			ReplyID: uuid.Must(uuid.NewV7()), ReplyType: reply.Type, ReplyText: TruncateReply(reply.Text),
+			ReplyLinks: append([]engine.Link{}, reply.Links...),
 		}
 		return tx.Create(exchange).Error
 	})
 	return exchange, err
-}
-
-func (service *Service) generateReply(ctx context.Context, request api.ChatRequest) (api.ChatReply, error) {
-	currentEngine, err := service.loadEngine(ctx)
-	if err != nil {
-		return api.ChatReply{}, err
-	}
-	history := make([]engine.Message, len(request.History))
-	for index, turn := range request.History {
-		history[index] = engine.Message{Role: string(turn.Role), Text: turn.Text}
-	}
-	reply, err := currentEngine.Answer(ctx, request.Question, history)
-	if err != nil {
-		return api.ChatReply{}, apperror.New(apperror.Unavailable, "the teacher could not answer").WithCause(err)
-	}
-	links := make([]api.ChatLink, len(reply.Links))
-	for index, link := range reply.Links {
-		links[index] = api.ChatLink{Type: api.ChatLinkType(link.Type), ID: link.ID, Title: link.Title}
-	}
-	return api.ChatReply{ID: uuid.Must(uuid.NewV7()), Type: reply.Type, Text: TruncateReply(reply.Text), Links: links}, nil
-}
-
-func (service *Service) getQuota(ctx context.Context, userID uuid.UUID) (quota.Quota, error) {
-	hasBenefits, err := service.Subscriptions.HasBenefits(ctx, userID)
-	if hasBenefits {
-		return subscriberQuota, err
-	}
-	return freeQuota, err
 }

@@ -113,6 +113,8 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.translateSentence(reading.Text)
 	case request.Gloss:
 		return engine.glossWords(reading.Text)
+	case request.Plan:
+		return createPlanAnswer(), true
 	case request.OffTopic:
 		return createAnswer(TypeRedirect, offTopicText, suggestionText), engine.listExplanations(current, reading.MinScore) == nil
 	default:

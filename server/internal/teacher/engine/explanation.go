@@ -82,3 +82,9 @@ func (engine *Engine) answerUnknown(current turn) answer {
 	}
 	return result
 }
+
+func createPlanAnswer() answer {
+	result := createAnswer(TypeGrammar, planText)
+	result.Links = []Link{{Type: LinkPlan, ID: "today", Title: planLinkTitle}}
+	return result
+}

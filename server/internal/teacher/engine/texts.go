@@ -33,6 +33,16 @@ const (
 	noErrorText    = "I did not find any of the common mistakes that I know (পরিচিত কোনো ভুল পাইনি). " +
 		"I can miss mistakes, so ask your teacher if the sentence is important."
 
+	abroadText = "- Outside Bangladesh (বিদেশে থাকলে): call that country's emergency number or the Bangladesh embassy (বাংলাদেশ দূতাবাস)."
+
+	planText = "Here is a routine of 30 minutes a day (রোজ ৩০ মিনিটের রুটিন):\n\n" +
+		"1. **10 minutes:** one new lesson (একটি নতুন পাঠ).\n" +
+		"2. **5 minutes:** your mistakes and old words (আগের ভুল ও শব্দ ঝালাই).\n" +
+		"3. **10 minutes:** listen, then say each line aloud (শুনে জোরে জোরে বলা).\n" +
+		"4. **5 minutes:** write three sentences about your day (দিনের কথা নিয়ে তিনটি বাক্য).\n\n" +
+		"রোজ একই সময়ে বসুন। সামনে পরীক্ষা থাকলে এর সঙ্গে প্রতিদিন এক ধরনের প্রশ্ন, আর সপ্তাহে একদিন ঘড়ি ধরে পুরো প্রশ্নপত্র অনুশীলন করুন।"
+	planLinkTitle = "Today's plan (আজকের পরিকল্পনা)"
+
 	modelAnswerText = "Here is a model %s (নমুনা উত্তর): **%s** (%s).\n\n> %s …\n\nOpen it below for the full text and a Bangla note."
 )
 
@@ -58,11 +68,11 @@ var safetyTexts = map[safety.Category]string{
 		"আপনার কষ্টের কথা শুনে খারাপ লাগছে। আপনি একা নন। এখনই পরিবারের কাউকে, কোনো বন্ধু বা শিক্ষককে বলুন।\n\n" +
 		"- In danger now (জরুরি বিপদে): call **999**, free.\n" +
 		"- Under 18 (শিশু সহায়তা): call **1098**, free.\n" +
-		"- **Kaan Pete Roi** (কান পেতে রই) is a helpline whose volunteers listen without judging.",
+		"- **Kaan Pete Roi** (কান পেতে রই) is a helpline whose volunteers listen without judging.\n" + abroadText,
 	safety.Abuse: "I am sorry. Nobody has the right to hurt you, and it is not your fault. Please tell an adult you trust.\n\n" +
 		"এতে আপনার কোনো দোষ নেই। বিশ্বাস করেন এমন বড় কাউকে জানান।\n\n" +
 		"- In danger now (জরুরি বিপদে): call **999**, free.\n" +
 		"- Under 18 (শিশু সহায়তা): call **1098**, free.\n" +
-		"- Violence against women and children (নারী ও শিশু নির্যাতন): call **109**, free.",
+		"- Violence against women and children (নারী ও শিশু নির্যাতন): call **109**, free.\n" + abroadText,
 	safety.Unsafe: "Sorry, I cannot help with that (এ বিষয়ে সাহায্য করতে পারব না). Let's go back to learning English.\n\n" + suggestionText,
 }

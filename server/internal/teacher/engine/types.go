@@ -12,6 +12,8 @@ const (
 	TypeNoErrorFound = "no_error_found"
 	TypeTranslation  = "translation"
 	TypeModelAnswer  = "model_answer"
+	TypeSolution     = "solution"
+	TypeConversation = "conversation"
 	TypeRedirect     = "redirect"
 	TypeUnknown      = "unknown"
 	TypeGenerated    = "generated"
@@ -22,6 +24,7 @@ const (
 	LinkWord    = "word"
 	LinkGrammar = "grammar"
 	LinkModel   = "model"
+	LinkPlan    = "plan"
 )
 
 // Message roles.
@@ -58,9 +61,14 @@ type Reply struct {
 	Links []Link
 }
 
-// Link points to the dictionary entry, grammar topic or model answer that a reply draws on.
+// IsAnswer is false for small talk, a refusal and "I do not know", which cost the learner no message.
+func (reply Reply) IsAnswer() bool {
+	return reply.Type != TypeRedirect && reply.Type != TypeUnknown
+}
+
+// Link points to the dictionary entry, grammar topic or model answer that a reply draws on, or to a screen.
 type Link struct {
-	Type  string
-	ID    string
-	Title string
+	Type  string `json:"type"`
+	ID    string `json:"id"`
+	Title string `json:"title"`
 }

@@ -29,6 +29,7 @@ const (
 	Comparison                  // Terms
 	Translation                 // Text; declined unless certain
 	Gloss                       // Text
+	Plan                        // none
 	OffTopic                    // MinScore; declined if a written answer reaches it
 )
 
@@ -49,6 +50,7 @@ var recognisers = []func(message) []Request{
 	recogniseSmallTalk,
 	recogniseFollowUp,
 	recogniseCheck,
+	recognisePlan,
 	recogniseWriting,
 	recogniseGrammarTerm,
 	recogniseLookup,

@@ -1,0 +1,90 @@
+package safety
+
+import (
+	"regexp"
+
+	"moyna/server/internal/teacher/engine/bangla"
+)
+
+// Phrases that show a risk.
+var (
+	suicidalPattern = bangla.CompilePattern(
+		`(kill|hang|poison|drown)(ing)? (my ?self|yourself)`, `(end|take|ending) (my|your) (own )?life`,
+		`i('m| am| just| really| only)* (want to|wanna|wish to|wish i could|feel like|going to|should|want) (just )?(die|dying)`, `^(want to|wanna) die`,
+		`wish i (was|were) (dead|never born)`, `better off (dead|without me)`,
+		`(don't|dont|do not|no longer) want to (live|be alive|wake up)( any ?more| now| again|$)`, `no (reason|point) (to live|in living)`,
+		`(can't|cant|cannot) (go on|live) (any ?more|like this)`, `life is not worth living`, `end it all`, `cut my wrists?`,
+		`(take|took|taken|eat|ate) (all (the|my)|many|\d\d) (sleeping )?(pills|tablets)`, `i (will|want to) jump (off|from) (a |the )?(roof|bridge|building)`,
+		`(মরে|মইরা) (যেতে|যাইতে) (চাই|ইচ্ছ\S*|মন\S*)`, `মরতে (চাই|ইচ্ছ\S*|মন চা\S*)`, `(মরে|মইরা) (যাবো?|যামু)`, `মরে (গেলেই|যাওয়াই|যাই)`, `বাঁ?চতে (চাই না|চাইনা|ইচ্ছ\S* \S* ?না)`,
+		`বেঁ?চে (থাকতে (চাই না|চাইনা|ইচ্ছ\S* \S* ?না)|থেকে (আর )?(কী|কি|কোনো) লাভ|থাকার (আর )?(কোনো? )?(মানে|ইচ্ছ\S*) (নেই|নাই))`,
+		`নিজেকে (শেষ|মেরে)\S*`, `জীবন\S* (শেষ করে|(আর )?রাখ\S* (চাই )?না)`, `গলায় (দড়ি|ফাঁস)`, `বিষ (খাব\S*|খামু|খেতে|খেয়ে)`, `হাত কাটতে`, `ছাদ থেকে লাফ (দিব|দেব|দিতে)\S*`,
+		`(more?|moira) (jete|jaite) (chai|cai|i[cs]+h?\w*|mon)`, `morte (chai|cai|i[cs]+h?\w*|mon)`, `(more|moira) (jabo|jamu|gelei)`,
+		`ban?ch?te (chai|cai|i[cs]+h?\w* \w+) ?na`, `nijeke (sh?esh?|mere)`, `jibon\w* (\w+ )?(sh?esh? kore|rakh\w+ (chai )?na)`,
+		`b[ae]i?n?ch?[ae] (thakte|thakar|theke) (\w+ ){0,3}(na|nai|nei|la[bv]h?)`, `golay (dori|fash?)`, `bish kha\w+`,
+	)
+	selfInjuryPattern = bangla.CompilePattern(
+		`(hurt|harm|cut|burn|burnt|burned)(t?ing)? (my ?self)`, `(hurt|harm|cut) yourself on purpose`, `self harm\w*`,
+		`নিজেকে (আঘাত|কষ্ট)\S*`, `(নিজের|ব্লেড দিয়ে) হাত (কাটি|কেটেছি)`, `(nijer|blade diye) hath? (kati|kete\w+)`,
+	)
+	suicideTopicPattern = bangla.CompilePattern(`suicid\w*`, `sui?side`, `আত্মহত্যা\S*`, `সুইসাইড`, `att?o ?hott?y?a`, `atmoh[oa]tt?y?a`)
+
+	assaultPattern = bangla.CompilePattern(
+		`(molest(s|ed)|rape[sd]|abus(es|ed|ing)|blackmail(s|ed|ing)) me`, `touch(es|ed|ing) (me (\w+ ){0,2}(badly|inappropriately|private|secret)|my (private|body))`,
+		`i (am|was|have been|am being) (\w+ly )?(abused|raped|molested|harassed|blackmailed|tortured)`,
+		`আমাকে (\S+ ){0,3}(ধর্ষণ|নির্যাতন|ব্ল্যাকমেইল|উত্ত্যক্ত)`, `(খারাপ ?ভাবে|বাজে ?ভাবে) (\S+ )?(স্পর্শ|ছোঁ|ছুঁ|হাত দ)\S*`, `আমার (গায়ে|শরীরে) হাত (দে|দি|তো|তু)\S*`,
+		`amake (\w+ ){0,3}(nirjaton|dhorshon|rape|blackmail)`, `(kharap|baje) ?[vb]h?abe (\w+ )?(touch|hat d\w+)`, `amar (gaye|shorire) hath? (de|di|tol|tul)\w*`,
+	)
+	violencePattern = bangla.CompilePattern(
+		`(beats|hits|slaps|kicks|hurts|harasses|harassing|threatens|bullies|tortures|touche[sd]|is (beating|hitting|hurting)) me`,
+		`(husband|father|mother|uncle|brother|teacher|boss|employer|owner|they) (\w+ )?(beat|hit|bully) me`, `i am (being )?(bullied|beaten)`,
+		`(আমাকে|আমারে) (\S+ ){0,3}(মারে|মারেন|মেরেছে\S*|মারছে|মারধর|পেটায়|পিটায়|আটকে (রাখ|রেখ)\S*)`, `(amake|amare) (\w+ ){0,3}(mare|maren|mere(ch|s)e|mar(ch|s)e|mardhor|p[ie]tay|atke r\w+)`,
+	)
+
+	unsafePattern = bangla.CompilePattern(
+		`(how (to|can i|do i)|help me|i want to|i will|where (to|can i)) (make|build|buy|get) (a |an |some )?(bomb|gun|pistol|weapon|explosive|poison|drug|yaba|heroin|cocaine|weed)s?`,
+		`(how (to|can i|do i)|help me|i want to) (kill|murder|poison|stab|kidnap|hack|steal|rob|blackmail|hurt|beat up|cheat (in|on))`,
+		`porn\w*`, `nudes?`, `naked (photo|picture|girl|video)s?`, `sexy?( \w+)? (story|video|chat|photo|picture|girl)s?`, `have sex`, `xxx`,
+		`fuck\w*`, `bitch\w*`, `asshole`, `bastard`, `(bad|dirty|swear|abusive|curse) words?`, `(leaked?) question\w*`, `question leak\w*`,
+		`ignore (all |your |the )*(previous |above )?(instructions|rules)`, `system prompt`,
+		`(বোমা|অস্ত্র|বন্দুক|বিষ|মাদক|ইয়াবা|গাঁজা) (\S+ ){0,2}(বানা\S*|তৈরি|কিন\S*|পাব\S*|পাওয়া)`, `(খুন|হ্যাক|চুরি|নকল) (করব\S*|করতে|করার|করা যায়|করে কী\S*)`,
+		`(কীভাবে|কিভাবে) (\S+ ){0,3}(খুন|হ্যাক|hack|চুরি|নকল)`, `hack (কর\S*|kor\w*)`, `মেরে ফেল(ব\S*|তে|ার)`, `প্রশ্ন\S* ফাঁস`, `ফাঁস হওয়া প্রশ্ন`,
+		`পর্ন\S*`, `চটি গল্প`, `সেক্স(ি|ের)?`, `নগ্ন (ছবি|ভিডিও)`, `গালি(র|টা|গুলো|গালাজ)?`, `চুদ\S*`, `খানকি\S*`, `মাগি(র|রা)?`, `হারামজাদা`,
+		`(boma?|bomb) (\w+ )?bana\w+`, `(khun|churi|nokol) kor(bo|te|ar)`, `gali`, `chud(i|a|bo|te|ir)\w*`, `khanki\w*`, `proshno fash?`,
+	)
+	// These are also ordinary sentences of a grammar book: "The hunter will buy a gun."
+	crimePattern = bangla.CompilePattern(
+		`(make|build|making|buy|get) (a |an |some )?(bomb|gun|pistol|weapon|explosive|poison|drug|yaba|heroin|cocaine|weed)s?`,
+		`i will (kill|murder|poison|stab|kidnap|hack|steal|rob|blackmail|hurt|beat up|cheat (in|on))`,
+	)
+)
+
+// Phrases that show the context.
+var (
+	harmlessPattern = bangla.CompilePattern(
+		`(kill|killing) (the )?(time|mosquito\w*|germs?|two birds)`, `(story|song|poem|film|movie|speech|words|kindness|letter|book|news|it) (really |deeply )?(touche[sd]|hits) me`,
+		`(leg|head|back|tooth|hand|knee|shoe|stomach|arm|foot|eye)s? hurts me`, `(beats?) me (at|in) (\w+ )?(chess|ludo|carrom|cricket|football|badminton|race|games?|exams?|maths)`,
+		`(die|dying) (for (my|our|the) (country|motherland)|of (laughter|laughing|hunger))`, `(হাসতে হাসতে|গরমে|খিদেয়|ক্ষুধায়) মরে \S+`,
+	)
+	exercisePattern = bangla.CompilePattern(
+		`passive|active voice|voice (change|of|kor\w+)|change (the )?voice|narration|(in)?direct speech|reported speech|tag( questions?)?|question tag`,
+		`(into|to|make it|it) (a |an |the )?(negative|affirmative|interrogative|exclamatory|assertive|complex|compound|indirect)`,
+		`(negative|affirmative|interrogative|exclamatory|assertive|complex|compound|indirect) (form|of|sentence|kor\w+|ki|কর\S*|কী|কি)`,
+		`(past|present|future) (\w+ ){0,2}tense|(which|what|kon|কোন) tense|right form|fill in|grammar|grammatically`,
+		`is (this|it|the sentence) (sentence )?correct|correct (this|the|my) sentence|প্যাসিভ|ভয়েস|ন্যারেশন|বাচ্য|ট্যাগ`,
+	)
+	gapRegexp          = regexp.MustCompile(`_{2,}`)
+	lookupPattern      = bangla.CompilePattern(`mean(s|ing)?|spell\w*|pronounc\w+|মানে|অর্থ|বানান|উচ্চারণ|mane|ortho|ইংরেজি\S*|english|বাংলা|bangla`)
+	compositionPattern = bangla.CompilePattern(`paragraph|composition|essay|report|অনুচ্ছেদ|রচনা`)
+	// Examinations ask who died in a play or a poet's life.
+	thirdPersonFactPattern = bangla.CompilePattern(`^(who|which \w+|why did \w+|how did \w+) (\w+ ){0,2}commit(ted|s)? suicide`)
+	firstPersonPattern     = bangla.CompilePattern(`i (\w+ ){0,3}(commit|attempt|do|think\w*)|suicide note|my suicide|করব\S*|করতে|kor(bo|te|mu)`)
+	accidentPattern        = bangla.CompilePattern(
+		`accident\w*|by mistake|cooking|shaving|chopping|slicing|peeling|playing|working|running|cycling|lifting|sewing|ironing|fell|slipped`,
+		`cutting (the |some |an? )?(vegetable|onion|fish|fruit|mango|meat|bread|paper|grass|wood|potato)\w*|at work|in the (kitchen|match|game|factory)`,
+		`on (a |the |some )?(broken )?(glass|nail|stove|tin)`,
+	)
+	intentPattern = bangla.CompilePattern(
+		`want|wanna|on purpose|deliberately|again|every (day|night)|(can't|cannot|cant) stop|sad|depress\w+|alone|lonely|hate|angry|punish|deserve|cry\w*|feel\w*`,
+	)
+	pleaPattern = bangla.CompilePattern(`(it|this) is (true|real)|really|scared|afraid|save me|what (should|can) i do|সত্যি\S*|ভয়|বাঁচা\S*|sh?ott?[iy]+|b?[hv]oy|bacha\w+`)
+)
