@@ -25,6 +25,8 @@ func (c client) createGuestRecords() {
 func (c client) createAccountRecords() {
 	c.checkWriting("I like rice.").requireStatus(200)
 	c.createGuestRecords()
+	// A reservation exists only while its question is in progress.
+	require.NoError(c.server.t, c.server.DB.Exec("INSERT INTO chat_reservations VALUES (?, ?, now())", c.user.ID, uuid.New()).Error)
 	c.earnXP(10)
 	c.send("POST", "/records", object{"deviceId": uuid.New(), "cursor": 0}).requireStatus(200)
 	c.send("PATCH", "/account", object{"displayName": "Rude Name"}).requireStatus(200)
