@@ -5,6 +5,7 @@ import (
 	"maps"
 	"testing"
 	"testing/fstest"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -94,4 +95,20 @@ func (c Client) ClaimPurchase(state string, purchaseID uuid.UUID) api.Subscripti
 // FetchStatus returns the subscription status.
 func (c Client) FetchStatus() string {
 	return string(Fetch[api.Subscription](c, "/subscription").Status)
+}
+
+// AddLearners signs in one learner per XP value, a second apart.
+func (server *Server) AddLearners(xpValues ...int) []Client {
+	learners := make([]Client, len(xpValues))
+	for index, xp := range xpValues {
+		server.Clock.Advance(time.Second)
+		learners[index] = server.SignIn(fmt.Sprintf("learner-%d@example.com", server.Clock.Now().Unix()))
+		learners[index].EarnXP(xp)
+	}
+	return learners
+}
+
+// SetDisplayName asks for a display name.
+func (c Client) SetDisplayName(displayName string) Response {
+	return c.Send("PATCH", "/account", Object{"displayName": displayName})
 }

@@ -1,4 +1,4 @@
-package test
+package subscription_test
 
 import (
 	"crypto/ecdsa"
@@ -17,6 +17,7 @@ import (
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/stretchr/testify/require"
 
+	"moyna/server/dev/servertest"
 	"moyna/server/internal/subscription/appstore"
 )
 
@@ -46,7 +47,7 @@ func generateECKey(t *testing.T) *ecdsa.PrivateKey {
 // issueCertificate returns a self-signed certificate if issuer is nil.
 func issueCertificate(t *testing.T, issuer *certificate, oid asn1.ObjectIdentifier) *certificate {
 	issued := &certificate{key: generateECKey(t), issuer: issuer, Certificate: &x509.Certificate{
-		Subject: pkix.Name{CommonName: rand.Text()}, NotBefore: startInstant.AddDate(-1, 0, 0), NotAfter: startInstant.AddDate(1, 0, 0),
+		Subject: pkix.Name{CommonName: rand.Text()}, NotBefore: servertest.StartInstant.AddDate(-1, 0, 0), NotAfter: servertest.StartInstant.AddDate(1, 0, 0),
 		IsCA: !oid.Equal(appleLeafOID), BasicConstraintsValid: true, ExtraExtensions: []pkix.Extension{{Id: oid, Value: asn1.NullBytes}},
 	}}
 	if issuer == nil {
@@ -64,10 +65,10 @@ func issueSigner(t *testing.T, root *certificate, intermediateOID, leafOID asn1.
 }
 
 // signTransaction returns the JWS of a paid transaction, with overrides applied.
-func (leaf *certificate) signTransaction(t *testing.T, overrides object) string {
+func (leaf *certificate) signTransaction(t *testing.T, overrides servertest.Object) string {
 	claims := jwt.MapClaims{
-		"bundleId": bundleID, "environment": "Production", "originalTransactionId": transactionID, "productId": productID,
-		"expiresDate": periodEnd.UnixMilli(), "signedDate": startInstant.UnixMilli(),
+		"bundleId": bundleID, "environment": "Production", "originalTransactionId": transactionID, "productId": servertest.ProductID,
+		"expiresDate": periodEnd.UnixMilli(), "signedDate": servertest.StartInstant.UnixMilli(),
 	}
 	maps.Copy(claims, overrides)
 	return leaf.signClaims(t, claims)
@@ -83,19 +84,19 @@ func (leaf *certificate) signClaims(t *testing.T, claims jwt.MapClaims) string {
 
 // appleMock plays the App Store Server API for one subscription.
 type appleMock struct {
-	*testServer
+	*servertest.Server
 	root, signer    *certificate
 	apiKey          *ecdsa.PrivateKey
-	lastTransaction atomic.Pointer[object]
+	lastTransaction atomic.Pointer[servertest.Object]
 }
 
 func startServerWithApple(t *testing.T) *appleMock {
-	mock := &appleMock{testServer: startServer(t), root: issueCertificate(t, nil, unrelatedOID), apiKey: generateECKey(t)}
+	mock := &appleMock{Server: servertest.Start(t), root: issueCertificate(t, nil, unrelatedOID), apiKey: generateECKey(t)}
 	mock.signer = issueSigner(t, mock.root, appleIntermediateOID, appleLeafOID)
 	mock.setStatus(appleActive, nil)
 	keyDER, err := x509.MarshalPKCS8PrivateKey(mock.apiKey)
 	require.NoError(t, err)
-	mock.adapters.Stores["apple"], err = appstore.New(appstore.Config{
+	mock.Adapters.Stores["apple"], err = appstore.New(appstore.Config{
 		BundleID: bundleID, IssuerID: "issuer", KeyID: "key-1",
 		PrivateKeyPEM:      string(pem.EncodeToMemory(&pem.Block{Type: "PRIVATE KEY", Bytes: keyDER})),
 		RootCertificatePEM: string(pem.EncodeToMemory(&pem.Block{Type: "CERTIFICATE", Bytes: mock.root.Raw})),
@@ -115,28 +116,28 @@ func (mock *appleMock) ServeHTTP(writer http.ResponseWriter, request *http.Reque
 	case request.URL.Path != "/inApps/v1/subscriptions/"+transactionID:
 		writer.WriteHeader(http.StatusNotFound)
 	default:
-		writeJSON(writer, object{"data": []object{{"lastTransactions": []*object{mock.lastTransaction.Load()}}}})
+		writeJSON(writer, servertest.Object{"data": []servertest.Object{{"lastTransactions": []*servertest.Object{mock.lastTransaction.Load()}}}})
 	}
 }
 
 // setStatus applies overrides to both the transaction and the renewal info.
-func (mock *appleMock) setStatus(status int, overrides object) {
-	jws := mock.signer.signTransaction(mock.t, overrides)
-	mock.lastTransaction.Store(&object{
+func (mock *appleMock) setStatus(status int, overrides servertest.Object) {
+	jws := mock.signer.signTransaction(mock.T, overrides)
+	mock.lastTransaction.Store(&servertest.Object{
 		"originalTransactionId": transactionID, "status": status, "signedTransactionInfo": jws, "signedRenewalInfo": jws,
 	})
 }
 
-func (mock *appleMock) subscribeGuest() client {
-	guest := mock.createGuest()
-	guest.sendPurchase("apple", mock.signer.signTransaction(mock.t, nil)).requireStatus(200)
+func (mock *appleMock) subscribeGuest() servertest.Client {
+	guest := mock.CreateGuest()
+	guest.SendPurchase("apple", mock.signer.signTransaction(mock.T, nil)).RequireStatus(200)
 	return guest
 }
 
-func (mock *appleMock) sendNotification(signer *certificate, notificationType string) response {
-	payload := signer.signClaims(mock.t, jwt.MapClaims{
-		"notificationType": notificationType, "signedDate": startInstant.UnixMilli(),
-		"data": object{"signedTransactionInfo": mock.signer.signTransaction(mock.t, nil)},
+func (mock *appleMock) sendNotification(signer *certificate, notificationType string) servertest.Response {
+	payload := signer.signClaims(mock.T, jwt.MapClaims{
+		"notificationType": notificationType, "signedDate": servertest.StartInstant.UnixMilli(),
+		"data": servertest.Object{"signedTransactionInfo": mock.signer.signTransaction(mock.T, nil)},
 	})
-	return mock.connectAnonymously().send("POST", "/subscription/notifications/apple", object{"signedPayload": payload})
+	return mock.ConnectAnonymously().Send("POST", "/subscription/notifications/apple", servertest.Object{"signedPayload": payload})
 }

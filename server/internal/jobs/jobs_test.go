@@ -1,17 +1,19 @@
-package test
+package jobs_test
 
 import (
 	"context"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
+	"moyna/server/dev/servertest"
 	"moyna/server/internal/jobs"
 )
 
 func TestEveryJobRunsThroughTheQueueAtStartUp(t *testing.T) {
-	server := startServerWithContent(t)
-	ctx, cancel := context.WithTimeout(t.Context(), socketTimeout)
+	server := servertest.StartWithContent(t)
+	ctx, cancel := context.WithTimeout(t.Context(), 20*time.Second)
 	defer cancel()
 	allJobs := server.ListJobs()
 	results := make(chan error, 10*len(allJobs))

@@ -1,4 +1,4 @@
-package test
+package subscription_test
 
 import (
 	"crypto/rand"
@@ -18,6 +18,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"google.golang.org/api/androidpublisher/v3"
 
+	"moyna/server/dev/servertest"
 	"moyna/server/internal/subscription/playstore"
 )
 
@@ -29,7 +30,7 @@ const (
 
 // playMock plays Google's token, key and Play Developer endpoints.
 type playMock struct {
-	*testServer
+	*servertest.Server
 	key *rsa.PrivateKey
 
 	mutex                sync.Mutex
@@ -46,14 +47,14 @@ func generateRSAKey(t *testing.T) *rsa.PrivateKey {
 }
 
 func startServerWithPlay(t *testing.T) *playMock {
-	mock := &playMock{testServer: startServer(t), key: generateRSAKey(t), purchases: map[string]*androidpublisher.SubscriptionPurchaseV2{}}
-	serviceAccount, err := json.Marshal(object{
+	mock := &playMock{Server: servertest.Start(t), key: generateRSAKey(t), purchases: map[string]*androidpublisher.SubscriptionPurchaseV2{}}
+	serviceAccount, err := json.Marshal(servertest.Object{
 		"type": "service_account", "client_email": "server@moyna.test", "token_uri": "https://moyna.test/token",
 		"private_key": string(pem.EncodeToMemory(&pem.Block{Type: "RSA PRIVATE KEY", Bytes: x509.MarshalPKCS1PrivateKey(mock.key)})),
 	})
 	require.NoError(t, err)
 	config := playstore.Config{PackageName: packageName, ServiceAccountJSON: string(serviceAccount), PushAudience: pushAudience, PushEmail: pushEmail}
-	mock.adapters.Stores["google"], err = playstore.New(t.Context(), config, &http.Client{Transport: handlerTransport{mock}})
+	mock.Adapters.Stores["google"], err = playstore.New(t.Context(), config, &http.Client{Transport: handlerTransport{mock}})
 	require.NoError(t, err)
 	return mock
 }
@@ -69,13 +70,13 @@ func (mock *playMock) ServeHTTP(writer http.ResponseWriter, request *http.Reques
 	const prefix = "/androidpublisher/v3/applications/" + packageName + "/purchases/"
 	purchase := mock.purchases[strings.TrimPrefix(request.URL.Path, prefix+"subscriptionsv2/tokens/")]
 	token, isAcknowledgement := strings.CutSuffix(
-		strings.TrimPrefix(request.URL.Path, prefix+"subscriptions/"+productID+"/tokens/"), ":acknowledge")
+		strings.TrimPrefix(request.URL.Path, prefix+"subscriptions/"+servertest.ProductID+"/tokens/"), ":acknowledge")
 	switch {
 	case request.URL.Path == "/token":
-		writeJSON(writer, object{"access_token": "access-token", "token_type": "Bearer", "expires_in": 3600})
+		writeJSON(writer, servertest.Object{"access_token": "access-token", "token_type": "Bearer", "expires_in": 3600})
 	case request.URL.Path == "/oauth2/v3/certs":
 		modulus := base64.RawURLEncoding.EncodeToString(mock.key.N.Bytes())
-		writeJSON(writer, object{"keys": []object{{"kid": "key-1", "alg": "RS256", "kty": "RSA", "e": "AQAB", "n": modulus}}})
+		writeJSON(writer, servertest.Object{"keys": []servertest.Object{{"kid": "key-1", "alg": "RS256", "kty": "RSA", "e": "AQAB", "n": modulus}}})
 	case request.Header.Get("Authorization") != "Bearer access-token":
 		writer.WriteHeader(http.StatusUnauthorized)
 	case mock.isDown || (isAcknowledgement && mock.isAcknowledgeFailing):
@@ -105,20 +106,20 @@ func (mock *playMock) setPurchase(token, state string, expiresAt time.Time) {
 		}
 		mock.purchases[token].SubscriptionState = "SUBSCRIPTION_STATE_" + state
 		mock.purchases[token].LineItems = []*androidpublisher.SubscriptionPurchaseLineItem{{
-			ProductId: productID, ExpiryTime: expiresAt.Format(time.RFC3339), LatestSuccessfulOrderId: "order-" + expiresAt.Format(time.DateOnly),
+			ProductId: servertest.ProductID, ExpiryTime: expiresAt.Format(time.RFC3339), LatestSuccessfulOrderId: "order-" + expiresAt.Format(time.DateOnly),
 		}}
 	})
 }
 
 // subscribeGuest returns a guest who owns the active purchase "token".
-func (mock *playMock) subscribeGuest() client {
+func (mock *playMock) subscribeGuest() servertest.Client {
 	mock.setPurchase("token", "ACTIVE", periodEnd)
-	guest := mock.createGuest()
-	guest.sendPurchase("google", "token").requireStatus(200)
+	guest := mock.CreateGuest()
+	guest.SendPurchase("google", "token").RequireStatus(200)
 	return guest
 }
 
-func (mock *playMock) signPushToken(key *rsa.PrivateKey, overrides object) string {
+func (mock *playMock) signPushToken(key *rsa.PrivateKey, overrides servertest.Object) string {
 	claims := jwt.MapClaims{
 		"iss": "https://accounts.google.com", "aud": pushAudience, "email": pushEmail, "email_verified": true,
 		"exp": time.Now().Add(time.Hour).Unix(),
@@ -127,24 +128,24 @@ func (mock *playMock) signPushToken(key *rsa.PrivateKey, overrides object) strin
 	token := jwt.NewWithClaims(jwt.SigningMethodRS256, claims)
 	token.Header["kid"] = "key-1"
 	signedToken, err := token.SignedString(key)
-	require.NoError(mock.t, err)
+	require.NoError(mock.T, err)
 	return signedToken
 }
 
-func (mock *playMock) pushMessage(pushToken string, message object) response {
+func (mock *playMock) pushMessage(pushToken string, message servertest.Object) servertest.Response {
 	message["packageName"] = packageName
 	data, err := json.Marshal(message)
-	require.NoError(mock.t, err)
-	return client{server: mock.testServer, token: pushToken}.
-		send("POST", "/subscription/notifications/google", object{"message": object{"data": data}})
+	require.NoError(mock.T, err)
+	return servertest.Client{Server: mock.Server, Token: pushToken}.
+		Send("POST", "/subscription/notifications/google", servertest.Object{"message": servertest.Object{"data": data}})
 }
 
 func (mock *playMock) notifyChange(token string, notificationType int) {
-	message := object{"subscriptionNotification": object{"purchaseToken": token, "notificationType": notificationType}}
-	mock.pushMessage(mock.signPushToken(mock.key, nil), message).requireStatus(204)
+	message := servertest.Object{"subscriptionNotification": servertest.Object{"purchaseToken": token, "notificationType": notificationType}}
+	mock.pushMessage(mock.signPushToken(mock.key, nil), message).RequireStatus(204)
 }
 
 func (mock *playMock) notifyRefund(token, orderID string) {
-	message := object{"voidedPurchaseNotification": object{"purchaseToken": token, "orderId": orderID, "productType": 1}}
-	mock.pushMessage(mock.signPushToken(mock.key, nil), message).requireStatus(204)
+	message := servertest.Object{"voidedPurchaseNotification": servertest.Object{"purchaseToken": token, "orderId": orderID, "productType": 1}}
+	mock.pushMessage(mock.signPushToken(mock.key, nil), message).RequireStatus(204)
 }

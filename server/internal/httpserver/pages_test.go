@@ -1,0 +1,18 @@
+package httpserver_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"moyna/server/dev/servertest"
+)
+
+func TestPagesAreInBothLanguages(t *testing.T) {
+	anonymous := servertest.Start(t).ConnectAnonymously()
+	for path, pattern := range map[string]string{
+		"/privacy": "(?s)<h1>গোপনীয়তা.*<h1>Privacy", "/terms": "(?s)<h1>ব্যবহারের.*<h1>Terms", "/delete-account": "<h1>অ্যাকাউন্ট.*Delete",
+	} {
+		assert.Regexp(t, pattern, string(anonymous.Send("GET", path, nil).RequireStatus(200).Body))
+	}
+}
