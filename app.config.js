@@ -4,18 +4,20 @@ const { existsSync } = require('node:fs');
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.moyna.english';
+// Both stores refuse an upload whose build number is not higher than the last one.
+const BUILD_NUMBER = 2;
 const BRAND_BACKGROUND_COLOR = '#D1E3F1';
 
-const findFile = (fileName) =>
-  existsSync(path.join(__dirname, fileName)) ? `./${fileName}` : undefined;
-
-const androidFirebaseFile = findFile('google-services.json');
-const iosFirebaseFile = findFile('GoogleService-Info.plist');
-// Firebase's plugins fail prebuild without its configuration files.
-const firebasePlugins =
-  androidFirebaseFile || iosFirebaseFile
-    ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
-    : [];
+const FIREBASE_FILES = { android: './google-services.json', ios: './GoogleService-Info.plist' };
+// Firebase's plugins fail prebuild without its configuration files. With one of the two, prebuild
+// for the other platform stops and names the missing file.
+const usesFirebase = Object.values(FIREBASE_FILES).some((file) =>
+  existsSync(path.join(__dirname, file)),
+);
+const firebaseFiles = usesFirebase ? FIREBASE_FILES : {};
+const firebasePlugins = usesFirebase
+  ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+  : [];
 
 module.exports = {
   name: 'Moyna',
@@ -28,7 +30,8 @@ module.exports = {
   icon: './assets/images/icon.png',
   android: {
     package: APPLICATION_ID,
-    googleServicesFile: androidFirebaseFile,
+    googleServicesFile: firebaseFiles.android,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',
@@ -43,11 +46,19 @@ module.exports = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    googleServicesFile: iosFirebaseFile,
+    googleServicesFile: firebaseFiles.ios,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's "Save Image" ends the app without this text.
+      NSPhotoLibraryAddUsageDescription:
+        'Moyna saves your progress card to your photos when you ask it to.',
+    },
   },
   plugins: [
     './plugins/withAndroidTuning',
+    // Mods run in reverse order, so this one must precede expo-notifications.
+    './plugins/withoutRemoteNotifications',
     'expo-font',
     ['expo-localization', { supportedLocales: ['bn', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -69,10 +80,12 @@ module.exports = {
       'expo-build-properties',
       {
         android: { enableMinifyInReleaseBuilds: true, enableShrinkResourcesInReleaseBuilds: true },
-        ios: { useFrameworks: 'dynamic' },
+        // An app built with Xcode 27 crashes at launch without scene support.
+        ios: { useFrameworks: 'dynamic', enableSceneSupport: true },
       },
     ],
     ...firebasePlugins,
   ],
+  // Expo loads .env wherever it evaluates this file, an Xcode archive included.
   extra: { apiUrl: process.env.MOYNA_API_URL, subscriptionProductId: 'moyna_plus_monthly' },
 };

@@ -1,4 +1,9 @@
-const { AndroidConfig, withAndroidStyles, withGradleProperties } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withAndroidStyles,
+  withGradleProperties,
+} = require('expo/config-plugins');
 
 const STORAGE_SIZE_KEY = 'AsyncStorage_db_size_in_MB';
 
@@ -31,4 +36,14 @@ const withAdvanceBasedLineBreaks = (config) =>
     return modConfig;
   });
 
-module.exports = (config) => withAdvanceBasedLineBreaks(withLargerStorage(config));
+// A change of font or display size would recreate the activity, and expo-speech never restarts its engine.
+const withSizeChangesHandled = (config) =>
+  withAndroidManifest(config, (modConfig) => {
+    const attributes = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults).$;
+    const changes = [...attributes['android:configChanges'].split('|'), 'fontScale', 'density'];
+    attributes['android:configChanges'] = [...new Set(changes)].join('|');
+    return modConfig;
+  });
+
+module.exports = (config) =>
+  withSizeChangesHandled(withAdvanceBasedLineBreaks(withLargerStorage(config)));
