@@ -7,10 +7,10 @@
     <li>সাইন ইন করলে: আপনার ইমেইল, নাম, পড়ার অগ্রগতি, ভুল, বুকমার্ক, ব্যাজ ও সেটিংস। অতিথির অগ্রগতি শুধু ফোনেই থাকে।</li>
     <li>শিক্ষককে করা প্রশ্ন ও তার উত্তর, শব্দের অনুরোধ এবং রিপোর্ট। অনুরোধ, রিপোর্ট ও রিপোর্ট করা উত্তর আমাদের সম্পাদকেরা পড়তে পারেন।</li>
     <li>সাবস্ক্রিপশন নিলে: স্টোরের দেওয়া কেনার নম্বর ও মেয়াদ। আপনার কার্ড বা পেমেন্টের তথ্য আমরা পাই না।</li>
-    <li>অপব্যবহার ঠেকাতে আপনার আইপি ঠিকানা, সর্বোচ্চ এক ঘণ্টা।</li>
+    <li>অপব্যবহার ঠেকাতে আপনার আইপি ঠিকানা, সর্বোচ্চ এক ঘণ্টা। সাইন-ইন কোডের সঙ্গে এর একটি সাংকেতিক রূপ সর্বোচ্চ দুই দিন থাকে।</li>
   </ul>
   <h2>অন্যরা যা দেখে</h2>
-  <p>লিগে অন্য শিক্ষার্থীরা আপনার নাম, অবস্থান ও সপ্তাহের XP দেখে। আপনার ইমেইল তারা দেখে না। অ্যাপে ত্রুটি হলে তার বিবরণ Firebase Crashlytics-এ যায়; তাতে আপনার ইমেইল বা লেখা থাকে না।</p>
+  <p>লিগে অন্য শিক্ষার্থীরা আপনার নাম, অবস্থান ও সপ্তাহের XP দেখে। আপনার ইমেইল তারা দেখে না। অ্যাপ চালু হলে Firebase Crashlytics-এ একটি এলোমেলো আইডি, ফোনের মডেল ও অ্যাপের সংস্করণ যায়। ত্রুটি হলে তার বিবরণও যায়; তাতে আপনার ইমেইল বা লেখা থাকে না।</p>
   <h2>বিজ্ঞাপন</h2>
   <p>বিজ্ঞাপন আসে আমাদের নিজের সার্ভার থেকে। কতবার দেখা ও চাপা হলো, শুধু সেটুকু গোনা হয়; কে দেখল, তা নয়।</p>
   <h2>তথ্য মুছে ফেলা</h2>
@@ -24,10 +24,10 @@
     <li>If you sign in: your email address, name, progress, mistakes, bookmarks, badges and settings. A guest's progress stays on the phone.</li>
     <li>Your questions to the teacher and its replies, your word requests and your reports. Our editors can read requests, reports and reported replies.</li>
     <li>If you subscribe: the store's purchase number and its end date. We never receive your card or payment details.</li>
-    <li>Your IP address, for one hour at most, to prevent abuse.</li>
+    <li>Your IP address, for one hour at most, to prevent abuse. A scrambled form of it stays with a sign-in code for two days at most.</li>
   </ul>
   <h2>What others see</h2>
-  <p>Other learners see your name, rank and weekly XP in the League. They do not see your email address. If the app fails, a report goes to Firebase Crashlytics, without your email address or anything you wrote.</p>
+  <p>Other learners see your name, rank and weekly XP in the League. They do not see your email address. At launch the app sends Firebase Crashlytics a random installation id, the phone's model and the app's version. If the app fails, a report goes there too, without your email address or anything you wrote.</p>
   <h2>Ads</h2>
   <p>Ads come from our own server. We count how often each is seen and tapped, and not by whom.</p>
   <h2>Deleting your data</h2>
