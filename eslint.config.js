@@ -19,6 +19,7 @@ const MECHANISMS = [
   'owner',
   'sync',
   'content',
+  'pictures',
 ];
 const FEATURES = [
   'settings',
