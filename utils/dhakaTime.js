@@ -30,5 +30,21 @@ export const listWeekDates = (date) => {
   return Array.from({ length: 7 }, (_, index) => addDays(date, index + 1 - weekday));
 };
 
+/** Returns a date's month as `YYYY-MM`. */
+export const getMonth = (date) => date.slice(0, 7);
+
+export const addMonths = (month, monthCount) =>
+  getMonth(parseDate(month).plus({ months: monthCount }).toISODate());
+
+/** Returns the ISO weeks of a month, with null for each day of a neighbouring month. */
+export const listMonthWeeks = (month) => {
+  const { weekday, daysInMonth } = parseDate(month);
+  return Array.from({ length: Math.ceil((weekday - 1 + daysInMonth) / 7) }, (_, index) =>
+    listWeekDates(addDays(month, index * 7)).map((date) =>
+      getMonth(date) === month ? date : null,
+    ),
+  );
+};
+
 /** Returns false for a `timeMs` in the future, so that a clock change cannot suspend a periodic task. */
 export const isWithinLastDay = (timeMs, nowMs) => timeMs <= nowMs && nowMs - timeMs < DAY_MS;

@@ -26,7 +26,7 @@ export const courseFlows = {
     await capture('onboarding-offline');
     await setNetwork('online');
     await pressKey('common.retry');
-    await waitForText(t('home.todayGoal'));
+    await waitForText(t('home.morePractice'));
     await capture('home-new');
     await pressKey('common.continue');
     await capture('lesson-new-words');

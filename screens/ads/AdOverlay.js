@@ -5,8 +5,8 @@ import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Column from '../../src/ui/Column';
 import IconButton from '../../src/ui/IconButton';
-import IconTile from '../../src/ui/IconTile';
 import Mascot from '../../src/ui/Mascot';
+import PictureTile from '../../src/ui/PictureTile';
 import ProgressBar from '../../src/ui/ProgressBar';
 import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
@@ -14,7 +14,7 @@ import Tag from '../../src/ui/Tag';
 import { SCREEN_MARGIN } from '../../src/ui/theme';
 import { useBackButton } from '../../src/ui/useBackButton';
 import { useElapsedSeconds } from '../../src/ui/useElapsedSeconds';
-import { DESTINATIONS } from '../navigation/destinations';
+import { buildDestinationRoute, DESTINATIONS } from '../navigation/destinations';
 
 const REQUIRED_SECONDS = { interstitial: 5, rewarded: 15 };
 
@@ -27,7 +27,11 @@ const AdArtwork = ({ campaign: { imageUri, feature } }) => {
     <Row gap={0} style={styles.artwork}>
       <Mascot pose="wave" size={176} hasDisc />
       {DESTINATIONS[feature] && (
-        <IconTile icon={DESTINATIONS[feature].icon} color={DESTINATIONS[feature].color} size={72} />
+        <PictureTile
+          picture={DESTINATIONS[feature].picture}
+          tint={DESTINATIONS[feature].tint}
+          size={72}
+        />
       )}
     </Row>
   );
@@ -42,7 +46,8 @@ const AdOverlay = ({ campaign, format, onClose, onNavigate }) => {
   const isCompleted = remainingSeconds === 0;
   const isClosable = isRewarded || isCompleted;
   // A rewarded ad is shown inside a lesson, which a link to another feature would leave.
-  const featureRoute = isRewarded ? undefined : DESTINATIONS[campaign.feature]?.route;
+  const featureRoute =
+    !isRewarded && DESTINATIONS[campaign.feature] && buildDestinationRoute(campaign.feature);
   const hasLink = campaign.linkUrl?.startsWith('https://');
 
   const handleClose = () => isClosable && onClose({ isCompleted, isClicked: false });

@@ -3,25 +3,47 @@ import { useSelector } from 'react-redux';
 import { useChunk } from '../../src/content/contentQueries';
 import { buildUnitChunkId } from '../../src/course/courseChunks';
 import { buildLessonPlan, buildUnitTestPlan } from '../../src/course/coursePlans';
-import { buildUnitTestId, findNextLesson } from '../../src/course/courseRules';
+import {
+  buildUnitTestId,
+  countCompletedLessons,
+  findNextLesson,
+} from '../../src/course/courseRules';
 import { useLocale } from '../../src/i18n/useLocale';
 import { useStartQuiz } from '../../src/player/useStartQuiz';
 import { selectResults } from '../../src/progress/progressSelectors';
-import { calculatePercent, PASS_PERCENT } from '../../src/progress/xp';
+import { calculatePercent, isTestPassed, PASS_PERCENT } from '../../src/progress/xp';
 import ExplanationCard from '../../src/speech/ExplanationCard';
+import { getRowTint } from '../../src/ui/colors';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
+import IconTile from '../../src/ui/IconTile';
 import ListRow from '../../src/ui/ListRow';
 import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';
+import UnitSummaryCard from './UnitSummaryCard';
 
-const LESSON_ICONS = {
-  vocabulary: 'text',
-  grammar: 'shapes',
-  listening: 'headset',
-  error: 'bandage',
-  dialogue: 'people',
-  review: 'repeat',
+// A unit has several lessons of one kind in a row, so they alternate between two pictures.
+const LESSON_PICTURES = {
+  vocabulary: ['input-latin-uppercase', 'books'],
+  grammar: ['puzzle-piece', 'brick'],
+  listening: ['headphone', 'ear-medium'],
+  error: ['magnifying-glass-tilted-left', 'adhesive-bandage'],
+  dialogue: ['speech-balloon', 'speaking-head'],
+  review: ['brain', 'counterclockwise-arrows-button'],
+};
+
+const getRowAppearance = ({ isDone, isNext }) => {
+  if (isDone)
+    return {
+      trailing: (
+        <IconTile icon="checkmark" color="success" iconColor="onPrimary" size={28} isRound />
+      ),
+    };
+  if (!isNext) return {};
+  return {
+    tone: 'selected',
+    trailing: <IconTile icon="play" color="primary" iconColor="onPrimary" size={36} isRound />,
+  };
 };
 
 const UnitDetailScreen = ({ route }) => {
@@ -33,16 +55,15 @@ const UnitDetailScreen = ({ route }) => {
   const testResult = results[buildUnitTestId(unitId)];
   const formatResult = (result) => t('course.bestResult', { percent: calculatePercent(result) });
 
-  const renderLesson = (unit, lesson) => {
+  const renderLesson = (unit, lesson, index) => {
     const result = results[lesson.id];
     const isNext = lesson === findNextLesson(results, unit);
-    const pendingAppearance = isNext
-      ? { icon: 'play', color: 'dictionary', tone: 'selected' }
-      : { icon: LESSON_ICONS[lesson.kind], color: 'steel' };
     return (
       <ListRow
         key={lesson.id}
-        {...(result ? { icon: 'checkmark', color: 'lessonProgress' } : pendingAppearance)}
+        {...getRowAppearance({ isDone: Boolean(result), isNext })}
+        picture={LESSON_PICTURES[lesson.kind][index % 2]}
+        tint={getRowTint(index)}
         title={getLocalisedField(lesson, 'title')}
         subtitle={
           result
@@ -56,17 +77,21 @@ const UnitDetailScreen = ({ route }) => {
 
   const renderUnit = ([unit]) => (
     <>
+      <UnitSummaryCard unit={unit} completedLessonCount={countCompletedLessons(results, unit)} />
       <ExplanationCard
         isCollapsible
         title={t('course.explanation')}
         markdown={unit.explanationBn}
       />
       <SectionTitle title={t('course.lessons')} />
-      {unit.lessons.map((lesson) => renderLesson(unit, lesson))}
+      {unit.lessons.map((lesson, index) => renderLesson(unit, lesson, index))}
       <ListRow
-        icon="trophy"
-        color="twisters"
-        tone={findNextLesson(results, unit) ? 'plain' : 'selected'}
+        {...getRowAppearance({
+          isDone: Boolean(testResult) && isTestPassed(testResult),
+          isNext: !findNextLesson(results, unit),
+        })}
+        picture="trophy"
+        tint="yellow"
         title={t('course.unitTest')}
         subtitle={
           testResult ? formatResult(testResult) : t('course.testHint', { percent: PASS_PERCENT })
@@ -76,12 +101,8 @@ const UnitDetailScreen = ({ route }) => {
     </>
   );
 
-  const titleParts = [
-    t('course.unitNumber', { unit: unitId }),
-    ...(query.data ?? []).map((unit) => getLocalisedField(unit, 'title')),
-  ];
   return (
-    <Screen header={<Header title={titleParts.join(' · ')} />}>
+    <Screen gap={10} header={<Header title={t('course.unitNumber', { unit: unitId })} />}>
       <ContentGate query={query}>{renderUnit}</ContentGate>
     </Screen>
   );

@@ -5,8 +5,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useChunk } from '../../src/content/contentQueries';
 import { OUTLINE_CHUNK_ID } from '../../src/course/courseChunks';
-import { findNextLesson } from '../../src/course/courseRules';
-import { selectCurrentUnitId } from '../../src/course/courseSelectors';
+import { countCompletedLessons, findNextLesson } from '../../src/course/courseRules';
+import { selectCurrentSectionNumber, selectCurrentUnitId } from '../../src/course/courseSelectors';
 import { loadCoursePlan } from '../../src/course/loadCoursePlan';
 import { useLocale } from '../../src/i18n/useLocale';
 import { selectQuiz } from '../../src/player/quizzesSlice';
@@ -14,22 +14,22 @@ import { useStartQuiz } from '../../src/player/useStartQuiz';
 import { selectResults } from '../../src/progress/progressSelectors';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
-import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
-import Mascot from '../../src/ui/Mascot';
+import Row from '../../src/ui/Row';
+import SceneCard from '../../src/ui/SceneCard';
 import SegmentBar from '../../src/ui/SegmentBar';
-import { useTheme } from '../../src/ui/theme';
 import { useToast } from '../../src/ui/ToastProvider';
+import Greeting from './Greeting';
 
 const ContinueCard = () => {
   const { t, getLocalisedField, describeError } = useLocale();
-  const { colors } = useTheme();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
   const startQuiz = useStartQuiz();
   const results = useSelector(selectResults);
   const currentUnitId = useSelector(selectCurrentUnitId);
+  const sectionNumber = useSelector(selectCurrentSectionNumber);
   const unfinishedLessonId = useSelector((state) => selectQuiz(state, 'lesson')?.sourceId);
   const { data: outline } = useChunk(OUTLINE_CHUNK_ID);
   const unit =
@@ -53,45 +53,38 @@ const ContinueCard = () => {
   const fallbackTitle = isCourseComplete ? t('home.courseComplete') : t('onboarding.tagline');
 
   return (
-    <Card color="banner" style={styles.card}>
-      <View style={[styles.disc, { backgroundColor: colors.steel }]} />
-      <View style={styles.mascot}>
-        <Mascot pose={isCourseComplete ? 'cheer' : 'wave'} size={96} hasDisc={false} />
-      </View>
-      <Column gap={4} style={styles.text}>
+    <SceneCard sectionNumber={sectionNumber} overlay={<Greeting sectionNumber={sectionNumber} />}>
+      <Column gap={2}>
         {unit && (
-          <AppText variant="caption" color="onBannerSecondary">
-            {unitCaption}
-          </AppText>
+          <Row isSpread>
+            <AppText variant="caption" color="onBannerSecondary">
+              {unitCaption}
+            </AppText>
+            <View style={styles.progress}>
+              <SegmentBar
+                segmentCount={unit.lessons.length}
+                filledCount={countCompletedLessons(results, unit)}
+                color="highlight"
+                trackColor="bannerRaised"
+              />
+            </View>
+          </Row>
         )}
-        <AppText variant="heading" color="onBanner" style={styles.title}>
+        <AppText variant="heading" color="onBanner">
           {unit ? getLocalisedField(unit, 'title') : fallbackTitle}
         </AppText>
-        {unit && (
-          <SegmentBar
-            segmentCount={unit.lessons.length}
-            filledCount={unit.lessons.filter(({ id }) => results[id]).length}
-            color="highlight"
-            trackColor="bannerRaised"
-          />
-        )}
       </Column>
       <Button
         tone="highlight"
+        icon="play"
         label={t(isCourseComplete ? 'home.revise' : 'common.continue')}
         isBusy={isPending}
         onPress={() => (unit ? mutate() : navigation.navigate('Learn'))}
       />
-    </Card>
+    </SceneCard>
   );
 };
 
-const styles = StyleSheet.create({
-  card: { gap: 14, padding: 16, borderWidth: 0, borderRadius: 22, overflow: 'hidden' },
-  disc: { position: 'absolute', top: -40, right: -44, width: 170, height: 170, borderRadius: 85 },
-  mascot: { position: 'absolute', top: 6, right: 8 },
-  text: { minHeight: 76, marginRight: 116, justifyContent: 'space-between' },
-  title: { fontSize: 20, lineHeight: 30 },
-});
+const styles = StyleSheet.create({ progress: { width: '42%' } });
 
 export default ContinueCard;

@@ -7,7 +7,9 @@ import { selectDailyWord } from '../../src/dailyWord/dailyWordsSlice';
 import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
+import Column from '../../src/ui/Column';
 import FlatPressable from '../../src/ui/FlatPressable';
+import PictureTile from '../../src/ui/PictureTile';
 import Row from '../../src/ui/Row';
 import Tag from '../../src/ui/Tag';
 
@@ -23,9 +25,12 @@ const DailyWordCard = () => {
 
   if (!word)
     return (
-      <Card color="card">
-        {caption}
-        <AppText color="textSecondary">{t('home.dailyWordOffline')}</AppText>
+      <Card color="card" style={styles.card}>
+        <PictureTile picture="spiral-calendar" tint="yellow" size={56} />
+        <Column isFilling>
+          {caption}
+          <AppText color="textSecondary">{t('home.dailyWordOffline')}</AppText>
+        </Column>
       </Card>
     );
 
@@ -35,16 +40,19 @@ const DailyWordCard = () => {
         style={styles.word}
         onPress={() => navigation.navigate('WordEntry', { wordId: word.id })}
       >
-        {caption}
-        <Row isWrapping>
-          <AppText variant="headword" style={styles.headword}>
-            {word.headword}
-          </AppText>
+        <Row>
+          {caption}
           <Tag label={word.cefr} />
         </Row>
-        <AppText color="textSecondary" numberOfLines={2}>
-          {word.meaningBn}
+        <AppText variant="headword" style={styles.headword}>
+          {word.headword}
         </AppText>
+        <AppText variant="label">{word.meaningBn}</AppText>
+        {word.examples.length > 0 && (
+          <AppText color="textSecondary" style={styles.example}>
+            {word.examples[0].textEn}
+          </AppText>
+        )}
       </FlatPressable>
       <SpeakerButton text={word.headword} audioUrl={word.audioUrl} />
     </Card>
@@ -52,9 +60,10 @@ const DailyWordCard = () => {
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 12 },
   word: { flex: 1 },
-  headword: { fontSize: 22, lineHeight: 30 },
+  headword: { fontSize: 24, lineHeight: 34 },
+  example: { marginTop: 4 },
 });
 
 export default DailyWordCard;

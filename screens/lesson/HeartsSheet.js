@@ -14,7 +14,7 @@ import Mascot from '../../src/ui/Mascot';
 import Sheet from '../../src/ui/Sheet';
 import { useToast } from '../../src/ui/ToastProvider';
 import { MINUTE_MS } from '../../utils/dhakaTime';
-import { DESTINATIONS } from '../navigation/destinations';
+import { buildDestinationRoute, DESTINATIONS } from '../navigation/destinations';
 
 const FREE_PRACTICE_FEATURES = ['mistakes', 'listening', 'grammar'];
 
@@ -78,10 +78,10 @@ const HeartsSheet = ({ onClose }) => {
   const practiceOptions = FREE_PRACTICE_FEATURES.map((name) => (
     <ListRow
       key={name}
-      icon={DESTINATIONS[name].icon}
-      color={DESTINATIONS[name].color}
+      picture={DESTINATIONS[name].picture}
+      tint={DESTINATIONS[name].tint}
       title={t(`features.${name}`)}
-      onPress={() => navigation.replace(...DESTINATIONS[name].route)}
+      onPress={() => navigation.replace(...buildDestinationRoute(name))}
     />
   ));
 

@@ -1,15 +1,20 @@
-/** The icon, theme colour and route of each area that Home, the hearts sheet and house ads link to. */
+/** The picture, tint and screen of each area that Home, the hearts sheet and house ads link to. */
 export const DESTINATIONS = {
-  dictionary: {
-    icon: 'book',
-    color: 'dictionary',
-    route: ['Tabs', { screen: 'Dictionary' }, { pop: true }],
-  },
-  writing: { icon: 'create', color: 'writing', route: ['Writing'] },
-  listening: { icon: 'headset', color: 'listening', route: ['Listening'] },
-  twisters: { icon: 'mic', color: 'twisters', route: ['Twisters'] },
-  mistakes: { icon: 'refresh', color: 'mistakes', route: ['Mistakes'] },
-  teacher: { icon: 'chatbubbles', color: 'teacher', route: ['Teacher'] },
-  grammar: { icon: 'shapes', color: 'dictionary', route: ['Grammar'] },
-  exams: { icon: 'ribbon', color: 'twisters', route: ['Exams'] },
+  dictionary: { picture: 'closed-book', tint: 'blue', tab: 'Dictionary' },
+  writing: { picture: 'memo', tint: 'rose', screen: 'Writing' },
+  listening: { picture: 'headphone', tint: 'teal', screen: 'Listening' },
+  twisters: { picture: 'face-with-tongue', tint: 'orange', screen: 'Twisters' },
+  mistakes: { picture: 'adhesive-bandage', tint: 'red', screen: 'Mistakes' },
+  teacher: { picture: 'robot', tint: 'violet', screen: 'Teacher' },
+  grammar: { picture: 'puzzle-piece', tint: 'blue', screen: 'Grammar' },
+  exams: { picture: 'graduation-cap', tint: 'violet', screen: 'Exams' },
+};
+
+/**
+ * Returns the arguments of `navigation.navigate` for a key of DESTINATIONS. They are new on each
+ * call, because React Navigation opens a nested screen only once for the same params object.
+ */
+export const buildDestinationRoute = (name) => {
+  const { tab, screen } = DESTINATIONS[name];
+  return tab ? ['Tabs', { screen: tab }, { pop: true }] : [screen];
 };

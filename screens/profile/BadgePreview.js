@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { useBadges } from '../../src/badges/useBadges';
 import AppText from '../../src/ui/AppText';
+import BadgeEmblem from '../../src/ui/artwork/BadgeEmblem';
 import Column from '../../src/ui/Column';
 import Row from '../../src/ui/Row';
-import BadgeMedal from './BadgeMedal';
 
 const PREVIEW_COUNT = 4;
 
@@ -12,9 +12,9 @@ const BadgePreview = () => (
   <Row gap={4} style={styles.row}>
     {useBadges()
       .slice(0, PREVIEW_COUNT)
-      .map(({ id, metric, isEarned, name }) => (
+      .map(({ id, metric, tier, isEarned, name }) => (
         <Column key={id} gap={4} isFilling isCentered accessible>
-          <BadgeMedal metric={metric} isEarned={isEarned} />
+          <BadgeEmblem family={metric} tier={tier} size={64} isLocked={!isEarned} />
           <AppText
             variant="caption"
             color={isEarned ? 'text' : 'textSecondary'}

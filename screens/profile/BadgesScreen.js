@@ -2,48 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useBadges } from '../../src/badges/useBadges';
-import AppText from '../../src/ui/AppText';
-import Card from '../../src/ui/Card';
-import Column from '../../src/ui/Column';
 import Header from '../../src/ui/Header';
 import ItemList from '../../src/ui/ItemList';
-import ProgressBar from '../../src/ui/ProgressBar';
-import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
 import Tag from '../../src/ui/Tag';
-import BadgeMedal from './BadgeMedal';
+import BadgeCard from './BadgeCard';
+
+const renderItem = ({ item }) => <BadgeCard badge={item} />;
 
 const BadgesScreen = () => {
   const { t } = useTranslation();
   const badges = useBadges();
   const earnedCount = badges.filter(({ isEarned }) => isEarned).length;
-
-  const renderItem = ({ item: { metric, value, target, isEarned, name, criterion } }) => (
-    <Card color={isEarned ? 'card' : 'surface'} style={styles.card}>
-      <BadgeMedal metric={metric} isEarned={isEarned} />
-      <Column isFilling>
-        <AppText variant="label">{name}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {criterion}
-        </AppText>
-        {!isEarned && (
-          <Row>
-            <ProgressBar
-              progress={value / target}
-              label={name}
-              color="goalProgress"
-              height={8}
-              style={styles.bar}
-            />
-            <AppText variant="caption" color="textSecondary">
-              {t('common.fraction', { value, total: target })}
-            </AppText>
-          </Row>
-        )}
-      </Column>
-    </Card>
-  );
-
   return (
     <Screen
       isScrollable={false}
@@ -53,14 +23,19 @@ const BadgesScreen = () => {
         </Header>
       }
     >
-      <ItemList isRecycling data={badges} renderItem={renderItem} />
+      <ItemList
+        isRecycling
+        numColumns={2}
+        data={badges}
+        renderItem={renderItem}
+        ItemSeparatorComponent={null}
+        style={styles.list}
+      />
     </Screen>
   );
 };
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 10 },
-  bar: { flex: 1 },
-});
+// This offsets the margin of each card, so that the grid lines up with the screen's margin.
+const styles = StyleSheet.create({ list: { marginHorizontal: -4 } });
 
 export default BadgesScreen;

@@ -7,12 +7,13 @@ import { selectVisibleAd } from '../../src/ads/adSlices';
 import { markBadgesCelebrated, selectEarnedBadges } from '../../src/badges/badgesSlice';
 import { useBadges } from '../../src/badges/useBadges';
 import AppText from '../../src/ui/AppText';
+import BadgeEmblem from '../../src/ui/artwork/BadgeEmblem';
 import Button from '../../src/ui/Button';
 import Column from '../../src/ui/Column';
 import Confetti from '../../src/ui/Confetti';
 import Dialog from '../../src/ui/Dialog';
+import EntranceView from '../../src/ui/EntranceView';
 import Row from '../../src/ui/Row';
-import BadgeMedal from './BadgeMedal';
 
 const OPEN_DELAY_MS = 400;
 
@@ -28,9 +29,11 @@ const NewBadgeDialog = () => {
         {t('badges.earned', { count: badges.length })}
       </AppText>
       <Row isWrapping style={styles.badges}>
-        {badges.map(({ id, metric, name, criterion }) => (
+        {badges.map(({ id, metric, tier, name, criterion }, index) => (
           <Column key={id} gap={2} isCentered style={styles.badge}>
-            <BadgeMedal metric={metric} isEarned size={badges.length === 1 ? 104 : 60} />
+            <EntranceView order={index + 1} offset={32}>
+              <BadgeEmblem family={metric} tier={tier} size={badges.length === 1 ? 148 : 84} />
+            </EntranceView>
             <AppText variant="label" isCentered>
               {name}
             </AppText>

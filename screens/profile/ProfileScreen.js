@@ -3,13 +3,16 @@ import { useSelector } from 'react-redux';
 
 import { selectIsSessionExpired, selectUser } from '../../src/owner/ownerSlice';
 import { selectSubscriptionStatus } from '../../src/subscription/subscriptionSlice';
+import Header from '../../src/ui/Header';
+import IconButton from '../../src/ui/IconButton';
 import ListRow from '../../src/ui/ListRow';
+import RowGroup from '../../src/ui/RowGroup';
 import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';
 import TextButton from '../../src/ui/TextButton';
 import BadgePreview from './BadgePreview';
-import ProfileHeader from './ProfileHeader';
-import TotalsRow from './TotalsRow';
+import LearnerCard from './LearnerCard';
+import TotalsGrid from './TotalsGrid';
 import WeekChartCard from './WeekChartCard';
 import WordRequestList from './WordRequestList';
 
@@ -19,49 +22,67 @@ const ProfileScreen = ({ navigation }) => {
   const isSessionExpired = useSelector(selectIsSessionExpired);
   const status = useSelector(selectSubscriptionStatus);
 
+  const header = (
+    <Header isTab title={t('tabs.Profile')}>
+      <IconButton
+        icon="settings-outline"
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </Header>
+  );
+
   return (
-    <Screen isTab gap={10} header={<ProfileHeader />}>
+    <Screen isTab gap={10} header={header}>
+      <LearnerCard />
       {(!user || isSessionExpired) && (
         <ListRow
           tone="selected"
-          icon="cloud-upload"
+          picture="key"
+          tint="yellow"
           title={t('account.signIn')}
           subtitle={t(user ? 'account.sessionExpired' : 'profile.guestHint')}
           onPress={() => navigation.navigate('SignIn')}
         />
       )}
-      <TotalsRow />
+      <TotalsGrid />
       <WeekChartCard />
       <SectionTitle title={t('badges.title')}>
         <TextButton label={t('common.seeAll')} onPress={() => navigation.navigate('Badges')} />
       </SectionTitle>
       <BadgePreview />
       <WordRequestList />
-      <ListRow
-        icon="calendar"
-        color="streak"
-        title={t('streak.calendar')}
-        onPress={() => navigation.navigate('Streak')}
-      />
-      <ListRow
-        icon="bookmarks"
-        color="mistakes"
-        title={t('bookmarks.title')}
-        onPress={() => navigation.navigate('Bookmarks')}
-      />
-      <ListRow
-        icon="share-social"
-        color="listening"
-        title={t('profile.share')}
-        onPress={() => navigation.navigate('ShareProgress')}
-      />
-      <ListRow
-        icon="infinite"
-        color="writing"
-        title={t('subscription.title')}
-        subtitle={t(`subscription.status.${status}`)}
-        onPress={() => navigation.navigate('Subscription')}
-      />
+      <RowGroup>
+        <ListRow
+          isFlat
+          picture="spiral-calendar"
+          tint="orange"
+          title={t('streak.calendar')}
+          onPress={() => navigation.navigate('Streak')}
+        />
+        <ListRow
+          isFlat
+          picture="bookmark"
+          tint="red"
+          title={t('bookmarks.title')}
+          onPress={() => navigation.navigate('Bookmarks')}
+        />
+        <ListRow
+          isFlat
+          picture="outbox-tray"
+          tint="teal"
+          title={t('profile.share')}
+          onPress={() => navigation.navigate('ShareProgress')}
+        />
+        <ListRow
+          isFlat
+          picture="crown"
+          tint="violet"
+          title={t('subscription.title')}
+          subtitle={t(`subscription.status.${status}`)}
+          onPress={() => navigation.navigate('Subscription')}
+        />
+      </RowGroup>
     </Screen>
   );
 };

@@ -3,7 +3,6 @@ import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectBadgeMetrics } from '../../src/badges/badgeSelectors';
 import { useLocale } from '../../src/i18n/useLocale';
 import { selectUser } from '../../src/owner/ownerSlice';
 import { useSharing } from '../../src/sharing/useSharing';
@@ -13,19 +12,16 @@ import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
 import Header from '../../src/ui/Header';
 import Mascot from '../../src/ui/Mascot';
-import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
 import { useToast } from '../../src/ui/ToastProvider';
-import StatisticCard from './StatisticCard';
-import TotalsRow from './TotalsRow';
+import TotalsGrid from './TotalsGrid';
 
 const ShareProgressScreen = () => {
-  const { t, formatNumber, describeError } = useLocale();
+  const { t, describeError } = useLocale();
   const sharing = useSharing();
   const showToast = useToast();
   const cardRef = useRef(null);
   const name = useSelector(selectUser)?.displayName;
-  const metrics = useSelector(selectBadgeMetrics);
   const { mutate } = useMutation({
     mutationFn: () => sharing.shareView(cardRef),
     onError: (error) => showToast(describeError(error)),
@@ -38,7 +34,7 @@ const ShareProgressScreen = () => {
     >
       <Card ref={cardRef} collapsable={false} color="banner" style={styles.card}>
         <Column gap={4} isCentered>
-          <Mascot pose="cheer" size={140} hasDisc />
+          <Mascot pose="trophy" size={150} />
           {Boolean(name) && (
             <AppText variant="title" color="highlight" isCentered>
               {name}
@@ -48,21 +44,7 @@ const ShareProgressScreen = () => {
             {t('profile.shareHeadline')}
           </AppText>
         </Column>
-        <TotalsRow />
-        <Row gap={10} style={styles.row}>
-          <StatisticCard
-            icon="school"
-            color="listening"
-            value={formatNumber(metrics.lessons)}
-            label={t('course.lessons')}
-          />
-          <StatisticCard
-            icon="trophy"
-            color="twisters"
-            value={formatNumber(metrics.units)}
-            label={t('profile.units')}
-          />
-        </Row>
+        <TotalsGrid />
         <Column isCentered>
           <AppText variant="headword" color="highlight">
             Moyna
@@ -78,7 +60,6 @@ const ShareProgressScreen = () => {
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: 24, marginVertical: 'auto', borderRadius: 24 },
-  row: { alignItems: 'stretch' },
 });
 
 export default ShareProgressScreen;

@@ -6,56 +6,65 @@ import { useLocale } from '../../src/i18n/useLocale';
 import { selectGoalDates, selectStreak } from '../../src/progress/progressSelectors';
 import AppText from '../../src/ui/AppText';
 import Column from '../../src/ui/Column';
-import IconTile from '../../src/ui/IconTile';
+import Picture from '../../src/ui/Picture';
 import Row from '../../src/ui/Row';
 import { useTheme } from '../../src/ui/theme';
-import { addDays, listWeekDates } from '../../utils/dhakaTime';
+import { listWeekDates } from '../../utils/dhakaTime';
 
-const DAY_SIZE = 32;
-const DAY_TILES = {
-  met: { icon: 'flame', color: 'streak' },
-  frozen: { icon: 'snow', color: 'steel' },
+const DAY_SIZE = 34;
+const DAY_APPEARANCES = {
+  met: { fill: 'highlight', color: 'onHighlight', picture: 'fire' },
+  frozen: { fill: 'bluePastel', color: 'onHighlight', picture: 'shield' },
+  none: { color: 'text' },
+  future: { color: 'textSecondary' },
 };
 
-/** The last `weekCount` weeks, with each day on which the goal was met or a freeze was used. */
-const StreakDays = ({ weekCount }) => {
+/**
+ * Marks each day on which the goal was met or a freeze was used. `weeks` holds seven dates a week,
+ * with null for a blank; it defaults to this week.
+ */
+const StreakDays = ({ weeks }) => {
   const { t, formatDate, formatNumber } = useLocale();
   const { colors } = useTheme();
   const today = useSelector(selectToday);
   const goalDates = useSelector(selectGoalDates);
   const { frozenDates } = useSelector(selectStreak);
-  const weeks = Array.from({ length: weekCount }, (_, index) =>
-    listWeekDates(addDays(today, 7 * (index + 1 - weekCount))),
-  );
+  const shownWeeks = weeks ?? [listWeekDates(today)];
 
-  const renderDay = (date) => {
-    const status =
-      (goalDates.includes(date) && 'met') || (frozenDates.includes(date) && 'frozen') || 'none';
+  const getStatus = (date) => {
+    if (goalDates.includes(date)) return 'met';
+    if (frozenDates.includes(date)) return 'frozen';
+    return date > today ? 'future' : 'none';
+  };
+
+  const renderDay = (date, index) => {
+    if (!date) return <Column key={index} isFilling />;
+    const status = getStatus(date);
+    const { fill, color, picture } = DAY_APPEARANCES[status];
     return (
       <Column
-        key={date}
+        key={index}
         isFilling
         isCentered
         accessible
         aria-label={t(`streak.days.${status}`, { date: formatDate(date) })}
       >
-        {status === 'none' ? (
-          <View
-            style={[
-              styles.day,
-              {
-                backgroundColor: colors.border,
-                borderColor: colors[date === today ? 'streak' : 'border'],
-              },
-            ]}
-          >
-            <AppText variant="caption" allowFontScaling={false}>
-              {formatNumber(Number(date.slice(-2)))}
-            </AppText>
-          </View>
-        ) : (
-          <IconTile {...DAY_TILES[status]} size={DAY_SIZE} isRound />
-        )}
+        <View
+          style={[
+            styles.day,
+            { backgroundColor: colors[fill] },
+            date === today && { borderWidth: 2, borderColor: colors.streak },
+          ]}
+        >
+          <AppText variant={fill ? 'label' : 'body'} color={color} allowFontScaling={false}>
+            {formatNumber(Number(date.slice(-2)))}
+          </AppText>
+          {picture && (
+            <View style={styles.mark}>
+              <Picture picture={picture} size={16} />
+            </View>
+          )}
+        </View>
       </Column>
     );
   };
@@ -63,9 +72,9 @@ const StreakDays = ({ weekCount }) => {
   return (
     <Column gap={6}>
       <Row gap={0} aria-hidden>
-        {weeks[0].map((date, index) => (
+        {shownWeeks[0].map((_, index) => (
           <AppText
-            key={date}
+            key={index}
             variant="caption"
             color="textSecondary"
             isCentered
@@ -76,8 +85,8 @@ const StreakDays = ({ weekCount }) => {
           </AppText>
         ))}
       </Row>
-      {weeks.map((dates) => (
-        <Row key={dates[0]} gap={0}>
+      {shownWeeks.map((dates, index) => (
+        <Row key={index} gap={0}>
           {dates.map(renderDay)}
         </Row>
       ))}
@@ -92,9 +101,10 @@ const styles = StyleSheet.create({
     height: DAY_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingTop: 2,
     borderRadius: DAY_SIZE,
-    borderWidth: 2,
   },
+  mark: { position: 'absolute', top: -5, right: -5 },
 });
 
 export default StreakDays;

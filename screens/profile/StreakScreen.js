@@ -1,29 +1,29 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { heightPercentageToDP } from 'react-native-responsive-screen';
 import { useSelector } from 'react-redux';
 
+import { useLocale } from '../../src/i18n/useLocale';
 import { selectIsGoalMet, selectStreak } from '../../src/progress/progressSelectors';
 import { MAX_FREEZE_COUNT } from '../../src/progress/streak';
 import AppText from '../../src/ui/AppText';
-import BenefitList from '../../src/ui/BenefitList';
 import Button from '../../src/ui/Button';
 import Card from '../../src/ui/Card';
+import Column from '../../src/ui/Column';
 import Confetti from '../../src/ui/Confetti';
 import EntranceView from '../../src/ui/EntranceView';
 import Header from '../../src/ui/Header';
-import IconTile from '../../src/ui/IconTile';
+import Mascot from '../../src/ui/Mascot';
+import PictureTile from '../../src/ui/PictureTile';
 import Screen from '../../src/ui/Screen';
+import StreakCalendar from './StreakCalendar';
 import StreakDays from './StreakDays';
-
-const CALENDAR_WEEK_COUNT = 5;
 
 /** The streak calendar, or with `isCelebration` the screen that follows a met daily goal. */
 const StreakScreen = ({ navigation, route }) => {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const isCelebration = Boolean(route.params?.isCelebration);
   const { streakDays, streakFreezes } = useSelector(selectStreak);
   const isGoalMet = useSelector(selectIsGoalMet);
-  const freezeText = t('streak.freezes', { freezeCount: streakFreezes, maximum: MAX_FREEZE_COUNT });
 
   return (
     <Screen
@@ -32,11 +32,9 @@ const StreakScreen = ({ navigation, route }) => {
       overlay={isCelebration && <Confetti />}
     >
       <EntranceView offset={40} style={styles.hero}>
-        <IconTile
-          icon="flame"
-          color={isGoalMet ? 'streak' : 'disabledBorder'}
-          size={isCelebration ? 168 : 104}
-          isRound
+        <Mascot
+          pose={streakDays > 0 ? 'streak' : 'sleeping'}
+          size={heightPercentageToDP(isCelebration ? 28 : 17)}
         />
         <AppText role="heading" variant="title" isCentered>
           {t('streak.label', { count: streakDays })}
@@ -45,16 +43,31 @@ const StreakScreen = ({ navigation, route }) => {
           {t(isGoalMet ? 'streak.goalMet' : 'streak.goalPending')}
         </AppText>
       </EntranceView>
-      <Card color="card">
-        <StreakDays weekCount={isCelebration ? 1 : CALENDAR_WEEK_COUNT} />
+      {isCelebration ? (
+        <Card color="card">
+          <StreakDays />
+        </Card>
+      ) : (
+        <StreakCalendar />
+      )}
+      <Card style={styles.freezes}>
+        <PictureTile picture="shield" />
+        <Column isFilling>
+          <AppText variant="label">
+            {t('streak.freezeCount', { freezeCount: streakFreezes, maximum: MAX_FREEZE_COUNT })}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('streak.freezeHint')}
+          </AppText>
+        </Column>
       </Card>
-      <BenefitList benefits={[{ icon: 'snow', color: 'dictionary', text: freezeText }]} />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },
+  freezes: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
 });
 
 export default StreakScreen;

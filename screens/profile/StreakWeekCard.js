@@ -18,7 +18,7 @@ const StreakWeekCard = () => {
           ? t('streak.label', { count: streakDays })
           : t('streak.xpToGoal', { xp: Math.max(1, missingXp) })}
       </AppText>
-      <StreakDays weekCount={1} />
+      <StreakDays />
     </Card>
   );
 };

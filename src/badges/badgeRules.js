@@ -1,6 +1,11 @@
 import { findCurrentUnitId, isUnitTestId } from '../course/courseRules';
 import { calculateTotalXp, listGoalDates } from '../progress/totals';
 
+const getTier = (index, badgeCount) => {
+  if (index === badgeCount - 1) return 'gold';
+  return index < (badgeCount - 1) / 2 ? 'bronze' : 'silver';
+};
+
 /** A badge is earned when its `metric` reaches its `target`. Ids are stored, so they never change. */
 export const BADGES = Object.entries({
   lessons: [1, 10, 50, 200, 500],
@@ -13,7 +18,12 @@ export const BADGES = Object.entries({
   goals: [50],
   dayXp: [100],
 }).flatMap(([metric, targets]) =>
-  targets.map((target) => ({ id: `${metric}-${target}`, metric, target })),
+  targets.map((target, index) => ({
+    id: `${metric}-${target}`,
+    metric,
+    target,
+    tier: getTier(index, targets.length),
+  })),
 );
 
 export const calculateBadgeMetrics = ({

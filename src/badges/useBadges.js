@@ -10,12 +10,13 @@ export const useBadges = () => {
   const { t } = useTranslation();
   const metrics = useSelector(selectBadgeMetrics);
   const earnedBadges = useSelector(selectEarnedBadges);
-  return BADGES.map(({ id, metric, target }) => {
+  return BADGES.map(({ id, metric, target, tier }) => {
     const value = earnedBadges[id] ? target : Math.min(target, metrics[metric]);
     return {
       id,
       metric,
       target,
+      tier,
       value,
       isEarned: value === target,
       name: t(`badges.names.${id}`),

@@ -1,7 +1,10 @@
 import { isTestPassed } from '../progress/xp';
 
+export const UNIT_COUNT = 64;
 export const UNITS_PER_SECTION = 8;
 export const UNIT_TEST_SIZE = 15;
+
+export const getSectionNumber = (unitId) => Math.ceil(unitId / UNITS_PER_SECTION);
 
 export const buildUnitTestId = (unitId) => `unit-${unitId}-test`;
 
@@ -26,3 +29,6 @@ export const getUnitStatus = (results, unitId) => {
 
 /** Returns undefined when every lesson is completed and the unit test is next. */
 export const findNextLesson = (results, unit) => unit.lessons.find(({ id }) => !results[id]);
+
+export const countCompletedLessons = (results, unit) =>
+  unit.lessons.filter(({ id }) => results[id]).length;

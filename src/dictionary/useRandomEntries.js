@@ -1,4 +1,4 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'react-redux';
 
@@ -10,9 +10,12 @@ const RANDOM_ENTRY_COUNT = 20;
 /** A visit starts when the Dictionary tab is selected, so returning from an entry keeps the list. */
 export const useRandomEntries = (index) => {
   const store = useStore();
-  const isTabSelected = useNavigationState(
+  const isFocused = useIsFocused();
+  const isCurrentTab = useNavigationState(
     ({ routes, index: tabIndex }) => routes[tabIndex].name === 'Dictionary',
   );
+  // useNavigationState misses a tab that is opened through its parent's params, as Home's tile does.
+  const isTabSelected = isFocused || isCurrentTab;
 
   const entries = useMemo(
     () =>

@@ -5,6 +5,7 @@ import FlatPressable from './FlatPressable';
 import Icon from './Icon';
 import Picture from './Picture';
 import { useTheme } from './theme';
+import { MAX_FONT_SCALE } from './typography';
 
 /** A pill that is 40 points high; its hit area reaches 48. */
 const Chip = ({ label, icon, iconColor, picture, isSelected, ...props }) => {
@@ -19,6 +20,7 @@ const Chip = ({ label, icon, iconColor, picture, isSelected, ...props }) => {
       <AppText
         variant={icon || picture ? 'label' : 'captionBold'}
         color={isSelected ? 'onPrimary' : 'text'}
+        maxFontSizeMultiplier={picture ? 1.2 : MAX_FONT_SCALE}
       >
         {label}
       </AppText>

@@ -15,7 +15,11 @@ const DownloadView = ({
       ? t('content.downloadWithSize', { size: formatByteCount(missingByteCount) })
       : t('content.download');
   return (
-    <MessageView pose={error ? 'sad' : 'wave'} title={title} message={t('content.downloadOnce')}>
+    <MessageView
+      pose={error ? 'offline' : 'download'}
+      title={title}
+      message={t('content.downloadOnce')}
+    >
       {error && <Notice isError icon="cloud-offline" message={describeError(error)} />}
       {progress > 0 && <ProgressBar progress={progress} label={t('content.downloading')} />}
       <Button

@@ -21,7 +21,7 @@ const ProgressRing = ({
     <View style={[styles.frame, { width: size, height: size }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size}>
-          <Circle {...circleProps} stroke={colors[trackColor]} />
+          {trackColor && <Circle {...circleProps} stroke={colors[trackColor]} />}
           {progress > 0 && (
             <Circle
               {...circleProps}

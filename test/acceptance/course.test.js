@@ -30,3 +30,21 @@ test('a locked unit says which test opens it', async () => {
 
   expect(screen.getByText('Pass the Unit 1 test to open this one.')).toBeOnTheScreen();
 });
+
+test("the map's banner counts the passed units of the current section", async () => {
+  await renderUnitMap(13);
+
+  expect(screen.getByText('5 of 8 done')).toBeOnTheScreen();
+});
+
+test('a finished course opens the map at its last unit', async () => {
+  await renderUnitMap(64);
+
+  expect(findControl('Unit 64, Debate and Final Review, completed')).toBeOnTheScreen();
+});
+
+test('the map leaves distant units unrendered', async () => {
+  await renderUnitMap(0);
+
+  expect(screen.queryByLabelText(/^Unit 64,/)).not.toBeOnTheScreen();
+});

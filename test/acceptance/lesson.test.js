@@ -159,7 +159,7 @@ test('leaving a started lesson asks for confirmation', async () => {
   expect(screen.getByText('Leave now?')).toBeOnTheScreen();
   await press('Leave');
 
-  expect(screen.getByText("Today's goal")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Today's goal")).toBeOnTheScreen();
 });
 
 test('a lesson resumes at its question after the app is killed', async () => {
