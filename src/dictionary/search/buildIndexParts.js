@@ -1,3 +1,6 @@
+import { listVerbForms, VERB_LEMMAS } from './banglaVerbs';
+import { CHEAP_BATCH_SIZE, compareValues, forEachInBatches, sortInBatches } from './batches';
+import { isContraction } from './contractions';
 import { buildLetterSignature, buildSoundKey } from './englishSpelling';
 import { serialiseTable } from './indexParts';
 import { normalizeBangla, normalizeEnglish } from './normalizeText';
@@ -6,36 +9,37 @@ import { buildPhoneticKey, listRomanisations } from './romanisation';
 import { encodeRomanisation } from './romanisedSearch';
 import { addValue, buildTable, getValuesAt } from './sortedTable';
 
-const BATCH_SIZE = 250;
+const ENTRY_FIELDS = ['id', 'headword', 'pos', 'cefr', 'meaningBn', 'chunkId'];
+const ROMANISED_VERB_COUNT = 80;
+const VERB_BATCH_SIZE = 10;
 const MAX_ROMANISED_WORD_COUNT = 2;
-
-const compareValues = (first, second) => Number(first > second) - Number(first < second);
 
 const compareCommonness = (first, second) =>
   first.frequencyBand - second.frequencyBand ||
   compareValues(first.cefr, second.cefr) ||
   compareValues(first.headword, second.headword);
 
-const forEachInBatches = async (items, yieldToEventLoop, visitItem) => {
-  for (let index = 0; index < items.length; index += 1) {
-    if (index % BATCH_SIZE === 0) await yieldToEventLoop();
-    visitItem(items[index], index);
+const buildEntryTable = async (words, yieldToEventLoop) => {
+  const table = {};
+  for (const field of ENTRY_FIELDS) {
+    await yieldToEventLoop();
+    table[field] = words.map((word) => word[field]);
   }
+  table.positionsById = await sortInBatches(
+    Array.from(words.keys()),
+    yieldToEventLoop,
+    (first, second) => compareValues(table.id[first], table.id[second]),
+  );
+  return table;
 };
-
-const buildEntryTable = (words) => ({
-  records: words.map(({ id, headword, pos, cefr, meaningBn, chunkId }) =>
-    JSON.stringify([id, headword, pos, cefr, meaningBn, chunkId]),
-  ),
-  positionsById: Array.from(words.keys()).sort((first, second) =>
-    compareValues(words[first].id, words[second].id),
-  ),
-});
 
 const addSpellings = (valuesByKey, word, position) => {
   const addSpelling = (text, tier) =>
     addValue(valuesByKey, normalizeEnglish(text), encodeValue(tier, position));
-  addSpelling(word.headword, SPELLING_TIERS.headword);
+  addSpelling(
+    word.headword,
+    SPELLING_TIERS[isContraction(word.headword) ? 'contraction' : 'headword'],
+  );
   if (word.americanSpelling) addSpelling(word.americanSpelling, SPELLING_TIERS.americanSpelling);
   word.inflectedForms.forEach((form) => addSpelling(form, SPELLING_TIERS.inflectedForm));
   listAmericanForms(word).forEach((form) => addSpelling(form, SPELLING_TIERS.inflectedForm));
@@ -68,6 +72,18 @@ const addMeanings = (valuesByKey, word, position) => {
   });
 };
 
+const buildSpellingTable = async (valuesBySpelling, yieldToEventLoop) => {
+  const table = await buildTable(valuesBySpelling, yieldToEventLoop);
+  const signatures = [];
+  await forEachInBatches(
+    table.keys,
+    yieldToEventLoop,
+    (key) => signatures.push(buildLetterSignature(key)),
+    CHEAP_BATCH_SIZE,
+  );
+  return { ...table, signatures };
+};
+
 const buildSoundTable = async (spellings, yieldToEventLoop) => {
   const keyIndexesBySound = new Map();
   await forEachInBatches(spellings.keys, yieldToEventLoop, (key, keyIndex) => {
@@ -76,23 +92,37 @@ const buildSoundTable = async (spellings, yieldToEventLoop) => {
       addValue(keyIndexesBySound, buildSoundKey(key), keyIndex);
     }
   });
-  return buildTable(keyIndexesBySound);
+  return buildTable(keyIndexesBySound, yieldToEventLoop);
 };
 
 const buildRomanisationTable = async (meanings, yieldToEventLoop) => {
   const texts = new Set();
-  meanings.keys.forEach((key) => {
-    const tokens = key.split(' ');
-    texts.add(tokens[0]);
-    if (tokens.length <= MAX_ROMANISED_WORD_COUNT) texts.add(key);
-  });
+  await forEachInBatches(
+    meanings.keys,
+    yieldToEventLoop,
+    (key) => {
+      const tokens = key.split(' ');
+      texts.add(tokens[0]);
+      if (tokens.length <= MAX_ROMANISED_WORD_COUNT) texts.add(key);
+    },
+    CHEAP_BATCH_SIZE,
+  );
+  await forEachInBatches(
+    VERB_LEMMAS.slice(0, ROMANISED_VERB_COUNT),
+    yieldToEventLoop,
+    (lemma) =>
+      listVerbForms(lemma)
+        .filter(({ person }) => person !== 'intimate')
+        .forEach(({ text }) => texts.add(text)),
+    VERB_BATCH_SIZE,
+  );
   const valuesByKey = new Map();
   await forEachInBatches(Array.from(texts), yieldToEventLoop, (text) =>
     listRomanisations(text).forEach((romanisation) =>
       addValue(valuesByKey, buildPhoneticKey(romanisation), encodeRomanisation(romanisation, text)),
     ),
   );
-  return buildTable(valuesByKey);
+  return buildTable(valuesByKey, yieldToEventLoop);
 };
 
 /**
@@ -100,7 +130,7 @@ const buildRomanisationTable = async (meanings, yieldToEventLoop) => {
  * It awaits `yieldToEventLoop` between batches, so that the interface keeps responding.
  */
 export const buildIndexParts = async (words, { yieldToEventLoop = () => {} } = {}) => {
-  const sortedWords = words.slice().sort(compareCommonness);
+  const sortedWords = await sortInBatches(words, yieldToEventLoop, compareCommonness);
   const valuesBySpelling = new Map();
   const valuesByMeaning = new Map();
   await forEachInBatches(sortedWords, yieldToEventLoop, (word, position) => {
@@ -108,22 +138,16 @@ export const buildIndexParts = async (words, { yieldToEventLoop = () => {} } = {
     addMeanings(valuesByMeaning, word, position);
   });
 
-  const spellings = buildTable(valuesBySpelling);
+  const spellings = await buildSpellingTable(valuesBySpelling, yieldToEventLoop);
   const sounds = await buildSoundTable(spellings, yieldToEventLoop);
-  const meanings = buildTable(valuesByMeaning);
+  const meanings = await buildTable(valuesByMeaning, yieldToEventLoop);
   const romanisations = await buildRomanisationTable(meanings, yieldToEventLoop);
-  const tables = {
-    entries: buildEntryTable(sortedWords),
-    spellings: { ...spellings, signatures: spellings.keys.map(buildLetterSignature) },
-    sounds,
-    meanings,
-    romanisations,
-  };
+  const entries = await buildEntryTable(sortedWords, yieldToEventLoop);
+  const tables = { entries, spellings, sounds, meanings, romanisations };
 
   const parts = [];
   for (const [tableName, table] of Object.entries(tables)) {
-    await yieldToEventLoop();
-    parts.push(...serialiseTable(tableName, table));
+    parts.push(...(await serialiseTable(tableName, table, yieldToEventLoop)));
   }
   return parts;
 };

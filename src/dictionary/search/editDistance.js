@@ -2,9 +2,10 @@
  * Returns the cheapest way to turn `typed` into `target`, counting adjacent transpositions.
  * `costs.getExtraCost(typed, index)` prices a typed letter that `target` lacks,
  * `costs.getMissingCost(target, index)` a letter of `target` that was not typed, and
- * `costs.getSubstitutionCost(typedLetter, targetLetter)` two letters that differ.
+ * `costs.getSubstitutionCost(typedLetter, targetLetter)` two letters that differ. A distance
+ * above `maxCost` may be returned as Infinity.
  */
-export const measureEditDistance = (typed, target, costs) => {
+export const measureEditDistance = (typed, target, costs, maxCost = Infinity) => {
   const missingCosts = [];
   let previousRow = [0];
   for (let column = 0; column < target.length; column += 1) {
@@ -17,6 +18,7 @@ export const measureEditDistance = (typed, target, costs) => {
     const letter = typed[row];
     const extraCost = costs.getExtraCost(typed, row);
     const currentRow = [previousRow[0] + extraCost];
+    let minCost = currentRow[0];
     for (let column = 0; column < target.length; column += 1) {
       const targetLetter = target[column];
       const substitutionCost =
@@ -30,7 +32,10 @@ export const measureEditDistance = (typed, target, costs) => {
           isTransposed ? earlierRow[column - 1] + costs.transpositionCost : Infinity,
         ),
       );
+      minCost = Math.min(minCost, currentRow[column + 1]);
     }
+    // A transposition reaches back two rows, so it can still undercut this row's minimum.
+    if (minCost > maxCost && costs.transpositionCost > maxCost) return Infinity;
     earlierRow = previousRow;
     previousRow = currentRow;
   }

@@ -1,8 +1,9 @@
 /** Increase this whenever the stored parts or any search key changes, so that apps rebuild. */
-export const INDEX_FORMAT_VERSION = 1;
+export const INDEX_FORMAT_VERSION = 2;
 
 // A UTF-16 code unit takes at most 3 bytes of UTF-8, so a part stays under 240,000 bytes.
 const MAX_PART_LENGTH = 79000;
+const MAX_PART_VALUE_COUNT = 10000;
 
 const serialiseSlice = (path, values) => {
   const part = JSON.stringify([INDEX_FORMAT_VERSION, path, values]);
@@ -16,21 +17,24 @@ const serialiseSlice = (path, values) => {
 };
 
 /** Serialises a table, an object whose properties are arrays, to strings of bounded size. */
-export const serialiseTable = (tableName, table) =>
-  Object.keys(table).flatMap((columnName) =>
-    serialiseSlice([tableName, columnName], table[columnName]),
-  );
-
-/** Restores the tables, by name, from all their parts in the original order. */
-export const parseTables = (parts) => {
-  const tables = {};
-  parts.forEach((part) => {
-    const [version, [tableName, columnName], values] = JSON.parse(part);
-    if (version !== INDEX_FORMAT_VERSION) {
-      throw new Error(`Index part has version=${version}, expected ${INDEX_FORMAT_VERSION}`);
+export const serialiseTable = async (tableName, table, yieldToEventLoop) => {
+  const parts = [];
+  for (const [columnName, values] of Object.entries(table)) {
+    for (let start = 0; start === 0 || start < values.length; start += MAX_PART_VALUE_COUNT) {
+      await yieldToEventLoop();
+      const slice = values.slice(start, start + MAX_PART_VALUE_COUNT);
+      parts.push(...serialiseSlice([tableName, columnName], slice));
     }
-    tables[tableName] = tables[tableName] ?? {};
-    tables[tableName][columnName] = (tables[tableName][columnName] ?? []).concat(values);
-  });
-  return tables;
+  }
+  return parts;
+};
+
+/** Appends the values of `part` to their column in `tables`. Parts come in their original order. */
+export const parsePart = (tables, part) => {
+  const [version, [tableName, columnName], values] = JSON.parse(part);
+  if (version !== INDEX_FORMAT_VERSION) {
+    throw new Error(`Index part has version=${version}, expected ${INDEX_FORMAT_VERSION}`);
+  }
+  tables[tableName] = tables[tableName] ?? {};
+  tables[tableName][columnName] = (tables[tableName][columnName] ?? []).concat(values);
 };

@@ -13,13 +13,7 @@ const BANGLA_REPLACEMENTS = [
 ];
 
 const ENGLISH_REPLACEMENTS = [
-  [/[\u0300-\u036F\u200B-\u200D\uFEFF'‘’.]/g, ''],
-  [/[àáâä]/g, 'a'],
-  [/[èéêë]/g, 'e'],
-  [/[îï]/g, 'i'],
-  [/[ôö]/g, 'o'],
-  [/ç/g, 'c'],
-  [/ñ/g, 'n'],
+  [/[\u0300-\u036F\u200B-\u200D\uFEFF'‘’ʼ`.]/g, ''],
   [/[^a-z0-9]+/g, ' '],
 ];
 
@@ -35,6 +29,10 @@ export const hasBanglaScript = (text) => /[\u0980-\u09FF]/.test(text);
 /** Returns the search key of Bangla text: its words in one encoding, separated by one space. */
 export const normalizeBangla = (text) => applyReplacements(text, BANGLA_REPLACEMENTS).trim();
 
-/** Returns the search key of Latin text: lower-case letters and digits, without accents. */
+/** Returns the search key of Latin text: lower-case letters and digits, without accents or ligatures. */
 export const normalizeEnglish = (text) =>
-  applyReplacements(text.toLowerCase(), ENGLISH_REPLACEMENTS).trim();
+  /^[a-z]*$/.test(text)
+    ? text
+    : applyReplacements(text.normalize('NFKD').toLowerCase(), ENGLISH_REPLACEMENTS).trim();
+
+export const normalizeApostrophes = (text) => text.replace(/[‘’ʼ`´]/g, "'");

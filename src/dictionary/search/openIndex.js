@@ -1,19 +1,14 @@
-import { parseTables } from './indexParts';
-import { matchBangla } from './matchBangla';
-import { matchLatin, matchSpelling } from './matchLatin';
-import { hasBanglaScript, normalizeBangla, normalizeEnglish } from './normalizeText';
+import { forEachInBatches } from './batches';
+import { listExpansions } from './contractions';
+import { parsePart } from './indexParts';
+import { matchInContext } from './matchInContext';
+import { matchQuery, trimPunctuation } from './matchQuery';
+import { matchWrittenWord } from './matchSpelling';
+import { normalizeApostrophes } from './normalizeText';
 import { findLowerBound } from './sortedTable';
 
 const DEFAULT_LIMIT = 30;
-const MAX_QUERY_LENGTH = 80;
-
-const listMatches = (tables, query, limit) => {
-  if (query.length > MAX_QUERY_LENGTH) return [];
-  const isBangla = hasBanglaScript(query);
-  const key = isBangla ? normalizeBangla(query) : normalizeEnglish(query);
-  if (key === '') return [];
-  return isBangla ? matchBangla(tables, key, limit) : matchLatin(tables, key, limit);
-};
+const PART_BATCH_SIZE = 5;
 
 const removeRepeats = (matches) => {
   const positions = new Set();
@@ -26,51 +21,100 @@ const moveHeadwordFirst = (entries, text) => [
   ...entries.filter(({ headword }) => headword !== text),
 ];
 
-/** Opens the strings that `buildIndexParts` returned. Throws if one is corrupt or outdated. */
-export const openIndex = (parts) => {
-  const tables = parseTables(parts);
-  const { records, positionsById } = tables.entries;
+const describeContraction = (text) => {
+  const expansions = listExpansions(text);
+  // "can't" has the parts "can" and "not", which are written as one word.
+  const spellings = expansions.map((expansion) => expansion.replace('can not', 'cannot'));
+  return expansions.length > 0 ? { text, expansions: spellings } : null;
+};
+
+const createIndex = (tables) => {
+  const { id: ids, headword, pos, cefr, meaningBn, chunkId, positionsById } = tables.entries;
 
   /** Returns the entry at `position`, from 0, the most common word, to `entryCount - 1`. */
-  const getEntry = (position) => {
-    const [id, headword, pos, cefr, meaningBn, chunkId] = JSON.parse(records[position]);
-    return { id, headword, pos, cefr, meaningBn, chunkId };
+  const getEntry = (position) => ({
+    id: ids[position],
+    headword: headword[position],
+    pos: pos[position],
+    cefr: cefr[position],
+    meaningBn: meaningBn[position],
+    chunkId: chunkId[position],
+  });
+
+  const getMatchedEntry = ({ position, matchType, assumedBangla = null }) => {
+    const entry = getEntry(position);
+    entry.matchType = matchType;
+    entry.assumedBangla = assumedBangla;
+    return entry;
   };
 
   const findById = (id) => {
-    const getEntryAt = (idIndex) => getEntry(positionsById[idIndex]);
-    const idIndex = findLowerBound(records.length, (index) => getEntryAt(index).id < id);
-    return idIndex < records.length && getEntryAt(idIndex).id === id ? getEntryAt(idIndex) : null;
+    const position =
+      positionsById[findLowerBound(ids.length, (index) => ids[positionsById[index]] < id)];
+    return ids[position] === id ? getEntry(position) : null;
   };
 
   const findByHeadword = (text) => {
-    const key = normalizeEnglish(text);
-    const findEntries = (spelling) =>
-      removeRepeats(matchSpelling(tables, spelling)).map(({ position }) => getEntry(position));
-    const entries = findEntries(key);
-    const isPossessive = entries.length === 0 && /['’]s\W*$/i.test(text);
-    return isPossessive ? findEntries(key.slice(0, -1)) : moveHeadwordFirst(entries, text.trim());
+    const word = trimPunctuation(normalizeApostrophes(text));
+    const matches = matchWrittenWord(tables, word).filter(
+      ({ matchType }) => matchType !== 'contractionPart',
+    );
+    return moveHeadwordFirst(
+      removeRepeats(matches).map(({ position }) => getEntry(position)),
+      text.trim(),
+    );
   };
 
-  const search = (query, { limit = DEFAULT_LIMIT } = {}) => {
-    const matches = removeRepeats(listMatches(tables, query, limit)).slice(0, limit);
-    const entries = moveHeadwordFirst(
-      matches.map(({ position, matchType, assumedBangla = null }) =>
-        Object.assign(getEntry(position), { matchType, assumedBangla }),
-      ),
-      query.trim(),
-    );
-    const matchType = entries[0]?.matchType ?? 'none';
-    const isHeadwordAssumed =
-      ['inflected', 'misspelt'].includes(matchType) && !hasBanglaScript(query);
+  const findInContext = ({ text, before = '', after = '' }) => {
+    const word = normalizeApostrophes(text);
+    const matches = matchInContext(tables, {
+      text: word,
+      before: normalizeApostrophes(before),
+      after: normalizeApostrophes(after),
+    });
     return {
-      entries,
-      hasExactMatch: matches[0]?.isExact === true,
-      matchType,
-      assumedBangla: entries[0]?.assumedBangla ?? null,
-      assumedHeadword: isHeadwordAssumed ? entries[0].headword : null,
+      entries: removeRepeats(matches).map(getMatchedEntry),
+      contraction: describeContraction(word),
     };
   };
 
-  return { entryCount: records.length, getEntry, findById, findByHeadword, search };
+  const search = (typedQuery, { limit = DEFAULT_LIMIT } = {}) => {
+    const query = normalizeApostrophes(typedQuery).trim();
+    const matches = removeRepeats(matchQuery(tables, query, limit)).slice(0, limit);
+    const entries = moveHeadwordFirst(matches.map(getMatchedEntry), query);
+    const matchType = entries[0]?.matchType ?? 'none';
+    const assumedBangla = entries[0]?.assumedBangla ?? null;
+    const isHeadwordAssumed = ['inflected', 'misspelt'].includes(matchType) && !assumedBangla;
+    return {
+      entries,
+      hasExactMatch: matches.some(({ isExact }) => isExact),
+      matchType,
+      assumedBangla,
+      assumedHeadword: isHeadwordAssumed ? entries[0].headword : null,
+      contraction: describeContraction(
+        matches[0]?.isContraction ? entries[0].headword : trimPunctuation(query),
+      ),
+    };
+  };
+
+  return { entryCount: ids.length, getEntry, findById, findByHeadword, findInContext, search };
+};
+
+/** Opens the strings that `buildIndexParts` returned. Throws if one is corrupt or outdated. */
+export const openIndex = (parts) => {
+  const tables = {};
+  parts.forEach((part) => parsePart(tables, part));
+  return createIndex(tables);
+};
+
+/** Does what `openIndex` does, and awaits `yieldToEventLoop` between batches of parts. */
+export const openIndexInBatches = async (parts, { yieldToEventLoop }) => {
+  const tables = {};
+  await forEachInBatches(
+    parts,
+    yieldToEventLoop,
+    (part) => parsePart(tables, part),
+    PART_BATCH_SIZE,
+  );
+  return createIndex(tables);
 };

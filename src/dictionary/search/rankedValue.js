@@ -3,7 +3,13 @@
 
 const TIER_SIZE = 2 ** 24;
 
-export const SPELLING_TIERS = { headword: 0, americanSpelling: 1, inflectedForm: 2 };
+// Keys have no apostrophes, so a contraction ranks after the word with its letters: we'll, well.
+export const SPELLING_TIERS = {
+  headword: 0,
+  americanSpelling: 1,
+  inflectedForm: 2,
+  contraction: 3,
+};
 export const MEANING_TIERS = { firstMeaning: 0, otherMeaning: 1, partOfMeaning: 2 };
 
 export const encodeValue = (tier, position) => tier * TIER_SIZE + position;

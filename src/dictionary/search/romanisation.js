@@ -1,3 +1,4 @@
+import { ROMANISATION } from './banglaData';
 import { applyReplacements } from './normalizeText';
 
 // Romanisations use one Latin letter a sound, with h for aspiration. "O" is the inherent vowel,
@@ -5,42 +6,17 @@ import { applyReplacements } from './normalizeText';
 
 const MAX_VARIANT_COUNT = 6;
 const VIRAMA = '\u09CD';
-const NUKTA = '\u09BC';
 
-// prettier-ignore
-const CONSONANTS = {
-  ক: ['k'], খ: ['kh'], গ: ['g'], ঘ: ['gh'], ঙ: ['ng'], চ: ['c'], ছ: ['c'], জ: ['j'], ঝ: ['jh'],
-  ঞ: ['n'], ট: ['t'], ঠ: ['th'], ড: ['d'], ঢ: ['dh'], ণ: ['n'], ত: ['t'], থ: ['th'], দ: ['d'],
-  ধ: ['dh'], ন: ['n'], প: ['p'], ফ: ['f'], ব: ['b'], ভ: ['v'], ম: ['m'], য: ['j', 'y'], র: ['r'],
-  ল: ['l'], শ: ['s'], ষ: ['s'], স: ['s'], হ: ['h'],
-  [`ড${NUKTA}`]: ['r', 'd'], [`ঢ${NUKTA}`]: ['rh'], [`য${NUKTA}`]: ['y'],
-  ক্ষ: ['kh', 'ks'], জ্ঞ: ['g', 'gn', 'jn'], হ্য: ['jh', 'hy'], চ্ছ: ['c'], র্য: ['rj', 'ry'],
-};
+// conjunctConsonants are silent or weak as the second member of a conjunct: স্বাধীন, আত্মা, বিদ্যা.
+const { consonants, conjunctConsonants, otherLetters, consonantClasses } = ROMANISATION;
 
-// These consonants are silent or weak as the second member of a conjunct: স্বাধীন, আত্মা, বিদ্যা.
-const CONJUNCT_CONSONANTS = { ব: ['w', 'b'], ম: ['m', ''], য: ['y'] };
-
-// prettier-ignore
-const OTHER_LETTERS = {
-  অ: ['o'], আ: ['a'], ই: ['i'], ঈ: ['i'], উ: ['u'], ঊ: ['u'], ঋ: ['ri'], এ: ['e'], ঐ: ['oi'],
-  ও: ['o'], ঔ: ['ou'], 'া': ['a'], 'ি': ['i'], 'ী': ['i'], 'ু': ['u'], 'ূ': ['u'], 'ৃ': ['ri'],
-  'ে': ['e'], 'ৈ': ['oi'], 'ো': ['o'], 'ৌ': ['ou'], 'ং': ['ng'], 'ঃ': [''], 'ঁ': ['', 'n'], ৎ: ['t'],
-};
-
-const LETTER_PATTERN = /ক্ষ|জ্ঞ|হ্য|চ্ছ|র্য|[ডঢয]\u09BC|./g;
-const VOWEL_SIGN_PATTERN = /[\u09BE-\u09CD]/;
+const CONJUNCTS = Object.keys(consonants).filter((letter) => letter.length > 1);
+const LETTER_PATTERN = new RegExp(`${CONJUNCTS.join('|')}|.`, 'g');
+const VOWEL_SIGN_PATTERN = /^[\u09BE-\u09CD]/;
 
 const TYPED_REPLACEMENTS = [
   [/[^a-z]/g, ''],
-  [/c+h+/g, 'c'],
-  [/s+h/g, 's'],
-  [/ph/g, 'f'],
-  [/[bv]h/g, 'v'],
-  [/z/g, 'j'],
-  [/q|ck/g, 'k'],
-  [/x/g, 'ks'],
-  [/ee/g, 'i'],
-  [/oo/g, 'u'],
+  ...ROMANISATION.typedSpellings.map(([pattern, sound]) => [new RegExp(pattern, 'g'), sound]),
   [/(.)\1+/g, '$1'],
 ];
 
@@ -53,13 +29,11 @@ const LOANWORD_REPLACEMENTS = [
   [/g(?=[eiy])/g, 'j'],
 ];
 
-const CONSONANT_CLASSES = { c: 's', f: 'p', v: 'b' };
-
 const listSounds = (letters, index) => {
   const letter = letters[index];
-  if (!CONSONANTS[letter]) return OTHER_LETTERS[letter] ?? [''];
+  if (!consonants[letter]) return otherLetters[letter] ?? [''];
   const sounds =
-    (letters[index - 1] === VIRAMA && CONJUNCT_CONSONANTS[letter]) || CONSONANTS[letter];
+    (letters[index - 1] === VIRAMA && conjunctConsonants[letter]) || consonants[letter];
   const hasInherentVowel = !VOWEL_SIGN_PATTERN.test(letters[index + 1] ?? '');
   return hasInherentVowel ? sounds.map((sound) => `${sound}O`) : sounds;
 };
@@ -90,7 +64,7 @@ export const listTypedReadings = (query) => {
 export const buildConsonantKey = (romanisation) =>
   romanisation
     .replace(/[aeiouOyhw]/g, '')
-    .replace(/[cfv]/g, (letter) => CONSONANT_CLASSES[letter])
+    .replace(/[cfv]/g, (letter) => consonantClasses[letter])
     .replace(/ng/g, 'n')
     .replace(/(.)\1+/g, '$1');
 

@@ -4,8 +4,12 @@ import { findValues, findValuesByPrefix } from './sortedTable';
 
 const MAX_STRICT_COST = 0.45;
 const ENDING_COST = 0.55;
+const DOUBLED_CONSONANT_COST = 0.45;
+const MAX_CLOSE_LENGTH_DIFFERENCE = 2;
 const MAX_LENGTH_DIFFERENCE = 4;
 const ENDING_PATTERNS = [/(gul[oia]|der|e?ra|t[aie]|ke)$/, /y?e?r$/, /(gul[oia]|t[ai])(r|te|ke)$/];
+const DOUBLED_CONSONANT_PATTERN = /([bdfgklmnprstz])\1/;
+const GEMINATE_PATTERN = /(.)\u09CD\1|\u09CD[যবমখঘছঝঠথধভ]|ক্ষ|জ্ঞ|হ্ন|ণ্ন|ঃ|ৎ/;
 
 const isVowel = (letter) => 'aeiouO'.includes(letter);
 
@@ -58,10 +62,19 @@ export const findBanglaBySound = ({ romanisations }, reading, baseCost = 0) =>
     baseCost,
   );
 
+// A doubled consonant that the Bangla word lacks marks English: "grammer" is not গ্রামের.
+const addDoublingCost = (candidates, query) =>
+  DOUBLED_CONSONANT_PATTERN.test(query)
+    ? candidates.map(({ bangla, cost }) => ({
+        bangla,
+        cost: cost + (GEMINATE_PATTERN.test(bangla) ? 0 : DOUBLED_CONSONANT_COST),
+      }))
+    : candidates;
+
 /** Returns `{ bangla, cost }` for each Bangla word that `query` may romanise, however loosely. */
 export const findRomanisedCandidates = (tables, query) => {
   const maxCost = Math.min(0.4 + query.length * 0.15, 1.9);
-  return listTypedReadings(query)
+  const candidates = listTypedReadings(query)
     .flatMap((reading) => {
       const stems = ENDING_PATTERNS.map((pattern) => reading.replace(pattern, '')).filter(
         (stem) => stem !== reading && stem.length > 1,
@@ -71,21 +84,29 @@ export const findRomanisedCandidates = (tables, query) => {
       );
     })
     .filter(({ cost }) => cost <= maxCost);
+  return addDoublingCost(candidates, query);
 };
 
-// Most words that share a key with a short query begin differently, which is cheap to test.
-const hasSimilarStart = (value, reading) => isVowel(value[0]) === isVowel(reading[0]);
-
 /** Returns only the close candidates, fast enough to accompany every exact or prefix search. */
-export const findCloseRomanisedCandidates = ({ romanisations }, query) =>
-  listTypedReadings(query)
-    .flatMap((reading) =>
-      rankValues(
-        findValues(romanisations, buildPhoneticKey(reading)).filter((value) =>
-          hasSimilarStart(value, reading),
-        ),
+export const findCloseRomanisedCandidates = ({ romanisations }, query) => {
+  const candidates = [];
+  listTypedReadings(query).forEach((reading) =>
+    findValues(romanisations, buildPhoneticKey(reading)).forEach((value) => {
+      const spaceIndex = value.indexOf(' ');
+      // Most words that share a key with a short query begin differently, which is cheap to test.
+      if (
+        isVowel(value[0]) !== isVowel(reading[0]) ||
+        spaceIndex > reading.length + MAX_CLOSE_LENGTH_DIFFERENCE
+      )
+        return;
+      const cost = measureEditDistance(
         reading,
-        0,
-      ),
-    )
-    .filter(({ cost }) => cost <= MAX_STRICT_COST);
+        value.slice(0, spaceIndex),
+        ROMANISATION_COSTS,
+        MAX_STRICT_COST,
+      );
+      if (cost <= MAX_STRICT_COST) candidates.push({ bangla: value.slice(spaceIndex + 1), cost });
+    }),
+  );
+  return candidates;
+};

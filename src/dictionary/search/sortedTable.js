@@ -1,3 +1,5 @@
+import { CHEAP_BATCH_SIZE, forEachInBatches, sortInBatches } from './batches';
+
 // A table maps sorted string keys to lists of values. It is three flat arrays, so JSON.parse
 // restores it with no further work: the values of keys[i] lie from offsets[i] to offsets[i + 1].
 
@@ -10,11 +12,16 @@ export const addValue = (valuesByKey, key, value) => {
   else if (values[values.length - 1] !== value) values.push(value);
 };
 
-export const buildTable = (valuesByKey) => {
-  const keys = Array.from(valuesByKey.keys()).sort();
+export const buildTable = async (valuesByKey, yieldToEventLoop) => {
+  const keys = await sortInBatches(Array.from(valuesByKey.keys()), yieldToEventLoop);
   const offsets = [0];
   const values = [];
-  keys.forEach((key) => offsets.push(values.push(...valuesByKey.get(key))));
+  await forEachInBatches(
+    keys,
+    yieldToEventLoop,
+    (key) => offsets.push(values.push(...valuesByKey.get(key))),
+    CHEAP_BATCH_SIZE,
+  );
   return { keys, offsets, values };
 };
 

@@ -1,43 +1,117 @@
 package bangla
 
 import (
+	"maps"
 	"regexp"
 	"slices"
 	"strings"
 )
 
-// The romaniser omits the inherent vowel, which people type as o, as a, or not at all.
-var romaniser = strings.NewReplacer(strings.Split(Normalise(
-	"ক্ষ,k,জ্ঞ,g,ম্ব,mb,র্ব,rb,র্য,rj,্য,,্ব,,ড়,r,ঢ়,r,য়,,"+
-		"ক,k,খ,k,গ,g,ঘ,g,ঙ,n,চ,s,ছ,s,জ,j,ঝ,j,ঞ,n,ট,t,ঠ,t,ড,d,ঢ,d,ণ,n,ত,t,থ,t,দ,d,ধ,d,ন,n,"+
-		"প,p,ফ,p,ব,b,ভ,b,ম,m,য,j,র,r,ল,l,শ,s,ষ,s,স,s,হ,h,ৎ,t,ং,n,"+
-		"অ,o,আ,a,ই,i,ঈ,i,উ,u,ঊ,u,ঋ,ri,এ,e,ঐ,oi,ও,o,ঔ,ou,া,a,ি,i,ী,i,ু,u,ূ,u,ৃ,ri,ে,e,ৈ,oi,ো,o,ৌ,ou",
-), ",")...)
+const (
+	maxVariantCount = 6
+	virama          = "\u09CD"
+)
 
 var (
-	typedReplacer = strings.NewReplacer(
-		"ch", "s", "c", "s", "f", "p", "v", "b", "z", "j", "q", "k", "x", "ks", "ee", "i", "oo", "u",
-	)
+	romanisation = mustDecodeData[struct {
+		Consonants, ConjunctConsonants, OtherLetters map[string][]string
+		TypedSpellings                               [][2]string
+		ConsonantClasses                             map[string]string
+	}]("romanisation.json")
+	letterRegexp         = compileLetterRegexp()
+	typedSpellingRegexps = compileTypedSpellings()
+	vowelSignRegexp      = regexp.MustCompile(`^[\x{09BE}-\x{09CD}]`)
+
 	englishRegexp   = regexp.MustCompile(`[st]ion|ture|c[eiy]|ch|c|g[eiy]|gh`)
 	englishSounds   = map[string]string{"sion": "sn", "tion": "sn", "ture": "sr", "ch": "s", "c": "k", "gh": ""}
 	nonLetterRegexp = regexp.MustCompile(`[^a-z]`)
-	aspirateRegexp  = regexp.MustCompile(`([^aeiou])h+`)
+	aspirateRegexp  = regexp.MustCompile(`([^aeiouO ])h+`)
+	glideRemover    = strings.NewReplacer("y", "", "w", "", "ng", "n")
 	vowelRemover    = strings.NewReplacer("a", "", "e", "", "i", "", "o", "", "u", "", "h", "")
 )
+
+// compileLetterRegexp matches one letter, or one conjunct that has sounds of its own.
+func compileLetterRegexp() *regexp.Regexp {
+	letters := slices.SortedFunc(maps.Keys(romanisation.Consonants), func(first, second string) int {
+		return len(second) - len(first)
+	})
+	return regexp.MustCompile(strings.Join(letters, "|") + "|.")
+}
+
+func compileTypedSpellings() []*regexp.Regexp {
+	var regexps []*regexp.Regexp
+	for _, spelling := range romanisation.TypedSpellings {
+		regexps = append(regexps, regexp.MustCompile(spelling[0]))
+	}
+	return regexps
+}
 
 func removeRepeats(text string) string {
 	return string(slices.Compact([]rune(text)))
 }
 
-// Romanise returns the sounds of Bangla or romanised Bangla text in one reduced Latin alphabet.
+func listSounds(letters []string, index int) []string {
+	sounds, isConsonant := romanisation.Consonants[letters[index]]
+	if !isConsonant {
+		if sounds, isListed := romanisation.OtherLetters[letters[index]]; isListed {
+			return sounds
+		}
+		return []string{""}
+	}
+	if weakSounds, isWeak := romanisation.ConjunctConsonants[letters[index]]; isWeak && index > 0 && letters[index-1] == virama {
+		sounds = weakSounds
+	}
+	if index+1 < len(letters) && vowelSignRegexp.MatchString(letters[index+1]) {
+		return sounds
+	}
+	sounds = slices.Clone(sounds)
+	for soundIndex := range sounds {
+		sounds[soundIndex] += "O"
+	}
+	return sounds
+}
+
+// ListRomanisations returns the ways to write normalised Bangla text in Latin letters, the usual one
+// first. "O" is the inherent vowel, which people type as o, as a, or not at all.
+func ListRomanisations(text string) []string {
+	letters := letterRegexp.FindAllString(text, -1)
+	variants := []string{""}
+	for index := range letters {
+		var extended []string
+		for _, sound := range listSounds(letters, index) {
+			for _, variant := range variants {
+				extended = append(extended, variant+sound)
+			}
+		}
+		variants = extended[:min(len(extended), maxVariantCount)]
+	}
+	for index, variant := range variants {
+		variants[index] = removeRepeats(variant)
+	}
+	return variants
+}
+
+// RespellTyped rewrites lower-case romanised Bangla in the alphabet of ListRomanisations.
+func RespellTyped(text string) string {
+	for index, spellingRegexp := range typedSpellingRegexps {
+		text = spellingRegexp.ReplaceAllString(text, romanisation.TypedSpellings[index][1])
+	}
+	return removeRepeats(text)
+}
+
+// Romanise returns the sounds of Bangla or romanised Bangla text in one reduced Latin alphabet,
+// without the inherent vowel.
 func Romanise(text string) string {
 	if HasLetter(text) {
-		text = romaniser.Replace(text)
+		text = ListRomanisations(text)[0]
 	} else {
-		text = aspirateRegexp.ReplaceAllString(typedReplacer.Replace(text), "$1")
+		text = RespellTyped(text)
 	}
-	text = strings.NewReplacer("y", "", "w", "", "ng", "n").Replace(text)
-	return removeRepeats(nonLetterRegexp.ReplaceAllString(text, ""))
+	text = aspirateRegexp.ReplaceAllString(text, "$1")
+	for consonant, class := range romanisation.ConsonantClasses {
+		text = strings.ReplaceAll(text, consonant, class)
+	}
+	return removeRepeats(nonLetterRegexp.ReplaceAllString(glideRemover.Replace(text), ""))
 }
 
 // BuildSoundKey is equal for a Bangla word and its usual romanisations: ভালো, bhalo and valo.

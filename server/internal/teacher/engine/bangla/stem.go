@@ -2,31 +2,37 @@ package bangla
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 	"unicode/utf8"
 )
 
-var (
-	emphaticEndings = SplitWords("ই ও")
-	caseEndings     = SplitWords("র ের য়ের কে রে ে য় য়ে তে েতে")
-	numberEndings   = SplitWords("টি টা টুকু খানা গুলো গুলি গুলা রা েরা দের জন ভাবে")
-	verbEndings     = SplitWords(`ি ো ে েন ুন ন ই ও য় তে লে ার ব বো বে বেন ল লো লাম লেন ত তাম তেন
-		ছি ছ ছো ছে ছেন ছিল ছিলে ছিলাম ছিলেন চ্ছি চ্ছ চ্ছো চ্ছে চ্ছেন চ্ছিল চ্ছিলাম চ্ছিলেন
-		েছি েছ েছো েছে েছেন েছিল েছিলে েছিলাম েছিলেন য়ে য়েছি য়েছ য়েছে য়েছেন য়েছিল য়েছিলাম
-		িয়ে িয়েছি িয়েছে িয়েছেন িয়েছিল িয়েছিলাম িনি েনি েননি`)
-	verbalNounEndings = SplitWords("া ওয়া ানো")
-	irregularRoots    = map[string]string{"গে": "যা", "গি": "যা", "এস": "আস", "এন": "আন"}
+// endingSet groups endings by the last letter of the stem that takes them.
+type endingSet struct {
+	AfterConsonant []string
+	AfterVowel     []string
+	AfterAny       []string
+}
 
-	// Conjugation raises a root's last vowel: লেখা gives লিখি, and রাখা gives রেখে.
-	loweredVowels   = strings.NewReplacer("ি", "ে", "ু", "ো", "ে", "া", "উ", "ও")
-	lastVowelRegexp = regexp.MustCompile(`[িুেউ][^িুেউ ]*$`)
+var (
+	endings          = mustDecodeData[struct{ Emphatic, Case, Number endingSet }]("endings.json")
+	finalVowelRegexp = regexp.MustCompile(`[অ-ঔা-ৌঁং]$`)
 )
 
-func removeEndings(words, endings []string) []string {
-	var stems []string
+func (set endingSet) listEndingsFor(stem string) []string {
+	if finalVowelRegexp.MatchString(stem) {
+		return slices.Concat(set.AfterVowel, set.AfterAny)
+	}
+	return slices.Concat(set.AfterConsonant, set.AfterAny)
+}
+
+// appendStems returns words, followed by each of them without an ending of set.
+func appendStems(words []string, set endingSet) []string {
+	stems := slices.Clone(words)
 	for _, word := range words {
-		for _, ending := range endings {
-			if stem, hasEnding := strings.CutSuffix(word, ending); hasEnding && utf8.RuneCountInString(stem) > 1 {
+		for _, ending := range slices.Concat(set.AfterConsonant, set.AfterVowel, set.AfterAny) {
+			stem, hasEnding := strings.CutSuffix(word, ending)
+			if hasEnding && utf8.RuneCountInString(stem) > 1 && slices.Contains(set.listEndingsFor(stem), ending) {
 				stems = append(stems, stem)
 			}
 		}
@@ -34,26 +40,27 @@ func removeEndings(words, endings []string) []string {
 	return stems
 }
 
-func joinEnding(root, ending string) string {
-	return strings.ReplaceAll(root+ending, "াা", "া")
-}
-
-// ListStems returns normalised text and then the dictionary forms that it may inflect. The list
-// overgenerates, so the caller takes the first form that it knows.
-func ListStems(text string) []string {
-	forms := []string{text}
-	forms = append(forms, removeEndings(forms, emphaticEndings)...)
-	roots := removeEndings(forms, verbEndings)
-	forms = append(forms, removeEndings(forms, caseEndings)...)
-	forms = append(forms, removeEndings(forms, numberEndings)...)
-	for _, root := range roots {
-		if irregularRoot, isIrregular := irregularRoots[root]; isIrregular {
-			root = irregularRoot
-		}
-		loweredRoot := lastVowelRegexp.ReplaceAllStringFunc(root, loweredVowels.Replace)
-		for _, ending := range verbalNounEndings {
-			forms = append(forms, joinEnding(root, ending), joinEnding(loweredRoot, ending))
+// listVerbStems conjugates back the last word: "গ্রহণ করেছি" gives "গ্রহণ করা". A participle before
+// an auxiliary is a verb too: "খেয়ে ফেলেছি" gives "খেয়ে ফেলা", then খাওয়া.
+func listVerbStems(text string) []string {
+	text = strings.TrimSuffix(text, " না")
+	lastWordIndex := strings.LastIndex(text, " ") + 1
+	head := text[:lastWordIndex]
+	var stems, mainVerbs []string
+	for _, word := range appendStems([]string{text[lastWordIndex:]}, endings.Emphatic) {
+		for _, lemma := range FindVerbLemmas(word) {
+			stems = append(stems, head+lemma)
+			if strings.HasSuffix(head, "ে ") && slices.Contains(verbs.AuxiliaryVerbs, lemma) {
+				mainVerbs = listVerbStems(strings.TrimSpace(head))
+			}
 		}
 	}
-	return forms
+	return append(stems, mainVerbs...)
+}
+
+// ListStems returns normalised text, then the verbs that it is a form of, then the nouns that it may
+// inflect. The nouns overgenerate, so the caller takes the first form that it knows.
+func ListStems(text string) []string {
+	nouns := appendStems(appendStems(appendStems([]string{text}, endings.Emphatic), endings.Case), endings.Number)
+	return slices.Concat(nouns[:1], listVerbStems(text), nouns[1:])
 }
