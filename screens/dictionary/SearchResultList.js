@@ -10,10 +10,11 @@ import Button from '../../src/ui/Button';
 import ItemList from '../../src/ui/ItemList';
 import MessageView from '../../src/ui/MessageView';
 import TextButton from '../../src/ui/TextButton';
+import ContractionCard from './ContractionCard';
 import WordRow from './WordRow';
 
 const RESULT_LIMIT = 30;
-const GUESS_MATCH_TYPES = ['misspelt', 'romanised'];
+const GUESS_MATCH_TYPES = ['misspelt', 'romanised', 'banglaForm', 'part'];
 const APPROXIMATE_MATCH_TYPES = ['inflected', ...GUESS_MATCH_TYPES];
 
 const SearchResultList = ({ index, query: typedQuery }) => {
@@ -22,10 +23,8 @@ const SearchResultList = ({ index, query: typedQuery }) => {
   const dispatch = useDispatch();
   const listRef = useRef(null);
   const query = useDeferredValue(typedQuery);
-  const { entries, hasExactMatch, matchType, assumedBangla, assumedHeadword } = useMemo(
-    () => index.search(query, { limit: RESULT_LIMIT }),
-    [index, query],
-  );
+  const { entries, hasExactMatch, matchType, assumedBangla, assumedHeadword, contraction } =
+    useMemo(() => index.search(query, { limit: RESULT_LIMIT }), [index, query]);
   const handleOpen = useCallback(() => dispatch(recordSearch(query)), [dispatch, query]);
   const handleRequest = () => navigation.navigate('WordRequest', { word: query });
 
@@ -33,11 +32,11 @@ const SearchResultList = ({ index, query: typedQuery }) => {
 
   const header = entries.length > 0 && (
     <>
+      {contraction && <ContractionCard contraction={contraction} />}
       {APPROXIMATE_MATCH_TYPES.includes(matchType) && (
         <AppText variant="caption" color="textSecondary">
           {t(`dictionary.matches.${matchType}`, {
-            word:
-              matchType === 'romanised' ? assumedBangla : (assumedHeadword ?? entries[0].headword),
+            word: assumedBangla ?? assumedHeadword,
           })}
         </AppText>
       )}

@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Sheet from '../../src/ui/Sheet';
+import ContractionCard from './ContractionCard';
 import DictionaryGate from './DictionaryGate';
 import WordRow from './WordRow';
+
+const NOTED_MATCH_TYPES = ['phrase', 'part', 'misspelt'];
 
 /** The sheet that opens when a word in an example, explanation or model answer is tapped. */
 const WordMeaningScreen = ({ navigation, route }) => {
@@ -12,18 +15,33 @@ const WordMeaningScreen = ({ navigation, route }) => {
   const word = route.params.text.replace(/['’]s$/, '');
 
   const renderEntries = (index) => {
-    const entries = index.findByHeadword(word);
-    if (entries.length > 0) return entries.map((entry) => <WordRow key={entry.id} entry={entry} />);
+    const { entries, contraction } = index.findInContext(route.params);
+    const isListed = entries.some(({ matchType }) => !NOTED_MATCH_TYPES.includes(matchType));
     return (
       <>
-        <AppText variant="heading" isCentered>
-          {t('dictionary.noResults', { query: word })}
-        </AppText>
-        <Button
-          tone="plain"
-          label={t('dictionary.askToAdd')}
-          onPress={() => navigation.replace('WordRequest', { word })}
-        />
+        {contraction && <ContractionCard contraction={contraction} />}
+        {!isListed && (
+          <AppText variant="heading" isCentered>
+            {t('dictionary.noResults', { query: word })}
+          </AppText>
+        )}
+        {entries.map((entry) => (
+          <WordRow
+            key={entry.id}
+            entry={entry}
+            note={
+              NOTED_MATCH_TYPES.includes(entry.matchType) &&
+              t(`dictionary.rowNotes.${entry.matchType}`)
+            }
+          />
+        ))}
+        {!isListed && (
+          <Button
+            tone="plain"
+            label={t('dictionary.askToAdd')}
+            onPress={() => navigation.replace('WordRequest', { word })}
+          />
+        )}
       </>
     );
   };

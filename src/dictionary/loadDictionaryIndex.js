@@ -1,5 +1,5 @@
 import { listWordChunks } from './dictionaryChunks';
-import { buildIndexParts, INDEX_FORMAT_VERSION, openIndex } from './search';
+import { buildIndexParts, INDEX_FORMAT_VERSION, openIndexInBatches } from './search';
 
 export const DICTIONARY_QUERY_KEY = ['content', 'dictionary'];
 
@@ -15,7 +15,7 @@ const readStoredIndex = async (database, signature) => {
     const names = head.partLengths.map((_, index) => NAME_PREFIX + index);
     const parts = (await database.readTexts(names)).map((part) => part ?? '');
     return parts.every((part, index) => part.length === head.partLengths[index])
-      ? openIndex(parts)
+      ? await openIndexInBatches(parts, { yieldToEventLoop })
       : null;
   } catch {
     // A corrupt index is rebuilt from the cached chunks.
@@ -50,5 +50,5 @@ export const loadDictionaryIndex = async ({ content, database, crypto, reportErr
   const parts = await buildIndexParts(words, { yieldToEventLoop });
   // Without free space the index still serves this launch, and the next one builds it again.
   await writeIndex(database, signature, parts).catch(reportError);
-  return openIndex(parts);
+  return openIndexInBatches(parts, { yieldToEventLoop });
 };

@@ -24,10 +24,8 @@ const matchCompound = (tables, text) => {
   const keys = splitKeys(text.replace(/'s$/i, ''));
   const closedMatches = matchSpelling(tables, keys.join(''));
   if (closedMatches.length > 0) return closedMatches;
-  return matchEachWord(
-    tables,
-    keys.filter((key) => matchSpelling(tables, key).length > 0),
-  );
+  // The parts of a compound are no sentence, so each is matched without the others.
+  return keys.flatMap((key) => matchEachWord(tables, [key]));
 };
 
 /** Returns the matches of the word `text` between `before` and `after`: phrases, then the word. */
