@@ -165,9 +165,8 @@ paths:
         - name: collection
           in: path
           required: true
-          schema:
-            type: string
-            enum: [outline, units, words, models, grammar-index, grammar, listening, twisters, ads]
+          description: A kind's collection or index, such as units or outline.
+          schema: { type: string, pattern: '^[a-z0-9-]{1,100}$' }
         - { name: chunk, in: query, schema: { type: string, pattern: '^[a-z0-9-]{1,100}$' } }
         - { name: hash, in: query, schema: { type: string, pattern: '^[0-9a-f]{64}$' } }
       responses:
@@ -337,6 +336,26 @@ paths:
           description: The counts.
           content: { application/json: { schema: { $ref: '#/components/schemas/Dashboard' } } }
         default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/choices:
+    get:
+      operationId: listChoices
+      tags: [editor]
+      summary: The allowed values of each kind's fields.
+      responses:
+        '200':
+          description: By kind, then by field name.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ChoicesByKind' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/campaign-results:
+    get:
+      operationId: listCampaignResults
+      tags: [editor]
+      summary: The state and totals of each campaign that was ever published.
+      responses:
+        '200':
+          description: In id order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CampaignResultList' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
   /editor/items:
     get:
       operationId: listItems
@@ -409,7 +428,7 @@ paths:
     post:
       operationId: revertPublication
       tags: [editor]
-      summary: Restores what learners saw before a publication. The draft stays.
+      summary: Restores what learners saw before a publication. A draft keeps only its own changes.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/RevertRequest' } } }
@@ -468,13 +487,25 @@ paths:
       responses:
         '204': { description: The requests are rejected. }
         default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/word-requests/link:
+    post:
+      operationId: linkRequestedWord
+      tags: [editor]
+      summary: Marks the word's requests added by a published entry, such as its base word.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/WordLink' } } }
+      responses:
+        '204': { description: The requests are added. }
+        default: { $ref: '#/components/responses/EditorFailure' }
   /editor/reports:
     get:
       operationId: listReportGroups
       tags: [editor]
-      summary: Open reports grouped by target, most reported first.
+      summary: Reports grouped by target. The default is the open ones, most reported first.
       parameters:
-        - { name: targetType, in: query, schema: { type: string, enum: [exercise, word, teacher_reply, ad, display_name] } }
+        - { name: targetType, in: query, schema: { type: string, maxLength: 200 } }
+        - { name: status, in: query, schema: { type: string, enum: [open, closed] } }
         - $ref: '#/components/parameters/Offset'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -486,18 +517,29 @@ paths:
     post:
       operationId: resolveReports
       tags: [editor]
-      summary: Closes a target's open reports.
+      summary: Closes the open reports that a target's group listed.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/ReportTarget' } } }
       responses:
         '204': { description: The reports are closed. }
         default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/reports/reopen:
+    post:
+      operationId: reopenReports
+      tags: [editor]
+      summary: Opens a target's closed reports again.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReportTarget' } } }
+      responses:
+        '204': { description: The reports are open. }
+        default: { $ref: '#/components/responses/EditorFailure' }
   /editor/reports/accept-answer:
     post:
       operationId: acceptAnswer
       tags: [editor]
-      summary: Adds an answer to the exercise in its item's draft, and closes the reports of that answer.
+      summary: Adds an answer to the exercise in its item's draft. Publishing closes the reports of that answer.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/AnswerAcceptance' } } }
@@ -577,6 +619,7 @@ paths:
       operationId: importDictionary
       tags: [editor, raw]
       summary: Previews a spreadsheet. With that preview's hash, publishes its changes.
+      description: 'The work runs as a job. With the header "Prefer: respond-async", the response is 202 at once.'
       requestBody:
         required: true
         content: { multipart/form-data: { schema: { $ref: '#/components/schemas/SpreadsheetUpload' } } }
@@ -584,6 +627,21 @@ paths:
         '200':
           description: The changes and errors by row.
           content: { application/json: { schema: { $ref: '#/components/schemas/ImportPreview' } } }
+        '202':
+          description: The job is still running.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ImportJob' } } }
+        default: { $ref: '#/components/responses/EditorFailure' }
+  /editor/dictionary/import-job:
+    get:
+      operationId: getImportJob
+      tags: [editor]
+      summary: The progress or result of one of the editor's imports of the last day.
+      parameters:
+        - { name: id, in: query, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The job.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ImportJob' } } }
         default: { $ref: '#/components/responses/EditorFailure' }
   /healthz:
     get:
@@ -1129,7 +1187,10 @@ components:
       required: [date, word]
       properties:
         date: { $ref: '#/components/schemas/DhakaDate' }
-        word: { $ref: '#/components/schemas/Word' }
+        word:
+          allOf: [$ref: '#/components/schemas/Word']
+          x-go-type: catalog.Word
+          x-go-type-import: { path: moyna/server/internal/catalog }
     DailyWordList: { type: array, items: { $ref: '#/components/schemas/DailyWord' } }
     WordRequestInput:
       type: object
@@ -1158,8 +1219,16 @@ components:
       required: [id, targetType, targetId, reason]
       properties:
         id: { type: string, format: uuid }
-        targetType: { type: string, enum: [exercise, word, teacher_reply, ad, display_name] }
-        targetId: { type: string, minLength: 1, maxLength: 120 }
+        targetType:
+          x-go-type: string
+          anyOf:
+            - { type: string, enum: [exercise, teacher_reply, ad, display_name] }
+            - $ref: '#/components/schemas/ItemKind'
+        targetId:
+          type: string
+          minLength: 1
+          maxLength: 120
+          description: An ad's campaign id, a display name itself, or the target's id. For an ItemKind, "#" and the id of a part may follow.
         reason: { type: string, minLength: 1, maxLength: 500 }
         answerText: { type: string, maxLength: 500 }
     ChatTurn:
@@ -1287,7 +1356,7 @@ components:
       required: [signedPayload]
       properties:
         signedPayload: { type: string, maxLength: 100000 }
-    ItemKind: { type: string, enum: [unit, word, model_answer, grammar_topic, listening_item, tongue_twister, ad_campaign] }
+    ItemKind: { type: string, enum: [unit, word, model_answer, grammar_topic, listening_item, tongue_twister, teacher_answer, ad_campaign] }
     FieldProblem:
       type: object
       required: [field, message]
@@ -1344,7 +1413,7 @@ components:
         createdAt: { type: string, format: date-time }
     EditorItem:
       type: object
-      required: [kind, id, revision, body, isPublished, wasPublished, hasDraft, publications]
+      required: [kind, id, title, revision, body, isPublished, wasPublished, hasDraft, isPermanent, publications]
       properties:
         kind: { $ref: '#/components/schemas/ItemKind' }
         id: { type: string }
@@ -1353,9 +1422,30 @@ components:
         isPublished: { type: boolean }
         wasPublished: { type: boolean }
         hasDraft: { type: boolean }
+        title: { type: string }
+        isPermanent: { type: boolean, description: The item cannot be unpublished. }
+        publishedBody: { type: object, x-go-type: json.RawMessage, x-go-type-skip-optional-pointer: true, description: The last published body. }
         editorEmail: { type: string }
         updatedAt: { type: string, format: date-time }
         publications: { type: array, items: { $ref: '#/components/schemas/Publication' } }
+    ChangeId:
+      type: string
+      format: uuid
+      description: Repeated on a retry, which then does not conflict with the change whose response was lost.
+    ChoicesByKind:
+      type: object
+      additionalProperties: { type: object, additionalProperties: { type: array, items: { type: string } } }
+    CampaignResult:
+      type: object
+      required: [campaignId, state, impressionCount, clickCount]
+      properties:
+        campaignId: { type: string }
+        state: { type: string, enum: [unpublished, scheduled, running, ended] }
+        startsAt: { type: string, format: date-time }
+        endsAt: { type: string, format: date-time }
+        impressionCount: { type: integer }
+        clickCount: { type: integer }
+    CampaignResultList: { type: array, items: { $ref: '#/components/schemas/CampaignResult' } }
     ItemEdit:
       type: object
       required: [kind, body]
@@ -1363,6 +1453,7 @@ components:
         kind: { $ref: '#/components/schemas/ItemKind' }
         id: { type: string, maxLength: 200, x-go-type-skip-optional-pointer: true, description: Absent for a new item. }
         revision: { type: string, maxLength: 200, x-go-type-skip-optional-pointer: true }
+        changeId: { $ref: '#/components/schemas/ChangeId' }
         body: { type: object, x-go-type: json.RawMessage, description: The fields of the kind's content schema. }
     ItemReference:
       type: object
@@ -1371,6 +1462,7 @@ components:
         kind: { $ref: '#/components/schemas/ItemKind' }
         id: { type: string, minLength: 1, maxLength: 200 }
         revision: { type: string, minLength: 1, maxLength: 200 }
+        changeId: { $ref: '#/components/schemas/ChangeId' }
     RevertRequest:
       type: object
       required: [item, publicationId]
@@ -1397,6 +1489,7 @@ components:
         notes: { type: array, items: { type: string }, description: The latest 20. }
         lastRequestedAt: { type: string, format: date-time }
         draftId: { type: string, description: An entry with this headword that is not published. }
+        linkedWordId: { type: string, description: The entry that an editor chose for the word. }
     RequestedWordPage:
       type: object
       required: [items, totalCount]
@@ -1408,6 +1501,12 @@ components:
       required: [word]
       properties:
         word: { type: string, minLength: 1, maxLength: 200 }
+    WordLink:
+      type: object
+      required: [word, wordId]
+      properties:
+        word: { type: string, minLength: 1, maxLength: 200 }
+        wordId: { type: string, minLength: 1, maxLength: 200 }
     TextCount:
       type: object
       required: [text, count]
@@ -1416,12 +1515,13 @@ components:
         count: { type: integer }
     ReportedItem:
       type: object
-      required: [kind, id, title, field]
+      required: [kind, id, title, field, hasDraft]
       properties:
         kind: { $ref: '#/components/schemas/ItemKind' }
         id: { type: string }
         title: { type: string }
-        field: { type: string, description: The path of the reported exercise. }
+        field: { type: string, description: The path of the reported exercise or part. }
+        hasDraft: { type: boolean }
         exercise: { type: object, x-go-type: json.RawMessage, x-go-type-skip-optional-pointer: true }
     ReportGroup:
       type: object
@@ -1448,6 +1548,7 @@ components:
       properties:
         targetType: { type: string, minLength: 1, maxLength: 200 }
         targetId: { type: string, minLength: 1, maxLength: 200 }
+        lastReportedAt: { type: string, format: date-time, description: From the group that the editor saw. Later reports stay open. }
     AnswerAcceptance:
       type: object
       required: [exerciseId, answerText]
@@ -1511,6 +1612,15 @@ components:
         status: { type: string, enum: [added, changed, invalid] }
         changes: { type: array, items: { $ref: '#/components/schemas/CellChange' } }
         problems: { type: array, items: { $ref: '#/components/schemas/FieldProblem' } }
+    ImportJob:
+      type: object
+      required: [id, stage, progress]
+      properties:
+        id: { type: string, format: uuid }
+        stage: { type: string, enum: [reading, checking, publishing, done, failed] }
+        progress: { type: number, format: double, description: 'The finished fraction of publishing, from 0 to 1.' }
+        preview: { allOf: [$ref: '#/components/schemas/ImportPreview'], x-go-type: json.RawMessage, x-go-type-skip-optional-pointer: true }
+        error: { $ref: '#/components/schemas/ErrorDetail' }
     ImportPreview:
       type: object
       required: [hash, addedCount, changedCount, unchangedCount, invalidCount, ignoredColumns, rows]

@@ -7,7 +7,7 @@ import { queryClient } from './api/queryClient';
 import DailyWordsScreen from './dailyWords/DailyWordsScreen';
 import DashboardScreen from './dashboard/DashboardScreen';
 import DraftsScreen from './items/DraftsScreen';
-import { ITEM_KINDS } from './items/itemKinds';
+import { ITEM_KINDS } from './kinds';
 import ItemListScreen from './items/ItemListScreen';
 import ItemScreen from './items/ItemScreen';
 import ConsoleLayout from './layout/ConsoleLayout';

@@ -46,7 +46,7 @@ func (server *testServer) importUnit(unit catalog.Unit) {
 	server.importContent(directory)
 }
 
-func (server *testServer) publishAsEditor(value any) error {
+func (server *testServer) publishAsEditor(value catalog.Item) error {
 	item, err := content.NewItem(value)
 	require.NoError(server.t, err)
 	item.IsEditorChanged = true
@@ -91,7 +91,7 @@ func TestWholeCollectionFollowsTheContent(t *testing.T) {
 	server := startServerWithContent(t)
 	require.Len(t, fetch[[]catalog.Unit](server.connectAnonymously(), "/content/units"), 2)
 
-	require.NoError(t, server.publishAsEditor(catalogtest.BuildUnit(10)))
+	require.NoError(t, server.publishAsEditor(new(catalogtest.BuildUnit(10))))
 
 	assert.Equal(t, 10, fetch[[]catalog.Unit](server.connectAnonymously(), "/content/units")[2].ID)
 }
@@ -148,7 +148,7 @@ func TestImportKeepsAnEditorsChange(t *testing.T) {
 	server := startServerWithContent(t)
 	unit := catalogtest.BuildUnit(1)
 	unit.TitleEn = "Edited"
-	require.NoError(t, server.publishAsEditor(unit))
+	require.NoError(t, server.publishAsEditor(&unit))
 
 	server.importContent(catalogtest.BuildDirectory())
 
@@ -169,12 +169,12 @@ func TestOversizedChunkIsRefused(t *testing.T) {
 	answer := catalogtest.BuildModelAnswer()
 	answer.NoteBn = strings.Repeat("ক", 90_000)
 
-	assert.ErrorContains(t, startServer(t).publishAsEditor(answer), `chunk "models-paragraph" would have`)
+	assert.ErrorContains(t, startServer(t).publishAsEditor(&answer), `chunk "models-paragraph" would have`)
 }
 
 func TestClipTravelsFromImportThroughS3(t *testing.T) {
 	anonymous := startServerWithContent(t).connectAnonymously()
-	item := fetch[[]content.ServedListeningItem](anonymous, "/content/listening")[0]
+	item := fetch[[]catalog.ListeningItem](anonymous, "/content/listening")[0]
 
 	result := anonymous.send("GET", item.AudioURL, nil).requireStatus(200)
 
@@ -185,7 +185,7 @@ func TestClipTravelsFromImportThroughS3(t *testing.T) {
 
 func TestClipSupportsRanges(t *testing.T) {
 	anonymous := startServerWithContent(t).connectAnonymously()
-	clipURL := fetch[[]content.ServedListeningItem](anonymous, "/content/listening")[0].AudioURL
+	clipURL := fetch[[]catalog.ListeningItem](anonymous, "/content/listening")[0].AudioURL
 
 	result := anonymous.send("GET", clipURL, nil, "Range", "bytes=4-6").requireStatus(206)
 

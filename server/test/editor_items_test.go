@@ -11,7 +11,6 @@ import (
 	"moyna/server/internal/api"
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/catalog/catalogtest"
-	"moyna/server/internal/content"
 )
 
 var newWord = api.EditorItem{Kind: api.ItemKindWord}
@@ -50,7 +49,7 @@ func TestPublishingChangesOneChunkAndRecordsTheEditor(t *testing.T) {
 func TestEveryKindCanBeRepublishedUnchanged(t *testing.T) {
 	editor := startEditor(t)
 	summaries := fetch[api.ItemPage](editor, "/editor/items?"+firstPage).Items
-	require.Len(t, summaries, 9)
+	require.Len(t, summaries, 10)
 
 	changedChunks := editor.server.listChangedChunks(func() {
 		for _, summary := range summaries {
@@ -212,7 +211,7 @@ func TestUploadedClipIsServedWithItsListeningItem(t *testing.T) {
 		Contrast: "f-p", Level: 2, AudioURL: url, Options: []string{"fan", "pan", "fin", "pin"}, MeaningBn: "পাখা", ExplanationBn: "ব্যাখ্যা",
 	})
 
-	assert.Equal(t, 834_000, fetch[[]content.ServedListeningItem](editor, "/content/listening")[1].AudioByteCount)
+	assert.Equal(t, 834_000, fetch[[]catalog.ListeningItem](editor, "/content/listening")[1].AudioByteCount)
 	assert.Equal(t, clip, editor.send("GET", url, nil).requireStatus(200).body)
 }
 

@@ -7,7 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"moyna/server/internal/api"
+	"moyna/server/internal/apperror"
 	"moyna/server/internal/catalog/catalogtest"
 	"moyna/server/internal/editor"
 )
@@ -59,7 +59,7 @@ func TestOneInvalidRowStopsTheImport(t *testing.T) {
 	c.sendSpreadsheet(file, preview.Hash).assertError(400, "invalid_request")
 
 	assert.Equal(t, 3, preview.Rows[0].RowNumber)
-	assert.Equal(t, []api.FieldProblem{{Field: "meaning_bn", Message: "is empty"}}, preview.Rows[0].Problems)
+	assert.Equal(t, []apperror.FieldProblem{{Field: "meaning_bn", Message: "is empty"}}, preview.Rows[0].Problems)
 	assert.Equal(t, "জিনিস", c.fetchMeanings()["book"])
 }
 

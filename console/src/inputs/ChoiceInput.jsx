@@ -1,12 +1,15 @@
 import { MenuItem } from '@mui/material';
+import { identity } from 'lodash-es';
 
+import { useServerChoices } from './choices';
 import TextInput from './TextInput';
 
-/** `choices` is a list of values, or an object with the label of each value. */
-const ChoiceInput = ({ choices, ...props }) => {
-  const entries = Array.isArray(choices)
-    ? choices.map((value) => [value, value])
-    : Object.entries(choices);
+/** Offers the server's values for the field, or else `choices`: the label of each value. */
+const ChoiceInput = ({ choices, formatChoice = identity, ...props }) => {
+  const serverChoices = useServerChoices(props.source);
+  const entries = choices
+    ? Object.entries(choices)
+    : serverChoices.map((value) => [value, formatChoice(value)]);
   return (
     <TextInput select {...props}>
       {entries.map(([value, label]) => (

@@ -1,12 +1,13 @@
 import { ArrowDownward, ArrowUpward, ExpandLess, ExpandMore } from '@mui/icons-material';
 import { Box, ButtonBase, IconButton, Stack, Typography } from '@mui/material';
 import { upperFirst } from 'lodash-es';
-import { use, useEffect, useRef } from 'react';
+import { use } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import ConfirmButton from '../ui/ConfirmButton';
 import { formatCount } from '../ui/format';
 import Tag from '../ui/Tag';
+import { useScrollToLinkedField } from './linkedField';
 import { isWithinField, ProblemsContext } from './problems';
 import ProblemText from './ProblemText';
 
@@ -15,7 +16,6 @@ const ListEntry = ({
   name,
   summarize,
   isOpen,
-  isLinked,
   onToggle,
   onMoveUp,
   onMoveDown,
@@ -26,12 +26,8 @@ const ListEntry = ({
   const problemCount = use(ProblemsContext).filter(({ field }) =>
     isWithinField(field, source),
   ).length;
-  const elementRef = useRef();
+  const elementRef = useScrollToLinkedField(source);
   const ToggleIcon = isOpen ? ExpandLess : ExpandMore;
-
-  useEffect(() => {
-    if (isLinked) elementRef.current.scrollIntoView({ block: 'center' });
-  }, [isLinked]);
 
   return (
     <Box

@@ -2,8 +2,8 @@ import { Add } from '@mui/icons-material';
 import { Button, Stack } from '@mui/material';
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { useSearchParams } from 'react-router-dom';
 
+import { useLinkedField } from './linkedField';
 import ListEntry from './ListEntry';
 import { isWithinField } from './problems';
 import ProblemText from './ProblemText';
@@ -14,7 +14,7 @@ import ProblemText from './ProblemText';
  */
 const ListInput = ({ source, noun, createEntry, summarize, maxCount = Infinity, children }) => {
   const { fields, append, remove, swap } = useFieldArray({ name: source, keyName: 'key' });
-  const linkedField = useSearchParams()[0].get('field') ?? '';
+  const linkedField = useLinkedField();
   const [openIndex, setOpenIndex] = useState(() =>
     fields.findIndex((_, index) => isWithinField(linkedField, `${source}.${index}`)),
   );
@@ -43,7 +43,6 @@ const ListInput = ({ source, noun, createEntry, summarize, maxCount = Infinity, 
           name={`${noun} ${index + 1}`}
           summarize={summarize}
           isOpen={!summarize || index === openIndex}
-          isLinked={linkedField === `${source}.${index}`}
           onToggle={() => setOpenIndex(index === openIndex ? -1 : index)}
           onMoveUp={index > 0 ? () => handleMove(index, index - 1) : null}
           onMoveDown={index < fields.length - 1 ? () => handleMove(index, index + 1) : null}

@@ -32,7 +32,7 @@ const ActionBar = ({ item, isDirty, pendingActionName, onAction, onSubmit, onPre
           onConfirm={() => onAction('discard')}
         />
       )}
-      {item.isPublished && item.kind !== 'unit' && (
+      {item.isPublished && !item.isPermanent && (
         <ConfirmButton
           label="Unpublish"
           title="Remove this from the app?"

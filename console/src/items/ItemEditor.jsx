@@ -8,7 +8,7 @@ import Page from '../ui/Page';
 import ActionBar from './ActionBar';
 import FailureAlert from './FailureAlert';
 import { isSameBody } from './isSameBody';
-import { ITEM_KINDS } from './itemKinds';
+import { ITEM_KINDS } from '../kinds';
 import PreviewDialog from './PreviewDialog';
 import PublicationHistory from './PublicationHistory';
 import StatusTags from './StatusTags';
@@ -17,13 +17,6 @@ import { useBodyForm } from './useBodyForm';
 import { useItemActions } from './useItemActions';
 
 const NO_PROBLEMS = [];
-
-const getTitle = ({ kind, id, body }) => {
-  const { noun } = ITEM_KINDS[kind];
-  if (!id) return `New ${noun}`;
-  if (kind === 'unit') return `Unit ${id}: ${body.titleEn}`;
-  return body.headword || body.titleEn || body.title || `Edit ${noun}`;
-};
 
 const ItemEditor = ({ initialItem }) => {
   const { form, replaceBody } = useBodyForm(initialItem.body);
@@ -39,7 +32,7 @@ const ItemEditor = ({ initialItem }) => {
   return (
     <FormProvider {...form}>
       <Page
-        title={getTitle(item)}
+        title={item.id ? item.title || 'Untitled' : `New ${ITEM_KINDS[item.kind].noun}`}
         description={
           item.updatedAt &&
           `Last edited by ${item.editorEmail ?? 'a deleted account'} on ${formatInstant(item.updatedAt)}`

@@ -5,7 +5,7 @@ import { Link } from 'react-router-dom';
 import Page from '../ui/Page';
 import PagedList from '../ui/PagedList';
 import { buildItemPath } from './buildItemPath';
-import { ITEM_KINDS } from './itemKinds';
+import { ITEM_KINDS } from '../kinds';
 import ItemTable from './ItemTable';
 
 const STATUS_TABS = {

@@ -5,7 +5,7 @@ import { Link as RouterLink } from 'react-router-dom';
 
 import { formatInstant } from '../ui/format';
 import { buildItemPath } from './buildItemPath';
-import { ITEM_KINDS } from './itemKinds';
+import { ITEM_KINDS } from '../kinds';
 import StatusTags from './StatusTags';
 
 const buildRowPath = ({ kind, itemId }) => buildItemPath(kind, { id: itemId });
@@ -18,7 +18,6 @@ const renderTitle = (row) => (
     underline="hover"
     fontWeight={700}
   >
-    {row.kind === 'unit' && `${row.itemId}. `}
     {row.title || 'Untitled'}
   </Link>
 );

@@ -1,6 +1,6 @@
 import { Button, Dialog, DialogActions, DialogContent, DialogTitle, Stack } from '@mui/material';
 
-import { ITEM_KINDS } from './itemKinds';
+import { ITEM_KINDS } from '../kinds';
 
 const PreviewDialog = ({ kind, body, onClose }) => {
   const { Preview } = ITEM_KINDS[kind];

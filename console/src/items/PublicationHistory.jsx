@@ -28,7 +28,7 @@ const PublicationHistory = ({ item, isDisabled, onRevert }) => (
             {formatInstant(createdAt)}
           </Typography>
         </Box>
-        {(hasPreviousVersion || (item.isPublished && item.kind !== 'unit')) && (
+        {(hasPreviousVersion || (item.isPublished && !item.isPermanent)) && (
           <ConfirmButton
             label="Revert"
             title="Revert this change?"

@@ -10,7 +10,7 @@ import {
 import { ListSubheader } from '@mui/material';
 import { Menu } from 'react-admin';
 
-import { ITEM_KINDS } from '../items/itemKinds';
+import { ITEM_KINDS } from '../kinds';
 
 const SECTIONS = {
   Review: [

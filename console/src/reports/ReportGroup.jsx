@@ -3,7 +3,7 @@ import { Link as RouterLink } from 'react-router-dom';
 
 import { useEditorAction } from '../api/useEditorAction';
 import { buildItemPath } from '../items/buildItemPath';
-import ExercisePreview from '../previews/ExercisePreview';
+import ExercisePreview from '../exercises/ExercisePreview';
 import MarkdownText from '../previews/MarkdownText';
 import PreviewCard from '../previews/PreviewCard';
 import { formatCount, formatInstant } from '../ui/format';
@@ -60,7 +60,6 @@ const ReportGroup = ({ group }) => {
             to={buildItemPath(item.kind, { id: item.id, field: item.field })}
             variant="body1"
           >
-            {item.kind === 'unit' && `Unit ${item.id}: `}
             {item.title}
           </Link>
         )}

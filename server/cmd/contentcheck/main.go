@@ -4,6 +4,7 @@ package main
 import (
 	"fmt"
 	"os"
+	"strings"
 
 	"moyna/server/internal/catalog"
 )
@@ -22,10 +23,15 @@ func main() {
 	if len(problems) > 0 {
 		exitWithError(fmt.Sprintf("problem count: %d", len(problems)))
 	}
-	fmt.Printf("valid: %d units, %d dictionary rows, %d model answers, %d grammar topics, "+
-		"%d listening items, %d tongue twisters, %d teacher answers\n",
-		len(content.Units), len(content.Words), len(content.ModelAnswers), len(content.GrammarTopics),
-		len(content.ListeningItems), len(content.TongueTwisters), len(content.TeacherAnswers))
+	itemCounts := map[*catalog.Kind]int{}
+	for _, entry := range content {
+		itemCounts[catalog.GetKind(entry.Item)]++
+	}
+	var counts []string
+	for _, kind := range catalog.ListKinds() {
+		counts = append(counts, fmt.Sprintf("%s=%d", kind.Name, itemCounts[kind]))
+	}
+	fmt.Println("valid:", strings.Join(counts, " "))
 }
 
 func exitWithError(message string) {

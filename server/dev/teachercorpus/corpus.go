@@ -9,14 +9,6 @@ import (
 	"moyna/server/internal/teacher/engine"
 )
 
-func listItems[Item any](sourcedItems []catalog.Sourced[Item]) []Item {
-	var items []Item
-	for _, sourced := range sourcedItems {
-		items = append(items, sourced.Item)
-	}
-	return items
-}
-
 // Load fails if the content has a problem.
 func Load(directory string) (engine.Corpus, error) {
 	content, problems := catalog.Load(os.DirFS(directory))
@@ -24,10 +16,10 @@ func Load(directory string) (engine.Corpus, error) {
 		return engine.Corpus{}, fmt.Errorf("content=%s has %d problems, the first: %s", directory, len(problems), problems[0])
 	}
 	return engine.Corpus{
-		Words:          listItems(content.Words),
-		Units:          listItems(content.Units),
-		GrammarTopics:  listItems(content.GrammarTopics),
-		ModelAnswers:   listItems(content.ModelAnswers),
-		TeacherAnswers: listItems(content.TeacherAnswers),
+		Words:          catalog.List[catalog.Word](content),
+		Units:          catalog.List[catalog.Unit](content),
+		GrammarTopics:  catalog.List[catalog.GrammarTopic](content),
+		ModelAnswers:   catalog.List[catalog.ModelAnswer](content),
+		TeacherAnswers: catalog.List[catalog.TeacherAnswer](content),
 	}, nil
 }

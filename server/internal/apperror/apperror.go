@@ -5,8 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"time"
-
-	"moyna/server/internal/api"
 )
 
 // Code identifies a failure to clients.
@@ -52,7 +50,13 @@ type Error struct {
 	Message    string
 	RetryAfter time.Duration
 	Cause      error
-	Problems   []api.FieldProblem
+	Problems   []FieldProblem
+}
+
+// FieldProblem is a failure at a dotted path in an edited item. Field is empty for the whole item.
+type FieldProblem struct {
+	Field   string `json:"field"`
+	Message string `json:"message"`
 }
 
 // New formats a coded error.
@@ -73,7 +77,7 @@ func (e *Error) WithRetryAfter(delay time.Duration) *Error {
 }
 
 // WithProblems sets the failures by field.
-func (e *Error) WithProblems(problems []api.FieldProblem) *Error {
+func (e *Error) WithProblems(problems []FieldProblem) *Error {
 	e.Problems = problems
 	return e
 }

@@ -27,7 +27,7 @@ func TestValidDirectoryHasNoProblems(t *testing.T) {
 	content, problems := catalog.Load(catalogtest.BuildDirectory())
 
 	require.Empty(t, problems)
-	assert.Equal(t, "colour:noun", content.Words[1].Item.ID)
+	assert.Equal(t, "colour:noun", catalog.List[catalog.Word](content)[1].ID)
 }
 
 func TestUnitProblemsNameFileFieldAndCause(t *testing.T) {
@@ -63,13 +63,13 @@ func TestDictionaryProblemsNameTheRow(t *testing.T) {
 		sameFrameRows = append(sameFrameRows, strings.Replace(catalogtest.BuildWordRow(headword, ""), "room"+headword, "here", 1))
 	}
 	cases := map[string][]string{
-		"row 2: column count is 2, expected 11":       {"pen\tnoun"},
-		"row 2: meaningBn: is empty":                  {strings.Replace(row, "জিনিস", "", 1)},
-		`lacks "pen" and its inflected forms`:         {strings.Replace(row, "The pen", "The cup", 1)},
-		"row 2: examples: example count is 1":         {strings.Replace(row, "B2", "A1", 1)},
-		`row 3: word id "pen:noun" exceeds`:           {row, row},
-		`row 3: example "the pen is in roompen"`:      {row, strings.Replace(row, "noun", "verb", 1)},
-		`row 12: sentence frame "the _ is in here" e`: sameFrameRows,
+		"row 2: column count is 2, expected 11":               {"pen\tnoun"},
+		"row 2: meaningBn: is empty":                          {strings.Replace(row, "জিনিস", "", 1)},
+		`lacks "pen" and its inflected forms`:                 {strings.Replace(row, "The pen", "The cup", 1)},
+		"row 2: examples: example count is 1":                 {strings.Replace(row, "B2", "A1", 1)},
+		`row 3: word id "pen:noun" exceeds`:                   {row, row},
+		`row 3: examples: example "the pen is in roompen"`:    {row, strings.Replace(row, "noun", "verb", 1)},
+		`row 12: examples: sentence frame "the _ is in here"`: sameFrameRows,
 	}
 	for expected, rows := range cases {
 		t.Run(expected, func(t *testing.T) {

@@ -11,16 +11,16 @@ import (
 )
 
 // Problem is one validation failure. Field is a dotted path inside the item, such as
-// "lessons.0.exercises.2.answer". File and Row are empty for an item that has no source file.
+// "lessons.0.exercises.2.answer". Source and Row are those of the item's Entry.
 type Problem struct {
-	File    string
+	Source  string
 	Row     string
 	Field   string
 	Message string
 }
 
 func (problem Problem) String() string {
-	parts := []string{problem.File, problem.Row, problem.Field, problem.Message}
+	parts := []string{problem.Source, problem.Row, problem.Field, problem.Message}
 	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), ": ")
 }
 
@@ -125,6 +125,11 @@ func hasBangla(text string) bool {
 	return strings.ContainsFunc(text, func(character rune) bool {
 		return unicode.Is(unicode.Bengali, character)
 	})
+}
+
+// findBangla returns the first text that has Bangla, or "".
+func findBangla(texts []string) string {
+	return getElement(texts, slices.IndexFunc(texts, hasBangla))
 }
 
 // splitTokens returns the lower-case runs of letters and digits in text.

@@ -12,20 +12,8 @@ import (
 	"gorm.io/gorm/clause"
 
 	"moyna/server/internal/apperror"
+	"moyna/server/internal/catalog"
 )
-
-// MaxChunkByteCount is the limit of a chunk's uncompressed body, which the app stores in one row.
-const MaxChunkByteCount = 256 * 1024
-
-var collectionsByKind = map[Kind]string{
-	KindUnit:          "units",
-	KindWord:          "words",
-	KindModelAnswer:   "models",
-	KindGrammarTopic:  "grammar",
-	KindListeningItem: "listening",
-	KindTongueTwister: "twisters",
-	KindAdCampaign:    "ads",
-}
 
 type chunk struct {
 	ID         string
@@ -39,20 +27,40 @@ func (chunk) TableName() string {
 	return "content_chunks"
 }
 
-func rebuildItemChunk(tx *gorm.DB, kind Kind, chunkID string, now time.Time) error {
-	var bodies []string
-	err := SelectPublished(tx, kind).Where("chunk_id = ?", chunkID).Order("sort_order, id").Pluck("body", &bodies).Error
+func rebuildItemChunk(tx *gorm.DB, kind *catalog.Kind, chunkID string, now time.Time) error {
+	bodies, err := readBodies(SelectPublished(tx, kind.Name).Where("chunk_id = ?", chunkID))
 	if err != nil {
 		return fmt.Errorf("read items of chunk_id=%s: %w", chunkID, err)
 	}
-	return replaceChunk(tx, collectionsByKind[kind], chunkID, []byte("["+strings.Join(bodies, ",")+"]"), now)
+	return replaceChunk(tx, kind.Collection, chunkID, []byte("["+strings.Join(bodies, ",")+"]"), now)
+}
+
+// rebuildIndexChunk writes the kind's index, which is alone in a collection of the same name.
+func rebuildIndexChunk(tx *gorm.DB, kind *catalog.Kind, now time.Time) error {
+	bodies, err := readBodies(SelectPublished(tx, kind.Name))
+	if err != nil {
+		return fmt.Errorf("read items of kind=%s: %w", kind.Name, err)
+	}
+	entries := make([]any, len(bodies))
+	for index, body := range bodies {
+		value, err := DecodeBody(kind.Name, body)
+		if err != nil {
+			return err
+		}
+		entries[index] = value.(catalog.IndexedItem).BuildIndexEntry()
+	}
+	body, err := catalog.EncodeJSON(entries)
+	if err != nil {
+		return err
+	}
+	return replaceChunk(tx, kind.IndexChunkID, kind.IndexChunkID, body, now)
 }
 
 // replaceChunk makes body the chunk's current content. An empty array removes the chunk.
 func replaceChunk(tx *gorm.DB, collection, chunkID string, body []byte, now time.Time) error {
-	if len(body) >= MaxChunkByteCount {
+	if len(body) >= catalog.MaxChunkByteCount {
 		return apperror.New(apperror.InvalidRequest, "chunk %q would have %d bytes, expected under %d",
-			chunkID, len(body), MaxChunkByteCount)
+			chunkID, len(body), catalog.MaxChunkByteCount)
 	}
 	err := tx.Model(&chunk{}).Where("id = ? AND replaced_at IS NULL", chunkID).Update("replaced_at", now).Error
 	if err != nil || string(body) == "[]" {

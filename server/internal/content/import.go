@@ -3,6 +3,7 @@ package content
 import (
 	"context"
 	"errors"
+	"fmt"
 	"io/fs"
 
 	"gorm.io/gorm"
@@ -10,25 +11,35 @@ import (
 	"moyna/server/internal/catalog"
 )
 
-// Import makes the published items equal to the validated source, except for those that an editor
-// changed. It rewrites the media fields of source, and returns the number of changed items.
+// Import makes the published items equal to the validated source. An item that an editor changed
+// only gains the fields that are new in the source. Import rewrites the media fields of source, and
+// returns the number of changed items.
 func (service *Service) Import(ctx context.Context, directory fs.FS, source catalog.Catalog) (changedCount int, err error) {
-	byteCounts, err := service.uploadMedia(ctx, directory, source.ListMediaReferences())
-	if err != nil {
-		return 0, err
-	}
-	items, err := buildItems(source, byteCounts)
-	if err != nil {
-		return 0, err
-	}
-	if len(items) == 0 {
+	if len(source) == 0 {
 		return 0, errors.New("the content directory has no items, and importing it would unpublish everything")
+	}
+	if err := service.uploadMedia(ctx, directory, source); err != nil {
+		return 0, err
+	}
+	items := make([]Item, len(source))
+	for index, entry := range source {
+		if items[index], err = NewItem(entry.Item); err != nil {
+			return 0, err
+		}
 	}
 	err = service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := Lock(tx); err != nil {
 			return err
 		}
-		changedItems, err := findChangedItems(tx, items)
+		storedItems, err := loadItems(tx)
+		if err != nil {
+			return err
+		}
+		editedBodies, err := upgradeEditedItems(tx, items, storedItems)
+		if err != nil {
+			return err
+		}
+		changedItems, err := findChangedItems(items, storedItems, editedBodies)
 		if err != nil {
 			return err
 		}
@@ -39,57 +50,42 @@ func (service *Service) Import(ctx context.Context, directory fs.FS, source cata
 }
 
 // findChangedItems returns the new and modified items, and unpublished copies of the removed ones.
-func findChangedItems(tx *gorm.DB, items []Item) ([]Item, error) {
-	storedItems, err := loadItemHeaders(tx)
-	if err != nil {
-		return nil, err
-	}
+func findChangedItems(items []Item, storedItems map[itemKey]Item, editedBodies map[itemKey]string) ([]Item, error) {
 	var changedItems []Item
+	isInSource := map[itemKey]bool{}
 	for _, item := range items {
-		stored := storedItems[item.getKey()]
-		if !stored.IsEditorChanged && (stored.BodyHash != item.BodyHash || !stored.IsPublished) {
+		isInSource[item.getKey()] = true
+		if stored := storedItems[item.getKey()]; !stored.IsEditorChanged && stored != item {
 			changedItems = append(changedItems, item)
 		}
-		delete(storedItems, item.getKey())
 	}
-	for _, removed := range storedItems {
-		if removed.IsPublished && !removed.IsEditorChanged {
-			// removed has its primary key, so Take loads the same row with its body.
-			if err := tx.Take(&removed).Error; err != nil {
+	for key, stored := range storedItems {
+		next := stored
+		if stored.IsEditorChanged {
+			var err error
+			if next, err = rebuildEditedItem(stored, editedBodies[key]); err != nil {
 				return nil, err
 			}
-			removed.IsPublished = false
-			changedItems = append(changedItems, removed)
+		} else if !isInSource[key] {
+			next.IsPublished = false
+		}
+		if next != stored {
+			changedItems = append(changedItems, next)
 		}
 	}
 	return changedItems, nil
 }
 
-func buildItems(source catalog.Catalog, byteCounts map[string]int) ([]Item, error) {
-	values := appendValues(nil, source.Units)
-	values = appendValues(values, source.Words)
-	values = appendValues(values, source.ModelAnswers)
-	values = appendValues(values, source.GrammarTopics)
-	values = appendValues(values, source.TongueTwisters)
-	values = appendValues(values, source.TeacherAnswers)
-	values = appendValues(values, source.AdCampaigns)
-	for _, sourced := range source.ListeningItems {
-		values = append(values, ServedListeningItem{sourced.Item, byteCounts[sourced.Item.AudioURL]})
+// rebuildEditedItem derives the item's chunk and summary again, since its kind's rules may have changed.
+func rebuildEditedItem(stored Item, upgradedBody string) (Item, error) {
+	if upgradedBody == "" {
+		upgradedBody = stored.Body
 	}
-	items := make([]Item, len(values))
-	for index, value := range values {
-		item, err := NewItem(value)
-		if err != nil {
-			return nil, err
-		}
-		items[index] = item
+	value, err := DecodeBody(stored.Kind, upgradedBody)
+	if err != nil {
+		return Item{}, fmt.Errorf("item id=%s: %w", stored.ID, err)
 	}
-	return items, nil
-}
-
-func appendValues[Value any](values []any, sourcedValues []catalog.Sourced[Value]) []any {
-	for _, sourced := range sourcedValues {
-		values = append(values, sourced.Item)
-	}
-	return values
+	item, err := NewItem(value)
+	item.IsPublished, item.IsEditorChanged = stored.IsPublished, true
+	return item, err
 }

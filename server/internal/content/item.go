@@ -1,39 +1,39 @@
 package content
 
 import (
-	"bytes"
 	"crypto/sha256"
 	"encoding/hex"
-	"encoding/json"
 	"fmt"
-	"hash/crc32"
-	"strconv"
 	"strings"
+	"time"
+
+	"github.com/google/uuid"
 
 	"moyna/server/internal/catalog"
 )
 
-// Kind names the catalog type of an item's body.
-type Kind string
-
-// The kinds of item.
+// These repeat the constants of package catalog, which new code uses.
 const (
-	KindUnit          Kind = "unit"
-	KindWord          Kind = "word"
-	KindModelAnswer   Kind = "model_answer"
-	KindGrammarTopic  Kind = "grammar_topic"
-	KindListeningItem Kind = "listening_item"
-	KindTongueTwister Kind = "tongue_twister"
-	KindTeacherAnswer Kind = "teacher_answer"
-	KindAdCampaign    Kind = "ad_campaign"
+	KindUnit          = catalog.KindUnit
+	KindWord          = catalog.KindWord
+	KindModelAnswer   = catalog.KindModelAnswer
+	KindGrammarTopic  = catalog.KindGrammarTopic
+	KindTeacherAnswer = catalog.KindTeacherAnswer
+	KindAdCampaign    = catalog.KindAdCampaign
 )
 
-const wordChunkCount = 64
+// Summary holds the columns by which editors list and search an item. SearchText is in lower case.
+type Summary struct {
+	Title      string
+	Subtitle   string
+	Category   string
+	SearchText string
+}
 
-// Item is one piece of content as the app receives it. The import leaves an item alone once
-// IsEditorChanged is set.
+// Item is one piece of content as the app receives it. Once IsEditorChanged is set, an import only
+// adds new fields to it.
 type Item struct {
-	Kind            Kind   `gorm:"primaryKey"`
+	Kind            string `gorm:"primaryKey"`
 	ID              string `gorm:"primaryKey"`
 	ChunkID         string
 	SortOrder       int
@@ -41,6 +41,7 @@ type Item struct {
 	BodyHash        string
 	IsPublished     bool
 	IsEditorChanged bool
+	Summary
 }
 
 // TableName implements GORM's schema.Tabler.
@@ -48,81 +49,59 @@ func (Item) TableName() string {
 	return "content_items"
 }
 
-// ServedListeningItem adds the clip's size, which the app shows before a download.
-type ServedListeningItem struct {
-	catalog.ListeningItem
-	AudioByteCount int `json:"audioByteCount"`
+// Draft is an item's unpublished edit. Its row stays with a nil Body, so that Version never repeats.
+type Draft struct {
+	Kind      string `gorm:"primaryKey"`
+	ID        string `gorm:"primaryKey"`
+	Body      *string
+	Version   int
+	EditorID  *uuid.UUID
+	ChangeID  *uuid.UUID
+	UpdatedAt time.Time `gorm:"autoUpdateTime:false"`
+	Summary
 }
 
-// NewItem converts a validated catalog value, whose media fields are already /media/ URLs, to a
-// published item. A listening item is passed as a ServedListeningItem.
-func NewItem(value any) (Item, error) {
-	var item Item
-	switch typed := value.(type) {
-	case catalog.Unit:
-		item = Item{Kind: KindUnit, ID: strconv.Itoa(typed.ID), ChunkID: fmt.Sprintf("unit-%d", typed.ID), SortOrder: typed.ID}
-		value = fillUnitArrays(typed)
-	case catalog.Word:
-		chunkIndex := crc32.ChecksumIEEE([]byte(strings.ToLower(typed.Headword))) % wordChunkCount
-		item = Item{Kind: KindWord, ID: typed.ID, ChunkID: fmt.Sprintf("words-%d", chunkIndex)}
-		typed.InflectedForms = fillArray(typed.InflectedForms)
-		value = typed
-	case catalog.ModelAnswer:
-		item = Item{Kind: KindModelAnswer, ID: typed.ID, ChunkID: "models-" + typed.Category}
-	case catalog.GrammarTopic:
-		item = Item{Kind: KindGrammarTopic, ID: typed.ID, ChunkID: "grammar-" + typed.ID, SortOrder: typed.Order}
-		typed.Keywords, typed.Exercises = fillArray(typed.Keywords), fillExerciseArrays(typed.Exercises)
-		value = typed
-	case ServedListeningItem:
-		item = Item{Kind: KindListeningItem, ID: typed.ID, ChunkID: "listening", SortOrder: typed.Level}
-	case catalog.TongueTwister:
-		item = Item{Kind: KindTongueTwister, ID: typed.ID, ChunkID: "twisters", SortOrder: typed.Level}
-	case catalog.TeacherAnswer:
-		item = Item{Kind: KindTeacherAnswer, ID: typed.ID}
-	case catalog.AdCampaign:
-		item = Item{Kind: KindAdCampaign, ID: typed.ID, ChunkID: "ads"}
-	default:
-		return Item{}, fmt.Errorf("value has type %T, expected a catalog type", value)
-	}
-	if item.ChunkID == grammarIndexChunkID {
-		return Item{}, fmt.Errorf("grammar topic id %q is reserved", item.ID)
-	}
-	body, err := encodeJSON(value)
+// TableName implements GORM's schema.Tabler.
+func (Draft) TableName() string {
+	return "content_drafts"
+}
+
+// Publication records one change that an editor made to what learners see. PreviousBody is nil if
+// the item was not published before.
+type Publication struct {
+	ID           int `gorm:"->"`
+	Kind         string
+	ItemID       string
+	Action       string
+	PreviousBody *string
+	EditorID     *uuid.UUID
+	CreatedAt    time.Time
+}
+
+// NewItem converts a value, whose media fields are already /media/ URLs, to a published item.
+func NewItem(value catalog.Item) (Item, error) {
+	kind, location, summary := catalog.GetKind(value), value.Locate(), value.Summarize()
+	body, err := catalog.Encode(value)
 	if err != nil {
-		return Item{}, fmt.Errorf("encode %s id=%s: %w", item.Kind, item.ID, err)
+		return Item{}, fmt.Errorf("encode %s id=%s: %w", kind.Name, location.ID, err)
 	}
-	item.Body, item.BodyHash, item.IsPublished = string(body), hashBytes(body), true
-	return item, nil
-}
-
-// fillArray makes an omitted list encode as [], which the contract requires, and not as null.
-func fillArray[Element any](elements []Element) []Element {
-	return append([]Element{}, elements...)
-}
-
-func fillExerciseArrays(exercises []catalog.Exercise) []catalog.Exercise {
-	exercises = fillArray(exercises)
-	for index := range exercises {
-		exercises[index].Options = fillArray(exercises[index].Options)
+	if summary.SearchedTexts == nil {
+		summary.SearchedTexts = catalog.ListTexts(value)
 	}
-	return exercises
+	return Item{
+		Kind: kind.Name, ID: location.ID, ChunkID: location.ChunkID, SortOrder: location.SortOrder,
+		Body: string(body), BodyHash: hashBytes(body), IsPublished: true,
+		Summary: Summary{summary.Title, summary.Subtitle, summary.Category, strings.ToLower(strings.Join(summary.SearchedTexts, "\n"))},
+	}, nil
 }
 
-func fillUnitArrays(unit catalog.Unit) catalog.Unit {
-	unit.Lessons, unit.TestExercises = fillArray(unit.Lessons), fillExerciseArrays(unit.TestExercises)
-	for index := range unit.Lessons {
-		lesson := &unit.Lessons[index]
-		lesson.NewWords, lesson.Exercises = fillArray(lesson.NewWords), fillExerciseArrays(lesson.Exercises)
+// DecodeBody converts a stored body to a value of its kind.
+func DecodeBody(kindName, body string) (catalog.Item, error) {
+	value, err := catalog.Decode(kindName, []byte(body))
+	if err != nil {
+		return nil, fmt.Errorf("decode stored body of kind=%s: %w", kindName, err)
 	}
-	return unit
-}
-
-func encodeJSON(value any) ([]byte, error) {
-	var buffer bytes.Buffer
-	encoder := json.NewEncoder(&buffer)
-	encoder.SetEscapeHTML(false)
-	err := encoder.Encode(value)
-	return bytes.TrimSpace(buffer.Bytes()), err
+	return value, nil
 }
 
 func hashBytes(data []byte) string {

@@ -16,33 +16,34 @@ import (
 
 const mediaURLPrefix = "/media/"
 
-// uploadMedia stores each referenced file under its hash and replaces the reference with its URL.
-// It returns the file sizes by URL.
-func (service *Service) uploadMedia(
-	ctx context.Context, directory fs.FS, references []catalog.MediaReference,
-) (map[string]int, error) {
+// uploadMedia stores each file that source names under its hash, and replaces the name with its URL.
+func (service *Service) uploadMedia(ctx context.Context, directory fs.FS, source catalog.Catalog) error {
 	storedKeys, err := service.Bucket.ListKeys(ctx)
 	if err != nil {
-		return nil, err
+		return err
 	}
-	byteCounts := map[string]int{}
-	for _, reference := range references {
-		body, err := fs.ReadFile(directory, *reference.Path)
-		if err != nil {
-			return nil, fmt.Errorf("%s: %s: %w", reference.File, reference.Row, err)
-		}
-		extension := path.Ext(*reference.Path)
-		key := hashBytes(body) + extension
-		if !storedKeys[key] {
-			if err := service.Bucket.PutObject(ctx, key, catalog.MediaTypes[extension], body); err != nil {
-				return nil, err
+	for _, entry := range source {
+		byteCount := 0
+		for _, field := range catalog.ListMediaFields(entry.Item) {
+			body, err := fs.ReadFile(directory, *field.URL)
+			if err != nil {
+				return fmt.Errorf("%s: %s: %w", entry.Source, field.Path, err)
 			}
-			storedKeys[key] = true
+			extension := path.Ext(*field.URL)
+			key := hashBytes(body) + extension
+			if !storedKeys[key] {
+				if err := service.Bucket.PutObject(ctx, key, catalog.MediaTypes[extension], body); err != nil {
+					return err
+				}
+				storedKeys[key] = true
+			}
+			*field.URL, byteCount = mediaURLPrefix+key, byteCount+len(body)
 		}
-		*reference.Path = mediaURLPrefix + key
-		byteCounts[*reference.Path] = len(body)
+		if measured, isMeasured := entry.Item.(catalog.MeasuredItem); isMeasured {
+			measured.SetMediaByteCount(byteCount)
+		}
 	}
-	return byteCounts, nil
+	return nil
 }
 
 // StoreMedia stores a file whose content is of mediaClass, "audio" or "image", and returns its URL.

@@ -7,11 +7,12 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"moyna/server/internal/catalog"
 	"moyna/server/internal/database"
 )
 
-// lookupBatchSize keeps a query under PostgreSQL's limit of 65,535 parameters.
-const lookupBatchSize = 10_000
+// writeBatchSize keeps a query under PostgreSQL's limit of 65,535 parameters.
+const writeBatchSize = 2000
 
 // Lock serializes changes to the content until the transaction ends.
 func Lock(tx *gorm.DB) error {
@@ -21,23 +22,28 @@ func Lock(tx *gorm.DB) error {
 // WriteItems stores items, published or not, and rebuilds only the chunks that they enter or leave.
 // tx must be a transaction. The keys of items must be distinct.
 func (service *Service) WriteItems(tx *gorm.DB, items []Item) error {
+	return service.WriteItemsWithProgress(tx, items, nil)
+}
+
+// ProgressFunc receives the finished fraction of a write, from 0 to 1.
+type ProgressFunc func(fraction float64)
+
+// WriteItemsWithProgress is WriteItems that calls onProgress, unless it is nil.
+func (service *Service) WriteItemsWithProgress(tx *gorm.DB, items []Item, onProgress ProgressFunc) error {
 	if len(items) == 0 {
 		return nil
 	}
 	if err := Lock(tx); err != nil {
 		return err
 	}
-	chunkKinds, err := findAffectedChunks(tx, items)
-	if err != nil {
-		return err
-	}
-	err = tx.Clauses(clause.OnConflict{
-		Columns: []clause.Column{{Name: "kind"}, {Name: "id"}},
-		DoUpdates: clause.AssignmentColumns(
-			[]string{"chunk_id", "sort_order", "body", "body_hash", "is_published", "is_editor_changed"}),
-	}).Create(items).Error
-	if err != nil {
-		return fmt.Errorf("write content items: %w", err)
+	chunkKinds, writtenCount := map[string]string{}, 0
+	for batch := range slices.Chunk(items, writeBatchSize) {
+		if err := writeBatch(tx, batch, chunkKinds); err != nil {
+			return err
+		}
+		if writtenCount += len(batch); onProgress != nil {
+			onProgress(float64(writtenCount) / float64(len(items)))
+		}
 	}
 	if err := service.rebuildChunks(tx, chunkKinds); err != nil {
 		return err
@@ -45,49 +51,61 @@ func (service *Service) WriteItems(tx *gorm.DB, items []Item) error {
 	return tx.Exec("UPDATE content_version SET version = version + 1").Error
 }
 
-// findAffectedChunks returns the kind of each chunk that items enter or leave, by chunk id.
-func findAffectedChunks(tx *gorm.DB, items []Item) (map[string]Kind, error) {
-	chunkKinds := map[string]Kind{}
-	for batch := range slices.Chunk(items, lookupBatchSize) {
-		ids := make([]string, len(batch))
-		for index, item := range batch {
-			ids[index] = item.ID
-		}
-		storedItems, err := loadItemHeaders(tx.Where("id IN ?", ids))
-		if err != nil {
-			return nil, err
-		}
-		for _, item := range batch {
-			chunkKinds[item.ChunkID] = item.Kind
-			chunkKinds[storedItems[item.getKey()].ChunkID] = item.Kind
+// writeBatch adds to chunkKinds the kind of each chunk that items enter or leave, by chunk id.
+func writeBatch(tx *gorm.DB, items []Item, chunkKinds map[string]string) error {
+	ids := make([]string, len(items))
+	for index, item := range items {
+		ids[index] = item.ID
+	}
+	storedItems, err := loadItems(tx.Where("id IN ?", ids))
+	if err != nil {
+		return err
+	}
+	var sources []source
+	for _, item := range items {
+		stored, isStored := storedItems[item.getKey()]
+		chunkKinds[item.ChunkID], chunkKinds[stored.ChunkID] = item.Kind, item.Kind
+		if isStored && item.IsEditorChanged && !stored.IsEditorChanged {
+			sources = append(sources, source{stored.Kind, stored.ID, stored.Body})
 		}
 	}
 	delete(chunkKinds, "")
-	return chunkKinds, nil
+	upsert := tx.Clauses(clause.OnConflict{UpdateAll: true}).Session(&gorm.Session{})
+	if err := upsert.Create(items).Error; err != nil {
+		return fmt.Errorf("write content items: %w", err)
+	}
+	if len(sources) == 0 {
+		return nil
+	}
+	return upsert.Create(sources).Error
 }
 
-func (service *Service) rebuildChunks(tx *gorm.DB, chunkKinds map[string]Kind) error {
+func (service *Service) rebuildChunks(tx *gorm.DB, chunkKinds map[string]string) error {
 	now := service.Clock()
-	isKindChanged := map[Kind]bool{}
-	for chunkID, kind := range chunkKinds {
-		isKindChanged[kind] = true
+	changedKinds := map[*catalog.Kind]bool{}
+	for chunkID, kindName := range chunkKinds {
+		kind, err := catalog.FindKind(kindName)
+		if err != nil {
+			return err
+		}
+		changedKinds[kind] = true
 		if err := rebuildItemChunk(tx, kind, chunkID, now); err != nil {
 			return err
 		}
 	}
-	if isKindChanged[KindUnit] {
-		if err := rebuildSummaryChunk(tx, KindUnit, outlineChunkID, summarizeUnit, now); err != nil {
+	for kind := range changedKinds {
+		if kind.IndexChunkID == "" {
+			continue
+		}
+		if err := rebuildIndexChunk(tx, kind, now); err != nil {
 			return err
 		}
-	}
-	if isKindChanged[KindGrammarTopic] {
-		return rebuildSummaryChunk(tx, KindGrammarTopic, grammarIndexChunkID, summarizeGrammarTopic, now)
 	}
 	return nil
 }
 
 type itemKey struct {
-	kind Kind
+	kind string
 	id   string
 }
 
@@ -95,10 +113,10 @@ func (item Item) getKey() itemKey {
 	return itemKey{item.Kind, item.ID}
 }
 
-// loadItemHeaders returns the items that tx selects, without their bodies.
-func loadItemHeaders(tx *gorm.DB) (map[itemKey]Item, error) {
+// loadItems returns the items that tx selects.
+func loadItems(tx *gorm.DB) (map[itemKey]Item, error) {
 	var items []Item
-	if err := tx.Omit("body").Find(&items).Error; err != nil {
+	if err := tx.Find(&items).Error; err != nil {
 		return nil, fmt.Errorf("read content items: %w", err)
 	}
 	itemsByKey := make(map[itemKey]Item, len(items))

@@ -5,14 +5,15 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"strings"
 	"sync"
 
 	"gorm.io/gorm"
 
-	"moyna/server/internal/api"
 	"moyna/server/internal/apperror"
 	"moyna/server/internal/calendar"
+	"moyna/server/internal/catalog"
 	"moyna/server/internal/storage"
 )
 
@@ -37,23 +38,34 @@ type cachedCollection struct {
 	gzipBody       []byte
 }
 
+// Manifest lists the current chunks.
+type Manifest struct {
+	FormatVersion int
+	Chunks        []ManifestChunk
+}
+
+// ManifestChunk describes one chunk. ByteCount is its gzipped size.
+type ManifestChunk struct {
+	ID         string
+	Hash       string
+	Collection string
+	ByteCount  int
+}
+
+// BuildURL returns the path that serves this version of the chunk.
+func (entry ManifestChunk) BuildURL() string {
+	return fmt.Sprintf("/content/%s?chunk=%s&hash=%s", entry.Collection, entry.ID, entry.Hash)
+}
+
 // GetManifest returns the current chunks and a hash that identifies them.
-func (service *Service) GetManifest(ctx context.Context) (manifest api.Manifest, hash string, err error) {
-	var rows []struct {
-		api.ManifestChunk
-		Collection string
-	}
+func (service *Service) GetManifest(ctx context.Context) (manifest Manifest, hash string, err error) {
+	manifest.FormatVersion = formatVersion
 	err = service.DB.WithContext(ctx).Model(&chunk{}).Select("id, hash, collection, length(gzip_body) AS byte_count").
-		Where("replaced_at IS NULL").Order("id").Scan(&rows).Error
+		Where("replaced_at IS NULL").Order("id").Scan(&manifest.Chunks).Error
 	if err != nil {
-		return api.Manifest{}, "", fmt.Errorf("read manifest: %w", err)
+		return Manifest{}, "", fmt.Errorf("read manifest: %w", err)
 	}
-	manifest = api.Manifest{FormatVersion: formatVersion, Chunks: make([]api.ManifestChunk, len(rows))}
-	for index, row := range rows {
-		row.URL = fmt.Sprintf("/content/%s?chunk=%s&hash=%s", row.Collection, row.ID, row.Hash)
-		manifest.Chunks[index] = row.ManifestChunk
-	}
-	body, err := encodeJSON(manifest)
+	body, err := catalog.EncodeJSON(manifest)
 	return manifest, hashBytes(body), err
 }
 
@@ -75,6 +87,11 @@ func (service *Service) GetChunk(ctx context.Context, collection, chunkID, hash 
 
 // GetCollection returns all the collection's items as one gzipped array, built once per content version.
 func (service *Service) GetCollection(ctx context.Context, collection string) ([]byte, error) {
+	if !slices.ContainsFunc(catalog.ListKinds(), func(kind *catalog.Kind) bool {
+		return collection == kind.Collection || collection == kind.IndexChunkID
+	}) {
+		return nil, apperror.New(apperror.NotFound, "collection %q does not exist", collection)
+	}
 	db := service.DB.WithContext(ctx)
 	version, err := ReadVersion(db)
 	if err != nil {

@@ -12,7 +12,6 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"moyna/server/internal/api"
 	"moyna/server/internal/calendar"
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/content"
@@ -30,15 +29,25 @@ type Service struct {
 	Clock calendar.Clock
 }
 
-type dailyWord struct {
+// DailyWord is the entry of one Dhaka date.
+type DailyWord struct {
+	Date string
+	Word catalog.Word
+}
+
+type scheduleRow struct {
 	Date     string
 	WordID   string
 	Headword string
 }
 
+func (scheduleRow) TableName() string {
+	return "daily_words"
+}
+
 // ListUpcoming returns the words of today and the next 29 days. It first fills each date that has
 // no word, or whose word was unpublished.
-func (service *Service) ListUpcoming(ctx context.Context) ([]api.DailyWord, error) {
+func (service *Service) ListUpcoming(ctx context.Context) ([]DailyWord, error) {
 	db, dates := service.DB.WithContext(ctx), listDates(service.Clock(), scheduledDayCount)
 	words, err := readSchedule(db, dates)
 	if err != nil || len(words) == len(dates) {
@@ -64,19 +73,19 @@ func listDates(now time.Time, dayCount int) []string {
 	return dates
 }
 
-func readSchedule(db *gorm.DB, dates []string) ([]api.DailyWord, error) {
+func readSchedule(db *gorm.DB, dates []string) ([]DailyWord, error) {
 	var rows []struct {
 		Date string
-		Body api.Word `gorm:"serializer:json"`
+		Body catalog.Word `gorm:"serializer:json"`
 	}
-	err := content.SelectPublished(db, content.KindWord).Select("date, body").
+	err := content.SelectPublished(db, catalog.KindWord).Select("date, body").
 		Joins("JOIN daily_words ON word_id = content_items.id").Where("date IN ?", dates).Order("date").Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("read daily words: %w", err)
 	}
-	words := make([]api.DailyWord, len(rows))
+	words := make([]DailyWord, len(rows))
 	for index, row := range rows {
-		words[index] = api.DailyWord{Date: row.Date, Word: row.Body}
+		words[index] = DailyWord{Date: row.Date, Word: row.Body}
 	}
 	return words, nil
 }
@@ -90,17 +99,17 @@ func fillSchedule(tx *gorm.DB, dates []string) error {
 	if err != nil || len(candidates) == 0 {
 		return err
 	}
-	var rows []dailyWord
+	var rows []scheduleRow
 	for _, date := range dates {
-		if !slices.ContainsFunc(scheduledWords, func(word api.DailyWord) bool { return word.Date == date }) {
+		if !slices.ContainsFunc(scheduledWords, func(word DailyWord) bool { return word.Date == date }) {
 			word := candidates[len(rows)%len(candidates)]
-			rows = append(rows, dailyWord{Date: date, WordID: word.ID, Headword: word.Headword})
+			rows = append(rows, scheduleRow{Date: date, WordID: word.ID, Headword: word.Headword})
 		}
 	}
 	return writeSchedule(tx, rows)
 }
 
-func writeSchedule(tx *gorm.DB, rows []dailyWord) error {
+func writeSchedule(tx *gorm.DB, rows []scheduleRow) error {
 	return tx.Clauses(clause.OnConflict{
 		Columns:   []clause.Column{{Name: "date"}},
 		DoUpdates: clause.AssignmentColumns([]string{"word_id", "headword"}),
@@ -110,11 +119,11 @@ func writeSchedule(tx *gorm.DB, rows []dailyWord) error {
 // listCandidates returns one eligible entry per headword: the unused ones in random order, then the
 // least recently used. A headword therefore repeats only after every other has been used.
 func listCandidates(tx *gorm.DB) ([]catalog.Word, error) {
-	words, err := content.ListPublished[catalog.Word](tx, content.KindWord)
+	words, err := content.ListPublished[catalog.Word](tx, catalog.KindWord)
 	if err != nil {
 		return nil, err
 	}
-	var history []dailyWord
+	var history []scheduleRow
 	if err := tx.Order("date").Find(&history).Error; err != nil {
 		return nil, err
 	}

@@ -11,9 +11,8 @@ import (
 
 	"gorm.io/gorm"
 
-	"moyna/server/internal/api"
+	"moyna/server/internal/apperror"
 	"moyna/server/internal/catalog"
-	"moyna/server/internal/content"
 	"moyna/server/internal/spreadsheet"
 )
 
@@ -31,11 +30,11 @@ type ImportPreview struct {
 }
 
 type importRow struct {
-	RowNumber int                `json:"rowNumber"`
-	Headword  string             `json:"headword"`
-	Status    string             `json:"status"`
-	Changes   []cellChange       `json:"changes"`
-	Problems  []api.FieldProblem `json:"problems"`
+	RowNumber int                     `json:"rowNumber"`
+	Headword  string                  `json:"headword"`
+	Status    string                  `json:"status"`
+	Changes   []cellChange            `json:"changes"`
+	Problems  []apperror.FieldProblem `json:"problems"`
 
 	state itemState
 	word  catalog.Word
@@ -51,11 +50,11 @@ func (row *importRow) addProblem(field, format string, arguments ...any) {
 	if index := slices.Index(catalog.DictionaryFields, field); index >= 0 {
 		field = catalog.DictionaryColumns[index]
 	}
-	row.Problems = append(row.Problems, api.FieldProblem{Field: field, Message: fmt.Sprintf(format, arguments...)})
+	row.Problems = append(row.Problems, apperror.FieldProblem{Field: field, Message: fmt.Sprintf(format, arguments...)})
 }
 
 func buildPreview(db *gorm.DB, table spreadsheet.Table) (ImportPreview, error) {
-	rows, err := compareRows(db, table.Rows)
+	rows, err := compareRows(db, table)
 	if err != nil {
 		return ImportPreview{}, err
 	}
@@ -66,12 +65,12 @@ func buildPreview(db *gorm.DB, table spreadsheet.Table) (ImportPreview, error) {
 	hash := sha256.New()
 	for index := range rows {
 		row := &rows[index]
-		item, err := buildItem(row.word)
+		item, err := buildItem(&row.word)
 		if err != nil {
 			return ImportPreview{}, err
 		}
 		hash.Write([]byte(row.state.Revision + item.BodyHash))
-		preview.replacements = append(preview.replacements, replacement{row.state, item})
+		preview.replacements = append(preview.replacements, replacement{state: row.state, item: item})
 		switch {
 		case len(row.Problems) > 0:
 			row.Status, preview.InvalidCount = "invalid", preview.InvalidCount+1
@@ -87,9 +86,9 @@ func buildPreview(db *gorm.DB, table spreadsheet.Table) (ImportPreview, error) {
 }
 
 // compareRows returns the rows that differ from the published entries or cannot be applied.
-func compareRows(db *gorm.DB, tableRows []spreadsheet.Row) ([]importRow, error) {
+func compareRows(db *gorm.DB, table spreadsheet.Table) ([]importRow, error) {
 	var states []itemState
-	if err := db.Find(&states, "kind = ?", content.KindWord).Error; err != nil {
+	if err := db.Omit("body", "search_text").Find(&states, "kind = ?", catalog.KindWord).Error; err != nil {
 		return nil, fmt.Errorf("read dictionary entries: %w", err)
 	}
 	statesByID := make(map[string]itemState, len(states))
@@ -101,13 +100,13 @@ func compareRows(db *gorm.DB, tableRows []spreadsheet.Row) ([]importRow, error) 
 		return nil, err
 	}
 	rows, rowNumbersByID := []importRow{}, map[string]int{}
-	for _, tableRow := range tableRows {
+	for _, tableRow := range table.Rows {
 		row := parseRow(tableRow)
 		if earlierNumber, isRepeated := rowNumbersByID[row.word.ID]; isRepeated {
 			row.addProblem("headword", "row %d has the same headword and part of speech", earlierNumber)
 		}
 		rowNumbersByID[row.word.ID] = row.RowNumber
-		if err := row.compareWith(statesByID[row.word.ID], rarestBand); err != nil {
+		if err := row.compareWith(statesByID[row.word.ID], rarestBand, table.MissingColumns); err != nil {
 			return nil, err
 		}
 		if len(row.Changes) > 0 || len(row.Problems) > 0 {
@@ -121,18 +120,19 @@ func parseRow(tableRow spreadsheet.Row) importRow {
 	cells := make([]string, len(tableRow.Cells))
 	for index, cell := range tableRow.Cells {
 		cells[index] = normalizeText(cell)
+		// Spreadsheet programs take the words true and false for truth values, which they save in capitals.
+		if cells[index] == "TRUE" || cells[index] == "FALSE" {
+			cells[index] = strings.ToLower(cells[index])
+		}
 	}
 	word := catalog.ParseWordCells(cells)
 	word.POS, word.CEFR = strings.ToLower(word.POS), strings.ToUpper(word.CEFR)
 	word.ID = catalog.BuildWordID(word.Headword, word.POS)
 	row := importRow{
-		RowNumber: tableRow.Number, Headword: word.Headword, Changes: []cellChange{}, Problems: []api.FieldProblem{}, word: word,
+		RowNumber: tableRow.Number, Headword: word.Headword, Changes: []cellChange{}, Problems: []apperror.FieldProblem{}, word: word,
 	}
 	if tableRow.HasExtraCells {
 		row.addProblem("", "has text outside the header's columns; a cell that contains the separator needs quotes")
-	}
-	if word.Headword == "TRUE" || word.Headword == "FALSE" {
-		row.addProblem("headword", "the spreadsheet program turned the word into %s; format the cell as text", word.Headword)
 	}
 	if len(word.ID) > maxIDLength {
 		row.addProblem("headword", "gives an id of %d bytes, expected at most %d", len(word.ID), maxIDLength)
@@ -140,21 +140,25 @@ func parseRow(tableRow spreadsheet.Row) importRow {
 	return row
 }
 
-// compareWith keeps the entry's recording and frequency band, which a spreadsheet does not hold.
-func (row *importRow) compareWith(state itemState, rarestBand int) error {
+// compareWith keeps what the spreadsheet does not hold: the entry's recording, its frequency band
+// and the cells of missingColumns.
+func (row *importRow) compareWith(state itemState, rarestBand int, missingColumns []string) error {
 	current := catalog.Word{FrequencyBand: rarestBand}
 	if state.WasPublished {
 		if err := json.Unmarshal([]byte(state.StoredBody), &current); err != nil {
 			return fmt.Errorf("decode word id=%s: %w", state.ID, err)
 		}
 	}
-	row.state, row.word.AudioURL, row.word.FrequencyBand = state, current.AudioURL, current.FrequencyBand
-	currentCells := catalog.FormatWordCells(current)
-	for index, cell := range catalog.FormatWordCells(row.word) {
-		if cell != normalizeText(currentCells[index]) {
-			row.Changes = append(row.Changes, cellChange{catalog.DictionaryColumns[index], currentCells[index], cell})
+	cells, currentCells := catalog.FormatWordCells(row.word), catalog.FormatWordCells(current)
+	for index, column := range catalog.DictionaryColumns {
+		if slices.Contains(missingColumns, column) {
+			cells[index] = currentCells[index]
+		} else if cells[index] != normalizeText(currentCells[index]) {
+			row.Changes = append(row.Changes, cellChange{column, currentCells[index], cells[index]})
 		}
 	}
+	row.state, row.word = state, catalog.ParseWordCells(cells)
+	row.word.AudioURL, row.word.FrequencyBand = current.AudioURL, current.FrequencyBand
 	switch {
 	case state.WasPublished && !state.IsPublished:
 		row.addProblem("headword", "this entry was unpublished; publish it from its own page or remove the row")
@@ -165,14 +169,14 @@ func (row *importRow) compareWith(state itemState, rarestBand int) error {
 }
 
 func validateRows(db *gorm.DB, rows []importRow) error {
-	var candidates []candidate
+	var candidates []catalog.Item
 	var checkedRows []*importRow
 	for index := range rows {
 		if row := &rows[index]; len(row.Problems) == 0 {
-			candidates, checkedRows = append(candidates, candidate{row.word.ID, row.word}), append(checkedRows, row)
+			candidates, checkedRows = append(candidates, &row.word), append(checkedRows, row)
 		}
 	}
-	problemsByID, err := findProblems(db, content.KindWord, candidates)
+	problemsByID, err := findProblems(db, catalog.GetKind(&catalog.Word{}), candidates)
 	for _, row := range checkedRows {
 		for _, problem := range problemsByID[row.word.ID] {
 			row.addProblem(problem.Field, "%s", problem.Message)

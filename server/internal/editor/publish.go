@@ -2,141 +2,116 @@ package editor
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"slices"
-	"time"
 
-	"github.com/google/uuid"
-	"gorm.io/gorm"
-
-	"moyna/server/internal/api"
 	"moyna/server/internal/apperror"
+	"moyna/server/internal/catalog"
 	"moyna/server/internal/content"
 	"moyna/server/internal/wordrequest"
 )
 
-type publication struct {
-	ID           int `gorm:"->"`
-	Kind         content.Kind
-	ItemID       string
-	Action       api.PublicationAction
-	PreviousBody *string
-	EditorID     *uuid.UUID
-	CreatedAt    time.Time
-}
+// The values of Publication.Action.
+const (
+	actionPublish   = "publish"
+	actionUnpublish = "unpublish"
+	actionRevert    = "revert"
+	actionImport    = "import"
+)
 
-// replacement is the next stored form of the item in state.
+// replacement is the next stored form of the item in state, and its next draft or nil.
 type replacement struct {
 	state itemState
 	item  content.Item
+	draft *content.Draft
 }
 
-// Publish validates the edit and makes it what learners see.
-func (service *Service) Publish(ctx context.Context, editorID uuid.UUID, edit api.ItemEdit) (api.EditorItem, error) {
-	return service.changeItem(ctx, editorID, func(t transaction) (content.Kind, string, error) {
-		state, value, err := t.readEdit(edit)
+// Publish validates body, makes it what learners see and removes the draft.
+func (service *Service) Publish(ctx context.Context, change Change, body []byte) (Item, error) {
+	return service.changeItem(ctx, change, func(t transaction) (itemState, error) {
+		state, value, err := t.readEdit(body)
 		if err != nil {
-			return "", "", err
+			return state, err
 		}
-		state.HasDraft = false
-		return state.Kind, state.ID, t.publishValue(ctx, api.PublicationActionPublish, state, value)
+		item, err := t.buildValidItem(ctx, state, value)
+		if err != nil {
+			return state, err
+		}
+		return state, t.replaceItem(actionPublish, replacement{state: state, item: item})
 	})
 }
 
 // Unpublish removes the item from the app and keeps it for editors.
-func (service *Service) Unpublish(ctx context.Context, editorID uuid.UUID, reference api.ItemReference) (api.EditorItem, error) {
-	return service.changeItem(ctx, editorID, func(t transaction) (content.Kind, string, error) {
-		state, err := t.readRevision(reference)
+func (service *Service) Unpublish(ctx context.Context, change Change) (Item, error) {
+	return service.changeItem(ctx, change, func(t transaction) (itemState, error) {
+		state, err := t.readChangedState()
 		if err != nil {
-			return "", "", err
+			return state, err
 		}
-		return state.Kind, state.ID, t.unpublishItem(api.PublicationActionUnpublish, state)
+		return state, t.unpublishItem(actionUnpublish, state)
 	})
 }
 
-// Revert restores what learners saw before a publication, as a new publication.
-func (service *Service) Revert(ctx context.Context, editorID uuid.UUID, request api.RevertRequest) (api.EditorItem, error) {
-	return service.changeItem(ctx, editorID, func(t transaction) (content.Kind, string, error) {
-		state, err := t.readRevision(request.Item)
-		if err != nil {
-			return "", "", err
-		}
-		return state.Kind, state.ID, t.revertPublication(ctx, state, request.PublicationID)
-	})
-}
-
-func (t transaction) revertPublication(ctx context.Context, state itemState, publicationID int) error {
-	var reverted publication
-	err := t.tx.Take(&reverted, "id = ? AND kind = ? AND item_id = ?", publicationID, state.Kind, state.ID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return apperror.New(apperror.NotFound, "%s %q has no publication %d", state.Kind, state.ID, publicationID)
-	}
+func (t transaction) buildValidItem(ctx context.Context, state itemState, value catalog.Item) (content.Item, error) {
+	mediaProblems, err := t.checkMedia(ctx, value)
 	if err != nil {
-		return fmt.Errorf("read publication_id=%d: %w", publicationID, err)
+		return content.Item{}, err
 	}
-	if reverted.PreviousBody == nil {
-		return t.unpublishItem(api.PublicationActionRevert, state)
-	}
-	value, err := decodeStoredBody(state.Kind, *reverted.PreviousBody)
+	problemsByID, err := findProblems(t.tx, catalog.GetKind(value), []catalog.Item{value})
 	if err != nil {
-		return err
-	}
-	return t.publishValue(ctx, api.PublicationActionRevert, state, value)
-}
-
-func (t transaction) publishValue(ctx context.Context, action api.PublicationAction, state itemState, value itemValue) error {
-	value, mediaProblems, err := t.checkMedia(ctx, value)
-	if err != nil {
-		return err
-	}
-	problemsByID, err := findProblems(t.tx, state.Kind, []candidate{{id: state.ID, value: value}})
-	if err != nil {
-		return err
+		return content.Item{}, err
 	}
 	if problems := append(problemsByID[state.ID], mediaProblems...); len(problems) > 0 {
-		return newProblemError(slices.Compact(problems))
+		return content.Item{}, newProblemError(slices.Compact(problems))
 	}
-	item, err := buildItem(value)
-	if err != nil {
-		return err
-	}
-	return t.replaceItems(action, []replacement{{state, item}})
+	return buildItem(value)
 }
 
-func (t transaction) unpublishItem(action api.PublicationAction, state itemState) error {
-	if state.Kind == content.KindUnit {
-		return apperror.New(apperror.InvalidRequest, "a unit cannot be unpublished, since that would lock every later unit")
-	}
-	if !state.IsPublished {
+func (t transaction) unpublishItem(action string, state itemState) error {
+	kind, err := findKind(state.Kind)
+	switch {
+	case err != nil:
+		return err
+	case kind.IsPermanent:
+		return apperror.New(apperror.InvalidRequest, "a %s cannot be unpublished, since learners' progress depends on it", state.Kind)
+	case !state.IsPublished && state.IsRetry:
+		return nil
+	case !state.IsPublished:
 		return apperror.New(apperror.InvalidRequest, "%s %q is not published", state.Kind, state.ID)
 	}
-	var item content.Item
-	if err := t.tx.Take(&item, "kind = ? AND id = ?", state.Kind, state.ID).Error; err != nil {
+	next := replacement{state: state}
+	if err := t.tx.Take(&next.item, "kind = ? AND id = ?", state.Kind, state.ID).Error; err != nil {
 		return fmt.Errorf("read %s id=%s: %w", state.Kind, state.ID, err)
 	}
-	item.IsPublished, item.IsEditorChanged = false, true
-	return t.replaceItems(action, []replacement{{state, item}})
+	next.item.IsPublished, next.item.IsEditorChanged = false, true
+	if state.HasDraft {
+		next.draft = &content.Draft{Kind: state.Kind, ID: state.ID, Body: &state.Body, Summary: state.Summary}
+	}
+	return t.replaceItem(action, next)
 }
 
-// replaceItems stores the items and records who changed each. A draft stays if its state has HasDraft.
-func (t transaction) replaceItems(action api.PublicationAction, replacements []replacement) error {
+// replaceItem records no second publication for the retry of one that was applied.
+func (t transaction) replaceItem(action string, next replacement) error {
+	if state := next.state; state.IsRetry && state.IsPublished == next.item.IsPublished && state.StoredBody == next.item.Body {
+		return t.writeDrafts(next.getDraft())
+	}
+	if err := t.updateAnswerReports(next); err != nil {
+		return err
+	}
+	return t.replaceItems(action, []replacement{next}, nil)
+}
+
+// replaceItems stores the items and records who changed each. onProgress may be nil.
+func (t transaction) replaceItems(action string, replacements []replacement, onProgress content.ProgressFunc) error {
 	var items []content.Item
-	var drafts []contentDraft
-	var publications []publication
+	var drafts []content.Draft
+	var publications []content.Publication
 	for _, next := range replacements {
-		draft := contentDraft{Kind: next.item.Kind, ID: next.item.ID}
-		if next.state.HasDraft {
-			draft.Body = &next.state.Body
-		}
-		record := publication{Kind: next.item.Kind, ItemID: next.item.ID, Action: action, EditorID: &t.editorID, CreatedAt: t.now}
+		record := content.Publication{Kind: next.item.Kind, ItemID: next.item.ID, Action: action, EditorID: &t.change.EditorID, CreatedAt: t.now}
 		if next.state.IsPublished {
 			record.PreviousBody = &next.state.StoredBody
 		}
-		items, drafts, publications = append(items, next.item), append(drafts, draft), append(publications, record)
-	}
-	if err := t.content.WriteItems(t.tx, items); err != nil {
-		return err
+		items, drafts, publications = append(items, next.item), append(drafts, next.getDraft()), append(publications, record)
 	}
 	if err := t.writeDrafts(drafts...); err != nil {
 		return err
@@ -144,5 +119,15 @@ func (t transaction) replaceItems(action api.PublicationAction, replacements []r
 	if err := t.tx.Create(publications).Error; err != nil {
 		return fmt.Errorf("record publications: %w", err)
 	}
+	if err := t.content.WriteItemsWithProgress(t.tx, items, onProgress); err != nil {
+		return err
+	}
 	return wordrequest.MarkAdded(t.tx)
+}
+
+func (next replacement) getDraft() content.Draft {
+	if next.draft != nil {
+		return *next.draft
+	}
+	return content.Draft{Kind: next.item.Kind, ID: next.item.ID}
 }

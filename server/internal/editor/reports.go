@@ -2,16 +2,13 @@ package editor
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
-	"slices"
-	"strconv"
+	"strings"
 	"time"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"moyna/server/internal/api"
+	"moyna/server/internal/account"
 	"moyna/server/internal/apperror"
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/content"
@@ -20,160 +17,160 @@ import (
 
 const maxListedTextCount = 10
 
-type reportedTarget struct {
-	TargetType     api.ReportInputTargetType
-	TargetID       string
+// These target types are not the name of a content kind. Any other is.
+const (
+	targetExercise     = "exercise"
+	targetTeacherReply = "teacher_reply"
+	targetAd           = "ad"
+	targetDisplayName  = "display_name"
+)
+
+// ReportTarget is what a report is about. For a content kind, TargetID is the item's id, which "#"
+// and the id of a part of the item may follow.
+type ReportTarget struct {
+	TargetType string
+	TargetID   string
+}
+
+// ReportQuery selects one page of open or closed reports. An empty TargetType selects all.
+type ReportQuery struct {
+	TargetType string
+	IsClosed   bool
+	Offset     int
+	Limit      int
+}
+
+// ReportGroup holds the reports of one target. Item is nil if the target is no item or no longer exists.
+type ReportGroup struct {
+	ReportTarget
 	ReporterCount  int
 	LastReportedAt time.Time
+	Reasons        []TextCount   `gorm:"-"`
+	Answers        []TextCount   `gorm:"-"`
+	Item           *ReportedItem `gorm:"-"`
+	Question       *string
+	ReplyText      *string
 }
 
-// ListReportGroups returns the targets of open reports, those with the most reporters first.
-func (service *Service) ListReportGroups(ctx context.Context, params api.ListReportGroupsParams) (api.ReportGroupPage, error) {
+// TextCount is the number of learners who gave one text.
+type TextCount struct {
+	Text  string
+	Count int
+}
+
+// ReportedItem is the item that holds a target, as its draft if it has one. Field is the target's path in it.
+type ReportedItem struct {
+	ItemSummary
+	Field    string
+	Exercise *catalog.Exercise
+}
+
+// ListReportGroups returns a page of the reported targets, and their total count. Open ones with the
+// most signed-in reporters come first, and closed ones that were closed last.
+func (service *Service) ListReportGroups(ctx context.Context, reportQuery ReportQuery) ([]ReportGroup, int, error) {
 	db := service.DB.WithContext(ctx)
-	query := db.Table("reports").Where("resolved_at IS NULL").
+	query := selectReports(db, reportQuery.IsClosed).
 		Select("target_type, target_id, count(DISTINCT user_id) AS reporter_count, max(created_at) AS last_reported_at").
-		Group("target_type, target_id").Order("reporter_count DESC, last_reported_at DESC, target_id")
-	if params.TargetType != nil {
-		query = query.Where("target_type = ?", *params.TargetType)
+		Group("target_type, target_id").
+		Order("max(resolved_at) DESC, " + account.SignedInUserCountSQL + " DESC, reporter_count DESC, last_reported_at DESC, target_id")
+	if reportQuery.TargetType != "" {
+		query = query.Where("target_type = ?", reportQuery.TargetType)
 	}
-	targets, totalCount, err := database.ReadPage[reportedTarget](query, params.Offset, params.Limit)
+	groups, totalCount, err := database.ReadPage[ReportGroup](query, reportQuery.Offset, reportQuery.Limit)
 	if err != nil {
-		return api.ReportGroupPage{}, err
+		return nil, 0, err
 	}
-	page := api.ReportGroupPage{Items: make([]api.ReportGroup, len(targets)), TotalCount: totalCount}
-	for index, target := range targets {
-		if page.Items[index], err = describeTarget(db, target); err != nil {
-			return api.ReportGroupPage{}, fmt.Errorf("read reports of target_id=%s: %w", target.TargetID, err)
+	for index := range groups {
+		if err := groups[index].loadDetails(db, reportQuery.IsClosed); err != nil {
+			return nil, 0, fmt.Errorf("read reports of target_id=%s: %w", groups[index].TargetID, err)
 		}
 	}
-	return page, nil
+	return groups, totalCount, nil
 }
 
-// ResolveReports closes the target's open reports.
-func (service *Service) ResolveReports(ctx context.Context, target api.ReportTarget) error {
-	return selectOpenReports(service.DB.WithContext(ctx), api.ReportInputTargetType(target.TargetType), target.TargetID).
-		Update("resolved_at", service.Clock()).Error
+// CloseReports closes the open reports that an editor saw in a group with lastReportedAt, which is
+// nil for the current group. Later reports stay open, as do texts beyond the listed ones.
+func (service *Service) CloseReports(ctx context.Context, target ReportTarget, lastReportedAt *time.Time) error {
+	now := service.Clock()
+	if lastReportedAt == nil {
+		lastReportedAt = &now
+	}
+	reports := target.selectReports(service.DB.WithContext(ctx), false).Where("created_at <= ?", lastReportedAt).Session(&gorm.Session{})
+	return reports.Where("reason IN (?)", selectListedTexts(reports, "reason").Select("reason")).
+		Where("coalesce(answer_text, '') = '' OR answer_text IN (?)", selectListedTexts(reports, "answer_text").Select("answer_text")).
+		Update("resolved_at", now).Error
 }
 
-// AcceptAnswer adds an answer to an exercise in its item's draft, and closes that answer's reports.
-func (service *Service) AcceptAnswer(ctx context.Context, editorID uuid.UUID, request api.AnswerAcceptance) (api.EditorItem, error) {
-	return service.changeItem(ctx, editorID, func(t transaction) (content.Kind, string, error) {
-		owner, err := findExerciseOwner(t.tx, request.ExerciseID)
-		if err != nil {
-			return "", "", err
-		}
-		if err := addAnswer(owner, normalizeText(request.AnswerText)); err != nil {
-			return "", "", err
-		}
-		if err := t.saveDraft(owner.state, owner.value); err != nil {
-			return "", "", err
-		}
-		return owner.state.Kind, owner.state.ID, selectOpenReports(t.tx, api.ReportInputTargetTypeExercise, request.ExerciseID).
-			Where("answer_text = ?", request.AnswerText).Update("resolved_at", t.now).Error
-	})
+// ReopenReports opens the target's closed reports again.
+func (service *Service) ReopenReports(ctx context.Context, target ReportTarget) error {
+	return target.selectReports(service.DB.WithContext(ctx), true).Update("resolved_at", nil).Error
 }
 
-func addAnswer(owner exerciseOwner, answer string) error {
-	exercise := owner.exercise
-	if exercise.Type == catalog.TypeMatch {
-		return apperror.New(apperror.InvalidRequest, "a match exercise has pairs, not accepted answers")
+func selectReports(db *gorm.DB, isClosed bool) *gorm.DB {
+	if isClosed {
+		return db.Table("reports").Where("resolved_at IS NOT NULL")
 	}
-	if slices.Contains(exercise.Answer, answer) {
-		return nil
-	}
-	earlierProblems := owner.value.Validate()
-	exercise.Answer = append(exercise.Answer, answer)
-	for _, problem := range owner.value.Validate() {
-		if !slices.Contains(earlierProblems, problem) {
-			return apperror.New(apperror.InvalidRequest, "accepting %q would make the exercise invalid: %s", answer, problem.Message)
-		}
-	}
-	return nil
+	return db.Table("reports").Where("resolved_at IS NULL")
 }
 
-func selectOpenReports(db *gorm.DB, targetType api.ReportInputTargetType, targetID string) *gorm.DB {
-	return db.Table("reports").Where("target_type = ? AND target_id = ? AND resolved_at IS NULL", targetType, targetID)
+func (target ReportTarget) selectReports(db *gorm.DB, isClosed bool) *gorm.DB {
+	return selectReports(db, isClosed).Where("target_type = ? AND target_id = ?", target.TargetType, target.TargetID).Session(&gorm.Session{})
 }
 
-func countTexts(db *gorm.DB, target reportedTarget, column string) ([]api.TextCount, error) {
-	counts := []api.TextCount{}
-	err := selectOpenReports(db, target.TargetType, target.TargetID).Select(column + " AS text, count(DISTINCT user_id) AS count").
-		Where(column + " <> ''").Group(column).Order("count DESC, text").Limit(maxListedTextCount).Scan(&counts).Error
-	return counts, err
+// selectListedTexts selects the most frequent values of column among reports.
+func selectListedTexts(reports *gorm.DB, column string) *gorm.DB {
+	return reports.Select(column + " AS text, count(DISTINCT user_id) AS count").Where(column + " <> ''").
+		Group(column).Order("count(DISTINCT user_id) DESC, " + column).Limit(maxListedTextCount)
 }
 
-// describeTarget leaves Item nil if the reported content no longer exists.
-func describeTarget(db *gorm.DB, target reportedTarget) (group api.ReportGroup, err error) {
-	group = api.ReportGroup{
-		TargetType: string(target.TargetType), TargetID: target.TargetID,
-		ReporterCount: target.ReporterCount, LastReportedAt: target.LastReportedAt,
+func (group *ReportGroup) loadDetails(db *gorm.DB, isClosed bool) (err error) {
+	reports := group.selectReports(db, isClosed).Where("created_at <= ?", group.LastReportedAt).Session(&gorm.Session{})
+	if err := selectListedTexts(reports, "reason").Scan(&group.Reasons).Error; err != nil {
+		return err
 	}
-	if group.Reasons, err = countTexts(db, target, "reason"); err != nil {
-		return group, err
+	if err := selectListedTexts(reports, "answer_text").Scan(&group.Answers).Error; err != nil {
+		return err
 	}
-	if group.Answers, err = countTexts(db, target, "answer_text"); err != nil {
-		return group, err
-	}
-	switch target.TargetType {
-	case api.ReportInputTargetTypeExercise:
-		group.Item, err = describeExercise(db, target.TargetID)
-	case api.ReportInputTargetTypeWord:
-		group.Item, err = describeItem(db, content.KindWord, target.TargetID)
-	case api.ReportInputTargetTypeTeacherReply:
-		err = db.Raw("SELECT max(question), max(reply_text) FROM chat_exchanges WHERE reply_id = ?::uuid", target.TargetID).
+	switch group.TargetType {
+	case targetDisplayName:
+		// The target's id is the name itself.
+	case targetTeacherReply:
+		err = db.Table("chat_exchanges").Select("max(question), max(reply_text)").Where("reply_id = ?::uuid", group.TargetID).
 			Row().Scan(&group.Question, &group.ReplyText)
+	case targetExercise:
+		group.Item, err = describeExercise(db, group.TargetID)
+	case targetAd:
+		group.Item, err = describeItem(db, catalog.KindAdCampaign, group.TargetID)
+	default:
+		group.Item, err = describeItem(db, group.TargetType, group.TargetID)
 	}
 	if apperror.HasCode(err, apperror.NotFound) {
-		return group, nil
+		return nil
 	}
-	return group, err
+	return err
 }
 
-func describeItem(db *gorm.DB, kind content.Kind, id string) (*api.ReportedItem, error) {
-	var summaries []api.ItemSummary
-	if err := db.Table("editor_items").Select(summarySQL).Where("kind = ? AND id = ?", kind, id).Scan(&summaries).Error; err != nil {
+func describeItem(db *gorm.DB, kindName, targetID string) (*ReportedItem, error) {
+	itemID, partID, hasPart := strings.Cut(targetID, "#")
+	state, err := readState(db, kindName, itemID)
+	if err != nil {
 		return nil, err
 	}
-	if len(summaries) == 0 {
-		return nil, apperror.New(apperror.NotFound, "%s %q does not exist", kind, id)
+	item := &ReportedItem{ItemSummary: state.summarize()}
+	if hasPart {
+		value, err := content.DecodeBody(state.Kind, state.Body)
+		if err != nil {
+			return nil, err
+		}
+		item.Field = catalog.FindPartPath(value, partID)
 	}
-	return &api.ReportedItem{Kind: api.ItemKind(kind), ID: id, Title: summaries[0].Title + " · " + summaries[0].Subtitle}, nil
+	return item, nil
 }
 
-func describeExercise(db *gorm.DB, exerciseID string) (*api.ReportedItem, error) {
+func describeExercise(db *gorm.DB, exerciseID string) (*ReportedItem, error) {
 	owner, err := findExerciseOwner(db, exerciseID)
 	if err != nil {
 		return nil, err
 	}
-	item, err := describeItem(db, owner.state.Kind, owner.state.ID)
-	if err != nil {
-		return nil, err
-	}
-	item.Field = owner.exercise.Field
-	item.Exercise, err = json.Marshal(owner.exercise.Exercise)
-	return item, err
-}
-
-// exerciseOwner is the unit or grammar topic that holds exercise, as its draft if it has one.
-type exerciseOwner struct {
-	state    itemState
-	value    itemValue
-	exercise locatedExercise
-}
-
-func findExerciseOwner(db *gorm.DB, exerciseID string) (exerciseOwner, error) {
-	var states []itemState
-	if err := db.Find(&states, "kind IN ? AND strpos(body::text, ?) > 0", exerciseKinds, strconv.Quote(exerciseID)).Error; err != nil {
-		return exerciseOwner{}, fmt.Errorf("find exercise_id=%s: %w", exerciseID, err)
-	}
-	for _, state := range states {
-		value, err := decodeStoredBody(state.Kind, state.Body)
-		if err != nil {
-			return exerciseOwner{}, err
-		}
-		if exercise, isFound := findExercise(value, exerciseID); isFound {
-			return exerciseOwner{state, value, exercise}, nil
-		}
-	}
-	return exerciseOwner{}, apperror.New(apperror.NotFound, "exercise %q no longer exists", exerciseID)
+	return &ReportedItem{ItemSummary: owner.state.summarize(), Field: owner.exercise.Path, Exercise: owner.exercise.Exercise}, nil
 }

@@ -2,53 +2,67 @@ package editor
 
 import (
 	"context"
-	"database/sql"
-	"maps"
-	"slices"
+	"fmt"
 	"strings"
+	"time"
 
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"moyna/server/internal/api"
+	"moyna/server/internal/apperror"
 	"moyna/server/internal/database"
 )
 
-const (
-	titleSQL = `coalesce(body ->> 'headword', body ->> 'titleEn', body ->> 'title', body -> 'lines' ->> 0,
-		body -> 'options' ->> least(greatest((body ->> 'answerIndex')::numeric, 0), 3)::integer, '')`
-	summarySQL = `kind, id, is_published, was_published, has_draft, updated_at, ` + titleSQL + ` AS title,
-		coalesce(body ->> 'meaningBn', body ->> 'titleBn', body ->> 'tipBn', '') AS subtitle,
-		coalesce(body ->> 'pos', body ->> 'cefr', body ->> 'category', body ->> 'contrast', body ->> 'sound',
-			body ->> 'sponsorName', upper(translate(body ->> 'exams', '[]",', '    ')), '') AS category`
-	// An entry's examples would match most searches, so only its headword and meaning count.
-	matchSQL = `strpos(lower(body::text), @text) > 0
-		AND (kind <> 'word' OR strpos(lower(concat_ws(' ', body ->> 'headword', body ->> 'meaningBn')), @text) > 0)`
-)
-
-var statusConditions = map[api.ListItemsParamsStatus]string{
-	api.ListItemsParamsStatusPublished:   "is_published",
-	api.ListItemsParamsStatusUnpublished: "was_published AND NOT is_published",
-	api.ListItemsParamsStatusDraft:       "has_draft",
+var conditionsByStatus = map[string]string{
+	"":            "true",
+	"published":   "is_published",
+	"unpublished": "was_published AND NOT is_published",
+	"draft":       "has_draft",
 }
 
-// ListItems returns the items whose text contains params.Q. Ids that start with it come first.
-func (service *Service) ListItems(ctx context.Context, params api.ListItemsParams) (api.ItemPage, error) {
-	query := service.DB.WithContext(ctx).Table("editor_items").Select(summarySQL).
-		Where("kind IN ?", slices.Collect(maps.Keys(decodersByKind)))
-	if params.Kind != nil {
-		query = query.Where("kind = ?", *params.Kind)
+// ItemQuery selects one page of items. An empty Kind, Status or Text selects all.
+type ItemQuery struct {
+	Kind   string
+	Status string
+	Text   string
+	Offset int
+	Limit  int
+}
+
+// ItemSummary is an item's row in a list.
+type ItemSummary struct {
+	Kind         string
+	ID           string
+	Title        string
+	Subtitle     string
+	Category     string
+	IsPublished  bool
+	WasPublished bool
+	HasDraft     bool
+	UpdatedAt    *time.Time
+}
+
+// ListItems returns a page of the items whose text contains itemQuery.Text, and their total count.
+// A title, spelling or form that equals the text comes first, and then a title that starts with it.
+func (service *Service) ListItems(ctx context.Context, itemQuery ItemQuery) ([]ItemSummary, int, error) {
+	statusCondition, isKnown := conditionsByStatus[itemQuery.Status]
+	if !isKnown {
+		return nil, 0, apperror.New(apperror.InvalidRequest, "status %q is unknown", itemQuery.Status)
 	}
-	if params.Status != nil {
-		query = query.Where(statusConditions[*params.Status])
+	query := service.DB.WithContext(ctx).Model(&itemState{}).Where(statusCondition).
+		Select("kind, id, title, subtitle, category, is_published, was_published, has_draft, updated_at")
+	if itemQuery.Kind != "" {
+		query = query.Where("kind = ?", itemQuery.Kind)
 	}
-	text := strings.ToLower(normalizeText(params.Q))
-	if text != "" {
-		query = query.Where(matchSQL, sql.Named("text", text))
+	order := gorm.Expr("has_draft DESC, kind, sort_order, lower(id), id")
+	if text := strings.ToLower(normalizeText(itemQuery.Text)); text != "" {
+		query = query.Where("strpos(search_text, ?) > 0", text)
+		order = gorm.Expr(`lower(title COLLATE "C") = ? DESC, strpos(concat(E'\n', search_text, E'\n'), ?) > 0 DESC,
+			starts_with(lower(title COLLATE "C"), ?) DESC, ?`, text, "\n"+text+"\n", text, order)
 	}
-	query = query.Order(clause.OrderBy{Expression: clause.Expr{
-		SQL:  "starts_with(lower(id), ?) DESC, starts_with(lower(id), ?) DESC, has_draft DESC, kind, sort_order, lower(id), id",
-		Vars: []any{text + ":", text},
-	}})
-	items, totalCount, err := database.ReadPage[api.ItemSummary](query, params.Offset, params.Limit)
-	return api.ItemPage{Items: items, TotalCount: totalCount}, err
+	items, totalCount, err := database.ReadPage[ItemSummary](query.Order(clause.OrderBy{Expression: order}), itemQuery.Offset, itemQuery.Limit)
+	if err != nil {
+		return nil, 0, fmt.Errorf("list items: %w", err)
+	}
+	return items, totalCount, nil
 }

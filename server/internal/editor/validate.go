@@ -7,145 +7,106 @@ import (
 
 	"gorm.io/gorm"
 
-	"moyna/server/internal/api"
 	"moyna/server/internal/apperror"
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/content"
 )
 
-var exerciseKinds = []content.Kind{content.KindUnit, content.KindGrammarTopic}
-
-// comparedKinds gives the kinds whose texts may repeat those of a kind.
-var comparedKinds = map[content.Kind][]content.Kind{
-	content.KindUnit:         exerciseKinds,
-	content.KindGrammarTopic: exerciseKinds,
-	content.KindWord:         {content.KindWord},
-}
-
-// candidate is a value that an editor wants to publish.
-type candidate struct {
-	id    string
-	value itemValue
-}
-
 // findProblems runs the catalog's checks on candidates of one kind, as if they were published.
-func findProblems(db *gorm.DB, kind content.Kind, candidates []candidate) (map[string][]api.FieldProblem, error) {
-	problemsByID := map[string][]api.FieldProblem{}
-	candidatesByLabel := map[string]candidate{}
-	for _, next := range candidates {
-		candidatesByLabel[buildLabel(kind, next.id)] = next
-		for _, problem := range next.value.Validate() {
-			problemsByID[next.id] = append(problemsByID[next.id], api.FieldProblem{Field: problem.Field, Message: problem.Message})
+func findProblems(db *gorm.DB, kind *catalog.Kind, candidates []catalog.Item) (map[string][]apperror.FieldProblem, error) {
+	problemsByID := map[string][]apperror.FieldProblem{}
+	addProblems := func(id string, problems ...catalog.Problem) {
+		for _, problem := range problems {
+			problemsByID[id] = append(problemsByID[id], apperror.FieldProblem{Field: problem.Field, Message: problem.Message})
 		}
 	}
-	var published []content.Item
-	if err := selectComparedItems(db, kind, candidates).Find(&published).Error; err != nil {
-		return nil, fmt.Errorf("read items to compare with kind=%s: %w", kind, err)
+	idsByLabel := map[string]string{}
+	var candidateEntries catalog.Catalog
+	for _, candidate := range candidates {
+		id := candidate.Locate().ID
+		idsByLabel[buildLabel(kind.Name, id)] = id
+		candidateEntries = append(candidateEntries, catalog.Entry{Source: buildLabel(kind.Name, id), Item: candidate})
+		addProblems(id, catalog.Validate(candidate)...)
 	}
-	var others, edited catalog.Catalog
-	for _, item := range published {
+	publishedEntries, err := readComparedEntries(db, kind, candidates, idsByLabel)
+	if err != nil {
+		return nil, err
+	}
+	for _, problem := range catalog.FindRepetitions(append(publishedEntries, candidateEntries...)) {
+		if id, isCandidate := idsByLabel[problem.Source]; isCandidate {
+			addProblems(id, problem)
+		}
+	}
+	if kind.Name != catalog.KindWord {
+		return problemsByID, nil
+	}
+	caseProblemsByID, err := findLetterCaseProblems(db, catalog.List[catalog.Word](candidateEntries))
+	for id, problem := range caseProblemsByID {
+		addProblems(id, problem)
+	}
+	return problemsByID, err
+}
+
+// readComparedEntries returns the other published items whose texts the candidates may repeat.
+func readComparedEntries(
+	db *gorm.DB, kind *catalog.Kind, candidates []catalog.Item, idsByLabel map[string]string,
+) (catalog.Catalog, error) {
+	kindNames := []string{kind.Name}
+	if kind.HasExercises() {
+		kindNames = listExerciseKindNames()
+	}
+	query := db.Select("kind", "id", "body").Where("kind IN ? AND is_published", kindNames)
+	if len(candidates) == 1 && kind.Name == catalog.KindWord {
+		query = selectSimilarWords(query, candidates[0].(*catalog.Word))
+	}
+	var items []content.Item
+	if err := query.Find(&items).Error; err != nil {
+		return nil, fmt.Errorf("read items to compare with kind=%s: %w", kind.Name, err)
+	}
+	var entries catalog.Catalog
+	for _, item := range items {
 		label := buildLabel(item.Kind, item.ID)
-		if _, isReplaced := candidatesByLabel[label]; isReplaced {
+		if _, isReplaced := idsByLabel[label]; isReplaced {
 			continue
 		}
-		value, err := decodeStoredBody(item.Kind, item.Body)
+		value, err := content.DecodeBody(item.Kind, item.Body)
 		if err != nil {
 			return nil, err
 		}
-		addToCatalog(&others, label, value)
+		entries = append(entries, catalog.Entry{Source: label, Item: value})
 	}
-	for _, next := range candidates {
-		addToCatalog(&edited, buildLabel(kind, next.id), next.value)
-	}
-	for _, problem := range catalog.FindRepetitions(others, edited) {
-		if next, isCandidate := candidatesByLabel[problem.File]; isCandidate {
-			problemsByID[next.id] = append(problemsByID[next.id],
-				api.FieldProblem{Field: locateRepetition(next.value, problem), Message: problem.Message})
+	return entries, nil
+}
+
+func listExerciseKindNames() []string {
+	var names []string
+	for _, kind := range catalog.ListKinds() {
+		if kind.HasExercises() {
+			names = append(names, kind.Name)
 		}
 	}
-	return problemsByID, nil
+	return names
 }
 
-// selectComparedItems compares a single word only with the entries that can repeat its examples.
-func selectComparedItems(db *gorm.DB, kind content.Kind, candidates []candidate) *gorm.DB {
-	query := db.Where("kind IN ? AND is_published", comparedKinds[kind])
-	if len(candidates) != 1 {
-		return query
-	}
-	if word, isWord := candidates[0].value.(catalog.Word); isWord {
-		// The C collation lower-cases only ASCII, which is faster.
-		return query.Where(`lower(body::text COLLATE "C") ~ ?`, strings.Join(word.ListRepetitionTokens(), "|"))
-	}
-	return query
+func buildLabel(kindName, id string) string {
+	return strings.ReplaceAll(kindName, "_", " ") + " " + id
 }
 
-func buildLabel(kind content.Kind, id string) string {
-	return strings.ReplaceAll(string(kind), "_", " ") + " " + id
-}
-
-func addToCatalog(target *catalog.Catalog, label string, value itemValue) {
-	switch typed := value.(type) {
-	case catalog.Unit:
-		target.Units = append(target.Units, catalog.Sourced[catalog.Unit]{File: label, Item: typed})
-	case catalog.GrammarTopic:
-		target.GrammarTopics = append(target.GrammarTopics, catalog.Sourced[catalog.GrammarTopic]{File: label, Item: typed})
-	case catalog.Word:
-		target.Words = append(target.Words, catalog.Sourced[catalog.Word]{File: label, Item: typed})
-	}
-}
-
-func locateRepetition(value itemValue, problem catalog.Problem) string {
-	if exercise, isFound := findExercise(value, problem.Row); isFound {
-		return exercise.Field
-	}
-	if _, isWord := value.(catalog.Word); isWord {
-		return "examples"
-	}
-	return ""
-}
-
-// mediaField is a field that may name an uploaded file.
-type mediaField struct {
-	name       string
-	mediaClass string
-	url        *string
-}
-
-func listMediaFields(value itemValue) []mediaField {
-	var fields []mediaField
-	for _, exercise := range listExercises(value) {
-		fields = append(fields, mediaField{exercise.Field + ".audioUrl", "audio", exercise.AudioURL})
-	}
-	switch typed := value.(type) {
-	case catalog.Word:
-		fields = append(fields, mediaField{"audioUrl", "audio", typed.AudioURL})
-	case catalog.AdCampaign:
-		fields = append(fields, mediaField{"imageUrl", "image", typed.ImageURL})
-	case content.ServedListeningItem:
-		if typed.AudioURL != "" {
-			fields = append(fields, mediaField{"audioUrl", "audio", &typed.AudioURL})
-		}
-	}
-	return fields
-}
-
-// checkMedia finds the fields that name no uploaded file. It returns a listening item with its clip's size.
-func (t transaction) checkMedia(ctx context.Context, value itemValue) (itemValue, []api.FieldProblem, error) {
-	var problems []api.FieldProblem
-	for _, field := range listMediaFields(value) {
-		if field.url == nil {
-			continue
-		}
-		byteCount, err := t.content.MeasureMedia(ctx, field.mediaClass, *field.url)
+// checkMedia finds the fields that name no uploaded file, and gives a MeasuredItem its files' size.
+func (t transaction) checkMedia(ctx context.Context, value catalog.Item) ([]apperror.FieldProblem, error) {
+	var problems []apperror.FieldProblem
+	totalByteCount := 0
+	for _, field := range catalog.ListMediaFields(value) {
+		byteCount, err := t.content.MeasureMedia(ctx, field.Class, *field.URL)
 		if apperror.HasCode(err, apperror.NotFound) {
-			problems = append(problems, api.FieldProblem{Field: field.name, Message: err.Error()})
+			problems = append(problems, apperror.FieldProblem{Field: field.Path, Message: err.Error()})
 		} else if err != nil {
-			return nil, nil, err
+			return nil, err
 		}
-		if item, isListeningItem := value.(content.ServedListeningItem); isListeningItem {
-			item.AudioByteCount = byteCount
-			value = item
-		}
+		totalByteCount += byteCount
 	}
-	return value, problems, nil
+	if measured, isMeasured := value.(catalog.MeasuredItem); isMeasured {
+		measured.SetMediaByteCount(totalByteCount)
+	}
+	return problems, nil
 }

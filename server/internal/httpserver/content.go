@@ -12,6 +12,7 @@ import (
 
 	"moyna/server/internal/api"
 	"moyna/server/internal/catalog"
+	"moyna/server/internal/content"
 )
 
 const (
@@ -32,7 +33,12 @@ func (h handlers) GetManifest(ctx context.Context, request api.GetManifestReques
 	}
 	// The ETag is weak, so that compression leaves it alone.
 	headers := api.GetManifest200ResponseHeaders{ETag: `W/"` + hash + `"`, CacheControl: revalidateCacheControl}
-	return api.GetManifest200JSONResponse{Body: manifest, Headers: headers}, nil
+	body := api.Manifest{FormatVersion: manifest.FormatVersion, Chunks: convertList(manifest.Chunks, convertChunk)}
+	return api.GetManifest200JSONResponse{Body: body, Headers: headers}, nil
+}
+
+func convertChunk(chunk content.ManifestChunk) api.ManifestChunk {
+	return api.ManifestChunk{ID: chunk.ID, URL: chunk.BuildURL(), Hash: chunk.Hash, ByteCount: chunk.ByteCount}
 }
 
 func (h handlers) sendContent(c fiber.Ctx) (err error) {

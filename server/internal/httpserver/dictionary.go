@@ -7,13 +7,6 @@ import (
 	"moyna/server/internal/wordrequest"
 )
 
-func (h handlers) ListDailyWords(
-	ctx context.Context, _ api.ListDailyWordsRequestObject,
-) (api.ListDailyWordsResponseObject, error) {
-	words, err := h.DailyWords.ListUpcoming(ctx)
-	return api.ListDailyWords200JSONResponse(words), err
-}
-
 func (h handlers) ListWordRequests(
 	ctx context.Context, _ api.ListWordRequestsRequestObject,
 ) (api.ListWordRequestsResponseObject, error) {

@@ -61,7 +61,8 @@ func writeError(c fiber.Ctx, err error) error {
 	c.Status(statusesByCode[codedError.Code])
 	detail := api.ErrorDetail{Code: string(codedError.Code), Reason: string(codedError.Reason), Message: codedError.Message}
 	if len(codedError.Problems) > 0 {
-		return c.JSON(api.EditorErrorResponse{Error: detail, Problems: &codedError.Problems})
+		problems := convertList(codedError.Problems, func(problem apperror.FieldProblem) api.FieldProblem { return api.FieldProblem(problem) })
+		return c.JSON(api.EditorErrorResponse{Error: detail, Problems: &problems})
 	}
 	return c.JSON(api.ErrorResponse{Error: detail})
 }

@@ -13,7 +13,7 @@ func (h handlers) CreateReport(
 ) (api.CreateReportResponseObject, error) {
 	body := request.Body
 	return api.CreateReport204Response{}, h.Reports.Create(ctx, getCaller(ctx).User.ID, report.Input{
-		ID: body.ID, TargetType: string(body.TargetType), TargetID: body.TargetID, Reason: body.Reason, AnswerText: body.AnswerText,
+		ID: body.ID, TargetType: body.TargetType, TargetID: body.TargetID, Reason: body.Reason, AnswerText: body.AnswerText,
 	})
 }
 

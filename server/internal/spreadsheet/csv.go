@@ -6,6 +6,7 @@ import (
 	"errors"
 	"io"
 	"regexp"
+	"strings"
 
 	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/unicode"
@@ -16,8 +17,9 @@ import (
 const byteOrderMark = "\uFEFF"
 
 var (
-	separators     = []rune{',', ';', '\t', '|'}
-	lineEndPattern = regexp.MustCompile(`\r\n?`)
+	separators = []rune{',', ';', '\t', '|'}
+	// Excel's Macintosh format ends lines with CR alone, which encoding/csv does not accept.
+	lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 	// Leading apostrophes count too, so that escaping can be undone exactly.
 	formulaPattern = regexp.MustCompile(`^'*[=+\-@\t\r]`)
 )
@@ -54,43 +56,54 @@ func unescapeFormula(cell string) string {
 	return cell
 }
 
-func readCSV(file []byte, columns []string) (Table, error) {
-	text, _, err := transform.Bytes(unicode.BOMOverride(encoding.UTF8Validator), file)
+func readCSV(file []byte, columns []string) ([]Row, error) {
+	decoded, _, err := transform.Bytes(unicode.BOMOverride(encoding.UTF8Validator), file)
 	if err != nil {
-		return Table{}, newFileError("the file is not UTF-8 text; save it as CSV UTF-8 or .xlsx")
+		return nil, newFileError("the file is not UTF-8 text; save it as CSV UTF-8 or .xlsx")
 	}
-	// Excel's Macintosh format ends lines with CR alone, which encoding/csv does not accept.
-	text = lineEndPattern.ReplaceAll(text, []byte("\n"))
+	text := lineEndReplacer.Replace(string(decoded))
 	for _, separator := range separators {
-		rows, err := parseCSV(text, separator)
-		if headerIndex := findHeader(rows, columns); headerIndex >= 0 {
-			if err != nil {
-				return Table{}, err
-			}
-			return buildTable(rows[headerIndex:], columns)
+		// An error below the header recurs in the full pass. One above it means another separator.
+		leadingRows, _ := parseCSV(text, separator, maxHeaderIndex+1)
+		headerIndex := findHeader(leadingRows, columns)
+		if headerIndex < 0 {
+			continue
 		}
+		rows, err := parseCSV(text, separator, maxRowCount+1)
+		return rows[headerIndex:], err
 	}
-	return Table{}, newHeaderError(columns)
+	return nil, newHeaderError(columns)
 }
 
-// parseCSV returns the rows before an error with it, since they show whether separator is the file's.
-func parseCSV(text []byte, separator rune) ([]Row, error) {
-	reader := csv.NewReader(bytes.NewReader(text))
+// parseCSV returns the first rowLimit rows that are not empty, or those before an error.
+func parseCSV(text string, separator rune, rowLimit int) ([]Row, error) {
+	// encoding/csv has no limit of its own, and takes about 100 bytes of memory for each cell of a row.
+	source := &io.LimitedReader{R: strings.NewReader(text)}
+	reader := csv.NewReader(source)
 	reader.Comma, reader.FieldsPerRecord, reader.LazyQuotes, reader.TrimLeadingSpace = separator, -1, true, separator != '\t'
-	var rows []Row
-	for {
+	reader.ReuseRecord = true
+	var list rowList
+	cellLineBreakCount := 0
+	for len(list.rows) < rowLimit {
+		source.N = maxRowByteCount
 		cells, err := reader.Read()
 		if errors.Is(err, io.EOF) {
-			return rows, nil
+			break
 		}
 		if err != nil {
-			return rows, newFileError("the file is not valid CSV: %v", err)
+			return list.rows, newFileError("the file is not valid CSV: %v", err)
 		}
 		lineNumber, _ := reader.FieldPos(0)
-		nextRows, err := appendRow(rows, lineNumber, cells)
-		if err != nil {
-			return rows, err
+		rowNumber := lineNumber - cellLineBreakCount
+		if source.N == 0 {
+			return list.rows, newFileError("row %d is longer than %d bytes; a quotation mark in it may lack its pair", rowNumber, maxRowByteCount)
 		}
-		rows = nextRows
+		if err := list.addRow(rowNumber, cells); err != nil {
+			return list.rows, err
+		}
+		for _, cell := range cells {
+			cellLineBreakCount += strings.Count(cell, "\n")
+		}
 	}
+	return list.rows, nil
 }

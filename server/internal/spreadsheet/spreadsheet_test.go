@@ -21,7 +21,7 @@ func TestSavedFormsGiveTheSameCells(t *testing.T) {
 		"title and empty rows":     "New words,\n,\nheadword,meaning_bn\n\nbook,\"বই, খাতা\"\n,\n",
 		"header case and order":    "Meaning BN,Notes,HEADWORD\n\"বই, খাতা\",checked,book\n",
 	} {
-		table, err := Read([]byte(text), columns)
+		table, err := Read([]byte(text), columns, 2)
 
 		require.NoError(t, err, name)
 		require.Len(t, table.Rows, 1, name)
@@ -35,17 +35,17 @@ func TestUnreadableFileNamesItsCause(t *testing.T) {
 		"no header row":         "book,বই",
 		"column headword twice": "headword,meaning_bn,Headword\na,b,c",
 		"no rows below":         "headword,meaning_bn\n",
-		"more than 30000 rows":  "headword,meaning_bn\n" + strings.Repeat("a,b\n", 30_001),
+		"more than 40000 rows":  "headword,meaning_bn\n" + strings.Repeat("a,b\n", 40_001),
 		"not a readable .xlsx":  "PK\x03\x04truncated",
 	} {
-		_, err := Read([]byte(text), columns)
+		_, err := Read([]byte(text), columns, 2)
 
 		assert.ErrorContains(t, err, expectedMessage)
 	}
 }
 
 func TestUnquotedSeparatorIsFlagged(t *testing.T) {
-	table, err := Read([]byte("headword,meaning_bn\nbook,বই, খাতা"), columns)
+	table, err := Read([]byte("headword,meaning_bn\nbook,বই, খাতা"), columns, 2)
 
 	require.NoError(t, err)
 	assert.True(t, table.Rows[0].HasExtraCells)

@@ -48,10 +48,13 @@ func WriteWorkbook(rows [][]string) ([]byte, error) {
 }
 
 // readWorkbook reads the one sheet that has the header.
-func readWorkbook(file []byte, columns []string) (Table, error) {
+func readWorkbook(file []byte, columns []string) ([]Row, error) {
+	if err := checkArchive(file); err != nil {
+		return nil, err
+	}
 	workbook, err := excelize.OpenReader(bytes.NewReader(file), excelize.Options{UnzipSizeLimit: maxUnzippedByteCount})
 	if err != nil {
-		return Table{}, newFileError("the file is not a readable .xlsx workbook: %v", err)
+		return nil, newWorkbookError(err)
 	}
 	defer func() { _ = workbook.Close() }()
 	var tableRows []Row
@@ -59,21 +62,21 @@ func readWorkbook(file []byte, columns []string) (Table, error) {
 	for _, sheet := range workbook.GetSheetList() {
 		rows, err := readSheet(workbook, sheet)
 		if err != nil {
-			return Table{}, err
+			return nil, err
 		}
 		headerIndex := findHeader(rows, columns)
 		if headerIndex < 0 {
 			continue
 		}
 		if tableRows != nil {
-			return Table{}, newFileError("the sheets %q and %q both have the header; keep one in each file", tableSheet, sheet)
+			return nil, newFileError("the sheets %q and %q both have the header; keep one in each file", tableSheet, sheet)
 		}
 		tableRows, tableSheet = rows[headerIndex:], sheet
 	}
 	if tableRows == nil {
-		return Table{}, newHeaderError(columns)
+		return nil, newHeaderError(columns)
 	}
-	return buildTable(tableRows, columns)
+	return tableRows, nil
 }
 
 func readSheet(workbook *excelize.File, sheet string) ([]Row, error) {
@@ -82,18 +85,18 @@ func readSheet(workbook *excelize.File, sheet string) ([]Row, error) {
 		return nil, newFileError("sheet %q is unreadable: %v", sheet, err)
 	}
 	defer func() { _ = iterator.Close() }()
-	var rows []Row
+	var list rowList
 	for number := 1; iterator.Next(); number++ {
 		cells, err := iterator.Columns()
 		if err != nil {
 			return nil, newFileError("row %d of sheet %q is unreadable: %v", number, sheet, err)
 		}
-		if rows, err = appendRow(rows, number, cells); err != nil {
+		if err := list.addRow(number, cells); err != nil {
 			return nil, err
 		}
 	}
 	if err := iterator.Error(); err != nil {
 		return nil, newFileError("sheet %q is unreadable: %v", sheet, err)
 	}
-	return rows, nil
+	return list.rows, nil
 }

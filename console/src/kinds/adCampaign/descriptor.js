@@ -1,0 +1,17 @@
+import { CampaignOutlined } from '@mui/icons-material';
+
+import AdCampaignForm from './AdCampaignForm';
+import AdCampaignPreview from './AdCampaignPreview';
+
+export default {
+  name: 'ad_campaign',
+  menuOrder: 90,
+  listTitle: 'Ad campaigns',
+  noun: 'campaign',
+  description: 'Shown between lessons to learners without a subscription.',
+  categoryLabel: 'Sponsor',
+  Icon: CampaignOutlined,
+  Form: AdCampaignForm,
+  Preview: AdCampaignPreview,
+  emptyBody: { isHouseAd: false, weight: 1 },
+};

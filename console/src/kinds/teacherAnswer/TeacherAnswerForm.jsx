@@ -1,0 +1,26 @@
+import InputRow from '../../inputs/InputRow';
+import LinesInput from '../../inputs/LinesInput';
+import TextInput from '../../inputs/TextInput';
+import Section from '../../ui/Section';
+
+const TeacherAnswerForm = () => (
+  <Section title="Answer">
+    <InputRow>
+      <TextInput source="title" label="Title" />
+      <TextInput
+        source="grammarTopicId"
+        label="Grammar topic"
+        hint="Optional: the id of the topic that the reply links to"
+      />
+    </InputRow>
+    <LinesInput
+      source="questions"
+      label="Questions"
+      hint="One on each line, as learners ask them"
+      minRows={3}
+    />
+    <TextInput source="text" label="Reply" hint="Markdown" multiline minRows={8} />
+  </Section>
+);
+
+export default TeacherAnswerForm;

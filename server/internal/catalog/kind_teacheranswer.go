@@ -1,0 +1,53 @@
+package catalog
+
+import "unicode/utf8"
+
+// KindTeacherAnswer names the kind of a TeacherAnswer.
+const KindTeacherAnswer = "teacher_answer"
+
+func init() {
+	register(Kind{
+		Name:        KindTeacherAnswer,
+		NewItem:     func() Item { return &TeacherAnswer{} },
+		FilePattern: "teacher/*.json",
+		ParseFile:   parseArray,
+		IDField:     "title",
+	})
+}
+
+// TeacherAnswer is the teacher's written reply to a common question.
+type TeacherAnswer struct {
+	ID             string   `json:"id"`
+	Title          string   `json:"title"`
+	Questions      []string `json:"questions"`
+	Text           string   `json:"text"`
+	GrammarTopicID string   `json:"grammarTopicId,omitempty"`
+}
+
+// Locate implements Item. Only the server reads an answer, so it has no chunk.
+func (answer TeacherAnswer) Locate() Location {
+	return Location{ID: answer.ID}
+}
+
+// Summarize implements Item.
+func (answer TeacherAnswer) Summarize() Summary {
+	return Summary{Title: answer.Title, Subtitle: findBangla(answer.Questions), Category: answer.GrammarTopicID}
+}
+
+// DeriveFields implements Item.
+func (answer *TeacherAnswer) DeriveFields(publishedID string) (err error) {
+	answer.ID, err = deriveID(publishedID, "", answer.Title)
+	return err
+}
+
+// Validate returns the teacher answer's problems.
+func (answer TeacherAnswer) Validate() []Problem {
+	c := newChecker()
+	c.checkID(answer.ID)
+	c.checkText("title", answer.Title)
+	c.checkRange("questions", "question count", len(answer.Questions), 2, 12)
+	c.checkDistinctTexts("questions", answer.Questions)
+	c.checkBangla("text", answer.Text)
+	c.checkRange("text", "character count", utf8.RuneCountInString(answer.Text), 80, 1200)
+	return *c.problems
+}

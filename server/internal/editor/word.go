@@ -1,0 +1,82 @@
+package editor
+
+import (
+	"fmt"
+	"slices"
+	"strings"
+
+	"gorm.io/gorm"
+
+	"moyna/server/internal/catalog"
+	"moyna/server/internal/content"
+)
+
+// readRarestBand returns the frequency band of new entries, which rank after the common words.
+func readRarestBand(db *gorm.DB) (band int, err error) {
+	err = content.SelectPublished(db, catalog.KindWord).
+		Select("coalesce(max((body ->> 'frequencyBand')::integer), 1)").Scan(&band).Error
+	if err != nil {
+		return 0, fmt.Errorf("read highest frequency band: %w", err)
+	}
+	return band, nil
+}
+
+// selectSimilarWords narrows query to the entries that can repeat the examples of word.
+func selectSimilarWords(query *gorm.DB, word *catalog.Word) *gorm.DB {
+	// The C collation lower-cases only ASCII, which is faster.
+	return query.Where(`lower(body::text COLLATE "C") ~ ?`, strings.Join(word.ListRepetitionTokens(), "|"))
+}
+
+// findLetterCaseProblems finds the new entries that repeat another in all but letter case, as
+// "Banana" does "banana".
+func findLetterCaseProblems(db *gorm.DB, words []catalog.Word) (map[string]catalog.Problem, error) {
+	query := content.SelectPublished(db, catalog.KindWord).Select("id", "subtitle")
+	if len(words) == 1 {
+		query = query.Where("lower(id) = lower(?)", words[0].ID)
+	}
+	var published []content.Item
+	if err := query.Find(&published).Error; err != nil {
+		return nil, fmt.Errorf("read entry ids: %w", err)
+	}
+	isPublished, entriesByKey := map[string]bool{}, map[string][]catalog.Word{}
+	for _, item := range published {
+		key := strings.ToLower(item.ID)
+		isPublished[item.ID], entriesByKey[key] = true, append(entriesByKey[key], catalog.Word{ID: item.ID, MeaningBn: item.Subtitle})
+	}
+	problemsByID := map[string]catalog.Problem{}
+	for _, word := range words {
+		if isPublished[word.ID] {
+			continue
+		}
+		key := strings.ToLower(word.ID)
+		for _, other := range entriesByKey[key] {
+			if !isDistinctWord(word, other) {
+				problemsByID[word.ID] = catalog.Problem{Field: "headword", Message: fmt.Sprintf(
+					"differs from %q only in capitals; edit that entry, or give this word other meanings "+
+						"and an example that spells it %q after the first word", other.ID, word.Headword)}
+			}
+		}
+		entriesByKey[key] = append(entriesByKey[key], word)
+	}
+	return problemsByID, nil
+}
+
+// isDistinctWord reports whether word is to other as Turkey is to turkey: it shares no meaning, and
+// keeps its letter case inside a sentence.
+func isDistinctWord(word, other catalog.Word) bool {
+	otherMeanings := splitMeanings(other.MeaningBn)
+	sharesMeaning := slices.ContainsFunc(splitMeanings(word.MeaningBn), func(meaning string) bool {
+		return slices.Contains(otherMeanings, meaning)
+	})
+	return !sharesMeaning && slices.ContainsFunc(word.Examples, func(example catalog.Example) bool {
+		return strings.LastIndex(example.TextEn, word.Headword) > 0
+	})
+}
+
+func splitMeanings(text string) []string {
+	meanings := strings.FieldsFunc(text, func(character rune) bool { return character == ',' || character == ';' })
+	for index, meaning := range meanings {
+		meanings[index] = strings.TrimSpace(meaning)
+	}
+	return meanings
+}
