@@ -17,6 +17,9 @@ func main() {
 		exitWithError(err.Error())
 	}
 	content, problems := catalog.Load(os.DirFS(os.Args[1]))
+	if len(problems) == 0 {
+		problems = catalog.FindLengthBias(content)
+	}
 	for _, problem := range problems {
 		fmt.Println(problem)
 	}
