@@ -22,13 +22,22 @@ const writeRows = (rows) =>
   });
 
 // A browser has no system font scale, so each text element is enlarged in place.
-const scaleText = (scale) => {
+const scaleText = (systemScale) => {
+  // react-native-web drops the props that limit scaling, so they are read from React's tree.
+  const getScale = (element) => {
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    do fiber = fiber.return;
+    while (fiber && typeof fiber.type !== 'string' && !fiber.memoizedProps?.maxFontSizeMultiplier);
+    const props = fiber?.memoizedProps ?? {};
+    if (props.allowFontScaling === false) return 1;
+    return Math.min(systemScale, props.maxFontSizeMultiplier ?? systemScale);
+  };
   const elements = [
     ...document.querySelectorAll('[dir=auto]:not([data-scaled]):not([aria-hidden])'),
   ];
   const sizes = elements.map((element) =>
     ['fontSize', 'lineHeight'].map(
-      (name) => `${parseFloat(getComputedStyle(element)[name]) * scale}px`,
+      (name) => `${parseFloat(getComputedStyle(element)[name]) * getScale(element)}px`,
     ),
   );
   elements.forEach((element, index) => {

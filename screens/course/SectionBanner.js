@@ -39,7 +39,11 @@ const SectionBanner = ({ sectionNumber, unitRows }) => {
           </View>
           <View style={styles.progress}>
             <Tag
-              label={t('course.completedCount', { completedCount, total: unitRows.length })}
+              label={
+                completedCount > 0
+                  ? t('course.completedCount', { completedCount, total: unitRows.length })
+                  : t('course.unitCount', { total: unitRows.length })
+              }
               fill="primary"
               color="onPrimary"
             />

@@ -13,6 +13,7 @@ import { useStartQuiz } from '../../src/player/useStartQuiz';
 import { selectResults } from '../../src/progress/progressSelectors';
 import { calculatePercent, isTestPassed, PASS_PERCENT } from '../../src/progress/xp';
 import ExplanationCard from '../../src/speech/ExplanationCard';
+import Button from '../../src/ui/Button';
 import { getRowTint } from '../../src/ui/colors';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
@@ -26,7 +27,7 @@ import UnitSummaryCard from './UnitSummaryCard';
 const LESSON_PICTURES = {
   vocabulary: ['input-latin-uppercase', 'books'],
   grammar: ['puzzle-piece', 'brick'],
-  listening: ['headphone', 'ear-medium'],
+  listening: ['ear-medium', 'headphone'],
   error: ['magnifying-glass-tilted-left', 'adhesive-bandage'],
   dialogue: ['speech-balloon', 'speaking-head'],
   review: ['brain', 'counterclockwise-arrows-button'],
@@ -53,6 +54,7 @@ const UnitDetailScreen = ({ route }) => {
   const results = useSelector(selectResults);
   const startQuiz = useStartQuiz();
   const testResult = results[buildUnitTestId(unitId)];
+  const isPassed = Boolean(testResult) && isTestPassed(testResult);
   const formatResult = (result) => t('course.bestResult', { percent: calculatePercent(result) });
 
   const renderLesson = (unit, lesson, index) => {
@@ -87,7 +89,7 @@ const UnitDetailScreen = ({ route }) => {
       {unit.lessons.map((lesson, index) => renderLesson(unit, lesson, index))}
       <ListRow
         {...getRowAppearance({
-          isDone: Boolean(testResult) && isTestPassed(testResult),
+          isDone: isPassed,
           isNext: !findNextLesson(results, unit),
         })}
         picture="trophy"
@@ -101,8 +103,24 @@ const UnitDetailScreen = ({ route }) => {
     </>
   );
 
+  const renderNextStep = (unit) => {
+    const lesson = findNextLesson(results, unit);
+    if (!lesson && isPassed) return null;
+    return (
+      <Button
+        icon="play"
+        label={lesson ? t('course.startLesson', { lesson: lesson.order }) : t('course.startTest')}
+        onPress={() => startQuiz(lesson ? buildLessonPlan(unit, lesson) : buildUnitTestPlan(unit))}
+      />
+    );
+  };
+
   return (
-    <Screen gap={10} header={<Header title={t('course.unitNumber', { unit: unitId })} />}>
+    <Screen
+      gap={10}
+      header={<Header title={t('course.unitNumber', { unit: unitId })} />}
+      footer={query.data?.length > 0 && renderNextStep(query.data[0])}
+    >
       <ContentGate query={query}>{renderUnit}</ContentGate>
     </Screen>
   );

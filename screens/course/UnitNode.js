@@ -3,7 +3,6 @@ import { Animated, StyleSheet, View } from 'react-native';
 import IconTile from '../../src/ui/IconTile';
 import Picture from '../../src/ui/Picture';
 import ProgressRing from '../../src/ui/ProgressRing';
-import { TONES } from '../../src/ui/RaisedPressable';
 import { useTheme } from '../../src/ui/theme';
 import { useLoop } from '../../src/ui/useLoop';
 
@@ -15,9 +14,17 @@ const PULSE_PERIOD_MS = 1600;
 const PULSE = { inputRange: [0, 0.5, 1], outputRange: [1, 1.06, 1] };
 
 const APPEARANCES = {
-  completed: { tone: 'highlight', mark: { icon: 'checkmark', color: 'success' } },
-  available: { tone: 'selected' },
-  locked: { tone: 'plain', mark: { icon: 'lock-closed', color: 'textSecondary' } },
+  completed: {
+    fill: 'highlight',
+    border: 'highlightBorder',
+    mark: { icon: 'checkmark', color: 'success' },
+  },
+  available: { fill: 'primary', border: 'primaryBorder' },
+  locked: {
+    fill: 'mapNode',
+    border: 'border',
+    mark: { icon: 'lock-closed', color: 'textSecondary' },
+  },
 };
 
 const PulsingView = ({ children }) => {
@@ -28,8 +35,7 @@ const PulsingView = ({ children }) => {
 /** A unit's picture on a disc. An open unit's ring shows `progress`, from 0 to 1. */
 const UnitNode = ({ picture, status, progress, isCurrent }) => {
   const { colors } = useTheme();
-  const { tone, mark } = APPEARANCES[status];
-  const { fill, border } = TONES[tone];
+  const { fill, border, mark } = APPEARANCES[status];
   const size = isCurrent ? CURRENT_NODE_SIZE : NODE_SIZE;
   const discSize = size - RING_INSET;
   const isLocked = status === 'locked';

@@ -25,10 +25,10 @@ const PROP_NAMES = [
   'jackfruit',
   'tiger-cub',
   'cricket-stumps',
-  'hilsa',
-  'tea',
-  'dhol',
   'boat',
+  'hilsa',
+  'dhol',
+  'tea',
   'hut',
   'rickshaw',
 ];

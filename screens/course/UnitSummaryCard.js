@@ -34,7 +34,7 @@ const UnitSummaryCard = ({ unit, completedLessonCount }) => {
           />
         </Column>
         <AppText variant="captionBold" color="onBannerSecondary">
-          {t('course.completedCount', {
+          {t(completedLessonCount > 0 ? 'course.completedCount' : 'course.lessonCount', {
             completedCount: completedLessonCount,
             total: lessonCount,
           })}

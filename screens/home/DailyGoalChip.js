@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectTodayXp } from '../../src/progress/progressSelectors';
@@ -10,9 +10,12 @@ import ProgressBar from '../../src/ui/ProgressBar';
 import Row from '../../src/ui/Row';
 import { useTheme } from '../../src/ui/theme';
 
+const MIN_WIDTH_FOR_PICTURE = 360;
+
 const DailyGoalChip = () => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasPicture = useWindowDimensions().width >= MIN_WIDTH_FOR_PICTURE;
   const xp = useSelector(selectTodayXp);
   const goalXp = useSelector((state) => state.settings.dailyGoalXp);
   return (
@@ -20,7 +23,7 @@ const DailyGoalChip = () => {
       gap={2}
       style={[styles.chip, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
-      <Picture picture="high-voltage" size={18} />
+      {hasPicture && <Picture picture="high-voltage" size={18} />}
       <Column gap={1} style={styles.progress}>
         <AppText variant="captionBold" maxFontSizeMultiplier={1.15} style={styles.text}>
           {t('home.goalProgress', { xp, goalXp })}
@@ -40,8 +43,7 @@ const styles = StyleSheet.create({
   chip: {
     flexShrink: 1,
     minHeight: 40,
-    paddingLeft: 6,
-    paddingRight: 11,
+    paddingHorizontal: 9,
     paddingBottom: 3,
     borderRadius: 20,
     borderWidth: 2,

@@ -25,7 +25,7 @@ const DailyWordCard = () => {
 
   if (!word)
     return (
-      <Card color="card" style={styles.card}>
+      <Card color="card" style={styles.offlineCard}>
         <PictureTile picture="spiral-calendar" tint="yellow" size={56} />
         <Column isFilling>
           {caption}
@@ -36,34 +36,34 @@ const DailyWordCard = () => {
 
   return (
     <Card color="card" style={styles.card}>
-      <FlatPressable
-        style={styles.word}
-        onPress={() => navigation.navigate('WordEntry', { wordId: word.id })}
-      >
-        <Row>
-          {caption}
-          <Tag label={word.cefr} />
-        </Row>
-        <AppText variant="headword" style={styles.headword}>
-          {word.headword}
-        </AppText>
-        <AppText variant="label">{word.meaningBn}</AppText>
-        {word.examples.length > 0 && (
-          <AppText color="textSecondary" style={styles.example}>
-            {word.examples[0].textEn}
+      <Row gap={12}>
+        <FlatPressable
+          style={styles.word}
+          onPress={() => navigation.navigate('WordEntry', { wordId: word.id })}
+        >
+          <Row>
+            {caption}
+            <Tag label={word.cefr} />
+          </Row>
+          <AppText variant="headword" maxFontSizeMultiplier={1.3} style={styles.headword}>
+            {word.headword}
           </AppText>
-        )}
-      </FlatPressable>
-      <SpeakerButton text={word.headword} audioUrl={word.audioUrl} />
+          <AppText variant="label">{word.meaningBn}</AppText>
+        </FlatPressable>
+        <SpeakerButton text={word.headword} audioUrl={word.audioUrl} />
+      </Row>
+      {word.examples.length > 0 && (
+        <AppText color="textSecondary">{word.examples[0].textEn}</AppText>
+      )}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 12 },
+  card: { gap: 4, paddingVertical: 12 },
+  offlineCard: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   word: { flex: 1 },
   headword: { fontSize: 24, lineHeight: 34 },
-  example: { marginTop: 4 },
 });
 
 export default DailyWordCard;

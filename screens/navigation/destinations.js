@@ -2,7 +2,7 @@
 export const DESTINATIONS = {
   dictionary: { picture: 'closed-book', tint: 'blue', tab: 'Dictionary' },
   writing: { picture: 'memo', tint: 'rose', screen: 'Writing' },
-  listening: { picture: 'headphone', tint: 'teal', screen: 'Listening' },
+  listening: { picture: 'ear-medium', tint: 'teal', screen: 'Listening' },
   twisters: { picture: 'face-with-tongue', tint: 'orange', screen: 'Twisters' },
   mistakes: { picture: 'adhesive-bandage', tint: 'red', screen: 'Mistakes' },
   teacher: { picture: 'robot', tint: 'violet', screen: 'Teacher' },

@@ -54,10 +54,10 @@ const StreakScreen = ({ navigation, route }) => {
         <PictureTile picture="shield" />
         <Column isFilling>
           <AppText variant="label">
-            {t('streak.freezeCount', { freezeCount: streakFreezes, maximum: MAX_FREEZE_COUNT })}
+            {t('streak.freezeCount', { freezeCount: streakFreezes })}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {t('streak.freezeHint')}
+            {t('streak.freezeHint', { maximum: MAX_FREEZE_COUNT })}
           </AppText>
         </Column>
       </Card>

@@ -56,7 +56,7 @@ const UNIT_PICTURES = [
     'thread',
     'newspaper',
     'speech-balloon',
-    'speaking-head',
+    'megaphone',
     'sports-medal',
     'water-wave',
     'books',

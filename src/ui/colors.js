@@ -90,7 +90,7 @@ export const LIGHT_COLORS = {
   segmentThumb: '#FFFFFF',
   mapGround: '#DCF2C4',
   mapPath: '#FBEFC6',
-  mapGrass: '#A9D982',
+  mapNode: '#FFFFFF',
 };
 
 export const DARK_COLORS = {
@@ -123,5 +123,5 @@ export const DARK_COLORS = {
   segmentThumb: '#2F4366',
   mapGround: '#12352F',
   mapPath: '#2C5546',
-  mapGrass: '#2C6A4F',
+  mapNode: '#45628B',
 };
