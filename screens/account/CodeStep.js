@@ -47,7 +47,7 @@ const CodeStep = ({ email: typedEmail, onBack, onSignedIn }) => {
         />
       }
     >
-      <MascotBubble>
+      <MascotBubble pose="mail">
         <AppText>{t('account.codePrompt', { email })}</AppText>
       </MascotBubble>
       <TextField

@@ -70,6 +70,7 @@ const SearchResultList = ({ index, query: typedQuery }) => {
 
   const emptyView = (
     <MessageView
+      pose="search"
       title={t('dictionary.noResults', { query })}
       message={t('dictionary.noResultsHint')}
     >

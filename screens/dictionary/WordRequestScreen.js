@@ -55,7 +55,7 @@ const WordRequestScreen = ({ navigation, route }) => {
         footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
       >
         <MessageView
-          pose="cheer"
+          pose="mail"
           title={t('wordRequest.sentTitle')}
           message={t('wordRequest.sentMessage', { word: result.word })}
         />

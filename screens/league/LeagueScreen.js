@@ -58,7 +58,7 @@ const LeagueStandings = ({ navigation, user }) => {
       >
         {notices}
         <MessageView
-          pose="wave"
+          pose="streak"
           title={t('league.emptyTitle')}
           message={t('league.emptyMessage')}
         />
@@ -105,7 +105,7 @@ const LeagueScreen = ({ navigation }) => {
       footer={<Button label={t('account.signIn')} onPress={() => navigation.navigate('SignIn')} />}
     >
       <MessageView
-        pose="cheer"
+        pose="trophy"
         title={t('league.guestTitle')}
         message={t(isSessionExpired ? 'account.sessionExpired' : 'league.guestMessage')}
       />

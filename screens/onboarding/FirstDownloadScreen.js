@@ -32,7 +32,7 @@ const FirstDownloadScreen = () => {
         />
       ) : (
         <MessageView
-          pose="wave"
+          pose="download"
           title={t('onboarding.downloadTitle')}
           message={t('onboarding.downloadMessage')}
         >

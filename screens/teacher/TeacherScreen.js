@@ -83,7 +83,7 @@ const TeacherScreen = ({ navigation }) => {
     <Screen isScrollable={rows.length === 0} header={header} footer={footer}>
       {rows.length === 0 ? (
         <MessageView
-          pose="wave"
+          pose="teacher"
           title={t('teacher.welcomeTitle')}
           message={t('teacher.welcomeMessage')}
         />
