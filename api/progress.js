@@ -1,12 +1,23 @@
-import { zAttemptsResponse, zSyncResponse } from './generated/schemas';
+import { zAttemptsResponse, zRecordsResponse } from './generated/schemas';
 
-export const postAttempts = (client, attempts) =>
+const BASE_TIMEOUT_MS = 15_000;
+// 16 kbit/s, half of a poor 2G uplink.
+const MIN_UPLOAD_BYTES_PER_MS = 2;
+
+export const measureJsonBytes = (value) => new TextEncoder().encode(JSON.stringify(value)).length;
+
+const postBatch = (client, url, data, schema) =>
   client.request({
     method: 'post',
-    url: '/attempts',
-    data: { attempts },
-    schema: zAttemptsResponse,
+    url,
+    data,
+    schema,
+    timeout: BASE_TIMEOUT_MS + Math.round(measureJsonBytes(data) / MIN_UPLOAD_BYTES_PER_MS),
   });
 
-export const postRecords = (client, records) =>
-  client.request({ method: 'post', url: '/sync', data: records, schema: zSyncResponse });
+/** `fields` are the optional ones of AttemptsRequest. */
+export const postAttempts = (client, attempts, fields) =>
+  postBatch(client, '/attempts', { attempts, ...fields }, zAttemptsResponse);
+
+export const postRecords = (client, request) =>
+  postBatch(client, '/records', request, zRecordsResponse);

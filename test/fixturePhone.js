@@ -15,3 +15,19 @@ export const signInAs = ({ store }, email) => store.dispatch(signIn({ email, cod
 
 export const countServerAttempts = ({ database }, email) =>
   database.accounts.find(({ user }) => user.email === email).attempts.size;
+
+export const RINA = 'rina@example.com';
+
+export const launchSignedIn = async (slices) => {
+  const runtime = await launchPhone(slices);
+  await signInAs(runtime, RINA);
+  return runtime;
+};
+
+/** Syncs the phones in turn, twice, so that each has the others' changes. */
+export const syncPhones = async (...phones) => {
+  for (const { syncTask } of [...phones, ...phones]) await syncTask.run();
+};
+
+export const listRequestBodies = ({ requests }, path) =>
+  requests.filter(({ url }) => url === path).map(({ body }) => JSON.parse(body));

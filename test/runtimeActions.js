@@ -1,8 +1,10 @@
+import { buildAttempt } from '../dev/fakes/storedState';
 import { buildLessonPlan } from '../src/course/coursePlans';
 import { getInputMode } from '../src/exercises/checkAnswer';
 import { finishQuiz, startQuiz, submitAnswer } from '../src/player/quizThunks';
 import { selectQuiz } from '../src/player/quizzesSlice';
-import { selectTotalXp } from '../src/progress/progressSelectors';
+import { selectStreak, selectTotalXp } from '../src/progress/progressSelectors';
+import { enqueueAttempt } from '../src/progress/progressSlice';
 
 /** Plays, or resumes, the first lesson of unit 1 without a mistake. */
 export const playLesson = async ({ store, content, persistence }) => {
@@ -24,3 +26,11 @@ export const playLesson = async ({ store, content, persistence }) => {
 };
 
 export const getTotalXp = ({ store }) => selectTotalXp(store.getState());
+
+export const getStreakDays = ({ store }) => selectStreak(store.getState()).streakDays;
+
+export const buildAttempts = (count, fields) =>
+  Array.from({ length: count }, () => buildAttempt(fields));
+
+export const queueAttempts = ({ store }, attempts) =>
+  attempts.forEach((attempt) => store.dispatch(enqueueAttempt(attempt)));

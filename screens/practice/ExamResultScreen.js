@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 
+import { selectExamResults } from '../../src/exams/examResultsSlice';
 import { calculateTopicScores, getExamName } from '../../src/exams/mockExam';
 import { useLocale } from '../../src/i18n/useLocale';
 import { calculateScore } from '../../src/player/quiz';
@@ -20,7 +21,7 @@ import AnswerReviewCard from './AnswerReviewCard';
 const ExamResultScreen = ({ navigation, route }) => {
   const { t, getLocalisedField } = useLocale();
   const result = useSelector((state) =>
-    state.practice.examResults.find(({ id }) => id === route.params.result.id),
+    selectExamResults(state).find(({ id }) => id === route.params.result.id),
   );
   const score = calculateScore(result);
   const topicScores = calculateTopicScores(result);

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { selectExamResults } from '../../src/exams/examResultsSlice';
 import { loadExamPlan } from '../../src/exams/loadExamPlan';
 import {
   buildExamSourceId,
@@ -32,7 +33,7 @@ const ExamsScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const startQuiz = useStartQuiz();
   const showToast = useToast();
-  const examResults = useSelector((state) => state.practice.examResults);
+  const examResults = useSelector(selectExamResults);
   const {
     mutate,
     error,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { selectMissedWordIds } from '../../src/practice/missedWordsSlice';
 import { selectBookmarkedIds } from '../../src/bookmarks/bookmarksSlice';
 import { useStartQuiz } from '../../src/player/useStartQuiz';
 import { buildWordQuizPlan, buildWordQuizSourceId } from '../../src/practice/wordQuiz';
@@ -25,7 +26,7 @@ const WordPracticeScreen = () => {
   const startQuiz = useStartQuiz();
   const showToast = useToast();
   const bookmarkedIds = useSelector((state) => selectBookmarkedIds(state, 'word'));
-  const missedWordIds = useSelector((state) => state.practice.missedWordIds);
+  const missedWordIds = useSelector(selectMissedWordIds);
 
   const startWordQuiz = (index, source) => {
     const plan = buildWordQuizPlan({ index, source, bookmarkedIds, missedWordIds });

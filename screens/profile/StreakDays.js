@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectToday } from '../../src/environment/environmentSlice';
 import { useLocale } from '../../src/i18n/useLocale';
-import { selectGoalDates, selectStreak } from '../../src/progress/progressSelectors';
+import {
+  selectGoalDates,
+  selectStreak,
+  selectStudyDate,
+} from '../../src/progress/progressSelectors';
 import AppText from '../../src/ui/AppText';
 import Column from '../../src/ui/Column';
 import Picture from '../../src/ui/Picture';
@@ -26,7 +29,7 @@ const DAY_APPEARANCES = {
 const StreakDays = ({ weeks }) => {
   const { t, formatDate, formatNumber } = useLocale();
   const { colors } = useTheme();
-  const today = useSelector(selectToday);
+  const today = useSelector(selectStudyDate);
   const goalDates = useSelector(selectGoalDates);
   const { frozenDates } = useSelector(selectStreak);
   const shownWeeks = weeks ?? [listWeekDates(today)];

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectToday } from '../../src/environment/environmentSlice';
 import { useLocale } from '../../src/i18n/useLocale';
-import { selectTotals } from '../../src/progress/progressSelectors';
+import { selectTotals, selectStudyDate } from '../../src/progress/progressSelectors';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
@@ -18,7 +17,7 @@ const MIN_BAR_HEIGHT = 8;
 const WeekChartCard = () => {
   const { t, formatNumber } = useLocale();
   const { colors } = useTheme();
-  const today = useSelector(selectToday);
+  const today = useSelector(selectStudyDate);
   const { days } = useSelector(selectTotals);
   const dates = listWeekDates(today);
   const xpValues = dates.map((date) => days[date]?.xp ?? 0);

@@ -49,8 +49,13 @@ FROM (
     ) FROM user_badges
     UNION ALL
     SELECT user_id, collection, 'current', value::json
-    FROM progress, LATERAL (VALUES ('hearts', hearts), ('settings', settings), ('streak', streak)) AS single (collection, value)
+    FROM progress, LATERAL (VALUES ('hearts', hearts), ('streak', streak)) AS single (collection, value)
     WHERE jsonb_typeof(value) = 'object'
+    UNION ALL
+    SELECT user_id, 'settings', 'current', CAST(settings || jsonb_build_object('changedMsByField', (
+        SELECT jsonb_object_agg(name, CAST(extract(epoch FROM CAST(settings ->> 'updatedAt' AS timestamptz)) * 1000 AS bigint))
+        FROM jsonb_object_keys(settings - 'updatedAt') AS name
+    )) AS json) FROM progress WHERE jsonb_typeof(settings) = 'object'
 ) AS record LEFT JOIN (SELECT user_id, sync_version FROM progress) AS cursor USING (user_id);
 
 INSERT INTO record_logs SELECT user_id, max(version), sum(byte_count) FROM synced_records GROUP BY user_id;

@@ -1,13 +1,11 @@
-import { defineSlice } from '../storage/defineSlice';
-import { listDirtyRecords, receiveRecords } from '../sync/syncedRecord';
+import { defineSyncedSlice } from '../sync/defineSyncedSlice';
+import { pickGreater } from '../sync/syncedRecord';
 
 /** Earned badges by id. `isNew` is set until the badge's celebration has been shown. */
-export const badgesSlice = defineSlice({
+export const badgesSlice = defineSyncedSlice({
   name: 'badges',
-  scope: 'learner',
-  initialState: {},
-  mergeGuest: (account, guest) => ({ ...guest, ...account }),
-  sync: { selectFields: (state) => ({ badges: listDirtyRecords(state.badges) }) },
+  merge: (first, second) => pickGreater(first, second, ({ earnedAt }) => [-Date.parse(earnedAt)]),
+  localFields: ['isNew'],
   reducers: {
     awardBadges: (state, { payload: { badgeIds, earnedAt } }) => {
       for (const badgeId of badgeIds)
@@ -15,11 +13,6 @@ export const badgesSlice = defineSlice({
     },
     markBadgesCelebrated: (state) => Object.values(state).forEach((badge) => delete badge.isNew),
   },
-  extraReducers: (builder) =>
-    builder.addCase(receiveRecords, (state, { payload: { response } }) => {
-      for (const badge of response.badges)
-        state[badge.badgeId] = { ...state[badge.badgeId], ...badge, isDirty: false };
-    }),
 });
 
 export const selectEarnedBadges = (state) => state.badges;

@@ -1,24 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { defineSlice } from '../storage/defineSlice';
-import {
-  listDirtyRecords,
-  markChanged,
-  mergeRecordMaps,
-  receiveRecords,
-  resolveRecordMap,
-} from '../sync/syncedRecord';
+import { defineSyncedSlice } from '../sync/defineSyncedSlice';
+import { markChanged } from '../sync/syncedRecord';
 
 const buildBookmarkKey = ({ targetType, targetId }) => `${targetType}/${targetId}`;
 
 /** Bookmarks by target. A removed bookmark stays as a tombstone, so that its removal syncs. */
-export const bookmarksSlice = defineSlice({
+export const bookmarksSlice = defineSyncedSlice({
   name: 'bookmarks',
-  scope: 'learner',
-  initialState: {},
   recordsPerSegment: 40,
-  mergeGuest: mergeRecordMaps,
-  sync: { selectFields: (state) => ({ bookmarks: listDirtyRecords(state.bookmarks) }) },
+  // A guest can only have removed its own bookmark, never the account's.
+  prepareGuest: (bookmarks) =>
+    Object.fromEntries(Object.entries(bookmarks).filter(([, { isDeleted }]) => !isDeleted)),
   reducers: {
     toggleBookmark: {
       prepare: (target) => ({ payload: { target, nowMs: Date.now() } }),
@@ -32,10 +25,6 @@ export const bookmarksSlice = defineSlice({
       },
     },
   },
-  extraReducers: (builder) =>
-    builder.addCase(receiveRecords, (state, { payload: { sent, response } }) =>
-      resolveRecordMap(state, sent.bookmarks, response.bookmarks, buildBookmarkKey),
-    ),
 });
 
 export const selectIsBookmarked = (state, target) =>

@@ -1,3 +1,4 @@
+import { examResultsSlice } from './examResultsSlice';
 import translations from './translations.json';
 
-export const examsFeature = { translations };
+export const examsFeature = { translations, slices: [examResultsSlice] };

@@ -1,13 +1,7 @@
 import { advanceClock } from '../environment/environmentSlice';
-import { defineSlice } from '../storage/defineSlice';
 import { endBenefits } from '../subscription/subscriptionSlice';
-import {
-  markChanged,
-  pickDirtyRecord,
-  pickLaterRecord,
-  receiveRecords,
-  resolveRecord,
-} from '../sync/syncedRecord';
+import { defineSyncedSlice } from '../sync/defineSyncedSlice';
+import { markChanged } from '../sync/syncedRecord';
 import {
   addHearts,
   addRewardedHeart,
@@ -17,12 +11,10 @@ import {
   removeHeart,
 } from './heartRules';
 
-export const heartsSlice = defineSlice({
+export const heartsSlice = defineSyncedSlice({
   name: 'hearts',
-  scope: 'learner',
   initialState: FULL_HEARTS,
-  mergeGuest: pickLaterRecord,
-  sync: { selectFields: (state) => ({ hearts: pickDirtyRecord(state.hearts) }) },
+  isSingleRecord: true,
   reducers: {
     loseHeart: (state, { payload: nowMs }) => markChanged(removeHeart(state, nowMs), state, nowMs),
     grantRewardedHeart: (state, { payload: nowMs }) =>
@@ -33,10 +25,7 @@ export const heartsSlice = defineSlice({
       .addCase(endBenefits, (state, { payload: nowMs }) =>
         markChanged(addHearts(state, MAX_HEART_COUNT), state, nowMs),
       )
-      .addCase(advanceClock, (state, { payload: nowMs }) => refillHearts(state, nowMs))
-      .addCase(receiveRecords, (state, { payload: { sent, response, nowMs } }) =>
-        refillHearts(resolveRecord(state, sent.hearts, response.hearts), nowMs),
-      ),
+      .addCase(advanceClock, (state, { payload: nowMs }) => refillHearts(state, nowMs)),
 });
 
 export const selectHearts = (state) => state.hearts;

@@ -1,6 +1,12 @@
+import { receiveAttemptResults } from '../progress/progressSlice';
 import translations from './translations.json';
 
 export const leagueFeature = {
   translations,
-  syncAccount: ({ queryClient }) => void queryClient.invalidateQueries({ queryKey: ['league'] }),
+  listeners: [
+    {
+      actionCreator: receiveAttemptResults,
+      effect: (action, { extra }) => extra.queryClient.invalidateQueries({ queryKey: ['league'] }),
+    },
+  ],
 };

@@ -1,14 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectToday } from '../environment/environmentSlice';
-import { defineSlice } from '../storage/defineSlice';
-import {
-  listDirtyRecords,
-  markChanged,
-  mergeRecordMaps,
-  receiveRecords,
-  resolveRecordMap,
-} from '../sync/syncedRecord';
+import { defineSyncedSlice } from '../sync/defineSyncedSlice';
+import { addToCounter } from '../sync/counters';
+import { markChanged } from '../sync/syncedRecord';
+import { getReplicaId } from '../sync/syncSlice';
+import { getLastWrongAt, mergeMistakes } from './mergeMistakes';
 import {
   applyCorrectAnswer,
   applyWrongAnswer,
@@ -17,34 +14,35 @@ import {
 } from './mistakeRules';
 
 /** Mistakes by exercise id. */
-export const mistakesSlice = defineSlice({
+export const mistakesSlice = defineSyncedSlice({
   name: 'mistakes',
-  scope: 'learner',
-  initialState: {},
   recordsPerSegment: 40,
-  mergeGuest: mergeRecordMaps,
-  sync: { selectFields: (state) => ({ mistakes: listDirtyRecords(state.mistakes) }) },
+  merge: mergeMistakes,
   reducers: {
-    recordWrongAnswer: (state, { payload }) => {
+    addWrongAnswer: (state, { payload }) => {
       const mistake = state[payload.exerciseId];
-      state[payload.exerciseId] = markChanged(
+      const changedMistake = markChanged(
         applyWrongAnswer(mistake, payload),
         mistake,
         payload.nowMs,
       );
+      state[payload.exerciseId] = {
+        ...changedMistake,
+        lastWrongAt: changedMistake.updatedAt,
+        wrongCountByReplica: addToCounter(mistake?.wrongCountByReplica, payload.replicaId),
+      };
     },
     recordCorrectAnswer: (state, { payload: { exerciseId, nowMs } }) => {
       const mistake = state[exerciseId];
-      if (mistake)
-        state[exerciseId] = markChanged(applyCorrectAnswer(mistake, nowMs), mistake, nowMs);
+      if (!mistake) return;
+      state[exerciseId] = {
+        ...markChanged(applyCorrectAnswer(mistake, nowMs), mistake, nowMs),
+        lastWrongAt: getLastWrongAt(mistake),
+      };
     },
     removeMistakes: (state, { payload: exerciseIds }) =>
       exerciseIds.forEach((id) => delete state[id]),
   },
-  extraReducers: (builder) =>
-    builder.addCase(receiveRecords, (state, { payload: { sent, response } }) =>
-      resolveRecordMap(state, sent.mistakes, response.mistakes, ({ exerciseId }) => exerciseId),
-    ),
 });
 
 export const selectOpenMistakes = createSelector([(state) => state.mistakes], (mistakes) =>
@@ -56,4 +54,10 @@ export const selectDueMistakes = createSelector(
   filterDueMistakes,
 );
 
-export const { recordWrongAnswer, recordCorrectAnswer, removeMistakes } = mistakesSlice.actions;
+/** Takes {exerciseId, chunkId, nowMs}. */
+export const recordWrongAnswer = (answer) => (dispatch) =>
+  dispatch(
+    mistakesSlice.actions.addWrongAnswer({ ...answer, replicaId: dispatch(getReplicaId()) }),
+  );
+
+export const { recordCorrectAnswer, removeMistakes } = mistakesSlice.actions;

@@ -1,9 +1,11 @@
 import { formatTimestamp } from '../../utils/dhakaTime';
 import { advanceClock } from '../environment/environmentSlice';
+import { recordExamResult } from '../exams/examResultsSlice';
 import { checkAnswer } from '../exercises/checkAnswer';
 import { loseHeart } from '../hearts/heartsSlice';
 import { recordCorrectAnswer, recordWrongAnswer } from '../mistakes/mistakesSlice';
-import { recordExamResult, recordPracticeScore, recordWordAnswer } from '../practice/practiceSlice';
+import { recordWordAnswer } from '../practice/missedWordsSlice';
+import { recordPracticeScore } from '../practice/practiceScoresSlice';
 import { selectIsGoalMet } from '../progress/progressSelectors';
 import { enqueueAttempt } from '../progress/progressSlice';
 import { calculateAttemptXp, calculatePercent } from '../progress/xp';
@@ -96,7 +98,7 @@ export const finishQuiz =
     });
     const isGoalNewlyMet = !selectIsGoalMet(state) && selectIsGoalMet(getState());
 
-    syncTask.run();
+    syncTask.sendAttempts();
     return {
       id,
       kind,

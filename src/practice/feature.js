@@ -1,7 +1,8 @@
-import { practiceSlice } from './practiceSlice';
+import { missedWordsSlice } from './missedWordsSlice';
+import { practiceScoresSlice } from './practiceScoresSlice';
 import translations from './translations.json';
 
 export const practiceFeature = {
   translations,
-  slices: [practiceSlice],
+  slices: [practiceScoresSlice, missedWordsSlice],
 };

@@ -1,10 +1,14 @@
 import { postAttempts } from '../../api/progress';
+import { splitIntoGroups } from '../../utils/arrays';
+import { formatTimestamp } from '../../utils/dhakaTime';
+import { runPagedTransfer } from '../sync/runPagedTransfer';
 import {
   appendSegment,
   progressSlice,
   receiveAttemptResults,
   selectHasQueuedAttempts,
 } from './progressSlice';
+import { addSentAttempts, selectSentAttempts } from './sentAttemptsSlice';
 
 const BATCH_SIZE = 100;
 
@@ -30,18 +34,59 @@ export const storeFullSegments = ({ store, persistence }) =>
       store.dispatch(writeSegment(transaction, getOpenAttempts()));
   });
 
-/** Sends the queue oldest first. An empty queue sends one empty batch, which refreshes the totals. */
-export const uploadAttempts = async ({ store, persistence }, client) => {
-  do {
-    const { segmentNames, openAttempts } = store.getState().progress;
-    const [segmentName] = segmentNames;
-    const attempts = segmentName
-      ? await persistence.readDocument(segmentName)
-      : openAttempts.slice(0, BATCH_SIZE);
-    const response = await postAttempts(client, attempts);
-    await persistence.runTransaction((transaction) => {
-      store.dispatch(receiveAttemptResults({ segmentName, attempts, response }));
-      if (segmentName) transaction.removeDocument(segmentName);
-    });
-  } while (selectHasQueuedAttempts(store.getState()));
+const listAcknowledgedAttempts = (attempts, results) =>
+  attempts.flatMap((attempt, index) => {
+    const { status, correctedAt = attempt.completedAt } = results[index];
+    return status === 'rejected' ? [] : [{ ...attempt, completedAt: correctedAt }];
+  });
+
+/** Their times are already the server's, so no `sentAt` is sent. */
+const resendAttempts = async (client, attempts, cursor) => {
+  const batches = splitIntoGroups(attempts, BATCH_SIZE);
+  await runPagedTransfer(async () => {
+    await postAttempts(client, batches[0], { cursor });
+    batches.shift();
+    return batches.length > 0;
+  });
+};
+
+/** Sends the oldest batch, which is empty if only the totals are needed. */
+const uploadBatch = async ({ store, persistence }, client) => {
+  const state = store.getState();
+  const { segmentNames, openAttempts, totalsCursor: cursor, clockOffsetMs } = state.progress;
+  const [segmentName] = segmentNames;
+  const attempts = segmentName
+    ? await persistence.readDocument(segmentName)
+    : openAttempts.slice(0, BATCH_SIZE);
+  const sentAttempts = selectSentAttempts(state);
+  const getNowMs = () => Date.now() + clockOffsetMs;
+  const sendBatch = (lastAttemptId) =>
+    postAttempts(client, attempts, { cursor, sentAt: formatTimestamp(getNowMs()), lastAttemptId });
+
+  let response = await sendBatch(sentAttempts.at(-1)?.id);
+  if (response.isLastAttemptMissing) {
+    await resendAttempts(client, sentAttempts, cursor);
+    response = await sendBatch();
+  }
+  await persistence.runTransaction((transaction) => {
+    store.dispatch(receiveAttemptResults({ segmentName, attempts, response }));
+    if (segmentName) transaction.removeDocument(segmentName);
+    if (attempts.length === 0) return;
+    store.dispatch(
+      addSentAttempts({
+        attempts: listAcknowledgedAttempts(attempts, response.results),
+        sentMs: getNowMs() + (response.clockOffsetMs ?? 0),
+      }),
+    );
+  });
+};
+
+/** Sends the queue, and refreshes the totals if they are stale. Otherwise it makes no request. */
+export const uploadAttempts = async (dependencies, client) => {
+  const hasQueuedAttempts = () => selectHasQueuedAttempts(dependencies.store.getState());
+  if (!hasQueuedAttempts() && !dependencies.store.getState().progress.areTotalsStale) return;
+  await runPagedTransfer(async () => {
+    await uploadBatch(dependencies, client);
+    return hasQueuedAttempts();
+  });
 };

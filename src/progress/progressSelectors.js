@@ -1,10 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { getDhakaDate } from '../../utils/dhakaTime';
 import { calculateStreak } from './streak';
 import { calculateTotalXp, listGoalDates, mergeTotals, summarizeAttempts } from './totals';
 
 // A phone whose battery ran flat can restart with a date long before the app existed.
 const EARLIEST_PLAUSIBLE_DATE = '2026-01-01';
+
+/** Today by the server's clock, as far as the phone knows it. XP and the streak use this date. */
+export const selectStudyDate = ({ environment, progress }) =>
+  progress.clockOffsetMs === 0
+    ? environment.today
+    : getDhakaDate(environment.nowMs + progress.clockOffsetMs);
 
 /** The server's totals plus every queued attempt. */
 export const selectTotals = createSelector(
@@ -23,15 +30,10 @@ export const selectTotalXp = createSelector([selectTotals], calculateTotalXp);
 
 export const selectGoalDates = createSelector([selectTotals], listGoalDates);
 
-export const selectStreak = createSelector(
-  [selectGoalDates, (state) => state.environment.today],
-  (goalDates, today) =>
-    calculateStreak(
-      goalDates,
-      today < EARLIEST_PLAUSIBLE_DATE ? (goalDates.at(-1) ?? today) : today,
-    ),
+export const selectStreak = createSelector([selectGoalDates, selectStudyDate], (goalDates, today) =>
+  calculateStreak(goalDates, today < EARLIEST_PLAUSIBLE_DATE ? (goalDates.at(-1) ?? today) : today),
 );
 
-export const selectTodayXp = (state) => selectTotals(state).days[state.environment.today]?.xp ?? 0;
+export const selectTodayXp = (state) => selectTotals(state).days[selectStudyDate(state)]?.xp ?? 0;
 
-export const selectIsGoalMet = (state) => selectGoalDates(state).includes(state.environment.today);
+export const selectIsGoalMet = (state) => selectGoalDates(state).includes(selectStudyDate(state));

@@ -1,5 +1,6 @@
 import { sumValues } from '../../utils/arrays';
 import { getDhakaDate } from '../../utils/dhakaTime';
+import { pickGreater } from '../sync/syncedRecord';
 import { calculateAttemptXp } from './xp';
 
 /** `days` maps a Dhaka date to {xp, dailyGoalXp}; `results` maps a lessonId to its best {correct, total}. */
@@ -11,8 +12,8 @@ const mergeDay = (day, otherDay) =>
     : otherDay;
 
 const pickBetterResult = (result, otherResult) =>
-  result && result.correct / result.total >= otherResult.correct / otherResult.total
-    ? result
+  result
+    ? pickGreater(result, otherResult, ({ correct, total }) => [correct / total, total])
     : otherResult;
 
 export const mergeTotals = (...totalsList) => {
@@ -47,14 +48,17 @@ export const subtractXp = (totals, subtrahend) => {
   return { ...totals, days };
 };
 
-export const convertServerTotals = ({ dailyTotals, bestResults }) => ({
-  days: Object.fromEntries(
-    dailyTotals.map(({ date, xp, dailyGoalXp }) => [date, { xp, dailyGoalXp }]),
-  ),
-  results: Object.fromEntries(
-    bestResults.map(({ lessonId, correct, total }) => [lessonId, { correct, total }]),
-  ),
-});
+/** A day's XP never falls, so what the phone holds outlasts a server that was restored from a backup. */
+export const applyServerChanges = (totals, { dailyTotals, bestResults }) => {
+  const [days, results] = [{ ...totals.days }, { ...totals.results }];
+  for (const { date, xp, dailyGoalXp } of dailyTotals) {
+    const day = days[date] ?? { xp, dailyGoalXp };
+    days[date] = { xp: Math.max(day.xp, xp), dailyGoalXp: Math.min(day.dailyGoalXp, dailyGoalXp) };
+  }
+  for (const { lessonId, correct, total } of bestResults)
+    results[lessonId] = pickBetterResult(results[lessonId], { correct, total });
+  return { days, results };
+};
 
 export const calculateTotalXp = ({ days }) => sumValues(Object.values(days).map(({ xp }) => xp));
 

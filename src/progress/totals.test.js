@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import vectors from '../../server/testdata/progress-vectors.json';
 import { buildAttempt } from '../../dev/fakes/storedState';
 import { PROPERTY_OPTIONS } from '../../test/propertyOptions';
 import { listGoalDates, mergeTotals, summarizeAttempts } from './totals';
@@ -38,4 +39,9 @@ test('totals are the same however the attempts are split and ordered', () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+test.each(vectors.totals)('$name', ({ attempts, days, results }) => {
+  expect(summarizeAttempts(attempts)).toEqual({ days, results });
+  expect(summarizeAttempts(attempts.toReversed())).toEqual({ days, results });
 });

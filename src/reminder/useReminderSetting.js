@@ -26,7 +26,9 @@ export const useReminderSetting = () => {
   const setIsOn = async (isOn) => {
     const status = isOn ? await notifier.permission(t('reminder.title')) : permission;
     queryClient.setQueryData(PERMISSION_QUERY_KEY, status);
-    setReminderTime(isOn && status === 'granted' ? (reminderTime ?? DEFAULT_REMINDER_TIME) : null);
+    // A refusal belongs to this phone. The setting is shared with the learner's other phones.
+    if (!isOn) setReminderTime(null);
+    else if (status === 'granted') setReminderTime(reminderTime ?? DEFAULT_REMINDER_TIME);
   };
 
   const isOn = Boolean(reminderTime) && permission === 'granted';

@@ -11,7 +11,7 @@ import { selectOwnerId } from '../owner/ownerSlice';
 import { createReadAloud } from '../speech/createReadAloud';
 import { createPersistence } from '../storage/persistence';
 import { createBilling } from '../subscription/createBilling';
-import { runSync } from '../sync/runSync';
+import { createSyncTask } from '../sync/createSyncTask';
 import { createStore } from './createStore';
 import { FEATURES, SLICES } from './features';
 import { openStorage } from './openStorage';
@@ -64,7 +64,7 @@ export const createRuntime = async (services) => {
   };
   const dependencies = {
     ...taskDependencies,
-    syncTask: createRetryingTask(() => runSync(taskDependencies), reportError),
+    syncTask: createSyncTask(taskDependencies),
     contentTask: createRetryingTask(
       () => refreshContent(taskDependencies).then(ads.preload),
       reportError,

@@ -20,6 +20,7 @@ import { reportsFeature } from '../reports/feature';
 import { settingsFeature } from '../settings/feature';
 import { speechFeature } from '../speech/feature';
 import { subscriptionFeature } from '../subscription/feature';
+import { syncSlice } from '../sync/syncSlice';
 import { teacherFeature } from '../teacher/feature';
 import { wordRequestsFeature } from '../wordRequests/feature';
 import { writingFeature } from '../writing/feature';
@@ -30,11 +31,11 @@ import { writingFeature } from '../writing/feature';
  * - `slices`, `translations` ({bn, en}) and `listeners` (for Redux Toolkit's listener middleware);
  * - `selectRequiredChunkIds(state)`: the chunks that download unasked, on mobile data too;
  * - `refreshContent(dependencies)`: runs after each check of the manifest;
- * - `prepareSync(dependencies)`, `syncAccount(dependencies, client)` and
- *   `syncOptional(dependencies, client)`: the steps of a sync, which run in this list's order.
+ * - `syncOptional(dependencies, client)`: an upload that retries on its own after each sync;
+ * - `prepareSync(dependencies)` and `syncAccount(dependencies, client)`: for the attempt queue only.
  */
 export const FEATURES = [
-  { slices: [environmentSlice, ownerSlice] },
+  { slices: [environmentSlice, ownerSlice, syncSlice] },
   contentFeature,
   settingsFeature,
   speechFeature,

@@ -46,13 +46,16 @@ export const startBackgroundWork = ({
     } else if (appState === 'background') {
       readAloud.stop();
       persistence.flushChanges();
-      syncTask.run();
+      syncTask.flush();
     }
   };
 
   handleClockTick();
   readAloud.refreshVoices();
-  const clockTimer = setInterval(handleClockTick, CLOCK_INTERVAL_MS);
+  const clockTimer = setInterval(() => {
+    handleClockTick();
+    if (AppState.currentState !== 'background') syncTask.poll();
+  }, CLOCK_INTERVAL_MS);
   const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
   const unsubscribeFunctions = [
     network.subscribe(handleNetworkChange),

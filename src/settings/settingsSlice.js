@@ -1,10 +1,10 @@
 import { EPOCH_TIMESTAMP } from '../../utils/dhakaTime';
-import { defineSlice } from '../storage/defineSlice';
-import { markChanged, pickDirtyRecord, receiveRecords, resolveRecord } from '../sync/syncedRecord';
+import { defineSyncedSlice } from '../sync/defineSyncedSlice';
+import { markChanged } from '../sync/syncedRecord';
+import { mergeSettings, stampAllSettings } from './mergeSettings';
 
-export const settingsSlice = defineSlice({
+export const settingsSlice = defineSyncedSlice({
   name: 'settings',
-  scope: 'learner',
   initialState: {
     uiLanguage: 'bn',
     theme: 'system',
@@ -12,24 +12,30 @@ export const settingsSlice = defineSlice({
     reminderTime: null,
     isSoundOn: true,
     updatedAt: EPOCH_TIMESTAMP,
+    changedMsByField: {},
   },
-  // With the earliest updatedAt, the guest's settings apply only to an account that has none.
-  mergeGuest: (account, guest) =>
-    account.updatedAt === EPOCH_TIMESTAMP
-      ? { ...guest, updatedAt: EPOCH_TIMESTAMP, isDirty: true }
-      : account,
-  sync: { selectFields: (state) => ({ settings: pickDirtyRecord(state.settings) }) },
+  migrations: [
+    (settings) => ({
+      ...settings,
+      changedMsByField: stampAllSettings(settings, Date.parse(settings.updatedAt)),
+    }),
+  ],
+  isSingleRecord: true,
+  merge: mergeSettings,
+  // A negative time loses to each of the account's own choices, and to a guest that signed in earlier.
+  prepareGuest: (guest) => ({ ...guest, changedMsByField: stampAllSettings(guest, -Date.now()) }),
   reducers: {
     updateSettings: {
       prepare: (changes) => ({ payload: { changes, nowMs: Date.now() } }),
-      reducer: (state, { payload }) =>
-        markChanged({ ...state, ...payload.changes }, state, payload.nowMs),
+      reducer: (state, { payload: { changes, nowMs } }) => {
+        Object.assign(state, markChanged(changes, state, nowMs));
+        Object.assign(
+          state.changedMsByField,
+          stampAllSettings(changes, Date.parse(state.updatedAt)),
+        );
+      },
     },
   },
-  extraReducers: (builder) =>
-    builder.addCase(receiveRecords, (state, { payload: { sent, response } }) =>
-      resolveRecord(state, sent.settings, response.settings),
-    ),
 });
 
 export const selectSettings = (state) => state.settings;

@@ -1,9 +1,6 @@
-import { createAction } from '@reduxjs/toolkit';
+import stringify from 'fast-json-stable-stringify';
 
 import { formatTimestamp } from '../../utils/dhakaTime';
-
-/** Takes {sent, response}: the request and the response of one `POST /sync`. */
-export const receiveRecords = createAction('sync/receiveRecords');
 
 /** Stamps a local change. `updatedAt` always advances, even after the clock has moved back. */
 export const markChanged = (record, previousRecord, nowMs) => {
@@ -11,43 +8,19 @@ export const markChanged = (record, previousRecord, nowMs) => {
   return { ...record, updatedAt: formatTimestamp(Math.max(nowMs, previousMs + 1)), isDirty: true };
 };
 
-/** The server's record wins, unless the local one changed while the request was in flight. */
-export const resolveRecord = (localRecord, sentRecord, serverRecord) => {
-  const hasUnsentChange = localRecord?.isDirty && localRecord.updatedAt !== sentRecord?.updatedAt;
-  return hasUnsentChange || !serverRecord ? localRecord : serverRecord;
+export const isSameValue = (first, second) => stringify(first) === stringify(second);
+
+/**
+ * Returns the value whose `getRanks`, a list of numbers, is greater. Their JSON breaks a tie, so
+ * the result never depends on the order of the arguments.
+ */
+export const pickGreater = (first, second, getRanks) => {
+  const [firstRanks, secondRanks] = [getRanks(first), getRanks(second)];
+  const index = firstRanks.findIndex((rank, rankIndex) => rank !== secondRanks[rankIndex]);
+  const isFirstGreater =
+    index >= 0 ? firstRanks[index] > secondRanks[index] : stringify(first) >= stringify(second);
+  return isFirstGreater ? first : second;
 };
 
-export const resolveRecordMap = (recordsByKey, sentRecords, serverRecords, getKey) => {
-  const sentRecordsByKey = new Map(sentRecords.map((record) => [getKey(record), record]));
-  for (const serverRecord of serverRecords) {
-    const key = getKey(serverRecord);
-    recordsByKey[key] = resolveRecord(recordsByKey[key], sentRecordsByKey.get(key), serverRecord);
-  }
-};
-
-export const MAX_RECORDS_PER_KIND = 250;
-
-const removeLocalFields = ({ isDirty, isNew, ...record }) => record;
-
-export const pickDirtyRecord = (record) => (record.isDirty ? removeLocalFields(record) : undefined);
-
-export const listDirtyRecords = (recordsByKey) =>
-  Object.values(recordsByKey)
-    .filter(({ isDirty }) => isDirty)
-    .slice(0, MAX_RECORDS_PER_KIND)
-    .map(removeLocalFields);
-
-export const pickLaterRecord = (record, otherRecord) =>
-  record && Date.parse(record.updatedAt) >= Date.parse(otherRecord.updatedAt)
-    ? record
-    : otherRecord;
-
-export const mergeRecordMaps = (records, otherRecords) => ({
-  ...records,
-  ...Object.fromEntries(
-    Object.entries(otherRecords).map(([key, record]) => [
-      key,
-      pickLaterRecord(records[key], record),
-    ]),
-  ),
-});
+export const pickLaterRecord = (first, second) =>
+  pickGreater(first, second, ({ updatedAt }) => [Date.parse(updatedAt)]);

@@ -61,7 +61,7 @@ test("signing in on a new phone restores a former guest's progress, records and 
     hearts: { count: 4 },
     mistakes: { 'u01-l1-01': { wrongCount: 1 } },
     bookmarks: { 'word/book:noun': { isDeleted: false } },
-    badges: { 'lessons-1': { isDirty: false } },
+    badges: { 'lessons-1': { badgeId: 'lessons-1' } },
     chat: {
       messages: oldPhone.store.getState().chat.messages.map(({ id, text }) => ({ id, text })),
     },

@@ -35,21 +35,20 @@ func (record fields) clampInstants(latest time.Time, names ...string) {
 
 // mergeValue returns nil if storedValue stands. Fields that only current apps know are kept.
 func mergeValue(record recordsync.Record, storedValue json.RawMessage, now time.Time) (json.RawMessage, error) {
-	var incoming, stored fields
+	incoming, stored := fields{}, fields{}
 	if err := json.Unmarshal(record.Value, &incoming); err != nil {
 		return nil, fmt.Errorf("decode incoming record of collection=%s: %w", record.Collection, err)
 	}
 	incoming.clampInstants(now, "updatedAt", "earnedAt")
 	// The app applies the exact limits of a schedule.
 	incoming.clampInstants(now.AddDate(1, 0, 0), "dueAt", "refillAt")
-	if storedValue == nil {
-		return json.Marshal(incoming)
-	}
-	if err := json.Unmarshal(storedValue, &stored); err != nil {
-		return nil, fmt.Errorf("decode stored record of collection=%s: %w", record.Collection, err)
-	}
-	if !isWinner(record.Collection, incoming, stored) {
-		return nil, nil
+	if storedValue != nil {
+		if err := json.Unmarshal(storedValue, &stored); err != nil {
+			return nil, fmt.Errorf("decode stored record of collection=%s: %w", record.Collection, err)
+		}
+		if !isWinner(record.Collection, incoming, stored) {
+			return nil, nil
+		}
 	}
 
 	merged := maps.Clone(stored)
@@ -60,7 +59,7 @@ func mergeValue(record recordsync.Record, storedValue json.RawMessage, now time.
 		// Without lastWrongAt, current apps order the record by its updatedAt.
 		delete(merged, "lastWrongAt")
 	case Settings:
-		stampChangedSettings(merged, incoming, stored)
+		merged["changedMsByField"] = stampChangedSettings(incoming, stored)
 	case Streak:
 		merged["longestStreak"] = max(incoming.getNumber("longestStreak"), stored.getNumber("longestStreak"))
 	}
@@ -81,15 +80,15 @@ func isWinner(collection string, incoming, stored fields) bool {
 	}
 }
 
-// stampChangedSettings maintains the times by which current apps merge each setting.
-func stampChangedSettings(merged, incoming, stored fields) {
-	changedMsByField, hasFieldTimes := merged["changedMsByField"].(map[string]any)
-	if !hasFieldTimes {
-		return
-	}
+// stampChangedSettings returns the times by which current apps merge each setting.
+func stampChangedSettings(incoming, stored fields) fields {
+	changedMsByField := fields{}
+	storedTimes, _ := stored["changedMsByField"].(map[string]any)
+	maps.Copy(changedMsByField, storedTimes)
 	for name, value := range incoming {
-		if name != "updatedAt" && !reflect.DeepEqual(value, stored[name]) {
+		if storedValue, isStored := stored[name]; name != "updatedAt" && (!isStored || !reflect.DeepEqual(value, storedValue)) {
 			changedMsByField[name] = incoming.getInstant("updatedAt").UnixMilli()
 		}
 	}
+	return changedMsByField
 }

@@ -1,4 +1,7 @@
+import { nanoid } from '@reduxjs/toolkit';
+
 import { splitIntoGroups } from '../../../utils/arrays';
+import { formatTimestamp } from '../../../utils/dhakaTime';
 
 const OLD_STATE_PREFIX = 'moyna:state:';
 const OLD_CHUNK_PREFIX = 'moyna:chunk:';
@@ -8,6 +11,28 @@ const RECORDS_PER_SEGMENT = 40;
 
 const splitRecords = (records) =>
   splitIntoGroups(Object.entries(records), RECORDS_PER_SEGMENT).map(Object.fromEntries);
+
+const splitDirtyRecords = (entries) =>
+  splitRecords(
+    Object.fromEntries(entries.map(([key, record]) => [key, { ...record, isDirty: true }])),
+  );
+
+// Practice never synced, so each phone's scores count under an id of their own.
+const convertPractice = ({ statistics, examResults, missedWordIds }, replicaId = nanoid(8)) => ({
+  practiceScores: splitDirtyRecords(
+    Object.entries(statistics).map(([sourceId, { count, percentSum }]) => [
+      sourceId,
+      { count: { [replicaId]: count }, percentSum: { [replicaId]: percentSum } },
+    ]),
+  ),
+  examResults: splitDirtyRecords(examResults.map((result) => [result.id, result])),
+  missedWords: splitDirtyRecords(
+    missedWordIds.map((wordId, index) => [
+      wordId,
+      { isDeleted: false, updatedAt: formatTimestamp(index) },
+    ]),
+  ),
+});
 
 /** Maps a version 1 slice to the segments of each slice that now holds its fields. */
 const SLICE_CONVERTERS = {
@@ -29,6 +54,8 @@ const SLICE_CONVERTERS = {
     quizzes: [quizzes],
     interstitial: [{ lessonsSinceAdCount }],
   }),
+  practice: convertPractice,
+  progress: ({ syncCursor, ...progress }) => ({ progress: [progress] }),
   mistakes: (mistakes) => ({ mistakes: splitRecords(mistakes) }),
   bookmarks: (bookmarks) => ({ bookmarks: splitRecords(bookmarks) }),
 };
