@@ -10,6 +10,7 @@ const convertToApiError = (error, url) => {
   const code = response.data?.error?.code ?? 'server_error';
   return new ApiError(code, `url=${url} returned status=${response.status} code=${code}`, {
     status: response.status,
+    reason: response.data?.error?.reason,
     retryAfterMs: Number(response.headers['retry-after']) * 1000 || undefined,
   });
 };

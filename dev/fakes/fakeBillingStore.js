@@ -1,6 +1,6 @@
 /**
  * `outcomes.purchase` is the status that the next purchase gets (`active`, `grace` or `expired`),
- * or how it ends instead (`pending`, `cancelled`, `failed` or `unavailable`). Only the development
+ * or how it ends instead (`alreadyOwned`, `pending`, `cancelled`, `failed` or `unavailable`). Only the development
  * and fixture servers accept its evidence.
  */
 export const createFakeBillingStore = (outcomes) => {
@@ -13,9 +13,11 @@ export const createFakeBillingStore = (outcomes) => {
   const startPurchase = async (accountId) => {
     assertAvailable();
     if (outcomes.purchase === 'failed') throw new Error('the fake purchase failed');
-    if (['pending', 'cancelled'].includes(outcomes.purchase)) return { outcome: outcomes.purchase };
+    if (['alreadyOwned', 'pending', 'cancelled'].includes(outcomes.purchase))
+      return { outcome: outcomes.purchase };
     purchases = [
       {
+        id: accountId,
         store: 'google',
         productId: 'moyna_plus_monthly',
         evidence: `fake:${outcomes.purchase}:${accountId}`,

@@ -9,10 +9,7 @@ const requestCode = async ({ pressKey, type }) => {
   await pressKey('account.sendCode');
 };
 
-const enterCode = async ({ pressKey, type }, code) => {
-  await type('account.code', code);
-  await pressKey('account.verify');
-};
+const enterCode = ({ type }, code) => type('account.code', code);
 
 const enterName = async ({ pressKey, type }) => {
   await type('account.name', 'মিতু');
@@ -34,6 +31,8 @@ export const accountFlows = {
     await capture('sign-in-wrong-code');
     await enterCode(preview, FIXTURE_CODE);
     await capture('sign-in-name');
+    await preview.type('account.name', 'মোছাম্মৎ ফারজানা আক্তার মিতু চৌধুরী');
+    await capture('sign-in-long-name');
     await enterName(preview);
     await capture('league');
     await setNetwork('offline');
@@ -68,6 +67,9 @@ export const accountFlows = {
     await enterCode(preview, FIXTURE_CODE);
     await enterName(preview);
     await capture('league-unranked');
+    await page.getByText(api.database.leagueMembers[0].displayName).click();
+    await capture('league-report');
+    await pressKey('common.cancel');
     const members = api.database.leagueMembers.splice(0);
     await pressKey('tabs.Home');
     await pressKey('tabs.League');
@@ -78,6 +80,38 @@ export const accountFlows = {
     await setNetwork('offline');
     await pressKey('tabs.League');
     await capture('league-offline');
+  },
+
+  leaveAccount: async (preview) => {
+    const { launch, pressKey, capture, api, page } = preview;
+    const signIn = async () => {
+      await pressKey('account.signIn');
+      await requestCode(preview);
+      await enterCode(preview, FIXTURE_CODE);
+      await enterName(preview);
+    };
+    await launch(buildExperiencedLearner());
+    await page.route('**/attempts', (route) => route.abort());
+    await pressKey('tabs.Profile');
+    await signIn();
+    await pressKey('subscription.title');
+    await page.route('**/subscription/purchases', (route) => route.abort());
+    await pressKey('hearts.subscribe');
+    await capture('subscription-unconfirmed');
+    await page.unroute('**/subscription/purchases');
+    await pressKey('subscription.restore');
+    await pressKey('common.back');
+    await pressKey('settings.title');
+    await pressKey('account.signOut.action');
+    await capture('sign-out-unsent');
+    await pressKey('account.signOut.confirm');
+    await pressKey('subscription.restore');
+    await capture('subscription-transfer');
+    await pressKey('common.cancel');
+    await signIn();
+    api.database.accounts.pop();
+    await page.reload();
+    await capture('account-deleted');
   },
 
   limits: async ({ launch, pressKey, capture }) => {

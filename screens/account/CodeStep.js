@@ -1,10 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
 
-import { sendSignInCode, signIn } from '../../src/account/accountThunks';
-import { CODE_LENGTH, normalizeCode, normalizeEmail } from '../../src/account/inputRules';
+import { CODE_LENGTH, normalizeCode } from '../../src/account/inputRules';
+import { useSendSignInCode } from '../../src/account/useSignIn';
 import { useLocale } from '../../src/i18n/useLocale';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
@@ -15,24 +13,29 @@ import TextButton from '../../src/ui/TextButton';
 import TextField from '../../src/ui/TextField';
 import { useToast } from '../../src/ui/ToastProvider';
 import { FONTS } from '../../src/ui/typography';
+import { useBackButton } from '../../src/ui/useBackButton';
 
-const CodeStep = ({ email: typedEmail, onBack, onSignedIn }) => {
+const CodeStep = ({ email, verification, onSubmit, onBack }) => {
   const { t, describeError } = useLocale();
-  const dispatch = useDispatch();
   const showToast = useToast();
   const [code, setCode] = useState('');
-  const email = normalizeEmail(typedEmail);
-  const verification = useMutation({ mutationFn: () => dispatch(signIn({ email, code })) });
-  const resending = useMutation({
-    mutationFn: () => dispatch(sendSignInCode(email)),
-    onSuccess: () => showToast(t('account.codeResent')),
-    onError: (error) => showToast(describeError(error)),
-  });
+  const resending = useSendSignInCode();
+  useBackButton(onBack);
 
+  // The keyboard can cover Confirm, so the last digit submits the code.
   const handleChangeText = (text) => {
+    const nextCode = normalizeCode(text).slice(0, CODE_LENGTH);
+    if (nextCode === code) return;
+    setCode(nextCode);
     if (verification.isError) verification.reset();
-    setCode(normalizeCode(text).slice(0, CODE_LENGTH));
+    if (nextCode.length === CODE_LENGTH) onSubmit(nextCode);
   };
+
+  const handleResend = () =>
+    resending.mutate(email, {
+      onSuccess: () => showToast(t('account.codeResent')),
+      onError: (error) => showToast(describeError(error)),
+    });
 
   return (
     <Screen
@@ -41,9 +44,9 @@ const CodeStep = ({ email: typedEmail, onBack, onSignedIn }) => {
       footer={
         <Button
           label={t('account.verify')}
-          isBusy={verification.isPending}
+          isBusy={verification.isPending || verification.isSuccess}
           isDisabled={code.length < CODE_LENGTH}
-          onPress={() => verification.mutate(undefined, { onSuccess: onSignedIn })}
+          onPress={() => onSubmit(code)}
         />
       }
     >
@@ -65,7 +68,7 @@ const CodeStep = ({ email: typedEmail, onBack, onSignedIn }) => {
         icon="refresh"
         label={t('account.resendCode')}
         disabled={resending.isPending}
-        onPress={() => resending.mutate()}
+        onPress={handleResend}
       />
     </Screen>
   );

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
-import { saveDisplayName } from '../../src/account/accountThunks';
-import { isValidNameLength, normalizeName } from '../../src/account/inputRules';
+import { isValidNameLength, MAX_NAME_LENGTH, normalizeName } from '../../src/account/inputRules';
+import { useSaveDisplayName } from '../../src/account/useSignIn';
 import { useLocale } from '../../src/i18n/useLocale';
 import { selectUser } from '../../src/owner/ownerSlice';
 import AppText from '../../src/ui/AppText';
@@ -12,17 +11,29 @@ import Header from '../../src/ui/Header';
 import MascotBubble from '../../src/ui/MascotBubble';
 import Screen from '../../src/ui/Screen';
 import TextField from '../../src/ui/TextField';
+import { countCodePoints } from '../../utils/text';
 import { useLeaveSignIn } from './useLeaveSignIn';
 
 const DisplayNameScreen = () => {
   const { t, describeError } = useLocale();
-  const dispatch = useDispatch();
   const leaveSignIn = useLeaveSignIn();
   const [typedName, setTypedName] = useState(useSelector(selectUser)?.displayName ?? '');
   const name = normalizeName(typedName);
-  const { mutate, error, isPending } = useMutation({
-    mutationFn: () => dispatch(saveDisplayName(name)),
-  });
+  const { mutate, reset, error, isPending, isSuccess } = useSaveDisplayName();
+
+  const describeProblem = () => {
+    if (countCodePoints(name) > MAX_NAME_LENGTH)
+      return t('common.tooLong', { maximum: MAX_NAME_LENGTH });
+    if (error?.reason === 'name_blocked') return t('account.nameBlocked');
+    return error && describeError(error);
+  };
+
+  const handleChangeText = (text) => {
+    if (error) reset();
+    setTypedName(text);
+  };
+
+  const handleSave = () => isValidNameLength(name) && mutate(name, { onSuccess: leaveSignIn });
 
   return (
     <Screen
@@ -31,9 +42,9 @@ const DisplayNameScreen = () => {
       footer={
         <Button
           label={t('common.save')}
-          isBusy={isPending}
+          isBusy={isPending || isSuccess}
           isDisabled={!isValidNameLength(name)}
-          onPress={() => mutate(undefined, { onSuccess: leaveSignIn })}
+          onPress={handleSave}
         />
       }
     >
@@ -44,11 +55,13 @@ const DisplayNameScreen = () => {
         label={t('account.name')}
         value={typedName}
         hint={t('account.nameHint')}
-        error={error && describeError(error)}
+        error={describeProblem()}
         autoFocus
         autoCapitalize="words"
         autoComplete="nickname"
-        onChangeText={setTypedName}
+        enterKeyHint="done"
+        onChangeText={handleChangeText}
+        onSubmitEditing={handleSave}
       />
     </Screen>
   );

@@ -1,9 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
-import ApiError from '../../api/ApiError';
-import { sendSignInCode } from '../../src/account/accountThunks';
-import { isValidEmail, normalizeEmail } from '../../src/account/inputRules';
+import { normalizeEmail } from '../../src/account/inputRules';
+import { useSendSignInCode } from '../../src/account/useSignIn';
 import { useLocale } from '../../src/i18n/useLocale';
 import { selectIsSessionExpired } from '../../src/owner/ownerSlice';
 import AppText from '../../src/ui/AppText';
@@ -17,19 +15,12 @@ import LegalLinks from '../settings/LegalLinks';
 
 const EmailStep = ({ email, onChangeEmail, onCodeSent }) => {
   const { t, describeError } = useLocale();
-  const dispatch = useDispatch();
   const isSessionExpired = useSelector(selectIsSessionExpired);
-  const { mutate, reset, error, isPending } = useMutation({
-    mutationFn: async (address) => {
-      if (!isValidEmail(address)) throw new ApiError('invalid_email', 'email is not an address');
-      await dispatch(sendSignInCode(address));
-    },
-    onSuccess: onCodeSent,
-  });
-  const handleSubmit = () => mutate(normalizeEmail(email));
+  const { mutate, reset, error, isPending } = useSendSignInCode();
+  const handleSubmit = () => mutate(normalizeEmail(email), { onSuccess: onCodeSent });
 
   const handleChangeText = (text) => {
-    reset();
+    if (error) reset();
     onChangeEmail(text);
   };
 

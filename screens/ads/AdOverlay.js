@@ -1,6 +1,7 @@
 import { Image, Linking, StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../src/i18n/useLocale';
+import ReportButton from '../../src/reports/ReportButton';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Column from '../../src/ui/Column';
@@ -66,6 +67,7 @@ const AdOverlay = ({ campaign, format, onClose, onNavigate }) => {
       <AppText variant="caption" color="textSecondary" style={styles.sponsor}>
         {campaign.sponsorName}
       </AppText>
+      <ReportButton targetType="ad" targetId={campaign.id} />
       <IconButton
         icon="close"
         label={t('common.close')}

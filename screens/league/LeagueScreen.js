@@ -1,26 +1,32 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectIsOnline } from '../../src/environment/environmentSlice';
+import { selectIsOnline, selectNowMs } from '../../src/environment/environmentSlice';
 import { useLeagueWeek } from '../../src/league/useLeagueWeek';
 import { selectIsSessionExpired, selectUser } from '../../src/owner/ownerSlice';
+import ReportDialog from '../../src/reports/ReportDialog';
+import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Column from '../../src/ui/Column';
 import ErrorView from '../../src/ui/ErrorView';
 import Header from '../../src/ui/Header';
 import ItemList from '../../src/ui/ItemList';
 import MessageView from '../../src/ui/MessageView';
-import Notice from '../../src/ui/Notice';
 import Screen from '../../src/ui/Screen';
 import Skeleton from '../../src/ui/Skeleton';
+import LeagueNotices from './LeagueNotices';
 import Podium, { PODIUM_SIZE } from './Podium';
 import RankRow from './RankRow';
+import ReportableEntry from './ReportableEntry';
 import TimeLeftTag from './TimeLeftTag';
 
 const LeagueStandings = ({ navigation, user }) => {
   const { t } = useTranslation();
   const { data: week, error, refetch } = useLeagueWeek();
   const isOnline = useSelector(selectIsOnline);
+  const hasEnded = useSelector((state) => selectNowMs(state) >= Date.parse(week?.endsAt));
+  const [reportedName, setReportedName] = useState(null);
   const header = (
     <Header isTab title={t('league.title')}>
       {week && <TimeLeftTag endsAt={week.endsAt} />}
@@ -39,12 +45,9 @@ const LeagueStandings = ({ navigation, user }) => {
     );
   }
 
-  const { entries, currentUser, lastWeek } = week;
+  const { entries, currentUser } = week;
   const notices = (
-    <>
-      {(error || !isOnline) && <Notice icon="cloud-offline" message={t('league.outdated')} />}
-      {lastWeek && <Notice icon="medal" message={t('league.lastWeek', lastWeek)} />}
-    </>
+    <LeagueNotices week={week} isOutdated={Boolean(error) || !isOnline} hasEnded={hasEnded} />
   );
 
   if (entries.length === 0) {
@@ -66,29 +69,47 @@ const LeagueStandings = ({ navigation, user }) => {
     );
   }
 
-  const rankedHint = currentUser.xpToNextRank
-    ? t('league.xpToNextRank', { xp: currentUser.xpToNextRank })
-    : t('league.leading');
-  const ownRow = (
-    <RankRow
-      entry={{ ...currentUser, displayName: user.displayName, isCurrentUser: true }}
-      hint={currentUser.rank ? rankedHint : t('league.unranked')}
-    />
+  const describeStanding = () => {
+    if (hasEnded) return undefined;
+    if (!currentUser.rank) return t('league.unranked');
+    return currentUser.xpToNextRank
+      ? t('league.xpToNextRank', { xp: currentUser.xpToNextRank })
+      : t('league.leading');
+  };
+
+  const renderRow = (entry, hint) => (
+    <ReportableEntry entry={entry} onReport={setReportedName}>
+      <RankRow entry={entry} hint={hint} />
+    </ReportableEntry>
   );
+
+  const ownEntry = { ...currentUser, displayName: user.displayName, isCurrentUser: true };
+  const ownRow = !currentUser.isExcluded && renderRow(ownEntry, describeStanding());
 
   return (
     <Screen isTab isScrollable={false} header={header} footer={ownRow}>
       <ItemList
         data={entries.slice(PODIUM_SIZE)}
         keyExtractor={({ rank }) => String(rank)}
-        renderItem={({ item }) => <RankRow entry={item} />}
+        renderItem={({ item }) => renderRow(item)}
         ListHeaderComponent={
           <Column gap={8}>
-            <Podium entries={entries} />
+            <Podium entries={entries} onReport={setReportedName} />
             {notices}
+            <AppText variant="caption" color="textSecondary" isCentered>
+              {t('league.reportHint')}
+            </AppText>
           </Column>
         }
       />
+      {reportedName && (
+        <ReportDialog
+          title={t('league.reportTitle', { name: reportedName })}
+          targetType="display_name"
+          targetId={reportedName}
+          onClose={() => setReportedName(null)}
+        />
+      )}
     </Screen>
   );
 };

@@ -4,8 +4,8 @@ import { useLocale } from '../../src/i18n/useLocale';
 import AppText from '../../src/ui/AppText';
 import Avatar from '../../src/ui/Avatar';
 import Card from '../../src/ui/Card';
-import Column from '../../src/ui/Column';
 import { useTheme } from '../../src/ui/theme';
+import ReportableEntry from './ReportableEntry';
 
 const STEPS = [
   { rank: 2, height: 52, color: 'mascotDisc' },
@@ -15,7 +15,7 @@ const STEPS = [
 
 export const PODIUM_SIZE = STEPS.length;
 
-const Podium = ({ entries }) => {
+const Podium = ({ entries, onReport }) => {
   const { t, formatNumber } = useLocale();
   const { colors } = useTheme();
   return (
@@ -23,7 +23,7 @@ const Podium = ({ entries }) => {
       {STEPS.map(({ rank, height, color }) => {
         const entry = entries[rank - 1];
         return (
-          <Column key={rank} isFilling isCentered accessible>
+          <ReportableEntry key={rank} entry={entry} onReport={onReport} style={styles.entry}>
             {entry && (
               <>
                 <Avatar name={entry.displayName} size={48} fill={color} color="onHighlight" />
@@ -42,7 +42,7 @@ const Podium = ({ entries }) => {
                 {formatNumber(rank)}
               </AppText>
             </View>
-          </Column>
+          </ReportableEntry>
         );
       })}
     </Card>
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     borderRadius: 22,
     overflow: 'hidden',
   },
+  entry: { flex: 1, alignItems: 'center' },
   step: { alignSelf: 'stretch', marginTop: 4, borderTopLeftRadius: 12, borderTopRightRadius: 12 },
 });
 

@@ -12,7 +12,6 @@ const RankRow = ({ entry: { rank, displayName, weeklyXp, isCurrentUser }, hint }
   const { colors } = useTheme();
   return (
     <Card
-      accessible
       color={isCurrentUser ? 'primaryContainer' : 'surface'}
       style={[styles.row, isCurrentUser && { borderColor: colors.selectedBorder }]}
     >

@@ -16,13 +16,14 @@ const UNITS = [
 
 const TimeLeftTag = ({ endsAt }) => {
   const { t } = useTranslation();
-  const remainingMs = Math.max(MINUTE_MS, Date.parse(endsAt) - useSelector(selectNowMs));
-  const [unit, unitMs] = UNITS.find(([, durationMs]) => remainingMs >= durationMs);
+  const remainingMs = Date.parse(endsAt) - useSelector(selectNowMs);
+  const [unit, unitMs] = UNITS.find(([, durationMs]) => remainingMs >= durationMs) ?? UNITS.at(-1);
+  const count = Math.max(1, Math.floor(remainingMs / unitMs));
   return (
     <Card style={styles.tag}>
       <Icon name="time" size={18} color="accent" />
       <AppText variant="captionBold" maxFontSizeMultiplier={1.2}>
-        {t(`league.timeLeft.${unit}`, { count: Math.floor(remainingMs / unitMs) })}
+        {remainingMs > 0 ? t(`league.timeLeft.${unit}`, { count }) : t('league.ended')}
       </AppText>
     </Card>
   );

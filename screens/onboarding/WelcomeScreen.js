@@ -9,6 +9,7 @@ import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import EntranceView from '../../src/ui/EntranceView';
 import Mascot from '../../src/ui/Mascot';
+import Notice from '../../src/ui/Notice';
 import RadioRow from '../../src/ui/RadioRow';
 import Screen from '../../src/ui/Screen';
 
@@ -16,12 +17,14 @@ const WelcomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { uiLanguage } = useSelector(selectSettings);
+  const hasDeletionNotice = useSelector((state) => state.owner.hasDeletionNotice);
 
   return (
     <Screen
       gap={8}
       footer={<Button label={t('common.start')} onPress={() => navigation.navigate('DailyGoal')} />}
     >
+      {hasDeletionNotice && <Notice icon="trash" message={t('account.deleted')} />}
       <EntranceView style={styles.hero}>
         <Mascot pose="wave" size={heightPercentageToDP(29)} hasDisc />
         <AppText role="heading" variant="display" color="primary" style={styles.name}>

@@ -1,30 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
-import { deleteAccount, signOut } from '../../src/account/accountThunks';
+import { useLeaveAccount } from '../../src/account/useLeaveAccount';
 import { useLocale } from '../../src/i18n/useLocale';
 import { selectUser } from '../../src/owner/ownerSlice';
 import ConfirmationModal from '../../src/ui/ConfirmationModal';
 import ListRow from '../../src/ui/ListRow';
 import SectionTitle from '../../src/ui/SectionTitle';
 
-const ACTION_THUNKS = { signOut, deleteAccount, deleteGuestData: deleteAccount };
-
 const AccountSection = () => {
   const { t, describeError } = useLocale();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
   const user = useSelector(selectUser);
   const [actionName, setActionName] = useState(null);
-  const { mutate, reset, error, isPending } = useMutation({
-    mutationFn: () => dispatch(ACTION_THUNKS[actionName]()),
-    onSuccess: () => setActionName(null),
-  });
+  const { mutate, reset, error, isPending, hasUnsentLessons, sendLessons } = useLeaveAccount();
   const deletionName = user ? 'deleteAccount' : 'deleteGuestData';
+  const messageName = actionName === 'signOut' && hasUnsentLessons ? 'unsentMessage' : 'message';
 
-  const handleCancel = () => {
+  const handleSignOutPress = () => {
+    if (hasUnsentLessons) sendLessons();
+    setActionName('signOut');
+  };
+
+  const handleClose = () => {
     reset();
     setActionName(null);
   };
@@ -38,7 +37,7 @@ const AccountSection = () => {
           title={t('account.signOut.action')}
           subtitle={user.email}
           trailing={null}
-          onPress={() => setActionName('signOut')}
+          onPress={handleSignOutPress}
         />
       ) : (
         <ListRow
@@ -57,13 +56,13 @@ const AccountSection = () => {
       {actionName && (
         <ConfirmationModal
           title={t(`account.${actionName}.title`)}
-          message={t(`account.${actionName}.message`)}
+          message={t(`account.${actionName}.${messageName}`)}
           error={error && describeError(error)}
           confirmLabel={t(`account.${actionName}.confirm`)}
           cancelLabel={t('common.cancel')}
           isBusy={isPending}
-          onConfirm={() => mutate()}
-          onCancel={handleCancel}
+          onConfirm={() => mutate(actionName, { onSuccess: handleClose })}
+          onCancel={handleClose}
         />
       )}
     </>

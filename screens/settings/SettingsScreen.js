@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { LANGUAGE_NAMES } from '../../src/i18n/createI18n';
 import { DAILY_GOALS_XP } from '../../src/progress/xp';
 import { selectSettings, updateSettings } from '../../src/settings/settingsSlice';
+import TransferModal from '../../src/subscription/TransferModal';
 import { useRestorePurchase } from '../../src/subscription/useRestorePurchase';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
@@ -78,6 +79,7 @@ const SettingsScreen = ({ navigation }) => {
         disabled={restoration.isPending}
         onPress={() => restoration.mutate()}
       />
+      <TransferModal mutation={restoration} />
       <StorageSection />
       <AccountSection />
       <SectionTitle title={t('settings.about')} />

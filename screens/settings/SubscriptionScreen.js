@@ -5,6 +5,7 @@ import { localiseDigits } from '../../src/i18n/format';
 import { useLocale } from '../../src/i18n/useLocale';
 import { selectSubscriptionStatus } from '../../src/subscription/subscriptionSlice';
 import { GRACE_PERIOD_MS, hasBenefits } from '../../src/subscription/subscriptionStatus';
+import TransferModal from '../../src/subscription/TransferModal';
 import { useRestorePurchase } from '../../src/subscription/useRestorePurchase';
 import { useStoreOffer } from '../../src/subscription/useStoreOffer';
 import AppText from '../../src/ui/AppText';
@@ -18,6 +19,8 @@ import Screen from '../../src/ui/Screen';
 import TextButton from '../../src/ui/TextButton';
 import { getDhakaDate } from '../../utils/dhakaTime';
 import LegalLinks from './LegalLinks';
+
+const NOTICE_OUTCOMES = ['pending', 'cancelled', 'unconfirmed', 'nothingToRestore'];
 
 const SubscriptionScreen = () => {
   const { t, language, formatDate } = useLocale();
@@ -59,13 +62,13 @@ const SubscriptionScreen = () => {
           message={t([`errors.${purchase.error.code}`, 'subscription.outcomes.failed'])}
         />
       )}
-      {['pending', 'cancelled'].includes(purchase.data) && (
+      {NOTICE_OUTCOMES.includes(purchase.data) && (
         <Notice message={t(`subscription.outcomes.${purchase.data}`)} />
       )}
       <Button
         tone="highlight"
         label={t('hearts.subscribe')}
-        isDisabled={!product}
+        isDisabled={!product || purchase.data === 'unconfirmed'}
         isBusy={purchase.isPending}
         onPress={() => purchase.mutate()}
       />
@@ -107,6 +110,8 @@ const SubscriptionScreen = () => {
         onPress={() => restoration.mutate()}
       />
       <LegalLinks />
+      <TransferModal mutation={purchase} />
+      <TransferModal mutation={restoration} />
     </Screen>
   );
 };

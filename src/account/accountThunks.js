@@ -5,7 +5,8 @@ import {
   updateDisplayName,
   verifySignInCode,
 } from '../../api/account';
-import { hasServerIdentity } from '../owner/ownerClient';
+import ApiError from '../../api/ApiError';
+import { ACCOUNT_DELETED_REASON, hasServerIdentity } from '../owner/ownerClient';
 import {
   GUEST_OWNER_ID,
   selectOwnerId,
@@ -16,6 +17,16 @@ import {
 import { closeOpenAttempts } from '../progress/attemptQueue';
 import { updateDevice } from '../settings/deviceSlice';
 import { filterSlices, mapSlices } from '../storage/defineSlice';
+import { isValidEmail } from './inputRules';
+
+// A slow or hung sync continues in the background, and must not hold the learner on a busy button.
+const MAX_SYNC_WAIT_MS = 4_000;
+
+const waitForSync = (syncTask) =>
+  new Promise((resolve) => {
+    const timer = setTimeout(resolve, MAX_SYNC_WAIT_MS);
+    syncTask.run().then(() => resolve(clearTimeout(timer)));
+  });
 
 /** The next owner keeps only the interface language and theme, so that the screen stays readable. */
 const buildFreshState = (slices, { settings: { uiLanguage, theme } }) => {
@@ -59,10 +70,12 @@ const activateAccount =
 
 export const sendSignInCode =
   (email) =>
-  (dispatch, getState, { publicClient }) =>
-    requestSignInCode(publicClient, email);
+  async (dispatch, getState, { publicClient }) => {
+    if (!isValidEmail(email)) throw new ApiError('invalid_email', 'email is not an address');
+    await requestSignInCode(publicClient, email);
+  };
 
-/** Resolves to the signed-in user after the first sync has succeeded or failed. */
+/** Resolves to the signed-in user after the first sync has ended or taken MAX_SYNC_WAIT_MS. */
 export const signIn =
   ({ email, code }) =>
   async (dispatch, getState, { publicClient, tokenStore, subscriptionTask, syncTask }) => {
@@ -73,7 +86,7 @@ export const signIn =
     await dispatch(activateAccount(user));
     if (previousOwnerId !== user.id) await tokenStore.deleteToken(previousOwnerId);
     subscriptionTask.run();
-    await syncTask.run();
+    await waitForSync(syncTask);
     return user;
   };
 
@@ -81,25 +94,20 @@ export const signIn =
 export const signOut =
   () =>
   async (dispatch, getState, { persistence, slices, publicClient, tokenStore, syncTask }) => {
-    await syncTask.run();
+    await waitForSync(syncTask);
     const ownerId = selectOwnerId(getState());
     const token = await tokenStore.readToken(ownerId);
     dispatch(changeOwner(null, buildFreshState(slices, getState())));
     await persistence.flushChanges();
     await tokenStore.deleteToken(ownerId);
     // Offline, the session cannot be revoked; with its token deleted, it expires unused.
-    await revokeSession(publicClient, token).catch(() => {});
+    revokeSession(publicClient, token).catch(() => {});
   };
 
-export const deleteAccount =
+/** Removes everything of the current learner from the phone, and returns to onboarding. */
+export const wipeOwner =
   () =>
-  async (
-    dispatch,
-    getState,
-    { store, persistence, slices, tokenStore, notifier, createOwnerClient },
-  ) => {
-    if (selectUser(getState()) || (await hasServerIdentity({ store, tokenStore })))
-      await deleteRemoteAccount(createOwnerClient());
+  async (dispatch, getState, { persistence, slices, tokenStore, notifier }) => {
     const state = getState();
     const ownerId = selectOwnerId(state);
     await persistence.runTransaction((transaction) => {
@@ -107,9 +115,24 @@ export const deleteAccount =
       transaction.removeOwner(ownerId);
       dispatch(updateDevice({ isOnboarded: false }));
       dispatch(changeOwner(null, buildFreshState(slices, state)));
+      dispatch(updateOwner({ hasDeletionNotice: Boolean(selectUser(state)) }));
     });
     await tokenStore.deleteToken(ownerId);
     await notifier.cancel();
+  };
+
+export const deleteAccount =
+  () =>
+  async (dispatch, getState, { store, tokenStore, createOwnerClient }) => {
+    try {
+      if (selectUser(getState()) || (await hasServerIdentity({ store, tokenStore })))
+        await deleteRemoteAccount(createOwnerClient());
+    } catch (error) {
+      // An earlier request deleted it, and the feature's listener has wiped the phone.
+      if (error.reason === ACCOUNT_DELETED_REASON) return;
+      throw error;
+    }
+    await dispatch(wipeOwner());
   };
 
 export const saveDisplayName =

@@ -1,7 +1,7 @@
 import { convertToAsciiDigits, countCodePoints } from '../../utils/text';
 
 export const CODE_LENGTH = 6;
-const MAX_NAME_LENGTH = 30;
+export const MAX_NAME_LENGTH = 30;
 const MIN_NAME_LENGTH = 2;
 
 export const normalizeEmail = (text) => text.trim().toLowerCase();

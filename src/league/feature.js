@@ -1,4 +1,5 @@
 import { receiveAttemptResults } from '../progress/progressSlice';
+import { leagueSlice } from './leagueSlice';
 import translations from './translations.json';
 
 export const leagueFeature = {
@@ -9,4 +10,5 @@ export const leagueFeature = {
       effect: (action, { extra }) => extra.queryClient.invalidateQueries({ queryKey: ['league'] }),
     },
   ],
+  slices: [leagueSlice],
 };

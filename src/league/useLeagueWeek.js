@@ -8,7 +8,17 @@ import { useDependency } from '../dependencies/useDependency';
 import { selectIsOnline } from '../environment/environmentSlice';
 import { selectOwnerId } from '../owner/ownerSlice';
 import { useIsForeground } from '../ui/useIsForeground';
+import { selectHiddenNames } from './leagueSlice';
 import { watchLeague } from './watchLeague';
+
+const hideNames = (week, hiddenNames) => ({
+  ...week,
+  entries: week.entries.map((entry) =>
+    hiddenNames.includes(entry.displayName) && !entry.isCurrentUser
+      ? { ...entry, displayName: '' }
+      : entry,
+  ),
+});
 
 /** Fetches the week, and keeps it live only while the screen is visible. */
 export const useLeagueWeek = () => {
@@ -18,6 +28,7 @@ export const useLeagueWeek = () => {
   const queryClient = useQueryClient();
   const ownerId = useSelector(selectOwnerId);
   const isOnline = useSelector(selectIsOnline);
+  const hiddenNames = useSelector(selectHiddenNames);
   const isFocused = useIsFocused();
   const isLive = useIsForeground() && isFocused && isOnline;
 
@@ -31,6 +42,7 @@ export const useLeagueWeek = () => {
   return useQuery({
     queryKey: ['league', ownerId],
     queryFn: () => fetchLeagueWeek(createOwnerClient()),
+    select: (week) => hideNames(week, hiddenNames),
     enabled: isFocused,
     networkMode: 'always',
     refetchOnReconnect: true,

@@ -2,7 +2,8 @@ import { createGuestSession } from '../../api/account';
 import ApiError from '../../api/ApiError';
 import { GUEST_OWNER_ID, selectOwnerId, updateOwner } from './ownerSlice';
 
-const UNAUTHORISED_STATUS = 401;
+const UNAUTHORIZED_STATUS = 401;
+export const ACCOUNT_DELETED_REASON = 'account_deleted';
 
 /**
  * Returns a function that creates an API client bound to the current owner. Once the owner has
@@ -44,11 +45,14 @@ export const createOwnerClientFactory = ({ store, publicClient, tokenStore }) =>
       try {
         return await send(options, token);
       } catch (error) {
-        if (error.status !== UNAUTHORISED_STATUS) throw error;
+        if (error.status !== UNAUTHORIZED_STATUS) throw error;
         if (isGuest) return send(options, await issueGuestToken());
         // A request that was sent before a new sign-in says nothing about the new session.
-        if (token === (await tokenStore.readToken(ownerId)))
-          store.dispatch(updateOwner({ isSessionExpired: true }));
+        if (token === (await tokenStore.readToken(ownerId))) {
+          assertSameOwner();
+          const isAccountDeleted = error.reason === ACCOUNT_DELETED_REASON;
+          store.dispatch(updateOwner({ isSessionExpired: true, isAccountDeleted }));
+        }
         throw error;
       }
     };

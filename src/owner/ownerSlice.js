@@ -2,11 +2,21 @@ import { defineSlice, replaceSlices } from '../storage/defineSlice';
 
 export const GUEST_OWNER_ID = 'guest';
 
-/** Whose learner slices are loaded. `user` is null for a guest. */
+/**
+ * Whose learner slices are loaded. `user` is null for a guest. `isAccountDeleted` makes the account
+ * feature wipe the owner, after which `hasDeletionNotice` tells the learner why.
+ */
 export const ownerSlice = defineSlice({
   name: 'owner',
   scope: 'device',
-  initialState: { user: null, isSessionExpired: false, sessionRenewedMs: 0, switchCount: 0 },
+  initialState: {
+    user: null,
+    isSessionExpired: false,
+    isAccountDeleted: false,
+    hasDeletionNotice: false,
+    sessionRenewedMs: 0,
+    switchCount: 0,
+  },
   reducers: { updateOwner: (state, { payload }) => void Object.assign(state, payload) },
 });
 

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 /**
- * The store's own billing, through modules/store-billing. A purchase is {store, productId,
+ * The store's own billing, through modules/store-billing. A purchase is {id, store, productId,
  * evidence, accountId, isFinished}. Every call rejects where the module or the store is unavailable.
  */
 export const createBillingStore = (productId) => {
@@ -24,14 +24,14 @@ export const createBillingStore = (productId) => {
         : `https://play.google.com/store/account/subscriptions?sku=${productId}&package=${Constants.expoConfig.android.package}`,
     /** Resolves to {price, period}: the localised price and an ISO 8601 period such as P1M. */
     getProduct: async () => getModule().getProduct(productId),
-    /** Resolves to {outcome, purchase}; `outcome` is `purchased`, `pending` or `cancelled`. */
+    /** Resolves to {outcome, purchase}; `outcome` is `purchased`, `alreadyOwned`, `pending` or `cancelled`. */
     startPurchase: async (accountId) => {
       const { outcome, purchase } = await getModule().purchase(productId, accountId);
       return { outcome, purchase: addStoreName(purchase) };
     },
     listPurchases: async ({ shouldSync }) =>
       (await getModule().listPurchases(shouldSync)).map(addStoreName),
-    finishPurchase: async ({ evidence }) => getModule().finishPurchase(evidence),
+    finishPurchase: async ({ id }) => getModule().finishPurchase(id),
     /** Calls `listener` when a purchase completes outside `startPurchase`. */
     subscribe: (listener) => {
       const subscription = nativeModule?.addListener('onPurchasesChange', listener);

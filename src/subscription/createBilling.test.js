@@ -32,3 +32,23 @@ test("subscribing lifts the teacher's exhausted daily limit", async () => {
 
   expect(selectRemainingMessageCount(store.getState())).toBeUndefined();
 });
+
+test("a guest's unconfirmed purchase follows the guest into an account", async () => {
+  const backend = connectFixtureBackend();
+  const runtime = await launchPhone();
+  backend.intercept = ({ url }, send) => url !== '/subscription/purchases' && send();
+  await runtime.billing.purchase();
+  backend.intercept = (request, send) => send();
+
+  await signInAs(runtime, 'rina@example.com');
+
+  expect(await runtime.billing.getStatus()).toBe('active');
+});
+
+test('a purchase that Google Play says is already owned is restored', async () => {
+  const { billing, billingStore } = await launchWithAnotherLearnersPurchase();
+  jest.spyOn(billingStore, 'listPurchases').mockResolvedValueOnce([]);
+  jest.spyOn(billingStore, 'startPurchase').mockResolvedValue({ outcome: 'alreadyOwned' });
+
+  expect(await billing.purchase()).toBe('restored');
+});

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { MINUTE_MS } from '../../utils/dhakaTime';
+import { buildFailure } from '../../dev/fixtures/responses';
+import { DAY_MS, MINUTE_MS } from '../../utils/dhakaTime';
 import {
   advanceTime,
   answerCorrectly,
@@ -8,6 +9,7 @@ import {
   press,
   renderApp,
   returnAfter,
+  signInFromLeague,
 } from '../renderApp';
 
 const renderSubscription = async (outcome) => {
@@ -133,4 +135,112 @@ test('hearts are reset to 5 when the grace period ends, offline too', async () =
   await returnAfter(MINUTE_MS);
 
   expect(findControl('5 hearts')).toBeOnTheScreen();
+});
+
+test('an ad can be reported', async () => {
+  const { backend } = await finishLesson({ lessonsSinceAdCount: 1 });
+
+  await press('Report a problem');
+  await press('The ad is misleading or a scam');
+
+  expect(backend.database.reports).toMatchObject([{ targetType: 'ad', targetId: 'house' }]);
+});
+
+describe('a purchase that the store completed and the server failed', () => {
+  const buyDuringOutage = async () => {
+    const app = await renderSubscription('active');
+    app.backend.intercept = ({ url }, send) =>
+      url === '/subscription/purchases' ? buildFailure(500, 'internal') : send();
+    await press('Get subscription');
+    app.backend.intercept = (request, send) => send();
+    return app;
+  };
+
+  test('says that the payment was made', async () => {
+    await buyDuringOutage();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/The store has your payment/);
+  });
+
+  test('becomes active unaided', async () => {
+    await buyDuringOutage();
+
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Active until/);
+  });
+});
+
+test("Restore finds the account's subscription when this phone's store has none", async () => {
+  const { backend } = await renderApp();
+  await signInFromLeague();
+  await press('Profile');
+  await press(/^Moyna Plus/);
+  Object.assign(backend.database.accounts[0], {
+    subscription: {
+      status: 'active',
+      productId: 'plus',
+      expiresAt: '2027-02-13T06:00:00Z',
+      isRevoked: false,
+    },
+  });
+
+  await press('Restore purchase');
+
+  expect(screen.getByText('Your subscription is back.')).toBeOnTheScreen();
+});
+
+describe("another learner's subscription", () => {
+  const signOutAsSubscriber = async () => {
+    const app = await renderApp();
+    await signInFromLeague();
+    for (const name of [
+      'Profile',
+      /^Moyna Plus/,
+      'Get subscription',
+      'Back',
+      'Settings',
+      /^Sign out/,
+      'Yes, sign out',
+    ])
+      await press(name);
+    return app;
+  };
+
+  test('stays with its owner when the move is cancelled', async () => {
+    const { backend } = await signOutAsSubscriber();
+
+    await press('Restore purchase');
+    await press('Cancel');
+
+    expect(backend.database.accounts[0].subscription.status).toBe('active');
+  });
+
+  test('moves after the confirmation', async () => {
+    await signOutAsSubscriber();
+
+    await press('Restore purchase');
+    await press('Yes, move it');
+
+    expect(screen.getByText('Your subscription is back.')).toBeOnTheScreen();
+  });
+
+  test('is offered in place of a second purchase', async () => {
+    await signOutAsSubscriber();
+
+    await press('Manage subscription');
+    await press('Get subscription');
+
+    expect(screen.getByText('Move Plus to you?')).toBeOnTheScreen();
+  });
+});
+
+test("a paying guest's token is renewed", async () => {
+  const { services } = await renderSubscription('active');
+  await press('Get subscription');
+  const firstToken = await services.tokenStore.readToken('guest');
+
+  await returnAfter(2 * DAY_MS);
+
+  expect(await services.tokenStore.readToken('guest')).not.toBe(firstToken);
 });

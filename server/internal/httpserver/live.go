@@ -21,7 +21,7 @@ const (
 	maxIncomingByteCount = 256
 
 	// Each push is followed by a pause that holds the connection to this rate, since mobile data is costly.
-	pushBytesPerSecond = 180
+	pushBytesPerSecond = 150
 	// pushOverheadByteCount covers the websocket, TLS, TCP and IP headers of a push and its acknowledgement.
 	pushOverheadByteCount = 130
 )
