@@ -7,6 +7,7 @@ import {
   zManifest,
   zModelAnswerChunk,
   zOutlineChunk,
+  zPictureSetChunk,
   zTongueTwisterChunk,
   zUnitChunk,
   zWordChunk,
@@ -15,6 +16,7 @@ import {
 const CHUNK_SCHEMAS = [
   [/^outline$/, zOutlineChunk],
   [/^unit-/, zUnitChunk],
+  [/^pictures-/, zPictureSetChunk],
   [/^words-/, zWordChunk],
   [/^models-/, zModelAnswerChunk],
   [/^grammar-index$/, zGrammarIndexChunk],

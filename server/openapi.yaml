@@ -185,6 +185,7 @@ paths:
                   - $ref: '#/components/schemas/ListeningChunk'
                   - $ref: '#/components/schemas/TongueTwisterChunk'
                   - $ref: '#/components/schemas/AdChunk'
+                  - $ref: '#/components/schemas/PictureSetChunk'
         default: { $ref: '#/components/responses/Failure' }
   /media/{name}:
     get:
@@ -1145,6 +1146,20 @@ components:
         answerIndex: { type: integer }
         meaningBn: { type: string }
         explanationBn: { type: string }
+    PictureSet:
+      type: object
+      description: The pictures of one unit's new words. The id is the unit's.
+      required: [id, words]
+      properties:
+        id: { type: integer }
+        words: { type: array, items: { $ref: '#/components/schemas/WordPicture' } }
+    WordPicture:
+      type: object
+      required: [textEn, svg]
+      properties:
+        textEn: { type: string }
+        picture: { type: string }
+        svg: { type: string }
     TongueTwister:
       type: object
       required: [id, lines, level, sound, tipBn]
@@ -1181,6 +1196,7 @@ components:
     GrammarChunk: { type: array, items: { $ref: '#/components/schemas/GrammarTopic' } }
     ListeningChunk: { type: array, items: { $ref: '#/components/schemas/ListeningItem' } }
     TongueTwisterChunk: { type: array, items: { $ref: '#/components/schemas/TongueTwister' } }
+    PictureSetChunk: { type: array, items: { $ref: '#/components/schemas/PictureSet' } }
     AdChunk: { type: array, items: { $ref: '#/components/schemas/AdCampaign' } }
     DailyWord:
       type: object
@@ -1356,7 +1372,7 @@ components:
       required: [signedPayload]
       properties:
         signedPayload: { type: string, maxLength: 100000 }
-    ItemKind: { type: string, enum: [unit, word, model_answer, grammar_topic, listening_item, tongue_twister, teacher_answer, ad_campaign] }
+    ItemKind: { type: string, enum: [unit, word, model_answer, grammar_topic, listening_item, tongue_twister, teacher_answer, ad_campaign, picture_set] }
     FieldProblem:
       type: object
       required: [field, message]

@@ -9,6 +9,7 @@ import {
   findNextLesson,
 } from '../../src/course/courseRules';
 import { useLocale } from '../../src/i18n/useLocale';
+import { useWordPictures } from '../../src/pictures/useWordPictures';
 import { useStartQuiz } from '../../src/player/useStartQuiz';
 import { selectResults } from '../../src/progress/progressSelectors';
 import { calculatePercent, isTestPassed, PASS_PERCENT } from '../../src/progress/xp';
@@ -51,6 +52,7 @@ const UnitDetailScreen = ({ route }) => {
   const { t, getLocalisedField } = useLocale();
   const { unitId } = route.params;
   const query = useChunk(buildUnitChunkId(unitId));
+  const wordPictures = useWordPictures(unitId);
   const results = useSelector(selectResults);
   const startQuiz = useStartQuiz();
   const testResult = results[buildUnitTestId(unitId)];
@@ -59,12 +61,16 @@ const UnitDetailScreen = ({ route }) => {
 
   const renderLesson = (unit, lesson, index) => {
     const result = results[lesson.id];
+    const wordPicture =
+      lesson.kind === 'vocabulary'
+        ? lesson.newWords.map(({ textEn }) => wordPictures.get(textEn)).find(Boolean)
+        : undefined;
     const isNext = lesson === findNextLesson(results, unit);
     return (
       <ListRow
         key={lesson.id}
         {...getRowAppearance({ isDone: Boolean(result), isNext })}
-        picture={LESSON_PICTURES[lesson.kind][index % 2]}
+        picture={wordPicture ?? LESSON_PICTURES[lesson.kind][index % 2]}
         tint={getRowTint(index)}
         title={getLocalisedField(lesson, 'title')}
         subtitle={

@@ -1,17 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { parseUnitId } from '../../src/course/courseChunks';
+import { useWordPictures } from '../../src/pictures/useWordPictures';
 import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Card from '../../src/ui/Card';
+import { getRowTint } from '../../src/ui/colors';
 import Column from '../../src/ui/Column';
 import EntranceView from '../../src/ui/EntranceView';
+import PictureTile from '../../src/ui/PictureTile';
 import Screen from '../../src/ui/Screen';
 import DialogueLines from './DialogueLines';
 
-const IntroductionStep = ({ quiz: { newWords, dialogue }, onContinue }) => {
+const IntroductionStep = ({ quiz: { newWords, dialogue, exercises }, onContinue }) => {
   const { t } = useTranslation();
+  const pictures = useWordPictures(parseUnitId(exercises[0].chunkId));
   return (
     <Screen
       hasTopInset={false}
@@ -23,9 +28,12 @@ const IntroductionStep = ({ quiz: { newWords, dialogue }, onContinue }) => {
           {t('player.newWords')}
         </AppText>
       )}
-      {newWords.map(({ textEn, meaningBn, pronunciationBn, emoji }, index) => (
+      {newWords.map(({ textEn, meaningBn, pronunciationBn }, index) => (
         <EntranceView key={textEn} order={index}>
           <Card color="card" style={styles.word}>
+            {pictures.has(textEn) && (
+              <PictureTile picture={pictures.get(textEn)} tint={getRowTint(index)} size={60} />
+            )}
             <Column isFilling>
               <AppText variant="headword" color="primary">
                 {textEn}
@@ -37,11 +45,6 @@ const IntroductionStep = ({ quiz: { newWords, dialogue }, onContinue }) => {
               )}
               <AppText>{meaningBn}</AppText>
             </Column>
-            {Boolean(emoji) && (
-              <AppText variant="emoji" aria-hidden style={styles.emoji}>
-                {emoji}
-              </AppText>
-            )}
             <SpeakerButton text={textEn} />
           </Card>
         </EntranceView>
@@ -60,7 +63,6 @@ const IntroductionStep = ({ quiz: { newWords, dialogue }, onContinue }) => {
 
 const styles = StyleSheet.create({
   word: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
-  emoji: { fontSize: 32, lineHeight: 44 },
 });
 
 export default IntroductionStep;

@@ -6,7 +6,7 @@ import { getEmojiSvg } from './fluentEmoji.mjs';
 import { parseSvg, serialiseSvg } from './svgDocument.mjs';
 
 const PICTURES_DIRECTORY = 'content/pictures';
-const DRAWING_DIRECTORIES = [`${PICTURES_DIRECTORY}/drawings`, 'assets/artwork/props'];
+const DRAWING_DIRECTORIES = ['assets/artwork/words', 'assets/artwork/props'];
 
 const getSvg = (name) => {
   const drawingPath = DRAWING_DIRECTORIES.map((directory) => `${directory}/${name}.svg`).find(
@@ -18,7 +18,6 @@ const getSvg = (name) => {
 };
 
 readdirSync(PICTURES_DIRECTORY)
-  .filter((fileName) => fileName.endsWith('.json'))
   .map((fileName) => `${PICTURES_DIRECTORY}/${fileName}`)
   .forEach((filePath) => {
     const pictureSet = JSON.parse(readFileSync(filePath, 'utf8'));

@@ -1,3 +1,4 @@
+import { buildPicturesChunkId } from '../pictures/pictureChunks';
 import { buildUnitChunkId, OUTLINE_CHUNK_ID } from './courseChunks';
 import { selectCurrentUnitId } from './courseSelectors';
 import translations from './translations.json';
@@ -6,7 +7,12 @@ export const courseFeature = {
   translations,
   selectRequiredChunkIds: (state) => {
     const unitId = selectCurrentUnitId(state);
-    return [OUTLINE_CHUNK_ID, buildUnitChunkId(unitId), buildUnitChunkId(unitId + 1)];
+    const unitIds = [unitId, unitId + 1];
+    return [
+      OUTLINE_CHUNK_ID,
+      ...unitIds.map(buildUnitChunkId),
+      ...unitIds.map(buildPicturesChunkId),
+    ];
   },
   listeners: [
     {
