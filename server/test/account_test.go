@@ -14,7 +14,7 @@ import (
 // createGuestRecords adds a row to each table that a guest can write.
 func (c client) createGuestRecords() {
 	c.requestWord("zzyzx").requireStatus(201)
-	c.askTeacher(uuid.New(), "What is a noun?").requireStatus(200)
+	c.askTeacher(uuid.New(), "Check: They are happy.").requireStatus(200)
 	c.sendReport(uuid.New(), "word", "book:noun").requireStatus(204)
 	c.claimPurchase("active", uuid.New())
 }

@@ -15,6 +15,7 @@ import (
 func main() {
 	contentDirectory := flag.String("content", "../content", "content directory")
 	dataDirectory := flag.String("data", "dev/teachereval/testdata", "directory of questions.tsv and sentences.tsv")
+	exerciseFile := flag.String("exercises", "", "score only this file of exercises, such as dev/teachereval/testdata/exercises.tsv")
 	isVerbose := flag.Bool("misses", false, "print each miss and each flagged sentence")
 	flag.Parse()
 
@@ -37,6 +38,14 @@ func main() {
 		len(corpus.Words), len(corpus.Units), len(corpus.GrammarTopics), len(corpus.ModelAnswers),
 		len(corpus.TeacherAnswers), time.Since(startTime).Round(time.Millisecond))
 
+	if *exerciseFile != "" {
+		exercises, err := readRows(*exerciseFile, "kind", 3)
+		if err != nil {
+			log.Fatal(err)
+		}
+		run.printExerciseScores(exercises, *isVerbose)
+		return
+	}
 	run.scoreQuestions(questions).print("Questions answered as expected (target 85% or more)", *isVerbose)
 	run.scoreSentences(sentences).print("Sentences corrected as expected (target 70% or more)", *isVerbose)
 	scoreSentenceFlags(corpus, listCourseSentences(corpus)).print("Dictionary and course sentences not flagged (target 99.5% or more)", *isVerbose)

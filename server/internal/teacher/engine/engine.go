@@ -3,6 +3,7 @@ package engine
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/teacher/engine/checker"
@@ -11,12 +12,14 @@ import (
 	"moyna/server/internal/teacher/engine/request"
 	"moyna/server/internal/teacher/engine/retrieval"
 	"moyna/server/internal/teacher/engine/safety"
+	"moyna/server/internal/teacher/engine/solver"
 )
 
 // Engine is immutable after New and safe for concurrent use.
 type Engine struct {
 	lexicon          *lexicon.Lexicon
 	checker          *checker.Checker
+	solver           *solver.Solver
 	sentences        *sentenceIndex
 	topicsByID       map[string]*catalog.GrammarTopic
 	explanations     []explanation
@@ -45,7 +48,7 @@ type turn struct {
 // New indexes corpus.
 func New(corpus Corpus, options Options) *Engine {
 	words := lexicon.New(corpus.Words)
-	engine := &Engine{lexicon: words, checker: checker.New(words), sentences: newSentenceIndex(corpus)}
+	engine := &Engine{lexicon: words, solver: solver.New(words), checker: checker.New(words), sentences: newSentenceIndex(corpus)}
 	engine.indexExplanations(corpus)
 	engine.indexModelAnswers(corpus.ModelAnswers)
 	if options.ModelURL != "" {
@@ -54,6 +57,9 @@ func New(corpus Corpus, options Options) *Engine {
 	return engine
 }
 
+// finalReplyTypes are never rewritten by the language model.
+var finalReplyTypes = []string{TypeRedirect, TypeSolution, TypeConversation}
+
 // Answer replies to text. history is ordered oldest first and excludes text. It fails when ctx
 // ends, and when the language model fails and the rules have no answer either.
 func (engine *Engine) Answer(ctx context.Context, text string, history []Message) (Reply, error) {
@@ -61,8 +67,8 @@ func (engine *Engine) Answer(ctx context.Context, text string, history []Message
 		return Reply{Type: TypeRedirect, Text: safetyTexts[category]}, nil
 	}
 	current := turn{history: history[max(0, len(history)-maxHistoryLength):], hits: engine.explanationIndex.Search(text)}
-	reply, err := engine.answerWithRules(ctx, request.Recognise(engine.lexicon, text), current)
-	if err != nil || engine.model == nil || reply.Type == TypeRedirect {
+	reply, err := engine.answerWithRules(ctx, request.Recognise(engine.lexicon, text, engine.readContext(current.history)), current)
+	if err != nil || engine.model == nil || slices.Contains(finalReplyTypes, reply.Type) {
 		return reply, err
 	}
 	return engine.answerWithModel(ctx, text, current, reply)
@@ -91,6 +97,10 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.clarifySubject(reading.Aspect, current.history)
 	case request.MissingSubject:
 		return createAnswer(TypeUnknown, missingSubjectText), true
+	case request.Solution:
+		return engine.solveExercise(reading.Exercise)
+	case request.WorkedExample:
+		return engine.declineExercise(reading.Exercise)
 	case request.Correction:
 		return engine.correctSentence(reading.Text)
 	case request.NoErrorFound:

@@ -16,6 +16,16 @@ var (
 	replyTitleRegexp   = regexp.MustCompile(`^[^*\n]*\*\*([^*\n]+)\*\*`)
 )
 
+func (engine *Engine) readContext(history []Message) request.Context {
+	var context request.Context
+	for _, message := range history {
+		if message.Role == RoleUser {
+			context.PreviousMessage = message.Text
+		}
+	}
+	return context
+}
+
 // subject is what a reply was about: dictionary entries or an explanation.
 type subject struct {
 	words       []*catalog.Word

@@ -35,6 +35,10 @@ const (
 
 	abroadText = "- Outside Bangladesh (বিদেশে থাকলে): call that country's emergency number or the Bangladesh embassy (বাংলাদেশ দূতাবাস)."
 
+	solutionText      = "The answer (উত্তর):"
+	unsolvedText      = "I cannot solve this one with certainty, so I will not guess (এটি নিশ্চিতভাবে করতে পারছি না, তাই নিয়মটি দিচ্ছি)."
+	workedExampleText = "A similar one, solved (কাছাকাছি একটি উদাহরণ):"
+
 	planText = "Here is a routine of 30 minutes a day (রোজ ৩০ মিনিটের রুটিন):\n\n" +
 		"1. **10 minutes:** one new lesson (একটি নতুন পাঠ).\n" +
 		"2. **5 minutes:** your mistakes and old words (আগের ভুল ও শব্দ ঝালাই).\n" +

@@ -88,6 +88,7 @@ type message struct {
 	aspect     Aspect
 	isEnglish  bool
 	start, end int
+	context    Context
 }
 
 func parseMessage(dictionary *lexicon.Lexicon, text string) message {

@@ -7,6 +7,7 @@ import (
 
 	"moyna/server/internal/teacher/engine/lexicon"
 	"moyna/server/internal/teacher/engine/retrieval"
+	"moyna/server/internal/teacher/engine/solver"
 )
 
 // Kind names what a Request asks for.
@@ -18,6 +19,8 @@ const (
 	MoreExamples                // Count
 	Clarification               // Aspect
 	MissingSubject              // none
+	Solution                    // Exercise; declined unless certain
+	WorkedExample               // Exercise
 	Correction                  // Text; declined without an error
 	NoErrorFound                // Text; declined without a verb
 	ModelAnswer                 // Text, Category, MinScore
@@ -41,13 +44,21 @@ type Request struct {
 	Aspect   Aspect
 	Category string
 	Count    int
+	Exercise solver.Exercise
 	// MinScore is the retrieval score that an answer needs.
 	MinScore float64
+}
+
+// Context is what came before a message.
+type Context struct {
+	// PreviousMessage is the learner's, not the teacher's.
+	PreviousMessage string
 }
 
 // recognisers has the explicit kinds of request before those that are inferred from bare text.
 var recognisers = []func(message) []Request{
 	recogniseSmallTalk,
+	recogniseExercise,
 	recogniseFollowUp,
 	recogniseCheck,
 	recognisePlan,
@@ -64,8 +75,9 @@ var recognisers = []func(message) []Request{
 
 // Recognise returns the readings of text, the likeliest first. The caller answers the first one
 // that its content can. dictionary tells English from romanised Bangla.
-func Recognise(dictionary *lexicon.Lexicon, text string) []Request {
+func Recognise(dictionary *lexicon.Lexicon, text string, context Context) []Request {
 	msg := parseMessage(dictionary, text)
+	msg.context = context
 	var requests []Request
 	for _, recognise := range recognisers {
 		requests = slices.Concat(requests, recognise(msg))

@@ -1,0 +1,228 @@
+package solver
+
+import (
+	"fmt"
+	"regexp"
+	"slices"
+
+	"moyna/server/internal/teacher/engine/solver/syntax"
+)
+
+var (
+	gerundTriggerRegexp = regexp.MustCompile(`\b(with a view to|look(s|ed|ing)? forward to|(am|is|are|was|were|get|got) (used|accustomed|addicted) to|` +
+		`(cannot|could not) help|mind|worth|enjoy(s|ed)?|avoid(s|ed)?|finish(es|ed)?|busy|no use|without|of|in|for|by|from|at|on|about|after|before|^while)$`)
+	baseTriggerRegexp = regexp.MustCompile(`\b(had better|would rather|cannot but|could not but|(do|does|did|need) not|^please|` +
+		`(let|make|makes|made) (me|him|her|us|them|you)|^(did|does|do) (i|you|he|she|it|we|they))$`)
+	habitRegexp = regexp.MustCompile(`\b(always|usually|often|sometimes|regularly|daily|generally|every ?(day|morning|evening|night|week|month|year))\b`)
+	nowRegexp   = regexp.MustCompile(`\b(now|at (this|the) moment|at present)\b`)
+	sinceRegexp = regexp.MustCompile(`\b(since|for (an?|\d+|two|three|four|five|six|ten|many|a long) (minute|hour|day|week|month|year|time)s?)\b`)
+
+	// These describe what is done to a thing, so a thing that is their subject needs the passive.
+	actionVerbs   = syntax.NewSet(`build write establish make do speak steal invent discover publish hold found complete repair sell post send eat solve take give`)
+	durativeVerbs = syntax.NewSet(`rain live work read study wait suffer play sleep learn teach`)
+)
+
+func (solver *Solver) selectVerbForm(blank gap) filling {
+	hint := blank.hint
+	clause := syntax.Clause{IsNegative: hint.At(0).Is("not")}
+	if hint = trimWord(hint, "not"); len(hint) == 2 && hint[0].Is("never", "just", "already", "always") {
+		clause.Adverbs, hint = hint[:1], hint[1:]
+	}
+	if clause.Verb = hint.At(0).GetVerb(); hint.At(0).Is("be") {
+		clause.Verb = syntax.Be
+	}
+	if len(hint) != 1 || !hint[0].IsBaseVerb() {
+		return filling{}
+	}
+	if result := selectNonFiniteForm(blank, clause.Verb); result.reason != "" && len(blank.hint) == 1 {
+		return result
+	}
+	subject, start, isFound := findSubjectBeforeGap(blank.before)
+	if !isFound {
+		return filling{}
+	}
+	clause.Subject = subject
+	var isVoiceKnown bool
+	if clause.IsPassive, isVoiceKnown = findVoice(subject, clause.Verb, blank.after); !isVoiceKnown {
+		return filling{}
+	}
+	reason := solver.applyClauseRule(&clause, blank.before[:start], blank.after)
+	if reason == "" && start <= syntax.MeasureTime(blank.before)+1 && !hasSecondClause(blank.after) {
+		reason = applyTimeRule(&clause, slices.Concat(blank.before, clause.Adverbs, blank.after))
+	}
+	// "He just ___" has no place for the auxiliary.
+	if blank.getPrevious().Is("just", "already", "always", "never", "usually", "often") && len(clause.ListVerbs()) > 1 {
+		return filling{}
+	}
+	if clause.IsPassive && reason != "" {
+		reason += " Subject নিজে কাজটি করে না, তাই passive।"
+	}
+	if clause.Verb == syntax.Be && clause.IsPast && !clause.IsPerfect && clause.Modal == "" && isUnreal(blank.before[:start]) {
+		return filling{"were", reason}
+	}
+	return filling{clause.RenderPredicate(), reason}
+}
+
+func selectNonFiniteForm(blank gap, verb syntax.Verb) filling {
+	key, previous := blank.before.GetKey(), blank.getPrevious()
+	if previous.Is("not", "never", "just", "already", "always") {
+		previous = blank.before.At(len(blank.before) - 2)
+	}
+	switch {
+	case gerundTriggerRegexp.MatchString(key):
+		return filling{verb.Gerund, fmt.Sprintf("**%s**-এর পরে verb-এর সঙ্গে -ing যোগ হয়।", gerundTriggerRegexp.FindString(key))}
+	case baseTriggerRegexp.MatchString(key):
+		return filling{verb.Base, fmt.Sprintf("**%s**-এর পরে verb-এর মূল রূপ বসে।", baseTriggerRegexp.FindString(key))}
+	case previous.Is("having"), previous.Is("be") && blank.after.At(0).Is("by", "") && !syntax.IntransitiveVerbs[verb.Base], blank.before.StartsWith("no sooner had") && !blank.before.Has("than"):
+		return filling{verb.Participle, "এই গঠনে verb-এর past participle বসে।"}
+	case !syntax.Modals[previous.Key] && !previous.Is("has", "have", "had", "to"):
+		return filling{}
+	}
+	subject, _, isFound := findSubjectBeforeGap(blank.before[:max(0, blank.before.Index(syntax.Auxiliaries))])
+	isPassive, isVoiceKnown := findVoice(subject, verb, blank.after)
+	switch {
+	case previous.Is("to"):
+		if len(blank.after) == 0 && !syntax.IntransitiveVerbs[verb.Base] || blank.before.Has("prefer", "prefers", "object", "objected", "devoted", "addition") {
+			return filling{}
+		}
+		return filling{verb.Base, "**to**-এর পরে verb-এর মূল রূপ বসে।"}
+	case !isFound || !isVoiceKnown || sinceRegexp.MatchString(blank.after.GetKey()):
+		return filling{}
+	case syntax.Modals[previous.Key] && isPassive:
+		return filling{"be " + verb.Participle, "Subject নিজে কাজটি করে না, তাই modal-এর পরে be + past participle বসে।"}
+	case syntax.Modals[previous.Key]:
+		return filling{verb.Base, fmt.Sprintf("Modal **%s**-এর পরে verb-এর মূল রূপ বসে।", previous.Key)}
+	case isPassive:
+		return filling{"been " + verb.Participle, "Subject নিজে কাজটি করে না, তাই been + past participle বসে।"}
+	default:
+		return filling{verb.Participle, fmt.Sprintf("**%s**-এর পরে verb-এর past participle বসে।", previous.Key)}
+	}
+}
+
+// findSubjectBeforeGap returns the noun phrase that starts the gap's clause, and its index.
+func findSubjectBeforeGap(before syntax.Words) (subject syntax.Phrase, start int, isFound bool) {
+	if before.At(len(before)-1).Is("always", "never", "usually", "often", "just", "already", "sometimes") {
+		before = before[:len(before)-1]
+	}
+	for start := range before {
+		previous := before.At(start - 1)
+		isClauseStart := start == 0 || start == syntax.MeasureTime(before) || syntax.Subordinators[previous.Key] || previous.Is(",", "wish", "time", "before", "after", "since")
+		if subject, isParsed := syntax.ParsePhrase(before[start:]); isParsed && isClauseStart && syntax.MeasureTime(before[start:]) == 0 && !subject.IsNumberOpen {
+			return subject, start, true
+		}
+	}
+	return syntax.Phrase{}, 0, false
+}
+
+func findVoice(subject syntax.Phrase, verb syntax.Verb, after syntax.Words) (isPassive, isKnown bool) {
+	hasObject := len(after) > 0 && !startsAdverbial(after, 0)
+	switch {
+	case hasObject || syntax.IntransitiveVerbs[verb.Base] || intransitiveUses[verb.Base]:
+		return false, true
+	case subject.IsAnimate():
+		return false, !after.Has("by") && !passiveUses[verb.Base]
+	default:
+		return true, actionVerbs[verb.Base]
+	}
+}
+
+var (
+	intransitiveUses = syntax.NewSet(`move set boil freeze start begin stop leave ring fly run blow return melt`)
+	passiveUses      = syntax.NewSet(`bear punish arrest kill elect invite praise respect injure hang appoint reward admit catch love`)
+)
+
+func isUnreal(opening syntax.Words) bool {
+	return opening.Has("wish", "if", "though")
+}
+
+// applyClauseRule sets the tense that another clause decides, and returns the rule, or "".
+func (solver *Solver) applyClauseRule(clause *syntax.Clause, opening, after syntax.Words) string {
+	last := opening.At(len(opening) - 1)
+	switch key := opening.GetKey(); {
+	case last.Is("lest"):
+		clause.Modal = "should"
+		return "**lest**-এর পরে should + verb-এর মূল রূপ বসে।"
+	case key == "it is high time" || key == "it is time", last.Is("wish") && (clause.Verb == syntax.Be || stateVerbs[clause.Verb.Base]):
+		clause.IsPast = true
+		return "**It is high time** ও **wish**-এর পরে verb-এর past form বসে; be হলে were।"
+	case opening.StartsWith("no sooner had") && last.Is("than"):
+		clause.IsPast = true
+		return "**No sooner had … than**-এর পরের অংশ past indefinite হয়।"
+	case len(opening) > 2 && opening[len(opening)-2].Is("as") && last.Is("if", "though"):
+		first, isParsed := syntax.ParseStatement(opening[:len(opening)-2])
+		clause.IsPast, clause.IsPerfect = true, first.IsPast
+		return selectReason(isParsed, "**as if**-এর আগে present থাকলে পরে past (be হলে were), আর past থাকলে পরে past perfect হয়।")
+	case len(opening) > 2 && opening[len(opening)-2].Is("so") && last.Is("that"):
+		first, isParsed := syntax.ParseStatement(opening[:len(opening)-2])
+		clause.Modal = selectAbilityModal(first.IsPast)
+		return selectReason(isParsed, "**so that**-এর আগে present থাকলে পরে can বা may, আর past থাকলে could বা might বসে।")
+	case opening.At(0).Is("if") && last.Is(","):
+		condition, isParsed := syntax.ParseStatement(opening[1 : len(opening)-1])
+		clause.Modal, clause.IsPerfect = "will", condition.IsPast && condition.IsPerfect
+		if condition.IsPast || opening.Has("were") {
+			clause.Modal = "would"
+		}
+		return selectReason(isParsed || opening.Has("were"), conditionalRule)
+	case key == "if" && after.Has(","):
+		result, isParsed := syntax.ParseStatement(after[after.Index(syntax.NewSet(","))+1:])
+		clause.IsPast, clause.IsPerfect = result.Modal == "would", result.IsPerfect
+		return selectReason(isParsed && (result.Modal == "would" || result.Modal == "will" || result.Modal == "shall"), conditionalRule)
+	default:
+		return applySequenceRule(clause, opening, after)
+	}
+}
+
+const conditionalRule = "If-অংশে present থাকলে অন্য অংশে will, past থাকলে would, আর past perfect থাকলে would have + past participle।"
+
+func applySequenceRule(clause *syntax.Clause, opening, after syntax.Words) string {
+	const rule = "অতীতের দুটি কাজের মধ্যে আগেরটি past perfect, পরেরটি past indefinite।"
+	links := syntax.NewSet("before after")
+	if index := after.Index(links); index >= 0 && len(opening) == 0 {
+		other, isParsed := syntax.ParseStatement(after[index+1:])
+		clause.IsPast, clause.IsPerfect = isParsed && other.IsPast, isParsed && after[index].Is("before")
+		return selectReason(clause.IsPast, rule)
+	}
+	if last := opening.At(len(opening) - 1); links[last.Key] {
+		other, isParsed := syntax.ParseStatement(opening[:len(opening)-1])
+		clause.IsPast, clause.IsPerfect = isParsed && other.IsPast, isParsed && last.Is("after")
+		return selectReason(clause.IsPast, rule)
+	}
+	return ""
+}
+
+func selectReason(isCertain bool, reason string) string {
+	if isCertain {
+		return reason
+	}
+	return ""
+}
+
+// applyTimeRule sets the tense that a word of time decides, and returns the rule, or "".
+func applyTimeRule(clause *syntax.Clause, words syntax.Words) string {
+	*clause = syntax.Clause{Subject: clause.Subject, Verb: clause.Verb, IsNegative: clause.IsNegative, IsPassive: clause.IsPassive, Adverbs: clause.Adverbs}
+	switch key := words.GetKey(); {
+	case sinceRegexp.MatchString(key) && (words.Has("since") || !syntax.HasPastTime(words) && !habitRegexp.MatchString(key) && !futureTimeRegexp.MatchString(key)):
+		clause.IsPerfect, clause.IsContinuous = true, durativeVerbs[clause.Verb.Base] && !clause.IsNegative
+		return selectReason(clause.IsContinuous || clause.IsNegative || stateVerbs[clause.Verb.Base], "**since** বা **for** দিয়ে এখনো চলছে এমন কাজ বোঝালে present perfect (continuous) হয়।")
+	case syntax.HasPastTime(words):
+		clause.IsPast = true
+		return "অতীতের সময় (yesterday, ago, last, পুরোনো সাল) বলা থাকলে past indefinite হয়।"
+	case futureTimeRegexp.MatchString(key):
+		clause.Modal = "will"
+		return selectReason(!words.Has("by"), "**tomorrow** বা **next** থাকলে future indefinite হয়।")
+	case words.Has("just", "already", "yet", "recently", "lately"):
+		clause.IsPerfect = true
+		return "**just, already, yet, recently** থাকলে present perfect হয়।"
+	case nowRegexp.MatchString(key):
+		clause.IsContinuous = !stateVerbs[clause.Verb.Base]
+		return "**now** থাকলে present continuous হয়; তবে be, know, want-এর মতো verb continuous হয় না।"
+	case habitRegexp.MatchString(key):
+		return "অভ্যাস বোঝালে present indefinite হয়; subject third person singular হলে verb-এ -s বা -es বসে।"
+	case clause.Subject.Head.Is("earth", "sun", "moon"), len(clause.Subject.Words) == 1 && clause.Subject.Head.Is("water", "ice", "honesty", "man", "english", "rice"):
+		return "চিরন্তন সত্য বোঝালে present indefinite হয়।"
+	case words.At(0).Is("one", "each", "neither", "either") && words.At(1).Is("of") && clause.Verb == syntax.Be:
+		return "**One of**, **each of**, **either of** ও **neither of**-এর পরে singular verb বসে।"
+	default:
+		return ""
+	}
+}
