@@ -1,23 +1,27 @@
+import { strToU8, zlibSync } from 'fflate';
+
 import { zAttemptsResponse, zRecordsResponse } from './generated/schemas';
 
-const BASE_TIMEOUT_MS = 15_000;
-// 16 kbit/s, half of a poor 2G uplink.
-const MIN_UPLOAD_BYTES_PER_MS = 2;
+// A smaller body would save less than the header costs.
+const MIN_COMPRESSED_BYTE_COUNT = 500;
 
-export const measureJsonBytes = (value) => new TextEncoder().encode(JSON.stringify(value)).length;
+export const measureJsonBytes = (value) => strToU8(JSON.stringify(value)).length;
 
-const postBatch = (client, url, data, schema) =>
-  client.request({
-    method: 'post',
-    url,
-    data,
-    schema,
-    timeout: BASE_TIMEOUT_MS + Math.round(measureJsonBytes(data) / MIN_UPLOAD_BYTES_PER_MS),
-  });
+const transformRequest = (data, headers) => {
+  const text = JSON.stringify(data);
+  headers.setContentType('application/json');
+  if (text.length < MIN_COMPRESSED_BYTE_COUNT) return text;
+  // With Content-Encoding, React Native drops the header on Android, and for gzip compresses again on iOS.
+  headers.set('Body-Encoding', 'deflate');
+  return zlibSync(strToU8(text)).slice().buffer;
+};
+
+const postCompressed = (client, url, data, schema) =>
+  client.request({ method: 'post', url, data, schema, transformRequest });
 
 /** `fields` are the optional ones of AttemptsRequest. */
 export const postAttempts = (client, attempts, fields) =>
-  postBatch(client, '/attempts', { attempts, ...fields }, zAttemptsResponse);
+  postCompressed(client, '/attempts', { attempts, ...fields }, zAttemptsResponse);
 
 export const postRecords = (client, request) =>
-  postBatch(client, '/records', request, zRecordsResponse);
+  postCompressed(client, '/records', request, zRecordsResponse);

@@ -78,6 +78,7 @@ paths:
   /attempts:
     post:
       operationId: submitAttempts
+      x-accepts-deflate: true
       x-requires-account: true
       summary: Stores each attempt once and returns the totals. An empty batch refreshes them. A guest gets 403.
       requestBody:
@@ -91,6 +92,7 @@ paths:
   /records:
     post:
       operationId: exchangeRecords
+      x-accepts-deflate: true
       x-requires-account: true
       summary: Returns a page of the changes after the cursor or, if there are none, stores the records sent. A guest gets 403.
       requestBody:

@@ -5,8 +5,9 @@ import { mapSlices, replaceSlices } from '../storage/defineSlice';
 import { runPagedTransfer } from './runPagedTransfer';
 import { getDeviceId, receiveServerStatus, updateSync } from './syncSlice';
 
-// Under 4 s at 35 kbit/s. It also keeps a page under the server's 500 records.
-const MAX_PAGE_BYTE_COUNT = 16_000;
+// Before compression. Even uncompressed, a page takes about 7 s at 35 kbit/s.
+const MAX_PAGE_BYTE_COUNT = 32_000;
+const MAX_PAGE_RECORD_COUNT = 500;
 const MAX_VALUE_BYTE_COUNT = 60_000;
 
 // Records that exceed a limit. They stay on the phone, and are offered again after a change or a restart.
@@ -27,6 +28,7 @@ const listUploads = (slices, state) => {
       byteCount += itemByteCount;
       if (byteCount > MAX_PAGE_BYTE_COUNT && uploads.length > 0) return uploads;
       uploads.push({ record, item });
+      if (uploads.length === MAX_PAGE_RECORD_COUNT) return uploads;
     }
   }
   return uploads;

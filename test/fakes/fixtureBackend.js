@@ -1,6 +1,7 @@
 import axios, { AxiosError } from 'axios';
 
 import { createFixtureApi } from '../../dev/fixtures/createFixtureApi';
+import { decodeBody } from '../../dev/fixtures/decodeBody';
 import { buildContent } from './content';
 
 export const API_URL = 'http://api.test';
@@ -22,7 +23,7 @@ export const connectFixtureBackend = (content = buildContent(), options = {}) =>
       method: config.method,
       url: config.url,
       authorization: config.headers.Authorization,
-      body: config.data,
+      body: decodeBody(config.data, config.headers['Body-Encoding']),
       timeout: config.timeout,
     };
     if (backend.isReachable) backend.requests.push(request);

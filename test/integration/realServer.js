@@ -93,5 +93,12 @@ export const startRealServer = async ({ environment } = {}) => {
   };
 
   await Promise.all([start(), waitUntil('maildev', async () => (await fetch(inboxUrl)).ok)]);
-  return { apiUrl, readSignInCode, start, stop: () => stopProcess(server), close };
+  return {
+    apiUrl,
+    databaseUrl: env.DATABASE_URL,
+    readSignInCode,
+    start,
+    stop: () => stopProcess(server),
+    close,
+  };
 };

@@ -16,6 +16,9 @@ import (
 // again would match keys case-insensitively, which would let a variant key bypass validation.
 const validatedBodyKey = "x-oapi-codegen-validated-body"
 
+// bodyEncodingHeader replaces Content-Encoding, which React Native on Android drops from a binary request.
+const bodyEncodingHeader = "Body-Encoding"
+
 func validateRequest(c fiber.Ctx, operation *openapi3.Operation) error {
 	for _, reference := range operation.Parameters {
 		if err := validateParameter(c, reference.Value); err != nil {
@@ -33,6 +36,9 @@ func validateRequest(c fiber.Ctx, operation *openapi3.Operation) error {
 	if c.Get(fiber.HeaderContentEncoding) != "" {
 		return apperror.New(apperror.UnsupportedMediaType, "request bodies must not have a Content-Encoding")
 	}
+	if err := inflateBody(c, operation); err != nil {
+		return err
+	}
 	if operation.RequestBody.Value.Content[fiber.MIMEApplicationJSON] == nil {
 		return nil
 	}
@@ -42,6 +48,23 @@ func validateRequest(c fiber.Ctx, operation *openapi3.Operation) error {
 	}
 	c.Locals(validatedBodyKey, body)
 	return validateValue("body", mediaType.Schema.Value, body)
+}
+
+// inflateBody decompresses the body of an operation that allows it, within the limit of an uncompressed one.
+func inflateBody(c fiber.Ctx, operation *openapi3.Operation) error {
+	encoding := c.Get(bodyEncodingHeader)
+	if encoding == "" {
+		return nil
+	}
+	if encoding != "deflate" || operation.Extensions["x-accepts-deflate"] != true {
+		return apperror.New(apperror.UnsupportedMediaType, "%s %q is not supported", bodyEncodingHeader, encoding)
+	}
+	body, err := c.Request().BodyInflateWithLimit(maxBodyByteCount)
+	if err != nil {
+		return apperror.New(apperror.InvalidRequest, "body does not inflate to at most %d bytes: %v", maxBodyByteCount, err)
+	}
+	c.Request().SetBody(body)
+	return nil
 }
 
 // validateParameter checks a path or query parameter. The contract's are strings or integers.
