@@ -9,13 +9,17 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"moyna/server/internal/api"
+	"moyna/server/internal/catalog/catalogtest"
 )
 
 // The contract does not describe an item's body, so a stored item of each kind is the valid example.
 func TestInvalidItemBodiesCauseNoServerError(t *testing.T) {
 	for _, kind := range loadContract().Components.Schemas["ItemKind"].Value.Enum {
 		t.Run(kind.(string), func(t *testing.T) {
-			editor := startServerWithContent(t).signInAsEditor()
+			editor := startServer(t).signInAsEditor()
+			directory, samples := catalogtest.LoadSamples(t)
+			_, err := editor.server.Content.Import(t.Context(), directory, samples)
+			require.NoError(t, err)
 			listPath := fmt.Sprintf("/editor/items?kind=%s&%s", kind, firstPage)
 			item := editor.fetchItem(kind.(string), fetch[api.ItemPage](editor, listPath).Items[0].ID)
 			var validBody any

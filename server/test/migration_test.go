@@ -15,6 +15,8 @@ import (
 
 	"moyna/server/dev/standin"
 	"moyna/server/internal/api"
+	"moyna/server/internal/catalog"
+	"moyna/server/internal/catalog/catalogtest"
 )
 
 const (
@@ -132,4 +134,24 @@ func TestMigratedDatabaseKeepsReports(t *testing.T) {
 
 	require.Len(t, groups, 1)
 	assert.Equal(t, 2, groups[0].ReporterCount)
+}
+
+func TestMigratedDatabaseCanBeSearchedByEditors(t *testing.T) {
+	editor := startServerFromFixture(t).signIn(editorEmail)
+
+	items := fetch[api.ItemPage](editor, "/editor/items?q=color&"+firstPage).Items
+
+	require.Len(t, items, 1)
+	assert.Equal(t, "colour", items[0].Title)
+}
+
+func TestMigratedDatabaseGainsNewFieldsAndKeepsAnEditorsChange(t *testing.T) {
+	server, directory := startServerFromFixture(t), catalogtest.BuildDirectory()
+	directory["dictionary/001.tsv"] = catalogtest.BuildDictionary(catalogtest.BuildWordRow("book", "buk"))
+
+	server.importContent(directory)
+
+	book := fetch[[]catalog.Word](server.connectAnonymously(), "/content/words")[0]
+	assert.Equal(t, "buk", book.AmericanSpelling)
+	assert.Equal(t, "বই", book.MeaningBn)
 }

@@ -101,3 +101,27 @@ func TestUnknownJSONFieldIsAProblem(t *testing.T) {
 
 	assert.Contains(t, problems, `units/03.json: json: unknown field "titel"`)
 }
+
+func TestEmojisWithoutOptionsAreAProblem(t *testing.T) {
+	unit := catalogtest.BuildUnit(1)
+	unit.TestExercises[1].Emojis = []string{"🍵", "🍚", "🐟"}
+
+	assert.Contains(t, fmt.Sprint(unit.Validate()), "testExercises.1.emojis: must be empty")
+}
+
+func TestTopicCannotTakeTheChunkOfItsIndex(t *testing.T) {
+	content, _ := catalog.Load(catalogtest.BuildDirectory())
+	topic := catalog.List[catalog.GrammarTopic](content)[0]
+	topic.ID = "index"
+
+	assert.Contains(t, fmt.Sprint(catalog.Validate(&topic)), `"grammar-index", which is reserved`)
+}
+
+func TestOversizedChunkIsAProblem(t *testing.T) {
+	answer := catalogtest.BuildModelAnswer()
+	answer.NoteBn = strings.Repeat("ক", 90_000)
+
+	problems := loadWithFile("model-answers/paragraph.json", catalogtest.EncodeFile([]catalog.ModelAnswer{answer}))
+
+	assert.Contains(t, problems, `chunk "models-paragraph" reaches its limit`)
+}

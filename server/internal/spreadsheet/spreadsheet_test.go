@@ -1,7 +1,9 @@
 package spreadsheet
 
 import (
+	"archive/zip"
 	"bytes"
+	"errors"
 	"strings"
 	"testing"
 
@@ -68,4 +70,39 @@ func TestWorkbookCellsAreText(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, excelize.CellTypeInlineString, cellType)
+}
+
+func TestRowNumberCountsACellWithLineBreaksOnce(t *testing.T) {
+	table, err := Read([]byte("headword,meaning_bn\nbook,\"বই\r\nখাতা\nপুস্তক\"\n\npen,কলম"), columns, 2)
+
+	require.NoError(t, err)
+	assert.Equal(t, 4, table.Rows[1].Number)
+}
+
+func TestOptionalColumnMayBeMissing(t *testing.T) {
+	table, err := Read([]byte("headword,meaning_bn\nbook,বই"), []string{"headword", "meaning_bn", "synonyms"}, 2)
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"synonyms"}, table.MissingColumns)
+}
+
+func TestOverlongRowIsRefused(t *testing.T) {
+	_, err := Read([]byte("headword,meaning_bn\n"+strings.Repeat(",", MaxByteCount-100)), columns, 2)
+
+	assert.ErrorContains(t, err, "row 2 is longer than 65536 bytes")
+}
+
+func TestWorkbookThatWouldExhaustMemoryIsRefused(t *testing.T) {
+	for partName, element := range map[string]string{"xl/styles.xml": "<xf/>", "xl/sharedStrings.xml": "<si/>", "xl/worksheets/sheet1.xml": "<c/>"} {
+		var file bytes.Buffer
+		archive := zip.NewWriter(&file)
+		part, err := archive.Create(partName)
+		require.NoError(t, err)
+		_, err = part.Write(bytes.Repeat([]byte(element), 2_000_000))
+		require.NoError(t, errors.Join(err, archive.Close()))
+
+		_, err = Read(file.Bytes(), columns, 2)
+
+		assert.ErrorContains(t, err, "part "+partName+" is too complex")
+	}
 }

@@ -1,0 +1,24 @@
+package editor_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+)
+
+func TestHeadwordThatDiffersOnlyInCapitalsIsRefused(t *testing.T) {
+	word := buildWord("Book")
+	word.MeaningBn, word.Examples[0].TextEn = "পুস্তক", "I read a book at night."
+
+	result := sendEdit(startEditor(t), "publish", newWord, word)
+
+	assert.Equal(t, []string{"headword"}, listProblemFields(result))
+}
+
+func TestProperNounCanStandBesideItsCommonNoun(t *testing.T) {
+	editor, country := startEditor(t), buildWord("Turkey")
+	publishItem(editor, newWord, buildWord("turkey"))
+	country.MeaningBn, country.Examples[0].TextEn = "তুরস্ক", "My uncle works in Turkey."
+
+	assert.Equal(t, "Turkey:noun", publishItem(editor, newWord, country).ID)
+}
