@@ -37,14 +37,12 @@ export const courseFlows = {
     await pressKey('hearts.label', { count: 4 });
     await capture('hearts');
     await page.mouse.click(10, 10);
-    await capture('home');
     await pressKey('tabs.Learn');
     await capture('unit-map');
     await page
       .getByText(t('course.unitNumber', { unit: 3 }), { exact: true })
       .last()
       .click();
-    await capture('unit-detail');
     await pressKey('common.readMore');
     await capture('unit-explanation');
     await page

@@ -34,6 +34,9 @@ export const homeFlows = {
     await pressKey('common.back');
     await pressKey('streak.calendar');
     await capture('streak-calendar');
+    await pressKey('common.back');
+    await pressKey('profile.share');
+    await capture('share-progress');
   },
 
   map: async ({ launch, pressKey, capture, page, t }) => {

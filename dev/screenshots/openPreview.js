@@ -23,23 +23,21 @@ const writeRows = (rows) =>
 
 // A browser has no system font scale, so each text element is enlarged in place.
 const scaleText = (systemScale) => {
-  // react-native-web drops the props that limit scaling, so they are read from React's tree.
-  const getScale = (element) => {
+  const elements = [
+    ...document.querySelectorAll('[dir=auto]:not([data-scaled]):not([aria-hidden])'),
+  ];
+  const sizes = elements.map((element) => {
+    // react-native-web drops the props that limit scaling, so they are read from React's tree.
     let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
     do fiber = fiber.return;
     while (fiber && typeof fiber.type !== 'string' && !fiber.memoizedProps?.maxFontSizeMultiplier);
     const props = fiber?.memoizedProps ?? {};
-    if (props.allowFontScaling === false) return 1;
-    return Math.min(systemScale, props.maxFontSizeMultiplier ?? systemScale);
-  };
-  const elements = [
-    ...document.querySelectorAll('[dir=auto]:not([data-scaled]):not([aria-hidden])'),
-  ];
-  const sizes = elements.map((element) =>
-    ['fontSize', 'lineHeight'].map(
-      (name) => `${parseFloat(getComputedStyle(element)[name]) * getScale(element)}px`,
-    ),
-  );
+    const maxScale = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
+    const scale = Math.min(systemScale, maxScale ?? systemScale);
+    return ['fontSize', 'lineHeight'].map(
+      (name) => `${parseFloat(getComputedStyle(element)[name]) * scale}px`,
+    );
+  });
   elements.forEach((element, index) => {
     [element.style.fontSize, element.style.lineHeight] = sizes[index];
     element.dataset.scaled = 'true';
