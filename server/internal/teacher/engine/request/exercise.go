@@ -90,10 +90,14 @@ func (current token) isEdge() bool {
 }
 
 func (current token) isInstruction() bool {
-	if strings.ContainsAny(current.text, `"“”_`) {
+	if strings.ContainsAny(current.text, `"“”_/`) {
 		return false
 	}
 	return current.isEdge() || len(current.words) == 0 || slices.Contains(instructionWords, current.words[0])
+}
+
+func (current token) isOwnWord() bool {
+	return !bangla.HasLetter(current.text) && !strings.HasPrefix(current.text, "(") && !romanisedPattern.MatchString(strings.Join(current.words, " "))
 }
 
 // endsPart reports whether punctuation separates the token from the next.
@@ -186,9 +190,14 @@ func joinOptions(text string) string {
 
 // parseExercise separates an instruction from its sentence. Either may be empty.
 func parseExercise(text string) solver.Exercise {
-	tokens := splitTokens(joinOptions(numberingRegexp.ReplaceAllString(text, "")))
+	text = joinOptions(numberingRegexp.ReplaceAllString(text, ""))
+	tokens := splitTokens(text)
 	start := measurePrefix(tokens)
 	end := start + findSuffix(tokens[start:])
+	// After "Add a tag:", an English word that the sentence runs into is its own: "… instead of change."
+	if start > 0 && end > start && end < len(tokens) && strings.HasSuffix(tokens[start-1].text, ":") && !tokens[end-1].endsPart() && tokens[end].isOwnWord() {
+		end = len(tokens)
+	}
 	if !slices.ContainsFunc(tokens, func(current token) bool { return !current.isInstruction() }) && !strings.Contains(text, ":") {
 		start, end = len(tokens), len(tokens)
 	}

@@ -51,7 +51,7 @@ func (solver *Solver) createDirectReport(speaker, listener syntax.Phrase, isQues
 			conversion.pronouns[speakerReference.Pronoun] = "we"
 		}
 	}
-	if speakerReference.IsAssumed && conversion.pronouns["she"] == "" {
+	if speakerReference.IsAssumed && !speaker.Head.IsName() && conversion.pronouns["she"] == "" {
 		conversion.pronouns["she"] = "I"
 	}
 	_, conversion.isFailed = conversion.pronouns[""]

@@ -25,6 +25,8 @@ type quotation struct {
 	verb     string
 	listener syntax.Phrase
 	speech   sentence
+	// isRespectful stands for "Sir", which is not reported.
+	isRespectful bool
 }
 
 func (quote quotation) isPast() bool {
@@ -36,6 +38,9 @@ func (quote quotation) introduce(verb syntax.Verb, link string) string {
 	clause := syntax.Clause{Subject: quote.speaker, Verb: verb, IsPast: quote.isPast()}
 	if quote.verb == "will say" {
 		clause.Modal = "will"
+	}
+	if quote.isRespectful {
+		clause.Adverbs = syntax.CreateWords("respectfully")
 	}
 	if len(quote.listener.Words) > 0 {
 		clause.Rest = syntax.CreateWords(link, quote.listener.AsObject())
@@ -88,6 +93,9 @@ func (solver *Solver) makeIndirect(input sentence) Solution {
 	if !isParsed {
 		return Solution{}
 	}
+	if words := quote.speech.words; words[0].Is("sir", "madam") && words.At(1).Is(",") && len(words) > 2 {
+		quote.speech.words, quote.isRespectful = solver.parser.SplitSentence(words[2:].String()), true
+	}
 	for _, reportSpeech := range []func(*report, quotation) (string, string){
 		(*report).reportFormula, (*report).reportExclamation, (*report).reportQuestion, (*report).reportCommand, (*report).reportStatement,
 	} {
@@ -98,7 +106,7 @@ func (solver *Solver) makeIndirect(input sentence) Solution {
 			}
 			steps := append([]string{step}, conversion.listSteps()...)
 			if quote.speaker.GetReference().IsAssumed && quote.speech.words.Has("i", "me", "my") {
-				steps = append(steps, "বক্তা নারী হলে he-এর জায়গায় she বসবে।")
+				steps = append(steps, "বক্তা পুরুষ হলে he, নারী হলে she বসবে।")
 			}
 			return createSolution(syntax.BuildSentence(".", text), steps...)
 		}

@@ -14,10 +14,9 @@ var (
 
 func makeInterrogative(input sentence) Solution {
 	clause, isParsed := syntax.ParseStatement(input.words)
-	if !isParsed || input.isQuestion() || clause.IsTenseOpen && clause.Verb.Base != "read" || clause.Rest.Has("but") || len(clause.Opening) > 0 {
+	if !isParsed || input.isQuestion() || clause.IsTenseOpen || clause.Rest.Has("but") || len(clause.Opening) > 0 {
 		return Solution{}
 	}
-	clause.IsPast = clause.IsPast && !clause.IsTenseOpen
 	switch subject := clause.Subject.Words.GetKey(); {
 	case slices.Contains([]string{"everybody", "everyone", "all", "every man"}, subject) && !clause.IsNegative && input.Task == Interrogative:
 		clause.Subject, clause.IsNegative = syntax.Phrase{}, true

@@ -63,10 +63,9 @@ func (solver *Solver) makeNegative(input sentence) Solution {
 		command.IsNegative = true
 		return createSolution(syntax.BuildSentence(".", command.RenderCommand()), "আদেশ না-বোধক করতে শুরুতে **Do not** বসে।")
 	}
-	if !isParsed || clause.IsTenseOpen && clause.Verb.Base != "read" || input.words.Has("only", "too", "everybody", "everyone", "all") {
+	if !isParsed || clause.IsTenseOpen || input.words.Has("only", "too", "everybody", "everyone", "all") {
 		return Solution{}
 	}
-	clause.IsPast = clause.IsPast && !clause.IsTenseOpen
 	plain := negatePlainly(clause)
 	if solution := solver.negateWithOpposite(clause); solution.Answer != "" {
 		if !input.KeepsMeaning && plain.Answer != "" {

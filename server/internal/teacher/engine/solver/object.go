@@ -16,7 +16,10 @@ var (
 	// twoObjectVerbs take a person before a thing, and complementVerbs a word that describes the object.
 	twoObjectVerbs  = syntax.NewSet(`give send tell teach show offer lend bring buy ask pay promise write sell hand grant award read refuse deny`)
 	complementVerbs = syntax.NewSet(`make elect select call name appoint nominate choose crown declare consider find keep paint leave prove`)
-	nonObjects      = syntax.NewSet(`home myself yourself himself herself itself ourselves themselves anything anybody anyone today`)
+	// The preposition of each pair continues the noun, and moves with it.
+	nounLinks = syntax.NewSet(`plan_to decision_to chance_to right_to way_to attempt_to answer_to solution_to key_to reason_for essay_on book_on
+		paragraph_on composition_on report_on lecture_on difference_between`)
+	nonObjects      = syntax.NewSet(`home myself yourself himself herself itself ourselves themselves anything anybody anyone today white black red green yellow pale`)
 	trailingAdverbs = syntax.NewSet(`well hard fast here there home again soon early late together very yet too alone everywhere abroad outside all`)
 )
 
@@ -33,7 +36,7 @@ func splitObject(verb syntax.Verb, words syntax.Words) (predicate, bool) {
 	var result predicate
 	for length := min(2, len(words)); length > 0 && result.particle == nil; length-- {
 		phrasalVerb := verb.Base + " " + words[:length].GetKey()
-		if prepositionalVerbs[phrasalVerb] || particleVerbs[phrasalVerb] || length == 1 && particles[words[0].Key] && !syntax.IntransitiveVerbs[verb.Base] {
+		if prepositionalVerbs[phrasalVerb] || particleVerbs[phrasalVerb] || length == 1 && particles[words[0].Key] && !syntax.IntransitiveVerbs[verb.Base] && verb.Base != "run" && verb.Base != "climb" {
 			result.particle, words = words[:length], words[length:]
 		}
 	}
@@ -43,6 +46,11 @@ func splitObject(verb syntax.Verb, words syntax.Words) (predicate, bool) {
 	end := measureObject(verb, words)
 	object, isParsed := syntax.ParsePhrase(words[:end])
 	result.object, result.remainder = object, words[end:]
+	if next := words.At(end); isParsed && !object.IsPerson() && (next.Is("about") || nounLinks[object.Head.GetLemma("noun")+" "+next.Key]) {
+		complement, _ := splitAtAgent(words[end+1:])
+		end += 1 + len(complement)
+		result.object.Words, result.remainder = words[:end], words[end:]
+	}
 	isActivity := words.At(0).IsGerund() && !words.At(0).CanBe("noun")
 	return result, isParsed && !nonObjects[object.Head.Key] && !isActivity && !words.At(0).Is("any") && !words.StartsWith("each other")
 }
@@ -72,7 +80,7 @@ func measureObject(verb syntax.Verb, words syntax.Words) int {
 	for index := 1; index < end; index++ {
 		first, isFirstParsed := syntax.ParsePhrase(words[:index])
 		_, isSecondParsed := syntax.ParsePhrase(words[index:])
-		isDescription := complementVerbs[verb.Base] && index == end-1 && words[index].IsMainly("adjective")
+		isDescription := complementVerbs[verb.Base] && index == end-1 && words[index].CanBe("adjective") && !words[index].IsMainly("noun")
 		startsPhrase := syntax.Determiners[words[index].Key] || syntax.Possessives[words[index].Key]
 		isNamePart := words[index].IsName() && words[index-1].IsName() && !words[index].CanBe("noun")
 		if isFirstParsed && !isNamePart && (isDescription || isSecondParsed && (startsPhrase || first.IsPerson() && !words[index-1].IsMainly("adjective"))) {
@@ -93,7 +101,9 @@ func startsAdverbial(words syntax.Words, index int) bool {
 		return index > 0 && !previous.Is("of")
 	case syntax.Prepositions[word.Key] || syntax.Subordinators[word.Key] || particles[word.Key] && !isInsidePhrase || word.Is(",", "but", "so", "not"):
 		return true
-	case index == 0 && word.Is("all"), isInsidePhrase:
+	case word.Is("all") && !isInsidePhrase:
+		return index > 0 || words.At(1).Is("over", "day", "night")
+	case isInsidePhrase:
 		return false
 	default:
 		return syntax.MeasureTime(words[index:]) > 0 || trailingAdverbs[word.Key] || word.IsMainly("adverb")

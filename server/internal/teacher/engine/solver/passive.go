@@ -44,10 +44,6 @@ func (solver *Solver) makePassive(input sentence) Solution {
 }
 
 func convertToPassive(active syntax.Clause) (syntax.Clause, []string, bool) {
-	// "I read" is taken as the present, as the textbooks do.
-	if active.IsTenseOpen && active.Verb.Base == "read" {
-		active.IsPast, active.IsTenseOpen = false, false
-	}
 	verb, rest := active.Verb, active.Rest
 	isSemiModal := rest.At(0).Is("to") && rest.At(1).IsBaseVerb() &&
 		(verb == syntax.Have || verb.Base == "go" && active.IsContinuous || verb.Base == "use" && active.IsPast)
@@ -98,7 +94,7 @@ func isRemainderSupported(verb syntax.Verb, parts predicate) bool {
 	switch {
 	case len(remainder) == 0:
 		return true
-	case hasSecondVerb(remainder), verb.Base == "let", wishVerbs[verb.Base] && remainder[0].Is("to"):
+	case hasSecondVerb(remainder), parts.object.Head.Is("all"), verb.Base == "let", wishVerbs[verb.Base] && remainder[0].Is("to"):
 		return false
 	case remainder[0].Is("that"):
 		return parts.object.IsPerson()

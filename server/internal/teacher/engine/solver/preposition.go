@@ -29,7 +29,7 @@ var (
 	verbsWithoutPreposition = syntax.NewSet(`discuss resemble reach marry obey`)
 	fixedPhrases            = syntax.NewMap(`take_care:of takes_care:of took_care:of take_part:in took_part:in takes_part:in look_forward:to
 		looking_forward:to looks_forward:to get_rid:of got_rid:of in_spite:of in_front:of instead:of according:to owing:to take_pride:in
-		takes_pride:in key:to interest:in faith:in respect:for thirst:for`)
+		takes_pride:in look_down:upon looks_down:upon looked_down:upon put_up:with key:to interest:in faith:in respect:for thirst:for`)
 
 	subjects         = syntax.NewSet(`english mathematics maths math bangla physics chemistry science grammar football cricket chess sports`)
 	diseases         = syntax.NewSet(`cholera cancer malaria fever dengue typhoid diarrhoea pneumonia hunger`)

@@ -91,7 +91,7 @@ func (solver *Solver) Solve(exercise Exercise) (Solution, bool) {
 	input := sentence{exercise, solver.parser.SplitSentence(exercise.Sentence)}
 	hasSeveralSentences := sentenceBreakRegexp.MatchString(interjectionRegexp.ReplaceAllString(exercise.Sentence, ""))
 	isSpeech := exercise.Task == Indirect || exercise.Task == Narration
-	if len(input.words) < 2 || len(input.words) > maxWordCount || hasSeveralSentences && !isSpeech {
+	if len(input.words) < 2 || len(input.words) > maxWordCount || input.words.Has(";") || hasSeveralSentences && !isSpeech {
 		return Solution{}, false
 	}
 	solution := solver.solveTask(input)

@@ -73,10 +73,7 @@ func (report *report) listSteps() []string {
 // convertClause returns clause with its pronouns, tense and words of time changed.
 func (report *report) convertClause(clause syntax.Clause) syntax.Clause {
 	original := clause
-	if clause.IsTenseOpen {
-		report.isFailed = report.isFailed || clause.Verb.Base != "read"
-		clause.IsPast = false
-	}
+	report.isFailed = report.isFailed || clause.IsTenseOpen
 	if replacement := report.pronouns[clause.Subject.Pronoun]; clause.Subject.IsPersonalPronoun() && replacement != "" {
 		addChange(&report.pronounChanges, clause.Subject.Pronoun, replacement)
 		clause.Subject = syntax.CreatePronoun(replacement)

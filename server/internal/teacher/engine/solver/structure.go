@@ -41,7 +41,7 @@ var structurePatterns = []struct {
 	{compileStructure(`(?:when|after) DEPENDENT, MAIN`), sequence, Complex},
 	{compileStructure(`MAIN,? (?:so that|in order that) DEPENDENT`), purpose, Complex},
 	{compileStructure(`DEPENDENT,? (?:but|yet) MAIN`), concession, Compound},
-	{compileStructure(`DEPENDENT,? (?:and so|and therefore|so|therefore) MAIN`), cause, Compound},
+	{compileStructure(`DEPENDENT(?:,? and so|,? and therefore|, so|,? therefore) MAIN`), cause, Compound},
 	{compileStructure(`DEPENDENT,? (?:and|or|otherwise) MAIN`), sequence, Compound},
 	{compileStructure(`(?:in spite of|despite) DEPENDENT, MAIN`), concession, Simple},
 	{compileStructure(`MAIN (?:in spite of|despite) DEPENDENT`), concession, Simple},
@@ -102,8 +102,8 @@ func (solver *Solver) readParts(parts *structure, form Task, dependent, main, wh
 			parts.dependent.IsNegative = command.IsNegative != whole.Has("or", "otherwise")
 			return isMainParsed && isDependentParsed
 		}
-		if !isMainParsed && isDependentParsed {
-			parts.main, isMainParsed = solver.parseSharedPredicate(parts.dependent, main)
+		if shared, isShared := solver.parseSharedPredicate(parts.dependent, main); isShared && isDependentParsed {
+			parts.main, isMainParsed = shared, true
 		}
 		if parts.relation == sequence && parts.dependent.Verb == syntax.Be {
 			parts.relation, isMainParsed = cause, isMainParsed && parts.main.Verb != syntax.Be
@@ -116,7 +116,8 @@ func (solver *Solver) readParts(parts *structure, form Task, dependent, main, wh
 		parts.dependent.IsNegative = !parts.dependent.IsNegative
 	}
 	isUnreal := parts.relation == condition && (parts.dependent.IsPast || parts.main.Modal == "would")
-	return isMainParsed && isDependentParsed && !isUnreal && !hasSecondClause(parts.dependent.Rest) && len(parts.main.Opening)+len(parts.dependent.Opening) == 0
+	isComplete := parts.dependent.Verb != syntax.Be || len(parts.dependent.Rest) > 0 && !parts.dependent.Rest.Has("sorry")
+	return isMainParsed && isDependentParsed && isComplete && !isUnreal && !hasSecondClause(parts.dependent.Rest) && len(parts.main.Opening)+len(parts.dependent.Opening) == 0
 }
 
 // parseSharedPredicate reads the second half of "He is poor but honest" or "He came and sat down".

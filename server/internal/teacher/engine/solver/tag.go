@@ -47,11 +47,10 @@ func findTag(words syntax.Words) (string, []string) {
 	}
 	reference := findReference(clause)
 	negativeWord := findNegativeWord(clause)
-	if reference.Pronoun == "" || clause.IsTenseOpen && clause.Verb.Base != "read" || negativeWord == "" && words.Has("not", "never") && words.Has("and", "but") {
+	if reference.Pronoun == "" || clause.IsTenseOpen || negativeWord == "" && words.Has("not", "never") && words.Has("and", "but") {
 		return "", nil
 	}
 	tagClause := clause
-	tagClause.Subject, tagClause.IsPast = clause.Subject, clause.IsPast && !clause.IsTenseOpen
 	if reference.Pronoun != "there" && reference.Pronoun != "one" {
 		tagClause.Subject = syntax.CreatePronoun(reference.Pronoun)
 	}
@@ -156,7 +155,7 @@ func findNegativeWord(clause syntax.Clause) string {
 func describeTagAuxiliary(clause syntax.Clause, auxiliary string, isIdiom bool) string {
 	ownAuxiliary, _ := clause.SplitAuxiliary()
 	switch {
-	case clause.IsTenseOpen:
+	case clause.Verb.Base == "read" && auxiliary == "do" && !clause.IsNegative:
 		return "Verb **read**-কে present ধরে **do** নেওয়া হলো; past বোঝালে **did** হবে।"
 	case clause.NeedsDo() && !clause.IsNegative && !isIdiom:
 		return fmt.Sprintf("Auxiliary verb নেই, আর **%s** হলো %s tense; তাই tag-এ **%s** লাগে।", clause.ListVerbs()[0], clause.GetTenseName(), auxiliary)
@@ -172,7 +171,7 @@ func describeTagPronoun(subject syntax.Phrase, reference syntax.Reference) strin
 	case slices.Contains([]string{subject.Words.GetKey(), subject.Words.String()}, reference.Pronoun):
 		return fmt.Sprintf("Subject **%s** যেমন আছে তেমনই থাকে।", reference.Pronoun)
 	case reference.IsAssumed:
-		return fmt.Sprintf("**%s**-এর বদলে **he** বসে; তিনি নারী হলে **she**।", subject.Words)
+		return fmt.Sprintf("**%s**-এর বদলে **%s** ধরা হলো; পুরুষ হলে he, নারী হলে she।", subject.Words, reference.Pronoun)
 	default:
 		return fmt.Sprintf("**%s**-এর বদলে pronoun **%s** বসে।", strings.TrimSpace(subject.Words.String()), reference.Pronoun)
 	}

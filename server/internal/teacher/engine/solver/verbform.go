@@ -13,9 +13,11 @@ var (
 		`(cannot|could not) help|mind|worth|enjoy(s|ed)?|avoid(s|ed)?|finish(es|ed)?|busy|no use|without|of|in|for|by|from|at|on|about|after|before|^while)$`)
 	baseTriggerRegexp = regexp.MustCompile(`\b(had better|would rather|cannot but|could not but|(do|does|did|need) not|^please|` +
 		`(let|make|makes|made) (me|him|her|us|them|you)|^(did|does|do) (i|you|he|she|it|we|they))$`)
-	habitRegexp = regexp.MustCompile(`\b(always|usually|often|sometimes|regularly|daily|generally|every ?(day|morning|evening|night|week|month|year))\b`)
-	nowRegexp   = regexp.MustCompile(`\b(now|at (this|the) moment|at present)\b`)
-	sinceRegexp = regexp.MustCompile(`\b(since|for (an?|\d+|two|three|four|five|six|ten|many|a long) (minute|hour|day|week|month|year|time)s?)\b`)
+	perceptionRegexp = regexp.MustCompile(`\b(saw|heard|found|watched|noticed) (me|him|her|us|them)$`)
+	causativeRegexp  = regexp.MustCompile(`^\w+ (will )?(got|get|gets|had|have|has) (the|my|his|her|our|their|your) \w+$`)
+	habitRegexp      = regexp.MustCompile(`\b(always|usually|often|sometimes|regularly|daily|generally|every ?(day|morning|evening|night|week|month|year))\b`)
+	nowRegexp        = regexp.MustCompile(`\b(now|at (this|the) moment|at present)\b`)
+	sinceRegexp      = regexp.MustCompile(`\b(since|for (an?|\d+|two|three|four|five|six|ten|many|a long) (minute|hour|day|week|month|year|time)s?)\b`)
 
 	// These describe what is done to a thing, so a thing that is their subject needs the passive.
 	actionVerbs   = syntax.NewSet(`build write establish make do speak steal invent discover publish hold found complete repair sell post send eat solve take give`)
@@ -73,6 +75,10 @@ func selectNonFiniteForm(blank gap, verb syntax.Verb) filling {
 		return filling{verb.Gerund, fmt.Sprintf("**%s**-এর পরে verb-এর সঙ্গে -ing যোগ হয়।", gerundTriggerRegexp.FindString(key))}
 	case baseTriggerRegexp.MatchString(key):
 		return filling{verb.Base, fmt.Sprintf("**%s**-এর পরে verb-এর মূল রূপ বসে।", baseTriggerRegexp.FindString(key))}
+	case perceptionRegexp.MatchString(key):
+		return filling{verb.Gerund, "কাউকে কিছু করতে দেখা বা শোনা বোঝালে object-এর পরের verb-এ -ing বসে; মূল রূপও চলে।"}
+	case causativeRegexp.MatchString(key) && blank.after.At(0).Is("by", "", "yesterday", "last", "tomorrow") && !syntax.IntransitiveVerbs[verb.Base]:
+		return filling{verb.Participle, "অন্যকে দিয়ে কাজ করানো বোঝাতে **have/get + জিনিস + past participle** হয়।"}
 	case previous.Is("having"), previous.Is("be") && blank.after.At(0).Is("by", "") && !syntax.IntransitiveVerbs[verb.Base], blank.before.StartsWith("no sooner had") && !blank.before.Has("than"):
 		return filling{verb.Participle, "এই গঠনে verb-এর past participle বসে।"}
 	case !syntax.Modals[previous.Key] && !previous.Is("has", "have", "had", "to"):
@@ -163,6 +169,10 @@ func (solver *Solver) applyClauseRule(clause *syntax.Clause, opening, after synt
 			clause.Modal = "would"
 		}
 		return selectReason(isParsed || opening.Has("were"), conditionalRule)
+	case opening.At(0).Is("had") && last.Is(","):
+		condition, isParsed := syntax.ParseQuestion(opening[:len(opening)-1])
+		clause.Modal, clause.IsPerfect = "would", true
+		return selectReason(isParsed && condition.IsPerfect, "**Had + subject + past participle** মানে If + past perfect, তাই অন্য অংশে would have + past participle বসে।")
 	case key == "if" && after.Has(","):
 		result, isParsed := syntax.ParseStatement(after[after.Index(syntax.NewSet(","))+1:])
 		clause.IsPast, clause.IsPerfect = result.Modal == "would", result.IsPerfect

@@ -20,7 +20,7 @@ type Clause struct {
 	Subject Phrase
 	Modal   string
 	IsPast  bool
-	// IsTenseOpen marks "they put" and "I read", which may be present or past.
+	// IsTenseOpen marks "they put", which may be present or past. "They read" is taken as present, as textbooks take it.
 	IsTenseOpen  bool
 	IsPerfect    bool
 	IsContinuous bool
@@ -47,6 +47,9 @@ func ParseStatement(words Words) (Clause, bool) {
 		if subject, isSubject := parseSubject(words[:index]); isSubject {
 			if clause, isPredicate := ParsePredicate(subject, words[index:]); isPredicate {
 				clause.Opening = opening
+				if HasPastTime(opening) && (clause.IsTenseOpen || words[index].Is("read")) {
+					clause.IsPast, clause.IsTenseOpen = true, false
+				}
 				candidates, verbs = append(candidates, clause), append(verbs, words[index])
 			}
 		}
@@ -117,8 +120,8 @@ func ParsePredicate(subject Phrase, words Words) (Clause, bool) {
 		}
 	}
 	clause.readVerbs(words)
-	if clause.IsTenseOpen && HasPastTime(clause.Rest) {
-		clause.IsPast, clause.IsTenseOpen = true, false
+	if isPast := HasPastTime(clause.Rest); clause.IsTenseOpen && (isPast || finite.Is("read")) {
+		clause.IsPast, clause.IsTenseOpen = isPast, false
 	}
 	return clause, clause.Verb.Base != "" && !clause.hasStrayVerb()
 }
@@ -170,6 +173,9 @@ func (phrase *Phrase) settleNumber(isPlural bool) bool {
 		phrase.IsPlural, phrase.IsNumberOpen = isPlural, false
 		if isPlural && phrase.Head.IsGerund() {
 			phrase.Pronoun = "they"
+		}
+		if !isPlural && phrase.Head.Is("all") {
+			phrase.Pronoun = "it"
 		}
 	}
 	return phrase.IsPlural == isPlural

@@ -9,7 +9,7 @@ import (
 )
 
 var (
-	tokenRegexp       = regexp.MustCompile(`(?:Mrs?|Ms|Dr|Md)\.|(?:[A-Za-z]\.){2,}|\d+(?:[:.,]\d+)+|[\pL\d_]+(?:['\-][\pL\d]+)*(?:'\B)?|,`)
+	tokenRegexp       = regexp.MustCompile(`(?:Mrs?|Ms|Dr|Md)\.|(?:[A-Za-z]\.){2,}|\d+(?:[:.,]\d+)+|[\pL\d_]+(?:['\-][\pL\d]+)*(?:'\B)?|[,;]`)
 	contractionRegexp = regexp.MustCompile(`^(\w+?)(n't|'m|'re|'ve|'ll|'s|'d)$`)
 
 	wholeContractions = NewMap(`can't:can_not cant:can_not cannot:can_not won't:will_not shan't:shall_not let's:let_us lets:let_us dont:do_not
@@ -34,7 +34,8 @@ func (parser *Parser) SplitSentence(text string) Words {
 	first := words.At(0)
 	lower := parser.createWord(first.Key)
 	isCommon := len(parser.createWord(strings.TrimSuffix(first.Key, "'s")).entries) > 0 || lower.IsFunctionWord() || first.Key == "please"
-	startsName := words.At(1).IsName() && !lower.IsFunctionWord() && !lower.IsBaseVerb() && !lower.CanBe("adverb") && !lower.IsGerund()
+	startsName := words.At(1).IsName() && !lower.IsFunctionWord() && !lower.IsBaseVerb() && !lower.CanBe("adverb") && !lower.IsGerund() &&
+		!lower.IsNumber() && !lower.IsMainly("adjective")
 	if isCommon && !startsName && !isListedName(first.Key) && !titles[first.Key] {
 		words[0] = lower
 	}

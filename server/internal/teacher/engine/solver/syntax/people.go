@@ -1,9 +1,15 @@
 package syntax
 
 import (
+	_ "embed"
 	"regexp"
 	"strings"
 )
+
+// personNounList has the nouns for a person of either sex, mostly chosen by their first sense in WordNet.
+//
+//go:embed persons.txt
+var personNounList string
 
 var (
 	maleNames = NewSet(`rahim karim rafiq rafique shafiq kamal jamal hasan hassan hossain hussain rahman ali ahmed arif asif anis anwar akash akram
@@ -29,20 +35,19 @@ var (
 	placeNameRegexp = regexp.MustCompile(`(pur|ganj|hat|khali|gram|gaon|bazar|nagar|land)$`)
 
 	maleNouns = NewSet(`mr mr. md md. sir man boy father dad brother son uncle husband grandfather grandpa grandson nephew king prince gentleman headmaster
-		master actor waiter hero bridegroom groom landlord lad schoolboy imam monk emperor father-in-law brother-in-law god allah`)
+		master actor waiter hero bridegroom groom landlord lad schoolboy imam monk emperor father-in-law brother-in-law god allah
+		bachelor boyfriend daddy granddad guy papa son-in-law stepfather stepson sultan widower`)
 	femaleNouns = NewSet(`mrs mrs. ms ms. miss madam woman girl mother mum mom sister daughter aunt wife grandmother grandma granddaughter niece queen princess
-		lady headmistress actress waitress heroine bride landlady maid schoolgirl housewife widow nurse mother-in-law sister-in-law`)
-	personNouns = NewSet(`teacher student pupil doctor farmer driver worker friend neighbour cousin beggar thief robber officer manager leader player
-		singer dancer writer poet author painter artist scientist engineer lawyer judge clerk cook tailor barber carpenter cobbler potter weaver
-		shopkeeper customer passenger traveller tourist visitor guest host stranger servant soldier sailor pilot captain guard hunter patient
-		principal president minister mayor member owner boss employee employer labourer porter puller peon gardener woodcutter shepherd blacksmith
-		mechanic dentist professor tutor coach referee umpire cricketer footballer bowler reporter journalist editor speaker reader learner liar
-		fool coward patriot citizen villager classmate colleague partner candidate examiner inspector librarian magician musician merchant trader
-		grocer butcher baker hawker vendor conductor guide person parent relative enemy miser orphan fighter martyr prisoner criminal
-		witness volunteer chief secretary director architect athlete novelist philosopher saint scholar physician surgeon politician auditor`)
+		lady headmistress actress waitress heroine bride landlady maid schoolgirl housewife widow nurse mother-in-law sister-in-law
+		auntie ballerina belle bridesmaid countess dame damsel daughter-in-law diva duchess empress fairy girlfriend goddess godmother
+		governess granny heiress hostess lass maiden mama matron mermaid midwife mistress mummy nanny nun poetess priestess spinster
+		stepdaughter stepmother stewardess witch`)
+	personNouns = NewSet(personNounList)
 	// These take "it", but act as people do.
 	otherAnimateNouns = NewSet(`baby child people police team family committee class army crowd government audience jury dog cat cow bird lion tiger fox hen horse`)
-	agentEndingRegexp = regexp.MustCompile(`(ist|ian|ee|eer)$`)
+	// An unlisted Bangla name that ends like this is nearly always a woman's, or a man's.
+	femaleEndingRegexp = regexp.MustCompile(`[^aeiou][ai]$`)
+	maleEndingRegexp   = regexp.MustCompile(`(ul|ur|im|om|am|ir|id|ib|if|iq|ik|on|an|sh|llah|uddin)$`)
 )
 
 func isListedName(key string) bool {
@@ -58,7 +63,7 @@ func (word Word) IsPlace() bool {
 type Reference struct {
 	// Pronoun is "" where it cannot be known.
 	Pronoun string
-	// IsAssumed marks a person who may be of either sex.
+	// IsAssumed marks a person who may be of the other sex.
 	IsAssumed bool
 }
 
@@ -78,7 +83,7 @@ func (phrase Phrase) GetReference() Reference {
 		return Reference{Pronoun: "he", IsAssumed: true}
 	case phrase.Head.IsName():
 		return phrase.getNameReference()
-	case agentEndingRegexp.MatchString(key) && !phrase.Head.Is("tree", "bee", "coffee", "fee", "list", "committee", "knee", "degree", "deer", "career", "mist", "wrist"):
+	case len(phrase.Head.entries) == 0 && strings.HasSuffix(key, "er"):
 		return Reference{}
 	default:
 		return Reference{Pronoun: "it"}
@@ -93,6 +98,10 @@ func (phrase Phrase) getNameReference() Reference {
 		return Reference{Pronoun: "he"}
 	case phrase.Head.IsPlace() || len(phrase.Head.entries) > 0 || phrase.Words.At(0).Is("the"):
 		return Reference{Pronoun: "it"}
+	case len(phrase.Words) == 1 && femaleEndingRegexp.MatchString(phrase.Head.Key):
+		return Reference{Pronoun: "she", IsAssumed: true}
+	case len(phrase.Words) == 1 && maleEndingRegexp.MatchString(phrase.Head.Key):
+		return Reference{Pronoun: "he", IsAssumed: true}
 	default:
 		return Reference{}
 	}

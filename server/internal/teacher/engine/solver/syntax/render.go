@@ -1,5 +1,7 @@
 package syntax
 
+import "strings"
+
 var negativeContractions = NewMap(`am:aren't can:can't will:won't shall:shan't`)
 
 // Contract returns the negative contraction of auxiliary: "isn't", "won't".
@@ -59,6 +61,10 @@ func (clause Clause) SplitAuxiliary() (auxiliary, remainder string) {
 	verbs := clause.ListVerbs()
 	if clause.NeedsDo() {
 		verbs = []string{clause.conjugate(Do), clause.Verb.Base}
+	}
+	// An adverb of manner stays beside the main verb: "has been badly damaged".
+	if last := len(verbs) - 1; last > 1 && clause.IsPassive && strings.HasSuffix(clause.Adverbs.GetKey(), "ly") {
+		verbs[last], clause.Adverbs = Join(clause.Adverbs.String(), verbs[last]), nil
 	}
 	var infinitiveMarker string
 	if clause.Modal == "ought" {

@@ -3,6 +3,7 @@
 package syntax
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -99,8 +100,18 @@ func (word Word) IsFunctionWord() bool {
 
 // IsNoun reports whether the word can head a noun phrase.
 func (word Word) IsNoun() bool {
-	return word.IsName() || word.CanBe("noun") && !word.IsFunctionWord() && !adverbsListedAsNouns[word.Key]
+	return word.IsName() || (word.CanBe("noun") || word.isUnlistedNoun()) && !word.IsFunctionWord() && !adverbsListedAsNouns[word.Key]
 }
+
+// isUnlistedNoun accepts a word that the dictionary lacks, such as "khichuri", unless it looks like another part of speech.
+func (word Word) isUnlistedNoun() bool {
+	return len(word.entries) == 0 && plainWordRegexp.MatchString(word.Key) && !otherEndingRegexp.MatchString(word.Key)
+}
+
+var (
+	plainWordRegexp   = regexp.MustCompile(`^[a-z\-]{4,}$`)
+	otherEndingRegexp = regexp.MustCompile(`(ed|ing|ly|ful|ous|ive|able|s)$`)
+)
 
 // IsPluralNoun reports whether the word is plural whenever it is a noun.
 func (word Word) IsPluralNoun() bool {

@@ -58,7 +58,7 @@ func Join(parts ...string) string {
 
 // BuildSentence joins parts, capitalises the first and appends mark.
 func BuildSentence(mark string, parts ...string) string {
-	return Capitalise(Join(parts...)) + mark
+	return Capitalise(strings.TrimSuffix(Join(parts...), ",")) + mark
 }
 
 // Capitalise returns text with its first letter in upper case.
