@@ -2,8 +2,10 @@ import { useState } from 'react';
 
 import { useChunk } from '../../src/content/contentQueries';
 import { useLocale } from '../../src/i18n/useLocale';
+import { getGrammarPicture } from '../../src/pictures/topicPictures';
 import { GRAMMAR_INDEX_CHUNK_ID } from '../../src/practice/practiceChunks';
 import { buildGrammarSourceId } from '../../src/practice/practicePlans';
+import { getRowTint } from '../../src/ui/colors';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import ItemList from '../../src/ui/ItemList';
@@ -15,10 +17,11 @@ const GrammarScreen = ({ navigation }) => {
   const { t } = useLocale();
   const [exam, setExam] = useState(ALL_EXAMS);
 
-  const renderItem = ({ item: { id, titleEn, titleBn } }) => (
+  const renderItem = ({ item: { id, titleEn, titleBn }, index }) => (
     <PracticeRow
       sourceId={buildGrammarSourceId(id)}
-      icon="shapes"
+      picture={getGrammarPicture(id)}
+      tint={getRowTint(index)}
       title={titleEn}
       subtitle={titleBn}
       onPress={() => navigation.navigate('GrammarTopic', { topicId: id })}

@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChunk } from '../../src/content/contentQueries';
+import { getListeningPicture } from '../../src/pictures/topicPictures';
 import { useStartQuiz } from '../../src/player/useStartQuiz';
 import { LISTENING_CHUNK_ID } from '../../src/practice/practiceChunks';
 import { buildListeningPlan, buildListeningSourceId } from '../../src/practice/practicePlans';
+import { getRowTint } from '../../src/ui/colors';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import Screen from '../../src/ui/Screen';
@@ -31,15 +33,15 @@ const ListeningScreen = () => {
   const renderSets = (levelItems) => (
     <>
       <ClipDownloadRow key={level} items={levelItems} />
-      {Object.entries(CONTRAST_EXAMPLES).map(([contrast, examples]) => {
+      {Object.entries(CONTRAST_EXAMPLES).map(([contrast, examples], index) => {
         const items = levelItems.filter((item) => item.contrast === contrast);
         return (
           items.length > 0 && (
             <PracticeRow
               key={contrast}
               sourceId={buildListeningSourceId(contrast, level)}
-              icon="headset"
-              color="listening"
+              picture={getListeningPicture(contrast)}
+              tint={getRowTint(index)}
               title={t(`listening.contrasts.${contrast}`)}
               subtitle={examples}
               onPress={() => startQuiz(buildListeningPlan(items))}

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { getWritingPicture } from '../../src/pictures/topicPictures';
 import ItemList from '../../src/ui/ItemList';
 import ListRow from '../../src/ui/ListRow';
 import MessageView from '../../src/ui/MessageView';
-import { CATEGORY_TILES } from './categories';
 
 const splitWords = (text) =>
   text
@@ -24,7 +24,8 @@ const ModelAnswerList = ({ answers, query = '' }) => {
 
   const renderItem = ({ item: { id, category, title, titleBn } }) => (
     <ListRow
-      {...CATEGORY_TILES[category]}
+      picture={query ? getWritingPicture(category) : undefined}
+      tint="rose"
       title={title}
       subtitle={query ? `${t(`writing.categories.${category}`)} · ${titleBn}` : titleBn}
       onPress={() => navigation.navigate('ModelAnswer', { answerId: id })}
@@ -36,7 +37,11 @@ const ModelAnswerList = ({ answers, query = '' }) => {
       data={matches}
       renderItem={renderItem}
       ListEmptyComponent={
-        <MessageView title={t('writing.noResults')} message={t('writing.noResultsHint')} />
+        <MessageView
+          pose="search"
+          title={t('writing.noResults')}
+          message={t('writing.noResultsHint')}
+        />
       }
     />
   );

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChunks } from '../../src/content/contentQueries';
+import { getWritingPicture } from '../../src/pictures/topicPictures';
+import { getRowTint } from '../../src/ui/colors';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import ItemList from '../../src/ui/ItemList';
@@ -9,7 +11,7 @@ import ListRow from '../../src/ui/ListRow';
 import Screen from '../../src/ui/Screen';
 import SearchField from '../../src/ui/SearchField';
 import { buildModelsChunkId } from '../../src/writing/writingChunks';
-import { CATEGORIES, CATEGORY_TILES } from './categories';
+import { CATEGORIES } from './categories';
 import ModelAnswerList from './ModelAnswerList';
 
 const TitleSearchResults = ({ query }) => (
@@ -22,9 +24,10 @@ const WritingScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
 
-  const renderCategory = ({ item: category }) => (
+  const renderCategory = ({ item: category, index }) => (
     <ListRow
-      {...CATEGORY_TILES[category]}
+      picture={getWritingPicture(category)}
+      tint={getRowTint(index)}
       title={t(`writing.categories.${category}`)}
       subtitle={t(`writing.hints.${category}`)}
       onPress={() => navigation.navigate('WritingCategory', { category })}

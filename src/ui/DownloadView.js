@@ -14,9 +14,10 @@ const DownloadView = ({
     missingByteCount > 0
       ? t('content.downloadWithSize', { size: formatByteCount(missingByteCount) })
       : t('content.download');
+  const errorPose = error?.code === 'unreachable' ? 'offline' : 'error';
   return (
     <MessageView
-      pose={error ? 'offline' : 'download'}
+      pose={error ? errorPose : 'download'}
       title={title}
       message={t('content.downloadOnce')}
     >
