@@ -1,3 +1,5 @@
+import { splitIntoGroups } from '../utils/arrays';
+import { yieldToEventLoop } from '../utils/timeout';
 import { parseResponse } from './client';
 import {
   zAdChunk,
@@ -26,16 +28,43 @@ const CHUNK_SCHEMAS = [
   [/^ads$/, zAdChunk],
 ];
 
+const VALIDATION_GROUP_SIZE = 20;
+const MAX_BLOCK_MS = 15;
+
 const findChunkSchema = (chunkId) => CHUNK_SCHEMAS.find(([pattern]) => pattern.test(chunkId))?.[1];
 
-/** Omits the kinds of chunk that only a later version of the app can read. */
-export const fetchManifest = async (client) => {
-  const manifest = await client.request({ url: '/content/manifest', schema: zManifest });
-  return { ...manifest, chunks: manifest.chunks.filter(({ id }) => findChunkSchema(id)) };
+export const isReadableChunk = ({ id }) => Boolean(findChunkSchema(id));
+
+/** Asks only for what has changed since `storedManifest`, and resolves to the whole current manifest. */
+export const fetchManifest = async (client, storedManifest) => {
+  const query = storedManifest?.version ? `?since=${storedManifest.version}` : '';
+  const { chunkIds, ...manifest } = await client.request({
+    url: `/content/manifest${query}`,
+    schema: zManifest,
+  });
+  if (query && manifest.version === storedManifest.version) return storedManifest;
+  if (!chunkIds) return manifest;
+  const chunksById = new Map(
+    [...storedManifest.chunks, ...manifest.chunks].map((chunk) => [chunk.id, chunk]),
+  );
+  return { ...manifest, chunks: chunkIds.map((id) => chunksById.get(id)) };
 };
 
 /** Returns the unparsed body, because the manifest's hash covers its exact bytes. */
-export const fetchChunkText = (client, { url }) => client.request({ url, responseType: 'text' });
+export const fetchChunkText = (client, { url }) =>
+  client.request({ url, responseType: 'text', isRepeatable: false });
 
-export const validateChunkText = ({ id, url }, text) =>
-  parseResponse(findChunkSchema(id), JSON.parse(text), url);
+export const fetchChunkPart = (client, { url }, partIndex) =>
+  client.request({ url: `${url}&part=${partIndex}`, responseType: 'text' });
+
+/** Yields between groups of items, so that a large chunk does not block the screen. */
+export const validateChunkText = async ({ id, url }, text) => {
+  let blockStartMs = Date.now();
+  for (const items of splitIntoGroups(JSON.parse(text), VALIDATION_GROUP_SIZE)) {
+    if (Date.now() - blockStartMs > MAX_BLOCK_MS) {
+      await yieldToEventLoop();
+      blockStartMs = Date.now();
+    }
+    parseResponse(findChunkSchema(id), items, url);
+  }
+};

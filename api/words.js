@@ -1,7 +1,11 @@
 import { zDailyWordList, zExistingWord, zWordRequest, zWordRequestList } from './generated/schemas';
 
-export const fetchDailyWords = (client) =>
-  client.request({ url: '/daily-words', schema: zDailyWordList });
+/** Resolves to the coming days that are not among `knownDays`, or have changed since. */
+export const fetchDailyWords = (client, knownDays = []) => {
+  const versions = knownDays.flatMap(({ version }) => version ?? []);
+  const query = versions.length > 0 ? `?known=${versions.join('.')}` : '';
+  return client.request({ url: `/daily-words${query}`, schema: zDailyWordList });
+};
 
 export const fetchWordRequests = (client) =>
   client.request({ url: '/word-requests', schema: zWordRequestList });

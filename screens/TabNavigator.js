@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
-import { selectIsSessionExpired } from '../src/owner/ownerSlice';
+import { selectIsSessionExpired, selectOwnerSwitchCount } from '../src/owner/ownerSlice';
 import { useReminder } from '../src/reminder/useReminder';
 import UnitMapScreen from './course/UnitMapScreen';
 import DictionaryScreen from './dictionary/DictionaryScreen';
@@ -32,6 +32,8 @@ const useSessionExpiryPrompt = (navigation, isFocused) => {
 
 const TabNavigator = ({ navigation }) => {
   const isFocused = useIsFocused();
+  // A tab keeps what was typed in it, which the next learner must not see.
+  const ownerKey = String(useSelector(selectOwnerSwitchCount));
   useSessionExpiryPrompt(navigation, isFocused);
   useReminder(navigation);
 
@@ -40,7 +42,7 @@ const TabNavigator = ({ navigation }) => {
       <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
         <Tab.Screen name="Home" component={HomeScreen} />
         <Tab.Screen name="Learn" component={UnitMapScreen} />
-        <Tab.Screen name="Dictionary" component={DictionaryScreen} />
+        <Tab.Screen name="Dictionary" navigationKey={ownerKey} component={DictionaryScreen} />
         <Tab.Screen name="League" component={LeagueScreen} />
         <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>

@@ -148,9 +148,13 @@ paths:
       security: []
       parameters:
         - { name: If-None-Match, in: header, schema: { type: string } }
+        - name: since
+          in: query
+          description: An earlier manifest's version.
+          schema: { type: string, pattern: '^[0-9a-f]{1,512}$' }
       responses:
         '200':
-          description: Every published chunk.
+          description: Every published chunk or, with since, at least those that have changed.
           headers:
             ETag: { required: true, schema: { type: string } }
             Cache-Control: { required: true, schema: { type: string } }
@@ -171,10 +175,15 @@ paths:
           schema: { type: string, pattern: '^[a-z0-9-]{1,100}$' }
         - { name: chunk, in: query, schema: { type: string, pattern: '^[a-z0-9-]{1,100}$' } }
         - { name: hash, in: query, schema: { type: string, pattern: '^[0-9a-f]{64}$' } }
+        - name: part
+          in: query
+          description: With chunk and hash, selects 40 KB of the body, which is then sent as text/plain.
+          schema: { type: integer, minimum: 0, maximum: 100 }
       responses:
         '200':
           description: A JSON array, gzip-encoded when the client accepts it.
           content:
+            text/plain: { schema: { type: string } }
             application/json:
               schema:
                 anyOf:
@@ -206,6 +215,11 @@ paths:
       operationId: listDailyWords
       summary: The Word of the Day for today and the next 29 days.
       security: []
+      parameters:
+        - name: known
+          in: query
+          description: The versions of the days to omit, separated by full stops.
+          schema: { type: string, maxLength: 1000 }
       responses:
         '200':
           description: In date order. Empty while the dictionary has no eligible word.
@@ -1000,6 +1014,11 @@ components:
       required: [formatVersion, chunks]
       properties:
         formatVersion: { type: integer }
+        version: { type: string }
+        chunkIds:
+          type: array
+          items: { type: string }
+          description: Every chunk's id, where since names another version.
         chunks: { type: array, items: { $ref: '#/components/schemas/ManifestChunk' } }
     Exercise:
       type: object
@@ -1205,6 +1224,7 @@ components:
       required: [date, word]
       properties:
         date: { $ref: '#/components/schemas/DhakaDate' }
+        version: { type: string, description: Changes with the date's word or its entry. }
         word:
           allOf: [$ref: '#/components/schemas/Word']
           x-go-type: catalog.Word

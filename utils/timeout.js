@@ -4,3 +4,28 @@ export const resolveWithin = (promise, timeoutMs, fallbackValue) =>
     const timer = setTimeout(resolve, timeoutMs, fallbackValue);
     promise.then(resolve, () => resolve(fallbackValue)).finally(() => clearTimeout(timer));
   });
+
+const IDLE_TIMEOUT_MS = 15_000;
+
+/**
+ * Runs `transfer({signal, onProgress})`, and aborts the signal once 15 s pass without a call of
+ * `onProgress`. A slow transfer therefore continues, and a stalled one ends.
+ */
+export const runWithIdleTimeout = async (transfer) => {
+  const controller = new AbortController();
+  let isSettled = false;
+  let timer;
+  const restartTimer = () => {
+    clearTimeout(timer);
+    if (!isSettled) timer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
+  };
+  restartTimer();
+  try {
+    return await transfer({ signal: controller.signal, onProgress: restartTimer });
+  } finally {
+    isSettled = true;
+    clearTimeout(timer);
+  }
+};
+
+export const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));

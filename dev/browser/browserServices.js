@@ -3,6 +3,7 @@ import * as database from 'idb-keyval';
 
 import { crypto } from '../../src/services/crypto';
 import { speech } from '../../src/services/speech';
+import { runWithIdleTimeout } from '../../utils/timeout';
 
 const SILENT_VOICES = [
   { identifier: 'silent-en', language: 'en-US' },
@@ -44,7 +45,7 @@ const createMediaCache = () => {
     findFileUri,
     downloadFile: async (url) => {
       if (!blobsByUrl.has(url)) {
-        const response = await fetch(url);
+        const response = await runWithIdleTimeout(({ signal }) => fetch(url, { signal }));
         if (!response.ok) throw new Error(`url=${url} returned status=${response.status}`);
         const blob = await response.blob();
         blobsByUrl.set(url, { uri: URL.createObjectURL(blob), byteCount: blob.size });

@@ -3,44 +3,34 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { selectBookmarkedIds } from '../../src/bookmarks/bookmarksSlice';
-import { useChunks } from '../../src/content/contentQueries';
+import { useAvailableChunks } from '../../src/content/contentQueries';
 import Button from '../../src/ui/Button';
 import ChipGroup from '../../src/ui/ChipGroup';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
-import ItemList from '../../src/ui/ItemList';
 import MessageView from '../../src/ui/MessageView';
 import Screen from '../../src/ui/Screen';
 import { listModelChunkIds } from '../writing/categories';
+import MissingCategoriesNotice from '../writing/MissingCategoriesNotice';
 import ModelAnswerList from '../writing/ModelAnswerList';
-import DictionaryGate from './DictionaryGate';
-import WordRow from './WordRow';
+import BookmarkedWordList from './BookmarkedWordList';
+import RemovedBookmarksView from './RemovedBookmarksView';
 
-const BookmarkedWords = ({ ids }) => (
-  <DictionaryGate>
-    {(index) => (
-      <ItemList
-        data={ids.map((id) => index.findById(id)).filter(Boolean)}
-        renderItem={({ item }) => <WordRow entry={item} />}
-      />
-    )}
-  </DictionaryGate>
-);
-
-const BookmarkedModelAnswers = ({ ids }) => (
-  <ContentGate
-    query={useChunks([...new Set(ids.flatMap(listModelChunkIds))])}
-    select={(answers) => answers.filter(({ id }) => ids.includes(id))}
-  >
-    {(answers) => <ModelAnswerList answers={answers} />}
-  </ContentGate>
-);
+const BookmarkedModelAnswers = ({ ids }) => {
+  const query = useAvailableChunks([...new Set(ids.flatMap(listModelChunkIds))]);
+  if (!query.data) return <ContentGate query={query} />;
+  const answers = query.data.filter(({ id }) => ids.includes(id));
+  const notice = <MissingCategoriesNotice query={query} />;
+  if (answers.length > 0)
+    return <ModelAnswerList hasCategoryLabels answers={answers} header={notice} />;
+  return query.missingChunkIds.length > 0 ? notice : <RemovedBookmarksView />;
+};
 
 const BookmarksScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const [targetType, setTargetType] = useState('word');
   const ids = useSelector((state) => selectBookmarkedIds(state, targetType));
-  const BookmarkList = targetType === 'word' ? BookmarkedWords : BookmarkedModelAnswers;
+  const BookmarkList = targetType === 'word' ? BookmarkedWordList : BookmarkedModelAnswers;
   const footer = targetType === 'word' && ids.length > 0 && (
     <Button label={t('wordPractice.title')} onPress={() => navigation.navigate('WordPractice')} />
   );
@@ -57,6 +47,7 @@ const BookmarksScreen = ({ navigation }) => {
         <BookmarkList ids={ids} />
       ) : (
         <MessageView
+          pose="empty"
           title={t('bookmarks.emptyTitle')}
           message={t(`bookmarks.empty.${targetType}`)}
         />

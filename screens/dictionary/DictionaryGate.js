@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useContentDownload } from '../../src/content/contentQueries';
+import { useContentDownload } from '../../src/content/downloadQueries';
 import { isWordChunkId } from '../../src/dictionary/dictionaryChunks';
 import { useDictionary } from '../../src/dictionary/useDictionary';
 import DownloadView from '../../src/ui/DownloadView';

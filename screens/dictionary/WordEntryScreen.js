@@ -10,10 +10,10 @@ import { useSharing } from '../../src/sharing/useSharing';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import IconButton from '../../src/ui/IconButton';
-import MessageView from '../../src/ui/MessageView';
 import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';
 import DictionaryGate from './DictionaryGate';
+import MissingWordView from './MissingWordView';
 import WordDetails from './WordDetails';
 import WordRow from './WordRow';
 
@@ -31,13 +31,16 @@ const WordEntryScreen = ({ route }) => {
   const word = chunkQuery.data?.find(({ id }) => id === wordId) ?? dailyWord;
 
   if (!word) {
-    const missingView = (
-      <MessageView title={t('content.emptyTitle')} message={t('content.emptyMessage')} />
-    );
     return (
       <Screen header={<Header />}>
         <DictionaryGate>
-          {() => <ContentGate query={chunkQuery}>{() => missingView}</ContentGate>}
+          {() =>
+            entry ? (
+              <ContentGate query={chunkQuery} select={() => null} />
+            ) : (
+              <MissingWordView wordId={wordId} />
+            )
+          }
         </DictionaryGate>
       </Screen>
     );

@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useChunks, useContentDownload } from '../../src/content/contentQueries';
+import { useChunks } from '../../src/content/contentQueries';
+import { useContentDownload } from '../../src/content/downloadQueries';
 import { buildUnitChunkId, OUTLINE_CHUNK_ID } from '../../src/course/courseChunks';
 import { selectCurrentUnitId } from '../../src/course/courseSelectors';
 import { updateDevice } from '../../src/settings/deviceSlice';

@@ -1,12 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectOwnerId } from '../../src/owner/ownerSlice';
 import AppText from '../../src/ui/AppText';
-import Card from '../../src/ui/Card';
-import Row from '../../src/ui/Row';
+import FlatPressable from '../../src/ui/FlatPressable';
+import RowGroup from '../../src/ui/RowGroup';
 import SectionTitle from '../../src/ui/SectionTitle';
 import Tag from '../../src/ui/Tag';
 import { selectWordRequests } from '../../src/wordRequests/wordRequestsSlice';
@@ -23,6 +24,7 @@ const STATUS_COLORS = {
 /** Shows the stored requests, so that they are there offline too. */
 const WordRequestList = () => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useDispatch();
   const requests = useSelector(selectWordRequests);
   useQuery({
@@ -36,17 +38,36 @@ const WordRequestList = () => {
     requests.length > 0 && (
       <>
         <SectionTitle title={t('wordRequest.listTitle')} />
-        <Card>
-          {requests.slice(0, MAX_SHOWN_COUNT).map(({ id, word, status }) => (
-            <Row key={id} isSpread accessible>
-              <AppText variant="label">{word}</AppText>
+        <RowGroup>
+          {requests.slice(0, MAX_SHOWN_COUNT).map(({ id, word, status, wordId }) => (
+            <FlatPressable
+              key={id}
+              disabled={!wordId}
+              style={styles.row}
+              onPress={() => navigation.navigate('WordEntry', { wordId })}
+            >
+              <AppText variant="label" style={styles.word}>
+                {word}
+              </AppText>
               <Tag label={t(`wordRequest.status.${status}`)} {...STATUS_COLORS[status]} />
-            </Row>
+            </FlatPressable>
           ))}
-        </Card>
+        </RowGroup>
       </>
     )
   );
 };
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: 48,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+  },
+  word: { flex: 1, minWidth: 0 },
+});
 
 export default WordRequestList;

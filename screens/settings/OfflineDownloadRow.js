@@ -1,15 +1,14 @@
-import { useContentDownload } from '../../src/content/contentQueries';
+import { useContentDownload } from '../../src/content/downloadQueries';
 import { useLocale } from '../../src/i18n/useLocale';
-import ListRow from '../../src/ui/ListRow';
+import DownloadRow from '../../src/ui/DownloadRow';
 import Notice from '../../src/ui/Notice';
-import ProgressBar from '../../src/ui/ProgressBar';
 
 const includeEveryChunk = () => true;
 
 const OfflineDownloadRow = ({ isHiddenWhenComplete }) => {
-  const { t, formatByteCount, describeError } = useLocale();
-  const { missingByteCount, progress, isDownloading, error, startDownload } =
-    useContentDownload(includeEveryChunk);
+  const { t, formatByteCount } = useLocale();
+  const download = useContentDownload(includeEveryChunk);
+  const { missingByteCount } = download;
 
   if (missingByteCount === 0)
     return (
@@ -19,20 +18,11 @@ const OfflineDownloadRow = ({ isHiddenWhenComplete }) => {
     );
 
   return (
-    <>
-      <ListRow
-        icon="download"
-        title={t(isDownloading ? 'content.downloading' : 'content.downloadAll')}
-        subtitle={t('content.downloadAllHint', { size: formatByteCount(missingByteCount) })}
-        trailing={null}
-        disabled={isDownloading}
-        onPress={startDownload}
-      />
-      {isDownloading && (
-        <ProgressBar progress={progress} label={t('content.downloading')} height={8} />
-      )}
-      {error && <Notice isError icon="cloud-offline" message={describeError(error)} />}
-    </>
+    <DownloadRow
+      title={t('content.downloadAll')}
+      hint={t('content.downloadAllHint', { size: formatByteCount(missingByteCount) })}
+      download={download}
+    />
   );
 };
 

@@ -1,24 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useChunks } from '../../src/content/contentQueries';
 import { getWritingPicture } from '../../src/pictures/topicPictures';
 import { getRowTint } from '../../src/ui/colors';
-import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import ItemList from '../../src/ui/ItemList';
 import ListRow from '../../src/ui/ListRow';
 import Screen from '../../src/ui/Screen';
 import SearchField from '../../src/ui/SearchField';
-import { buildModelsChunkId } from '../../src/writing/writingChunks';
 import { CATEGORIES } from './categories';
-import ModelAnswerList from './ModelAnswerList';
-
-const TitleSearchResults = ({ query }) => (
-  <ContentGate query={useChunks(CATEGORIES.map(buildModelsChunkId))}>
-    {(answers) => <ModelAnswerList answers={answers} query={query} />}
-  </ContentGate>
-);
+import TitleSearchResults from './TitleSearchResults';
 
 const WritingScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -38,7 +29,7 @@ const WritingScreen = ({ navigation }) => {
     <Screen isScrollable={false} header={<Header title={t('features.writing')} />}>
       <SearchField label={t('writing.search')} value={query} onChangeText={setQuery} />
       {query.trim() ? (
-        <TitleSearchResults query={query} />
+        <TitleSearchResults text={query} />
       ) : (
         <ItemList data={CATEGORIES} keyExtractor={String} renderItem={renderCategory} />
       )}

@@ -1,38 +1,45 @@
 import ApiError from '../../api/ApiError';
-import { fetchChunkText, fetchManifest, validateChunkText } from '../../api/content';
-import { splitIntoGroups, sumValues } from '../../utils/arrays';
+import { fetchManifest, isReadableChunk, validateChunkText } from '../../api/content';
+import { sumValues } from '../../utils/arrays';
 import { openChunkCache } from './chunkCache';
+import { createChunkTransfer } from './chunkTransfer';
 import { reportChunkChange, reportManifestChange } from './contentSlices';
 
 const FORMAT_VERSION = 1;
+const NOT_FOUND_STATUS = 404;
 const MANIFEST_NAME = 'manifest';
-const CONCURRENT_DOWNLOAD_COUNT = 4;
 
 const sumByteCounts = (chunks) => sumValues(chunks.map(({ byteCount }) => byteCount));
+
+// The manifest also lists the kinds of chunk that only a later version of the app can read.
+const listReadableChunks = (manifest) => manifest?.chunks.filter(isReadableChunk) ?? [];
 
 /** Published content, read from the cache and downloaded when absent. */
 export const openContentLibrary = async ({ store, database, crypto, publicClient }) => {
   const cache = openChunkCache({ database, crypto });
+  const fetchChunk = createChunkTransfer({ publicClient, crypto });
+  const pendingDownloads = new Map();
   // The next refresh replaces a corrupt manifest.
   let manifest = await database.readJson(MANIFEST_NAME).catch(() => undefined);
-  const pendingDownloads = new Map();
+  let chunks = listReadableChunks(manifest);
+  let pendingRefresh = null;
 
-  const listChunks = () => manifest?.chunks ?? [];
-  const findChunk = (chunkId) => listChunks().find(({ id }) => id === chunkId);
+  const findChunk = (chunkId) => chunks.find(({ id }) => id === chunkId);
   const isCached = (chunkId) => Boolean(cache.getHash(chunkId));
+  const isCurrent = ({ id, hash }) => cache.getHash(id) === hash;
 
-  const refreshManifest = async () => {
-    const nextManifest = await fetchManifest(publicClient);
+  const replaceManifest = async () => {
+    const nextManifest = await fetchManifest(publicClient, manifest);
     if (nextManifest.formatVersion !== FORMAT_VERSION) {
       throw new ApiError(
         'update_required',
         `formatVersion=${nextManifest.formatVersion}, expected ${FORMAT_VERSION}`,
       );
     }
-    await database.runTransaction((transaction) =>
-      transaction.writeJson(MANIFEST_NAME, nextManifest),
-    );
+    if (nextManifest !== manifest)
+      await database.runTransaction(({ writeJson }) => writeJson(MANIFEST_NAME, nextManifest));
     manifest = nextManifest;
+    chunks = listReadableChunks(manifest);
     for (const chunkId of cache.listChunkIds().filter((id) => !findChunk(id))) {
       await cache.removeChunk(chunkId);
       store.dispatch(reportChunkChange(chunkId));
@@ -40,76 +47,82 @@ export const openContentLibrary = async ({ store, database, crypto, publicClient
     store.dispatch(reportManifestChange());
   };
 
+  const refreshManifest = () => {
+    pendingRefresh ??= replaceManifest().finally(() => {
+      pendingRefresh = null;
+    });
+    return pendingRefresh;
+  };
+
   const fetchAndStoreChunk = async (chunk) => {
-    const text = await fetchChunkText(publicClient, chunk);
-    if ((await crypto.hashText(text)) !== chunk.hash) {
-      throw new ApiError(
-        'invalid_response',
-        `chunk id=${chunk.id} does not match hash=${chunk.hash}`,
-      );
-    }
-    validateChunkText(chunk, text);
+    const text = await fetchChunk(chunk);
+    await validateChunkText(chunk, text);
     await cache.writeChunk(chunk, text);
     store.dispatch(reportChunkChange(chunk.id));
   };
 
-  const downloadChunk = (chunk) => {
-    if (cache.getHash(chunk.id) === chunk.hash) return undefined;
+  const downloadListedVersion = async (chunkId) => {
+    const chunk = findChunk(chunkId);
+    if (!chunk || isCurrent(chunk)) return;
     if (!pendingDownloads.has(chunk.url)) {
       pendingDownloads.set(
         chunk.url,
         fetchAndStoreChunk(chunk).finally(() => pendingDownloads.delete(chunk.url)),
       );
     }
-    return pendingDownloads.get(chunk.url);
+    await pendingDownloads.get(chunk.url);
   };
 
-  /** Downloads, in order, those of `chunks` that are absent or outdated. */
-  const downloadChunks = async (chunks) => {
-    for (const group of splitIntoGroups(chunks, CONCURRENT_DOWNLOAD_COUNT))
-      await Promise.all(group.map(downloadChunk));
-  };
-
-  const downloadChunkById = (chunkId) =>
-    downloadChunks(listChunks().filter(({ id }) => id === chunkId));
+  /** Downloads the chunk unless it is current or unpublished. */
+  const downloadChunk = (chunkId) =>
+    downloadListedVersion(chunkId).catch(async (error) => {
+      if (error.status !== NOT_FOUND_STATUS) throw error;
+      // The stored manifest names a version that the server has replaced.
+      await refreshManifest();
+      await downloadListedVersion(chunkId);
+    });
 
   /** Resolves to the chunk's items; to none if the chunk is not published. */
   const readChunk = async (chunkId) => {
     const cachedText = await cache.readChunkText(chunkId);
     if (cachedText) return JSON.parse(cachedText);
     if (!manifest) await refreshManifest();
-    await downloadChunkById(chunkId).catch(async (error) => {
-      if (error.code === 'unreachable') throw error;
-      // The stored manifest may name a version that the server has replaced.
-      await refreshManifest();
-      await downloadChunkById(chunkId);
-    });
+    await downloadChunk(chunkId);
     return JSON.parse((await cache.readChunkText(chunkId)) ?? '[]');
   };
 
-  /** Returns the download sizes of the chunks whose id satisfies `isIncluded`. */
-  const measureChunks = (isIncluded) => {
-    const chunks = listChunks().filter(({ id }) => isIncluded(id));
+  /** Resolves to the items of each chunk that is on the phone or can be downloaded now, and the ids of the rest. */
+  const readAvailableChunks = async (chunkIds) => {
+    const results = await Promise.allSettled(chunkIds.map(readChunk));
+    const isRead = (_, index) => results[index].status === 'fulfilled';
     return {
-      totalByteCount: sumByteCounts(chunks),
-      missingByteCount: sumByteCounts(chunks.filter(({ id }) => !isCached(id))),
+      itemsByChunkId: new Map(
+        chunkIds.map((id, index) => [id, results[index].value]).filter(isRead),
+      ),
+      missingChunkIds: chunkIds.filter((id, index) => !isRead(id, index)),
     };
   };
 
-  /** Refreshes the manifest, then downloads the chunks whose id satisfies `isIncluded`. */
-  const downloadMatchingChunks = async (isIncluded) => {
-    await refreshManifest();
-    await downloadChunks(listChunks().filter(({ id }) => isIncluded(id)));
+  /** Returns the download sizes of the chunks whose id satisfies `isIncluded`, and the absent ones' ids. */
+  const measureChunks = (isIncluded) => {
+    const includedChunks = chunks.filter(({ id }) => isIncluded(id));
+    const missingChunks = includedChunks.filter(({ id }) => !isCached(id));
+    return {
+      totalByteCount: sumByteCounts(includedChunks),
+      missingByteCount: sumByteCounts(missingChunks),
+      missingChunkIds: missingChunks.map(({ id }) => id),
+    };
   };
 
   return {
-    listChunks,
+    listChunks: () => chunks,
     isCached,
+    isCurrent,
     getCachedHash: cache.getHash,
     refreshManifest,
-    downloadChunks,
-    downloadMatchingChunks,
+    downloadChunk,
     readChunk,
+    readAvailableChunks,
     measureChunks,
   };
 };

@@ -1,8 +1,6 @@
-import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
-import { useSelector } from 'react-redux';
+import { useQueries, useQuery } from '@tanstack/react-query';
 
 import { useDependency } from '../dependencies/useDependency';
-import { selectContentRevision } from './contentSlices';
 
 // Content is read from the phone, so these queries must run offline too.
 export const CONTENT_QUERY_OPTIONS = {
@@ -12,36 +10,42 @@ export const CONTENT_QUERY_OPTIONS = {
   structuralSharing: false,
   refetchOnReconnect: true,
 };
-const DOWNLOAD_MUTATION_KEY = ['download'];
 
-/** Resolves to the items of every chunk in `chunkIds`. */
-export const useChunks = (chunkIds) => {
-  const content = useDependency('content');
-  return useQuery({
-    ...CONTENT_QUERY_OPTIONS,
-    queryKey: ['content', 'chunks', ...chunkIds],
-    queryFn: async () => (await Promise.all(chunkIds.map(content.readChunk))).flat(),
-  });
-};
+const buildChunksQuery = (content, chunkIds) => ({
+  ...CONTENT_QUERY_OPTIONS,
+  queryKey: ['content', 'chunks', ...chunkIds],
+  queryFn: async () => (await Promise.all(chunkIds.map(content.readChunk))).flat(),
+});
+
+/** Resolves to the items of every chunk in `chunkIds`, and fails if one cannot be read. */
+export const useChunks = (chunkIds) =>
+  useQuery(buildChunksQuery(useDependency('content'), chunkIds));
 
 export const useChunk = (chunkId) => useChunks([chunkId]);
 
-/** The size, progress and trigger of an optional download: the chunks whose id satisfies `isIncluded`. */
-export const useContentDownload = (isIncluded) => {
-  const content = useDependency('content');
-  useSelector(selectContentRevision);
-  const { mutate, error } = useMutation({
-    mutationKey: DOWNLOAD_MUTATION_KEY,
-    networkMode: 'always',
-    mutationFn: () => content.downloadMatchingChunks(isIncluded),
-  });
-  const { totalByteCount, missingByteCount } = content.measureChunks(isIncluded);
+const combineAvailableChunks = (queries) => {
+  const missingQueries = queries.filter(({ data }) => !data);
+  const isEmpty = missingQueries.length > 0 && missingQueries.length === queries.length;
+  const isFetching = missingQueries.some((query) => query.isFetching);
   return {
-    totalByteCount,
-    missingByteCount,
-    error,
-    progress: totalByteCount > 0 ? 1 - missingByteCount / totalByteCount : 0,
-    isDownloading: useIsMutating({ mutationKey: DOWNLOAD_MUTATION_KEY }) > 0,
-    startDownload: () => mutate(),
+    data: isEmpty ? undefined : queries.flatMap(({ data }) => data ?? []),
+    missingFlags: queries.map(({ data }) => !data),
+    isFetching,
+    isError: isEmpty && !isFetching,
+    error: missingQueries[0]?.error,
+    refetch: () => missingQueries.forEach((query) => query.refetch()),
   };
+};
+
+/**
+ * Like useChunks, but `data` has the items of each chunk as soon as it is read, and it fails only
+ * if none can be. `missingChunkIds` are still downloading, while `isFetching`, or unreachable.
+ */
+export const useAvailableChunks = (chunkIds) => {
+  const content = useDependency('content');
+  const { missingFlags, ...query } = useQueries({
+    queries: chunkIds.map((chunkId) => buildChunksQuery(content, [chunkId])),
+    combine: combineAvailableChunks,
+  });
+  return { ...query, missingChunkIds: chunkIds.filter((_, index) => missingFlags[index]) };
 };

@@ -1,8 +1,12 @@
-import { contentRevisionSlice, contentSlice, reportChunkChange } from './contentSlices';
+import { addRequestedIds, contentSlice, downloadsSlice, reportChunkChange } from './contentSlices';
 
 export const contentFeature = {
-  slices: [contentSlice, contentRevisionSlice],
+  slices: [contentSlice, downloadsSlice],
   listeners: [
+    {
+      actionCreator: addRequestedIds,
+      effect: (action, { extra: { contentTask } }) => void contentTask.run(),
+    },
     {
       actionCreator: reportChunkChange,
       effect: ({ payload: chunkId }, { extra: { queryClient } }) =>

@@ -106,3 +106,33 @@ test('when storage is full at the end of a lesson, cached media is evicted and t
 
   expect(JSON.stringify([...storage.rows])).toContain('\\"lessonId\\":\\"u01-l1\\"');
 });
+
+test('the parts of a chunk that arrived before an outage are not downloaded again', async () => {
+  const { content } = await launchRefreshed();
+  const partIndexes = [];
+  let isSecondPartReachable = false;
+  backend.intercept = ({ url }, send) => {
+    const partIndex = Number(url.match(/&part=(\d)/)?.[1]);
+    if (Number.isNaN(partIndex) || (partIndex === 1 && !isSecondPartReachable)) return null;
+    partIndexes.push(partIndex);
+    const { text } = send();
+    return { status: 200, text: partIndex === 0 ? text.slice(0, 20) : text.slice(20) };
+  };
+  await content.readChunk('twisters').catch(() => {});
+  isSecondPartReachable = true;
+
+  await content.readChunk('twisters');
+
+  expect(partIndexes).toEqual([0, 1]);
+});
+
+test('one broken chunk does not hold up the others', async () => {
+  backend.intercept = ({ url }, send) =>
+    url.includes('chunk=listening') ? { status: 500 } : send();
+  const runtime = await launchPhone();
+  runtime.store.dispatch(updateEnvironment({ isMetered: false }));
+
+  await refreshContent(runtime).catch(() => {});
+
+  expect(runtime.content.measureChunks(() => true).missingChunkIds).toEqual(['listening']);
+});

@@ -1,11 +1,28 @@
 import { defineSlice } from '../storage/defineSlice';
 
+export const MAX_DAY_COUNT = 31;
+
 export const dailyWordsSlice = defineSlice({
   name: 'dailyWords',
   scope: 'device',
   initialState: { days: [] },
-  reducers: { setDailyWords: (state, { payload: days }) => ({ days }) },
+  reducers: {
+    // The server lists 30 days, so the latest 31 hold them and yesterday, whatever the phone's clock
+    // says. A bookmarked word stays, because Bookmarks shows it without the dictionary.
+    addDailyWords: (state, { payload: { days, bookmarkedIds } }) => {
+      const daysByDate = new Map([...state.days, ...days].map((day) => [day.date, day]));
+      state.days = [...daysByDate.keys()]
+        .sort()
+        .map((date) => daysByDate.get(date))
+        .filter(
+          ({ word }, index, { length }) =>
+            index >= length - MAX_DAY_COUNT || bookmarkedIds.includes(word.id),
+        );
+    },
+  },
 });
+
+export const selectDailyWordDays = (state) => state.dailyWords.days;
 
 export const selectDailyWord = (state, date = state.environment.today) =>
   state.dailyWords.days.find((day) => day.date === date)?.word;
@@ -14,4 +31,4 @@ export const selectDailyWord = (state, date = state.environment.today) =>
 export const selectDailyWordById = (state, wordId) =>
   state.dailyWords.days.find(({ word }) => word.id === wordId)?.word;
 
-export const { setDailyWords } = dailyWordsSlice.actions;
+export const { addDailyWords } = dailyWordsSlice.actions;

@@ -12,8 +12,7 @@ export const dictionaryFeature = {
       actionCreator: reportChunkChange,
       // The index is built again only once every word chunk is current.
       effect: ({ payload: chunkId }, { extra: { content, queryClient } }) => {
-        const isCurrent = ({ id, hash }) => content.getCachedHash(id) === hash;
-        if (isWordChunkId(chunkId) && listWordChunks(content).every(isCurrent))
+        if (isWordChunkId(chunkId) && listWordChunks(content).every(content.isCurrent))
           queryClient.resetQueries({ queryKey: DICTIONARY_QUERY_KEY });
       },
     },

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../utils/timeout';
 import { listWordChunks } from './dictionaryChunks';
 import { buildIndexParts, INDEX_FORMAT_VERSION, openIndexInBatches } from './search';
 
@@ -5,8 +6,6 @@ export const DICTIONARY_QUERY_KEY = ['content', 'dictionary'];
 
 const NAME_PREFIX = 'index/';
 const HEAD_NAME = `${NAME_PREFIX}head`;
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 
 const readStoredIndex = async (database, signature) => {
   try {

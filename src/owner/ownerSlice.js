@@ -27,6 +27,8 @@ export const selectOwnerId = (state) => state.owner?.user?.id ?? GUEST_OWNER_ID;
 
 export const selectIsSessionExpired = (state) => state.owner.isSessionExpired;
 
+export const selectOwnerSwitchCount = (state) => state.owner.switchCount;
+
 /** Makes `user` the owner. `learnerState` holds every learner slice. */
 export const switchOwner = (user, learnerState) => (dispatch, getState) => {
   const switchCount = getState().owner.switchCount + 1;

@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { runWithIdleTimeout } from '../../utils/timeout';
+
 const pendingDownloads = new Map();
 
 const getDirectory = () => new Directory(Paths.document, 'media');
@@ -15,9 +17,12 @@ const findFileUri = (url) => {
 // An interrupted download leaves a partial file, so it is moved into place only when complete.
 const fetchFile = async (url) => {
   getDirectory().create({ idempotent: true });
-  const file = await File.downloadFileAsync(url, new File(Paths.cache, getFileName(url)), {
-    idempotent: true,
-  });
+  const file = await runWithIdleTimeout((options) =>
+    File.downloadFileAsync(url, new File(Paths.cache, getFileName(url)), {
+      ...options,
+      idempotent: true,
+    }),
+  );
   await file.move(getDirectory());
   return findFileUri(url);
 };

@@ -1,12 +1,15 @@
-import { useIsMutating, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
+import { useDispatch, useSelector } from 'react-redux';
 
+import { reportMediaChange, selectRequestedIds } from '../content/contentSlices';
 import { useDependency } from '../dependencies/useDependency';
 
 /** `usage` is {textByteCount, mediaByteCount}, or undefined while it is measured. */
 export const useStorageUsage = () => {
   const database = useDependency('database');
   const mediaCache = useDependency('mediaCache');
-  const isDownloading = useIsMutating() > 0;
+  const dispatch = useDispatch();
+  const isDownloading = useSelector(selectRequestedIds).length > 0;
   const { data: usage, refetch } = useQuery({
     queryKey: ['storageUsage'],
     queryFn: async () => ({
@@ -19,6 +22,7 @@ export const useStorageUsage = () => {
 
   const clearMedia = () => {
     mediaCache.clearFiles();
+    dispatch(reportMediaChange());
     refetch();
   };
   return { usage, clearMedia };

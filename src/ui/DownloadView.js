@@ -1,15 +1,25 @@
 import { useLocale } from '../i18n/useLocale';
 import Button from './Button';
+import DownloadProgress from './DownloadProgress';
 import MessageView from './MessageView';
 import Notice from './Notice';
-import ProgressBar from './ProgressBar';
 
 /** Offers an optional download with its size. `download` comes from useContentDownload. */
-const DownloadView = ({
-  title,
-  download: { missingByteCount, progress, isDownloading, error, startDownload },
-}) => {
+const DownloadView = ({ title, download }) => {
   const { t, formatByteCount, describeError } = useLocale();
+  const { missingByteCount, isDownloading, error, startDownload } = download;
+  if (isDownloading) {
+    return (
+      <MessageView
+        pose={error ? 'offline' : 'download'}
+        title={t('content.downloading')}
+        message={t('content.downloadContinues')}
+      >
+        <DownloadProgress download={download} />
+      </MessageView>
+    );
+  }
+
   const label =
     missingByteCount > 0
       ? t('content.downloadWithSize', { size: formatByteCount(missingByteCount) })
@@ -22,13 +32,7 @@ const DownloadView = ({
       message={t('content.downloadOnce')}
     >
       {error && <Notice isError icon="cloud-offline" message={describeError(error)} />}
-      {progress > 0 && <ProgressBar progress={progress} label={t('content.downloading')} />}
-      <Button
-        icon="download"
-        label={isDownloading ? t('content.downloading') : label}
-        isBusy={isDownloading}
-        onPress={startDownload}
-      />
+      <Button icon="download" label={label} onPress={startDownload} />
     </MessageView>
   );
 };

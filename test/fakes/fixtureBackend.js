@@ -8,7 +8,7 @@ export const API_URL = 'http://api.test';
 
 /**
  * Sends axios requests to an in-memory fixture API, so that tests can run on fake timers.
- * `intercept(request, send)` can drop, repeat or replace a request.
+ * `intercept(request, send)` can drop, delay, repeat or replace a request.
  */
 export const connectFixtureBackend = (content = buildContent(), options = {}) => {
   const backend = {
@@ -24,12 +24,15 @@ export const connectFixtureBackend = (content = buildContent(), options = {}) =>
       url: config.url,
       authorization: config.headers.Authorization,
       body: decodeBody(config.data, config.headers['Body-Encoding']),
-      timeout: config.timeout,
+      onProgress: config.onDownloadProgress,
     };
     if (backend.isReachable) backend.requests.push(request);
     const reply =
       backend.isReachable &&
-      (await backend.intercept(request, () => backend.handleRequest(request)));
+      (await Promise.race([
+        backend.intercept(request, () => backend.handleRequest(request)),
+        new Promise((resolve) => config.signal.addEventListener('abort', () => resolve(null))),
+      ]));
     if (!reply) throw new AxiosError('Network Error', 'ERR_NETWORK');
     const response = {
       status: reply.status,

@@ -33,7 +33,16 @@ func (h handlers) GetManifest(ctx context.Context, request api.GetManifestReques
 	}
 	// The ETag is weak, so that compression leaves it alone.
 	headers := api.GetManifest200ResponseHeaders{ETag: `W/"` + hash + `"`, CacheControl: revalidateCacheControl}
-	body := api.Manifest{FormatVersion: manifest.FormatVersion, Chunks: convertList(manifest.Chunks, convertChunk)}
+	version := manifest.BuildVersion()
+	body := api.Manifest{FormatVersion: manifest.FormatVersion, Version: &version}
+	chunks := manifest.Chunks
+	if since := request.Params.Since; since != nil {
+		chunks = manifest.ListChunksSince(*since)
+		if *since != version {
+			body.ChunkIds = new(convertList(manifest.Chunks, func(chunk content.ManifestChunk) string { return chunk.ID }))
+		}
+	}
+	body.Chunks = convertList(chunks, convertChunk)
 	return api.GetManifest200JSONResponse{Body: body, Headers: headers}, nil
 }
 
@@ -43,10 +52,15 @@ func convertChunk(chunk content.ManifestChunk) api.ManifestChunk {
 
 func (h handlers) sendContent(c fiber.Ctx) (err error) {
 	collection, chunkID, hash := c.Params("collection"), c.Query("chunk"), c.Query("hash")
+	contentType := fiber.MIMEApplicationJSONCharsetUTF8
 	var body []byte
-	if chunkID == "" && hash == "" {
+	switch {
+	case chunkID == "" && hash == "":
 		body, err = h.Content.GetCollection(c.Context(), collection)
-	} else {
+	case c.Query("part") != "":
+		contentType = fiber.MIMETextPlainCharsetUTF8
+		body, err = h.Content.GetChunkPart(c.Context(), collection, chunkID, hash, fiber.Query[int](c, "part"))
+	default:
 		body, err = h.Content.GetChunk(c.Context(), collection, chunkID, hash)
 	}
 	if err != nil {
@@ -57,7 +71,7 @@ func (h handlers) sendContent(c fiber.Ctx) (err error) {
 		c.Set(fiber.HeaderCacheControl, immutableCacheControl)
 	}
 	c.Vary(fiber.HeaderAcceptEncoding)
-	c.Set(fiber.HeaderContentType, fiber.MIMEApplicationJSONCharsetUTF8)
+	c.Set(fiber.HeaderContentType, contentType)
 	if c.Get(fiber.HeaderAcceptEncoding) != "" && c.AcceptsEncodings("gzip") != "" {
 		c.Set(fiber.HeaderContentEncoding, "gzip")
 		return c.Send(body)

@@ -2,16 +2,22 @@ package httpserver
 
 import (
 	"context"
+	"slices"
+	"strings"
 
 	"moyna/server/internal/api"
 	"moyna/server/internal/dailyword"
 )
 
 func (h handlers) ListDailyWords(
-	ctx context.Context, _ api.ListDailyWordsRequestObject,
+	ctx context.Context, request api.ListDailyWordsRequestObject,
 ) (api.ListDailyWordsResponseObject, error) {
 	words, err := h.DailyWords.ListUpcoming(ctx)
-	return api.ListDailyWords200JSONResponse(convertList(words, convertDailyWord)), err
+	days := convertList(words, convertDailyWord)
+	if known := request.Params.Known; known != nil {
+		days = slices.DeleteFunc(days, func(day api.DailyWord) bool { return strings.Contains(*known, *day.Version) })
+	}
+	return api.ListDailyWords200JSONResponse(days), err
 }
 
 func (h handlers) ListScheduledWords(
@@ -29,5 +35,5 @@ func (h handlers) ScheduleWord(
 }
 
 func convertDailyWord(daily dailyword.DailyWord) api.DailyWord {
-	return api.DailyWord{Date: daily.Date, Word: daily.Word}
+	return api.DailyWord{Date: daily.Date, Version: new(daily.BuildVersion()), Word: daily.Word}
 }

@@ -1,0 +1,73 @@
+import ApiError from '../../api/ApiError';
+import { retryImmediately } from '../../utils/retry';
+import { removeRequestedIds, reportMediaChange, selectRequestedIds } from './contentSlices';
+
+// A second transfer fills the round trip of the first; more would only starve the learner's own requests.
+const CONCURRENT_DOWNLOAD_COUNT = 2;
+// This many failures in a row mean that the server is out of reach.
+const MAX_CONSECUTIVE_FAILURE_COUNT = 2;
+
+const isMediaPath = (id) => id.startsWith('/');
+
+/** Returns what to download next, most urgent first. */
+const listPendingIds = ({ store, content, features }, isRequiredOnly) => {
+  const state = store.getState();
+  const outdatedIds = content
+    .listChunks()
+    .filter((chunk) => !content.isCurrent(chunk))
+    .map(({ id }) => id);
+  const requiredIds = features.flatMap((feature) => feature.selectRequiredChunkIds?.(state) ?? []);
+  const urgentIds = outdatedIds.filter((id) => requiredIds.includes(id));
+  if (isRequiredOnly) return urgentIds;
+  const unaskedIds = outdatedIds.filter(
+    (id) => content.isCached(id) || !state.environment.isMetered,
+  );
+  return [...urgentIds, ...selectRequestedIds(state), ...unaskedIds];
+};
+
+const downloadItem = async ({ store, content, apiUrl, mediaCache }, id) => {
+  if (isMediaPath(id)) {
+    await retryImmediately(
+      () => mediaCache.downloadFile(apiUrl + id),
+      (error) => error.name !== 'AbortError',
+    ).catch((error) => {
+      throw new ApiError('unreachable', `media path=${id} is unreachable: ${error.message}`);
+    });
+    store.dispatch(reportMediaChange());
+  } else {
+    await content.downloadChunk(id);
+  }
+  store.dispatch(removeRequestedIds([id]));
+};
+
+/**
+ * Downloads the required chunks, then what the learner asked for, then updates and, on an
+ * unmetered connection, everything else. The list is read again before each item, because the
+ * learner can ask, cancel or leave Wi-Fi at any time. An item that fails for a reason of its own
+ * does not hold up the others; the first error is thrown at the end.
+ */
+export const downloadPending = async (dependencies, { isRequiredOnly = false } = {}) => {
+  const startedIds = new Set();
+  const errors = [];
+  let consecutiveFailureCount = 0;
+
+  const findNextId = () =>
+    consecutiveFailureCount < MAX_CONSECUTIVE_FAILURE_COUNT &&
+    listPendingIds(dependencies, isRequiredOnly).find((id) => !startedIds.has(id));
+
+  const runWorker = async () => {
+    for (let id = findNextId(); id; id = findNextId()) {
+      startedIds.add(id);
+      try {
+        await downloadItem(dependencies, id);
+        consecutiveFailureCount = 0;
+      } catch (error) {
+        errors.push(error);
+        consecutiveFailureCount += 1;
+      }
+    }
+  };
+
+  await Promise.all(Array.from({ length: CONCURRENT_DOWNLOAD_COUNT }, runWorker));
+  if (errors.length > 0) throw errors[0];
+};

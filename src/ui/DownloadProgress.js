@@ -1,0 +1,35 @@
+import { useLocale } from '../i18n/useLocale';
+import AppText from './AppText';
+import Column from './Column';
+import Notice from './Notice';
+import ProgressBar from './ProgressBar';
+import Row from './Row';
+import TextButton from './TextButton';
+
+/** A running download's progress, why it is waiting if it is, and its controls. */
+const DownloadProgress = ({ download }) => {
+  const { t, formatByteCount } = useLocale();
+  const { progress, missingByteCount, error, startDownload, cancelDownload } = download;
+  return (
+    <Column>
+      <ProgressBar progress={progress} label={t('content.downloading')} height={12} />
+      <Row isSpread isWrapping>
+        <AppText variant="caption" color="textSecondary">
+          {t('content.remaining', { size: formatByteCount(missingByteCount) })}
+        </AppText>
+        <Row>
+          {error && <TextButton label={t('common.retry')} onPress={startDownload} />}
+          <TextButton label={t('content.cancelDownload')} onPress={cancelDownload} />
+        </Row>
+      </Row>
+      {error && (
+        <Notice
+          icon="cloud-offline"
+          message={t([`content.waiting.${error.code}`, 'content.waiting.unknown'])}
+        />
+      )}
+    </Column>
+  );
+};
+
+export default DownloadProgress;
