@@ -40,7 +40,7 @@ export const courseFlows = {
     await pressKey('tabs.Learn');
     await capture('unit-map');
     await page
-      .getByText(t('course.unitNumber', { unit: 3 }), { exact: true })
+      .getByText(t('home.nextLesson', { unit: 3, lesson: 2 }), { exact: true })
       .last()
       .click();
     await pressKey('common.readMore');
