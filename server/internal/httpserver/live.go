@@ -66,15 +66,15 @@ func (h handlers) serveLeagueSocket(connection *websocket.Conn) {
 	}
 }
 
-// pushUpdates sends the initial table, then the latest different one after each pause. It returns
-// nil when updates is closed.
+// pushUpdates sends the initial table, then the latest different one after each pause. A new week
+// ends the pause. It returns nil when updates is closed.
 func pushUpdates(connection *websocket.Conn, request liveRequest, updates <-chan league.Table) error {
 	pingTicker := time.NewTicker(pingInterval)
 	defer pingTicker.Stop()
 	var sentWeek api.LeagueWeek
 	var pauseEnd <-chan time.Time
 	for table, isOpen := request.initialTable, true; isOpen; {
-		if pauseEnd == nil {
+		if pauseEnd == nil || table.Week.ID != sentWeek.WeekID {
 			if week := convertLeagueTable(table); !reflect.DeepEqual(week, sentWeek) {
 				pause, err := request.pushWeek(connection, sentWeek, week)
 				if err != nil {
