@@ -7,24 +7,17 @@ import { createRuntime } from '../src/runtime/createRuntime';
 import { DAY_MS } from '../utils/dhakaTime';
 import { buildContent } from './fakes/content';
 import { connectFixtureBackend } from './fakes/fixtureBackend';
+import { recordKillStates } from './fakes/recordKillStates';
 import { countServerAttempts, launchPhone, signInAs } from './fixturePhone';
 import { getTotalXp, playLesson } from './runtimeActions';
 
 const EMAIL = 'rina@example.com';
-const WRITE_METHODS = ['setItem', 'removeItem', 'multiSet', 'multiRemove'];
 
 /** Runs `act` and returns the storage rows as a kill before each of its writes, and after the last, would leave them. */
 const recordStorageStates = async (runtime, act) => {
   const { storage } = runtime;
-  const states = [];
   await runtime.persistence.flushChanges();
-  for (const method of WRITE_METHODS) {
-    const write = storage[method];
-    storage[method] = (...parameters) => {
-      states.push([...storage.rows]);
-      return write(...parameters);
-    };
-  }
+  const states = recordKillStates(storage);
   await act();
   await runtime.persistence.flushChanges();
   return [...states, [...storage.rows]];
@@ -68,7 +61,8 @@ test('a kill at any write of a sign-in and sync loses and doubles nothing', asyn
     const relaunched = await relaunch(runtime, rows);
     expect(getTotalXp(relaunched)).toBe(5750);
     await signInAs(relaunched, EMAIL);
-    expect([getTotalXp(relaunched), countServerAttempts(backend, EMAIL)]).toEqual([5750, 230]);
+    expect(getTotalXp(relaunched)).toBe(5750);
+    expect(countServerAttempts(backend, EMAIL)).toBe(230);
   }
 });
 
