@@ -1,5 +1,4 @@
 import {
-  Autocomplete,
   Button,
   Dialog,
   DialogActions,
@@ -7,24 +6,14 @@ import {
   DialogTitle,
   TextField,
 } from '@mui/material';
-import { debounce, identity } from 'lodash-es';
-import { useMemo, useState } from 'react';
-import { useGetList } from 'react-admin';
+import { useState } from 'react';
 
 import { useEditorAction } from '../api/useEditorAction';
-
-const SEARCH_DELAY_MS = 250;
-const SUGGESTION_PAGE = { page: 1, perPage: 20 };
+import EntryPicker from '../kinds/word/EntryPicker';
 
 const ScheduleDialog = ({ schedule, initialDate, firstDate, onClose }) => {
   const [date, setDate] = useState(initialDate);
   const [entry, setEntry] = useState(null);
-  const [searchText, setSearchText] = useState('');
-  const scheduleSearch = useMemo(() => debounce(setSearchText, SEARCH_DELAY_MS), []);
-  const { data, error, isFetching } = useGetList('items', {
-    filter: { kind: 'word', status: 'published', q: searchText },
-    pagination: SUGGESTION_PAGE,
-  });
   const { mutate, isPending } = useEditorAction('daily-words', 'Word of the Day set.', 'PUT');
   const replacedWord = schedule.find((day) => day.date === date)?.word;
 
@@ -46,20 +35,7 @@ const ScheduleDialog = ({ schedule, initialDate, firstDate, onClose }) => {
           helperText={replacedWord && `Replaces “${replacedWord.headword}”`}
           slotProps={{ htmlInput: { min: firstDate }, inputLabel: { shrink: true } }}
         />
-        <Autocomplete
-          value={entry}
-          options={data ?? []}
-          loading={isFetching}
-          noOptionsText={error?.message ?? 'No published entry matches'}
-          filterOptions={identity}
-          getOptionLabel={({ title, category, subtitle }) => `${title} (${category}) ${subtitle}`}
-          isOptionEqualToValue={(option, value) => option.id === value.id}
-          onChange={(_, value) => setEntry(value)}
-          onInputChange={(_, text, reason) => reason === 'input' && scheduleSearch(text)}
-          renderInput={(inputProps) => (
-            <TextField {...inputProps} label="Dictionary entry" autoFocus />
-          )}
-        />
+        <EntryPicker value={entry} onChange={setEntry} />
       </DialogContent>
       <DialogActions>
         <Button onClick={onClose}>Cancel</Button>

@@ -16,6 +16,7 @@ const ListEntry = ({
   name,
   summarize,
   isOpen,
+  isLocked,
   onToggle,
   onMoveUp,
   onMoveDown,
@@ -40,7 +41,7 @@ const ListEntry = ({
         borderColor: isOpen && summarize ? 'primary.main' : 'divider',
       }}
     >
-      <Stack direction="row" alignItems="center" sx={{ pr: 0.5 }}>
+      <Stack direction="row" alignItems="center" inert={isLocked} sx={{ pr: 0.5 }}>
         <ButtonBase
           disabled={!summarize}
           aria-expanded={summarize && isOpen}

@@ -7,13 +7,16 @@ import { useLinkedField } from './linkedField';
 import ListEntry from './ListEntry';
 import { isWithinField } from './problems';
 import ProblemText from './ProblemText';
+import { useIsUploading } from './uploads';
 
 /**
  * Edits a list of objects. With `summarize`, one entry is open at a time, which keeps a unit's
- * hundred exercises fast. `children` receives an entry's path.
+ * hundred exercises fast. `children` receives an entry's path. During an upload the entries stay
+ * as they are, so that the file reaches its own entry.
  */
 const ListInput = ({ source, noun, createEntry, summarize, maxCount = Infinity, children }) => {
   const { fields, append, remove, swap } = useFieldArray({ name: source, keyName: 'key' });
+  const isUploading = useIsUploading();
   const linkedField = useLinkedField();
   const [openIndex, setOpenIndex] = useState(() =>
     fields.findIndex((_, index) => isWithinField(linkedField, `${source}.${index}`)),
@@ -43,6 +46,7 @@ const ListInput = ({ source, noun, createEntry, summarize, maxCount = Infinity, 
           name={`${noun} ${index + 1}`}
           summarize={summarize}
           isOpen={!summarize || index === openIndex}
+          isLocked={isUploading}
           onToggle={() => setOpenIndex(index === openIndex ? -1 : index)}
           onMoveUp={index > 0 ? () => handleMove(index, index - 1) : null}
           onMoveDown={index < fields.length - 1 ? () => handleMove(index, index + 1) : null}
@@ -53,7 +57,12 @@ const ListInput = ({ source, noun, createEntry, summarize, maxCount = Infinity, 
       ))}
       <ProblemText source={source} />
       {fields.length < maxCount && (
-        <Button startIcon={<Add />} onClick={handleAdd} sx={{ alignSelf: 'flex-start' }}>
+        <Button
+          startIcon={<Add />}
+          disabled={isUploading}
+          onClick={handleAdd}
+          sx={{ alignSelf: 'flex-start' }}
+        >
           Add {noun}
         </Button>
       )}

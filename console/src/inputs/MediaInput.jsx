@@ -6,6 +6,7 @@ import { uploadFile } from '../api/client';
 import MediaPlayer from '../previews/MediaPlayer';
 import FileButton from '../ui/FileButton';
 import { useProblemText } from './problems';
+import { UPLOAD_MUTATION_KEY } from './uploads';
 
 const MAX_MEGABYTES = 2;
 const MEDIA_TYPES = {
@@ -17,6 +18,7 @@ const MediaInput = ({ source, type, hint }) => {
   const { field } = useController({ name: source });
   const { noun, accept, formats } = MEDIA_TYPES[type];
   const { mutate, error, isPending } = useMutation({
+    mutationKey: UPLOAD_MUTATION_KEY,
     mutationFn: (file) =>
       uploadFile('/editor/media', { file, maxMegabytes: MAX_MEGABYTES, fields: { type } }),
   });
@@ -33,7 +35,7 @@ const MediaInput = ({ source, type, hint }) => {
           loading={isPending}
           onSelect={(file) => mutate(file, { onSuccess: ({ url }) => field.onChange(url) })}
         />
-        {field.value && (
+        {field.value && !isPending && (
           <Button color="error" onClick={() => field.onChange(null)}>
             Remove
           </Button>

@@ -8,6 +8,8 @@ const FIELD_NAMES = {
   audioUrl: 'Recording',
   imageUrl: 'Image',
   linkUrl: 'Link',
+  startsAt: 'Start',
+  endsAt: 'End',
   bodyEn: 'Text in English',
   bodyBn: 'Text in Bangla',
   actionEn: 'Button in English',

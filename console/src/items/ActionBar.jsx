@@ -3,8 +3,16 @@ import { Button, Card, Typography } from '@mui/material';
 
 import ConfirmButton from '../ui/ConfirmButton';
 
-const ActionBar = ({ item, isDirty, pendingActionName, onAction, onSubmit, onPreview }) => {
-  const isBusy = Boolean(pendingActionName);
+const ActionBar = ({
+  item,
+  isDirty,
+  isUploading,
+  pendingActionName,
+  onAction,
+  onSubmit,
+  onPreview,
+}) => {
+  const isBusy = Boolean(pendingActionName) || isUploading;
   const isLive = item.isPublished && !item.hasDraft && !isDirty;
   return (
     <Card
@@ -43,7 +51,7 @@ const ActionBar = ({ item, isDirty, pendingActionName, onAction, onSubmit, onPre
         />
       )}
       <Typography variant="body2" color="text.secondary" align="right" sx={{ flex: 1, px: 1 }}>
-        {isDirty && 'Unsaved changes'}
+        {isUploading ? 'Waiting for the upload…' : isDirty && 'Unsaved changes'}
       </Typography>
       <Button startIcon={<VisibilityOutlined />} onClick={onPreview}>
         Preview

@@ -1,12 +1,13 @@
 import { Alert, AlertTitle, Box, Button } from '@mui/material';
 
+import { isOutcomeUnknown } from '../api/client';
 import { describeField } from '../inputs/problems';
 import ConfirmButton from '../ui/ConfirmButton';
 import { formatCount } from '../ui/format';
 
 const MAX_LISTED_PROBLEM_COUNT = 8;
 
-const FailureAlert = ({ error, onReload }) => {
+const FailureAlert = ({ error, onReload, onRetry }) => {
   if (error.status === 409) {
     return (
       <Alert severity="warning">
@@ -24,6 +25,21 @@ const FailureAlert = ({ error, onReload }) => {
             onConfirm={onReload}
           />
         </Box>
+      </Alert>
+    );
+  }
+  if (isOutcomeUnknown(error)) {
+    return (
+      <Alert
+        severity="warning"
+        action={
+          <Button onClick={onRetry} sx={{ flexShrink: 0 }}>
+            Try again
+          </Button>
+        }
+      >
+        <AlertTitle>The server did not confirm this change</AlertTitle>
+        It may or may not have been made. Your text is still below, and trying again is safe.
       </Alert>
     );
   }

@@ -29,13 +29,21 @@ const ItemTable = ({ kind }) => (
     bulkActionButtons={false}
     rowClick={(_id, _resource, row) => buildRowPath(row)}
   >
-    <DataTable.Col label="English" render={renderTitle} width="28%" />
-    <DataTable.Col label="Bangla" render={(row) => row.subtitle} width="32%" />
+    <DataTable.Col label="English" render={renderTitle} width="24%" />
+    <DataTable.Col label="Bangla" render={(row) => row.subtitle} />
     <DataTable.Col
       label={kind ? ITEM_KINDS[kind].categoryLabel : 'Type'}
       render={(row) => (kind ? row.category : upperFirst(ITEM_KINDS[row.kind].noun))}
     />
     <DataTable.Col label="Status" render={(row) => <StatusTags item={row} />} />
+    {ITEM_KINDS[kind]?.extraColumns?.map(({ label, Cell, align }) => (
+      <DataTable.Col
+        key={label}
+        label={label}
+        align={align}
+        render={(row) => <Cell itemId={row.itemId} />}
+      />
+    ))}
     <DataTable.Col label="Last edited" render={(row) => formatInstant(row.updatedAt) || '—'} />
   </DataTable>
 );

@@ -34,7 +34,7 @@ const PublicationHistory = ({ item, isDisabled, onRevert }) => (
             title="Revert this change?"
             description={
               hasPreviousVersion
-                ? `Learners will get the version from before ${formatInstant(createdAt)}. Later publications are undone too.`
+                ? `Learners will get the version from before ${formatInstant(createdAt)}. Later publications are undone too. A draft keeps only its own changes.`
                 : 'The item was not in the app before this, so it will be unpublished.'
             }
             size="small"

@@ -1,12 +1,20 @@
 import { Confirm } from 'react-admin';
 import { useBeforeUnload, useBlocker } from 'react-router-dom';
 
-const UnsavedChangesGuard = ({ isDirty }) => {
+const UnsavedChangesGuard = ({ isDirty, onLeave }) => {
   const blocker = useBlocker(
     ({ nextLocation, historyAction }) =>
-      isDirty && !(historyAction === 'REPLACE' && nextLocation.state?.isSaved),
+      // Signing out asks by itself, and after an ended session the edit is restored.
+      isDirty &&
+      nextLocation.pathname !== '/login' &&
+      !(historyAction === 'REPLACE' && nextLocation.state?.isSaved),
   );
   useBeforeUnload((event) => isDirty && event.preventDefault());
+
+  const handleLeave = () => {
+    onLeave();
+    blocker.proceed();
+  };
 
   return (
     <Confirm
@@ -15,7 +23,7 @@ const UnsavedChangesGuard = ({ isDirty }) => {
       content="Your unsaved changes will be lost."
       confirm="Leave"
       cancel="Keep editing"
-      onConfirm={() => blocker.proceed()}
+      onConfirm={handleLeave}
       onClose={() => blocker.reset()}
     />
   );

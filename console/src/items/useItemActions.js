@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useNotify } from 'react-admin';
 import { useNavigate } from 'react-router-dom';
 
@@ -16,8 +16,12 @@ const SUCCESS_MESSAGES = {
 };
 
 /** Resolves to the item after the action, or to null if it no longer exists. */
-const sendAction = async ({ kind, id, revision, wasPublished }, { name, body, publicationId }) => {
-  const reference = { kind, id, revision };
+const sendAction = async (
+  { kind, id, revision, wasPublished },
+  { name, body, publicationId },
+  changeId,
+) => {
+  const reference = { kind, id, revision, changeId };
   const fetchItem = () => fetchJson('/editor/item', { kind, id });
   if (name === 'reload') return fetchItem();
   const request = name === 'revert' ? { item: reference, publicationId } : { ...reference, body };
@@ -25,17 +29,20 @@ const sendAction = async ({ kind, id, revision, wasPublished }, { name, body, pu
   return name === 'discard' && wasPublished ? fetchItem() : item;
 };
 
-/** Holds the item's current revision, and passes `replaceBody` the result of each action. */
-export const useItemActions = (initialItem, replaceBody) => {
+/** Holds the item's current revision, and passes `onApplied` the item after each action. */
+export const useItemActions = (initialItem, onApplied) => {
   const [item, setItem] = useState(initialItem);
+  // The id lasts until an action succeeds, so that the server knows a retry from another editor's change.
+  const changeIdRef = useRef(null);
   const navigate = useNavigate();
   const notify = useNotify();
 
   const handleSuccess = (nextItem, { name }) => {
+    changeIdRef.current = null;
+    onApplied(nextItem);
     notify(SUCCESS_MESSAGES[name], { type: 'success' });
     if (nextItem && nextItem.id === item.id) {
       setItem(nextItem);
-      replaceBody(nextItem.body);
       return;
     }
     const path = nextItem ? buildItemPath(item.kind, { id: nextItem.id }) : `/${item.kind}`;
@@ -43,9 +50,18 @@ export const useItemActions = (initialItem, replaceBody) => {
   };
 
   const { mutate, error, isPending, variables } = useMutation({
-    mutationFn: (action) => sendAction(item, action),
+    mutationFn: (action) => {
+      changeIdRef.current ??= crypto.randomUUID();
+      return sendAction(item, action, changeIdRef.current);
+    },
     onSuccess: handleSuccess,
     onError: () => window.scrollTo({ top: 0 }),
   });
-  return { item, error, runAction: mutate, pendingActionName: isPending ? variables.name : null };
+  return {
+    item,
+    error,
+    failedAction: error && variables,
+    runAction: mutate,
+    pendingActionName: isPending ? variables.name : null,
+  };
 };

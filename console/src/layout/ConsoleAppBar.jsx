@@ -1,13 +1,19 @@
 import { Typography } from '@mui/material';
-import { AppBar, ToggleThemeButton } from 'react-admin';
+import { AppBar, ToggleThemeButton, UserMenu } from 'react-admin';
 
 import { BANNER_COLOR } from '../theme';
 import Mascot from '../ui/Mascot';
+import SignOutMenuItem from './SignOutMenuItem';
 
 const ConsoleAppBar = () => (
   <AppBar
     alwaysOn
     elevation={0}
+    userMenu={
+      <UserMenu>
+        <SignOutMenuItem />
+      </UserMenu>
+    }
     toolbar={<ToggleThemeButton />}
     sx={{ bgcolor: BANNER_COLOR, color: 'common.white' }}
   >

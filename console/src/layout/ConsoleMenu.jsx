@@ -17,7 +17,7 @@ const SECTIONS = {
     { path: '/word-requests', label: 'Word requests', Icon: InboxOutlined },
     { path: '/reports', label: 'Reports', Icon: FlagOutlined },
     { path: '/drafts', label: 'Drafts', Icon: EditNoteOutlined },
-    { path: '/learners', label: 'Learner names', Icon: PeopleOutlined },
+    { path: '/learners', label: 'Learners', Icon: PeopleOutlined },
   ],
   Content: Object.entries(ITEM_KINDS).map(([kind, { listTitle, Icon }]) => ({
     path: `/${kind}`,

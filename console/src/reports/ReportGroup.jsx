@@ -1,4 +1,6 @@
 import { Box, Button, Link, Stack, Typography } from '@mui/material';
+import { lowerCase, upperFirst } from 'lodash-es';
+import { useListContext } from 'react-admin';
 import { Link as RouterLink } from 'react-router-dom';
 
 import { useEditorAction } from '../api/useEditorAction';
@@ -9,20 +11,29 @@ import PreviewCard from '../previews/PreviewCard';
 import { formatCount, formatInstant } from '../ui/format';
 import Tag from '../ui/Tag';
 import ReportedAnswer from './ReportedAnswer';
+import { TARGET_LABELS } from './targetLabels';
 
-const TARGET_LABELS = {
-  exercise: 'Exercise',
-  word: 'Dictionary entry',
-  teacher_reply: 'Teacher reply',
+const REASON_CODE_PATTERN = /^[a-z_]+$/;
+
+// The app sends a code such as wrong_meaning. Any other reason is a learner's own text.
+const formatReason = (reason) => {
+  if (reason === 'answer_was_right') return 'My answer was right';
+  return REASON_CODE_PATTERN.test(reason) ? upperFirst(lowerCase(reason)) : reason;
 };
 
-const REASON_LABELS = new Map([
-  ['answer_was_right', 'My answer was right'],
-  ['wrong_meaning', 'Wrong meaning'],
-  ['audio_problem', 'Audio problem'],
-  ['incorrect', 'Incorrect'],
-  ['offensive', 'Offensive'],
-]);
+const CLOSE_ACTION = {
+  label: 'Close reports',
+  name: 'reports/resolve',
+  successMessage: 'Reports closed. You can reopen them under Closed.',
+};
+const REOPEN_ACTION = {
+  label: 'Reopen reports',
+  name: 'reports/reopen',
+  successMessage: 'Reports reopened.',
+};
+
+const buildLearnerSearchPath = (name) =>
+  `/learners?${new URLSearchParams({ filter: JSON.stringify({ q: name }) })}`;
 
 const ReportGroup = ({ group }) => {
   const {
@@ -36,7 +47,10 @@ const ReportGroup = ({ group }) => {
     question,
     replyText,
   } = group;
-  const { mutate, isPending } = useEditorAction('reports/resolve', 'Reports closed.');
+  const isClosed = useListContext().filterValues.status === 'closed';
+  const { label, name, successMessage } = isClosed ? REOPEN_ACTION : CLOSE_ACTION;
+  const { mutate, isPending } = useEditorAction(name, successMessage);
+  const isName = targetType === 'display_name';
 
   return (
     <Stack
@@ -48,7 +62,8 @@ const ReportGroup = ({ group }) => {
       <Stack gap={1.5} alignItems="flex-start" sx={{ flex: 1, minWidth: 0 }}>
         <Box>
           <Typography variant="h2">
-            {TARGET_LABELS[targetType]} reported by {formatCount(reporterCount, 'learner')}
+            {TARGET_LABELS[targetType] ?? 'Item'} reported by{' '}
+            {formatCount(reporterCount, 'learner')}
           </Typography>
           <Typography variant="body2" color="text.secondary">
             Last on {formatInstant(lastReportedAt)}
@@ -63,28 +78,31 @@ const ReportGroup = ({ group }) => {
             {item.title}
           </Link>
         )}
-        {!item && !replyText && (
+        {isName && (
+          <Link component={RouterLink} to={buildLearnerSearchPath(targetId)} variant="body1">
+            Find the learner named “{targetId}”
+          </Link>
+        )}
+        {!item && !replyText && !isName && (
           <Typography color="text.secondary">“{targetId}” no longer exists.</Typography>
         )}
         <Stack direction="row" flexWrap="wrap" gap={1} sx={{ maxWidth: '100%' }}>
           {reasons.map(({ text, count }) => (
             <Tag
               key={text}
-              label={`${REASON_LABELS.get(text) ?? text} × ${count}`}
+              label={`${formatReason(text)} × ${count}`}
               tone={text === 'offensive' ? 'error' : 'neutral'}
             />
           ))}
         </Stack>
         {item?.exercise &&
-          answers.map((answer) => (
-            <ReportedAnswer key={answer.text} exerciseId={targetId} answer={answer} />
-          ))}
+          answers.map((answer) => <ReportedAnswer key={answer.text} item={item} answer={answer} />)}
         <Button
           variant="outlined"
           loading={isPending}
-          onClick={() => mutate({ targetType, targetId })}
+          onClick={() => mutate({ targetType, targetId, lastReportedAt })}
         >
-          Close reports
+          {label}
         </Button>
       </Stack>
       <Box sx={{ flex: 1, minWidth: 0 }}>

@@ -1,13 +1,17 @@
 import { Box, Button, Stack, Typography } from '@mui/material';
+import { Link } from 'react-router-dom';
 
 import { useEditorAction } from '../api/useEditorAction';
+import { buildItemPath } from '../items/buildItemPath';
 import { formatCount } from '../ui/format';
+import Tag from '../ui/Tag';
 
-const ReportedAnswer = ({ exerciseId, answer: { text, count } }) => {
+const ReportedAnswer = ({ item, answer: { text, count } }) => {
   const { mutate, isPending } = useEditorAction(
     'reports/accept-answer',
-    'Answer added to the draft. Publish it from Drafts.',
+    'Answer added to the draft. Its reports close when you publish.',
   );
+  const isAccepted = item.exercise.answer.includes(text.trim().normalize());
   return (
     <Stack
       direction="row"
@@ -21,13 +25,26 @@ const ReportedAnswer = ({ exerciseId, answer: { text, count } }) => {
           Answered by {formatCount(count, 'learner')}
         </Typography>
       </Box>
-      <Button
-        variant="contained"
-        loading={isPending}
-        onClick={() => mutate({ exerciseId, answerText: text })}
-      >
-        Accept answer
-      </Button>
+      {isAccepted && (
+        <Tag
+          tone={item.hasDraft ? 'highlight' : 'success'}
+          label={item.hasDraft ? 'Accepted in the draft' : 'Accepted'}
+        />
+      )}
+      {isAccepted && item.hasDraft && (
+        <Button component={Link} to={buildItemPath(item.kind, { id: item.id, field: item.field })}>
+          Open draft
+        </Button>
+      )}
+      {!isAccepted && (
+        <Button
+          variant="contained"
+          loading={isPending}
+          onClick={() => mutate({ exerciseId: item.exercise.id, answerText: text })}
+        >
+          Accept answer
+        </Button>
+      )}
     </Stack>
   );
 };

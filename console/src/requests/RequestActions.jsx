@@ -6,21 +6,25 @@ import { useEditorAction } from '../api/useEditorAction';
 import { buildItemPath } from '../items/buildItemPath';
 import ConfirmButton from '../ui/ConfirmButton';
 import { formatCount } from '../ui/format';
+import LinkEntryButton from './LinkEntryButton';
 
-const RequestActions = ({ request: { word, requestCount, draftId } }) => {
+const RequestActions = ({ request: { word, requestCount, draftId, linkedWordId } }) => {
   const { status } = useListContext().filterValues;
   const { mutate, isPending } = useEditorAction('word-requests/reject', 'Request rejected.');
 
   if (status === 'added') {
     const search = new URLSearchParams({ filter: JSON.stringify({ q: word }) });
     return (
-      <Button component={Link} to={`/word?${search}`}>
+      <Button
+        component={Link}
+        to={linkedWordId ? buildItemPath('word', { id: linkedWordId }) : `/word?${search}`}
+      >
         Find entry
       </Button>
     );
   }
   return (
-    <Stack direction="row" justifyContent="flex-end" gap={1}>
+    <Stack direction="row" justifyContent="flex-end" gap={1} sx={{ whiteSpace: 'nowrap' }}>
       {status === 'pending' && (
         <ConfirmButton
           label="Reject"
@@ -31,6 +35,7 @@ const RequestActions = ({ request: { word, requestCount, draftId } }) => {
           onConfirm={() => mutate({ word })}
         />
       )}
+      <LinkEntryButton word={word} />
       <Button
         component={Link}
         to={buildItemPath('word', draftId ? { id: draftId } : { headword: word })}

@@ -22,7 +22,7 @@ const renderNotes = ({ notes }) =>
 const WordRequestsScreen = () => (
   <Page
     title="Word requests"
-    description="Words that learners could not find, most requested first."
+    description="Words that learners could not find, most requested by signed-in learners first."
   >
     <PagedList
       resource="word-requests"
@@ -39,7 +39,7 @@ const WordRequestsScreen = () => (
           label="Requests"
           render={({ requestCount }) => <Tag label={requestCount} />}
         />
-        <DataTable.Col label="Learners’ notes" width="35%" render={renderNotes} />
+        <DataTable.Col label="Learners’ notes" width="28%" render={renderNotes} />
         <DataTable.Col
           label="Last requested"
           render={(row) => formatInstant(row.lastRequestedAt)}

@@ -3,12 +3,16 @@ import { Button } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { useNotify } from 'react-admin';
 
-import { sendRequest } from '../api/client';
+import { FILE_TIMEOUT_MS, sendRequest } from '../api/client';
 
 const downloadDictionary = async (format) => {
-  const response = await sendRequest('GET', '/editor/dictionary/export', { query: { format } });
+  const file = await sendRequest('GET', '/editor/dictionary/export', {
+    query: { format },
+    timeoutMs: FILE_TIMEOUT_MS,
+    readBody: (response) => response.blob(),
+  });
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(await response.blob());
+  link.href = URL.createObjectURL(file);
   link.download = `moyna-dictionary.${format}`;
   link.click();
   URL.revokeObjectURL(link.href);

@@ -1,26 +1,22 @@
 import { Alert, Stack, Typography } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
-import { uploadFile } from '../api/client';
+import { isOutcomeUnknown } from '../api/client';
 import FileButton from '../ui/FileButton';
 import { formatCount } from '../ui/format';
 import Page from '../ui/Page';
 import Section from '../ui/Section';
 import ExportButton from './ExportButton';
 import ImportPreview from './ImportPreview';
-
-const MAX_MEGABYTES = 8;
-
-const sendSpreadsheet = ({ file, previewHash = '' }) =>
-  uploadFile('/editor/dictionary/import', {
-    file,
-    maxMegabytes: MAX_MEGABYTES,
-    fields: { previewHash },
-  });
+import ImportProgress from './ImportProgress';
+import { MAX_MEGABYTES, runImportJob } from './runImportJob';
 
 const SpreadsheetScreen = () => {
+  const [job, setJob] = useState(null);
   const { mutate, data, error, variables, isPending } = useMutation({
-    mutationFn: sendSpreadsheet,
+    mutationFn: (request) => runImportJob({ ...request, onProgress: setJob }),
+    onMutate: () => setJob(null),
   });
   const isApplying = Boolean(variables?.previewHash);
 
@@ -50,7 +46,16 @@ const SpreadsheetScreen = () => {
           onSelect={(file) => mutate({ file })}
           sx={{ alignSelf: 'flex-start' }}
         />
-        {error && <Alert severity="error">Nothing was imported. {error.message}</Alert>}
+        {isPending && <ImportProgress job={job} />}
+        {error &&
+          (isApplying && isOutcomeUnknown(error) ? (
+            <Alert severity="warning">
+              The connection was lost, so the rows may or may not be published. Choose the file
+              again to see what is left.
+            </Alert>
+          ) : (
+            <Alert severity="error">Nothing was imported. {error.message}</Alert>
+          ))}
         {data && isApplying && (
           <Alert severity="success">
             Published {formatCount(data.addedCount + data.changedCount, 'row')} from{' '}

@@ -5,10 +5,10 @@ import EmptyState from './EmptyState';
 import QueryState from './QueryState';
 
 const PAGE_SIZE = 25;
-const NO_MATCH = { title: 'Nothing matches', hint: 'Try another spelling or another tab.' };
+const NO_MATCH = { title: 'Nothing matches', hint: 'Try another search, filter or tab.' };
 
 /** `tabs` is `{ name, labels }`: a filter's name and the label of each value, the default first. */
-const PagedList = ({ resource, filter, tabs, searchLabel, empty, children }) => {
+const PagedList = ({ resource, filter, tabs, searchLabel, extraFilter, empty, children }) => {
   const defaultTab = tabs && Object.keys(tabs.labels)[0];
   const list = useListController({
     resource,
@@ -21,7 +21,7 @@ const PagedList = ({ resource, filter, tabs, searchLabel, empty, children }) => 
   });
   const { filterValues, setFilters } = list;
   const selectedTab = tabs && (filterValues[tabs.name] ?? defaultTab);
-  const isFiltered = Boolean(filterValues.q) || selectedTab !== defaultTab;
+  const isFiltered = Object.values(filterValues).some((value) => value && value !== defaultTab);
 
   return (
     <ListContextProvider value={list}>
@@ -38,6 +38,7 @@ const PagedList = ({ resource, filter, tabs, searchLabel, empty, children }) => 
             ))}
           </Tabs>
         )}
+        {extraFilter}
       </Stack>
       <Card sx={{ overflowX: 'auto' }}>
         <QueryState query={list}>

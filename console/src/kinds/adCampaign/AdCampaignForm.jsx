@@ -3,21 +3,14 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import ChoiceInput from '../../inputs/ChoiceInput';
 import InputRow from '../../inputs/InputRow';
+import InstantInput from '../../inputs/InstantInput';
 import MediaInput from '../../inputs/MediaInput';
 import NumberInput from '../../inputs/NumberInput';
 import SwitchInput from '../../inputs/SwitchInput';
 import TextInput from '../../inputs/TextInput';
-import { formatDhakaInput, parseDhakaInput } from '../../ui/format';
 import Section from '../../ui/Section';
 
 const TEXT_LABELS = { title: 'Title', body: 'Text', action: 'Button' };
-const INSTANT_PROPS = {
-  type: 'datetime-local',
-  hint: 'Optional, in Dhaka time',
-  format: formatDhakaInput,
-  parse: parseDhakaInput,
-  slotProps: { inputLabel: { shrink: true } },
-};
 
 const AdCampaignForm = () => {
   const { setValue } = useFormContext();
@@ -42,8 +35,10 @@ const AdCampaignForm = () => {
           )}
         </InputRow>
         <InputRow>
-          <TextInput source="startsAt" label="Starts" {...INSTANT_PROPS} />
-          <TextInput source="endsAt" label="Ends" {...INSTANT_PROPS} />
+          <InstantInput source="startsAt" label="Start" defaultTime="00:00" />
+          <InstantInput source="endsAt" label="End" defaultTime="23:59" />
+        </InputRow>
+        <InputRow>
           <NumberInput source="weight" label="Weight" hint="Higher is shown more often" />
         </InputRow>
       </Section>

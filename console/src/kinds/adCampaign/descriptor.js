@@ -2,6 +2,7 @@ import { CampaignOutlined } from '@mui/icons-material';
 
 import AdCampaignForm from './AdCampaignForm';
 import AdCampaignPreview from './AdCampaignPreview';
+import { RESULT_COLUMNS } from './resultColumns';
 
 export default {
   name: 'ad_campaign',
@@ -13,5 +14,6 @@ export default {
   Icon: CampaignOutlined,
   Form: AdCampaignForm,
   Preview: AdCampaignPreview,
+  extraColumns: RESULT_COLUMNS,
   emptyBody: { isHouseAd: false, weight: 1 },
 };

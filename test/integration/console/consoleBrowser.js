@@ -3,12 +3,15 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { launchChromium } from '../../dev/browser/launchChromium';
-import { startRealServer } from './realServer';
+import { launchChromium } from '../../../dev/browser/launchChromium';
+import { startRealServer } from '../realServer';
 
+export const CLIP_PATH = path.join(__dirname, '../../../content/audio/f-p-01.mp3');
+
+const START_TIMEOUT_MS = 600_000;
 const EDITOR_EMAIL = 'editor@moyna.test';
 
-/** Serves a fresh build of the console from the real server, with the editor signed in. */
+/** Serves a fresh build of the console from the real server. */
 export const startConsole = async () => {
   const buildDirectory = mkdtempSync(path.join(tmpdir(), 'moyna-console-'));
   execFileSync(
@@ -38,6 +41,16 @@ export const startConsole = async () => {
       const page = await submitSignIn(editorContext, EDITOR_EMAIL);
       await page.getByRole('heading', { name: 'Dashboard' }).waitFor();
     },
+    callApi: async (apiPath, { token, body, method = body ? 'POST' : 'GET' } = {}) => {
+      const response = await fetch(server.apiUrl + apiPath, {
+        method,
+        headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
+        body: JSON.stringify(body),
+      });
+      if (!response.ok) throw new Error(`${method} ${apiPath} returned ${await response.text()}`);
+      return response.status === 204 ? null : response.json();
+    },
+    closePages: () => Promise.all(editorContext.pages().map((page) => page.close())),
     signInAs: async (email) => submitSignIn(await browser.newContext(), email),
     openPage: async (route) => {
       const page = await editorContext.newPage();
@@ -52,6 +65,18 @@ export const startConsole = async () => {
   };
 };
 
+/** Runs one console, with the editor signed in, for the calling file's tests. */
+export const setUpConsole = () => {
+  const editorConsole = {};
+  beforeAll(async () => {
+    Object.assign(editorConsole, await startConsole());
+    await editorConsole.signInAsEditor();
+  }, START_TIMEOUT_MS);
+  afterEach(() => editorConsole.closePages());
+  afterAll(() => editorConsole.close());
+  return editorConsole;
+};
+
 export const pressButton = (scope, name) =>
   scope.getByRole('button', { name, exact: true }).click();
 
@@ -59,6 +84,14 @@ export const fillFields = async (scope, textsByLabel) => {
   for (const [label, text] of Object.entries(textsByLabel))
     await scope.getByLabel(label, { exact: true }).fill(text);
 };
+
+export const fillEntry = (page, headword) =>
+  fillFields(page, {
+    'Meaning in Bangla': 'মরুভূমির একটি গ্রাম',
+    Pronunciation: 'ˈzaɪzɪks',
+    'Sentence in English': `We drove past ${headword} before sunrise.`,
+    'Sentence in Bangla': 'ভোরের আগে আমরা গ্রামটি পার হলাম।',
+  });
 
 export const saveDraft = async (page) => {
   await pressButton(page, 'Save draft');
