@@ -11,12 +11,9 @@ import (
 
 	"moyna/server/internal/teacher/engine"
 	"moyna/server/internal/teacher/engine/bangla"
-	"moyna/server/internal/teacher/engine/checker"
-	"moyna/server/internal/teacher/engine/lexicon"
 )
 
 var (
-	sentenceRegexp      = regexp.MustCompile(`[A-Z][^.?!\n:*"“”]{15,}[.?!]`)
 	quoteLineRegexp     = regexp.MustCompile(`(?m)^> (.*)$`)
 	contractionExpander = strings.NewReplacer(
 		"can't", "cannot", "won't", "will not", "n't", " not", "'m", " am", "'re", " are", "'ve", " have", "'ll", " will",
@@ -110,41 +107,12 @@ func (run *evaluation) scoreSentences(rows [][]string) score {
 		reply := run.askTeacher(row[0])
 		var correction string
 		if parts := quoteLineRegexp.FindStringSubmatch(reply.Text); parts != nil && reply.Type == engine.TypeCorrection {
-			correction = parts[1]
+			correction = strings.ReplaceAll(parts[1], "*", "")
 		}
 		isAccepted := slices.ContainsFunc(strings.Split(row[1], " / "), func(accepted string) bool {
 			return buildCorrectionKey(accepted) == buildCorrectionKey(correction)
 		})
 		result.addOutcome(isAccepted, fmt.Sprintf("%s => %s: %s", row[0], reply.Type, correction))
-	}
-	return result
-}
-
-func listCourseSentences(corpus engine.Corpus) []string {
-	var sentences []string
-	for _, example := range engine.ListTranslatedSentences(corpus) {
-		if strings.ContainsAny(example.TextEn, ".?!") && strings.Contains(example.TextEn, " ") {
-			sentences = append(sentences, example.TextEn)
-		}
-	}
-	return sentences
-}
-
-func listModelAnswerSentences(corpus engine.Corpus) []string {
-	var sentences []string
-	for _, modelAnswer := range corpus.ModelAnswers {
-		sentences = append(sentences, sentenceRegexp.FindAllString(modelAnswer.BodyEn, -1)...)
-	}
-	return sentences
-}
-
-// scoreSentenceFlags calls the checker directly, so that no sentence escapes as another kind of question.
-func scoreSentenceFlags(corpus engine.Corpus, sentences []string) score {
-	sentenceChecker := checker.New(lexicon.New(corpus.Words))
-	var result score
-	for _, sentence := range slices.Compact(slices.Sorted(slices.Values(sentences))) {
-		checked := sentenceChecker.Check(sentence)
-		result.addOutcome(len(checked.Reasons) == 0, sentence+" => "+checked.Text)
 	}
 	return result
 }

@@ -48,7 +48,5 @@ func main() {
 	}
 	run.scoreQuestions(questions).print("Questions answered as expected (target 85% or more)", *isVerbose)
 	run.scoreSentences(sentences).print("Sentences corrected as expected (target 70% or more)", *isVerbose)
-	scoreSentenceFlags(corpus, listCourseSentences(corpus)).print("Dictionary and course sentences not flagged (target 99.5% or more)", *isVerbose)
-	scoreSentenceFlags(corpus, listModelAnswerSentences(corpus)).print("Model answer sentences not flagged", *isVerbose)
 	fmt.Printf("Reply p95 (budget 50 ms): %v\n", run.getPercentile95().Round(10*time.Microsecond))
 }

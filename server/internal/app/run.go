@@ -9,6 +9,7 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"golang.org/x/sync/errgroup"
 
+	"moyna/server/internal/checker"
 	"moyna/server/internal/httpserver"
 	"moyna/server/internal/jobs"
 	"moyna/server/internal/quota"
@@ -22,6 +23,7 @@ func (app *App) Run(ctx context.Context, listener net.Listener) error {
 	if err := app.Teacher.RefreshEngine(ctx); err != nil {
 		return err
 	}
+	checker.Load()
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return app.Serve(ctx, listener) })
 	group.Go(func() error { return jobs.Run(ctx, app.Redis, app.ListJobs()) })

@@ -3,11 +3,22 @@ package checker
 
 import (
 	"context"
-	"regexp"
+	"slices"
+	"strings"
 	"unicode/utf8"
+
+	"moyna/server/internal/checker/spelling"
+	"moyna/server/internal/checker/syntax"
 )
 
-// Finding is one error. Start and End count code points, and the span is never empty.
+// PunctuationTopicID is the topic of findings about capitals, spaces and punctuation marks.
+const PunctuationTopicID = "punctuation"
+
+// maxRevisionCount bounds how often one sentence is corrected and analysed again.
+const maxRevisionCount = 10
+
+// Finding is one error, or several in the same words. Start and End count code points, and the span
+// is never empty.
 type Finding struct {
 	Start, End int
 	// Replacement is nil where no correction is certain.
@@ -18,17 +29,108 @@ type Finding struct {
 	TopicID string
 }
 
-var lowerCaseIRegexp = regexp.MustCompile(`\bi\b`)
-
 // Check returns the findings in text order, without overlaps. It fails only when ctx ends.
 func Check(ctx context.Context, text string) ([]Finding, error) {
+	sentences, spans := syntax.AnalyseText(text)
 	var findings []Finding
-	for _, span := range lowerCaseIRegexp.FindAllStringIndex(text, -1) {
-		start := utf8.RuneCountInString(text[:span[0]])
-		findings = append(findings, Finding{
-			Start: start, End: start + 1, Replacement: new("I"), RuleID: "capital-i", TopicID: "punctuation",
-			ReasonBn: "‘আমি’ অর্থে I সব সময় বড় হাতের অক্ষরে লিখতে হয়।",
-		})
+	var speller spelling.Speller
+	byteOffset, codePointOffset := 0, 0
+	countCodePoints := func(end int) int {
+		codePointOffset += utf8.RuneCountInString(text[byteOffset:end])
+		byteOffset = end
+		return codePointOffset
 	}
-	return findings, ctx.Err()
+	for index, sentence := range sentences {
+		if err := ctx.Err(); err != nil {
+			return nil, err
+		}
+		for _, found := range checkSentence(sentence, &speller) {
+			finding := Finding{RuleID: found.rule.id, ReasonBn: found.reason, TopicID: found.rule.topicID}
+			finding.Start = countCodePoints(spans[index].Start + found.Start)
+			finding.End = countCodePoints(spans[index].Start + found.End)
+			if found.isCertain {
+				finding.Replacement = &found.replacement
+			}
+			findings = append(findings, finding)
+		}
+	}
+	return findings, nil
+}
+
+// Load reads the tables and rules, which the first check would otherwise wait for.
+func Load() {
+	checkSentence(syntax.Analyse("Speling.", syntax.Passage{}), &spelling.Speller{})
+}
+
+// Apply returns text with each finding's replacement, if it has one.
+func Apply(text string, findings []Finding) string {
+	return Rewrite(text, findings, func(original string, finding Finding) string {
+		if finding.Replacement == nil {
+			return original
+		}
+		return *finding.Replacement
+	})
+}
+
+// Rewrite returns text with each finding's span replaced by what format returns for it.
+func Rewrite(text string, findings []Finding, format func(original string, finding Finding) string) string {
+	var builder strings.Builder
+	codePoints, offset := []rune(text), 0
+	for _, finding := range findings {
+		builder.WriteString(string(codePoints[offset:finding.Start]) + format(string(codePoints[finding.Start:finding.End]), finding))
+		offset = finding.End
+	}
+	return builder.String() + string(codePoints[offset:])
+}
+
+// HasVerb reports whether a word of text is a verb, so that text may be a sentence.
+func HasVerb(text string) bool {
+	sentences, _ := syntax.AnalyseText(text)
+	return slices.ContainsFunc(sentences, func(sentence *syntax.Sentence) bool {
+		return sentence.Has("VERB", "MODAL")
+	})
+}
+
+// checkSentence applies each rule once, to the sentence as the earlier rules have corrected it.
+func checkSentence(sentence *syntax.Sentence, speller *spelling.Speller) []edit {
+	revised, revisionCount := revision{original: sentence.Text}, 0
+	for _, current := range getRules() {
+		edits := current.listEdits(sentence, speller)
+		if len(edits) == 0 {
+			continue
+		}
+		// Going backwards keeps the offsets of the remaining edits valid.
+		for _, next := range slices.Backward(edits) {
+			revised.add(next)
+		}
+		if text := revised.buildText(); text != sentence.Text {
+			if revisionCount++; revisionCount == maxRevisionCount {
+				break
+			}
+			sentence = syntax.Analyse(text, sentence.Passage)
+		}
+	}
+	return slices.DeleteFunc(revised.edits, func(found edit) bool {
+		return found.isCertain && found.replacement == revised.original[found.Start:found.End]
+	})
+}
+
+// listEdits returns edits in text order. Of two that overlap, the earlier case's wins.
+func (r *rule) listEdits(sentence *syntax.Sentence, speller *spelling.Speller) []edit {
+	var edits []edit
+	for index := range r.cases {
+		matches := r.cases[index].pattern.listMatches(sentence)
+		for exceptionIndex := 0; exceptionIndex < len(r.exceptions) && len(matches) > 0; exceptionIndex++ {
+			exceptions := r.exceptions[exceptionIndex].listMatches(sentence)
+			matches = slices.DeleteFunc(matches, func(found match) bool { return slices.ContainsFunc(exceptions, found.overlaps) })
+		}
+		for _, found := range matches {
+			next, isBuilt := (&fixer{rule: r, ruleCase: &r.cases[index], sentence: sentence, match: found, speller: speller}).buildEdit()
+			if isBuilt && !slices.ContainsFunc(edits, func(other edit) bool { return other.Start < next.End && next.Start < other.End }) {
+				edits = append(edits, next)
+			}
+		}
+	}
+	slices.SortFunc(edits, func(first, second edit) int { return first.Start - second.Start })
+	return edits
 }

@@ -1,13 +1,99 @@
 package engine
 
-const maxReasonCount = 3
+import (
+	"context"
+	"fmt"
+	"regexp"
+	"slices"
+	"strings"
+	"unicode/utf8"
 
-func (engine *Engine) correctSentence(sentence string) (answer, bool) {
-	result := engine.checker.Check(sentence)
-	correction := answer{Reply: Reply{Type: TypeCorrection, Text: joinParagraphs(correctionText, "> "+result.Text)}}
-	for _, reason := range takeFirst(result.Reasons, maxReasonCount) {
-		correction.Text = joinParagraphs(correction.Text, reason.Text)
-		correction.addTopic(engine.topicsByID[reason.TopicID])
+	"moyna/server/internal/checker"
+)
+
+const (
+	correctedText = "My changes are in **bold**. There may be more mistakes (যা বদলেছি তা মোটা অক্ষরে; আরও ভুল থাকতে পারে):"
+	queriedText   = "Look again at the words in *italics*. There may be more mistakes (বাঁকা অক্ষরের অংশটি আবার দেখুন; আরও ভুল থাকতে পারে):"
+	omittedText   = "Send one sentence at a time for the other reasons (বাকি কারণ জানতে একটি করে বাক্য পাঠান)."
+
+	// maxCorrectionLength leaves room for omittedText within a reply's 1,200 code points.
+	maxCorrectionLength  = 1100
+	minSentenceWordCount = 3
+	maxTopicCount        = 3
+)
+
+var (
+	markdownMarkRegexp = regexp.MustCompile("[\\\\*_~`<>\\[\\]#|&]")
+	// Chat messages often lack these without being meant for correction.
+	minorRuleIDs = []string{"capital-start", "full-stop", "question-mark", "unknown-word", "doubtful-spelling"}
+)
+
+// correctSentence reports whether text has an error that is worth a reply of its own.
+func (engine *Engine) correctSentence(text string) (answer, bool) {
+	text, findings := listFindings(text)
+	// In a phrase such as "honset meaning", a misspelling is for the dictionary to resolve.
+	isSentence := len(strings.Fields(text)) >= minSentenceWordCount && checker.HasVerb(text)
+	return engine.buildCorrection(text, findings), slices.ContainsFunc(findings, func(finding checker.Finding) bool {
+		return !slices.Contains(minorRuleIDs, finding.RuleID) && (isSentence || finding.TopicID != "")
+	})
+}
+
+// reviewSentence answers a sentence that correctSentence declined, which may still have minor errors.
+func (engine *Engine) reviewSentence(text string) (answer, bool) {
+	text, findings := listFindings(text)
+	if len(findings) == 0 {
+		return createAnswer(TypeNoErrorFound, noErrorText), checker.HasVerb(text)
 	}
-	return correction, len(result.Reasons) > 0
+	return engine.buildCorrection(text, findings), checker.HasVerb(text)
+}
+
+// listFindings joins text into one line for quoting. A message is too short to need a deadline, and
+// without one the check cannot fail.
+func listFindings(text string) (string, []checker.Finding) {
+	text = strings.Join(strings.Fields(text), " ")
+	findings, _ := checker.Check(context.Background(), text)
+	return text, findings
+}
+
+func (engine *Engine) buildCorrection(text string, findings []checker.Finding) answer {
+	heading := queriedText
+	if slices.ContainsFunc(findings, func(finding checker.Finding) bool { return finding.Replacement != nil }) {
+		heading = correctedText
+	}
+	var quotation strings.Builder
+	var explanations []string
+	codePoints, offset := []rune(text), 0
+	for _, finding := range findings {
+		original := escapeMarkdown(string(codePoints[finding.Start:finding.End]))
+		marked := "*" + original + "*"
+		change := marked
+		if finding.Replacement != nil {
+			marked = "**" + escapeMarkdown(*finding.Replacement) + "**"
+			change = fmt.Sprintf("~~%s~~ → %s", original, marked)
+		}
+		quotation.WriteString(escapeMarkdown(string(codePoints[offset:finding.Start])) + marked)
+		offset = finding.End
+		if explanation := fmt.Sprintf("- %s: %s", change, escapeMarkdown(finding.ReasonBn)); !slices.Contains(explanations, explanation) {
+			explanations = append(explanations, explanation)
+		}
+	}
+	correction := createAnswer(TypeCorrection, heading, "> "+quotation.String()+escapeMarkdown(string(codePoints[offset:])))
+	correction.Text += "\n"
+	for _, explanation := range explanations {
+		if utf8.RuneCountInString(correction.Text+explanation) > maxCorrectionLength {
+			correction.Text = joinParagraphs(strings.TrimSpace(correction.Text), omittedText)
+			break
+		}
+		correction.Text += "\n" + explanation
+	}
+	for _, finding := range findings {
+		if len(correction.Links) < maxTopicCount {
+			correction.addTopic(engine.topicsByID[finding.TopicID])
+		}
+	}
+	return correction
+}
+
+func escapeMarkdown(text string) string {
+	return markdownMarkRegexp.ReplaceAllString(text, `\$0`)
 }

@@ -6,7 +6,6 @@ import (
 	"slices"
 
 	"moyna/server/internal/catalog"
-	"moyna/server/internal/teacher/engine/checker"
 	"moyna/server/internal/teacher/engine/lexicon"
 	"moyna/server/internal/teacher/engine/model"
 	"moyna/server/internal/teacher/engine/request"
@@ -18,7 +17,6 @@ import (
 // Engine is immutable after New and safe for concurrent use.
 type Engine struct {
 	lexicon          *lexicon.Lexicon
-	checker          *checker.Checker
 	solver           *solver.Solver
 	sentences        *sentenceIndex
 	topicsByID       map[string]*catalog.GrammarTopic
@@ -48,7 +46,7 @@ type turn struct {
 // New indexes corpus.
 func New(corpus Corpus, options Options) *Engine {
 	words := lexicon.New(corpus.Words)
-	engine := &Engine{lexicon: words, solver: solver.New(words), checker: checker.New(words), sentences: newSentenceIndex(corpus)}
+	engine := &Engine{lexicon: words, solver: solver.New(words), sentences: newSentenceIndex(corpus)}
 	engine.indexExplanations(corpus)
 	engine.indexModelAnswers(corpus.ModelAnswers)
 	if options.ModelURL != "" {
@@ -104,7 +102,7 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 	case request.Correction:
 		return engine.correctSentence(reading.Text)
 	case request.NoErrorFound:
-		return createAnswer(TypeNoErrorFound, noErrorText), engine.checker.HasVerb(reading.Text)
+		return engine.reviewSentence(reading.Text)
 	case request.ModelAnswer:
 		return engine.findModelAnswer(reading)
 	case request.Explanation:

@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"moyna/server/internal/catalog"
+	"moyna/server/internal/checker"
 	"moyna/server/internal/teacher/engine/bangla"
 	"moyna/server/internal/teacher/engine/solver"
 )
@@ -42,7 +43,7 @@ func (engine *Engine) declineExercise(exercise solver.Exercise) (answer, bool) {
 		}
 	}
 	result.addTopic(topic)
-	return result, engine.checker.HasVerb(exercise.Sentence)
+	return result, checker.HasVerb(exercise.Sentence)
 }
 
 // listWorkedExamples returns topic's exercises that show a sentence and its answer, the nearest to exercise first.

@@ -29,8 +29,7 @@ const (
 	glossText       = "I do not have a translation of the whole sentence. These are **only its words' meanings** (শুধু শব্দের অর্থ):"
 	glossAdviceText = "English order is subject, verb, object (কর্তা, ক্রিয়া, কর্ম). Write your own English sentence, and I will look for mistakes."
 
-	correctionText = "Write it like this (এভাবে লিখুন):"
-	noErrorText    = "I did not find any of the common mistakes that I know (পরিচিত কোনো ভুল পাইনি). " +
+	noErrorText = "I did not find any of the common mistakes that I know (পরিচিত কোনো ভুল পাইনি). " +
 		"I can miss mistakes, so ask your teacher if the sentence is important."
 
 	abroadText = "- Outside Bangladesh (বিদেশে থাকলে): call that country's emergency number or the Bangladesh embassy (বাংলাদেশ দূতাবাস)."

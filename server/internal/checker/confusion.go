@@ -1,0 +1,60 @@
+package checker
+
+import (
+	_ "embed"
+	"slices"
+	"strings"
+
+	"moyna/server/internal/checker/lexicon"
+)
+
+const (
+	// confusionLogMargin is how much likelier the other word must be between the same neighbours.
+	confusionLogMargin = 2.0
+	// The typed word must also be at odds with its neighbours, and the other word at home with them.
+	maxTypedAssociation = -0.3
+	minOtherAssociation = 0.5
+)
+
+//go:embed confusions.txt
+var confusionsText string
+
+var alternativesByWord, meaningsByWord = parseConfusions()
+
+func parseConfusions() (map[string][]string, map[string]string) {
+	alternatives, meanings := map[string][]string{}, map[string]string{}
+	for line := range strings.Lines(confusionsText) {
+		if strings.HasPrefix(line, "#") {
+			continue
+		}
+		var words []string
+		for entry := range strings.SplitSeq(strings.TrimSpace(line), " | ") {
+			word, meaning, _ := strings.Cut(entry, " ")
+			words, meanings[word] = append(words, word), meaning
+		}
+		for index, word := range words {
+			alternatives[word] = slices.Concat(alternatives[word], words[:index], words[index+1:])
+		}
+	}
+	return alternatives, meanings
+}
+
+// findConfusedWord returns the word of confusions.txt that fits much better than the typed one, or "".
+func (f *fixer) findConfusedWord(word string) string {
+	english, index := lexicon.Get(), f.getSpan().Start
+	typed, previous, next := f.sentence.At(index).Word, f.sentence.At(index-1).Word, f.sentence.At(index+1).Word
+	if index == 0 {
+		previous = english.Find(lexicon.Boundary)
+	}
+	getFit := func(candidate *lexicon.Word) float64 {
+		return english.GetAssociation(previous, candidate) + english.GetAssociation(candidate, next)
+	}
+	for _, alternative := range alternativesByWord[word] {
+		other := english.Find(alternative)
+		margin := english.ScoreSequence(previous, next, other) - english.ScoreSequence(previous, next, typed)
+		if margin >= confusionLogMargin && getFit(typed) <= maxTypedAssociation && getFit(other) >= minOtherAssociation {
+			return alternative
+		}
+	}
+	return ""
+}

@@ -1,0 +1,144 @@
+// Package spelling ranks the words that a misspelling may stand for, by the likelihood of the slip
+// and by how well each word fits between its neighbours.
+package spelling
+
+import (
+	"cmp"
+	"math"
+	"math/bits"
+	"slices"
+	"strings"
+	"sync"
+
+	"moyna/server/internal/checker/lexicon"
+)
+
+const (
+	// maxSearchCount bounds the work for one text. Later misspellings get no suggestion.
+	maxSearchCount      = 60
+	maxLengthDifference = 3
+	maxLetterDifference = 3
+	maxCost             = 7.0
+	missingSpaceCost    = 3.2
+	// nameCost applies to a name that is suggested for a word typed without a capital.
+	nameCost = 1.5
+	// contextWeight discounts the neighbours, which in a learner's text may be wrong themselves.
+	contextWeight = 0.8
+)
+
+// Suggestion is a word, or two words that were typed as one.
+type Suggestion struct {
+	Text string
+	// Cost measures the difference from the typed word; see the costs in distance.go.
+	Cost float64
+	// Score is log10 of the suggestion's likelihood.
+	Score float64
+	// Probability is the suggestion's share of the likelihood of all suggestions.
+	Probability float64
+
+	words []*lexicon.Word
+}
+
+type entry struct {
+	key     string
+	letters uint32
+	word    *lexicon.Word
+}
+
+var getEntriesByLength = sync.OnceValue(func() (entriesByLength [maxWordLength + 1][]entry) {
+	words := lexicon.Get().Words
+	for index := range words {
+		if key := strings.ToLower(words[index].Spelling); words[index].Has(lexicon.Suggestible) && len(key) <= maxWordLength {
+			entriesByLength[len(key)] = append(entriesByLength[len(key)], entry{key, buildLetterSet(key), &words[index]})
+		}
+	}
+	return entriesByLength
+})
+
+func buildLetterSet(key string) (letters uint32) {
+	for _, letter := range []byte(key) {
+		if letter >= 'a' && letter <= 'z' {
+			letters |= 1 << (letter - 'a')
+		}
+	}
+	return letters
+}
+
+// Speller serves one text, and is not safe for concurrent use. Its zero value is ready.
+type Speller struct {
+	candidatesByKey map[string][]Suggestion
+}
+
+// ListSuggestions returns other spellings for typed, the likeliest first. previous and next may be nil.
+func (speller *Speller) ListSuggestions(typed string, previous, next *lexicon.Word) []Suggestion {
+	key := strings.ToLower(typed)
+	suggestions := slices.Clone(speller.listCandidates(key))
+	total := 0.0
+	for index := range suggestions {
+		suggestion := &suggestions[index]
+		if typed == key && suggestion.Text != strings.ToLower(suggestion.Text) {
+			suggestion.Cost += nameCost
+		}
+		suggestion.Score = ScoreInContext(previous, next, suggestion.words...) - suggestion.Cost
+		total += math.Pow(10, suggestion.Score)
+	}
+	for index := range suggestions {
+		suggestions[index].Probability = math.Pow(10, suggestions[index].Score) / total
+	}
+	slices.SortStableFunc(suggestions, func(first, second Suggestion) int { return cmp.Compare(second.Score, first.Score) })
+	return suggestions
+}
+
+// ScoreInContext returns a score that is comparable with Suggestion.Score.
+func ScoreInContext(previous, next *lexicon.Word, words ...*lexicon.Word) float64 {
+	english := lexicon.Get()
+	return contextWeight*english.ScoreSequence(previous, next, words...) + (1-contextWeight)*english.ScoreSequence(nil, nil, words...)
+}
+
+func (speller *Speller) listCandidates(key string) []Suggestion {
+	candidates, isSearched := speller.candidatesByKey[key]
+	if isSearched || len(speller.candidatesByKey) >= maxSearchCount || len(key) > maxWordLength {
+		return candidates
+	}
+	if speller.candidatesByKey == nil {
+		speller.candidatesByKey = map[string][]Suggestion{}
+	}
+	speller.candidatesByKey[key] = append(listSimilarWords(key), listSplits(key)...)
+	return speller.candidatesByKey[key]
+}
+
+func listSimilarWords(key string) []Suggestion {
+	var candidates []Suggestion
+	entriesByLength, letters, distance := getEntriesByLength(), buildLetterSet(key), newMeasure(key)
+	lengthDifference := min(maxLengthDifference, 1+len(key)/4)
+	for length := max(1, len(key)-lengthDifference); length <= min(maxWordLength, len(key)+lengthDifference); length++ {
+		for _, candidate := range entriesByLength[length] {
+			letterDifference := bits.OnesCount32(letters ^ candidate.letters)
+			if candidate.key[0] != key[0] {
+				letterDifference++
+			}
+			if letterDifference > maxLetterDifference || candidate.key == key {
+				continue
+			}
+			if cost := distance.calculateCost(candidate.key); cost <= maxCost {
+				candidates = append(candidates, Suggestion{Text: candidate.word.Spelling, Cost: cost, words: []*lexicon.Word{candidate.word}})
+			}
+		}
+	}
+	return candidates
+}
+
+// listSplits finds "a lot" in "alot". Only words that often occur together qualify.
+func listSplits(key string) []Suggestion {
+	var candidates []Suggestion
+	english := lexicon.Get()
+	for offset := 1; offset < len(key)-1; offset++ {
+		first, second := english.Find(key[:offset]), english.Find(key[offset:])
+		if first.Has(lexicon.Suggestible) && second.Has(lexicon.Suggestible) && english.GetAssociation(first, second) > 0 {
+			candidates = append(candidates, Suggestion{
+				Text: first.Spelling + " " + second.Spelling, Cost: missingSpaceCost, words: []*lexicon.Word{first, second},
+			})
+		}
+	}
+	return candidates
+}

@@ -1,0 +1,55 @@
+package engine
+
+import (
+	"strings"
+	"testing"
+	"unicode/utf8"
+
+	"github.com/stretchr/testify/assert"
+)
+
+func getCorrectionText(text string) string {
+	correction, _ := (&Engine{}).correctSentence(text)
+	return correction.Text
+}
+
+func TestCorrectionMarksEachChange(t *testing.T) {
+	assert.Contains(t, getCorrectionText("i am read in class nine. My father are a farmar"),
+		"\n> **I** **am** in class nine. My father **is** a **farmer.**\n")
+}
+
+func TestCorrectionExplainsAChangeInBangla(t *testing.T) {
+	assert.Contains(t, getCorrectionText("He go to school."),
+		"\n- ~~go~~ → **goes**: কর্তা “he” একবচন (third person), তাই “go” নয়, “goes” হবে।")
+}
+
+func TestCorrectionSaysThatThereMayBeMoreMistakes(t *testing.T) {
+	assert.Contains(t, getCorrectionText("He go to school."), "There may be more mistakes")
+}
+
+func TestCorrectionLeavesAnUncertainErrorUnchanged(t *testing.T) {
+	assert.Contains(t, getCorrectionText("They are eat rice."), "\n> They *are eat* rice.\n")
+}
+
+func TestCorrectionKeepsMarkdownCharactersAsText(t *testing.T) {
+	assert.Contains(t, getCorrectionText("He go to <b>_school_ #1."), `to \<b\>\_school\_ \#1.`)
+}
+
+func TestCorrectionWithManyReasonsFitsInAReply(t *testing.T) {
+	text := getCorrectionText(strings.Repeat("My freind have two book. She dont likes a apple. Yesterday we goes to dhaka. ", 6))
+
+	assert.LessOrEqual(t, utf8.RuneCountInString(text), 1200)
+	assert.Contains(t, text, "Send one sentence at a time")
+}
+
+func TestMissingFullStopAloneIsNotWorthACorrection(t *testing.T) {
+	_, hasError := (&Engine{}).correctSentence("They are happy")
+
+	assert.False(t, hasError)
+}
+
+func TestReviewShowsMinorErrors(t *testing.T) {
+	review, _ := (&Engine{}).reviewSentence("they are happy")
+
+	assert.Contains(t, review.Text, "> **They** are **happy.**")
+}
