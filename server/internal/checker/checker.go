@@ -33,7 +33,7 @@ type Finding struct {
 func Check(ctx context.Context, text string) ([]Finding, error) {
 	sentences, spans := syntax.AnalyseText(text)
 	var findings []Finding
-	var speller spelling.Speller
+	speller := spelling.NewSpeller(text)
 	byteOffset, codePointOffset := 0, 0
 	countCodePoints := func(end int) int {
 		codePointOffset += utf8.RuneCountInString(text[byteOffset:end])
@@ -44,7 +44,7 @@ func Check(ctx context.Context, text string) ([]Finding, error) {
 		if err := ctx.Err(); err != nil {
 			return nil, err
 		}
-		for _, found := range checkSentence(sentence, &speller) {
+		for _, found := range checkSentence(sentence, speller) {
 			finding := Finding{RuleID: found.rule.id, ReasonBn: found.reason, TopicID: found.rule.topicID}
 			finding.Start = countCodePoints(spans[index].Start + found.Start)
 			finding.End = countCodePoints(spans[index].Start + found.End)
@@ -59,7 +59,7 @@ func Check(ctx context.Context, text string) ([]Finding, error) {
 
 // Load reads the tables and rules, which the first check would otherwise wait for.
 func Load() {
-	checkSentence(syntax.Analyse("Speling.", syntax.Passage{}), &spelling.Speller{})
+	checkSentence(syntax.Analyse("Speling.", syntax.Passage{}), spelling.NewSpeller(""))
 }
 
 // Apply returns text with each finding's replacement, if it has one.

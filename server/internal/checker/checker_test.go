@@ -48,8 +48,8 @@ func TestFindsNothingInCorrectText(t *testing.T) {
 
 func TestSpellingFollowsTheContext(t *testing.T) {
 	for text, expected := range map[string]string{
-		"Do not wate your time.": "Do not waste your time.",
-		"I drink a lot of wate.": "I drink a lot of water.",
+		"We plant tres.":   "We plant trees.",
+		"He tres to help.": "He tries to help.",
 	} {
 		assert.Equal(t, expected, checker.Apply(text, check(t, text)))
 	}

@@ -1,6 +1,9 @@
 package spelling
 
-import "strings"
+import (
+	"math"
+	"strings"
+)
 
 // Costs are -log10 of how likely a slip is, so they add to the lexicon's scores.
 const (
@@ -87,16 +90,19 @@ func newMeasure(typed string) *measure {
 	return result
 }
 
-func (m *measure) calculateCost(intended string) float64 {
+// calculateCost may return any value above limit for a cost that exceeds it.
+func (m *measure) calculateCost(intended string, limit float64) float64 {
 	typed, costs := m.typed, &m.costs
 	var omissionCosts [maxWordLength + 1]float32
 	for column := 1; column <= len(intended); column++ {
 		omissionCosts[column] = getGapCost(intended, column-1, omissionCost)
 		costs[0][column] = costs[0][column-1] + omissionCosts[column]
 	}
+	var previousRowMinimum float32
 	for row := 1; row <= len(typed); row++ {
 		extraCost := getGapCost(typed, row-1, extraLetterCost)
 		costs[row][0] = costs[row-1][0] + extraCost
+		rowMinimum := costs[row][0]
 		for column := 1; column <= len(intended); column++ {
 			cost := min(
 				costs[row-1][column-1]+substitutionCosts[typed[row-1]][intended[column-1]],
@@ -111,8 +117,13 @@ func (m *measure) calculateCost(intended string) float64 {
 					cost = min(cost, costs[row-len(respelling[0])][column-len(respelling[1])]+soundAlikeCost)
 				}
 			}
-			costs[row][column] = cost
+			costs[row][column], rowMinimum = cost, min(rowMinimum, cost)
 		}
+		// A transposition or a respelling can skip a row, at a cost of its own.
+		if float64(min(rowMinimum, previousRowMinimum+soundAlikeCost)) > limit {
+			return math.Inf(1)
+		}
+		previousRowMinimum = rowMinimum
 	}
 	cost := float64(costs[len(typed)][len(intended)])
 	if substitutionCosts[typed[0]][intended[0]] == substitutionCost {

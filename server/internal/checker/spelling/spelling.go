@@ -14,12 +14,16 @@ import (
 )
 
 const (
-	// maxSearchCount bounds the work for one text. Later misspellings get no suggestion.
-	maxSearchCount      = 60
+	// The number of searches is bounded by the text's length. Later misspellings get no suggestion.
+	baseSearchCount     = 10
+	bytesPerSearch      = 40
 	maxLengthDifference = 3
 	maxLetterDifference = 3
 	maxCost             = 7.0
-	missingSpaceCost    = 3.2
+	// Short words have many distant neighbours, none of them likely.
+	baseCost         = 3.0
+	costPerLetter    = 0.5
+	missingSpaceCost = 3.2
 	// nameCost applies to a name that is suggested for a word typed without a capital.
 	nameCost = 1.5
 	// contextWeight discounts the neighbours, which in a learner's text may be wrong themselves.
@@ -64,9 +68,15 @@ func buildLetterSet(key string) (letters uint32) {
 	return letters
 }
 
-// Speller serves one text, and is not safe for concurrent use. Its zero value is ready.
+// Speller serves one text, and is not safe for concurrent use.
 type Speller struct {
+	maxSearchCount  int
 	candidatesByKey map[string][]Suggestion
+}
+
+// NewSpeller returns a speller for text.
+func NewSpeller(text string) *Speller {
+	return &Speller{maxSearchCount: baseSearchCount + len(text)/bytesPerSearch, candidatesByKey: map[string][]Suggestion{}}
 }
 
 // ListSuggestions returns other spellings for typed, the likeliest first. previous and next may be nil.
@@ -97,11 +107,8 @@ func ScoreInContext(previous, next *lexicon.Word, words ...*lexicon.Word) float6
 
 func (speller *Speller) listCandidates(key string) []Suggestion {
 	candidates, isSearched := speller.candidatesByKey[key]
-	if isSearched || len(speller.candidatesByKey) >= maxSearchCount || len(key) > maxWordLength {
+	if isSearched || len(speller.candidatesByKey) >= speller.maxSearchCount || len(key) > maxWordLength {
 		return candidates
-	}
-	if speller.candidatesByKey == nil {
-		speller.candidatesByKey = map[string][]Suggestion{}
 	}
 	speller.candidatesByKey[key] = append(listSimilarWords(key), listSplits(key)...)
 	return speller.candidatesByKey[key]
@@ -110,6 +117,7 @@ func (speller *Speller) listCandidates(key string) []Suggestion {
 func listSimilarWords(key string) []Suggestion {
 	var candidates []Suggestion
 	entriesByLength, letters, distance := getEntriesByLength(), buildLetterSet(key), newMeasure(key)
+	costLimit := min(maxCost, baseCost+costPerLetter*float64(len(key)))
 	lengthDifference := min(maxLengthDifference, 1+len(key)/4)
 	for length := max(1, len(key)-lengthDifference); length <= min(maxWordLength, len(key)+lengthDifference); length++ {
 		for _, candidate := range entriesByLength[length] {
@@ -120,7 +128,7 @@ func listSimilarWords(key string) []Suggestion {
 			if letterDifference > maxLetterDifference || candidate.key == key {
 				continue
 			}
-			if cost := distance.calculateCost(candidate.key); cost <= maxCost {
+			if cost := distance.calculateCost(candidate.key, costLimit); cost <= costLimit {
 				candidates = append(candidates, Suggestion{Text: candidate.word.Spelling, Cost: cost, words: []*lexicon.Word{candidate.word}})
 			}
 		}

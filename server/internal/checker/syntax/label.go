@@ -14,6 +14,9 @@ import (
 // labels.txt.
 type LabelSet map[string]bool
 
+// typicalLabelCount spares each token's set from growing.
+const typicalLabelCount = 24
+
 var (
 	//go:embed classes.txt
 	classesText string
@@ -26,7 +29,6 @@ var (
 	digitsRegexp  = regexp.MustCompile(`^\d[\d,]*$`)
 	clockRegexp   = regexp.MustCompile(`^\d{1,2}[:.]\d\d$`)
 	ordinalRegexp = regexp.MustCompile(`^\d+(st|nd|rd|th)$`)
-	latinRegexp   = regexp.MustCompile(`^[a-z]+$`)
 )
 
 // Is reports whether the token has any of labels.
@@ -72,7 +74,8 @@ func parseClasses() map[string][]string {
 // labelSpelling sets the labels that need no context.
 func (token *Token) labelSpelling() {
 	key := token.Key
-	token.labels = LabelSet{key: true}
+	token.labels = make(LabelSet, typicalLabelCount)
+	token.labels[key] = true
 	for _, class := range classesByKey[key] {
 		token.labels[class] = true
 	}
@@ -89,8 +92,8 @@ func (token *Token) labelSpelling() {
 	token.setLabel("CONTRACTED", token.IsContracted)
 	token.setLabel("CAPITALISED", IsCapitalised(token.Text))
 	token.setLabel("LOWER_CASE", token.Text == strings.ToLower(token.Text) && startsInLowerCase(token.Text))
-	token.setLabel("UNKNOWN", token.Word == nil && latinRegexp.MatchString(stem))
-	token.setLabel("RARE", token.Word != nil && !token.Word.Has(lexicon.Familiar) && latinRegexp.MatchString(key))
+	token.setLabel("UNKNOWN", token.Word == nil && isLatinWord(stem))
+	token.setLabel("RARE", token.Word != nil && !token.Word.Has(lexicon.Familiar) && isLatinWord(key))
 	token.setLabel("ALWAYS_CAPITALISED", token.Word != nil && token.Word.Spelling != stem && len(key) > 1)
 	token.setLabel("LETTER", len(key) == 1 && !token.Is("a", "i") || token.Text == "A")
 	token.setLabel("ENDS_IN_ED", strings.HasSuffix(key, "ed"))
@@ -103,6 +106,10 @@ func (token *Token) labelSpelling() {
 	token.setLabel("NUMBER", slices.Contains(classesByKey[tens], "TENS") && (unit == "one" || slices.Contains(classesByKey[unit], "NUMBER")))
 	token.labelInitialSound()
 	token.labelPossibleClasses()
+}
+
+func isLatinWord(key string) bool {
+	return key != "" && strings.Trim(key, "abcdefghijklmnopqrstuvwxyz") == ""
 }
 
 func (token *Token) labelDigits() {

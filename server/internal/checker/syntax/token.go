@@ -51,10 +51,23 @@ var (
 // Tokenise returns text's tokens, without labels.
 func Tokenise(text string) []Token {
 	var tokens []Token
-	for _, span := range tokenRegexp.FindAllStringIndex(text, -1) {
-		tokens = appendWord(tokens, text, span[0], span[1])
+	offset := 0
+	for field := range strings.SplitSeq(text, " ") {
+		// Most fields are one plain word, for which the expression is slow.
+		if isPlainWord(field) {
+			tokens = appendWord(tokens, text, offset, offset+len(field))
+		} else {
+			for _, span := range tokenRegexp.FindAllStringIndex(field, -1) {
+				tokens = appendWord(tokens, text, offset+span[0], offset+span[1])
+			}
+		}
+		offset += len(field) + 1
 	}
 	return tokens
+}
+
+func isPlainWord(text string) bool {
+	return text != "" && !strings.ContainsFunc(text, func(character rune) bool { return !unicode.IsLetter(character) })
 }
 
 func createToken(text string, start, end int) Token {
