@@ -1,3 +1,4 @@
+// Package test holds the tests that span packages. They drive the server through dev/servertest.
 package test
 
 import (
@@ -10,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"moyna/server/dev/servertest"
 	"moyna/server/internal/api"
 	"moyna/server/internal/calendar"
 )
@@ -21,11 +23,11 @@ func signToken(t *testing.T, claims jwt.Claims, method jwt.SigningMethod, key an
 }
 
 func TestEveryProtectedEndpointRefusesInvalidTokens(t *testing.T) {
-	server := startServer(t)
-	expiredToken := server.signIn(rinaEmail).token
-	server.clock.Advance(181 * calendar.Day)
+	server := servertest.Start(t)
+	expiredToken := server.SignIn(servertest.RinaEmail).Token
+	server.Clock.Advance(181 * calendar.Day)
 	var claims jwt.RegisteredClaims
-	_, _, err := jwt.NewParser().ParseUnverified(server.signIn(rinaEmail).token, &claims)
+	_, _, err := jwt.NewParser().ParseUnverified(server.SignIn(servertest.RinaEmail).Token, &claims)
 	require.NoError(t, err)
 	tokens := []string{
 		"", "malformed", expiredToken,
@@ -34,14 +36,14 @@ func TestEveryProtectedEndpointRefusesInvalidTokens(t *testing.T) {
 	}
 
 	endpointCount := 0
-	for path, pathItem := range loadContract().Paths.Map() {
+	for path, pathItem := range servertest.LoadContract().Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			if operation.Security != nil {
 				continue
 			}
 			endpointCount++
 			for _, token := range tokens {
-				client{server: server, token: token}.send(method, path, nil).assertError(401, "unauthorized")
+				servertest.Client{Server: server, Token: token}.Send(method, path, nil).AssertError(401, "unauthorized")
 			}
 		}
 	}
@@ -49,79 +51,79 @@ func TestEveryProtectedEndpointRefusesInvalidTokens(t *testing.T) {
 }
 
 func TestGuestIsRefusedAtAccountEndpoints(t *testing.T) {
-	guest := startServer(t).createGuest()
+	guest := servertest.Start(t).CreateGuest()
 	for _, endpoint := range []string{"POST /attempts", "POST /sync", "GET /league/week", "GET /league/live", "PATCH /account"} {
 		method, path, _ := strings.Cut(endpoint, " ")
-		guest.send(method, path, object{}).assertError(403, "account_required")
+		guest.Send(method, path, servertest.Object{}).AssertError(403, "account_required")
 	}
 }
 
 func TestUserCannotReadAnotherUsersData(t *testing.T) {
-	server := startServer(t)
-	server.signIn(rinaEmail).createAccountRecords()
-	karim := server.signIn(karimEmail)
+	server := servertest.Start(t)
+	createAccountRecords(server.SignIn(servertest.RinaEmail))
+	karim := server.SignIn(servertest.KarimEmail)
 
-	assert.Equal(t, karimEmail, *fetch[api.User](karim, "/account").Email)
-	assert.Empty(t, fetch[api.WordRequestList](karim, "/word-requests"))
-	assert.Equal(t, api.ChatHistory{Messages: []api.ChatMessage{}, RemainingMessageCount: 20}, fetch[api.ChatHistory](karim, "/chat"))
-	assert.Equal(t, api.SubscriptionStatusNone, fetch[api.Subscription](karim, "/subscription").Status)
-	assert.Equal(t, api.Progress{DailyTotals: []api.DailyTotal{}, BestResults: []api.BestResult{}}, karim.submitAttempts().Progress)
+	assert.Equal(t, servertest.KarimEmail, *servertest.Fetch[api.User](karim, "/account").Email)
+	assert.Empty(t, servertest.Fetch[api.WordRequestList](karim, "/word-requests"))
+	assert.Equal(t, api.ChatHistory{Messages: []api.ChatMessage{}, RemainingMessageCount: 20}, servertest.Fetch[api.ChatHistory](karim, "/chat"))
+	assert.Equal(t, api.SubscriptionStatusNone, servertest.Fetch[api.Subscription](karim, "/subscription").Status)
+	assert.Equal(t, api.Progress{DailyTotals: []api.DailyTotal{}, BestResults: []api.BestResult{}}, karim.SubmitAttempts().Progress)
 	assert.Equal(t, api.SyncResponse{Mistakes: []api.Mistake{}, Bookmarks: []api.Bookmark{}, Badges: []api.UserBadge{}},
-		karim.sync(api.SyncRequest{}))
-	assert.NotContains(t, string(karim.send("GET", "/league/week", nil).requireStatus(200).body), "@")
+		sync(karim, api.SyncRequest{}))
+	assert.NotContains(t, string(karim.Send("GET", "/league/week", nil).RequireStatus(200).Body), "@")
 }
 
 func TestUserCannotChangeAnotherUsersData(t *testing.T) {
-	server := startServer(t)
-	rina, karim := server.signIn(rinaEmail), server.signIn(karimEmail)
-	rina.createAccountRecords()
+	server := servertest.Start(t)
+	rina, karim := server.SignIn(servertest.RinaEmail), server.SignIn(servertest.KarimEmail)
+	createAccountRecords(rina)
 	readState := func() []any {
-		synced := rina.sync(api.SyncRequest{})
+		synced := sync(rina, api.SyncRequest{})
 		return []any{
-			fetch[api.User](rina, "/account"), fetch[api.WordRequestList](rina, "/word-requests"), fetch[api.ChatHistory](rina, "/chat"),
-			fetch[api.Subscription](rina, "/subscription"), rina.submitAttempts(), synced.Mistakes, synced.Bookmarks, synced.Hearts,
+			servertest.Fetch[api.User](rina, "/account"), servertest.Fetch[api.WordRequestList](rina, "/word-requests"), servertest.Fetch[api.ChatHistory](rina, "/chat"),
+			servertest.Fetch[api.Subscription](rina, "/subscription"), rina.SubmitAttempts(), synced.Mistakes, synced.Bookmarks, synced.Hearts,
 		}
 	}
 	expectedState := readState()
-	server.clock.Advance(time.Minute)
+	server.Clock.Advance(time.Minute)
 
-	karim.createAccountRecords()
-	karim.sync(api.SyncRequest{
-		Mistakes:  []api.Mistake{buildMistake("e1", 9, server.clock.Now())},
-		Bookmarks: []api.Bookmark{buildBookmark(true, server.clock.Now())},
+	createAccountRecords(karim)
+	sync(karim, api.SyncRequest{
+		Mistakes:  []api.Mistake{buildMistake("e1", 9, server.Clock.Now())},
+		Bookmarks: []api.Bookmark{buildBookmark(true, server.Clock.Now())},
 	})
-	karim.send("PATCH", "/account", object{"displayName": "Karim", "id": rina.user.ID}).requireStatus(200)
-	karim.send("DELETE", "/account", nil).requireStatus(204)
+	karim.Send("PATCH", "/account", servertest.Object{"displayName": "Karim", "id": rina.User.ID}).RequireStatus(200)
+	karim.Send("DELETE", "/account", nil).RequireStatus(204)
 
 	assert.Equal(t, expectedState, readState())
 }
 
 func TestAnotherUsersAttemptIDEarnsNothing(t *testing.T) {
-	server := startServer(t)
-	attempt := buildAttempt(nil)
-	server.signIn(rinaEmail).submitAttempts(attempt)
+	server := servertest.Start(t)
+	attempt := servertest.BuildAttempt(nil)
+	server.SignIn(servertest.RinaEmail).SubmitAttempts(attempt)
 
-	result := server.signIn(karimEmail).submitAttempts(attempt)
+	result := server.SignIn(servertest.KarimEmail).SubmitAttempts(attempt)
 
 	assert.Equal(t, api.AttemptResultStatusDuplicate, result.Results[0].Status)
 	assert.Zero(t, result.Progress.TotalXP)
 }
 
 func TestAnotherUsersQuestionIDRevealsNothing(t *testing.T) {
-	server := startServer(t)
+	server := servertest.Start(t)
 	questionID := uuid.New()
-	firstReply := decode[api.ChatResponse](server.createGuest().askTeacher(questionID, "What is a noun?"), 200).Reply
+	firstReply := servertest.Decode[api.ChatResponse](server.CreateGuest().AskTeacher(questionID, "What is a noun?"), 200).Reply
 
-	secondReply := decode[api.ChatResponse](server.createGuest().askTeacher(questionID, "What is a verb?"), 200).Reply
+	secondReply := servertest.Decode[api.ChatResponse](server.CreateGuest().AskTeacher(questionID, "What is a verb?"), 200).Reply
 
 	assert.NotEqual(t, firstReply.ID, secondReply.ID)
 }
 
 func TestOnlyTheRecipientCanReportAReply(t *testing.T) {
-	server := startServer(t)
-	recipient := server.createGuest()
-	replyID := decode[api.ChatResponse](recipient.askTeacher(uuid.New(), "What is a noun?"), 200).Reply.ID.String()
+	server := servertest.Start(t)
+	recipient := server.CreateGuest()
+	replyID := servertest.Decode[api.ChatResponse](recipient.AskTeacher(uuid.New(), "What is a noun?"), 200).Reply.ID.String()
 
-	server.createGuest().sendReport(uuid.New(), "teacher_reply", replyID).assertError(404, "not_found")
-	recipient.sendReport(uuid.New(), "teacher_reply", replyID).requireStatus(204)
+	server.CreateGuest().SendReport(uuid.New(), "teacher_reply", replyID).AssertError(404, "not_found")
+	recipient.SendReport(uuid.New(), "teacher_reply", replyID).RequireStatus(204)
 }

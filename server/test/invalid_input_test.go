@@ -17,6 +17,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"moyna/server/dev/servertest"
 	"moyna/server/internal/calendar"
 )
 
@@ -29,17 +30,17 @@ var invalidTexts = []string{
 type endpoint struct {
 	*openapi3.Operation
 	method, pathTemplate string
-	caller               client
+	caller               servertest.Client
 }
 
 // forEachEndpoint signs in again for each operation, since some end the session.
 func forEachEndpoint(t *testing.T, check func(target endpoint)) {
-	server := startServerWithContent(t)
-	paths := loadContract().Paths.Map()
+	server := servertest.StartWithContent(t)
+	paths := servertest.LoadContract().Paths.Map()
 	for _, path := range slices.Sorted(maps.Keys(paths)) {
 		for method, operation := range paths[path].Operations() {
-			server.clock.Advance(calendar.Day)
-			check(endpoint{Operation: operation, method: method, pathTemplate: path, caller: server.signInAsEditor()})
+			server.Clock.Advance(calendar.Day)
+			check(endpoint{Operation: operation, method: method, pathTemplate: path, caller: server.SignInAsEditor()})
 		}
 	}
 }
@@ -70,14 +71,14 @@ func (target endpoint) findBodySchema(mediaType string) *openapi3.Schema {
 }
 
 // assertNoServerError resets the quotas and rate limits first, so that no refusal hides a failure.
-func (c client) assertNoServerError(description any, method, path, body string, headers ...string) response {
-	t := c.server.t
+func assertNoServerError(c servertest.Client, description any, method, path, body string, headers ...string) servertest.Response {
+	t := c.Server.T
 	t.Helper()
-	c.server.clock.Advance(time.Second)
-	require.NoError(t, c.server.DB.Exec("DELETE FROM quota_usages").Error)
-	result := c.send(method, path, strings.ReplaceAll(body, uniqueMarker, uuid.NewString()), headers...)
-	if result.status >= 500 || result.status == http.StatusTooManyRequests {
-		t.Errorf("%s %.80s with %v: status is %d, body is %s", method, path, description, result.status, result.body)
+	c.Server.Clock.Advance(time.Second)
+	require.NoError(t, c.Server.DB.Exec("DELETE FROM quota_usages").Error)
+	result := c.Send(method, path, strings.ReplaceAll(body, uniqueMarker, uuid.NewString()), headers...)
+	if result.Status >= 500 || result.Status == http.StatusTooManyRequests {
+		t.Errorf("%s %.80s with %v: status is %d, body is %s", method, path, description, result.Status, result.Body)
 	}
 	return result
 }
@@ -86,7 +87,7 @@ func TestInvalidJSONMembersCauseNoServerError(t *testing.T) {
 	forEachEndpoint(t, func(target endpoint) {
 		if schema := target.findBodySchema("application/json"); schema != nil {
 			for _, body := range listMutations(buildExample("", schema)) {
-				target.caller.assertNoServerError(body, target.method, target.buildURL(nil), body.document)
+				assertNoServerError(target.caller, body, target.method, target.buildURL(nil), body.document)
 			}
 		}
 	})
@@ -97,7 +98,7 @@ func TestInvalidParametersCauseNoServerError(t *testing.T) {
 		for _, parameter := range target.Parameters {
 			for _, text := range invalidTexts {
 				path := target.buildURL(map[string]string{parameter.Value.Name: text})
-				target.caller.assertNoServerError(parameter.Value.Name, target.method, path, "")
+				assertNoServerError(target.caller, parameter.Value.Name, target.method, path, "")
 			}
 		}
 	})
@@ -110,7 +111,7 @@ func TestInvalidHeadersCauseNoServerError(t *testing.T) {
 			"X-Forwarded-For", "X-Request-ID", "Sec-WebSocket-Protocol",
 		} {
 			for _, value := range []string{"Bearer a\xff.\xc0.b", "bytes=9-1", ",;=q=1e999", strings.Repeat("a", 5000)} {
-				target.caller.assertNoServerError(name, target.method, target.buildURL(nil), "{}", name, value)
+				assertNoServerError(target.caller, name, target.method, target.buildURL(nil), "{}", name, value)
 			}
 		}
 	})
@@ -130,7 +131,7 @@ func TestInvalidFormFieldsCauseNoServerError(t *testing.T) {
 					form.Set(name, fmt.Sprint(buildExample(name, property.Value)))
 				}
 				form.Set(invalidName, text)
-				target.caller.assertNoServerError(invalidName, target.method, target.buildURL(nil), form.Encode(), "Content-Type", mediaType)
+				assertNoServerError(target.caller, invalidName, target.method, target.buildURL(nil), form.Encode(), "Content-Type", mediaType)
 			}
 		}
 	})
@@ -142,16 +143,16 @@ func TestInvalidUploadsAreRefused(t *testing.T) {
 			return
 		}
 		for _, text := range append([]string{"PK\x03\x04", "\xff\xfe\x00", "\"\n", "--a\r\n\r\n"}, invalidTexts...) {
-			asFile := target.caller.uploadFile(target.pathTemplate, []byte(text), "type", "audio")
-			asForm := target.caller.send(target.method, target.pathTemplate, text, "Content-Type", "multipart/form-data; boundary=a")
-			assert.Equal(t, []int{4, 4}, []int{asFile.status / 100, asForm.status / 100}, "%s with %.40q", target.pathTemplate, text)
+			asFile := target.caller.UploadFile(target.pathTemplate, []byte(text), "type", "audio")
+			asForm := target.caller.Send(target.method, target.pathTemplate, text, "Content-Type", "multipart/form-data; boundary=a")
+			assert.Equal(t, []int{4, 4}, []int{asFile.Status / 100, asForm.Status / 100}, "%s with %.40q", target.pathTemplate, text)
 		}
 	})
 }
 
 func TestOversizedBodyIsRefusedByEveryOperation(t *testing.T) {
 	forEachEndpoint(t, func(target endpoint) {
-		connection, err := net.Dial("tcp", strings.TrimPrefix(target.caller.server.baseURL, "http://"))
+		connection, err := net.Dial("tcp", strings.TrimPrefix(target.caller.Server.BaseURL, "http://"))
 		require.NoError(t, err)
 		defer func() { _ = connection.Close() }()
 

@@ -10,6 +10,8 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
+
+	"moyna/server/dev/servertest"
 )
 
 // The values are JSON text, since encoding/json would repair or refuse some of them.
@@ -41,7 +43,7 @@ func listInvalidValues(valid any) []string {
 		if _, err := time.Parse(time.DateOnly, typed[:min(len(typed), len(time.DateOnly))]); err != nil {
 			return slices.Concat(invalidValues, invalidStrings)
 		}
-	case object, []any, bool:
+	case servertest.Object, []any, bool:
 		return invalidValues
 	}
 	return slices.Concat(invalidValues, invalidStrings, invalidInstants)
@@ -71,7 +73,7 @@ func listMutations(valid any) []mutation {
 		}
 	}
 	switch typed := valid.(type) {
-	case object:
+	case servertest.Object:
 		for _, name := range slices.Sorted(maps.Keys(typed)) {
 			parent := maps.Clone(typed)
 			parent[name] = placeholder
@@ -97,7 +99,7 @@ func encodeJSON(value any) string {
 const uniqueMarker = "UNIQUE"
 
 // examplesByName holds the values that a schema alone does not give.
-var examplesByName = object{
+var examplesByName = servertest.Object{
 	"email": uniqueMarker + "@example.com", "word": uniqueMarker, "evidence": "fake:active:" + uniqueMarker,
 	"name": strings.Repeat("0", 64) + ".mp3", "hash": strings.Repeat("0", 64), "chunk": "outline",
 	"date": "2026-09-04", "rewardDate": "2026-09-02", "lastActiveDate": "2026-09-02", "reminderTime": "08:00",
@@ -117,9 +119,9 @@ func buildExample(name string, schema *openapi3.Schema) any {
 	case schema.Format == "uuid":
 		return uniqueMarker
 	case schema.Format == "date-time":
-		return startInstant.Format(time.RFC3339)
+		return servertest.StartInstant.Format(time.RFC3339)
 	case schema.Type.Is(openapi3.TypeObject):
-		example := object{}
+		example := servertest.Object{}
 		for propertyName, property := range schema.Properties {
 			example[propertyName] = buildExample(propertyName, property.Value)
 		}

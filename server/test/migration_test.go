@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"moyna/server/dev/servertest"
 	"moyna/server/dev/standin"
 	"moyna/server/internal/api"
 	"moyna/server/internal/catalog"
@@ -27,8 +28,8 @@ const (
 )
 
 // startServerFromFixture replaces a new database with the fixture, and starts a replica, which migrates it.
-func startServerFromFixture(t *testing.T) *testServer {
-	server := startServer(t)
+func startServerFromFixture(t *testing.T) *servertest.Server {
+	server := servertest.Start(t)
 	dump, err := os.ReadFile(fixturePath)
 	require.NoError(t, err)
 	connection, err := pgx.Connect(t.Context(), server.Config.DatabaseURL)
@@ -39,23 +40,25 @@ func startServerFromFixture(t *testing.T) *testServer {
 	// The installation id selects the Redis namespace, which must remain this test's own.
 	_, err = connection.Exec(t.Context(), "UPDATE public.installation SET id = $1", strings.TrimPrefix(server.Redis.Namespace, "moyna-"))
 	require.NoError(t, err)
-	return server.startReplica()
+	return server.StartReplica()
 }
+
+const firstPage = "offset=0&limit=25"
 
 func TestMigratedDatabaseKeepsSessions(t *testing.T) {
 	server := startServerFromFixture(t)
 	claims := jwt.RegisteredClaims{
-		Issuer: "moyna", Subject: fixtureUserID, ID: fixtureSessionID, ExpiresAt: jwt.NewNumericDate(startInstant.AddDate(0, 0, 1)),
+		Issuer: "moyna", Subject: fixtureUserID, ID: fixtureSessionID, ExpiresAt: jwt.NewNumericDate(servertest.StartInstant.AddDate(0, 0, 1)),
 	}
-	rina := client{server: server, token: signToken(t, claims, jwt.SigningMethodHS256, []byte(standin.TokenSecret))}
+	rina := servertest.Client{Server: server, Token: signToken(t, claims, jwt.SigningMethodHS256, []byte(standin.TokenSecret))}
 
 	assert.Equal(t, api.User{
-		ID: uuid.MustParse(fixtureUserID), Email: new(rinaEmail), DisplayName: "রিনা", CreatedAt: startInstant.AddDate(0, 0, -7),
-	}, fetch[api.User](rina, "/account"))
+		ID: uuid.MustParse(fixtureUserID), Email: new(servertest.RinaEmail), DisplayName: "রিনা", CreatedAt: servertest.StartInstant.AddDate(0, 0, -7),
+	}, servertest.Fetch[api.User](rina, "/account"))
 }
 
 func TestMigratedDatabaseKeepsAttempts(t *testing.T) {
-	result := startServerFromFixture(t).signIn(rinaEmail).submitAttempts(buildAttempt(object{"id": fixtureAttemptID}))
+	result := startServerFromFixture(t).SignIn(servertest.RinaEmail).SubmitAttempts(servertest.BuildAttempt(servertest.Object{"id": fixtureAttemptID}))
 
 	assert.EqualValues(t, "duplicate", result.Results[0].Status)
 	assert.Equal(t, api.Progress{
@@ -69,7 +72,7 @@ func TestMigratedDatabaseKeepsAttempts(t *testing.T) {
 }
 
 func TestMigratedDatabaseKeepsSyncedRecords(t *testing.T) {
-	restored := startServerFromFixture(t).signIn(rinaEmail).sync(api.SyncRequest{})
+	restored := sync(startServerFromFixture(t).SignIn(servertest.RinaEmail), api.SyncRequest{})
 
 	state := buildDeviceState(2, earlierInstant)
 	assert.Equal(t, api.SyncResponse{
@@ -79,7 +82,7 @@ func TestMigratedDatabaseKeepsSyncedRecords(t *testing.T) {
 }
 
 func TestMigratedDatabaseKeepsTheLeague(t *testing.T) {
-	week := fetch[api.LeagueWeek](startServerFromFixture(t).signIn(rinaEmail), "/league/week")
+	week := servertest.Fetch[api.LeagueWeek](startServerFromFixture(t).SignIn(servertest.RinaEmail), "/league/week")
 
 	assert.Equal(t, []api.LeagueEntry{
 		{Rank: 1, DisplayName: "Karim", WeeklyXP: 25}, {Rank: 2, DisplayName: "রিনা", WeeklyXP: 20, IsCurrentUser: true},
@@ -88,11 +91,11 @@ func TestMigratedDatabaseKeepsTheLeague(t *testing.T) {
 }
 
 func TestMigratedDatabaseKeepsTheSubscription(t *testing.T) {
-	assert.Equal(t, "active", startServerFromFixture(t).signIn(rinaEmail).fetchStatus())
+	assert.Equal(t, "active", startServerFromFixture(t).SignIn(servertest.RinaEmail).FetchStatus())
 }
 
 func TestMigratedDatabaseKeepsTheChatAndItsQuota(t *testing.T) {
-	history := fetch[api.ChatHistory](startServerFromFixture(t).signIn(rinaEmail), "/chat")
+	history := servertest.Fetch[api.ChatHistory](startServerFromFixture(t).SignIn(servertest.RinaEmail), "/chat")
 
 	require.Len(t, history.Messages, 2)
 	assert.Equal(t, "What is a noun?", history.Messages[0].Text)
@@ -100,7 +103,7 @@ func TestMigratedDatabaseKeepsTheChatAndItsQuota(t *testing.T) {
 }
 
 func TestMigratedDatabaseKeepsWordRequests(t *testing.T) {
-	requests := fetch[api.WordRequestList](startServerFromFixture(t).signIn(rinaEmail), "/word-requests")
+	requests := servertest.Fetch[api.WordRequestList](startServerFromFixture(t).SignIn(servertest.RinaEmail), "/word-requests")
 
 	require.Len(t, requests, 1)
 	assert.Equal(t, "zzyzx", requests[0].Word)
@@ -110,36 +113,36 @@ func TestMigratedDatabaseKeepsWordRequests(t *testing.T) {
 func TestMigratedDatabaseKeepsChunksThatMatchTheirHashes(t *testing.T) {
 	server := startServerFromFixture(t)
 
-	chunks := server.fetchChunks()
+	chunks := server.FetchChunks()
 
 	assert.Len(t, chunks, 11)
 	for _, chunk := range chunks {
-		body := server.connectAnonymously().send("GET", chunk.URL, nil).requireStatus(200).body
+		body := server.ConnectAnonymously().Send("GET", chunk.URL, nil).RequireStatus(200).Body
 		assert.Equal(t, chunk.Hash, fmt.Sprintf("%x", sha256.Sum256(body)), chunk.ID)
 	}
 }
 
 func TestMigratedDatabaseKeepsADraftApartFromItsPublishedItem(t *testing.T) {
-	editor := startServerFromFixture(t).signIn(editorEmail)
+	editor := startServerFromFixture(t).SignIn(servertest.EditorEmail)
 
-	item := editor.fetchItem("word", "book:noun")
+	item := editor.FetchItem("word", "book:noun")
 
 	assert.Contains(t, string(item.Body), "পুস্তক")
 	assert.Len(t, item.Publications, 1)
-	assert.Equal(t, "বই", editor.fetchMeanings()["book"])
+	assert.Equal(t, "বই", editor.FetchMeanings()["book"])
 }
 
 func TestMigratedDatabaseKeepsReports(t *testing.T) {
-	groups := startServerFromFixture(t).signIn(editorEmail).fetchReportGroups()
+	groups := startServerFromFixture(t).SignIn(servertest.EditorEmail).FetchReportGroups()
 
 	require.Len(t, groups, 1)
 	assert.Equal(t, 2, groups[0].ReporterCount)
 }
 
 func TestMigratedDatabaseCanBeSearchedByEditors(t *testing.T) {
-	editor := startServerFromFixture(t).signIn(editorEmail)
+	editor := startServerFromFixture(t).SignIn(servertest.EditorEmail)
 
-	items := fetch[api.ItemPage](editor, "/editor/items?q=color&"+firstPage).Items
+	items := servertest.Fetch[api.ItemPage](editor, "/editor/items?q=color&"+firstPage).Items
 
 	require.Len(t, items, 1)
 	assert.Equal(t, "colour", items[0].Title)
@@ -149,9 +152,9 @@ func TestMigratedDatabaseGainsNewFieldsAndKeepsAnEditorsChange(t *testing.T) {
 	server, directory := startServerFromFixture(t), catalogtest.BuildDirectory()
 	directory["dictionary/001.tsv"] = catalogtest.BuildDictionary(catalogtest.BuildWordRow("book", "buk"))
 
-	server.importContent(directory)
+	server.ImportContent(directory)
 
-	book := fetch[[]catalog.Word](server.connectAnonymously(), "/content/words")[0]
+	book := servertest.Fetch[[]catalog.Word](server.ConnectAnonymously(), "/content/words")[0]
 	assert.Equal(t, "buk", book.AmericanSpelling)
 	assert.Equal(t, "বই", book.MeaningBn)
 }

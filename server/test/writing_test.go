@@ -8,24 +8,25 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"moyna/server/dev/servertest"
 	"moyna/server/internal/api"
 	"moyna/server/internal/calendar"
 )
 
-func (c client) checkWriting(text string) response {
-	return c.send("POST", "/writing/check", api.WritingCheckRequest{Text: text})
+func checkWriting(c servertest.Client, text string) servertest.Response {
+	return c.Send("POST", "/writing/check", api.WritingCheckRequest{Text: text})
 }
 
-func (c client) exhaustWritingQuota() {
+func exhaustWritingQuota(c servertest.Client) {
 	for index := range 200 {
-		c.checkWriting(fmt.Sprintf("Draft %d.", index)).requireStatus(200)
+		checkWriting(c, fmt.Sprintf("Draft %d.", index)).RequireStatus(200)
 	}
 }
 
 func TestWritingFindingOffsetsCountCodePoints(t *testing.T) {
-	guest := startServer(t).createGuest()
+	guest := servertest.Start(t).CreateGuest()
 
-	result := decode[api.WritingCheckResponse](guest.checkWriting("😀 Now i know."), 200)
+	result := servertest.Decode[api.WritingCheckResponse](checkWriting(guest, "😀 Now i know."), 200)
 
 	assert.Equal(t, []api.WritingFinding{{
 		Start: 6, End: 7, Replacement: new("I"), RuleID: "capital-i", TopicID: new("punctuation"),
@@ -34,30 +35,30 @@ func TestWritingFindingOffsetsCountCodePoints(t *testing.T) {
 }
 
 func TestWritingCheckAccepts4000CodePoints(t *testing.T) {
-	startServer(t).createGuest().checkWriting(strings.Repeat("😀", 4000)).requireStatus(200)
+	checkWriting(servertest.Start(t).CreateGuest(), strings.Repeat("😀", 4000)).RequireStatus(200)
 }
 
 func TestWritingCheckRefusesLongerText(t *testing.T) {
-	startServer(t).createGuest().checkWriting(strings.Repeat("a", 4001)).assertError(400, "invalid_request")
+	checkWriting(servertest.Start(t).CreateGuest(), strings.Repeat("a", 4001)).AssertError(400, "invalid_request")
 }
 
 func TestUserHas200WritingChecksADay(t *testing.T) {
-	server := startServer(t)
-	guest := server.createGuest()
-	guest.exhaustWritingQuota()
-	guest.checkWriting("One more.").assertError(429, "quota_exceeded")
+	server := servertest.Start(t)
+	guest := server.CreateGuest()
+	exhaustWritingQuota(guest)
+	checkWriting(guest, "One more.").AssertError(429, "quota_exceeded")
 
-	server.clock.Advance(calendar.Day)
+	server.Clock.Advance(calendar.Day)
 
-	assert.Equal(t, 199, decode[api.WritingCheckResponse](guest.checkWriting("One more."), 200).RemainingCheckCount)
+	assert.Equal(t, 199, servertest.Decode[api.WritingCheckResponse](checkWriting(guest, "One more."), 200).RemainingCheckCount)
 }
 
 func TestConcurrentRetriesOfAWritingCheckConsumeOneCheck(t *testing.T) {
-	guest := startServer(t).createGuest()
+	guest := servertest.Start(t).CreateGuest()
 	results := make([]api.WritingCheckResponse, 6)
 
-	runConcurrently(len(results), func(index int) {
-		results[index] = decode[api.WritingCheckResponse](guest.checkWriting("I like rice."), 200)
+	servertest.RunConcurrently(len(results), func(index int) {
+		results[index] = servertest.Decode[api.WritingCheckResponse](checkWriting(guest, "I like rice."), 200)
 	})
 
 	for _, result := range results {

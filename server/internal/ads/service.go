@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"moyna/server/internal/apperror"
 	"moyna/server/internal/calendar"
 	"moyna/server/internal/content"
 	"moyna/server/internal/ratelimit"
@@ -40,7 +41,7 @@ type adCount struct {
 // RecordEvents adds the counts to today's totals, ignoring campaigns that were never published.
 // Past the network's rate limit it drops the batch without an error, which would make apps back off.
 func (service *Service) RecordEvents(ctx context.Context, network string, events []Event) error {
-	if isLimited := service.Limiter.CountRequest(ctx, "ads:"+network) != nil; isLimited {
+	if apperror.HasCode(service.Limiter.CountRequest(ctx, "ads:"+network), apperror.RateLimited) {
 		return nil
 	}
 	totals := sumPlausibleEvents(events)

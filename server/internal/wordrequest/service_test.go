@@ -86,3 +86,15 @@ func TestRequestIsMarkedAddedOnceItsWordIsPublished(t *testing.T) {
 
 	assert.Equal(t, api.WordRequestStatusAdded, servertest.Fetch[api.WordRequestList](guest, "/word-requests")[0].Status)
 }
+
+func TestNewGuestsDoNotTopTheEditorsQueue(t *testing.T) {
+	server := servertest.Start(t)
+	server.SignIn(servertest.RinaEmail).RequestWord("selfie").RequireStatus(201)
+	for range 5 {
+		server.CreateGuest().RequestWord("zzyzx").RequireStatus(201)
+	}
+
+	queue := servertest.Fetch[api.RequestedWordPage](server.SignInAsEditor(), "/editor/word-requests?status=pending&offset=0&limit=25")
+
+	assert.Equal(t, "selfie", queue.Items[0].Word)
+}
