@@ -17,7 +17,7 @@ const transformRequest = (data, headers) => {
 };
 
 const postCompressed = (client, url, data, schema) =>
-  client.request({ method: 'post', url, data, schema, transformRequest });
+  client.request({ method: 'post', url, data, schema, transformRequest, isRepeatable: true });
 
 /** `fields` are the optional ones of AttemptsRequest. */
 export const postAttempts = (client, attempts, fields) =>

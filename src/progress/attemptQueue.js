@@ -1,7 +1,6 @@
 import { postAttempts } from '../../api/progress';
 import { splitIntoGroups } from '../../utils/arrays';
 import { formatTimestamp } from '../../utils/dhakaTime';
-import { runPagedTransfer } from '../sync/runPagedTransfer';
 import {
   appendSegment,
   progressSlice,
@@ -42,12 +41,8 @@ const listAcknowledgedAttempts = (attempts, results) =>
 
 /** Their times are already the server's, so no `sentAt` is sent. */
 const resendAttempts = async (client, attempts, cursor) => {
-  const batches = splitIntoGroups(attempts, BATCH_SIZE);
-  await runPagedTransfer(async () => {
-    await postAttempts(client, batches[0], { cursor });
-    batches.shift();
-    return batches.length > 0;
-  });
+  for (const batch of splitIntoGroups(attempts, BATCH_SIZE))
+    await postAttempts(client, batch, { cursor });
 };
 
 /** Sends the oldest batch, which is empty if only the totals are needed. */
@@ -83,10 +78,7 @@ const uploadBatch = async ({ store, persistence }, client) => {
 
 /** Sends the queue, and refreshes the totals if they are stale. Otherwise it makes no request. */
 export const uploadAttempts = async (dependencies, client) => {
-  const hasQueuedAttempts = () => selectHasQueuedAttempts(dependencies.store.getState());
-  if (!hasQueuedAttempts() && !dependencies.store.getState().progress.areTotalsStale) return;
-  await runPagedTransfer(async () => {
+  const { getState } = dependencies.store;
+  while (selectHasQueuedAttempts(getState()) || getState().progress.areTotalsStale)
     await uploadBatch(dependencies, client);
-    return hasQueuedAttempts();
-  });
 };

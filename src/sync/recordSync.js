@@ -2,7 +2,6 @@ import { measureJsonBytes, postRecords } from '../../api/progress';
 import { advanceClock } from '../environment/environmentSlice';
 import { selectUser, updateOwner } from '../owner/ownerSlice';
 import { mapSlices, replaceSlices } from '../storage/defineSlice';
-import { runPagedTransfer } from './runPagedTransfer';
 import { getDeviceId, receiveServerStatus, updateSync } from './syncSlice';
 
 // Before compression. Even uncompressed, a page takes about 7 s at 35 kbit/s.
@@ -87,14 +86,14 @@ const applyServerStatus = (store, requestUser, { displayName, totalsCursor, serv
 };
 
 /** Downloads and merges every change on the server, then uploads the phone's, a page at a time. */
-export const syncRecords = (dependencies, client) => {
+export const syncRecords = async (dependencies, client) => {
   const { store, slices, persistence } = dependencies;
   if (store.getState().sync.skippedCollections.some((name) => isDeclared(slices, name)))
     store.dispatch(updateSync({ cursor: 0, skippedCollections: [] }));
   // The server stores nothing from a phone that is behind, which one at cursor 0 usually is.
   let isBehind = store.getState().sync.cursor === 0;
 
-  return runPagedTransfer(async () => {
+  do {
     const deviceId = store.dispatch(getDeviceId());
     const state = store.getState();
     const uploads = isBehind ? [] : listUploads(slices, state);
@@ -105,6 +104,5 @@ export const syncRecords = (dependencies, client) => {
       applyServerStatus(store, selectUser(state), response);
     });
     isBehind = response.status === 'reset' || Boolean(response.hasMore);
-    return isBehind || hasUnsentRecords(slices, store.getState());
-  });
+  } while (isBehind || hasUnsentRecords(slices, store.getState()));
 };
