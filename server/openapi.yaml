@@ -197,6 +197,13 @@ paths:
                   - $ref: '#/components/schemas/TongueTwisterChunk'
                   - $ref: '#/components/schemas/AdChunk'
                   - $ref: '#/components/schemas/PictureSetChunk'
+                  - $ref: '#/components/schemas/PhrasePackChunk'
+                  - $ref: '#/components/schemas/PhrasePackIndexChunk'
+                  - $ref: '#/components/schemas/RolePlayChunk'
+                  - $ref: '#/components/schemas/RolePlayIndexChunk'
+                  - $ref: '#/components/schemas/LetterLessonChunk'
+                  - $ref: '#/components/schemas/LetterLessonIndexChunk'
+                  - $ref: '#/components/schemas/SpeakingQuestionChunk'
         default: { $ref: '#/components/responses/Failure' }
   /media/{name}:
     get:
@@ -1190,6 +1197,161 @@ components:
         level: { type: integer }
         sound: { type: string }
         tipBn: { type: string }
+    Clip:
+      type: object
+      required: [text, audioUrl]
+      properties:
+        text: { type: string }
+        audioUrl: { type: string }
+    DialogueRole:
+      type: object
+      required: [speaker, nameBn, cast]
+      properties:
+        speaker: { type: string }
+        nameBn: { type: string }
+        cast: { type: string }
+    ActedLine:
+      type: object
+      required: [speaker, textEn, textBn]
+      properties:
+        speaker: { type: string }
+        textEn: { type: string }
+        textBn: { type: string }
+        pronunciationBn: { type: string }
+        cueBn: { type: string }
+    ActedDialogue:
+      type: object
+      required: [situationBn, roles, lines]
+      properties:
+        situationBn: { type: string }
+        roles: { type: array, items: { $ref: '#/components/schemas/DialogueRole' } }
+        lines: { type: array, items: { $ref: '#/components/schemas/ActedLine' } }
+    Phrase:
+      type: object
+      required: [id, textEn, meaningBn, pronunciationBn]
+      properties:
+        id: { type: string }
+        textEn: { type: string }
+        meaningBn: { type: string }
+        pronunciationBn: { type: string }
+        noteBn: { type: string }
+    HeardPhrase:
+      type: object
+      required: [id, meaningBn, wordings]
+      properties:
+        id: { type: string }
+        meaningBn: { type: string }
+        wordings: { type: array, items: { type: string } }
+        replyId: { type: string }
+    PhrasePack:
+      type: object
+      required: [id, group, order, titleEn, titleBn, svg, scene, phrases, dialogue, listening, clips, audioByteCount]
+      properties:
+        id: { type: string }
+        group: { type: string }
+        order: { type: integer }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        svg: { type: string }
+        scene: { type: integer }
+        phrases: { type: array, items: { $ref: '#/components/schemas/Phrase' } }
+        dialogue: { $ref: '#/components/schemas/ActedDialogue' }
+        listening: { type: array, items: { $ref: '#/components/schemas/HeardPhrase' } }
+        clips: { type: array, items: { $ref: '#/components/schemas/Clip' } }
+        audioByteCount: { type: integer }
+    PhrasePackSummary:
+      type: object
+      required: [id, group, titleEn, titleBn, svg, scene, casts, phraseCount]
+      properties:
+        id: { type: string }
+        group: { type: string }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        svg: { type: string }
+        scene: { type: integer }
+        casts: { type: array, items: { type: string } }
+        phraseCount: { type: integer }
+    RolePlay:
+      type: object
+      required: [id, unitId, titleEn, titleBn, dialogue, clips, audioByteCount]
+      properties:
+        id: { type: string }
+        unitId: { type: integer }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        dialogue: { $ref: '#/components/schemas/ActedDialogue' }
+        clips: { type: array, items: { $ref: '#/components/schemas/Clip' } }
+        audioByteCount: { type: integer }
+    RolePlaySummary:
+      type: object
+      required: [id, unitId, titleEn, titleBn, casts]
+      properties:
+        id: { type: string }
+        unitId: { type: integer }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        casts: { type: array, items: { type: string } }
+    LetterPart:
+      type: object
+      required: [letters, soundBn]
+      properties:
+        letters: { type: string }
+        soundBn: { type: string }
+    LetterCard:
+      type: object
+      required: [id, type, textEn, pronunciationBn, parts, meaningBn, noteBn]
+      properties:
+        id: { type: string }
+        type: { type: string }
+        textEn: { type: string }
+        pronunciationBn: { type: string }
+        parts: { type: array, items: { $ref: '#/components/schemas/LetterPart' } }
+        exampleEn: { type: string }
+        examplePronunciationBn: { type: string }
+        meaningBn: { type: string }
+        noteBn: { type: string }
+        svg: { type: string }
+    LetterLesson:
+      type: object
+      required: [id, order, titleEn, titleBn, introBn, cards, clips, audioByteCount]
+      properties:
+        id: { type: string }
+        order: { type: integer }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        introBn: { type: string }
+        cards: { type: array, items: { $ref: '#/components/schemas/LetterCard' } }
+        clips: { type: array, items: { $ref: '#/components/schemas/Clip' } }
+        audioByteCount: { type: integer }
+    LetterLessonSummary:
+      type: object
+      required: [id, titleEn, titleBn, firstText]
+      properties:
+        id: { type: string }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        firstText: { type: string }
+    SpeakingPoint:
+      type: object
+      required: [textBn, starterEn]
+      properties:
+        textBn: { type: string }
+        starterEn: { type: string }
+    SpeakingQuestion:
+      type: object
+      required: [id, group, order, questionEn, questionBn, durationSeconds, points, sampleEn, sampleBn, clips, audioByteCount]
+      properties:
+        id: { type: string }
+        group: { type: string }
+        order: { type: integer }
+        questionEn: { type: string }
+        questionBn: { type: string }
+        durationSeconds: { type: integer }
+        points: { type: array, items: { $ref: '#/components/schemas/SpeakingPoint' } }
+        sampleEn: { type: string }
+        sampleBn: { type: string }
+        clips: { type: array, items: { $ref: '#/components/schemas/Clip' } }
+        audioByteCount: { type: integer }
     AdCampaign:
       type: object
       required: [id, isHouseAd, sponsorName, titleEn, titleBn, bodyEn, bodyBn, actionEn, actionBn, imageUrl, linkUrl, feature, startsAt, endsAt, weight]
@@ -1218,6 +1380,13 @@ components:
     ListeningChunk: { type: array, items: { $ref: '#/components/schemas/ListeningItem' } }
     TongueTwisterChunk: { type: array, items: { $ref: '#/components/schemas/TongueTwister' } }
     PictureSetChunk: { type: array, items: { $ref: '#/components/schemas/PictureSet' } }
+    PhrasePackChunk: { type: array, items: { $ref: '#/components/schemas/PhrasePack' } }
+    PhrasePackIndexChunk: { type: array, items: { $ref: '#/components/schemas/PhrasePackSummary' } }
+    RolePlayChunk: { type: array, items: { $ref: '#/components/schemas/RolePlay' } }
+    RolePlayIndexChunk: { type: array, items: { $ref: '#/components/schemas/RolePlaySummary' } }
+    LetterLessonChunk: { type: array, items: { $ref: '#/components/schemas/LetterLesson' } }
+    LetterLessonIndexChunk: { type: array, items: { $ref: '#/components/schemas/LetterLessonSummary' } }
+    SpeakingQuestionChunk: { type: array, items: { $ref: '#/components/schemas/SpeakingQuestion' } }
     AdChunk: { type: array, items: { $ref: '#/components/schemas/AdCampaign' } }
     DailyWord:
       type: object
@@ -1394,7 +1563,7 @@ components:
       required: [signedPayload]
       properties:
         signedPayload: { type: string, maxLength: 100000 }
-    ItemKind: { type: string, enum: [unit, word, model_answer, grammar_topic, listening_item, tongue_twister, teacher_answer, ad_campaign, picture_set] }
+    ItemKind: { type: string, enum: [unit, word, model_answer, grammar_topic, listening_item, tongue_twister, teacher_answer, ad_campaign, picture_set, phrase_pack, role_play, letter_lesson, speaking_question] }
     FieldProblem:
       type: object
       required: [field, message]

@@ -1,11 +1,12 @@
 // Synthesises each listening item's clip and drops the items whose clip a speech recogniser,
 // limited to the item's four transcripts, gets wrong. Needs flite, sox, lame and pocketsphinx.
-import { execFileSync } from 'node:child_process';
 import { copyFileSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { dictionary } from 'cmu-pronouncing-dictionary';
+
+import { runProgram, synthesiseClip } from './synthesis.mjs';
 
 // A duration of 1 is the voice's own pace. Lower levels are slower.
 const DURATION_STRETCH_BY_LEVEL = { 1: 1.2, 2: 1.1, 3: 1 };
@@ -15,9 +16,6 @@ const itemsPath = path.join(contentDirectory, 'listening.json');
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'moyna-clips-'));
 const getTemporaryPath = (fileName) => path.join(temporaryDirectory, fileName);
 
-const runProgram = (program, ...programArguments) =>
-  execFileSync(program, programArguments, { encoding: 'utf8' });
-
 const splitWords = (transcript) => transcript.toLowerCase().match(/[a-z']+/g);
 
 // CMUdict lacks many names and British spellings; the synthesiser's reading stands in for those.
@@ -26,25 +24,6 @@ const listPronunciations = (word) => {
   if (keys.length > 0) return keys.map((key) => dictionary[key].replace(/ #.*|\d/g, ''));
   const phonemes = runProgram('flite', '-ps', '-t', word, '-o', 'none');
   return [phonemes.replaceAll('pau', '').replaceAll('ax', 'ah').trim().toUpperCase()];
-};
-
-const synthesiseClip = ({ options, answerIndex, level }, clipPath) => {
-  const speechPath = getTemporaryPath('speech.wav');
-  const paddedPath = getTemporaryPath('padded.wav');
-  const stretch = `duration_stretch=${DURATION_STRETCH_BY_LEVEL[level]}`;
-  runProgram(
-    'flite',
-    '-voice',
-    'rms',
-    '--setf',
-    stretch,
-    '-t',
-    options[answerIndex],
-    '-o',
-    speechPath,
-  );
-  runProgram('sox', '-R', speechPath, paddedPath, 'norm', '-2', 'pad', '0.1', '0.1');
-  runProgram('lame', '--quiet', '-m', 'm', '-b', '32', '--resample', '16', paddedPath, clipPath);
 };
 
 // The recogniser hears the decoded MP3, which is what a learner hears.
@@ -75,7 +54,13 @@ const recogniseClip = ({ options }, clipPath) => {
 const makeClip = (item) => {
   const clipPath = getTemporaryPath('clip.mp3');
   const outputPath = path.join(contentDirectory, item.audioUrl);
-  synthesiseClip(item, clipPath);
+  synthesiseClip({
+    text: item.options[item.answerIndex],
+    voice: 'rms',
+    stretch: DURATION_STRETCH_BY_LEVEL[item.level],
+    kilobitRate: 32,
+    clipPath,
+  });
   const recognisedIndex = recogniseClip(item, clipPath);
   if (recognisedIndex !== item.answerIndex) {
     const heard = item.options[recognisedIndex] ?? 'no transcript';

@@ -60,13 +60,13 @@ func (set PictureSet) Summarize() Summary {
 	}
 }
 
-// DeriveFields implements Item. It removes what a drawing program writes before the root element.
+// DeriveFields implements Item.
 func (set *PictureSet) DeriveFields(string) error {
 	if set.ID < 1 || set.ID > UnitCount {
 		return fmt.Errorf("is %d, expected 1 to %d", set.ID, UnitCount)
 	}
 	for index, word := range set.Words {
-		set.Words[index].SVG = strings.TrimSpace(word.SVG[max(0, strings.Index(word.SVG, "<svg")):])
+		set.Words[index].SVG = trimSVG(word.SVG)
 	}
 	return nil
 }
@@ -80,9 +80,7 @@ func (set PictureSet) Validate() []Problem {
 	for index, word := range set.Words {
 		wordChecker := c.enterElement("words", index)
 		wordChecker.checkEnglish("textEn", word.TextEn)
-		if err := checkSVG(word.SVG); err != nil {
-			wordChecker.addProblem("svg", "%v", err)
-		}
+		wordChecker.checkPicture(word.SVG)
 	}
 	return *c.problems
 }
@@ -93,6 +91,11 @@ func (set PictureSet) listTexts() []string {
 		texts[index] = word.TextEn
 	}
 	return texts
+}
+
+// trimSVG removes what a drawing program writes before the root element.
+func trimSVG(markup string) string {
+	return strings.TrimSpace(markup[max(0, strings.Index(markup, "<svg")):])
 }
 
 func checkSVG(markup string) error {
