@@ -1563,7 +1563,7 @@ components:
       required: [signedPayload]
       properties:
         signedPayload: { type: string, maxLength: 100000 }
-    ItemKind: { type: string, enum: [unit, word, model_answer, grammar_topic, listening_item, tongue_twister, teacher_answer, ad_campaign, picture_set, phrase_pack, role_play, letter_lesson, speaking_question] }
+    ItemKind: { type: string, enum: [unit, word, model_answer, grammar_topic, listening_item, tongue_twister, teacher_answer, conversation, ad_campaign, picture_set, phrase_pack, role_play, letter_lesson, speaking_question] }
     FieldProblem:
       type: object
       required: [field, message]

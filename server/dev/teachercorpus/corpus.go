@@ -20,6 +20,7 @@ func Load(directory string) (engine.Corpus, error) {
 		Units:          catalog.List[catalog.Unit](content),
 		GrammarTopics:  catalog.List[catalog.GrammarTopic](content),
 		ModelAnswers:   catalog.List[catalog.ModelAnswer](content),
+		Conversations:  catalog.List[catalog.Conversation](content),
 		TeacherAnswers: catalog.List[catalog.TeacherAnswer](content),
 	}, nil
 }

@@ -5,6 +5,8 @@ import "unicode/utf8"
 // KindTeacherAnswer names the kind of a TeacherAnswer.
 const KindTeacherAnswer = "teacher_answer"
 
+const maxReplyLength = 1200
+
 func init() {
 	register(Kind{
 		Name:        KindTeacherAnswer,
@@ -17,10 +19,14 @@ func init() {
 
 // TeacherAnswer is the teacher's written reply to a common question.
 type TeacherAnswer struct {
-	ID             string   `json:"id"`
-	Title          string   `json:"title"`
-	Questions      []string `json:"questions"`
-	Text           string   `json:"text"`
+	ID        string   `json:"id"`
+	Title     string   `json:"title"`
+	Questions []string `json:"questions"`
+	Text      string   `json:"text"`
+	// SummaryBn opens the reply. An answer stored before it existed has none.
+	SummaryBn string `json:"summaryBn,omitempty"`
+	// Examples are given when a learner asks for more.
+	Examples       []string `json:"examples,omitempty"`
 	GrammarTopicID string   `json:"grammarTopicId,omitempty"`
 }
 
@@ -48,6 +54,13 @@ func (answer TeacherAnswer) Validate() []Problem {
 	c.checkRange("questions", "question count", len(answer.Questions), 2, 12)
 	c.checkDistinctTexts("questions", answer.Questions)
 	c.checkBangla("text", answer.Text)
-	c.checkRange("text", "character count", utf8.RuneCountInString(answer.Text), 80, 1200)
+	c.checkRange("text", "character count", utf8.RuneCountInString(answer.Text), 80, maxReplyLength)
+	if answer.SummaryBn != "" {
+		c.checkBangla("summaryBn", answer.SummaryBn)
+		replyLength := utf8.RuneCountInString("**" + answer.Title + "**\n\n" + answer.SummaryBn + "\n\n" + answer.Text)
+		c.checkRange("summaryBn", "character count with the title and the reply", replyLength, 0, maxReplyLength)
+	}
+	c.checkRange("examples", "example count", len(answer.Examples), 0, 10)
+	c.checkDistinctTexts("examples", answer.Examples)
 	return *c.problems
 }

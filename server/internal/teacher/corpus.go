@@ -74,6 +74,9 @@ func loadCorpus(db *gorm.DB) (engine.Corpus, error) {
 	topics, topicsError := content.ListPublished[catalog.GrammarTopic](db, content.KindGrammarTopic)
 	models, modelsError := content.ListPublished[catalog.ModelAnswer](db, content.KindModelAnswer)
 	answers, answersError := content.ListPublished[catalog.TeacherAnswer](db, content.KindTeacherAnswer)
-	corpus := engine.Corpus{Words: words, Units: units, GrammarTopics: topics, ModelAnswers: models, TeacherAnswers: answers}
-	return corpus, errors.Join(wordsError, unitsError, topicsError, modelsError, answersError)
+	conversations, conversationsError := content.ListPublished[catalog.Conversation](db, catalog.KindConversation)
+	corpus := engine.Corpus{
+		Words: words, Units: units, GrammarTopics: topics, ModelAnswers: models, TeacherAnswers: answers, Conversations: conversations,
+	}
+	return corpus, errors.Join(wordsError, unitsError, topicsError, modelsError, answersError, conversationsError)
 }

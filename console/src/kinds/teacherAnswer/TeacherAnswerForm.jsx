@@ -19,7 +19,14 @@ const TeacherAnswerForm = () => (
       hint="One on each line, as learners ask them"
       minRows={3}
     />
+    <TextInput source="summaryBn" label="Summary in Bangla" hint="Opens the reply" multiline />
     <TextInput source="text" label="Reply" hint="Markdown" multiline minRows={8} />
+    <LinesInput
+      source="examples"
+      label="More examples"
+      hint="One on each line, for a learner who asks for more"
+      minRows={3}
+    />
   </Section>
 );
 

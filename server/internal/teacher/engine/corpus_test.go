@@ -20,7 +20,11 @@ func createCorpus() engine.Corpus {
 				ExplanationBn: "### গঠন\nকাজটির ফল এখনো আছে।\n\n> She **has** left.\n> সে চলে গেছে।",
 			},
 			{ID: "subject-verb-agreement", TitleEn: "Subject-Verb Agreement", TitleBn: "কর্তা ও ক্রিয়ার মিল", SummaryEn: "Add -s."},
-			{ID: "voice-statements", TitleEn: "Voice", TitleBn: "বাচ্য", Keywords: []string{"voice change"}, SummaryEn: "The object comes first."},
+			{ID: "voice-statements", TitleEn: "Voice", TitleBn: "বাচ্য", Keywords: []string{"voice change"}, SummaryEn: "The object comes first.",
+				Exercises: []catalog.Exercise{
+					{ID: "voice-1", PromptEn: "We buy books.", Answer: catalog.Answer{"Books are bought by us."}},
+					{ID: "voice-2", PromptEn: "The child likes rice.", Answer: catalog.Answer{"Rice is liked by the child."}},
+				}},
 		},
 		ModelAnswers: []catalog.ModelAnswer{
 			{ID: "paragraph-village", Category: "paragraph", Title: "My Village", TitleBn: "আমার গ্রাম", BodyEn: "It is small."},
@@ -30,6 +34,19 @@ func createCorpus() engine.Corpus {
 			ID: "since-for", Title: "Since and for", GrammarTopicID: "perfect-tenses",
 			Questions: []string{"since আর for এর পার্থক্য কী?", "When do I use since?"},
 			Text:      "**Since** names a starting point (শুরুর সময়).",
+			SummaryBn: "শুরুর সময়ের আগে since বসে।", Examples: []string{"It has rained since noon.", "I have been here since May.", "We have waited for an hour."},
 		}},
+		Conversations: []catalog.Conversation{
+			{ID: "about-you", Level: 1, TitleEn: "About you", TitleBn: "পরিচয়", Keywords: []string{"introduction"}, Turns: []catalog.ConversationTurn{
+				{
+					QuestionEn: "What do you like?", QuestionBn: "কী ভালো লাগে?", SampleEn: "I like songs.", ReactionEn: "I see.",
+					KeywordReactions: []catalog.KeywordReaction{{Keywords: []string{"rice"}, TextEn: "Rice is our main food."}},
+				},
+				{QuestionEn: "Where do you live?", QuestionBn: "কোথায় থাকেন?", SampleEn: "I live in Feni.", ReactionEn: "Thank you."},
+			}},
+			{ID: "interview", Level: 2, TitleEn: "An interview", TitleBn: "ইন্টারভিউ", Keywords: []string{"interview", "ইন্টারভিউ"}, Turns: []catalog.ConversationTurn{
+				{QuestionEn: "Why do you want this job?", QuestionBn: "কেন এই চাকরি চান?", SampleEn: "I want to learn.", ReactionEn: "Thank you."},
+			}},
+		},
 	}
 }

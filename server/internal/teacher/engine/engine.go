@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"moyna/server/internal/catalog"
+	"moyna/server/internal/teacher/engine/conversation"
 	"moyna/server/internal/teacher/engine/lexicon"
 	"moyna/server/internal/teacher/engine/model"
 	"moyna/server/internal/teacher/engine/request"
@@ -18,6 +19,7 @@ import (
 type Engine struct {
 	lexicon          *lexicon.Lexicon
 	solver           *solver.Solver
+	guide            *conversation.Guide
 	sentences        *sentenceIndex
 	topicsByID       map[string]*catalog.GrammarTopic
 	explanations     []explanation
@@ -46,7 +48,7 @@ type turn struct {
 // New indexes corpus.
 func New(corpus Corpus, options Options) *Engine {
 	words := lexicon.New(corpus.Words)
-	engine := &Engine{lexicon: words, solver: solver.New(words), sentences: newSentenceIndex(corpus)}
+	engine := &Engine{lexicon: words, solver: solver.New(words), guide: conversation.New(corpus.Conversations), sentences: newSentenceIndex(corpus)}
 	engine.indexExplanations(corpus)
 	engine.indexModelAnswers(corpus.ModelAnswers)
 	if options.ModelURL != "" {
@@ -89,6 +91,14 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 	switch reading.Kind {
 	case request.SmallTalk:
 		return createAnswer(TypeRedirect, smallTalkTexts[reading.Text]), true
+	case request.ConversationStart:
+		return engine.startConversation(reading, current.history)
+	case request.ConversationAnswer:
+		return engine.continueConversation(reading.Text, current.history)
+	case request.ConversationHelp:
+		return engine.helpConversation(reading.Text, current.history)
+	case request.Introduction:
+		return engine.greetLearner(reading)
 	case request.MoreExamples:
 		return engine.addExamples(reading.Count, current.history)
 	case request.Clarification:

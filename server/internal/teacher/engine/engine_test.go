@@ -2,6 +2,7 @@ package engine_test
 
 import (
 	"context"
+	"regexp"
 	"slices"
 	"strings"
 	"testing"
@@ -90,12 +91,16 @@ func TestFollowUpRefersToTheEarlierQuestion(t *testing.T) {
 		questions                  []string
 		expectedType, expectedText string
 	}{
-		"examples of a word":  {[]string{"honest মানে কী?", "আরও উদাহরণ দিন"}, engine.TypeDefinition, "An honest shopkeeper"},
-		"no repeated example": {[]string{"honest মানে কী?", "more examples", "more"}, engine.TypeUnknown, "no more examples"},
-		"examples of a topic": {[]string{"since vs for", "aro udahoron din"}, engine.TypeGrammar, "She has left."},
-		"forms of a word":     {[]string{"buy মানে কী", "এর past form কী?"}, engine.TypeDefinition, "**bought**"},
-		"topic in Bangla":     {[]string{"present perfect", "বাংলায় বুঝিয়ে বলুন"}, engine.TypeGrammar, "কাজটির ফল এখনো আছে।"},
-		"no earlier question": {[]string{"আরও উদাহরণ দিন"}, engine.TypeUnknown, "Which word or topic"},
+		"examples of a word":          {[]string{"honest মানে কী?", "আরও উদাহরণ দিন"}, engine.TypeDefinition, "An honest shopkeeper"},
+		"no repeated example":         {[]string{"honest মানে কী?", "more examples", "more"}, engine.TypeUnknown, "no more examples"},
+		"examples of a topic":         {[]string{"since vs for", "aro udahoron din"}, engine.TypeGrammar, "It has rained since noon."},
+		"written answer in Bangla":    {[]string{"since vs for", "বুঝলাম না"}, engine.TypeGrammar, "শুরুর সময়ের আগে since বসে।"},
+		"after a word of thanks":      {[]string{"since vs for", "thanks", "aro 3 ta example dao"}, engine.TypeGrammar, "We have waited for an hour."},
+		"another task for a sentence": {[]string{"Passive: He eats rice.", "ebar future tense e koro"}, engine.TypeSolution, "> He will eat rice."},
+		"a sentence for a task":       {[]string{"change into passive", "He eats rice."}, engine.TypeSolution, "> Rice is eaten by him."},
+		"forms of a word":             {[]string{"buy মানে কী", "এর past form কী?"}, engine.TypeDefinition, "**bought**"},
+		"topic in Bangla":             {[]string{"present perfect", "বাংলায় বুঝিয়ে বলুন"}, engine.TypeGrammar, "কাজটির ফল এখনো আছে।"},
+		"no earlier question":         {[]string{"আরও উদাহরণ দিন"}, engine.TypeUnknown, "Which word or topic"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			assertReply(t, askInOrder(t, test.questions...), test.expectedType, test.expectedText)
@@ -116,4 +121,24 @@ func TestAnswerStopsAtTheDeadline(t *testing.T) {
 	_, err := teacher.Answer(ctx, "He go to school.", nil)
 
 	assert.ErrorIs(t, err, context.DeadlineExceeded)
+}
+
+func TestMoreExamplesHonoursTheCount(t *testing.T) {
+	reply := askInOrder(t, "since vs for", "আরও ২টা উদাহরণ দাও")
+
+	assert.Equal(t, 2, strings.Count(reply.Text, "\n> "))
+}
+
+func TestAWrittenAnswerOpensWithItsBanglaSummary(t *testing.T) {
+	assertReply(t, askInOrder(t, "since vs for"), engine.TypeGrammar, "**Since and for**\n\nশুরুর সময়ের আগে since বসে।")
+}
+
+func TestASolutionQuotesOnlyItsAnswer(t *testing.T) {
+	reply := askInOrder(t, "Change into passive: He eats rice.")
+
+	assert.Equal(t, []string{"> Rice is eaten by him."}, regexp.MustCompile(`(?m)^>.*`).FindAllString(reply.Text, -1))
+}
+
+func TestAnUnsolvedExerciseGetsTheNearestWorkedExample(t *testing.T) {
+	assertReply(t, askInOrder(t, "Change into passive: The child lives in a village."), engine.TypeUnknown, "- The child likes rice. → **Rice is liked by the child.**")
 }

@@ -6,15 +6,40 @@ import (
 
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/teacher/engine/retrieval"
+	"moyna/server/internal/teacher/engine/solver"
 )
 
 const maxNearbyCount = 3
 
 // explanation is a written answer or a grammar topic's summary. topic may be nil.
 type explanation struct {
-	title string
-	text  string
-	topic *catalog.GrammarTopic
+	title     string
+	text      string
+	summaryBn string
+	// examples are Markdown, and are kept for a learner who asks for more.
+	examples []string
+	topic    *catalog.GrammarTopic
+	isTopic  bool
+}
+
+func convertWrittenAnswer(written catalog.TeacherAnswer, topic *catalog.GrammarTopic) explanation {
+	result := explanation{title: written.Title, text: written.Text, summaryBn: written.SummaryBn, topic: topic}
+	for _, example := range written.Examples {
+		result.examples = append(result.examples, "> "+example)
+	}
+	return result
+}
+
+// convertTopic takes the opening of a topic's Bangla lesson as its summary.
+func convertTopic(topic *catalog.GrammarTopic) explanation {
+	result := explanation{title: topic.TitleEn, text: topic.SummaryEn, summaryBn: extractProse(topic.ExplanationBn, 0), topic: topic, isTopic: true}
+	for _, exercise := range listWorkedExamples(topic, solver.Exercise{}) {
+		result.examples = append(result.examples, formatWorkedExample(exercise))
+	}
+	for _, example := range listQuotedExamples(topic.ExplanationBn) {
+		result.examples = append(result.examples, formatExamples([]catalog.Example{example}))
+	}
+	return result
 }
 
 func (engine *Engine) indexExplanations(corpus Corpus) {
@@ -24,11 +49,11 @@ func (engine *Engine) indexExplanations(corpus Corpus) {
 	}
 	var documents []retrieval.Document
 	for _, written := range corpus.TeacherAnswers {
-		engine.explanations = append(engine.explanations, explanation{written.Title, written.Text, engine.topicsByID[written.GrammarTopicID]})
+		engine.explanations = append(engine.explanations, convertWrittenAnswer(written, engine.topicsByID[written.GrammarTopicID]))
 		documents = append(documents, retrieval.Document{Phrasings: append([]string{written.Title}, written.Questions...), Body: written.Text})
 	}
 	for _, topic := range corpus.GrammarTopics {
-		engine.explanations = append(engine.explanations, explanation{topic.TitleEn, topic.SummaryEn, engine.topicsByID[topic.ID]})
+		engine.explanations = append(engine.explanations, convertTopic(engine.topicsByID[topic.ID]))
 		documents = append(documents, retrieval.Document{Phrasings: append([]string{topic.TitleEn, topic.TitleBn}, topic.Keywords...), Body: topic.SummaryEn})
 	}
 	engine.explanationIndex = retrieval.New(engine.lexicon, documents)
@@ -51,7 +76,7 @@ func (engine *Engine) answerExplanation(current turn, minScore float64) (answer,
 		return answer{}, false
 	}
 	best := explanations[0]
-	result := createAnswer(TypeGrammar, formatTitle(best.title), best.text)
+	result := createAnswer(TypeGrammar, formatTitle(best.title), best.summaryBn, best.text)
 	result.addTopic(best.topic)
 	return result, true
 }

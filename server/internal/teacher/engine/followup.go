@@ -10,6 +10,11 @@ import (
 	"moyna/server/internal/teacher/engine/request"
 )
 
+const (
+	maxLessonLength   = 800
+	maxCandidateCount = 40
+)
+
 var (
 	// A reply names its subject as a dictionary entry's heading, or in the first bold text of its first line.
 	entryHeadingRegexp = regexp.MustCompile(`(?m)^\*\*([^*\n]+)\*\* /`)
@@ -18,6 +23,7 @@ var (
 
 func (engine *Engine) readContext(history []Message) request.Context {
 	var context request.Context
+	_, context.IsInConversation = engine.findOpenQuestion(history)
 	for _, message := range history {
 		if message.Role == RoleUser {
 			context.PreviousMessage = message.Text
@@ -58,72 +64,82 @@ func findSubmatch(pattern *regexp.Regexp, text string) string {
 	return ""
 }
 
-// clarifySubject answers aspect about the last word, or gives the last topic in Bangla.
+// clarifySubject answers aspect about the last word, or explains the last subject in Bangla.
 func (engine *Engine) clarifySubject(aspect request.Aspect, history []Message) (answer, bool) {
 	previous := engine.findSubject(history)
-	switch {
-	case len(previous.words) > 0:
+	if len(previous.words) > 0 {
 		return engine.describeWords(previous.words[0].Headword, previous.words, aspect), true
-	case previous.explanation == nil || previous.explanation.topic == nil:
-		return answer{}, false
-	default:
-		topic := previous.explanation.topic
-		result := createAnswer(TypeGrammar, formatTitle(previous.explanation.title), extractProse(topic.ExplanationBn), openTopicText)
-		result.addTopic(topic)
-		return result, true
 	}
+	if previous.explanation == nil {
+		return answer{}, false
+	}
+	current := previous.explanation
+	result := createAnswer(TypeGrammar, formatTitle(current.title), simplerText, current.summaryBn,
+		joinParagraphs(takeFirst(current.examples, maxExampleCount)...), askAgainText)
+	if current.isTopic {
+		result = createAnswer(TypeGrammar, formatTitle(current.title), extractProse(current.topic.ExplanationBn, maxLessonLength), openTopicText)
+	}
+	result.addTopic(current.topic)
+	return result, true
 }
 
 // addExamples gives up to count examples of the last subject that the conversation has not shown yet.
 func (engine *Engine) addExamples(count int, history []Message) (answer, bool) {
 	var result answer
 	var title string
-	var candidates []catalog.Example
+	var candidates []string
 	switch previous := engine.findSubject(history); {
 	case len(previous.words) > 0:
 		word := previous.words[0]
-		result.Type, result.Links = TypeDefinition, []Link{createWordLink(word)}
-		title, candidates = word.Headword, engine.sentences.listExamples(word)
-	case previous.explanation != nil && previous.explanation.topic != nil:
-		result.Type = TypeGrammar
+		result.Type, result.Links, title = TypeDefinition, []Link{createWordLink(word)}, word.Headword
+		for _, example := range takeFirst(engine.sentences.listExamples(word), maxCandidateCount) {
+			candidates = append(candidates, formatExamples([]catalog.Example{example}))
+		}
+	case previous.explanation != nil:
+		result.Type, title, candidates = TypeGrammar, previous.explanation.title, previous.explanation.examples
 		result.addTopic(previous.explanation.topic)
-		title, candidates = previous.explanation.title, listQuotedExamples(previous.explanation.topic.ExplanationBn)
 	default:
 		return answer{}, false
 	}
 	examples := selectUnseenExamples(candidates, count, history)
-	result.Text = joinParagraphs(fmt.Sprintf(moreExamplesText, title), formatExamples(examples))
+	result.Text = joinParagraphs(fmt.Sprintf(moreExamplesText, title), joinParagraphs(examples...))
 	if examples == nil {
 		result.Type, result.Text = TypeUnknown, fmt.Sprintf(noMoreExamplesText, title)
 	}
 	return result, true
 }
 
-func selectUnseenExamples(candidates []catalog.Example, count int, history []Message) []catalog.Example {
-	var shownText string
+func joinHistory(history []Message) string {
+	var texts []string
 	for _, message := range history {
-		shownText += strings.ReplaceAll(message.Text, "*", "")
+		texts = append(texts, message.Text)
 	}
-	var examples []catalog.Example
+	return strings.Join(texts, "\n")
+}
+
+// selectUnseenExamples compares the first line of each candidate, which is its English.
+func selectUnseenExamples(candidates []string, count int, history []Message) []string {
+	shownText := strings.ReplaceAll(joinHistory(history), "*", "")
+	var examples []string
 	for _, candidate := range candidates {
-		if len(examples) < count && !strings.Contains(shownText, candidate.TextEn) {
+		english, _, _ := strings.Cut(strings.TrimLeft(strings.ReplaceAll(candidate, "*", ""), ">- "), "\n")
+		if len(examples) < count && !strings.Contains(shownText, english) {
 			examples = append(examples, candidate)
-			shownText += candidate.TextEn
+			shownText += english
 		}
 	}
 	return examples
 }
 
 // extractProse returns the first paragraphs of markdown that are not headings or tables.
-func extractProse(markdown string) string {
-	const maxProseLength = 800
+func extractProse(markdown string, maxLength int) string {
 	var prose string
 	for paragraph := range strings.SplitSeq(markdown, "\n\n") {
 		lines := slices.DeleteFunc(strings.Split(paragraph, "\n"), func(line string) bool {
 			return strings.HasPrefix(line, "#") || strings.HasPrefix(line, "|")
 		})
 		extended := joinParagraphs(prose, strings.Join(lines, "\n"))
-		if prose != "" && len([]rune(extended)) > maxProseLength {
+		if prose != "" && len([]rune(extended)) > maxLength {
 			break
 		}
 		prose = extended

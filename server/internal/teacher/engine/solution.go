@@ -37,7 +37,7 @@ func (engine *Engine) declineExercise(exercise solver.Exercise) (answer, bool) {
 	result := createAnswer(TypeUnknown, formatTopicTitle(topic), unsolvedText)
 	if topic != nil {
 		rule, _, _ := strings.Cut(topic.SummaryEn, "\n\n>")
-		result.Text = joinParagraphs(result.Text, rule)
+		result.Text = joinParagraphs(result.Text, extractProse(topic.ExplanationBn, 0), rule)
 		if examples := listWorkedExamples(topic, exercise); len(examples) > 0 {
 			result.Text = joinParagraphs(result.Text, workedExampleText, formatWorkedExample(examples[0]))
 		}

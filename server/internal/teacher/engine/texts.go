@@ -13,9 +13,11 @@ const (
 	unknownText    = "I do not have an answer to that, and I do not want to guess (এর উত্তর আমার জানা নেই)."
 	nearbyText     = "You can ask me about these nearby topics (কাছাকাছি বিষয়):"
 	suggestionText = "You can ask about a word, a rule or your own sentence:\n\n" +
-		"> honest মানে কী?\n\n> since আর for-এর পার্থক্য কী?\n\n> Check: He go to school."
+		"- honest মানে কী?\n- since আর for-এর পার্থক্য কী?\n- Check: He go to school.\n- Change into passive: I eat rice.\n- Let's have a conversation."
 
 	missingSubjectText = "Which word or topic do you mean? Please write its name (শব্দ বা বিষয়টির নাম লিখুন)."
+	simplerText        = "In simple Bangla (সহজ করে বলি):"
+	askAgainText       = "এবার নিজে একটি বাক্য লিখে পাঠান, আমি ভুল খুঁজে দেখব।"
 	openTopicText      = "Open the topic below for its tables and exercises (পুরো পাঠ নিচের লিংকে)."
 	moreExamplesText   = "More examples (আরও উদাহরণ) of **%s**:"
 	noMoreExamplesText = "I have no more examples of **%s**. Write a sentence of your own (নিজে একটি বাক্য লিখুন), and I will look for mistakes."
@@ -33,6 +35,11 @@ const (
 		"I can miss mistakes, so ask your teacher if the sentence is important."
 
 	abroadText = "- Outside Bangladesh (বিদেশে থাকলে): call that country's emergency number or the Bangladesh embassy (বাংলাদেশ দূতাবাস)."
+
+	introductionText     = "I am Moyna, your English teacher (পরিচিত হয়ে ভালো লাগল)."
+	gentleCorrectionText = "A small tip (ছোট্ট পরামর্শ)."
+	longCorrectionText   = "I noticed a few mistakes. Send your answer again after *Check:* to see them (ভুলগুলো দেখতে Check: লিখে উত্তরটি পাঠান)."
+	tryAgainText         = "Now you try, in English (এবার আপনি ইংরেজিতে বলুন)."
 
 	solutionText      = "The answer (উত্তর):"
 	unsolvedText      = "I cannot solve this one with certainty, so I will not guess (এটি নিশ্চিতভাবে করতে পারছি না, তাই নিয়মটি দিচ্ছি)."
@@ -57,6 +64,7 @@ var smallTalkTexts = map[string]string{
 	request.SmallTalkIdentity: "My name is Moyna. I am a computer program that teaches English (আমি ইংরেজি শেখানোর একটি প্রোগ্রাম, মানুষ নই). " +
 		"I explain words and rules, solve grammar exercises, translate short sentences and look for mistakes.\n\n" + suggestionText,
 	request.SmallTalkThanks:   "Happy to help! Ask me another question about English whenever you like (যখন খুশি প্রশ্ন করুন).",
+	request.SmallTalkStop:     "All right, we will stop here. Write *let's talk* whenever you want to practise again (আবার চর্চা করতে চাইলে let's talk লিখুন).",
 	request.SmallTalkFarewell: "Goodbye! Practise a little every day (রোজ একটু করে চর্চা করুন). See you soon.",
 }
 

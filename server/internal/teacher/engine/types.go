@@ -39,6 +39,7 @@ type Corpus struct {
 	Units          []catalog.Unit
 	GrammarTopics  []catalog.GrammarTopic
 	ModelAnswers   []catalog.ModelAnswer
+	Conversations  []catalog.Conversation
 	TeacherAnswers []catalog.TeacherAnswer
 }
 

@@ -199,7 +199,11 @@ func parseExercise(text string) solver.Exercise {
 		end = len(tokens)
 	}
 	if !slices.ContainsFunc(tokens, func(current token) bool { return !current.isInstruction() }) && !strings.Contains(text, ":") {
-		start, end = len(tokens), len(tokens)
+		// "I can help you. passive koro" has only words that an instruction could have.
+		start, end = 0, 1+slices.IndexFunc(tokens, func(current token) bool { return strings.HasSuffix(current.text, ".") })
+		if slices.ContainsFunc(tokens[:end], token.isKeyword) {
+			end = 0
+		}
 	}
 	instruction := slices.Concat(tokens[:start], tokens[end:])
 	key := bangla.BuildKey(joinTokens(instruction))

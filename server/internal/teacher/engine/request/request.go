@@ -15,25 +15,29 @@ type Kind int
 
 // The kinds, with the fields of Request that each one uses.
 const (
-	SmallTalk       Kind = iota // Text, a SmallTalk constant
-	MoreExamples                // Count
-	Clarification               // Aspect
-	MissingSubject              // none
-	Solution                    // Exercise; declined unless certain
-	WorkedExample               // Exercise
-	Correction                  // Text; declined without an error
-	NoErrorFound                // Text; declined without a verb
-	ModelAnswer                 // Text, Category, MinScore
-	Explanation                 // MinScore
-	Lookup                      // Text, Aspect
-	RomanisedLookup             // Text
-	MisspeltLookup              // Text, Aspect
-	UnlistedWord                // Text
-	Comparison                  // Terms
-	Translation                 // Text; declined unless certain
-	Gloss                       // Text
-	Plan                        // none
-	OffTopic                    // MinScore; declined if a written answer reaches it
+	SmallTalk          Kind = iota // Text, a SmallTalk constant
+	ConversationStart              // Text, Level
+	ConversationAnswer             // Text
+	ConversationHelp               // Text, an answer in Bangla or ""
+	Introduction                   // Text, Name
+	MoreExamples                   // Count
+	Clarification                  // Aspect
+	MissingSubject                 // none
+	Solution                       // Exercise; declined unless certain
+	WorkedExample                  // Exercise
+	Correction                     // Text; declined without an error
+	NoErrorFound                   // Text; declined without a verb
+	ModelAnswer                    // Text, Category, MinScore
+	Explanation                    // MinScore
+	Lookup                         // Text, Aspect
+	RomanisedLookup                // Text
+	MisspeltLookup                 // Text, Aspect
+	UnlistedWord                   // Text
+	Comparison                     // Terms
+	Translation                    // Text; declined unless certain
+	Gloss                          // Text
+	Plan                           // none
+	OffTopic                       // MinScore; declined if a written answer reaches it
 )
 
 // Request is one reading of a message.
@@ -44,6 +48,8 @@ type Request struct {
 	Aspect   Aspect
 	Category string
 	Count    int
+	Level    int
+	Name     string
 	Exercise solver.Exercise
 	// MinScore is the retrieval score that an answer needs.
 	MinScore float64
@@ -53,12 +59,17 @@ type Request struct {
 type Context struct {
 	// PreviousMessage is the learner's, not the teacher's.
 	PreviousMessage string
+	// IsInConversation is set while one of the teacher's questions awaits an answer.
+	IsInConversation bool
 }
 
 // recognisers has the explicit kinds of request before those that are inferred from bare text.
 var recognisers = []func(message) []Request{
-	recogniseSmallTalk,
 	recogniseExercise,
+	recogniseInvitation,
+	recogniseConversationTurn,
+	recogniseSmallTalk,
+	recogniseIntroduction,
 	recogniseFollowUp,
 	recogniseCheck,
 	recognisePlan,

@@ -15,6 +15,7 @@ const (
 	SmallTalkWellBeing = "well-being"
 	SmallTalkIdentity  = "identity"
 	SmallTalkThanks    = "thanks"
+	SmallTalkStop      = "stop"
 	SmallTalkFarewell  = "farewell"
 )
 
@@ -47,11 +48,18 @@ var offTopicPattern = bangla.CompilePattern(
 	`গান|দাম|আয়|রেট|khela\w*|ranna|dam|prem|gaan|rate`,
 )
 
-func recogniseSmallTalk(msg message) []Request {
+func findSmallTalk(msg message) string {
 	for _, candidate := range smallTalkPatterns {
 		if candidate.pattern.MatchString(msg.key) {
-			return []Request{{Kind: SmallTalk, Text: candidate.subject}}
+			return candidate.subject
 		}
+	}
+	return ""
+}
+
+func recogniseSmallTalk(msg message) []Request {
+	if subject := findSmallTalk(msg); subject != "" {
+		return []Request{{Kind: SmallTalk, Text: subject}}
 	}
 	return nil
 }

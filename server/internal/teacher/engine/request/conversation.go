@@ -1,0 +1,107 @@
+package request
+
+import (
+	"regexp"
+	"strings"
+
+	"moyna/server/internal/teacher/engine/bangla"
+)
+
+// The conversation levels. SameLevel and HarderLevel are relative to the last topic.
+const (
+	HarderLevel = -1
+	SameLevel   = 0
+	EasyLevel   = 1
+	MediumLevel = 2
+	HardLevel   = 3
+)
+
+var (
+	invitationPattern = bangla.CompilePattern(
+		`(let'?s|let us|can we|shall we|can i|i want to|i wanna|i would like to|i'd like to) (have an? (\w+ )?(conversation|chat|talk)|talk|chat|do (a |some )?conversation)`,
+		`(let'?s|let us|can we|shall we) (speak|practi[sc]e)`, `(talk|speak|chat|practi[sc]e)( \w+){0,3} (to|with) (me|you)`, `^(please )?(start|begin)( a| the)? (conversation|chat)$`,
+		`conversation (practi[sc]e|kor\w+|কর\S*)`, `^conversation$`, `^(please )?ask me (\w+ ){0,3}questions?`, `mock (interview|viva)`, `(take|conduct) my (\w+ )?(interview|viva)`,
+		`(interview|viva|speaking|spoken|ইন্টারভিউ|ভাইভা) (\w+ )?(practi[sc]e|প্র্যাকটিস|প্রাকটিস) (kor(te|bo|a[ow]|an)\w*|কর(তে|ব|া)\S*)`, `practi[sc]e (a |an |my |for )?(job )?interview`,
+		`(amar|আমার) (\S+ )?(interview|viva|ইন্টারভিউ|ভাইভা) (nao|naw|nin|nen|নাও|নিন|নেন)`,
+		`(amar|tomar|apnar|আমার|তোমার|আপনার) (sh?athe|s[oa]nge|সাথে|সঙ্গে) (\S+ ){0,3}(kotha|golpo|কথা|গল্প|practi[sc]e|chat)`,
+		`^(cholo|cholen|aso|চলো|চলুন|চলেন|আসুন) (\S+ ){0,3}(kotha|golpo|কথা|গল্প)`, `^(another|next|new|change( the)?|harder|easier|onno|অন্য) (topic|বিষয়)$`,
+	)
+	// "How do I say: can I talk to you?" and "a conversation between two friends" invite nothing.
+	nonInvitationPattern = bangla.CompilePattern(`between|dialogue|^how|manager|kivabe|kibhabe|কীভাবে|কিভাবে|translat\w+|meaning|mane|মানে|অনুবাদ`,
+		`(english|ইংরেজি\S*)( e| te)? (ki|কী|কি)|(er|এর) (english|ইংরেজি)`)
+
+	levelPatterns = []struct {
+		level   int
+		pattern *regexp.Regexp
+	}{
+		{HarderLevel, bangla.CompilePattern(`harder`)},
+		{HardLevel, bangla.CompilePattern(`hard|difficult|advanced|kothin|কঠিন`)},
+		{MediumLevel, bangla.CompilePattern(`medium|intermediate|মাঝারি`)},
+		{EasyLevel, bangla.CompilePattern(`easy|easier|simple|beginner|sh?ohoj|সহজ`)},
+	}
+	// These words of an invitation are also the keywords of a topic.
+	invitationWordRemover = strings.NewReplacer(" call ", " ", " way ", " ", " day ", " ", " দিন ", " ")
+
+	stopPattern = bangla.CompilePattern(`^(ok |please )?(stop|enough|finish|quit|exit|thamo|thak|bondho koro|থামো|থামুন|থাক|বন্ধ কর\S*)( \w+){0,2}$`)
+	helpPattern = bangla.CompilePattern(`^(help|hint|example|sample)( me| please)?$`, `^(sorry )?i (do not|don't|dont) (know|understand)$`, `what (should|can|do) i (say|answer|write)$`,
+		`^(\S+ ){0,2}(ki bolbo|ki likhbo|jani ?na|pari ?na|parchi na|কী বলব\S*|কি বলব\S*|জানি না|পারি না|পারছি না)$`)
+
+	introductionPattern = bangla.CompilePattern(openingWords + `(my name( is)?|myself|my self|i( am|'m) (from|\w+ (and )?(i am |i'm )?from)|i( am|'m) \w+ i (am|live|read|study|work)) \w+`)
+	englishWordPattern  = bangla.CompilePattern(`i|my|myself|is|am|are|we|the`)
+	nameRegexp          = regexp.MustCompile(`\b(?i:my name is|myself|my self) ((?:(?i:md|mst|mr|mrs)\.? )?[A-Za-z]+)|\bI(?: am|'m) ([A-Z][a-z]+)\b`)
+)
+
+// recogniseInvitation reads "Let's have a conversation" and "amar sathe english e kotha bolo".
+func recogniseInvitation(msg message) []Request {
+	if !invitationPattern.MatchString(msg.key) || nonInvitationPattern.MatchString(msg.key) {
+		return nil
+	}
+	invitation := Request{Kind: ConversationStart, Text: invitationWordRemover.Replace(" " + msg.key + " "), Level: SameLevel}
+	for _, candidate := range levelPatterns {
+		if candidate.pattern.MatchString(msg.key) {
+			invitation.Level = candidate.level
+			break
+		}
+	}
+	return []Request{invitation}
+}
+
+// recogniseConversationTurn reads what a learner says to the teacher's question, unless it is a request of its own.
+func recogniseConversationTurn(msg message) []Request {
+	isRequest := msg.isInterrogative() && (msg.isAboutLearning() || msg.aspect != AspectNone) || msg.isTranslationRequest() && !msg.isEnglish ||
+		msg.aspect != AspectNone && msg.end-msg.start == 1 && msg.isAboutLearning() || strings.Contains(msg.text, ":") && checkRequestPattern.MatchString(msg.key)
+	switch {
+	case !msg.context.IsInConversation:
+		return nil
+	case stopPattern.MatchString(msg.key):
+		return []Request{{Kind: SmallTalk, Text: SmallTalkStop}}
+	case findSmallTalk(msg) == SmallTalkFarewell:
+		return nil
+	case helpPattern.MatchString(msg.key), !msg.isEnglish && msg.isFollowUp():
+		return []Request{{Kind: ConversationHelp}}
+	case isRequest || !msg.isEnglish && msg.isAboutLearning():
+		return nil
+	case msg.mayBeEnglish():
+		return []Request{{Kind: ConversationAnswer, Text: msg.text}}
+	default:
+		return []Request{{Kind: ConversationHelp, Text: msg.text}}
+	}
+}
+
+// recogniseIntroduction reads "My name is Rahim. I am from Cumilla.".
+func recogniseIntroduction(msg message) []Request {
+	if !msg.mayBeEnglish() || !introductionPattern.MatchString(msg.key) || checkRequestPattern.MatchString(msg.key) || msg.isTranslationRequest() ||
+		msg.isAboutLearning() && msg.isInterrogative() {
+		return nil
+	}
+	introduction := Request{Kind: Introduction, Text: msg.text}
+	if parts := nameRegexp.FindStringSubmatch(msg.text); parts != nil {
+		introduction.Name = parts[1] + parts[2]
+	}
+	return []Request{introduction}
+}
+
+// mayBeEnglish is more lenient than isEnglish, for text in which names and places are expected.
+func (msg message) mayBeEnglish() bool {
+	return msg.isEnglish || !bangla.HasLetter(msg.text) && !romanisedPattern.MatchString(msg.key) && englishWordPattern.MatchString(msg.key)
+}
