@@ -5,6 +5,7 @@ import { saveDisplayName } from '../../src/account/accountThunks';
 import { toggleBookmark } from '../../src/bookmarks/bookmarksSlice';
 import { refreshContent } from '../../src/content/refreshContent';
 import { loadDictionaryIndex } from '../../src/dictionary/loadDictionaryIndex';
+import { updateEnvironment } from '../../src/environment/environmentSlice';
 import { loseHeart } from '../../src/hearts/heartsSlice';
 import { recordWrongAnswer } from '../../src/mistakes/mistakesSlice';
 import { updateSettings } from '../../src/settings/settingsSlice';
@@ -71,13 +72,14 @@ test("signing in on a new phone restores a former guest's progress, records and 
 test('all published content passes the schemas, fits the row limit and is searchable', async () => {
   const runtime = await launchNewPhone();
 
-  await runtime.content.downloadMatchingChunks(() => true);
+  runtime.store.dispatch(updateEnvironment({ isMetered: false }));
+  await refreshContent(runtime);
 
   expect((await loadDictionaryIndex(runtime)).search(' Went ').entries[0].headword).toBe('go');
 });
 
 test('a clip travels from the import through S3 to playback', async () => {
-  const { content, readAloud, services } = await launchNewPhone();
+  const { content, readAloud, audio, mediaCache } = await launchNewPhone();
   const [{ id, audioUrl }] = await content.readChunk('listening');
   const authoredItem = JSON.parse(readFileSync('content/listening.json')).find(
     (item) => item.id === id,
@@ -85,11 +87,8 @@ test('a clip travels from the import through S3 to playback', async () => {
 
   await readAloud.play({ text: '', audioUrl });
 
-  expect(services.audio.playClip).toHaveBeenCalledWith(
-    services.mediaCache.findFileUri(server.apiUrl + audioUrl),
-    1,
-  );
-  expect(services.mediaCache.files.get(server.apiUrl + audioUrl)).toEqual(
+  expect(audio.playClip).toHaveBeenCalledWith(mediaCache.findFileUri(server.apiUrl + audioUrl), 1);
+  expect(mediaCache.files.get(server.apiUrl + audioUrl)).toEqual(
     readFileSync(`content/${authoredItem.audioUrl}`),
   );
 });
@@ -97,8 +96,8 @@ test('a clip travels from the import through S3 to playback', async () => {
 test.each(['active', 'grace', 'expired'])(
   "the fake store's %s purchase gets that status from the server",
   async (status) => {
-    const { billing, services } = await launchNewPhone();
-    services.outcomes.purchase = status;
+    const { billing, outcomes } = await launchNewPhone();
+    outcomes.purchase = status;
 
     await billing.purchase();
 
