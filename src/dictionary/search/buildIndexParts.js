@@ -7,7 +7,7 @@ import { normalizeBangla, normalizeEnglish } from './normalizeText';
 import { encodeValue, getTier, MEANING_TIERS, SPELLING_TIERS } from './rankedValue';
 import { buildPhoneticKey, listRomanisations } from './romanisation';
 import { encodeRomanisation } from './romanisedSearch';
-import { addValue, buildTable, getValuesAt } from './sortedTable';
+import { addValue, buildShortlists, buildTable, getValuesAt } from './sortedTable';
 
 const ENTRY_FIELDS = ['id', 'headword', 'pos', 'cefr', 'meaningBn', 'chunkId'];
 const ROMANISED_VERB_COUNT = 80;
@@ -143,7 +143,15 @@ export const buildIndexParts = async (words, { yieldToEventLoop = () => {} } = {
   const meanings = await buildTable(valuesByMeaning, yieldToEventLoop);
   const romanisations = await buildRomanisationTable(meanings, yieldToEventLoop);
   const entries = await buildEntryTable(sortedWords, yieldToEventLoop);
-  const tables = { entries, spellings, sounds, meanings, romanisations };
+  const tables = {
+    entries,
+    spellings,
+    sounds,
+    meanings,
+    romanisations,
+    spellingShortlists: await buildShortlists(spellings, yieldToEventLoop),
+    meaningShortlists: await buildShortlists(meanings, yieldToEventLoop),
+  };
 
   const parts = [];
   for (const [tableName, table] of Object.entries(tables)) {

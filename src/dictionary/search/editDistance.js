@@ -1,3 +1,5 @@
+const ASCII_SIZE = 128;
+
 /**
  * Returns the cheapest way to turn `typed` into `target`, counting adjacent transpositions.
  * `costs.getExtraCost(typed, index)` prices a typed letter that `target` lacks,
@@ -44,14 +46,14 @@ export const measureEditDistance = (typed, target, costs, maxCost = Infinity) =>
 
 /** Converts `{ ab: 0.5 }` to a symmetric `getSubstitutionCost` for the letters a and b. */
 export const createSubstitutionCosts = (costsByPair, getDefaultCost) => {
-  const costs = {};
+  const getIndex = (first, second) => first.charCodeAt(0) * ASCII_SIZE + second.charCodeAt(0);
+  const costs = new Float64Array(ASCII_SIZE * ASCII_SIZE).fill(1);
   const letters = 'abcdefghijklmnopqrstuvwxyzO'.split('');
-  letters.forEach((first) => {
-    costs[first] = {};
+  letters.forEach((first) =>
     letters.forEach((second) => {
-      costs[first][second] =
+      costs[getIndex(first, second)] =
         costsByPair[first + second] ?? costsByPair[second + first] ?? getDefaultCost(first, second);
-    });
-  });
-  return (first, second) => costs[first]?.[second] ?? 1;
+    }),
+  );
+  return (first, second) => costs[getIndex(first, second)];
 };

@@ -3,7 +3,12 @@ import { listVerbForms, VERB_LEMMAS } from './banglaVerbs';
 import { getPosition, getTier, MEANING_TIERS } from './rankedValue';
 import { listRomanisations } from './romanisation';
 import { findBanglaBySound } from './romanisedSearch';
-import { findValues, findValuesByPrefix, selectSmallest } from './sortedTable';
+import {
+  findSmallestByPrefix,
+  findValues,
+  findValuesByPrefix,
+  selectSmallest,
+} from './sortedTable';
 
 const MAX_MISSPELLING_COST = 0.7;
 const COMMONEST_VERBS = VERB_LEMMAS.slice(0, 15);
@@ -114,7 +119,10 @@ export const matchBangla = (tables, query, limit) => {
   const matches = [
     ...matchWholeMeaning(tables, query, limit),
     ...createMatches(findMeaningValues(tables, query, limit), 'bangla'),
-    ...createMatches(selectSmallest(findValuesByPrefix(tables.meanings, query), limit), 'bangla'),
+    ...createMatches(
+      findSmallestByPrefix(tables.meanings, tables.meaningShortlists, query, limit),
+      'bangla',
+    ),
   ];
   if (matches.length > 0) return matches;
   return [

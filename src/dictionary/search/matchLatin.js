@@ -6,7 +6,7 @@ import { isInflectedForm, matchSpelling, matchUnlistedForm } from './matchSpelli
 import { sortByContext } from './partOfSpeech';
 import { getPosition, getTier } from './rankedValue';
 import { findCloseRomanisedCandidates, findRomanisedCandidates } from './romanisedSearch';
-import { findValuesByPrefix, selectSmallest } from './sortedTable';
+import { findSmallestByPrefix } from './sortedTable';
 
 // "boi" begins "boil" and also romanises বই, so other readings follow this many direct matches.
 const LEADING_MATCH_COUNT = 6;
@@ -35,8 +35,8 @@ const getRarityCost = ({ entries }, position) =>
 
 const sortByCost = (items) => items.sort((first, second) => first.cost - second.cost);
 
-const matchPrefix = ({ spellings }, query, limit) =>
-  selectSmallest(findValuesByPrefix(spellings, query), limit).map((value) => ({
+const matchPrefix = ({ spellings, spellingShortlists }, query, limit) =>
+  findSmallestByPrefix(spellings, spellingShortlists, query, limit).map((value) => ({
     position: getPosition(value),
     matchType: 'prefix',
   }));

@@ -16,10 +16,10 @@ const removeRepeats = (matches) => {
 };
 
 // Keys ignore capitals and punctuation, so this puts "May" before "may" for the text "May".
-const moveHeadwordFirst = (entries, text) => [
-  ...entries.filter(({ headword }) => headword === text),
-  ...entries.filter(({ headword }) => headword !== text),
-];
+const moveHeadwordFirst = (entries, text) => {
+  const isTyped = ({ headword }) => headword === text;
+  return entries.filter(isTyped).concat(entries.filter((entry) => !isTyped(entry)));
+};
 
 const describeContraction = (text) => {
   const expansions = listExpansions(text);

@@ -54,10 +54,13 @@ export const listRomanisations = (text) => {
   return variants.map((variant) => variant.replace(/(.)\1+/g, '$1'));
 };
 
-/** Rewrites what a learner typed in the alphabet of `listRomanisations`, as one or two readings. */
+/** Rewrites what a learner typed in the alphabet of `listRomanisations`. */
+export const respellTyped = (query) => applyReplacements(query, TYPED_REPLACEMENTS);
+
+/** Returns `query` respelt as Bangla and, if that differs, as an English loanword. */
 export const listTypedReadings = (query) => {
   const spellings = new Set([query, applyReplacements(query, LOANWORD_REPLACEMENTS)]);
-  return Array.from(spellings, (spelling) => applyReplacements(spelling, TYPED_REPLACEMENTS));
+  return Array.from(spellings, respellTyped);
 };
 
 /** Returns the consonants that nearly every spelling of a word shares: "bl" for bhalo and valo. */

@@ -1,11 +1,15 @@
 import { createSubstitutionCosts, measureEditDistance } from './editDistance';
-import { buildConsonantKey, buildPhoneticKey, listTypedReadings } from './romanisation';
+import {
+  buildConsonantKey,
+  buildPhoneticKey,
+  listTypedReadings,
+  respellTyped,
+} from './romanisation';
 import { findValues, findValuesByPrefix } from './sortedTable';
 
 const MAX_STRICT_COST = 0.45;
 const ENDING_COST = 0.55;
 const DOUBLED_CONSONANT_COST = 0.45;
-const MAX_CLOSE_LENGTH_DIFFERENCE = 2;
 const MAX_LENGTH_DIFFERENCE = 4;
 const ENDING_PATTERNS = [/(gul[oia]|der|e?ra|t[aie]|ke)$/, /y?e?r$/, /(gul[oia]|t[ai])(r|te|ke)$/];
 const DOUBLED_CONSONANT_PATTERN = /([bdfgklmnprstz])\1/;
@@ -87,26 +91,34 @@ export const findRomanisedCandidates = (tables, query) => {
   return addDoublingCost(candidates, query);
 };
 
-/** Returns only the close candidates, fast enough to accompany every exact or prefix search. */
+const countOpenVowels = (text) => {
+  let count = 0;
+  for (let index = 0; index < text.length && text[index] !== ' '; index += 1) {
+    if (text[index] === 'a' || text[index] === 'o') count += 1;
+  }
+  return count;
+};
+
+/**
+ * Returns only the close candidates, fast enough to accompany every exact or prefix search. That
+ * search has already found a loanword in its English spelling.
+ */
 export const findCloseRomanisedCandidates = ({ romanisations }, query) => {
-  const candidates = [];
-  listTypedReadings(query).forEach((reading) =>
-    findValues(romanisations, buildPhoneticKey(reading)).forEach((value) => {
+  const reading = respellTyped(query);
+  const vowelCount = countOpenVowels(reading);
+  const isVowelFirst = isVowel(reading[0]);
+  // Most words that share a key with a short query begin differently or have a vowel more.
+  return findValues(romanisations, buildPhoneticKey(reading))
+    .filter((value) => countOpenVowels(value) <= vowelCount && isVowel(value[0]) === isVowelFirst)
+    .map((value) => {
       const spaceIndex = value.indexOf(' ');
-      // Most words that share a key with a short query begin differently, which is cheap to test.
-      if (
-        isVowel(value[0]) !== isVowel(reading[0]) ||
-        spaceIndex > reading.length + MAX_CLOSE_LENGTH_DIFFERENCE
-      )
-        return;
       const cost = measureEditDistance(
         reading,
         value.slice(0, spaceIndex),
         ROMANISATION_COSTS,
         MAX_STRICT_COST,
       );
-      if (cost <= MAX_STRICT_COST) candidates.push({ bangla: value.slice(spaceIndex + 1), cost });
-    }),
-  );
-  return candidates;
+      return { bangla: value.slice(spaceIndex + 1), cost };
+    })
+    .filter(({ cost }) => cost <= MAX_STRICT_COST);
 };

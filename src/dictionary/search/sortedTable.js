@@ -4,6 +4,9 @@ import { CHEAP_BATCH_SIZE, forEachInBatches, sortInBatches } from './batches';
 // restores it with no further work: the values of keys[i] lie from offsets[i] to offsets[i + 1].
 
 const MAX_CODE_UNIT = '\uFFFF';
+const SHORTLIST_LENGTH = 30;
+const MAX_SHORT_PREFIX_LENGTH = 4;
+const MIN_SHORTLISTED_VALUE_COUNT = 100;
 
 /** Appends `value` to the list under `key` in a Map, unless it is already that list's last. */
 export const addValue = (valuesByKey, key, value) => {
@@ -67,4 +70,33 @@ export const selectSmallest = (numbers, count) => {
     if (smallest.length === count) threshold = smallest[count - 1];
   }
   return smallest;
+};
+
+/** Returns the `count` smallest values of the keys that begin with `prefix`. */
+export const findSmallestByPrefix = (table, shortlists, prefix, count) => {
+  const shortlist = count <= SHORTLIST_LENGTH ? findValues(shortlists, prefix) : [];
+  return shortlist.length > 0
+    ? shortlist.slice(0, count)
+    : selectSmallest(findValuesByPrefix(table, prefix), count);
+};
+
+/** Builds the table of answers to the short prefixes, which begin too many keys to rank each time. */
+export const buildShortlists = async (table, yieldToEventLoop) => {
+  const prefixes = new Set();
+  await forEachInBatches(
+    table.keys,
+    yieldToEventLoop,
+    (key) => {
+      for (let length = 1; length <= MAX_SHORT_PREFIX_LENGTH; length += 1)
+        prefixes.add(key.slice(0, length));
+    },
+    CHEAP_BATCH_SIZE,
+  );
+  const valuesByPrefix = new Map();
+  await forEachInBatches(Array.from(prefixes), yieldToEventLoop, (prefix) => {
+    const values = findValuesByPrefix(table, prefix);
+    if (values.length >= MIN_SHORTLISTED_VALUE_COUNT)
+      valuesByPrefix.set(prefix, selectSmallest(values, SHORTLIST_LENGTH));
+  });
+  return buildTable(valuesByPrefix, yieldToEventLoop);
 };
