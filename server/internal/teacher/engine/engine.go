@@ -13,6 +13,7 @@ import (
 	"moyna/server/internal/teacher/engine/retrieval"
 	"moyna/server/internal/teacher/engine/safety"
 	"moyna/server/internal/teacher/engine/solver"
+	"moyna/server/internal/teacher/engine/translator"
 )
 
 // Engine is immutable after New and safe for concurrent use.
@@ -20,6 +21,7 @@ type Engine struct {
 	lexicon          *lexicon.Lexicon
 	solver           *solver.Solver
 	guide            *conversation.Guide
+	translator       *translator.Translator
 	sentences        *sentenceIndex
 	topicsByID       map[string]*catalog.GrammarTopic
 	explanations     []explanation
@@ -49,6 +51,7 @@ type turn struct {
 func New(corpus Corpus, options Options) *Engine {
 	words := lexicon.New(corpus.Words)
 	engine := &Engine{lexicon: words, solver: solver.New(words), guide: conversation.New(corpus.Conversations), sentences: newSentenceIndex(corpus)}
+	engine.translator = translator.New(engine.sentences.examples)
 	engine.indexExplanations(corpus)
 	engine.indexModelAnswers(corpus.ModelAnswers)
 	if options.ModelURL != "" {

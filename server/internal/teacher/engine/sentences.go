@@ -12,8 +12,6 @@ import (
 var (
 	noteRegexp      = regexp.MustCompile(`\s*\(.*?\)`)
 	quotePairRegexp = regexp.MustCompile(`(?m)^> ([^\p{Bengali}\n]+)\n> (\p{Bengali}[^a-zA-Z\n]+)$`)
-	// These spellings vary freely, so a sentence is found whichever the learner types.
-	variantReplacer = strings.NewReplacer(strings.Split(bangla.Normalise("কী,কি,ভালো,ভাল,কোনো,কোন,সাথে,সঙ্গে,টা ,টি ,বো ,ব ,ছো ,ছ "), ",")...)
 )
 
 // sentenceIndex holds every English sentence that the content translates.
@@ -58,7 +56,7 @@ func listQuotedExamples(markdown string) []catalog.Example {
 }
 
 func buildSentenceKey(text string) string {
-	return variantReplacer.Replace(bangla.BuildKey(noteRegexp.ReplaceAllString(text, "")) + " ")
+	return bangla.BuildKey(noteRegexp.ReplaceAllString(text, ""))
 }
 
 func newSentenceIndex(corpus Corpus) *sentenceIndex {
@@ -66,10 +64,9 @@ func newSentenceIndex(corpus Corpus) *sentenceIndex {
 		examples: ListTranslatedSentences(corpus), indexByKey: map[string]int{}, indexesByWord: map[string][]int{},
 	}
 	for exampleIndex, example := range index.examples {
-		for _, key := range []string{buildSentenceKey(example.TextEn), buildSentenceKey(example.TextBn)} {
-			if _, isIndexed := index.indexByKey[key]; !isIndexed {
-				index.indexByKey[key] = exampleIndex
-			}
+		key := buildSentenceKey(example.TextEn)
+		if _, isIndexed := index.indexByKey[key]; !isIndexed {
+			index.indexByKey[key] = exampleIndex
 		}
 		if strings.HasSuffix(example.TextEn, ".") {
 			for _, word := range bangla.SplitWords(example.TextEn) {
@@ -80,7 +77,7 @@ func newSentenceIndex(corpus Corpus) *sentenceIndex {
 	return index
 }
 
-// findTranslation accepts a sentence in either language.
+// findTranslation returns the Bangla of an English sentence.
 func (index *sentenceIndex) findTranslation(text string) (catalog.Example, bool) {
 	exampleIndex, isFound := index.indexByKey[buildSentenceKey(text)]
 	if !isFound {

@@ -27,10 +27,6 @@ const (
 	pronunciationText = "**%s** is pronounced (উচ্চারণ) /%s/. Open the entry below to hear it."
 	comparisonText    = "Compare their meanings and examples (অর্থ ও উদাহরণ মিলিয়ে দেখুন):"
 
-	translationText = "Here is the translation (অনুবাদ):\n\n> **%s**\n> %s"
-	glossText       = "I do not have a translation of the whole sentence. These are **only its words' meanings** (শুধু শব্দের অর্থ):"
-	glossAdviceText = "English order is subject, verb, object (কর্তা, ক্রিয়া, কর্ম). Write your own English sentence, and I will look for mistakes."
-
 	noErrorText = "I did not find any of the common mistakes that I know (পরিচিত কোনো ভুল পাইনি). " +
 		"I can miss mistakes, so ask your teacher if the sentence is important."
 

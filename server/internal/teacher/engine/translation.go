@@ -10,57 +10,84 @@ import (
 )
 
 const (
-	maxGlossCount       = 12
-	maxPhraseWordCount  = 4
-	maxGlossChoiceCount = 2
-	// Among romanised Bangla, a word this short is Bangla even if English has it too: "am", "pore".
-	maxAmbiguousLength = 4
+	maxGlossCount          = 12
+	maxPhraseWordCount     = 4
+	maxSimilarExampleCount = 2
+
+	// The first quoted line of a reply is its whole answer, so only a translation is quoted.
+	translationText     = "Here is the translation (অনুবাদ):\n\n> %s"
+	alternativeText     = "বাক্যটির আরেকটি অর্থও হতে পারে: **%s**"
+	noTranslationText   = "I cannot translate the whole sentence with certainty. পুরো বাক্যটির অনুবাদ আমি নিশ্চিতভাবে জানি না।"
+	similarExamplesText = "কাছাকাছি বাক্য (similar sentences):"
+	glossText           = "These are **only its words' meanings** (শুধু শব্দের অর্থ):"
+	glossAdviceText     = "ইংরেজিতে আগে কর্তা, তারপর ক্রিয়া, তারপর কর্ম বসে। নিজে ইংরেজিতে লিখে পাঠান, আমি ভুল খুঁজে দেখব।"
 )
 
+// translateSentence translates Bangla in either script. English has only the content's translations.
 func (engine *Engine) translateSentence(text string) (answer, bool) {
-	example, isFound := engine.sentences.findTranslation(text)
-	reply := Reply{Type: TypeTranslation, Text: fmt.Sprintf(translationText, example.TextEn, example.TextBn)}
-	return answer{Reply: reply}, isFound
+	if example, isFound := engine.sentences.findTranslation(text); isFound {
+		return createAnswer(TypeTranslation, fmt.Sprintf(translationText, example.TextBn), example.TextEn), true
+	}
+	translation, isTranslated := engine.translator.Translate(text)
+	paragraphs := []string{fmt.Sprintf(translationText, translation.English)}
+	if translation.Alternative != "" {
+		paragraphs = append(paragraphs, fmt.Sprintf(alternativeText, translation.Alternative))
+	}
+	return createAnswer(TypeTranslation, append(paragraphs, translation.NotesBn...)...), isTranslated
 }
 
-func (engine *Engine) findGloss(phrase string) (string, *catalog.Word) {
-	if !bangla.HasLetter(phrase) {
-		if words := engine.lexicon.FindEnglish(phrase); len(words) > 0 {
-			return fmt.Sprintf("- **%s**: %s", phrase, words[0].MeaningBn), words[0]
-		}
-		return "", nil
-	}
-	if words, _ := engine.lexicon.FindBangla(phrase); len(words) > 0 {
-		return fmt.Sprintf("- %s: %s", phrase, formatBoldList(takeFirst(listHeadwords(words), maxGlossChoiceCount))), words[0]
-	}
-	return "", nil
-}
-
-// glossWords lists the meaning of each word of text, taking the longest known phrase first. It
-// fails if the dictionary knows fewer than half of the words.
-func (engine *Engine) glossWords(text string) (answer, bool) {
-	words := bangla.SplitWords(text)
-	if !bangla.HasLetter(text) && request.IsRomanised(engine.lexicon, words) {
-		for index, word := range words {
-			if _, meaning := engine.lexicon.FindRomanised(word); meaning != "" && (len(word) <= maxAmbiguousLength || engine.lexicon.FindEnglish(word) == nil) {
-				words[index] = meaning
-			}
-		}
-	}
-	var glosses []string
-	var links []Link
+// listEnglishGlosses takes the longest known phrase first. It lists nothing if the dictionary knows
+// fewer than half of the words.
+func (engine *Engine) listEnglishGlosses(words []string) (lines []string, entries []*catalog.Word) {
 	glossedCount := 0
 	for start := 0; start < len(words); start++ {
 		for end := min(start+maxPhraseWordCount, len(words)); end > start; end-- {
-			if gloss, word := engine.findGloss(strings.Join(words[start:end], " ")); word != nil {
-				glosses, links = append(glosses, gloss), append(links, createWordLink(word))
+			phrase := strings.Join(words[start:end], " ")
+			if matches := engine.lexicon.FindEnglish(phrase); len(matches) > 0 {
+				lines, entries = append(lines, fmt.Sprintf("- **%s**: %s", phrase, matches[0].MeaningBn)), append(entries, matches[0])
 				glossedCount += end - start
 				start = end - 1
 				break
 			}
 		}
 	}
-	text = joinParagraphs(glossText, strings.Join(takeFirst(glosses, maxGlossCount), "\n"), glossAdviceText)
-	reply := Reply{Type: TypeTranslation, Text: text, Links: takeFirst(links, maxEntryCount)}
-	return answer{Reply: reply}, glossedCount > 0 && 2*glossedCount >= len(words)
+	if 2*glossedCount < len(words) {
+		return nil, nil
+	}
+	return lines, entries
+}
+
+func (engine *Engine) listBanglaGlosses(text string) (lines []string, entries []*catalog.Word) {
+	for _, gloss := range engine.translator.ListGlosses(text) {
+		lines = append(lines, fmt.Sprintf("- %s: **%s**", gloss.Word, gloss.English))
+		entries = append(entries, takeFirst(engine.lexicon.FindEnglish(gloss.English), 1)...)
+	}
+	return lines, entries
+}
+
+// glossWords answers a sentence that has no translation with the nearest sentences that have one,
+// and with the meanings of its words that are certain. It fails if it has neither.
+func (engine *Engine) glossWords(text string) (answer, bool) {
+	var glossLines, exampleLines []string
+	var entries []*catalog.Word
+	if words := bangla.SplitWords(text); !bangla.HasLetter(text) && !request.IsRomanised(engine.lexicon, words) {
+		glossLines, entries = engine.listEnglishGlosses(words)
+	} else {
+		glossLines, entries = engine.listBanglaGlosses(text)
+		for _, example := range engine.translator.ListSimilarExamples(text, maxSimilarExampleCount) {
+			exampleLines = append(exampleLines, fmt.Sprintf("- %s **%s**", example.TextBn, example.TextEn))
+		}
+	}
+	paragraphs := []string{noTranslationText}
+	if exampleLines != nil {
+		paragraphs = append(paragraphs, similarExamplesText, strings.Join(exampleLines, "\n"))
+	}
+	if glossLines != nil {
+		paragraphs = append(paragraphs, glossText, strings.Join(takeFirst(glossLines, maxGlossCount), "\n"))
+	}
+	result := createAnswer(TypeTranslation, append(paragraphs, glossAdviceText)...)
+	for _, entry := range takeFirst(entries, maxEntryCount) {
+		result.Links = append(result.Links, createWordLink(entry))
+	}
+	return result, exampleLines != nil || glossLines != nil
 }

@@ -1,0 +1,148 @@
+package translator_test
+
+import (
+	"slices"
+	"strings"
+	"testing"
+
+	"moyna/server/internal/catalog"
+	"moyna/server/internal/teacher/engine/translator"
+)
+
+var examples = []catalog.Example{
+	{TextEn: "The paddy has ripened.", TextBn: "ধান পেকে গেছে।"},
+	{TextEn: "She has gone to the well.", TextBn: "সে কুয়ার ধারে গেছে।"},
+	{TextEn: "The mangoes have ripened early.", TextBn: "আম আগেভাগে পেকে গেছে।"},
+}
+
+func assertTranslations(t *testing.T, expectedByText map[string]string) {
+	t.Helper()
+	subject := translator.New(examples)
+	for text, expected := range expectedByText {
+		if actual, _ := subject.Translate(text); actual.English != expected {
+			t.Errorf("Translate(%q) = %q, expected %q", text, actual.English, expected)
+		}
+	}
+}
+
+func TestTenseAndPersonComeFromTheVerb(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"আমি ভাত খাই":               "I eat rice.",
+		"রিনা ভাত খাচ্ছে":           "Rina is eating rice.",
+		"ভাত খেয়েছি":               "I have eaten rice.",
+		"আমরা গতকাল ক্রিকেট খেলেছি": "We played cricket yesterday.",
+		"আমি এখনো ভাত খাইনি":        "I have not eaten rice yet.",
+		"তারা ঢাকায় থাকত":          "They used to live in Dhaka.",
+		"সকাল থেকে বৃষ্টি হচ্ছে":    "It has been raining since morning.",
+	})
+}
+
+func TestQuestions(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"তুমি কি কখনো সিলেট গিয়েছ?": "Have you ever been to Sylhet?",
+		"তুমি কার সাথে কথা বলছ":      "Who are you talking to?",
+		"তুমি কেন আসোনি?":            "Why didn't you come?",
+		"এই শার্টটার দাম কত?":        "How much is this shirt?",
+		"কে দরজা খুলল?":              "Who opened the door?",
+	})
+}
+
+func TestRequests(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"দরজাটা বন্ধ করে দাও":      "Close the door.",
+		"আমাকে এক গ্লাস পানি দিন":  "Please give me a glass of water.",
+		"বাইরে যেও না":             "Do not go outside.",
+		"দয়া করে একটু আস্তে বলুন": "Please speak slowly.",
+		"চলো, বাড়ি যাই":           "Let's go home.",
+		"মা, পানি দাও":             "Mother, give me some water.",
+	})
+}
+
+func TestPatternsThatDifferFromEnglish(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"আমার দুই ছেলে আছে":        "I have two sons.",
+		"আমার মাথা ব্যথা করছে":     "I have a headache.",
+		"আমার ঠান্ডা লাগছে":        "I feel cold.",
+		"আমাকে এখন যেতে হবে":       "I have to go now.",
+		"আমি সাঁতার কাটতে পারি না": "I cannot swim.",
+		"দাদি রোজ ওষুধ খান":        "My grandmother takes her medicine every day.",
+		"আমার ৩ দিন ধরে জ্বর":      "I have had a fever for 3 days.",
+	})
+}
+
+func TestArticles(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"আমি বই পড়ি":              "I read books.",
+		"আমি বই পড়ছি":             "I am reading a book.",
+		"আমি বইটা পড়ছি":           "I am reading the book.",
+		"আমার ভাই ইঞ্জিনিয়ার":     "My brother is an engineer.",
+		"টেবিলের ওপর একটা কলম আছে": "There is a pen on the table.",
+	})
+}
+
+func TestRomanisedSentences(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"ami kal school e jabo":        "I will go to school tomorrow.",
+		"amar deri hoye gese":          "I am late.",
+		"ami bhat khabona":             "I will not eat rice.",
+		"ammar jor hoyeche":            "Mother has a fever.",
+		"ami bus er jonno wait korchi": "I am waiting for the bus.",
+	})
+}
+
+func TestUncertainSentencesAreRefused(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"আমি ঘুষ খাই":               "",
+		"আমি গতকাল স্কুলে যাব":      "",
+		"আমি ভাত খায়":              "",
+		"আমি ভাত খাই। তুমি চা খাও।": "",
+		"ami kaj korsi":             "",
+		"?!":                        "",
+		strings.Repeat("ki ", 2000): "",
+	})
+}
+
+func TestTheContentsTranslationComesFirst(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"ধান পেকে গেছে":   "The paddy has ripened.",
+		"dhan peke geche": "The paddy has ripened.",
+	})
+}
+
+func TestAStatementDoesNotAnswerAQuestion(t *testing.T) {
+	assertTranslations(t, map[string]string{"ধান পেকে গেছে?": ""})
+}
+
+func TestAnOpenWordGetsANote(t *testing.T) {
+	for text, expected := range map[string]string{"সে ভাত খায়": "she, her", "সে কুয়ার ধারে গেছে": "she, her", "আমি কাল আসব": "**কাল**"} {
+		if actual, _ := translator.New(examples).Translate(text); len(actual.NotesBn) != 1 || !strings.Contains(actual.NotesBn[0], expected) {
+			t.Errorf("notes of %q = %q, expected one with %q", text, actual.NotesBn, expected)
+		}
+	}
+}
+
+func TestBothReadingsOfKiAreGiven(t *testing.T) {
+	if actual, _ := translator.New(nil).Translate("tumi ki khabe?"); actual.Alternative != "Will you eat?" {
+		t.Errorf("translation = %+v", actual)
+	}
+}
+
+func TestGlossesLeaveOutAmbiguousWords(t *testing.T) {
+	expected := []translator.Gloss{{Word: "হাসপাতালে", English: "hospital"}}
+	if actual := translator.New(nil).ListGlosses("কাল হাসপাতালে গণ্ডগোল পড়ে"); !slices.Equal(actual, expected) {
+		t.Errorf("glosses = %v, expected %v", actual, expected)
+	}
+}
+
+func TestSimilarExamplesShareTheRarestWords(t *testing.T) {
+	if actual := translator.New(examples).ListSimilarExamples("লিচু আগেভাগে পেকে গেছে", 1); !slices.Equal(actual, examples[2:]) {
+		t.Errorf("examples = %v, expected %v", actual, examples[2:])
+	}
+}
+
+func BenchmarkTranslateAmbiguousSentence(b *testing.B) {
+	subject := translator.New(nil)
+	for b.Loop() {
+		subject.Translate("ami ki kal bari ar basay bhalo kore pore ase")
+	}
+}
