@@ -63,7 +63,8 @@ func (writer *clauseWriter) formatManner(adverb phrase) (string, bool) {
 		english = "early"
 	}
 	isValid := (!adverb.hasAny("skill") || slices.Contains(skillVerbs, verb)) && (!adverb.hasAny("voice") || slices.Contains(voiceVerbs, verb)) &&
-		(!adverb.hasAny("travel") || main.hasAny("move")) && (adverb.english == "why" || writer.finiteVerb.lemma != lemmaIs && writer.finiteVerb.lemma != lemmaHas)
+		(!adverb.hasAny("speed") || slices.Contains([]string{"drive", "run", "walk", "ride"}, verb)) &&
+		(!adverb.hasAny("travel") || main.hasAny("move")) && (adverb.english == "why" || adverb.english == "at all" || !writer.isVerbless())
 	if english == "slowly" && slices.Contains(voiceVerbs, verb) {
 		writer.notes = append(writer.notes, "noteSlowly")
 	}
@@ -75,7 +76,7 @@ func (writer *clauseWriter) formatNounAdjunct(noun phrase) (position int, text s
 		return 0, "", false
 	}
 	main := writer.getInnermost()
-	isCopula := writer.finiteVerb.lemma == lemmaIs || writer.finiteVerb.lemma == lemmaHas
+	isCopula := writer.isVerbless()
 	grammaticalCase := noun.grammaticalCase
 	switch {
 	case noun.hasAny("span", "clock", "weekday", "month"), grammaticalCase == "before", grammaticalCase == "after":

@@ -45,8 +45,19 @@ func (current *clause) getBanglaTense() string {
 	return current.finiteVerb.getValue("tense")
 }
 
+// isVerbless is true where Bangla has no verb, or only আছে.
+func (current *clause) isVerbless() bool {
+	return current.finiteVerb.lemma == lemmaIs || current.finiteVerb.lemma == lemmaHas
+}
+
 func (current *clause) isNegative() bool {
 	return current.finiteVerb.hasAny("negative", "tense=negativePerfect")
+}
+
+// isRequest is true for an order, and for "will you" and "can you".
+func (current *clause) isRequest() bool {
+	isAsked := current.isQuestion && current.subjectNoun.hasAny("second") && (current.verb == "can" || current.getBanglaTense() == "future")
+	return (current.isImperative || isAsked) && !current.isNegative()
 }
 
 func (current *clause) hasAdjunct(tags ...string) bool {
@@ -112,7 +123,7 @@ func (words *lexicon) bindInnerVerb(outer clause) []*clause {
 	}
 	var clauses []*clause
 	for _, pattern := range words.framesByLemma[outer.slots[verbIndex].lemma] {
-		if pattern.subject != "" || pattern.verb == "can" || !allowsTense(pattern, "infinitive") {
+		if pattern.subject != "" || pattern.verb == "can" || pattern.verb == "want" || !allowsTense(pattern, "infinitive") {
 			continue
 		}
 		slots, rest, isBound := bindFrame(pattern, outer.adjuncts)
@@ -156,7 +167,7 @@ func (current *clause) resolveMood() bool {
 	isAddressed := verb.hasAny("familiar", "intimate", "honorific") && (!current.isSubjectTyped || current.subjectNoun.hasAny("second"))
 	isPolite := current.hasWord("please") || current.hasWord("softener")
 	switch {
-	case current.isQuestion || !isAddressed || current.subject != "" || verb.lemma == lemmaIs || verb.lemma == lemmaHas:
+	case current.isQuestion || !isAddressed || current.subject != "" || current.isVerbless():
 		return tense != "imperative" && tense != "futureImperative"
 	case tense == "imperative":
 		current.isImperative = true
@@ -164,7 +175,7 @@ func (current *clause) resolveMood() bool {
 	case tense == "futureImperative":
 		current.isImperative = true
 	case tense == "future":
-		current.isImperative = !current.isSubjectTyped && (current.isNegative() && verb.hasAny("honorific") || isPolite)
+		current.isImperative = !current.isSubjectTyped && (verb.hasAny("honorific") || isPolite)
 	case tense == "present" && !current.isSubjectTyped:
 		current.isImperative = current.isNegative() && verb.hasAny("familiar") && !current.hasAny("state")
 	case tense == "present":
@@ -214,6 +225,9 @@ func (current *clause) satisfiesFlags() bool {
 		current.hasAny("positive") && current.isNegative(),
 		innermost.hasAny("negative") && !current.isNegative(),
 		current.hasAny("question") && !current.isQuestion,
+		// "খিদে পায়" says what happens now and then, not what is the case.
+		current.hasAny("result") && current.verb == "be" && tense == "present" && !current.isVerbless(),
+		innermost.hasAny("request") && !current.isRequest(),
 		current.hasAny("statement") && current.isQuestion,
 		innermost.hasAny("needsAdjunct") && !current.hasAdjunct("time", "place", "spot", "manner", "clock", "span", "weekday", "month"),
 		innermost.hasAny("needsManner") && !current.hasAdjunct("voice") && !current.hasWord("slowly"),
@@ -229,7 +243,7 @@ func (current *clause) satisfiesFlags() bool {
 
 func (current *clause) calculateCost() float64 {
 	isOmitted := current.subjectNoun.kind != "" && !current.isSubjectTyped && !current.isImperative
-	if isOmitted || current.hasAny("noteSubject") {
+	if isOmitted || current.subject == "I" || current.subject == "you" {
 		return omittedSubjectCost
 	}
 	return 0

@@ -134,6 +134,14 @@ func modifyNoun(left, noun phrase) (phrase, bool) {
 			noun.determiner = formatNoun(left, nounStyle{}) + " of"
 			return pluraliseIfCountable(noun).withTags("quantified"), noun.hasAny("food", "drink", "clothes") && !noun.hasAny("definite")
 		}
+		if left.hasAny("subject") && noun.hasAny("bySubject") && noun.modifiers == "" && (left.grammaticalCase == caseBare || left.grammaticalCase == caseGenitive) {
+			noun.modifiers = left.english
+			return noun.withoutTags("zero"), true
+		}
+		if left.hasAny("place") && left.hasAny("name") && left.grammaticalCase == caseGenitive && noun.hasAny("public", "route") {
+			noun.english, noun.secondForm = noun.english+" to "+left.english, formatPlural(noun)+" to "+left.english
+			return noun, true
+		}
 		return attachPossessor(left, noun)
 	default:
 		return phrase{}, false

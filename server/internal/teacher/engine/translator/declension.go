@@ -58,7 +58,10 @@ func (words *lexicon) addNoun(stem string, noun phrase) {
 	}
 	definite := noun.withoutTags("many").withTags("definite")
 	for suffix := range strings.FieldsSeq(chooseByScript(stem, "টা টি", "ta ti")) {
-		words.addCases(stem+suffix, definite)
+		// মাটি is "soil", not a form of মা.
+		if !noun.hasAny("title") {
+			words.addCases(stem+suffix, definite)
+		}
 	}
 	plural := definite.withTags("plural")
 	if noun.hasAny("mass") && !noun.hasAny("countable") {

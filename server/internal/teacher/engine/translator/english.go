@@ -7,17 +7,17 @@ import (
 )
 
 // Each verb has its past tense and, where that differs, its past participle.
-var irregularVerbs = parseIrregularVerbs(`be:was:been become:became:become break:broke:broken bring:brought build:built buy:bought
+var irregularVerbs = parseIrregularVerbs(`be:was:been bite:bit:bitten hit:hit blow:blew:blown become:became:become break:broke:broken bring:brought build:built buy:bought
 	catch:caught come:came:come cost:cost cut:cut do:did:done draw:drew:drawn drink:drank:drunk drive:drove:driven eat:ate:eaten
 	fall:fell:fallen feed:fed feel:felt find:found fly:flew:flown forget:forgot:forgotten forgive:forgave:forgiven get:got
 	give:gave:given go:went:gone grow:grew:grown have:had hear:heard hurt:hurt keep:kept know:knew:known learn:learnt leave:left
 	lend:lent let:let lie:lay:lain lose:lost make:made meet:met pay:paid put:put read:read ride:rode:ridden rise:rose:risen run:ran:run
-	say:said see:saw:seen sell:sold send:sent set:set show:showed:shown sing:sang:sung sit:sat sleep:slept speak:spoke:spoken
+	say:said see:saw:seen sell:sold send:sent set:set sew:sewed:sewn show:showed:shown sing:sang:sung sit:sat sleep:slept speak:spoke:spoken
 	spend:spent stand:stood sweep:swept swim:swam:swum take:took:taken teach:taught tell:told think:thought throw:threw:thrown
 	understand:understood wake:woke:woken wear:wore:worn win:won withdraw:withdrew:withdrawn write:wrote:written`)
 
 var (
-	doublingVerbs     = strings.Fields("chat cut drop forget get let plan put quarrel run set sit stop swim travel win")
+	doublingVerbs     = strings.Fields("chat cut drop forget get hit let plan put quarrel run set sit stop swim travel win")
 	consonantYRegexp  = regexp.MustCompile(`[^aeiou]y$`)
 	vowelSoundRegexp  = regexp.MustCompile(`\ba ([aeioAEIO]|u[^nst]|un[^i]|hour|honest)`)
 	negativeShortener = strings.NewReplacer("cannot", "can't", "will not", "won't", "am not", "aren't", " not", "n't")
@@ -143,7 +143,7 @@ func buildVerbGroup(verb string, tense englishTense, subject agreement, needsAux
 	switch {
 	case verb == "can" && tense == pastSimple:
 		return "could", ""
-	case verb == "can", verb == "should", verb == "may":
+	case verb == "can", verb == "should", verb == "may", verb == "must":
 		return verb, ""
 	case tense == presentContinuous, tense == pastContinuous:
 		return conjugate("be", subject), formatPresentParticiple(verb)

@@ -84,6 +84,9 @@ func (words *lexicon) loadFrames() {
 		}
 		for _, item := range parsed.elements {
 			for _, literal := range item.literals {
+				for _, lemma := range lemmas {
+					words.verbLiterals[[2]string{lemma, literal}] = true
+				}
 				if !isLiteralAdded[literal] {
 					isLiteralAdded[literal] = true
 					words.addSpelling(literal, phrase{kind: kindLiteral, lemma: literal, cost: literalCost})
@@ -94,7 +97,7 @@ func (words *lexicon) loadFrames() {
 }
 
 func isGoal(noun phrase) bool {
-	return noun.grammaticalCase == caseLocative && noun.hasAny("place", "event", "spot") ||
+	return noun.grammaticalCase == caseLocative && noun.hasAny("place", "event", "spot") && !noun.hasAny("static") ||
 		noun.grammaticalCase == caseBare && noun.hasAny("goal") && noun.determiner == "" ||
 		noun.grammaticalCase == "near" && noun.hasAny("person")
 }

@@ -37,10 +37,11 @@ type spelling struct {
 }
 
 type lexicon struct {
-	spellingsByKey  map[string][]spelling
-	romanisedByKey  map[string][]romanisedSpelling
-	framesByLemma   map[string][]*frame
-	literalsByLemma map[string][]string
+	spellingsByKey map[string][]spelling
+	romanisedByKey map[string][]romanisedSpelling
+	// verbLiterals holds each pair of a verb and a word that one of its frames names.
+	verbLiterals  map[[2]string]bool
+	framesByLemma map[string][]*frame
 }
 
 // readLines yields the lines of an embedded file, without blank lines and comments.
@@ -67,7 +68,7 @@ func splitLine(line string) (source, target string, tags tagList) {
 func loadLexicon() *lexicon {
 	words := &lexicon{
 		spellingsByKey: map[string][]spelling{}, romanisedByKey: map[string][]romanisedSpelling{},
-		framesByLemma: map[string][]*frame{}, literalsByLemma: map[string][]string{},
+		framesByLemma: map[string][]*frame{}, verbLiterals: map[[2]string]bool{},
 	}
 	words.loadEntries("nouns.txt")
 	words.loadEntries("words.txt")

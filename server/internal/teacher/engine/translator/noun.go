@@ -19,7 +19,7 @@ const ownerPlaceholder = "@"
 
 // nounClasses are the tags that say what a noun denotes, and that frames and adjectives select by.
 var nounClasses = strings.Fields(`person animal thing place food drink meal medicine vehicle body money sum label subject game show
-	abstract event month text device clothes openable water building weather task`)
+	abstract event month text device clothes openable water building weather task utility`)
 
 type pronounForms struct{ object, possessive, standalone string }
 
@@ -162,7 +162,10 @@ func formatPlace(noun phrase, style nounStyle, isGoal bool) (preposition, text s
 	}
 	// A habitual location is one of its kind: "I work at a bank", but "I am at the bank".
 	style.article = articleDefinite
-	if style.isHabitual && !isGoal && noun.hasAny("place") && !noun.hasAny("the") && noun.getValue("postposition") == "" {
+	if noun.hasAny("own") {
+		style.article = articleOwn
+	}
+	if style.isHabitual && !noun.hasAny("own") && !isGoal && noun.hasAny("place") && !noun.hasAny("the") && noun.getValue("postposition") == "" {
 		style.article = articleIndefinite
 	}
 	return preposition, formatNoun(noun.withoutTags("many"), style)

@@ -11,7 +11,7 @@ const (
 	// A spelling has at most this many words: "দিনে তিন বেলা".
 	maxSpellingWordCount = 3
 	// Past this many ways to split a sentence, it is refused, which bounds the time of a request.
-	maxSegmentationCount = 20000
+	maxSegmentationCount = 2000
 	phraseCost           = 1.0
 	adjunctCost          = 0.02
 )
@@ -23,6 +23,8 @@ type parse struct {
 	cost    float64
 	// hasQuestionParticle tells কি, which asks yes or no, from কী, "what".
 	hasQuestionParticle bool
+	// hasWhatDeterminer marks a reading such as "what bicycle", which is too rare to offer.
+	hasWhatDeterminer bool
 }
 
 // chart holds the phrases of each span, as chart[start][end].
@@ -129,12 +131,25 @@ func sumCosts(phrases []phrase) float64 {
 	return cost
 }
 
+// hasStrayLiteral reports whether phrases hold a literal that none of their verbs has in a frame.
+func (words *lexicon) hasStrayLiteral(finiteVerb phrase, phrases []phrase) bool {
+	return slices.ContainsFunc(phrases, func(literal phrase) bool {
+		isNamedBy := func(verb phrase) bool {
+			return verb.kind == kindVerb && words.verbLiterals[[2]string{verb.lemma, literal.lemma}]
+		}
+		return literal.kind == kindLiteral && !isNamedBy(finiteVerb) && !slices.ContainsFunc(phrases, isNamedBy)
+	})
+}
+
 // parseSegmentation translates phrases by the first frame that accounts for them all.
 func (words *lexicon) parseSegmentation(phrases []phrase, input sentence) (parse, bool) {
 	verb := phrase{kind: kindVerb, lemma: lemmaIs, tagList: tagList{"tense=present"}}
 	others := phrases
 	if verbIndex := slices.IndexFunc(phrases, phrase.isFiniteVerb); verbIndex >= 0 {
 		verb, others = phrases[verbIndex], slices.Delete(slices.Clone(phrases), verbIndex, verbIndex+1)
+	}
+	if words.hasStrayLiteral(verb, others) {
+		return parse{}, false
 	}
 	for _, current := range words.listClauses(verb, others, input.hasQuestionMark) {
 		// Without a comma, মা or স্যার is the subject of any verb that could agree with it.
@@ -143,7 +158,8 @@ func (words *lexicon) parseSegmentation(phrases []phrase, input sentence) (parse
 		}
 		if english, notes, isValid := writeClause(current); isValid {
 			cost := sumCosts(phrases) + current.calculateCost() + adjunctCost*float64(len(current.adjuncts))
-			return parse{english, notes, cost, current.hasWord("yes-no")}, true
+			hasWhatDeterminer := slices.ContainsFunc(phrases, func(part phrase) bool { return part.determiner == "what" })
+			return parse{english, notes, cost, current.hasWord("yes-no"), hasWhatDeterminer}, true
 		}
 	}
 	return parse{}, false

@@ -8,7 +8,7 @@ import (
 // hasDuration reports whether the clause says how long something has been going on.
 func (current *clause) hasDuration() bool {
 	isOngoing := slices.Contains([]string{"presentContinuous", "negativePerfect"}, current.getBanglaTense()) ||
-		current.finiteVerb.lemma == lemmaIs || current.finiteVerb.lemma == lemmaHas
+		current.isVerbless()
 	return slices.ContainsFunc(current.adjuncts, func(adjunct phrase) bool {
 		return adjunct.hasAny("duration") || adjunct.hasAny("span") && (adjunct.grammaticalCase == "during" || adjunct.grammaticalCase == caseBare && isOngoing)
 	})

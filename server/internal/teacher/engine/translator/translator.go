@@ -61,7 +61,7 @@ func (translator *Translator) Translate(text string) (Translation, bool) {
 	translation := Translation{English: best.english, NotesBn: listNoteTexts(best.notes)}
 	for _, other := range parses[1:] {
 		difference := other.cost - best.cost
-		if other.hasQuestionParticle != best.hasQuestionParticle && difference <= alternativeMargin && translation.Alternative == "" {
+		if other.hasQuestionParticle != best.hasQuestionParticle && !other.hasWhatDeterminer && difference <= alternativeMargin && translation.Alternative == "" {
 			translation.Alternative = other.english
 		} else if difference < tieMargin {
 			return Translation{}, false

@@ -245,7 +245,7 @@ func (writer *clauseWriter) formatSentence(middle, tail string, isNegated bool) 
 
 // checkParticles rejects "please" and "let's" in a sentence that asks for nothing.
 func (writer *clauseWriter) checkParticles() bool {
-	isRequest := writer.isImperative || writer.isQuestion && writer.subjectNoun.hasAny("second") && (writer.verb == "can" || writer.tense == future)
+	isRequest := writer.isImperative || writer.isRequest()
 	isProposal := writer.finiteVerb.hasAny("first") && writer.tense == presentSimple && !writer.isQuestion && !writer.isNegative() &&
 		(!writer.isSubjectTyped || writer.subjectNoun.english == "we")
 	isSoftened := writer.hasWord("softener") && (isProposal || writer.hasAny("need") || writer.verb == "want" || writer.verb == "can" && writer.isQuestion || writer.tense == future)
@@ -267,7 +267,7 @@ func writeClause(current *clause) (english string, notes []string, isValid bool)
 	writer.style = nounStyle{
 		isNonAssertive: current.isNegative() || current.isQuestion,
 		isRequest:      !current.isNegative() && (current.isImperative || current.isQuestion && (tense == future || current.verb == "can" && !current.hasQuestionWord()) || current.inner == nil && (current.verb == "want" || current.verb == "need")),
-		hasOwner:       current.subjectNoun.hasAny("pronoun", "name") && current.subjectNoun.hasAny("person") && !current.subjectNoun.hasAny("wh") && !current.isImperative,
+		hasOwner:       current.subjectNoun.hasAny("pronoun", "name") && current.subjectNoun.hasAny("person") && !current.subjectNoun.hasAny("wh"),
 		isHabitual:     (tense == presentSimple && isAction || tense == usedTo || current.hasAny("habit")) && !current.hasWord("let's"),
 	}
 	predicateText := writer.fillTemplate(&current.predicate)
