@@ -18,6 +18,7 @@ const (
 var (
 	skillVerbs    = strings.Fields("sing play cook speak swim draw dance write know sleep read teach drive understand work")
 	durativeVerbs = strings.Fields("be have live play practise rain read rest run sit sleep stand stay study talk walk watch wait work")
+	eventVerbs    = strings.Fields("be buy cook dance eat have make meet see sell sing sleep speak talk wear")
 	voiceVerbs    = strings.Fields("speak talk say read laugh cry sing tell call")
 )
 
@@ -36,7 +37,8 @@ func (writer *clauseWriter) formatAdjuncts() (string, bool) {
 			text, isValid = writer.formatManner(adjunct)
 		case adjunct.hasAny("time"):
 			position, text = positionTime, writer.frontIfAsked(adjunct, adjunct.english)
-			isValid = !adjunct.hasAny("start") || writer.tense == future || writer.tense == imperative || writer.hasAny("need")
+			isValid = (!adjunct.hasAny("start") || writer.tense == future || writer.tense == imperative || writer.hasAny("need")) &&
+				(!adjunct.hasAny("perfectOnly") || writer.tense == presentPerfect && writer.style.isNonAssertive || writer.tense == usedTo)
 		case adjunct.kind == kindDegree:
 			isValid = writer.isDegreeUsed
 		default:
@@ -84,6 +86,9 @@ func (writer *clauseWriter) formatNounAdjunct(noun phrase) (position int, text s
 	case noun.hasAny("vehicle") && grammaticalCase == caseLocative && main.hasAny("move"):
 		return positionManner, "by " + noun.english, isBare(noun) && noun.modifiers == ""
 	case isLocation(noun):
+		if noun.hasAny("event") && !slices.Contains(eventVerbs, main.verb) {
+			return 0, "", false
+		}
 		hasPlace := slices.ContainsFunc(main.slots, func(slot filledSlot) bool { return slot.kind != "" && slot.classes[0] == "at" })
 		preposition, place := formatPlace(noun, writer.style, false)
 		return positionPlace, writer.joinPreposition(noun, preposition, place), !main.hasAny("move") && !hasPlace && (!isCopula || writer.verb == "have" || writer.subject == "it" || writer.subject == "there")

@@ -227,6 +227,8 @@ func (current *clause) satisfiesFlags() bool {
 		current.hasAny("question") && !current.isQuestion,
 		// "খিদে পায়" says what happens now and then, not what is the case.
 		current.hasAny("result") && current.verb == "be" && tense == "present" && !current.isVerbless(),
+		// "সবাই আসবেন" is more often an invitation than a prediction.
+		current.subjectNoun.english == "everyone" && tense == "future" && current.finiteVerb.hasAny("honorific"),
 		innermost.hasAny("request") && !current.isRequest(),
 		current.hasAny("statement") && current.isQuestion,
 		innermost.hasAny("needsAdjunct") && !current.hasAdjunct("time", "place", "spot", "manner", "clock", "span", "weekday", "month"),

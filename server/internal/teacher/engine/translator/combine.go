@@ -1,6 +1,7 @@
 package translator
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 
@@ -237,7 +238,7 @@ func attachPossessor(possessor, noun phrase) (phrase, bool) {
 		style.article = articleGeneric
 	}
 	isRelational := noun.hasAny("relational")
-	noun.english = joinWords(formatNoun(noun, nounStyle{article: articleDefinite}), "of", formatNoun(possessor, style))
+	noun.english = joinWords(formatNoun(noun, nounStyle{article: articleDefinite}), cmp.Or(noun.getValue("of"), "of"), formatNoun(possessor, style))
 	noun.modifiers = ""
 	return noun.withTags("fixed"), isRelational
 }

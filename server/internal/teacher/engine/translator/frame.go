@@ -15,7 +15,7 @@ const (
 const literalCost = -0.05
 
 var (
-	caseNames    = strings.Fields("bare gen obj loc with for from near using about than beside")
+	caseNames    = strings.Fields("bare gen obj loc with for from near using about than like beside")
 	articleNames = []string{articleDefinite, articleGeneric}
 )
 

@@ -82,7 +82,7 @@ func (current *clause) choosePerfectTense(isPast bool) (englishTense, bool) {
 		isOpenPeriod := adjunct.hasAny("today", "now", "repeat", "duration") || strings.HasPrefix(adjunct.english, "th") && !adjunct.hasAny("datedPart")
 		return adjunct.hasAny("time") && !isOpenPeriod
 	})
-	isUpToNow := current.hasDuration() || current.hasWord("ever") || current.hasWord("still") || current.hasWord("just") || current.hasWord("already")
+	isUpToNow := current.hasDuration() || current.hasWord("ever") || current.hasWord("still") || current.hasWord("just") || current.hasWord("before") || current.hasWord("already")
 	switch {
 	case current.verb == "can":
 		return pastSimple, current.isNegative() && !isUpToNow
