@@ -1125,6 +1125,37 @@ components:
       properties:
         from: { type: string }
         to: { type: string }
+    WritingHint:
+      type: object
+      required: [textEn, meaningBn]
+      properties:
+        textEn: { type: string }
+        meaningBn: { type: string }
+    ChartPoint:
+      type: object
+      required: [label, value]
+      properties:
+        label: { type: string }
+        value: { type: number }
+    Chart:
+      type: object
+      required: [chartType, title, unit, points]
+      properties:
+        chartType: { type: string, description: 'bar, line or pie' }
+        title: { type: string }
+        unit: { type: string }
+        points: { type: array, items: { $ref: '#/components/schemas/ChartPoint' } }
+    WritingTask:
+      type: object
+      required: [promptEn, promptBn, targetWordCount, questions, phrases]
+      properties:
+        promptEn: { type: string }
+        promptBn: { type: string }
+        sourceEn: { type: string }
+        chart: { $ref: '#/components/schemas/Chart' }
+        targetWordCount: { type: integer }
+        questions: { type: array, items: { $ref: '#/components/schemas/WritingHint' } }
+        phrases: { type: array, items: { $ref: '#/components/schemas/WritingHint' } }
     ModelAnswer:
       type: object
       required: [id, category, title, titleBn, exams, bodyEn, noteBn]
@@ -1138,6 +1169,9 @@ components:
         envelope: { $ref: '#/components/schemas/Envelope' }
         cvEn: { type: string }
         noteBn: { type: string }
+        form: { type: string, description: 'A type of writing within the category, such as email' }
+        bodyBn: { type: string, description: The same blocks and lines as bodyEn }
+        task: { $ref: '#/components/schemas/WritingTask' }
     GrammarSummary:
       type: object
       required: [id, order, titleEn, titleBn, exams, exerciseCount]

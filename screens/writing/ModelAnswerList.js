@@ -12,7 +12,7 @@ const ModelAnswerList = ({ answers, hasCategoryLabels, header }) => {
 
   const renderItem = ({ item: { id, category, title, titleBn } }) => (
     <ListRow
-      picture={query ? getWritingPicture(category) : undefined}
+      picture={hasCategoryLabels ? getWritingPicture(category) : undefined}
       tint="rose"
       title={title}
       subtitle={hasCategoryLabels ? `${t(`writing.categories.${category}`)} · ${titleBn}` : titleBn}

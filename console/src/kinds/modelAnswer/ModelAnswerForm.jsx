@@ -5,9 +5,12 @@ import InputRow from '../../inputs/InputRow';
 import TextInput from '../../inputs/TextInput';
 import Section from '../../ui/Section';
 import ExamsInput from '../../inputs/ExamsInput';
+import WritingTaskFields from './WritingTaskFields';
 
 const ModelAnswerForm = ({ wasPublished }) => {
-  const [category, envelope, cvEn] = useWatch({ name: ['category', 'envelope', 'cvEn'] });
+  const [category, form, envelope, cvEn] = useWatch({
+    name: ['category', 'form', 'envelope', 'cvEn'],
+  });
   return (
     <>
       <Section title="Title">
@@ -19,15 +22,33 @@ const ModelAnswerForm = ({ wasPublished }) => {
           <ChoiceInput
             source="category"
             label="Category"
-
             disabled={wasPublished}
             hint={wasPublished && 'Fixed once published'}
+          />
+          <ChoiceInput
+            source="form"
+            label="Form"
+            disabled={wasPublished}
+            hint={wasPublished ? 'Fixed once published' : 'Optional'}
           />
           <ExamsInput />
         </InputRow>
       </Section>
       <Section title="Answer">
-        <TextInput source="bodyEn" label="Text in English" hint="Markdown" multiline minRows={8} />
+        <TextInput
+          source="bodyEn"
+          label="Text in English"
+          hint="A blank line starts a new block"
+          multiline
+          minRows={8}
+        />
+        <TextInput
+          source="bodyBn"
+          label="Translation in Bangla"
+          hint="The same blocks and lines as the English"
+          multiline
+          minRows={8}
+        />
         {(category === 'letter' || envelope?.from || envelope?.to) && (
           <InputRow>
             <TextInput source="envelope.from" label="Envelope: from" multiline minRows={3} />
@@ -50,6 +71,9 @@ const ModelAnswerForm = ({ wasPublished }) => {
           multiline
           minRows={4}
         />
+      </Section>
+      <Section title="Writing task">
+        <WritingTaskFields source="task" hasChart={form === 'graph'} />
       </Section>
     </>
   );
