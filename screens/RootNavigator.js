@@ -30,10 +30,11 @@ const renderScreens = (screens) =>
   ));
 
 /** Reopens the quiz that was on screen when the app was killed. */
-const buildInitialState = ({ quizzes: { openKind } }) =>
-  openKind
-    ? { routes: [{ name: 'Tabs' }, { name: 'Player', params: { kind: openKind } }] }
-    : undefined;
+const buildInitialState = ({ quizzes: { byId, openId } }) => {
+  if (!openId) return undefined;
+  const params = { quizId: openId, kind: byId[openId].kind };
+  return { routes: [{ name: 'Tabs' }, { name: 'Player', params }] };
+};
 
 const RootNavigator = () => {
   const { t } = useTranslation();

@@ -12,6 +12,7 @@ export const MAIN_SCREENS = {
   UnitDetail: () => require('./course/UnitDetailScreen').default,
   Player: () => require('./lesson/PlayerScreen').default,
   Results: () => require('./lesson/ResultsScreen').default,
+  StreakCelebration: () => require('./lesson/StreakCelebrationScreen').default,
   Streak: () => require('./profile/StreakScreen').default,
   WordEntry: () => require('./dictionary/WordEntryScreen').default,
   WordRequest: () => require('./dictionary/WordRequestScreen').default,

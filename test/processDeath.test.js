@@ -44,7 +44,7 @@ test('a kill at any write of a lesson leaves the lesson resumable or counted onc
 
   for (const rows of states) {
     const relaunched = await relaunch(runtime, rows);
-    const hasQuiz = Boolean(relaunched.store.getState().quizzes.byKind.lesson);
+    const hasQuiz = Boolean(relaunched.store.getState().quizzes.openId);
     expect(hasQuiz ? [25] : [25, 48]).toContain(getTotalXp(relaunched));
   }
   expect(getTotalXp(await relaunch(runtime, states.at(-1)))).toBe(48);

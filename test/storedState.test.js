@@ -9,6 +9,8 @@ import { countServerAttempts, signInAs } from './fixturePhone';
 import storedRows from './fixtures/storedState.v1.json';
 import { getStreakDays, getTotalXp } from './runtimeActions';
 
+const QUIZ_ID = 'f4fca495-7caf-49e4-9f9f-6759cf32a2c3';
+
 // The fixture is a phone as release 1.0.0 stored it. Every later release must open it unchanged.
 const openFixture = () => createRuntime(createServices({ apiUrl: API_URL, storedRows }));
 
@@ -58,7 +60,10 @@ test('version 1 state opens with its records', async () => {
     hearts: { count: 4 },
     mistakes: { 'u01-l1-1': { wrongCount: 1 } },
     badges: { 'lessons-1': { badgeId: 'lessons-1' } },
-    quizzes: { openKind: 'lesson', byKind: { lesson: { answers: [{ isCorrect: false }] } } },
+    quizzes: {
+      byId: { [QUIZ_ID]: { kind: 'lesson', answers: [{ isCorrect: false }] } },
+      openId: QUIZ_ID,
+    },
     chat: { messages: [{ text: 'since আর for?' }, { role: 'teacher' }] },
   });
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { GUEST_OWNER_ID } from '../../src/owner/ownerSlice';
+import { buildQuiz } from '../../src/player/quiz';
 import { SLICES } from '../../src/runtime/features';
 import { openStorage } from '../../src/runtime/openStorage';
 import { DAY_MS, formatTimestamp } from '../../utils/dhakaTime';
@@ -17,6 +18,13 @@ export const buildAttempt = ({ daysAgo = 0, ...fields } = {}) => ({
   completedAt: formatTimestamp(Date.now() - daysAgo * DAY_MS),
   ...fields,
 });
+
+/** Returns the slices of a phone that was killed with a new quiz of `plan` on screen. */
+export const buildOpenQuiz = (plan) => {
+  const id = randomUUID();
+  const quiz = buildQuiz(id, plan);
+  return { quizzes: { openId: id, byId: { [id]: quiz.progress } }, quizPlans: { [id]: quiz.plan } };
+};
 
 const openRows = (storage) =>
   openStorage({ storage, mediaCache: {}, tokenStore: { deleteToken: () => {} } });

@@ -1,6 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
-import { buildQuiz } from '../../src/player/quiz';
 import { buildAttempt } from '../fakes/storedState';
 
 export const ONBOARDED = { device: { isOnboarded: true } };
@@ -25,14 +22,6 @@ export const buildExperiencedLearner = () => ({
       ),
       buildAttempt({ lessonId: 'u03-l1', correct: 4 }),
     ],
-  },
-});
-
-export const buildOpenQuiz = (plan) => ({
-  quizzes: {
-    openKind: plan.kind,
-    byKind: { [plan.kind]: buildQuiz(randomUUID(), plan) },
-    lessonsSinceAdCount: 1,
   },
 });
 

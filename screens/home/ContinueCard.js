@@ -5,11 +5,14 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useChunk } from '../../src/content/contentQueries';
 import { OUTLINE_CHUNK_ID } from '../../src/course/courseChunks';
-import { countCompletedLessons, findNextLesson } from '../../src/course/courseRules';
-import { selectCurrentSectionNumber, selectCurrentUnitId } from '../../src/course/courseSelectors';
+import { countCompletedLessons } from '../../src/course/courseRules';
+import {
+  selectCurrentSectionNumber,
+  selectCurrentUnitId,
+  selectLessonToContinue,
+} from '../../src/course/courseSelectors';
 import { loadCoursePlan } from '../../src/course/loadCoursePlan';
 import { useLocale } from '../../src/i18n/useLocale';
-import { selectQuiz } from '../../src/player/quizzesSlice';
 import { useStartQuiz } from '../../src/player/useStartQuiz';
 import { selectResults } from '../../src/progress/progressSelectors';
 import AppText from '../../src/ui/AppText';
@@ -30,15 +33,10 @@ const ContinueCard = () => {
   const results = useSelector(selectResults);
   const currentUnitId = useSelector(selectCurrentUnitId);
   const sectionNumber = useSelector(selectCurrentSectionNumber);
-  const unfinishedLessonId = useSelector((state) => selectQuiz(state, 'lesson')?.sourceId);
   const { data: outline } = useChunk(OUTLINE_CHUNK_ID);
-  const unit =
-    outline?.find(({ lessons }) => lessons.some(({ id }) => id === unfinishedLessonId)) ??
-    outline?.find(({ id }) => id === currentUnitId);
+  const unit = outline?.find(({ id }) => id === currentUnitId);
   const unitId = unit?.id;
-  const lesson =
-    unit &&
-    (unit.lessons.find(({ id }) => id === unfinishedLessonId) ?? findNextLesson(results, unit));
+  const lesson = useSelector((state) => unit && selectLessonToContinue(state, unit));
 
   const { mutate, isPending } = useMutation({
     mutationFn: () => dispatch(loadCoursePlan({ unitId, lessonId: lesson?.id })),

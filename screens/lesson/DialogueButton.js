@@ -6,7 +6,7 @@ import Dialog from '../../src/ui/Dialog';
 import TextButton from '../../src/ui/TextButton';
 import DialogueLines from './DialogueLines';
 
-const DialogueButton = ({ lines }) => {
+const DialogueButton = ({ lines, style }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -14,6 +14,7 @@ const DialogueButton = ({ lines }) => {
       <TextButton
         icon="chatbubbles-outline"
         label={t('player.showDialogue')}
+        style={style}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

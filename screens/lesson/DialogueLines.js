@@ -1,37 +1,46 @@
 import { StyleSheet } from 'react-native';
 
+import { mapDialogueFaces } from '../../src/player/speakers';
 import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
-import Card from '../../src/ui/Card';
+import CastAvatar from '../../src/ui/artwork/CastAvatar';
 import Column from '../../src/ui/Column';
+import Row from '../../src/ui/Row';
+import SpeechBubble from '../../src/ui/SpeechBubble';
 
-const DialogueLines = ({ lines }) =>
-  lines.map(({ speaker, textEn, textBn }, index) => {
+const DialogueLines = ({ lines }) => {
+  const faces = mapDialogueFaces(lines);
+  return lines.map(({ speaker, textEn, textBn }, index) => {
     const isFirstSpeaker = speaker === lines[0].speaker;
     return (
-      <Card
-        key={index}
-        color={isFirstSpeaker ? 'card' : 'primaryContainer'}
-        style={[styles.line, isFirstSpeaker ? styles.left : styles.right]}
-      >
-        <Column isFilling>
-          <AppText variant="captionBold" color="primary">
-            {speaker}
-          </AppText>
-          <AppText variant="label">{textEn}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {textBn}
-          </AppText>
-        </Column>
-        <SpeakerButton text={textEn} fill={null} />
-      </Card>
+      <Row key={index} gap={12} style={!isFirstSpeaker && styles.reversed}>
+        <CastAvatar name={faces.get(speaker)} size={44} />
+        <SpeechBubble tailSide={isFirstSpeaker ? 'left' : 'right'} style={styles.bubble}>
+          <Column isFilling>
+            <AppText variant="captionBold" color={isFirstSpeaker ? 'primary' : 'accent'}>
+              {speaker}
+            </AppText>
+            <AppText variant="label">{textEn}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {textBn}
+            </AppText>
+          </Column>
+          <SpeakerButton text={textEn} fill={null} />
+        </SpeechBubble>
+      </Row>
     );
   });
+};
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingVertical: 8, paddingRight: 2 },
-  left: { marginRight: 24, borderBottomLeftRadius: 4 },
-  right: { marginLeft: 24, borderBottomRightRadius: 4 },
+  reversed: { flexDirection: 'row-reverse' },
+  bubble: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 6,
+    paddingRight: 2,
+  },
 });
 
 export default DialogueLines;

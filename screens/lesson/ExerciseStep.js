@@ -1,106 +1,131 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { getInputMode } from '../../src/exercises/checkAnswer';
-import { QUIZ_RULES } from '../../src/player/quiz';
-import { submitAnswer } from '../../src/player/quizThunks';
+import { countRun, isRepeat, isRunMilestone } from '../../src/player/quiz';
+import { updateQuiz } from '../../src/player/quizzesSlice';
 import { useSoundEffect } from '../../src/settings/useSoundEffect';
-import Button from '../../src/ui/Button';
+import Column from '../../src/ui/Column';
+import Notice from '../../src/ui/Notice';
 import Screen from '../../src/ui/Screen';
 import TextButton from '../../src/ui/TextButton';
-import { useForegroundStopwatch } from '../../src/ui/useForegroundStopwatch';
-import ChoiceInput from './ChoiceInput';
 import DialogueButton from './DialogueButton';
+import ExamTimer from './ExamTimer';
+import ExerciseFooter from './ExerciseFooter';
 import ExercisePrompt from './ExercisePrompt';
 import FeedbackPanel from './FeedbackPanel';
-import PairInput from './PairInput';
-import TileInput from './TileInput';
-import TypingInput from './TypingInput';
+import { useIsCompact } from './useIsCompact';
+import { useQuestion } from './useQuestion';
 
-const INPUTS = { choice: ChoiceInput, tiles: TileInput, typing: TypingInput, pairs: PairInput };
-
-/** One exercise, from its prompt to its feedback. `onSubmit` runs on every Check, also without hearts. */
-const ExerciseStep = ({ quiz, isListeningOff, onListeningOff, onSubmit, onContinue }) => {
+/** One question, from its prompt to its feedback. `onSubmit` runs on every Check, also without hearts. */
+const ExerciseStep = ({ kind, quiz, position, speaker, onSubmit, onContinue, onTimeUp }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const playEffect = useSoundEffect();
-  const getElapsedMs = useForegroundStopwatch();
-  const { kind, exerciseIndex } = quiz;
-  const exercise = quiz.exercises[exerciseIndex];
+  const isCompact = useIsCompact();
+  const question = useQuestion(quiz, position);
+  const { exercise, mode, answer, response, hint, isTextForm } = question;
+  const [unansweredHeight, setUnansweredHeight] = useState();
   const dialogue = exercise.dialogue ?? quiz.dialogue;
-  const { isFeedbackDeferred } = QUIZ_RULES[kind];
-  const answer = isFeedbackDeferred ? undefined : quiz.answers[exerciseIndex];
-  const [response, setResponse] = useState(answer?.response ?? '');
-  const Input = INPUTS[getInputMode(exercise)];
+  const runCount = countRun(quiz);
+
+  const setIsListeningOff = (isListeningOff) =>
+    dispatch(updateQuiz({ quizId: quiz.id, isListeningOff }));
 
   const handleSubmit = (submittedResponse) => {
     Keyboard.dismiss();
     onSubmit();
-    const recordedAnswer = dispatch(
-      submitAnswer({
-        kind,
-        exerciseIndex,
-        response: submittedResponse,
-        durationMs: getElapsedMs(),
-      }),
-    );
-    if (isFeedbackDeferred) onContinue();
-    else if (recordedAnswer) playEffect(recordedAnswer.isCorrect ? 'correct' : 'wrong');
+    const recordedAnswer = question.submitResponse(submittedResponse);
+    if (!recordedAnswer || kind.isFeedbackDeferred) return;
+    if (!recordedAnswer.isCorrect) playEffect('wrong');
+    else playEffect(isRunMilestone(runCount + 1) ? 'run' : 'correct');
   };
 
-  // Pairs submit themselves, and need Check only if the last one was matched without a heart.
-  const hasFooter = Input !== PairInput || response !== '';
-  const footer = hasFooter && (
-    <>
-      {isFeedbackDeferred && (
-        <TextButton
-          label={t('exams.skip')}
-          color="textSecondary"
-          onPress={() => handleSubmit('')}
-        />
-      )}
-      <Button
-        label={t(isFeedbackDeferred ? 'common.next' : 'player.check')}
-        isDisabled={String(response).trim() === ''}
-        onPress={() => handleSubmit(response)}
-      />
-    </>
+  const handleChange = (nextResponse) => {
+    question.setResponse(nextResponse);
+    if (!mode.isSelfSubmitting) return;
+    question.saveResponse(nextResponse);
+    if (mode.isComplete(nextResponse, exercise)) handleSubmit(nextResponse);
+  };
+
+  const handleTimeUp = () => {
+    if (question.isComplete) question.submitResponse(response);
+    onTimeUp();
+  };
+
+  const timer = Boolean(quiz.timeLimitMs) && (
+    <ExamTimer
+      quiz={quiz}
+      onCheckpoint={() => question.saveResponse(response)}
+      onTimeUp={handleTimeUp}
+    />
+  );
+  const feedback = answer && (
+    <FeedbackPanel
+      exercise={exercise}
+      answer={answer}
+      position={position}
+      onContinue={onContinue}
+    />
   );
 
   return (
     <Screen
       hasTopInset={false}
-      gap={16}
-      footer={footer}
-      panel={
-        answer && (
-          <FeedbackPanel
-            exercise={exercise}
-            answer={answer}
-            isReportable={Boolean(exercise.chunkId)}
-            onContinue={onContinue}
-          />
-        )
-      }
+      header={timer}
+      panel={feedback}
+      footer={<ExerciseFooter kind={kind} question={question} onSubmit={handleSubmit} />}
     >
-      <ExercisePrompt
-        exercise={exercise}
-        response={response}
-        isListeningOff={isListeningOff}
-        onListeningOff={onListeningOff}
-      />
-      <Input
-        exercise={exercise}
-        response={response}
-        answer={answer}
-        onChange={setResponse}
-        onSubmit={handleSubmit}
-      />
-      {dialogue.length > 0 && <DialogueButton lines={dialogue} />}
+      {/* The content keeps its height under the feedback, so that nothing shifts. */}
+      <Column
+        gap={isCompact ? 8 : 14}
+        onLayout={({ nativeEvent }) => !answer && setUnansweredHeight(nativeEvent.layout.height)}
+        style={[
+          styles.content,
+          isCompact && styles.compactContent,
+          answer && !mode.isSelfSubmitting && { minHeight: unansweredHeight },
+        ]}
+      >
+        <ExercisePrompt
+          question={question}
+          speaker={speaker}
+          isRepeat={isRepeat(quiz, position)}
+          runCount={answer && isRunMilestone(runCount) ? runCount : 0}
+          onAudioFailure={() => setIsListeningOff(true)}
+        />
+        {hint && (
+          <Notice
+            icon="bulb"
+            message={t(`player.hints.${hint}`, { letter: exercise.answer[0][0] })}
+          />
+        )}
+        <mode.Input
+          exercise={exercise}
+          response={response}
+          answer={answer}
+          onChange={handleChange}
+        />
+        {question.canListen && (
+          <TextButton
+            icon={isTextForm ? 'volume-high' : 'volume-mute'}
+            label={t(isTextForm ? 'player.canListen' : 'player.cannotListen')}
+            color="textSecondary"
+            disabled={Boolean(answer)}
+            style={styles.link}
+            onPress={() => setIsListeningOff(!isTextForm)}
+          />
+        )}
+        {dialogue.length > 0 && <DialogueButton lines={dialogue} style={styles.link} />}
+      </Column>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  compactContent: { marginBottom: -12 },
+  link: { marginVertical: -8 },
+});
 
 export default ExerciseStep;

@@ -3,43 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { formatAnswer, formatResponse, markDifferingWords } from '../../src/exercises/checkAnswer';
+import { describeFeedback } from '../../src/exercises/exerciseTypes';
 import ReportButton from '../../src/reports/ReportButton';
+import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
+import DoubleTapGuard from '../../src/ui/DoubleTapGuard';
 import EntranceView from '../../src/ui/EntranceView';
 import Icon from '../../src/ui/Icon';
 import Row from '../../src/ui/Row';
 import { SCREEN_MARGIN, useTheme } from '../../src/ui/theme';
+import Correction from './Correction';
 
-const CorrectAnswerText = ({ exercise, response }) => (
-  <AppText variant="heading">
-    {markDifferingWords(
-      formatAnswer(exercise),
-      formatResponse(exercise, response),
-      exercise.isStrict,
-    ).flatMap(({ word, isDifferent }, index) => [
-      index > 0 && ' ',
-      isDifferent ? (
-        <AppText key={index} variant="heading" style={styles.underline}>
-          {word}
-        </AppText>
-      ) : (
-        word
-      ),
-    ])}
-  </AppText>
-);
+const PRAISE_COUNT = 7;
 
-const FeedbackPanel = ({ exercise, answer: { isCorrect, response }, isReportable, onContinue }) => {
+const FeedbackPanel = ({ exercise, answer, position, onContinue }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isMatch = exercise.type === 'match';
+  const { isCorrect, note } = answer;
+  const { wrongTitle, spokenText, responseText } = describeFeedback(exercise, answer);
   const color = isCorrect ? 'success' : 'error';
-  const wrongTitle = isMatch ? t('player.wrongPairs', { count: response }) : t('player.wrong');
-  const title = isCorrect ? t('player.correct') : wrongTitle;
-  const isCorrectionShown = !isCorrect && !isMatch;
+  const title = isCorrect ? t(`player.praise.${position % PRAISE_COUNT}`) : t(...wrongTitle);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
@@ -54,29 +39,32 @@ const FeedbackPanel = ({ exercise, answer: { isCorrect, response }, isReportable
         },
       ]}
     >
-      <Row style={styles.titleRow}>
-        <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} size={28} color={color} />
+      <Row gap={0} style={styles.titleRow}>
+        <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} size={30} color={color} />
         <AppText variant="heading" color={color} style={styles.title}>
           {title}
         </AppText>
-        {isReportable && (
+        {Boolean(spokenText) && <SpeakerButton text={spokenText} color={color} fill={null} />}
+        {Boolean(exercise.chunkId) && (
           <ReportButton
             targetType="exercise"
             targetId={exercise.id}
-            answerText={isCorrectionShown ? response : undefined}
+            answerText={isCorrect ? undefined : responseText}
             color={color}
           />
         )}
       </Row>
       <ScrollView contentContainerStyle={styles.details}>
-        {isCorrectionShown && <CorrectAnswerText exercise={exercise} response={response} />}
-        {Boolean(exercise.explanationBn) && <AppText>{exercise.explanationBn}</AppText>}
+        {note && <AppText color="success">{t(`player.notes.${note}`)}</AppText>}
+        <Correction exercise={exercise} answer={answer} />
       </ScrollView>
-      <Button
-        tone={isCorrect ? 'success' : 'danger'}
-        label={t(isCorrect ? 'common.continue' : 'player.understood')}
-        onPress={onContinue}
-      />
+      <DoubleTapGuard>
+        <Button
+          tone={isCorrect ? 'success' : 'danger'}
+          label={t(isCorrect ? 'common.continue' : 'player.understood')}
+          onPress={onContinue}
+        />
+      </DoubleTapGuard>
     </EntranceView>
   );
 };
@@ -90,9 +78,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 24,
   },
   titleRow: { minHeight: 48, marginRight: -12 },
-  title: { flex: 1 },
+  title: { flex: 1, marginLeft: 8 },
   details: { gap: 4, paddingBottom: 12 },
-  underline: { textDecorationLine: 'underline' },
 });
 
 export default FeedbackPanel;

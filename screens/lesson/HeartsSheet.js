@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { heightPercentageToDP } from 'react-native-responsive-screen';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { showRewardedAd } from '../../src/ads/adThunks';
@@ -9,16 +11,19 @@ import { countRemainingRewards, MAX_HEART_COUNT } from '../../src/hearts/heartRu
 import { selectHearts } from '../../src/hearts/heartsSlice';
 import AppText from '../../src/ui/AppText';
 import Column from '../../src/ui/Column';
+import DoubleTapGuard from '../../src/ui/DoubleTapGuard';
 import ListRow from '../../src/ui/ListRow';
 import Mascot from '../../src/ui/Mascot';
 import Sheet from '../../src/ui/Sheet';
+import TextButton from '../../src/ui/TextButton';
 import { useToast } from '../../src/ui/ToastProvider';
 import { MINUTE_MS } from '../../utils/dhakaTime';
 import { buildDestinationRoute, DESTINATIONS } from '../navigation/destinations';
 
 const FREE_PRACTICE_FEATURES = ['mistakes', 'listening', 'grammar'];
 
-const HeartsSheet = ({ onClose }) => {
+/** `children`, the correction of the answer that cost the last heart, take the mascot's space. */
+const HeartsSheet = ({ hasPausedQuiz, onClose, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -42,8 +47,8 @@ const HeartsSheet = ({ onClose }) => {
       {!isFull && (
         <>
           <ListRow
-            icon="play"
-            color="listening"
+            picture="mobile-phone"
+            tint="teal"
             title={t('hearts.watchAd')}
             subtitle={
               rewardCount > 0
@@ -55,8 +60,8 @@ const HeartsSheet = ({ onClose }) => {
             onPress={handleWatchAd}
           />
           <ListRow
-            icon="time"
-            color="dictionary"
+            picture="alarm-clock"
+            tint="blue"
             title={t('hearts.wait')}
             subtitle={refillText}
             trailing={null}
@@ -65,8 +70,8 @@ const HeartsSheet = ({ onClose }) => {
         </>
       )}
       <ListRow
-        icon="infinite"
-        color="writing"
+        picture="crown"
+        tint="rose"
         title={t('hearts.subscribe')}
         subtitle={t('hearts.subscribeHint')}
         trailing={null}
@@ -87,22 +92,39 @@ const HeartsSheet = ({ onClose }) => {
 
   const countTitle =
     hearts.count === 0 ? t('hearts.empty') : t('hearts.label', { count: hearts.count });
+  const waitHint = t(hasPausedQuiz ? 'hearts.pausedHint' : 'hearts.waitHint');
+  const hasCorrection = Boolean(children) && !isWaiting;
+  const restingPose = hearts.count === 0 ? 'sad' : 'idle';
   return (
     <Sheet onClose={onClose}>
+      {hasCorrection && children}
       <Column gap={4} isCentered>
-        <Mascot pose={hearts.count === 0 && !isWaiting ? 'sad' : 'idle'} size={104} />
+        {!hasCorrection && (
+          <Mascot pose={isWaiting ? 'sleeping' : restingPose} size={heightPercentageToDP(13)} />
+        )}
         <AppText role="heading" variant="title" isCentered>
           {isWaiting && !isFull ? refillText : countTitle}
         </AppText>
         {(isWaiting || hearts.count > 0) && (
           <AppText color="textSecondary" isCentered>
-            {t(isWaiting ? 'hearts.waitHint' : 'hearts.rule')}
+            {isWaiting ? waitHint : t('hearts.rule')}
           </AppText>
         )}
       </Column>
-      {isWaiting ? practiceOptions : refillOptions}
+      <DoubleTapGuard key={String(isWaiting)} style={styles.options}>
+        {isWaiting ? practiceOptions : refillOptions}
+        {isWaiting && (
+          <TextButton
+            icon="arrow-back"
+            label={t('hearts.otherOptions')}
+            onPress={() => setIsWaiting(false)}
+          />
+        )}
+      </DoubleTapGuard>
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({ options: { gap: 8 } });
 
 export default HeartsSheet;

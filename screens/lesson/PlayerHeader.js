@@ -3,20 +3,20 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHeartLabels } from '../../src/hearts/useHeartLabels';
-import { calculateElapsedMs, QUIZ_RULES } from '../../src/player/quiz';
+import { countRun, RUN_LENGTH } from '../../src/player/quiz';
 import AppText from '../../src/ui/AppText';
-import Icon from '../../src/ui/Icon';
 import IconButton from '../../src/ui/IconButton';
+import Picture from '../../src/ui/Picture';
 import ProgressBar from '../../src/ui/ProgressBar';
 import Row from '../../src/ui/Row';
 import { SCREEN_MARGIN } from '../../src/ui/theme';
-import ExamTimer from './ExamTimer';
 
-const PlayerHeader = ({ quiz, onClose, onTimeUp }) => {
+const PlayerHeader = ({ kind, quiz, onClose }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const hearts = useHeartLabels();
-  const { kind, answers, exercises, timeLimitMs } = quiz;
+  const { answers, queue, expectedQuestionCount = 0 } = quiz;
+  const isOnRun = !kind.isFeedbackDeferred && countRun(quiz) >= RUN_LENGTH;
   return (
     <Row style={[styles.header, { paddingTop: insets.top }]}>
       <IconButton
@@ -27,24 +27,18 @@ const PlayerHeader = ({ quiz, onClose, onTimeUp }) => {
         onPress={onClose}
       />
       <ProgressBar
-        progress={answers.length / exercises.length}
+        progress={answers.length / Math.max(queue.length, expectedQuestionCount)}
+        color={isOnRun ? 'streak' : 'lessonProgress'}
         label={t('player.progress')}
         style={styles.bar}
       />
-      {QUIZ_RULES[kind].costsHearts && (
+      {kind.costsHearts && (
         <Row gap={4} accessible aria-label={hearts.accessibilityLabel}>
-          <Icon name="heart" size={26} color="heart" />
+          <Picture picture="red-heart" size={26} />
           <AppText variant="heading" color="error">
             {hearts.text}
           </AppText>
         </Row>
-      )}
-      {Boolean(timeLimitMs) && (
-        <ExamTimer
-          key={answers.length}
-          availableMs={timeLimitMs - calculateElapsedMs(quiz)}
-          onTimeUp={onTimeUp}
-        />
       )}
     </Row>
   );

@@ -1,93 +1,100 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { finishQuiz, selectIsOutOfHearts } from '../../src/player/quizThunks';
-import {
-  advanceQuiz,
-  finishIntroduction,
-  removeQuiz,
-  selectQuiz,
-  suspendQuiz,
-} from '../../src/player/quizzesSlice';
+import { findDueIntroduction, listIntroductions } from '../../src/player/introductions';
+import { getExercise, isQuizOver } from '../../src/player/quiz';
+import { finishQuiz, selectIsWaitingForHeart } from '../../src/player/quizThunks';
+import { advanceQuiz, selectQuiz, selectQuizPlan, updateQuiz } from '../../src/player/quizzesSlice';
+import { listSpeakers } from '../../src/player/speakers';
+import { useQuizKind } from '../../src/player/useQuizKind';
 import { useReadAloud } from '../../src/speech/useReadAloud';
-import ConfirmationModal from '../../src/ui/ConfirmationModal';
 import Screen from '../../src/ui/Screen';
+import CorrectionCard from './CorrectionCard';
 import ExerciseStep from './ExerciseStep';
+import ExitGuard from './ExitGuard';
 import HeartsSheet from './HeartsSheet';
 import IntroductionStep from './IntroductionStep';
 import PlayerHeader from './PlayerHeader';
 
-/** Plays every kind of quiz: lessons, unit tests, drills, practice and mock exams. */
+/** Plays every kind of quiz that a feature declares. */
 const PlayerScreen = ({ navigation, route }) => {
-  const { t } = useTranslation();
-  const { kind } = route.params;
-  const store = useStore();
-  const readAloud = useReadAloud();
+  const { quizId } = route.params;
+  const kind = useQuizKind(route.params.kind);
   const dispatch = useDispatch();
-  const quiz = useSelector((state) => selectQuiz(state, kind));
-  const isBlocked =
-    useSelector((state) => selectIsOutOfHearts(state, kind)) &&
-    quiz?.answers.length < quiz?.exercises.length;
+  const readAloud = useReadAloud();
+  const plan = useSelector((state) => selectQuizPlan(state, quizId));
+  const quiz = useSelector((state) => selectQuiz(state, quizId));
+  const isWaitingForHeart = useSelector(
+    (state) => Boolean(quiz) && selectIsWaitingForHeart(state, kind, quiz),
+  );
   const [isSheetDismissed, setIsSheetDismissed] = useState(false);
-  const [isListeningOff, setIsListeningOff] = useState(false);
-  const [exitAction, setExitAction] = useState(null);
+  const queue = quiz?.queue;
+  const introductions = useMemo(() => plan && listIntroductions(plan), [plan]);
+  const speakers = useMemo(
+    () => plan && listSpeakers(queue.map((index) => plan.exercises[index])),
+    [plan, queue],
+  );
+  // Without feedback to stop at, the question on screen is the first unanswered one.
+  const position = kind.isFeedbackDeferred ? quiz?.answers.length : quiz?.position;
+  const answer = quiz?.answers[position];
+  const hasEnded = Boolean(quiz) && !answer && isQuizOver(kind, quiz);
 
-  useEffect(() => readAloud.stop, [readAloud, quiz?.exerciseIndex]);
-
-  const leaveQuiz = (storeAction, navigationAction) => {
-    dispatch(storeAction);
-    navigation.dispatch(navigationAction);
-  };
-
-  usePreventRemove(Boolean(quiz), ({ data: { action } }) => {
-    const answerCount = selectQuiz(store.getState(), kind)?.answers.length;
-    if (isBlocked) leaveQuiz(suspendQuiz(), action);
-    else if (answerCount) setExitAction(action);
-    else leaveQuiz(removeQuiz(kind), action);
-  });
-
-  const handleFinish = async () => {
-    const result = await dispatch(finishQuiz(kind));
-    if (result) navigation.replace(kind === 'exam' ? 'ExamResult' : 'Results', { result });
+  const handleFinish = async (resultFields) => {
+    const result = await dispatch(finishQuiz(quizId));
+    if (result) navigation.replace(kind.resultsRoute, { result: { ...result, ...resultFields } });
   };
 
   const handleContinue = () => {
-    const { answers, exercises } = selectQuiz(store.getState(), kind) ?? quiz;
     setIsSheetDismissed(false);
-    if (answers.length === exercises.length) handleFinish();
-    else dispatch(advanceQuiz(kind));
+    dispatch(advanceQuiz(quizId));
   };
 
-  if (!quiz) return <Screen />;
+  const handleEnd = useEffectEvent(handleFinish);
+  useEffect(() => {
+    if (hasEnded) handleEnd();
+  }, [hasEnded]);
 
+  useEffect(() => readAloud.stop, [readAloud, position]);
+
+  if (!quiz || hasEnded) return <Screen />;
+
+  const introduction = findDueIntroduction(introductions, quiz);
+  const seenIntroductionCount = quiz.seenIntroductionCount + 1;
   return (
     <>
-      <PlayerHeader quiz={quiz} onClose={navigation.goBack} onTimeUp={handleFinish} />
-      {quiz.isIntroductionVisible ? (
-        <IntroductionStep quiz={quiz} onContinue={() => dispatch(finishIntroduction(kind))} />
+      <PlayerHeader kind={kind} quiz={quiz} onClose={navigation.goBack} />
+      {introduction ? (
+        <IntroductionStep
+          key={quiz.seenIntroductionCount}
+          introduction={introduction}
+          unitId={quiz.context.unitId}
+          onContinue={() => dispatch(updateQuiz({ quizId, seenIntroductionCount }))}
+        />
       ) : (
         <ExerciseStep
-          key={quiz.exerciseIndex}
+          key={position}
+          kind={kind}
           quiz={quiz}
-          isListeningOff={isListeningOff}
-          onListeningOff={() => setIsListeningOff(true)}
+          position={position}
+          speaker={speakers[position]}
           onSubmit={() => setIsSheetDismissed(false)}
           onContinue={handleContinue}
+          onTimeUp={() => handleFinish({ isTimeUp: true })}
         />
       )}
-      {isBlocked && !isSheetDismissed && <HeartsSheet onClose={() => setIsSheetDismissed(true)} />}
-      {exitAction && (
-        <ConfirmationModal
-          title={t('player.exitTitle')}
-          message={t('player.exitMessage')}
-          confirmLabel={t('player.exit')}
-          cancelLabel={t('player.stay')}
-          onConfirm={() => leaveQuiz(removeQuiz(kind), exitAction)}
-          onCancel={() => setExitAction(null)}
-        />
+      {isWaitingForHeart && !isSheetDismissed && (
+        <HeartsSheet hasPausedQuiz onClose={() => setIsSheetDismissed(true)}>
+          {answer?.isCorrect === false && (
+            <CorrectionCard exercise={getExercise(quiz, position)} answer={answer} />
+          )}
+        </HeartsSheet>
       )}
+      <ExitGuard
+        kind={kind}
+        quizId={quizId}
+        isWaitingForHeart={isWaitingForHeart}
+        onFinish={handleFinish}
+      />
     </>
   );
 };

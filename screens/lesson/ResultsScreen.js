@@ -1,108 +1,111 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { heightPercentageToDP } from 'react-native-responsive-screen';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { showInterstitialIfDue } from '../../src/ads/adThunks';
+import { getSectionNumber } from '../../src/course/courseRules';
 import { useLocale } from '../../src/i18n/useLocale';
-import { calculatePercent, isTestPassed, PASS_PERCENT } from '../../src/progress/xp';
+import { selectUser } from '../../src/owner/ownerSlice';
+import { calculatePercent, PASS_PERCENT } from '../../src/progress/xp';
 import { useSoundEffect } from '../../src/settings/useSoundEffect';
-import AppText from '../../src/ui/AppText';
-import Button from '../../src/ui/Button';
 import Confetti from '../../src/ui/Confetti';
 import EntranceView from '../../src/ui/EntranceView';
-import Mascot from '../../src/ui/Mascot';
 import Notice from '../../src/ui/Notice';
 import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
-import StreakWeekCard from '../profile/StreakWeekCard';
-import ResultStatCard from './ResultStatCard';
-
-const getGrade = ({ kind, correct, total }) => {
-  const isPassed = isTestPassed({ correct, total });
-  if (kind === 'unitTest') return isPassed ? 'testPassed' : 'testFailed';
-  if (correct === total) return 'perfect';
-  if (isPassed) return 'great';
-  return correct * 2 >= total ? 'good' : 'keepTrying';
-};
+import CelebrationHero from './results/CelebrationHero';
+import { getCelebration } from './results/celebrations';
+import DailyGoalCard from './results/DailyGoalCard';
+import LearnedWordsCard from './results/LearnedWordsCard';
+import LeaveResultsButton from './results/LeaveResultsButton';
+import ResultStatCard from './results/ResultStatCard';
 
 const ResultsScreen = ({ navigation, route }) => {
   const { t, formatNumber, formatDuration } = useLocale();
   const { result } = route.params;
+  const { correct, total, answeredCount, xp, newWords, noticeKey } = result;
+  const { unitId, lessonOrder } = result.context;
   const dispatch = useDispatch();
   const playEffect = useSoundEffect();
   const hasSaveFailed = useSelector((state) => state.environment.hasSaveFailed);
-  const grade = getGrade(result);
-  const isCelebrated = isTestPassed(result);
-  const hasXp = result.xp !== null;
+  const learnerName = useSelector(selectUser)?.displayName;
+  const { name, sound, hasConfetti, ...hero } = getCelebration(result);
 
   useEffect(() => {
-    if (grade !== 'testFailed') playEffect('complete');
-  }, [grade, playEffect]);
+    if (sound) playEffect(sound);
+  }, [sound, playEffect]);
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => dispatch(showInterstitialIfDue())),
     [navigation, dispatch],
   );
 
-  const handleContinue = () =>
-    result.isGoalNewlyMet
-      ? navigation.replace('Streak', { isCelebration: true })
-      : navigation.goBack();
+  const title = t(`results.${name}.title`);
+  const message = t(`results.${name}.message`, {
+    percent: PASS_PERCENT,
+    unit: unitId,
+    section: unitId && t(`course.sections.${getSectionNumber(unitId)}`),
+  });
 
   return (
     <Screen
-      footer={<Button label={t('common.continue')} onPress={handleContinue} />}
-      overlay={isCelebrated && <Confetti />}
+      hasTopInset={false}
+      footer={<LeaveResultsButton isGoalNewlyMet={result.isGoalNewlyMet} />}
+      overlay={hasConfetti && <Confetti />}
     >
-      <EntranceView style={styles.hero}>
-        <Mascot pose={grade === 'testFailed' ? 'sad' : 'cheer'} size={heightPercentageToDP(24)} />
-        <AppText role="heading" variant="title" color="primary" isCentered>
-          {t(`results.${grade}.title`)}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {t(`results.${grade}.message`, { percent: PASS_PERCENT })}
-        </AppText>
-      </EntranceView>
+      <CelebrationHero
+        {...hero}
+        title={learnerName ? title.replace(/!$/, () => `, ${learnerName}!`) : title}
+        subtitle={
+          lessonOrder ? t('results.lessonDone', { unit: unitId, lesson: lessonOrder }) : message
+        }
+      />
       {hasSaveFailed && <Notice isError icon="alert-circle" message={t('errors.storageFull')} />}
+      {answeredCount < total && (
+        <Notice message={t('results.endedEarly', { wrongCount: answeredCount - correct })} />
+      )}
+      {noticeKey && <Notice message={t(noticeKey)} />}
       <EntranceView order={1}>
-        <Row gap={10} style={styles.stats}>
-          {hasXp && (
+        <Row style={styles.stats}>
+          {xp !== null && (
             <ResultStatCard
-              icon="flash"
-              color="xp"
+              picture="high-voltage"
+              tint="yellow"
               label="XP"
-              value={result.xp}
-              format={(xp) => `+${formatNumber(xp)}`}
+              value={xp}
+              format={(value) => `+${formatNumber(value)}`}
             />
           )}
           <ResultStatCard
-            icon="locate"
-            color="success"
+            picture="bullseye"
+            tint="green"
             label={t('results.accuracy')}
-            value={calculatePercent(result)}
+            value={calculatePercent({ correct, total: answeredCount })}
             format={(percent) => `${formatNumber(percent)}%`}
           />
           <ResultStatCard
-            icon="time"
-            color="dictionary"
+            picture="stopwatch"
+            tint="blue"
             label={t('results.time')}
             value={result.durationMs}
             format={formatDuration}
           />
         </Row>
       </EntranceView>
-      <EntranceView order={2} style={styles.streak}>
-        {hasXp && <StreakWeekCard />}
-      </EntranceView>
+      {newWords.length > 0 && (
+        <EntranceView order={2}>
+          <LearnedWordsCard words={newWords} unitId={unitId} />
+        </EntranceView>
+      )}
+      {xp !== null && (
+        <EntranceView order={3}>
+          <DailyGoalCard />
+        </EntranceView>
+      )}
     </Screen>
   );
 };
 
-const styles = StyleSheet.create({
-  hero: { flexGrow: 2, alignItems: 'center', justifyContent: 'flex-end', gap: 4, paddingTop: 16 },
-  stats: { alignItems: 'stretch' },
-  streak: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ stats: { alignItems: 'stretch' } });
 
 export default ResultsScreen;

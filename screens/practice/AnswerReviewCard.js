@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { EMPTY_GAP_OPTION } from '../../src/exercises/types/fill';
 import ReportButton from '../../src/reports/ReportButton';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
@@ -20,6 +21,7 @@ const AnswerLine = ({ isCorrect, text }) => (
 const AnswerReviewCard = ({ exercise, answer }) => {
   const { t } = useTranslation();
   const { isCorrect = false, response } = answer ?? {};
+  const formatOption = (text) => (text === EMPTY_GAP_OPTION ? t('player.noWord') : text);
   return (
     <Card>
       <AppText variant="caption" color="textSecondary">
@@ -28,10 +30,17 @@ const AnswerReviewCard = ({ exercise, answer }) => {
       {Boolean(exercise.promptEn) && <AppText variant="label">{exercise.promptEn}</AppText>}
       <AnswerLine
         isCorrect={isCorrect}
-        text={response ? t('exams.yourAnswer', { response }) : t('exams.unanswered')}
+        text={
+          response
+            ? t('exams.yourAnswer', { response: formatOption(response) })
+            : t('exams.unanswered')
+        }
       />
       {!isCorrect && (
-        <AnswerLine isCorrect text={t('exams.correctAnswer', { answer: exercise.answer[0] })} />
+        <AnswerLine
+          isCorrect
+          text={t('exams.correctAnswer', { answer: formatOption(exercise.answer[0]) })}
+        />
       )}
       <Row isSpread>
         <AppText variant="caption">{exercise.explanationBn}</AppText>

@@ -1,9 +1,9 @@
 import { useSelector } from 'react-redux';
 
 import { selectExamResults } from '../../src/exams/examResultsSlice';
-import { calculateTopicScores, getExamName } from '../../src/exams/mockExam';
+import { calculateExamScore, calculateTopicScores, getExamName } from '../../src/exams/mockExam';
 import { useLocale } from '../../src/i18n/useLocale';
-import { calculateScore } from '../../src/player/quiz';
+import { getGrammarPicture } from '../../src/pictures/topicPictures';
 import { isTestPassed } from '../../src/progress/xp';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
@@ -12,23 +12,27 @@ import Header from '../../src/ui/Header';
 import ItemList from '../../src/ui/ItemList';
 import ListRow from '../../src/ui/ListRow';
 import Mascot from '../../src/ui/Mascot';
+import Notice from '../../src/ui/Notice';
 import ProgressBar from '../../src/ui/ProgressBar';
 import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';
+import LeaveResultsButton from '../lesson/results/LeaveResultsButton';
 import AnswerReviewCard from './AnswerReviewCard';
 
 const ExamResultScreen = ({ navigation, route }) => {
   const { t, getLocalisedField } = useLocale();
-  const result = useSelector((state) =>
-    selectExamResults(state).find(({ id }) => id === route.params.result.id),
-  );
-  const score = calculateScore(result);
+  // Only a test that has just ended has more than its id here.
+  const { id: resultId, xp, isTimeUp, isGoalNewlyMet } = route.params.result;
+  const result = useSelector((state) => selectExamResults(state).find(({ id }) => id === resultId));
+  const score = calculateExamScore(result);
   const topicScores = calculateTopicScores(result);
   const [weakest] = topicScores;
 
   const summary = (
     <Column gap={12}>
+      {isTimeUp && <Notice icon="timer-outline" message={t('exams.timeUp')} />}
+      {result.isShortened && <Notice message={t('exams.shortResult')} />}
       <Card color="banner">
         <Row gap={16}>
           <Mascot pose={isTestPassed(score) ? 'cheer' : 'idle'} size={92} hasDisc />
@@ -37,13 +41,19 @@ const ExamResultScreen = ({ navigation, route }) => {
             <AppText variant="title" color="onBanner">
               {t('exams.score', score)}
             </AppText>
+            {xp > 0 && (
+              <AppText variant="label" color="highlight">
+                {t('player.earnedXp', { xp })}
+              </AppText>
+            )}
           </Column>
         </Row>
       </Card>
       {weakest.correct < weakest.total && (
         <ListRow
           tone="selected"
-          icon="shapes"
+          picture={getGrammarPicture(weakest.topic.id)}
+          tint="yellow"
           title={t('exams.weakestTopic')}
           subtitle={getLocalisedField(weakest.topic, 'title')}
           onPress={() => navigation.navigate('GrammarTopic', { topicId: weakest.topic.id })}
@@ -74,6 +84,7 @@ const ExamResultScreen = ({ navigation, route }) => {
   return (
     <Screen
       isScrollable={false}
+      footer={xp !== undefined && <LeaveResultsButton isGoalNewlyMet={isGoalNewlyMet} />}
       header={<Header title={t(`exams.titles.${getExamName(result.sourceId)}`)} />}
     >
       <ItemList

@@ -1,16 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectExamResults } from '../../src/exams/examResultsSlice';
 import { loadExamPlan } from '../../src/exams/loadExamPlan';
 import {
   buildExamSourceId,
+  calculateExamScore,
   countExamQuestions,
   EXAMS,
   getExamName,
 } from '../../src/exams/mockExam';
 import { useLocale } from '../../src/i18n/useLocale';
-import { calculateScore } from '../../src/player/quiz';
 import { useStartQuiz } from '../../src/player/useStartQuiz';
 import Header from '../../src/ui/Header';
 import ListRow from '../../src/ui/ListRow';
@@ -19,13 +19,15 @@ import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';
 import Tag from '../../src/ui/Tag';
 import { useToast } from '../../src/ui/ToastProvider';
+import { useExclusiveMutation } from '../../src/ui/useExclusiveMutation';
 import { getDhakaDate } from '../../utils/dhakaTime';
 import PracticeRow from './PracticeRow';
+import ShortExamDialog from './ShortExamDialog';
 
 const EXAM_TILES = {
-  ssc: { icon: 'school', color: 'dictionary' },
-  hsc: { icon: 'library', color: 'writing' },
-  job: { icon: 'briefcase', color: 'twisters' },
+  ssc: { picture: 'backpack', tint: 'blue' },
+  hsc: { picture: 'graduation-cap', tint: 'violet' },
+  job: { picture: 'briefcase', tint: 'orange' },
 };
 
 const ExamsScreen = ({ navigation }) => {
@@ -34,15 +36,28 @@ const ExamsScreen = ({ navigation }) => {
   const startQuiz = useStartQuiz();
   const showToast = useToast();
   const examResults = useSelector(selectExamResults);
+  const [shortPlan, setShortPlan] = useState(null);
+
+  const handlePlan = (plan) => {
+    if (!navigation.isFocused()) return;
+    if (plan.exercises.length === 0) showToast(t('content.emptyTitle'));
+    else if (plan.context.isShortened) setShortPlan(plan);
+    else startQuiz(plan);
+  };
+
+  const handleStartShort = () => {
+    setShortPlan(null);
+    startQuiz(shortPlan);
+  };
+
   const {
     mutate,
     error,
     isPending,
     variables: loadingExamName,
-  } = useMutation({
+  } = useExclusiveMutation({
     mutationFn: (examName) => dispatch(loadExamPlan(examName)),
-    onSuccess: (plan) =>
-      plan.exercises.length > 0 ? startQuiz(plan) : showToast(t('content.emptyTitle')),
+    onSuccess: handlePlan,
   });
 
   return (
@@ -75,11 +90,23 @@ const ExamsScreen = ({ navigation }) => {
         <ListRow
           key={result.id}
           title={t(`exams.titles.${getExamName(result.sourceId)}`)}
-          subtitle={formatDate(getDhakaDate(Date.parse(result.completedAt)))}
-          trailing={<Tag label={t('exams.score', calculateScore(result))} />}
+          subtitle={[
+            formatDate(getDhakaDate(Date.parse(result.completedAt))),
+            result.isShortened && t('exams.shortened'),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={<Tag label={t('exams.score', calculateExamScore(result))} />}
           onPress={() => navigation.navigate('ExamResult', { result: { id: result.id } })}
         />
       ))}
+      {shortPlan && (
+        <ShortExamDialog
+          plan={shortPlan}
+          onStart={handleStartShort}
+          onClose={() => setShortPlan(null)}
+        />
+      )}
     </Screen>
   );
 };

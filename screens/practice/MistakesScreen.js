@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useLocale } from '../../src/i18n/useLocale';
-import { loadMistakeExercises } from '../../src/mistakes/mistakeExercises';
-import { getDueDate, MAX_DRILL_SIZE } from '../../src/mistakes/mistakeRules';
+import { loadDrill } from '../../src/mistakes/mistakeExercises';
+import { mistakesDrillKind, mistakesPracticeKind } from '../../src/mistakes/mistakeKinds';
+import { getDueDate } from '../../src/mistakes/mistakeRules';
 import { selectDueMistakes, selectOpenMistakes } from '../../src/mistakes/mistakesSlice';
 import { useStartQuiz } from '../../src/player/useStartQuiz';
 import BenefitList from '../../src/ui/BenefitList';
@@ -12,6 +12,8 @@ import Header from '../../src/ui/Header';
 import MessageView from '../../src/ui/MessageView';
 import Notice from '../../src/ui/Notice';
 import Screen from '../../src/ui/Screen';
+import { useToast } from '../../src/ui/ToastProvider';
+import { useExclusiveMutation } from '../../src/ui/useExclusiveMutation';
 
 const MistakesScreen = ({ navigation }) => {
   const { t, formatDate, describeError } = useLocale();
@@ -20,13 +22,23 @@ const MistakesScreen = ({ navigation }) => {
   const dueMistakes = useSelector(selectDueMistakes);
   const openMistakes = useSelector(selectOpenMistakes);
   const isDue = dueMistakes.length > 0;
-  const kind = isDue ? 'mistakesDrill' : 'mistakesPractice';
+  const { name: kind } = isDue ? mistakesDrillKind : mistakesPracticeKind;
+  const showToast = useToast();
 
-  const { mutate, error, isPending } = useMutation({
-    mutationFn: () =>
-      dispatch(loadMistakeExercises((isDue ? dueMistakes : openMistakes).slice(0, MAX_DRILL_SIZE))),
-    onSuccess: (exercises) =>
-      exercises.length > 0 && startQuiz({ kind, sourceId: kind, exercises }),
+  const handleDrill = ({ exercises, missingCount }) => {
+    if (exercises.length === 0 || !navigation.isFocused()) return;
+    startQuiz({ kind, sourceId: kind, exercises });
+    if (missingCount > 0) showToast(t('mistakes.missing', { count: missingCount }));
+  };
+
+  const {
+    mutate,
+    data: drill,
+    error,
+    isPending,
+  } = useExclusiveMutation({
+    mutationFn: () => dispatch(loadDrill(isDue ? dueMistakes : openMistakes)),
+    onSuccess: handleDrill,
   });
 
   const rules = [
@@ -41,6 +53,12 @@ const MistakesScreen = ({ navigation }) => {
   const footer = (
     <>
       {error && <Notice isError icon="cloud-offline" message={describeError(error)} />}
+      {drill?.missingCount > 0 && (
+        <Notice
+          icon="cloud-offline"
+          message={t('mistakes.missing', { count: drill.missingCount })}
+        />
+      )}
       {openMistakes.length > 0 && (
         <Button
           label={t(isDue ? 'common.start' : 'mistakes.practiseEarly')}
@@ -61,11 +79,15 @@ const MistakesScreen = ({ navigation }) => {
   return (
     <Screen header={<Header title={t('features.mistakes')} />} footer={footer}>
       {isDue ? (
-        <MessageView pose="wave" title={t('mistakes.dueTitle', { count: dueMistakes.length })}>
+        <MessageView pose="teacher" title={t('mistakes.dueTitle', { count: dueMistakes.length })}>
           <BenefitList benefits={rules} />
         </MessageView>
       ) : (
-        <MessageView pose="cheer" title={t('mistakes.emptyTitle')} message={emptyMessage} />
+        <MessageView
+          pose={openMistakes.length > 0 ? 'sleeping' : 'done'}
+          title={t('mistakes.emptyTitle')}
+          message={emptyMessage}
+        />
       )}
     </Screen>
   );

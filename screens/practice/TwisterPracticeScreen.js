@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useTwisterRun } from '../../src/practice/useTwisterRun';
+import { useTwisterXp } from '../../src/practice/useTwisterXp';
 import { updateDevice } from '../../src/settings/deviceSlice';
 import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
@@ -23,13 +24,12 @@ import CountdownRing from './CountdownRing';
 
 const TwisterPracticeScreen = ({ route }) => {
   const { t } = useTranslation();
-  const { lines, sound, tipBn } = route.params.twister;
+  const { id, lines, sound, tipBn } = route.params.twister;
   const dispatch = useDispatch();
   const lineSeconds = useSelector((state) => state.device.twisterLineSeconds);
-  const { status, lineIndex, remainingSeconds, toggleRun, restartRun } = useTwisterRun(
-    lines.length,
-    lineSeconds,
-  );
+  const run = useTwisterRun(lines.length, lineSeconds);
+  const { status, lineIndex, remainingSeconds, toggleRun, restartRun } = run;
+  useTwisterXp(id, run);
   const header = (
     <Header title={t('twisters.title')}>
       <Tag label={sound} />
@@ -63,9 +63,9 @@ const TwisterPracticeScreen = ({ route }) => {
         overlay={<Confetti />}
       >
         <MessageView
-          pose="cheer"
+          pose="speaking"
           title={t('twisters.finishedTitle')}
-          message={t('twisters.finishedMessage')}
+          message={t('twisters.finishedMessage', { xp: lines.length })}
         />
       </Screen>
     );

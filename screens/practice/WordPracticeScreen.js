@@ -5,6 +5,7 @@ import { selectMissedWordIds } from '../../src/practice/missedWordsSlice';
 import { selectBookmarkedIds } from '../../src/bookmarks/bookmarksSlice';
 import { useStartQuiz } from '../../src/player/useStartQuiz';
 import { buildWordQuizPlan, buildWordQuizSourceId } from '../../src/practice/wordQuiz';
+import { getRowTint } from '../../src/ui/colors';
 import Header from '../../src/ui/Header';
 import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';
@@ -12,13 +13,13 @@ import { useToast } from '../../src/ui/ToastProvider';
 import DictionaryGate from '../dictionary/DictionaryGate';
 import PracticeRow from './PracticeRow';
 
-const LEVEL_COLORS = {
-  A1: 'listening',
-  A2: 'listening',
-  B1: 'dictionary',
-  B2: 'dictionary',
-  C1: 'teacher',
-  C2: 'teacher',
+const LEVEL_PICTURES = {
+  A1: 'red-apple',
+  A2: 'basket',
+  B1: 'backpack',
+  B2: 'newspaper',
+  C1: 'briefcase',
+  C2: 'crown',
 };
 
 const WordPracticeScreen = () => {
@@ -38,19 +39,19 @@ const WordPracticeScreen = () => {
     <>
       <PracticeRow
         sourceId={buildWordQuizSourceId('bookmarks')}
-        icon="bookmark"
-        color="mistakes"
+        picture="bookmark"
+        tint="red"
         title={t('wordPractice.bookmarked')}
         subtitle={t('wordPractice.wordCount', { count: bookmarkedIds.length })}
         onPress={() => startWordQuiz(index, 'bookmarks')}
       />
       <SectionTitle title={t('wordPractice.byLevel')} />
-      {Object.entries(LEVEL_COLORS).map(([level, color]) => (
+      {Object.entries(LEVEL_PICTURES).map(([level, picture], rowIndex) => (
         <PracticeRow
           key={level}
           sourceId={buildWordQuizSourceId(level)}
-          icon="extension-puzzle"
-          color={color}
+          picture={picture}
+          tint={getRowTint(rowIndex)}
           title={level}
           subtitle={t(`wordPractice.levels.${level}`)}
           onPress={() => startWordQuiz(index, level)}

@@ -6,36 +6,24 @@ import { useLocale } from '../../src/i18n/useLocale';
 import { selectIsGoalMet, selectStreak } from '../../src/progress/progressSelectors';
 import { MAX_FREEZE_COUNT } from '../../src/progress/streak';
 import AppText from '../../src/ui/AppText';
-import Button from '../../src/ui/Button';
 import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
-import Confetti from '../../src/ui/Confetti';
 import EntranceView from '../../src/ui/EntranceView';
 import Header from '../../src/ui/Header';
 import Mascot from '../../src/ui/Mascot';
 import PictureTile from '../../src/ui/PictureTile';
 import Screen from '../../src/ui/Screen';
 import StreakCalendar from './StreakCalendar';
-import StreakDays from './StreakDays';
 
-/** The streak calendar, or with `isCelebration` the screen that follows a met daily goal. */
-const StreakScreen = ({ navigation, route }) => {
+const StreakScreen = () => {
   const { t } = useLocale();
-  const isCelebration = Boolean(route.params?.isCelebration);
   const { streakDays, streakFreezes } = useSelector(selectStreak);
   const isGoalMet = useSelector(selectIsGoalMet);
 
   return (
-    <Screen
-      header={!isCelebration && <Header title={t('streak.calendar')} />}
-      footer={isCelebration && <Button label={t('common.continue')} onPress={navigation.goBack} />}
-      overlay={isCelebration && <Confetti />}
-    >
+    <Screen header={<Header title={t('streak.calendar')} />}>
       <EntranceView offset={40} style={styles.hero}>
-        <Mascot
-          pose={streakDays > 0 ? 'streak' : 'sleeping'}
-          size={heightPercentageToDP(isCelebration ? 28 : 17)}
-        />
+        <Mascot pose={streakDays > 0 ? 'streak' : 'sleeping'} size={heightPercentageToDP(17)} />
         <AppText role="heading" variant="title" isCentered>
           {t('streak.label', { count: streakDays })}
         </AppText>
@@ -43,13 +31,7 @@ const StreakScreen = ({ navigation, route }) => {
           {t(isGoalMet ? 'streak.goalMet' : 'streak.goalPending')}
         </AppText>
       </EntranceView>
-      {isCelebration ? (
-        <Card color="card">
-          <StreakDays />
-        </Card>
-      ) : (
-        <StreakCalendar />
-      )}
+      <StreakCalendar />
       <Card style={styles.freezes}>
         <PictureTile picture="shield" />
         <Column isFilling>

@@ -1,19 +1,22 @@
 import { sampleArray } from '../../utils/arrays';
 import { attachChunkId } from '../exercises/attachChunkId';
 import { buildUnitChunkId } from './courseChunks';
+import { lessonKind, unitTestKind } from './courseKinds';
 import { buildUnitTestId, UNIT_TEST_SIZE } from './courseRules';
 
-export const buildLessonPlan = (unit, { id, newWords, dialogue, exercises }) => ({
-  kind: 'lesson',
+export const buildLessonPlan = (unit, { id, order, kind, newWords, dialogue = [], exercises }) => ({
+  kind: lessonKind.name,
   sourceId: id,
+  context: { unitId: unit.id, lessonOrder: order, isReview: kind === 'review' },
   newWords,
   dialogue,
   exercises: attachChunkId(exercises, buildUnitChunkId(unit.id)),
 });
 
 export const buildUnitTestPlan = (unit) => ({
-  kind: 'unitTest',
+  kind: unitTestKind.name,
   sourceId: buildUnitTestId(unit.id),
+  context: { unitId: unit.id },
   exercises: attachChunkId(
     sampleArray(unit.testExercises, UNIT_TEST_SIZE),
     buildUnitChunkId(unit.id),

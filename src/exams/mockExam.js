@@ -1,9 +1,11 @@
 import { sampleArray, shuffleArray } from '../../utils/arrays';
 import { MINUTE_MS } from '../../utils/dhakaTime';
-import { getInputMode } from '../exercises/checkAnswer';
+import { attachInputMode } from '../exercises/exerciseTypes';
+import { countCorrect } from '../player/quiz';
 import { buildGrammarChunkId } from '../practice/practiceChunks';
+import { mockExamKind } from './mockExamKind';
 
-const EXAM_TOPIC_COUNT = 10;
+export const EXAM_TOPIC_COUNT = 10;
 
 /** Every paper sets its `coreTopicIds`; the other topics of that exam fill the remaining slots at random. */
 export const EXAMS = {
@@ -56,20 +58,22 @@ export const buildExamSourceId = (examName) => `exam/${examName}`;
 
 export const getExamName = (sourceId) => sourceId.replace('exam/', '');
 
-export const pickExamTopicIds = (examName, topicSummaries) => {
+/** Returns the exam's topics: its core ones, then the others in a random order. */
+export const rankExamTopicIds = (examName, topicSummaries) => {
   const topicIds = topicSummaries
     .filter(({ exams }) => exams.includes(examName))
     .map(({ id }) => id);
   const coreIds = EXAMS[examName].coreTopicIds.filter((id) => topicIds.includes(id));
-  return [...new Set([...coreIds, ...shuffleArray(topicIds)])].slice(0, EXAM_TOPIC_COUNT);
+  return [...new Set([...coreIds, ...shuffleArray(topicIds)])];
 };
 
-export const buildExamPlan = (examName, topics) => {
+/** An `isShortened` test has time in proportion to its questions. */
+export const buildExamPlan = (examName, topics, isShortened) => {
   const { minuteCount, typedPerTopic, choicesPerTopic } = EXAMS[examName];
   const exercises = topics.flatMap(({ id, titleEn, titleBn, exercises: topicExercises }) => {
     const sampleByMode = (mode, count) =>
       sampleArray(
-        topicExercises.filter((exercise) => getInputMode(exercise) === mode),
+        topicExercises.filter((exercise) => attachInputMode(exercise).inputMode === mode),
         count,
       );
     return [
@@ -81,13 +85,20 @@ export const buildExamPlan = (examName, topics) => {
       topic: { id, titleEn, titleBn },
     }));
   });
+  const fraction = isShortened ? exercises.length / countExamQuestions(examName) : 1;
   return {
-    kind: 'exam',
+    kind: mockExamKind.name,
     sourceId: buildExamSourceId(examName),
     exercises,
-    timeLimitMs: minuteCount * MINUTE_MS,
+    timeLimitMs: Math.ceil(minuteCount * fraction) * MINUTE_MS,
+    context: { isShortened },
   };
 };
+
+export const calculateExamScore = ({ exercises, answers }) => ({
+  correct: countCorrect(answers),
+  total: exercises.length,
+});
 
 /** Returns {topic, correct, total} per topic, weakest first. An unanswered question counts as wrong. */
 export const calculateTopicScores = ({ exercises, answers }) => {

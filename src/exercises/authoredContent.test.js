@@ -1,5 +1,5 @@
 import { readGrammarTopics, readUnits } from '../../dev/fixtures/contentFiles';
-import { checkAnswer, getInputMode } from './checkAnswer';
+import { attachInputMode, convertToRecall, gradeResponse } from './exerciseTypes';
 
 const exercises = [
   ...readUnits().flatMap(({ lessons, testExercises }) => [
@@ -7,7 +7,7 @@ const exercises = [
     ...testExercises,
   ]),
   ...readGrammarTopics().flatMap((topic) => topic.exercises),
-];
+].map(attachInputMode);
 
 const removePunctuation = (word) => word.replace(/^[.,!?;:"“”]+|[.,!?;:"“”]+$/g, '').toLowerCase();
 
@@ -22,26 +22,26 @@ const buildFromTiles = ({ options, isStrict }, sentence) =>
     .join(' ');
 
 const listRightResponses = (exercise) => {
-  const inputMode = getInputMode(exercise);
-  if (inputMode === 'pairs') return [0];
+  const { inputMode } = exercise;
+  if (inputMode === 'pairs') return [{ wrongCount: 0 }];
   return inputMode === 'tiles'
     ? exercise.answer.map((sentence) => buildFromTiles(exercise, sentence))
     : exercise.answer;
 };
 
 const listWrongResponses = (exercise) => {
-  const inputMode = getInputMode(exercise);
-  if (inputMode === 'pairs') return [1];
+  const { inputMode } = exercise;
+  if (inputMode === 'pairs') return [{ wrongCount: 1 }];
   if (inputMode === 'choice')
     return exercise.options.filter((option) => !exercise.answer.includes(option));
   return [[...exercise.options, 'banana', exercise.answer[0]].join(' ')];
 };
 
-const listFailingIds = (listResponses, expectedResult) =>
-  exercises
+const listFailingIds = (listResponses, expectedResult, checkedExercises = exercises) =>
+  checkedExercises
     .filter((exercise) =>
       listResponses(exercise).some(
-        (response) => checkAnswer(exercise, response) !== expectedResult,
+        (response) => gradeResponse(exercise, response).isCorrect !== expectedResult,
       ),
     )
     .map(({ id }) => id);
@@ -58,4 +58,15 @@ test('no rewriting exercise accepts its own prompt unchanged', () => {
   const listPrompt = ({ type, promptEn }) => (type === 'translate' && promptEn ? [promptEn] : []);
 
   expect(listFailingIds(listPrompt, false)).toEqual([]);
+});
+
+test('no wrong option of a recalled exercise is accepted when typed', () => {
+  const recalledExercises = exercises
+    .filter(({ inputMode }) => inputMode === 'choice')
+    .map(convertToRecall)
+    .filter(({ inputMode }) => inputMode === 'typing');
+  const listWrongOptions = ({ options, answer }) =>
+    options.filter((option) => !answer.includes(option));
+
+  expect(listFailingIds(listWrongOptions, false, recalledExercises)).toEqual([]);
 });

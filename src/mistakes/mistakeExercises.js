@@ -1,4 +1,5 @@
 import { attachChunkId } from '../exercises/attachChunkId';
+import { MAX_DRILL_SIZE } from './mistakeRules';
 import { removeMistakes, selectOpenMistakes } from './mistakesSlice';
 
 // A question about a lesson's dialogue cannot be answered without it.
@@ -11,19 +12,41 @@ const listItemExercises = ({ lessons = [], testExercises = [], exercises = [] })
   ...exercises,
 ];
 
-/** Resolves to the exercises of `mistakes`, and removes each mistake whose exercise is no longer published. */
-export const loadMistakeExercises =
+/**
+ * Resolves to the exercises of those `mistakes` whose chunks are on the phone or reachable, and the
+ * count of the others. It removes each mistake whose exercise is no longer published.
+ */
+const loadMistakeExercises =
   (mistakes) =>
   async (dispatch, getState, { content }) => {
+    const { itemsByChunkId } = await content.readAvailableChunks([
+      ...new Set(mistakes.map(({ chunkId }) => chunkId)),
+    ]);
     const exercisesById = new Map();
-    for (const chunkId of new Set(mistakes.map((mistake) => mistake.chunkId))) {
-      const items = await content.readChunk(chunkId);
+    for (const [chunkId, items] of itemsByChunkId) {
       for (const exercise of attachChunkId(items.flatMap(listItemExercises), chunkId))
         exercisesById.set(exercise.id, exercise);
     }
-    const exerciseIds = mistakes.map(({ exerciseId }) => exerciseId);
+    const exerciseIds = mistakes
+      .filter(({ chunkId }) => itemsByChunkId.has(chunkId))
+      .map(({ exerciseId }) => exerciseId);
     dispatch(removeMistakes(exerciseIds.filter((id) => !exercisesById.has(id))));
-    return exerciseIds.filter((id) => exercisesById.has(id)).map((id) => exercisesById.get(id));
+    return {
+      exercises: exerciseIds.map((id) => exercisesById.get(id)).filter(Boolean),
+      missingCount: mistakes.length - exerciseIds.length,
+    };
+  };
+
+/** Resolves to {exercises, missingCount} for one drill of `mistakes`, taking first those on the phone. */
+export const loadDrill =
+  (mistakes) =>
+  (dispatch, getState, { content }) => {
+    const isCached = ({ chunkId }) => content.isCached(chunkId);
+    const sortedMistakes = [
+      ...mistakes.filter(isCached),
+      ...mistakes.filter((mistake) => !isCached(mistake)),
+    ];
+    return dispatch(loadMistakeExercises(sortedMistakes.slice(0, MAX_DRILL_SIZE)));
   };
 
 /** Keeps the due count on Home right after the chunk has changed. */

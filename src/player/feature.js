@@ -1,7 +1,7 @@
-import { quizzesSlice } from './quizzesSlice';
+import { quizPlansSlice, quizzesSlice } from './quizzesSlice';
 import translations from './translations.json';
 
 export const playerFeature = {
   translations,
-  slices: [quizzesSlice],
+  slices: [quizzesSlice, quizPlansSlice],
 };

@@ -1,111 +1,161 @@
-import { formatTimestamp } from '../../utils/dhakaTime';
 import { advanceClock } from '../environment/environmentSlice';
-import { recordExamResult } from '../exams/examResultsSlice';
-import { checkAnswer } from '../exercises/checkAnswer';
+import { gradeResponse } from '../exercises/exerciseTypes';
 import { loseHeart } from '../hearts/heartsSlice';
-import { recordCorrectAnswer, recordWrongAnswer } from '../mistakes/mistakesSlice';
-import { recordWordAnswer } from '../practice/missedWordsSlice';
-import { recordPracticeScore } from '../practice/practiceScoresSlice';
+import { queueAttempt } from '../progress/earnXp';
 import { selectIsGoalMet } from '../progress/progressSelectors';
-import { enqueueAttempt } from '../progress/progressSlice';
-import { calculateAttemptXp, calculatePercent } from '../progress/xp';
 import { selectIsSubscriber } from '../subscription/subscriptionSlice';
-import { buildQuiz, calculateElapsedMs, calculateScore, QUIZ_RULES } from './quiz';
-import { addAnswer, openQuiz, removeQuiz, selectQuiz } from './quizzesSlice';
+import { getQuizKind, hasXpPerAnswer } from './defineQuizKind';
+import {
+  buildQuiz,
+  calculateElapsedMs,
+  calculateScore,
+  getExercise,
+  isQuizOver,
+  isRepeat,
+  listFirstAnswers,
+} from './quiz';
+import {
+  addAnswer,
+  addQuiz,
+  extendQuiz,
+  removeQuiz,
+  resumeQuiz,
+  selectQuiz,
+  selectUnfinishedQuizzes,
+  updateDraft,
+} from './quizzesSlice';
 
-export const selectIsOutOfHearts = (state, kind) =>
-  Boolean(QUIZ_RULES[kind].costsHearts) && state.hearts.count === 0 && !selectIsSubscriber(state);
+const MAX_UNFINISHED_QUIZ_COUNT = 8;
 
-/**
- * Starts `plan`, or resumes the unfinished quiz of its kind: if that has the same sourceId, or
- * has answers and is waiting for a heart.
- */
+/** Whether the next question needs a heart that the learner lacks. */
+export const selectIsWaitingForHeart = (state, kind, quiz) =>
+  kind.costsHearts &&
+  state.hearts.count === 0 &&
+  !selectIsSubscriber(state) &&
+  !isQuizOver(kind, quiz) &&
+  !isRepeat(quiz, quiz.answers.length);
+
+/** Starts `plan`, or resumes the unfinished quiz of the same kind and sourceId. Returns that quiz. */
 export const startQuiz =
   (plan) =>
-  (dispatch, getState, { crypto }) => {
-    const quiz = selectQuiz(getState(), plan.kind);
-    const isWaitingForHeart =
-      quiz?.answers.length > 0 && selectIsOutOfHearts(getState(), plan.kind);
-    const shouldResume = quiz?.sourceId === plan.sourceId || isWaitingForHeart;
-    dispatch(openQuiz(shouldResume ? quiz : buildQuiz(crypto.createUuid(), plan)));
+  (dispatch, getState, { crypto, features, persistence }) => {
+    const state = getState();
+    const kind = getQuizKind(features, plan.kind);
+    const quizzes = selectUnfinishedQuizzes(state);
+    const sameQuiz = quizzes.find(
+      (quiz) => quiz.kind === plan.kind && quiz.sourceId === plan.sourceId,
+    );
+    if (sameQuiz && !kind.isDecided(selectQuiz(state, sameQuiz.id))) {
+      dispatch(resumeQuiz(sameQuiz.id));
+      return sameQuiz;
+    }
+    const replacedQuiz = sameQuiz ?? quizzes.at(-MAX_UNFINISHED_QUIZ_COUNT);
+    const newQuiz = buildQuiz(crypto.createUuid(), kind.adaptPlan(plan, state));
+    persistence.runTransaction(() => {
+      if (replacedQuiz) dispatch(removeQuiz(replacedQuiz.id));
+      dispatch(addQuiz(newQuiz));
+    });
+    return newQuiz.progress;
   };
 
-/** Returns the recorded answer, or null if the exercise is already answered or no heart is left. */
+const recordAnswer = (kind, quiz, answer) => (dispatch, getState) => {
+  const position = quiz.answers.length;
+  const nowMs = Date.now();
+  dispatch(addAnswer({ quizId: quiz.id, answer }));
+  if (isRepeat(quiz, position)) return;
+  if (!answer.isCorrect && kind.costsHearts && !selectIsSubscriber(getState()))
+    dispatch(loseHeart(nowMs));
+  if (!answer.isCorrect && kind.repeatsMissed)
+    dispatch(extendQuiz({ quizId: quiz.id, exerciseIndexes: [quiz.queue[position]] }));
+  const exercise = getExercise(quiz, position);
+  const action = kind.onAnswer?.({
+    quiz: selectQuiz(getState(), quiz.id),
+    exercise,
+    answer,
+    nowMs,
+  });
+  if (action) dispatch(action);
+};
+
+/**
+ * Returns the recorded answer, or null if the question is already answered, waits for a heart or is
+ * asked again. `inputMode` is how the learner responded; `isTextForm`, that audio was read as text.
+ */
 export const submitAnswer =
-  ({ kind, exerciseIndex, response, durationMs }) =>
-  (dispatch, getState, { persistence }) => {
-    const state = getState();
-    const quiz = selectQuiz(state, kind);
-    if (quiz?.answers.length !== exerciseIndex || selectIsOutOfHearts(state, kind)) return null;
+  ({ quizId, position, response, inputMode, durationMs, isTextForm }) =>
+  (dispatch, getState, { features, persistence }) => {
+    dispatch(advanceClock(Date.now()));
+    const quiz = selectQuiz(getState(), quizId);
+    if (quiz?.answers.length !== position) return null;
+    const kind = getQuizKind(features, quiz.kind);
+    if (selectIsWaitingForHeart(getState(), kind, quiz)) return null;
 
-    const { costsHearts, mistakeMode } = QUIZ_RULES[kind];
-    const exercise = quiz.exercises[exerciseIndex];
-    const isCorrect = checkAnswer(exercise, response);
-    const answer = { response, isCorrect, durationMs };
-    const nowMs = Date.now();
-    const mistake = { exerciseId: exercise.id, chunkId: exercise.chunkId, nowMs };
-
-    dispatch(advanceClock(nowMs));
-    persistence.runTransaction(() => {
-      dispatch(addAnswer({ kind, answer }));
-      if (!isCorrect && costsHearts && !selectIsSubscriber(state)) dispatch(loseHeart(nowMs));
-      if (!isCorrect && mistakeMode) dispatch(recordWrongAnswer(mistake));
-      if (isCorrect && mistakeMode === 'schedule') dispatch(recordCorrectAnswer(mistake));
-      if (kind === 'words') dispatch(recordWordAnswer({ wordId: exercise.id, isCorrect }));
-    });
+    const { retry, ...grade } = gradeResponse(
+      { ...getExercise(quiz, position), inputMode },
+      response,
+    );
+    if (retry) {
+      dispatch(updateDraft({ quizId, position, ...retry }));
+      return null;
+    }
+    const answer = { response, inputMode, durationMs, isTextForm, hint: quiz.draft.hint, ...grade };
+    persistence.runTransaction(() => dispatch(recordAnswer(kind, quiz, answer)));
     return answer;
   };
 
-const buildAttempt = (quiz, dailyGoalXp, completedAt) => {
-  const type = QUIZ_RULES[quiz.kind].attemptType;
-  const lessonId = type === 'mistakes_drill' ? null : quiz.sourceId;
-  return { id: quiz.id, type, lessonId, ...calculateScore(quiz), dailyGoalXp, completedAt };
-};
+const queueQuizAttempt = ({ attemptType: type }, { id, sourceId }, score) =>
+  queueAttempt({ id, type, lessonId: type === 'mistakes_drill' ? null : sourceId, ...score });
 
-/** Records the quiz and resolves, once that is saved, to what Results shows; null if it is already finished. */
+/** Records the quiz and resolves, once that is saved, to its result; null if it is already finished. */
 export const finishQuiz =
-  (kind) =>
-  async (dispatch, getState, { persistence, syncTask }) => {
+  (quizId) =>
+  async (dispatch, getState, { features, persistence, syncTask }) => {
     const nowMs = Date.now();
     dispatch(advanceClock(nowMs));
-    const state = getState();
-    const quiz = selectQuiz(state, kind);
+    const quiz = selectQuiz(getState(), quizId);
     if (!quiz) return null;
 
-    const { id, sourceId } = quiz;
+    const kind = getQuizKind(features, quiz.kind);
     const score = calculateScore(quiz);
-    const completedAt = formatTimestamp(nowMs);
-    const attempt =
-      QUIZ_RULES[kind].attemptType && buildAttempt(quiz, state.settings.dailyGoalXp, completedAt);
-
+    const wasGoalMet = selectIsGoalMet(getState());
+    let xp = null;
     await persistence.runTransaction(() => {
-      dispatch(
-        attempt
-          ? enqueueAttempt(attempt)
-          : recordPracticeScore({ sourceId, percent: calculatePercent(score) }),
-      );
-      if (kind === 'exam')
-        dispatch(
-          recordExamResult({
-            id,
-            sourceId,
-            completedAt,
-            exercises: quiz.exercises,
-            answers: quiz.answers,
-          }),
-        );
-      dispatch(removeQuiz(kind));
+      if (kind.attemptType) xp = dispatch(queueQuizAttempt(kind, quiz, score));
+      const action = kind.onFinish?.({ quiz, score, nowMs });
+      if (action) dispatch(action);
+      dispatch(removeQuiz(quizId));
     });
-    const isGoalNewlyMet = !selectIsGoalMet(state) && selectIsGoalMet(getState());
 
     syncTask.sendAttempts();
     return {
-      id,
-      kind,
-      sourceId,
+      id: quizId,
+      kind: quiz.kind,
+      sourceId: quiz.sourceId,
       ...score,
-      xp: attempt ? calculateAttemptXp(attempt) : null,
+      answeredCount: listFirstAnswers(quiz).length,
+      xp,
       durationMs: calculateElapsedMs(quiz),
-      isGoalNewlyMet,
+      isGoalNewlyMet: !wasGoalMet && selectIsGoalMet(getState()),
+      newWords: quiz.newWords,
+      context: quiz.context,
+      ...kind.describeResult?.(quiz, score),
     };
+  };
+
+/** Discards an unfinished quiz, and returns the XP that its answers have earned. */
+export const abandonQuiz =
+  (quizId) =>
+  (dispatch, getState, { features, persistence, syncTask }) => {
+    const quiz = selectQuiz(getState(), quizId);
+    if (!quiz) return 0;
+    const kind = getQuizKind(features, quiz.kind);
+    const score = { ...calculateScore(quiz), total: listFirstAnswers(quiz).length };
+    let xp = 0;
+    persistence.runTransaction(() => {
+      if (hasXpPerAnswer(kind) && score.correct > 0)
+        xp = dispatch(queueQuizAttempt(kind, quiz, score));
+      dispatch(removeQuiz(quizId));
+    });
+    if (xp > 0) syncTask.sendAttempts();
+    return xp;
   };

@@ -1,7 +1,7 @@
 import { useStore } from 'react-redux';
 
 import { hasBangla } from '../../utils/text';
-import { EMPTY_GAP_OPTION } from '../exercises/checkAnswer';
+import { EMPTY_GAP_OPTION } from '../exercises/types/fill';
 import { useReadAloud } from '../speech/useReadAloud';
 
 /** Returns a function that speaks a tapped option if it is English and sound is on. */

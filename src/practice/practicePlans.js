@@ -1,6 +1,7 @@
 import { sampleArray } from '../../utils/arrays';
 import { attachChunkId } from '../exercises/attachChunkId';
 import { buildGrammarChunkId } from './practiceChunks';
+import { grammarKind, listeningKind } from './practiceKinds';
 
 export const PRACTICE_SIZE = 10;
 
@@ -12,7 +13,7 @@ export const buildListeningSourceId = (contrast, level) => `listening/${contrast
 export const buildGrammarPlan = ({ id, exercises }) => {
   const selection = new Set(sampleArray(exercises, PRACTICE_SIZE));
   return {
-    kind: 'grammar',
+    kind: grammarKind.name,
     sourceId: buildGrammarSourceId(id),
     exercises: attachChunkId(
       exercises.filter((exercise) => selection.has(exercise)),
@@ -23,7 +24,7 @@ export const buildGrammarPlan = ({ id, exercises }) => {
 
 /** `items` are the listening items of one contrast and level. */
 export const buildListeningPlan = (items) => ({
-  kind: 'listening',
+  kind: listeningKind.name,
   sourceId: buildListeningSourceId(items[0].contrast, items[0].level),
   exercises: sampleArray(items, PRACTICE_SIZE).map(
     ({ id, audioUrl, options, answerIndex, meaningBn, explanationBn }) => ({

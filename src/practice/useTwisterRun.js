@@ -7,14 +7,18 @@ const advanceRun = (run, lineCount, lineSeconds) => {
   if (run.status !== 'running') return run;
   if (run.lineElapsedSeconds + 1 < lineSeconds)
     return { ...run, lineElapsedSeconds: run.lineElapsedSeconds + 1 };
+  const completedLineCount = Math.max(run.completedLineCount, run.lineIndex + 1);
   return run.lineIndex + 1 < lineCount
-    ? { ...run, lineIndex: run.lineIndex + 1, lineElapsedSeconds: 0 }
-    : { ...run, status: 'finished' };
+    ? { ...run, completedLineCount, lineIndex: run.lineIndex + 1, lineElapsedSeconds: 0 }
+    : { ...run, completedLineCount, status: 'finished' };
 };
 
-/** `status` is `ready`, `running`, `paused` or `finished`. Leaving the app pauses the run. */
+/**
+ * `status` is `ready`, `running`, `paused` or `finished`. Leaving the app pauses the run.
+ * `completedLineCount` is the most lines that any run has completed.
+ */
 export const useTwisterRun = (lineCount, lineSeconds) => {
-  const [run, setRun] = useState(READY_RUN);
+  const [run, setRun] = useState({ ...READY_RUN, completedLineCount: 0 });
   const [restartCount, setRestartCount] = useState(0);
   const isRunning = run.status === 'running';
 
@@ -40,7 +44,7 @@ export const useTwisterRun = (lineCount, lineSeconds) => {
     remainingSeconds: Math.max(1, lineSeconds - run.lineElapsedSeconds),
     toggleRun: () => setRun({ ...run, status: isRunning ? 'paused' : 'running' }),
     restartRun: () => {
-      setRun({ ...READY_RUN, status: 'running' });
+      setRun({ ...run, ...READY_RUN, status: 'running' });
       setRestartCount(restartCount + 1);
     },
   };

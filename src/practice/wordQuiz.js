@@ -1,5 +1,6 @@
 import { shuffleArray } from '../../utils/arrays';
 import { sampleEntries } from '../dictionary/search';
+import { wordsKind } from './practiceKinds';
 import { PRACTICE_SIZE } from './practicePlans';
 
 const DISTRACTOR_COUNT = 3;
@@ -51,7 +52,7 @@ export const buildWordQuizPlan = ({ index, source, bookmarkedIds, missedWordIds 
     ? findEntries(shuffleArray(bookmarkedIds).filter((id) => !missedWordIds.includes(id)))
     : sampleEntries(index, { count: PRACTICE_SIZE, cefr: source, excludedIds: missedWordIds });
   return {
-    kind: 'words',
+    kind: wordsKind.name,
     sourceId: buildWordQuizSourceId(source),
     exercises: [...missedEntries, ...otherEntries]
       .slice(0, PRACTICE_SIZE)

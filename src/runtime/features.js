@@ -29,6 +29,7 @@ import { writingFeature } from '../writing/feature';
  * Everything that a feature registers, each part optional:
  *
  * - `slices`, `translations` ({bn, en}) and `listeners` (for Redux Toolkit's listener middleware);
+ * - `quizKinds`: what the player can run for it, each from `defineQuizKind`;
  * - `selectRequiredChunkIds(state)`: the chunks that download unasked, on mobile data too;
  * - `refreshContent(dependencies)`: runs after each check of the manifest;
  * - `syncOptional(dependencies, client)`: an upload that retries on its own after each sync;
@@ -45,8 +46,9 @@ export const FEATURES = [
   heartsFeature,
   adsFeature,
   bookmarksFeature,
-  courseFeature,
+  playerFeature,
   mistakesFeature,
+  courseFeature,
   dailyWordFeature,
   reminderFeature,
   dictionaryFeature,
@@ -54,7 +56,6 @@ export const FEATURES = [
   practiceFeature,
   examsFeature,
   writingFeature,
-  playerFeature,
   badgesFeature,
   teacherFeature,
   leagueFeature,

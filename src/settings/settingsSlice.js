@@ -11,6 +11,7 @@ export const settingsSlice = defineSyncedSlice({
     dailyGoalXp: 20,
     reminderTime: null,
     isSoundOn: true,
+    isTypingPreferred: false,
     updatedAt: EPOCH_TIMESTAMP,
     changedMsByField: {},
   },

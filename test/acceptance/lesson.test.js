@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAttempt } from '../../dev/fakes/storedState';
-import { buildQuiz } from '../../src/player/quiz';
 import { EXERCISES } from '../fakes/content';
 import {
   advanceTime,
@@ -12,22 +11,7 @@ import {
   renderApp,
   submitChoice,
 } from '../renderApp';
-
-const renderExercise = (exercise, options) => {
-  const quiz = buildQuiz('1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed', {
-    kind: 'lesson',
-    sourceId: 'u01-l2',
-    exercises: [{ ...exercise, chunkId: 'unit-1' }, EXERCISES.fill],
-  });
-  return renderApp({
-    slices: { quizzes: { openKind: 'lesson', byKind: { lesson: quiz } } },
-    ...options,
-  });
-};
-
-const pressAll = async (names) => {
-  for (const name of names) await press(name);
-};
+import { pressAll, renderExercise } from '../renderQuiz';
 
 const countTiles = () => screen.getAllByRole('button', { name: /^(He|eats?|a|mango)$/ }).length;
 
@@ -75,7 +59,7 @@ test('meeting the daily goal leads to the streak celebration', async () => {
   expect(screen.getByRole('heading', { name: '1-day streak' })).toBeOnTheScreen();
 });
 
-test('a lesson opens with its new words', async () => {
+test('a lesson opens with the new word of its first exercise', async () => {
   await renderApp({ slices: { progress: { openAttempts: [buildAttempt()] } } });
 
   await press('Continue');

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { DAY_MS, EPOCH_TIMESTAMP, MINUTE_MS } from '../../utils/dhakaTime';
+import { DAY_MS, EPOCH_TIMESTAMP } from '../../utils/dhakaTime';
 import { buildContent } from '../fakes/content';
 import {
   advanceTime,
@@ -14,6 +14,7 @@ import {
   submitChoice,
   typeText,
 } from '../renderApp';
+import { pressAll } from '../renderQuiz';
 
 const buildDueMistake = (exerciseId) => ({
   [exerciseId]: {
@@ -41,12 +42,6 @@ const startTwister = async () => {
 
 const listVisibleLines = () =>
   screen.queryAllByText(/^Line (one|two|three|four)$/).map(({ props }) => props.children);
-
-const startExam = async () => {
-  const app = await renderFeature('Exam practice');
-  await press(/^SSC mock test/);
-  return app;
-};
 
 test('a mistake answered correctly on its three due dates is resolved and the drill is empty', async () => {
   const { readStoredState } = await renderFeature('Mistakes, 1 due', {
@@ -184,47 +179,77 @@ test('content that was never downloaded shows the offline state', async () => {
   expect(screen.getByText(/This isn't on your phone yet/)).toBeOnTheScreen();
 });
 
-test('a mock test gives its score and weakest topic only at the end', async () => {
-  await startExam();
+const leaveDrillAfterTwoAnswers = async () => {
+  const mistakes = Object.assign({}, ...['u01-l1-1', 'u01-l1-2', 'u01-l1-3'].map(buildDueMistake));
+  await renderFeature('Mistakes, 3 due', { slices: { mistakes } });
+  await press('Start');
+  await answerCorrectly(2);
+  await press('Close');
+};
 
-  await press('Good morning');
-  await press('Next');
-  await typeText('Type your answer in English', ' Goes ');
-  await press('Next');
-  await press('Good night');
-  await press('Next');
-  await press('Skip this question');
+test('the dialog for leaving a drill says that the answers are kept', async () => {
+  await leaveDrillAfterTwoAnswers();
 
-  expect(screen.getByText('2 / 4')).toBeOnTheScreen();
-  expect(findControl(/Revise your weakest topic/)).toHaveTextContent(/Connectors/);
+  expect(screen.getByText(/^Your answers so far are kept/)).toBeOnTheScreen();
 });
 
-test('a mock test resumes after the app is killed, with its used time deducted', async () => {
-  const { restartApp } = await startExam();
-  await advanceTime(5 * MINUTE_MS);
-  await press('Skip this question');
+test('leaving a drill after two right answers gives 2 XP', async () => {
+  await leaveDrillAfterTwoAnswers();
 
-  await restartApp();
+  await pressAll(['Leave', 'Back']);
 
-  expect(screen.getByLabelText('Type your answer in English')).toBeOnTheScreen();
-  expect(screen.getByRole('timer')).toHaveTextContent(/19:5\d/);
+  expect(screen.getByText('2 / 20 XP')).toBeOnTheScreen();
 });
 
-test('offline, a mock test is drawn from the downloaded topics', async () => {
-  const { setOnline } = await renderFeature('Grammar');
-  for (const name of [/^Connectors/, 'Back', 'Back', 'Exam practice']) await press(name);
-  await setOnline(false);
+test('a wrong answer in early practice starts the mistake again', async () => {
+  const mistake = {
+    ...buildDueMistake('u01-l1-1')['u01-l1-1'],
+    correctStreak: 2,
+    dueAt: '2027-01-18T18:00:00Z',
+  };
+  await renderFeature('Mistakes', { slices: { mistakes: { 'u01-l1-1': mistake } } });
 
-  await press(/^SSC mock test/);
+  await pressAll(['Practise now', 'Good night', 'Check', 'Got it', 'Continue']);
 
-  expect(screen.getByText('Question 1')).toBeOnTheScreen();
+  expect(screen.getByText(/returns on 14 January 2027/)).toBeOnTheScreen();
 });
 
-test('a mock test ends when its time is up', async () => {
-  await startExam();
+test('a drill plays the mistakes that are on the phone, and says how many are not', async () => {
+  const missingMistake = {
+    ...buildDueMistake('connectors-1')['connectors-1'],
+    chunkId: 'grammar-connectors',
+  };
+  const mistakes = { 'connectors-1': missingMistake, ...buildDueMistake('u01-l1-2') };
+  const { backend } = await renderFeature('Mistakes, 2 due', { slices: { mistakes } });
+  backend.isReachable = false;
 
-  await advanceTime(25 * MINUTE_MS);
-  await advanceTime(1_000);
+  await press('Start');
 
-  expect(screen.getByText('0 / 4')).toBeOnTheScreen();
+  expect(screen.getByText('Question 2')).toBeOnTheScreen();
+  expect(screen.getByText(/^1 mistake isn't on this phone/)).toBeOnTheScreen();
+});
+
+test('listening questions that were read as text save no listening score', async () => {
+  await renderFeature('Listening');
+
+  await pressAll([/^v and b/, "Can't listen now", 'A van.', 'Check', 'Continue', 'Continue']);
+
+  expect(findControl(/^v and b/)).not.toHaveTextContent(/average/);
+});
+
+test('listening practice earns 1 XP for a right answer', async () => {
+  await renderFeature('Listening');
+
+  await pressAll([/^v and b/, 'A van.', 'Check', 'Continue']);
+
+  expect(screen.getByLabelText('+1 XP')).toBeOnTheScreen();
+});
+
+test('a tongue twister that is left after two lines earns 2 XP', async () => {
+  await startTwister();
+  await advanceTime(10_000);
+
+  await pressAll(['Back', 'Back']);
+
+  expect(screen.getByText('2 / 20 XP')).toBeOnTheScreen();
 });

@@ -1,12 +1,15 @@
 import { readFileSync } from 'node:fs';
 
 import { launchChromium } from '../../dev/browser/launchChromium';
+import { readUnits } from '../../dev/fixtures/contentFiles';
 import { exportPreview } from '../../dev/screenshots/exportPreview';
 import { openPreview } from '../../dev/screenshots/openPreview';
+import { listIntroductions } from '../../src/player/introductions';
 import { startRealServer } from './realServer';
 
 const EMAIL = 'rina@example.com';
 const [lesson] = JSON.parse(readFileSync('content/units/01.json')).lessons;
+const introductions = listIntroductions({ ...readUnits()[0].lessons[0], dialogue: [] });
 
 let server;
 let browser;
@@ -35,12 +38,15 @@ test('on screen, a guest finishes a lesson with the server stopped, signs in and
 
   await server.stop();
   await press('Continue');
-  await press('Start the exercises');
-  for (const exercise of lesson.exercises) await answerExercise(preview, exercise);
+  for (const [index, exercise] of lesson.exercises.entries()) {
+    for (const { exerciseIndex } of introductions)
+      if (exerciseIndex === index) await press('Continue');
+    await answerExercise(preview, exercise);
+  }
   await waitForText('Perfect!');
   await press('Continue');
   await waitForText('1-day streak');
-  for (const label of ['Continue', 'Great!', 'League', 'Sign in']) await press(label);
+  for (const label of ['Continue', 'League', 'Sign in']) await press(label);
 
   await server.start();
   await type('account.email', EMAIL);

@@ -2,6 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import { splitIntoGroups } from '../../../utils/arrays';
 import { formatTimestamp } from '../../../utils/dhakaTime';
+import { convertSessions } from './version2Quizzes';
 
 const OLD_STATE_PREFIX = 'moyna:state:';
 const OLD_CHUNK_PREFIX = 'moyna:chunk:';
@@ -50,8 +51,8 @@ const SLICE_CONVERTERS = {
     reports: [{ pendingReports: reports }],
     adEvents: [{ pendingEvents: adEvents }],
   }),
-  sessions: ({ lessonsSinceAdCount, ...quizzes }) => ({
-    quizzes: [quizzes],
+  sessions: ({ lessonsSinceAdCount, ...sessions }) => ({
+    ...convertSessions(sessions),
     interstitial: [{ lessonsSinceAdCount }],
   }),
   practice: convertPractice,

@@ -1,20 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EMPTY_GAP_OPTION } from '../../src/exercises/checkAnswer';
-import { useSpeakOption } from '../../src/player/useSpeakOption';
-import AppText from '../../src/ui/AppText';
-import Column from '../../src/ui/Column';
-import RaisedPressable, { TONES } from '../../src/ui/RaisedPressable';
-import Row from '../../src/ui/Row';
-import { splitIntoGroups } from '../../utils/arrays';
+import { parseUnitId } from '../../../src/course/courseChunks';
+import { EMPTY_GAP_OPTION } from '../../../src/exercises/types/fill';
+import { useWordPictures } from '../../../src/pictures/useWordPictures';
+import { useSpeakOption } from '../../../src/player/useSpeakOption';
+import AppText from '../../../src/ui/AppText';
+import Column from '../../../src/ui/Column';
+import Picture from '../../../src/ui/Picture';
+import RaisedPressable, { TONES } from '../../../src/ui/RaisedPressable';
+import Row from '../../../src/ui/Row';
+import { splitIntoGroups } from '../../../utils/arrays';
+import { useIsCompact } from '../useIsCompact';
 
 const MAX_GRID_OPTION_LENGTH = 12;
 
 const ChoiceInput = ({ exercise, response, answer, onChange }) => {
   const { t } = useTranslation();
   const speakOption = useSpeakOption();
-  const { type, options, emojis } = exercise;
+  const isCompact = useIsCompact();
+  const { type, options, emojis, chunkId } = exercise;
+  const wordPictures = useWordPictures(emojis && parseUnitId(chunkId));
+  const pictures = options.map((option) => wordPictures.get(option));
+  // Two words can share a picture, and then the exercise's own emojis tell them apart.
+  const hasPictures = pictures.every(Boolean) && new Set(pictures).size === options.length;
   const isGrid =
     options.length === 4 &&
     (Boolean(emojis) || options.every(({ length }) => length <= MAX_GRID_OPTION_LENGTH));
@@ -38,10 +47,11 @@ const ChoiceInput = ({ exercise, response, answer, onChange }) => {
       aria-checked={option === response}
       disabled={Boolean(answer)}
       tone={getTone(option)}
-      style={[styles.option, emojis && styles.pictureOption]}
+      style={[styles.option, isCompact && styles.compactOption]}
       onPress={() => handlePress(option)}
     >
-      {emojis && (
+      {hasPictures && <Picture picture={pictures[options.indexOf(option)]} size={72} />}
+      {emojis && !hasPictures && (
         <AppText variant="emoji" aria-hidden>
           {emojis[options.indexOf(option)]}
         </AppText>
@@ -57,7 +67,7 @@ const ChoiceInput = ({ exercise, response, answer, onChange }) => {
   );
 
   return (
-    <Column role="radiogroup" gap={10}>
+    <Column role="radiogroup" gap={isCompact ? 6 : 10}>
       {splitIntoGroups(options, isGrid ? 2 : 1).map((row) => (
         <Row key={row[0]} gap={10} style={styles.row}>
           {row.map(renderOption)}
@@ -69,8 +79,8 @@ const ChoiceInput = ({ exercise, response, answer, onChange }) => {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  option: { flex: 1, minHeight: 58, alignItems: 'center', padding: 10 },
-  pictureOption: { minHeight: 168, gap: 12 },
+  option: { flex: 1, minHeight: 58, alignItems: 'center', gap: 6, padding: 10 },
+  compactOption: { minHeight: 48, gap: 0, paddingVertical: 4 },
 });
 
 export default ChoiceInput;

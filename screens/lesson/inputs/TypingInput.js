@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import TextField from '../../src/ui/TextField';
+import TextField from '../../../src/ui/TextField';
 
 const MAX_RESPONSE_LENGTH = 300;
 
 const TypingInput = ({ exercise, response, answer, onChange }) => {
   const { t } = useTranslation();
-  const isSentence = exercise.type === 'translate';
+  const isSentence = exercise.type !== 'fill';
   return (
     <TextField
       label={t('player.typeAnswer')}
