@@ -19,6 +19,7 @@ var (
 	skillVerbs    = strings.Fields("sing play cook speak swim draw dance write know sleep read teach drive understand work")
 	durativeVerbs = strings.Fields("be have live play practise rain read rest run sit sleep stand stay study talk walk watch wait work")
 	eventVerbs    = strings.Fields("be buy cook dance eat have make meet see sell sing sleep speak talk wear")
+	sourceVerbs   = strings.Fields("bring buy call learn send take withdraw")
 	voiceVerbs    = strings.Fields("speak talk say read laugh cry sing tell call")
 )
 
@@ -95,6 +96,10 @@ func (writer *clauseWriter) formatNounAdjunct(noun phrase) (position int, text s
 	case noun.hasAny("person") && (grammaticalCase == "with" || grammaticalCase == "for"):
 		text = writer.joinPreposition(noun, noun.getValue("postposition"), formatNoun(noun, writer.style))
 		return positionCompany, text, writer.subject == "" && !isCopula && (!main.hasAny("state") || main.verb == "live")
+	case grammaticalCase == "from" && noun.hasAny("place", "spot", "person"):
+		style := writer.style
+		style.article = articleDefinite
+		return positionCompany, writer.joinPreposition(noun, "from", formatNoun(noun, style)), slices.Contains(sourceVerbs, main.verb) && !main.hasAny("move", "early")
 	case grammaticalCase == "using" && noun.hasAny("thing", "body", "drink") && !noun.hasAny("container", "openable", "vague", "clothes"):
 		style := writer.style
 		style.isHabitual, style.isRequest = false, false

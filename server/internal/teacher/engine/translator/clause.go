@@ -232,6 +232,7 @@ func (current *clause) satisfiesFlags() bool {
 		innermost.hasAny("request") && !current.isRequest(),
 		current.hasAny("statement") && current.isQuestion,
 		innermost.hasAny("needsAdjunct") && !current.hasAdjunct("time", "place", "spot", "manner", "clock", "span", "weekday", "month"),
+		innermost.hasAny("needsDuration") && !current.hasAdjunct("span"),
 		innermost.hasAny("needsManner") && !current.hasAdjunct("voice") && !current.hasWord("slowly"),
 		// Nobody tells the listener what the listener likes or where the listener is.
 		isAboutListener && (current.hasAny("private") || current.finiteVerb.lemma == lemmaHas && current.verb == "be"),

@@ -70,7 +70,7 @@ func isPluralNoun(noun phrase, style nounStyle) bool {
 	case noun.hasAny("mass"):
 		return false
 	case !isBare(noun):
-		return noun.hasAny("many") && noun.hasAny("possessed") && style.article != articleComplement
+		return noun.hasAny("many", "usuallyPlural") && noun.hasAny("possessed") && style.article != articleComplement
 	case noun.hasAny("paired"), noun.hasAny("many") && style.article != articleComplement && !noun.hasAny("favourite"):
 		return true
 	default:

@@ -66,7 +66,7 @@ func getOmissionCost(target string, index int) float64 {
 	switch letter := target[index]; {
 	case letter == 'O' && index > 1:
 		return 0
-	case letter == 'y' && strings.TrimSuffix(target[index+1:], "O") != "", letter == 'w':
+	case letter == 'y' && (followsConsonant(target, index) || strings.TrimSuffix(target[index+1:], "O") != ""), letter == 'w':
 		return 0.05
 	case letter == 'O', letter == 'h' && followsConsonant(target, index), letter == 'g' && index > 0 && target[index-1] == 'n':
 		return 0.3

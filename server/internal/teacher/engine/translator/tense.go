@@ -92,7 +92,7 @@ func (current *clause) choosePerfectTense(isPast bool) (englishTense, bool) {
 		return presentPerfect, true
 	case current.hasAny("result"):
 		return presentSimple, true
-	case current.hasAny("wearing"):
+	case current.hasAny("ongoing"):
 		return presentContinuous, !isUpToNow
 	case isUpToNow:
 		return presentPerfect, true
