@@ -40,3 +40,35 @@ test('a synonym is never a distractor', async () => {
 
   expect(exercises[0].options).toEqual(['সাহস', 'বই']);
 });
+
+const buildBookmarkQuiz = async (extraWords, bookmarkedIds) => {
+  const { words } = buildContent();
+  const buildWord = ([headword, meaningBn]) => ({
+    ...words[0],
+    id: headword,
+    headword,
+    meaningBn,
+    cefr: 'A1',
+  });
+  const index = await openWords([...words, ...extraWords.map(buildWord)]);
+  return buildWordQuizPlan({ index, source: 'bookmarks', bookmarkedIds, missedWordIds: [] });
+};
+
+test("distractors come from the word's own level", async () => {
+  const words = [
+    ['puppy', 'কুকুরছানা'],
+    ['cat', 'বিড়াল'],
+    ['cow', 'গরু'],
+    ['hen', 'মুরগি'],
+  ];
+
+  const { exercises } = await buildBookmarkQuiz(words, ['puppy']);
+
+  expect(new Set(exercises[0].options)).toEqual(new Set(['কুকুরছানা', 'বিড়াল', 'গরু', 'মুরগি']));
+});
+
+test('a bookmarked adult word is never asked', async () => {
+  const { exercises } = await buildBookmarkQuiz([['beer', 'বিয়ার']], ['beer', 'book:noun']);
+
+  expect(exercises.map(({ id }) => id)).toEqual(['book:noun']);
+});

@@ -2,6 +2,8 @@ package dailyword
 
 import (
 	_ "embed"
+	"encoding/json"
+	"fmt"
 	"regexp"
 	"slices"
 	"strings"
@@ -9,8 +11,10 @@ import (
 	"moyna/server/internal/catalog"
 )
 
-//go:embed adult_words.txt
-var adultWordList string
+// The app reads the same file for its random words and quizzes.
+//
+//go:embed adult_words.json
+var adultWordsJSON []byte
 
 var (
 	eligibleLevels        = []string{"A2", "B1", "B2", "C1"}
@@ -22,8 +26,12 @@ var (
 
 // buildAdultWordSet adds the regular inflections. Forms that are not real words do no harm.
 func buildAdultWordSet() map[string]bool {
+	var baseWords []string
+	if err := json.Unmarshal(adultWordsJSON, &baseWords); err != nil {
+		panic(fmt.Errorf("parse adult_words.json: %w", err))
+	}
 	words := map[string]bool{}
-	for word := range strings.FieldsSeq(adultWordList) {
+	for _, word := range baseWords {
 		for _, suffix := range []string{"", "s", "es", "d", "ed", "ing"} {
 			words[word+suffix] = true
 		}

@@ -1,5 +1,7 @@
+import { isAdultEntry } from './adultWords';
+
 /**
- * Returns up to `count` random entries with distinct headwords. A headword is skipped in every part
+ * Returns up to `count` random entries with distinct headwords, none adult. A headword is skipped in every part
  * of speech if `excludedIds` has one of its entries. `cefr` is one level or an array of levels.
  */
 export const sampleEntries = (index, { count, excludedIds = [], cefr, random = Math.random }) => {
@@ -18,7 +20,8 @@ export const sampleEntries = (index, { count, excludedIds = [], cefr, random = M
     const slot = Math.floor(random() * (lastSlot + 1));
     const entry = index.getEntry(getPosition(slot));
     swappedPositions.set(slot, getPosition(lastSlot));
-    if (!usedHeadwords.has(entry.headword) && (!levels || levels.includes(entry.cefr))) {
+    const hasLevel = !levels || levels.includes(entry.cefr);
+    if (hasLevel && !usedHeadwords.has(entry.headword) && !isAdultEntry(entry)) {
       usedHeadwords.add(entry.headword);
       entries.push(entry);
     }

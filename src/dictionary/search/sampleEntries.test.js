@@ -29,3 +29,16 @@ test('random decides which entries are drawn', () => {
   expect(sampleHeadwords({ count: 1, random: () => 0 })).toEqual(['go']);
   expect(sampleHeadwords({ count: 1, random: () => 0.999 })).toEqual(['boo']);
 });
+
+test('a sample skips adult words', async () => {
+  const [word] = createWords();
+  const words = ['brothel', 'get drunk', 'brother'].map((headword) => ({
+    ...word,
+    id: headword,
+    headword,
+  }));
+
+  const entries = sampleEntries(openIndex(await buildIndexParts(words)), { count: 3 });
+
+  expect(entries.map(({ headword }) => headword)).toEqual(['brother']);
+});
