@@ -40,6 +40,7 @@ const FEATURES = [
   'dictionary',
   'wordRequests',
   'practice',
+  'review',
   'exams',
   'writing',
   'badges',

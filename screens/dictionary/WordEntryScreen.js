@@ -6,6 +6,8 @@ import { useChunks } from '../../src/content/contentQueries';
 import { selectDailyWordById } from '../../src/dailyWord/dailyWordsSlice';
 import { useDictionary } from '../../src/dictionary/useDictionary';
 import ReportButton from '../../src/reports/ReportButton';
+import AddToReviewButton from '../../src/review/AddToReviewButton';
+import { buildEntrySource } from '../../src/review/cardSources';
 import { useSharing } from '../../src/sharing/useSharing';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
@@ -63,7 +65,7 @@ const WordEntryScreen = ({ route }) => {
   );
 
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={<AddToReviewButton source={buildEntrySource(word)} />}>
       <WordDetails word={word} />
       {otherEntries.length > 0 && <SectionTitle title={t('dictionary.otherUses')} />}
       {otherEntries.map((otherEntry) => (

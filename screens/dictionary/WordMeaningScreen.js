@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import AddToReviewButton from '../../src/review/AddToReviewButton';
+import { buildEntrySource } from '../../src/review/cardSources';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Sheet from '../../src/ui/Sheet';
@@ -29,6 +31,7 @@ const WordMeaningScreen = ({ navigation, route }) => {
           <WordRow
             key={entry.id}
             entry={entry}
+            action={<AddToReviewButton isIconOnly source={buildEntrySource(entry)} />}
             note={
               NOTED_MATCH_TYPES.includes(entry.matchType) &&
               t(`dictionary.rowNotes.${entry.matchType}`)

@@ -24,7 +24,14 @@ const renderMeaning = (meaningBn, highlight) =>
       )
     : meaningBn;
 
-const WordRow = ({ entry: { id, headword, pos, cefr, meaningBn }, highlight, note, onOpen }) => {
+/** `action` is a further button, which takes the place of the level. */
+const WordRow = ({
+  entry: { id, headword, pos, cefr, meaningBn },
+  highlight,
+  note,
+  action,
+  onOpen,
+}) => {
   const navigation = useNavigation();
 
   const handlePress = () => {
@@ -56,8 +63,9 @@ const WordRow = ({ entry: { id, headword, pos, cefr, meaningBn }, highlight, not
             </AppText>
           )}
         </Column>
-        <Tag label={cefr} />
+        {!action && <Tag label={cefr} />}
       </FlatPressable>
+      {action}
       <SpeakerButton text={headword} />
     </Card>
   );

@@ -17,6 +17,7 @@ import { practiceFeature } from '../practice/feature';
 import { progressFeature } from '../progress/feature';
 import { reminderFeature } from '../reminder/feature';
 import { reportsFeature } from '../reports/feature';
+import { reviewFeature } from '../review/feature';
 import { settingsFeature } from '../settings/feature';
 import { speechFeature } from '../speech/feature';
 import { subscriptionFeature } from '../subscription/feature';
@@ -54,6 +55,7 @@ export const FEATURES = [
   dictionaryFeature,
   wordRequestsFeature,
   practiceFeature,
+  reviewFeature,
   examsFeature,
   writingFeature,
   badgesFeature,

@@ -12,6 +12,7 @@ import { loseHeart } from '../hearts/heartsSlice';
 import { recordCorrectAnswer, recordWrongAnswer } from '../mistakes/mistakesSlice';
 import { recordWordAnswer } from '../practice/missedWordsSlice';
 import { recordPracticeScore } from '../practice/practiceScoresSlice';
+import { addReview, setInReview } from '../review/cardsSlice';
 import { updateSettings } from '../settings/settingsSlice';
 import { mapSlices } from '../storage/defineSlice';
 import { sumCounter } from './counters';
@@ -31,6 +32,9 @@ const CHANGES = {
   badge: (choice) =>
     awardBadges({ badgeIds: [`b${choice}`], earnedAt: formatTimestamp(Date.now()) }),
   score: (choice) => recordPracticeScore({ sourceId: 'listening', percent: choice * 50 }),
+  review: (choice) =>
+    addReview({ source: { cardId: 'book:noun' }, day: 377 + (choice % 2), grade: choice + 1 }),
+  card: (choice) => setInReview({ cardId: 'book:noun', level: 'A1' }, choice > 0),
   word: (choice) => recordWordAnswer({ wordId: 'book:noun', isCorrect: choice === 0 }),
 };
 
