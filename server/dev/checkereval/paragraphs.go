@@ -38,12 +38,26 @@ func (marked markedError) isCoveredBy(finding checker.Finding) bool {
 	return finding.Start < marked.end && marked.start < finding.End
 }
 
+// listSteps returns the corrections, and each word of them alone where they match the error word
+// for word: "does not likes" is a right step from "do not likes" to "does not like".
+func (marked markedError) listSteps(text string) []string {
+	steps, words := slices.Clone(marked.corrections), strings.Fields(string([]rune(text)[marked.start:marked.end]))
+	for _, correction := range marked.corrections {
+		if correctedWords := strings.Fields(correction); len(correctedWords) == len(words) {
+			for index := range words {
+				steps = append(steps, strings.Join(slices.Concat(words[:index], correctedWords[index:index+1], words[index+1:]), " "))
+			}
+		}
+	}
+	return steps
+}
+
 // listCorrectedTexts returns text with each combination of the errors' corrections, or none.
 func listCorrectedTexts(text string, markedErrors []markedError) []string {
 	texts := []string{text}
 	for _, marked := range slices.Backward(markedErrors) {
 		for _, partial := range slices.Clone(texts) {
-			for _, correction := range marked.corrections {
+			for _, correction := range marked.listSteps(text) {
 				texts = append(texts, checker.Apply(partial, []checker.Finding{{Start: marked.start, End: marked.end, Replacement: &correction}}))
 			}
 		}

@@ -11,9 +11,6 @@ import (
 	"moyna/server/internal/checker/syntax"
 )
 
-// PunctuationTopicID is the topic of findings about capitals, spaces and punctuation marks.
-const PunctuationTopicID = "punctuation"
-
 // maxRevisionCount bounds how often one sentence is corrected and analysed again.
 const maxRevisionCount = 10
 
@@ -64,21 +61,13 @@ func Load() {
 
 // Apply returns text with each finding's replacement, if it has one.
 func Apply(text string, findings []Finding) string {
-	return Rewrite(text, findings, func(original string, finding Finding) string {
-		if finding.Replacement == nil {
-			return original
-		}
-		return *finding.Replacement
-	})
-}
-
-// Rewrite returns text with each finding's span replaced by what format returns for it.
-func Rewrite(text string, findings []Finding, format func(original string, finding Finding) string) string {
 	var builder strings.Builder
 	codePoints, offset := []rune(text), 0
 	for _, finding := range findings {
-		builder.WriteString(string(codePoints[offset:finding.Start]) + format(string(codePoints[finding.Start:finding.End]), finding))
-		offset = finding.End
+		if finding.Replacement != nil {
+			builder.WriteString(string(codePoints[offset:finding.Start]) + *finding.Replacement)
+			offset = finding.End
+		}
 	}
 	return builder.String() + string(codePoints[offset:])
 }

@@ -14,6 +14,10 @@ const (
 	// The typed word must also be at odds with its neighbours, and the other word at home with them.
 	maxTypedAssociation = -0.3
 	minOtherAssociation = 0.5
+
+	// A word's usual preposition follows it in at least two fifths of its uses.
+	minPrepositionLogShare    = -0.4
+	maxPrepositionAssociation = -0.25
 )
 
 //go:embed confusions.txt
@@ -49,12 +53,31 @@ func (f *fixer) findConfusedWord(word string) string {
 	getFit := func(candidate *lexicon.Word) float64 {
 		return english.GetAssociation(previous, candidate) + english.GetAssociation(candidate, next)
 	}
+	best, minMargin := "", confusionLogMargin
 	for _, alternative := range alternativesByWord[word] {
 		other := english.Find(alternative)
 		margin := english.ScoreSequence(previous, next, other) - english.ScoreSequence(previous, next, typed)
-		if margin >= confusionLogMargin && getFit(typed) <= maxTypedAssociation && getFit(other) >= minOtherAssociation {
-			return alternative
+		if margin >= minMargin && getFit(typed) <= maxTypedAssociation && getFit(other) >= minOtherAssociation {
+			best, minMargin = alternative, margin
 		}
 	}
-	return ""
+	return best
+}
+
+// findUsualPreposition returns the preposition that follows the previous word far more often than
+// the typed one does, or "".
+func (f *fixer) findUsualPreposition(string) string {
+	english, index := lexicon.Get(), f.getSpan().Start
+	head, typed := f.sentence.At(index-1).Word, f.sentence.At(index).Word
+	if head == nil || english.GetAssociation(head, typed) > maxPrepositionAssociation {
+		return ""
+	}
+	usual, usualLogShare := "", minPrepositionLogShare
+	for _, preposition := range []string{"of", "to", "in", "on", "at", "for", "with", "from", "about"} {
+		word := english.Find(preposition)
+		if logShare := english.GetAssociation(head, word) + word.GetLogProbability(); logShare >= usualLogShare {
+			usual, usualLogShare = preposition, logShare
+		}
+	}
+	return usual
 }

@@ -12,34 +12,39 @@ type fixFunction func(f *fixer, word string) string
 
 // fixFunctions are the functions that a rule's fix and reason can call.
 var fixFunctions = map[string]fixFunction{
-	"base":          inflectAs(lexicon.Verb, lexicon.Base),
-	"ing":           inflectAs(lexicon.Verb, lexicon.Gerund),
-	"participle":    inflectAs(lexicon.Verb, lexicon.Participle),
-	"singular":      inflectAs(lexicon.Noun, lexicon.Singular),
-	"plural":        inflectAs(lexicon.Noun, lexicon.Plural),
-	"positive":      inflectAs(lexicon.Adjective, lexicon.Positive),
-	"comparative":   inflectAs(lexicon.Adjective, lexicon.Comparative),
-	"superlative":   inflectAs(lexicon.Adjective, lexicon.Superlative),
-	"present":       func(f *fixer, word string) string { return f.conjugate(word, false) },
-	"past":          (*fixer).conjugateInPast,
-	"agree":         (*fixer).conjugateInSameTense,
-	"finite":        (*fixer).conjugateInContext,
-	"same-form":     (*fixer).inflectLikeReplacedVerb,
-	"adverb":        func(_ *fixer, word string) string { return findAdverb(word) },
-	"capital":       func(_ *fixer, word string) string { return syntax.Capitalise(word) },
-	"lower":         func(_ *fixer, word string) string { return strings.ToLower(word) },
-	"owner":         func(_ *fixer, word string) string { return word + "'s" },
-	"without-s":     func(_ *fixer, word string) string { return removePluralEnding(word) },
-	"subject":       translateWith("me I him he her she us we them they"),
-	"object":        translateWith("i me he him she her we us they them you you"),
-	"possessive":    translateWith("i my me my you your he his him his she her we our us our they their them their"),
-	"reflexive":     translateWith("i myself we ourselves he himself she herself they themselves"),
-	"other-gender":  translateWith("he she his her him her she he her his"),
-	"apostrophe":    func(_ *fixer, word string) string { return restoreApostrophe(word) },
-	"irregular":     (*fixer).findIrregularForm,
-	"listed":        func(_ *fixer, word string) string { return findListedSpelling(word) },
-	"spelling":      (*fixer).findCertainSpelling,
-	"confused":      (*fixer).findConfusedWord,
+	"base":              inflectAs(lexicon.Verb, lexicon.Base),
+	"ing":               inflectAs(lexicon.Verb, lexicon.Gerund),
+	"participle":        inflectAs(lexicon.Verb, lexicon.Participle),
+	"singular":          inflectAs(lexicon.Noun, lexicon.Singular),
+	"plural":            inflectAs(lexicon.Noun, lexicon.Plural),
+	"positive":          inflectAs(lexicon.Adjective, lexicon.Positive),
+	"comparative":       inflectAs(lexicon.Adjective, lexicon.Comparative),
+	"superlative":       inflectAs(lexicon.Adjective, lexicon.Superlative),
+	"present":           func(f *fixer, word string) string { return f.conjugate(word, false) },
+	"past":              (*fixer).conjugateInPast,
+	"agree":             (*fixer).conjugateInSameTense,
+	"finite":            (*fixer).conjugateInContext,
+	"same-form":         (*fixer).inflectLikeReplacedVerb,
+	"adverb":            func(_ *fixer, word string) string { return findAdverb(word) },
+	"capital":           func(_ *fixer, word string) string { return syntax.Capitalise(word) },
+	"lower":             func(_ *fixer, word string) string { return strings.ToLower(word) },
+	"owner":             func(_ *fixer, word string) string { return word + "'s" },
+	"with-s":            func(_ *fixer, word string) string { return word + "s" },
+	"without-s":         func(_ *fixer, word string) string { return removePluralEnding(word) },
+	"subject":           translateWith("me I him he her she us we them they"),
+	"object":            translateWith("i me he him she her we us they them you you"),
+	"possessive":        translateWith("i my me my you your he his him his she her we our us our they their them their"),
+	"reflexive":         translateWith("i myself we ourselves he himself she herself they themselves"),
+	"other-gender":      translateWith("he she his her him her she he her his"),
+	"apostrophe":        func(_ *fixer, word string) string { return restoreApostrophe(word) },
+	"irregular":         (*fixer).findIrregularForm,
+	"listed":            func(_ *fixer, word string) string { return findListedSpelling(word) },
+	"spelling":          (*fixer).findCertainSpelling,
+	"confused":          (*fixer).findConfusedWord,
+	"usual-preposition": (*fixer).findUsualPreposition,
+	"sound-alike": translateWith("week weak right write by buy meat meet sea see see sea no know new knew leave live " +
+		"parson person price prize"),
+	"without-ly":    func(_ *fixer, word string) string { return findAdjective(word) },
 	"meaning":       func(_ *fixer, word string) string { return meaningsByWord[word] },
 	"joined":        (*fixer).joinWithFirstWord,
 	"plural-verb":   translateWith("is are was were"),
@@ -50,11 +55,11 @@ var fixFunctions = map[string]fixFunction{
 		"loss lose weight weigh safe save effect affect effects affects bath bathe complaint complain relief relieve"),
 	"as-noun": translateWith("advise advice affect effect affects effects believe belief choose choice breathe breath " +
 		"prove proof succeed success lose loss live life complain complaint honest honesty beautiful beauty " +
-		"important importance happy happiness successful success healthy health difficult difficulty different difference"),
+		"important importance happy happiness successful success healthy health difficult difficulty different difference " +
+		"proud pride hungry hunger angry anger"),
 	"as-adjective": translateWith("success successful confidence confident beauty beautiful importance important " +
 		"danger dangerous health healthy happiness happy difference different honesty honest intelligence intelligent " +
-		"peace peaceful patience patient pride proud use useful harm harmful help helpful care careful nature natural " +
-		"happily happy sadly sad beautifully beautiful carefully careful easily easy honestly honest"),
+		"peace peaceful patience patient pride proud use useful harm harmful help helpful care careful nature natural"),
 	"guess": (*fixer).findLikelySpelling,
 }
 
@@ -173,6 +178,15 @@ func (f *fixer) findIrregularForm(word string) string {
 func (f *fixer) joinWithFirstWord(word string) string {
 	if joined := f.sentence.At(f.getSpan().Start).Key + word; lexicon.Get().Find(joined).Has(lexicon.Familiar) {
 		return joined
+	}
+	return ""
+}
+
+func findAdjective(adverb string) string {
+	for _, adjective := range []string{strings.TrimSuffix(adverb, "ly"), strings.TrimSuffix(adverb, "ily") + "y"} {
+		if findLexeme(adjective, lexicon.Adjective) != nil {
+			return adjective
+		}
 	}
 	return ""
 }

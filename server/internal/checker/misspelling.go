@@ -9,14 +9,16 @@ import (
 )
 
 const (
-	minCertainProbability = 0.9
+	minCertainProbability = 0.85
 	minGuessProbability   = 0.35
 	// A suggestion is certain only within this cost, which grows with the word's length.
 	baseCertainCost      = 2.0
 	certainCostPerLetter = 0.45
 	// A capitalised word may be a name that the list lacks, so only a slight slip counts.
-	maxNameCost   = 3.3
-	minNameLength = 6
+	maxNameCost         = 3.3
+	minNameLength       = 6
+	maxBanglaWordLength = 8
+	minListedNameLength = 3
 	// rareWordLogMargin is how much likelier a suggestion must be than a listed but rare word.
 	rareWordLogMargin = 1.0
 	maxRareWordCost   = 2.7
@@ -26,6 +28,10 @@ const (
 func (f *fixer) findCertainSpelling(word string) string {
 	best, isFound := f.findBestSuggestion()
 	if !isFound || best.Probability < minCertainProbability || best.Cost > baseCertainCost+certainCostPerLetter*float64(len(word)) {
+		return ""
+	}
+	// Few English words end in these vowels and many Bangla ones do, so "taki" may not be "take".
+	if last := word[len(word)-1:]; strings.Contains("aiou", last) && !strings.HasSuffix(best.Text, last) && len(word) <= maxBanglaWordLength {
 		return ""
 	}
 	return best.Text
@@ -89,7 +95,7 @@ func (f *fixer) mayBeName(best spelling.Suggestion) bool {
 // findListedSpelling returns a name with the capitals that the lexicon gives it.
 func findListedSpelling(word string) string {
 	listed := syntax.LabelWord(word).Word
-	if !listed.Has(lexicon.Suggestible) && len(word) < minNameLength-2 || len(word) < 3 || !listed.Has(lexicon.Familiar) || len(listed.Spelling) > len(word) {
+	if !listed.Has(lexicon.Suggestible) || len(word) < minListedNameLength {
 		return ""
 	}
 	return listed.Spelling + word[len(listed.Spelling):]

@@ -7,13 +7,17 @@ import (
 	"moyna/server/internal/checker/syntax"
 )
 
+const punctuationTopicID = "punctuation"
+
 // edit replaces a byte range of a sentence.
 type edit struct {
 	syntax.Span
 	replacement string
 	isCertain   bool
-	rule        *rule
-	reason      string
+	// isDoubted marks words that an uncertain rule has flagged. Later rules leave them alone.
+	isDoubted bool
+	rule      *rule
+	reason    string
 }
 
 // revision holds a sentence's edits, so that each rule sees the corrections of the rules before it
@@ -45,8 +49,9 @@ func (r *revision) buildText() string {
 }
 
 // add records next, whose offsets are into the revised text, and merges it with the edits that it
-// overlaps. It drops next if either side of an overlap is uncertain.
+// overlaps. An uncertain edit only adds its reason to a certain one.
 func (r *revision) add(next edit) {
+	next.isDoubted = !next.isCertain
 	first, shift := 0, 0
 	for ; first < len(r.edits) && r.edits[first].End+shift+r.edits[first].getLengthChange() <= next.Start; first++ {
 		shift += r.edits[first].getLengthChange()
@@ -55,7 +60,11 @@ func (r *revision) add(next edit) {
 	var reasons []string
 	for ; last < len(r.edits) && r.edits[last].Start+shift < next.End; last++ {
 		earlier := r.edits[last]
-		if !earlier.isCertain || !next.isCertain {
+		if earlier.isDoubted {
+			return
+		}
+		if !next.isCertain {
+			r.edits[last].isDoubted, r.edits[last].reason = true, earlier.reason+" "+next.reason
 			return
 		}
 		covered.Start = min(covered.Start, earlier.Start+shift)
@@ -67,7 +76,8 @@ func (r *revision) add(next edit) {
 	next.replacement = text[covered.Start:next.Start] + next.replacement + text[next.End:covered.End]
 	next.Span = syntax.Span{Start: covered.Start - startShift, End: covered.End - shift}
 	next.reason = strings.Join(slices.Compact(append(reasons, next.reason)), " ")
-	if last > first && next.rule.topicID == "" || last > first && next.rule.topicID == PunctuationTopicID {
+	// A merged finding is named after its grammar error, if it has one.
+	if last > first && (next.rule.topicID == "" || next.rule.topicID == punctuationTopicID) {
 		next.rule = r.edits[first].rule
 	}
 	r.edits = slices.Replace(r.edits, first, last, next)

@@ -30,7 +30,7 @@ var respellings = [][2]string{
 	{"f", "ph"}, {"f", "gh"}, {"sh", "ti"}, {"sh", "ci"}, {"sh", "s"}, {"s", "sh"}, {"sh", "ss"}, {"sh", "ch"},
 	{"ch", "t"}, {"k", "ch"}, {"k", "ck"}, {"ks", "x"}, {"x", "cc"}, {"x", "ct"}, {"ite", "ight"}, {"t", "ght"},
 	{"t", "th"}, {"w", "wh"}, {"n", "kn"}, {"r", "wr"}, {"s", "sc"}, {"j", "dg"}, {"g", "dg"}, {"kw", "qu"},
-	{"ss", "t"}, {"ss", "c"}, {"el", "le"}, {"al", "le"}, {"ol", "le"}, {"se", "ce"}, {"s", "ce"},
+	{"t", "ct"}, {"t", "pt"}, {"ss", "t"}, {"ss", "c"}, {"el", "le"}, {"al", "le"}, {"ol", "le"}, {"se", "ce"}, {"s", "ce"},
 }
 
 var substitutionCosts = buildSubstitutionCosts()

@@ -26,7 +26,7 @@ var (
 	classesByKey = parseClasses()
 
 	yearRegexp    = regexp.MustCompile(`^(1[789]|20)\d\d$`)
-	digitsRegexp  = regexp.MustCompile(`^\d[\d,]*$`)
+	digitsRegexp  = regexp.MustCompile(`^\d[\d,]*(\.\d+)?$`)
 	clockRegexp   = regexp.MustCompile(`^\d{1,2}[:.]\d\d$`)
 	ordinalRegexp = regexp.MustCompile(`^\d+(st|nd|rd|th)$`)
 )
@@ -96,6 +96,9 @@ func (token *Token) labelSpelling() {
 	token.setLabel("RARE", token.Word != nil && !token.Word.Has(lexicon.Familiar) && isLatinWord(key))
 	token.setLabel("ALWAYS_CAPITALISED", token.Word != nil && token.Word.Spelling != stem && len(key) > 1)
 	token.setLabel("LETTER", len(key) == 1 && !token.Is("a", "i") || token.Text == "A")
+	token.setLabel("ENDS_IN_LY", strings.HasSuffix(key, "ly"))
+	token.setLabel("ENDS_IN_ING", strings.HasSuffix(key, "ing"))
+	token.setLabel("ENDS_IN_S", strings.HasSuffix(key, "s"))
 	token.setLabel("ENDS_IN_ED", strings.HasSuffix(key, "ed"))
 	token.setLabel("ABBREVIATION", strings.HasSuffix(key, "."))
 	token.setLabel("ADDRESS", strings.ContainsAny(key, "@/") || strings.HasPrefix(key, "www."))
@@ -143,6 +146,8 @@ func (token *Token) labelPossibleClasses() {
 	token.setLabel("CAN_BE_BASE_VERB", token.Word.FindLexeme(lexicon.Verb).Inflect(lexicon.Base) == token.Key)
 	token.setLabel("CAN_BE_NOUN", token.Word.GetShare(lexicon.Noun) >= minShare)
 	token.setLabel("CAN_BE_ADJECTIVE", token.Word.FindLexeme(lexicon.Adjective) != nil)
+	token.setLabel("CAN_BE_VERB", token.Word.FindLexeme(lexicon.Verb) != nil)
+	token.setLabel("ALWAYS_VERB", token.Word.GetShare(lexicon.Verb) == 1)
 	token.setLabel("OFTEN_VERB", token.Word.GetShare(lexicon.Verb) >= fairShare)
 	token.setLabel("MOSTLY_VERB", token.Word.GetShare(lexicon.Verb) >= dominantShare)
 }

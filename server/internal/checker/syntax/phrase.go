@@ -75,11 +75,13 @@ func (sentence *Sentence) isModifier(index, start int, hasNoun bool) bool {
 		endsIdiom := sentence.At(start-1).Is("START") && sentence.At(start-1).Is("in", "for", "as", "on") &&
 			previous.Is("conclusion", "addition", "fact", "example", "instance", "result", "opinion", "hand", "SEASON", "DAY_PART", "PLACE_NAME") && token.Is("PLURAL_NOUN")
 		return token.Is("NOUN", "NAME", "POSSESSIVE") && !endsTime && !endsIdiom && !token.Is("last", "next", "home", "o'clock") ||
-			previous.Is("NAME") && token.Is("ADJECTIVE") && next.Is("NOUN") && previous.Is("LANGUAGE", "bangladeshi")
-	case token.Is("NOUN", "NAME", "ADJECTIVE", "NUMBER", "ORDINAL", "POSSESSIVE"):
+			previous.Is("half") || previous.Is("NAME") && token.Is("ADJECTIVE") && next.Is("NOUN") && previous.Is("LANGUAGE", "bangladeshi")
+	case token.Is("NOUN", "NAME", "ADJECTIVE", "NUMBER", "ORDINAL", "POSSESSIVE"), token.Is("one") && previous.Is("TENS"):
+		return true
+	case token.Is("ADVERB") && index > start && strings.HasSuffix(token.Key, "ly") && next.Is("NOUN", "PARTICIPLE"):
 		return true
 	case token.Is("very", "most", "more", "ADVERB"):
-		return next.Is("ADJECTIVE") && (index > start || token.Is("very")) || token.Is("most", "more") && next.Is("NOUN")
+		return next.Is("ADJECTIVE") && (index > start || token.Is("very", "really")) || token.Is("most", "more") && next.Is("NOUN")
 	case token.Is("and", ","):
 		return index > start && previous.Is("ADJECTIVE") && next.Is("ADJECTIVE")
 	default:
@@ -98,6 +100,8 @@ func (sentence *Sentence) getAgreement(start, end int) Agreement {
 	case head.Is("he", "she", "it", "INDEFINITE", "SINGULAR_ONLY"):
 		return Singular
 	case head.Is("we", "you", "they"):
+		return Plural
+	case head.Is("rich", "poor") && end-start == 2 && sentence.At(start).Is("the"):
 		return Plural
 	case head.Is("COLLECTIVE") && sentence.At(start).Is("each", "every"):
 		return Singular

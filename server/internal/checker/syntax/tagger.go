@@ -66,6 +66,7 @@ func (sentence *Sentence) chooseClasses() {
 		case token.Is("PUNCTUATION", "FUNCTION_WORD", "NUMBER", "POSSESSIVE", "YEAR", "CLOCK", "ORDINAL"):
 		case token.Is("ALWAYS_CAPITALISED"), token.Is("CAPITALISED") && sentence.isName(index):
 			token.labels["NAME"] = true
+			token.setLabel("@TIME_NOUN", token.Is("TIME_NOUN"))
 		case token.Is("like") && !sentence.isVerbPosition(index) && !strings.HasPrefix(tags[index].Tag, "VB"):
 			token.labels["PREPOSITION"] = true
 		default:
@@ -107,7 +108,13 @@ func (sentence *Sentence) chooseClass(index int, pennTag string) lexicon.Class {
 		return lexicon.Verb
 	case token.Is("last", "next") && next.Is("TIME_NOUN"):
 		return lexicon.Adjective
-	case previous.Is("BE") && verbShare >= fairShare && !token.Is("CAN_BE_ADJECTIVE", "MASS_NOUN") && !next.Is("NOUN", "of"):
+	case sentence.At(sentence.skip(index-1, -1, "ADVERB", "not")).Is("ANY_BE") && verbShare >= fairShare && !token.Is("CAN_BE_ADJECTIVE", "MASS_NOUN") && !next.Is("NOUN", "of"):
+		return lexicon.Verb
+	case previous.Is("people", "children", "INDEFINITE") && (verbShare >= minShare || verbShare > 0 && takesObject) && !isGerund && !token.Is("CAN_BE_ADJECTIVE", "like") && !next.Is("AUXILIARY"):
+		return lexicon.Verb
+	case takesObject && next.Is("OBJECT_ONLY") && verbShare > 0 && !previous.Is("DETERMINER") && !token.Is("like", "CAN_BE_ADJECTIVE"):
+		return lexicon.Verb
+	case previous.Is("and") && verbShare >= fairShare && (takesObject || next.Is("it", "up")):
 		return lexicon.Verb
 	case sentence.isNounPosition(index), next.Is("BE", "MODAL", "has") && token.Is("CAN_BE_NOUN") && !isGerund && !previous.Is("to"):
 		classes = []lexicon.Class{lexicon.Noun, lexicon.Adjective, lexicon.Adverb}
@@ -160,7 +167,7 @@ func (sentence *Sentence) isNounPosition(index int) bool {
 func (sentence *Sentence) findMissedVerbs() {
 	for start := range sentence.Tokens {
 		lead := sentence.At(start - 1)
-		if !sentence.At(start).Is("START") && !lead.Is("because", "when", "if", "but", "so", "although", "though", ",") {
+		if !sentence.At(start).Is("START") && !lead.Is("because", "when", "if", "but", "so", "although", "though", ",", "that") {
 			continue
 		}
 		bestIndex, bestShare, index := -1, minShare/2, start
@@ -169,7 +176,7 @@ func (sentence *Sentence) findMissedVerbs() {
 				bestIndex, bestShare = index, share
 			}
 		}
-		isIntroduction := sentence.At(index).Is(",", "SUBJECT_PRONOUN") && !lead.Is("when", "if", "although", "though") || lead.Is(",") && bestShare < fairShare
+		isIntroduction := sentence.At(index).Is(",", "SUBJECT_PRONOUN") && !lead.Is("when", "if", "although", "though") || lead.Is(",", "that") && bestShare < fairShare
 		if bestIndex >= 0 && !sentence.mayHaveTense(index) && !isIntroduction {
 			sentence.Tokens[bestIndex].setClass(lexicon.Verb)
 			delete(sentence.Tokens[bestIndex].labels, "PREPOSITION")
@@ -178,7 +185,8 @@ func (sentence *Sentence) findMissedVerbs() {
 }
 
 func (sentence *Sentence) endsStretch(index, start int) bool {
-	return sentence.At(index).Is("PUNCTUATION") || index > start && sentence.At(index).Is("because", "when", "if", "but", "SUBJECT_PRONOUN")
+	return sentence.At(index).Is("PUNCTUATION") || index > start && sentence.At(index).Is("because", "when", "if", "but", "SUBJECT_PRONOUN") ||
+		index > start+2 && sentence.At(index).Is("and", "so") && sentence.At(index+1).Is("SUBJECT_PRONOUN")
 }
 
 // mayHaveTense reports whether the token is a verb that can be finite where it stands.
@@ -190,7 +198,7 @@ func (sentence *Sentence) mayHaveTense(index int) bool {
 
 func (sentence *Sentence) getMissedVerbShare(index int) float64 {
 	token, next := sentence.At(index), sentence.At(index+1)
-	followsSubject := sentence.At(sentence.skip(index-1, -1, "FREQUENCY", "all")).Is("NOUN", "NAME", "INDEFINITE")
+	followsSubject := sentence.At(sentence.skip(index-1, -1, "FREQUENCY", "all")).Is("NOUN", "NAME", "INDEFINITE", "ING_VERB")
 	if !followsSubject || !token.Is("NOUN", "ADJECTIVE", "like") || strings.HasSuffix(token.Key, "ing") || next.Is("NO_PUNCTUATION", "of", ":") {
 		return 0
 	}

@@ -70,13 +70,14 @@ const (
 var tenseWeights = map[tense]int{presentTense: -1, markedPresentTense: -3, pastTense: 1, markedPastTense: 3}
 
 func (sentence *Sentence) getTense() tense {
-	hasPast, hasPresent, isQuoted := false, false, false
+	var hasPast, hasPresent, hasMarker, isQuoted bool
 	for index := range sentence.Tokens {
 		token := &sentence.Tokens[index]
 		isQuoted = isQuoted != token.Is(`"`, "“", "”")
 		if isQuoted {
 			continue
 		}
+		hasMarker = hasMarker || token.Is("FINITE") && sentence.hasPresentMarker(index)
 		// A date of birth or of founding starts no story.
 		isPast := token.Is("CLEAR_PAST", "could") && (token.Is("FINITE") && !token.Is("SUBORDINATE") || sentence.At(index-1).Is("there"))
 		hasPast = hasPast || isPast && !sentence.At(index+1).Is("born", "established", "founded", "built")
@@ -89,7 +90,7 @@ func (sentence *Sentence) getTense() tense {
 		return markedPastTense
 	case hasPast:
 		return pastTense
-	case sentence.Has(presentMarkers...):
+	case hasMarker:
 		return markedPresentTense
 	case hasPresent:
 		return presentTense
@@ -104,20 +105,31 @@ func (sentence *Sentence) labelTimes() {
 		sentence.Tokens[index].setLabel("FINISHED_TIME", sentence.isFinishedTime(index))
 	}
 	count := len(sentence.Tokens)
-	hasPresentMarker := sentence.hasBetween(0, count, presentMarkers...)
 	isSpeech := sentence.hasBetween(0, count, `"`, "“", "”", "?", ":")
 	for index := range sentence.Tokens {
 		verb := &sentence.Tokens[index]
+		verb.setLabel("INSIDE_PAST_STORY", setting == PastSetting && verb.Is("is", "are") && sentence.At(index-1).Is("there") && !sentence.hasPresentMarker(index) && !isSpeech)
 		if !verb.Is("FINITE") {
 			continue
 		}
-		isAction := !verb.Is("@TIMELESS_VERB", "MODAL") && !hasPresentMarker && !isSpeech
+		hasPresentMarker := sentence.hasPresentMarker(index)
+		isAction := !verb.Is("@TIMELESS_VERB", "MODAL") && !(verb.Is("say") && sentence.At(index-1).Is("people")) && !hasPresentMarker && !isSpeech
 		verb.setLabel("AT_FINISHED_TIME", sentence.hasFinishedTime(index))
 		verb.setLabel("BESIDE_PAST", isAction && sentence.isBesidePast(index))
-		verb.setLabel("IN_PAST_STORY", isAction && setting == PastSetting && !verb.Is("SUBORDINATE") && (verb.Is("PERSONAL_SUBJECT") || verb.Is("BASE_VERB") && verb.Is("DISAGREES")))
+		verb.setLabel("IN_PAST_STORY", isAction && setting == PastSetting && !verb.Is("SUBORDINATE") &&
+			(verb.Is("PERSONAL_SUBJECT") || verb.Is("BASE_VERB") && (verb.Is("DISAGREES") || sentence.At(verb.Subject.Head.End-1).Is("GROUP"))))
 		verb.setLabel("INSIDE_PAST_STORY", setting == PastSetting && !hasPresentMarker && !isSpeech && sentence.isPassingState(index))
 		verb.setLabel("MAY_BE_PAST", setting != PresentSetting && !hasPresentMarker && !isSpeech)
 	}
+}
+
+// hasPresentMarker looks before the verb, and after it as far as the next verb.
+func (sentence *Sentence) hasPresentMarker(verbIndex int) bool {
+	end := verbIndex + 1
+	for end < len(sentence.Tokens) && !sentence.At(end).Is("FINITE") && !(sentence.At(end).Is("to") && sentence.At(end+1).Is("VERB")) {
+		end++
+	}
+	return sentence.hasBetween(0, end, presentMarkers...) || sentence.hasBetween(end, len(sentence.Tokens), "will", "should", "must", "if")
 }
 
 // isPassingState finds "we are tired" and "he has no money", but not "he is a doctor".
@@ -126,12 +138,13 @@ func (sentence *Sentence) isPassingState(verbIndex int) bool {
 	isWriter := sentence.At(verb.Subject.Start).Is("i", "you")
 	switch {
 	case verb.Is("@be"):
-		return verb.Is("PERSONAL_SUBJECT") && complement.Is("FEELING", "ING_VERB") && !(isWriter && complement.Is("sorry", "sure", "glad", "proud", "ING_VERB")) ||
+		return verb.Is("PERSONAL_SUBJECT") && complement.Is("FEELING", "ING_VERB", "PARTICIPLE", "MOSTLY_VERB", "nervous") && !(isWriter && complement.Is("sorry", "sure", "glad", "proud", "ING_VERB")) ||
 			sentence.At(verb.Subject.Start).Is("it") && sentence.hasBetween(verbIndex, verbIndex+5, "DAY_PART", "day", "raining")
 	case verb.Is("@have"):
-		return verb.Is("PERSONAL_SUBJECT") && complement.Is("no", "to", "MEAL")
+		return verb.Is("PERSONAL_SUBJECT") && (complement.Is("no", "to", "MEAL") || complement.Is("PARTICIPLE") && !isWriter)
 	default:
-		return verb.Is("PERSONAL_SUBJECT") && (verb.Is("can", "@do", "@want", "@know", "@live") && !isWriter || verb.Is("SUBORDINATE") && !verb.Is("@TIMELESS_VERB", "MODAL") && sentence.isTimeClause(verbIndex))
+		return verb.Is("PERSONAL_SUBJECT") && (verb.Is("can", "@do", "@want", "@know", "@live") && !isWriter || verb.Is("can") && sentence.At(verbIndex+1).Is("not") && !sentence.Has("@forget") ||
+			verb.Is("SUBORDINATE") && !verb.Is("@TIMELESS_VERB", "MODAL", "S_VERB"))
 	}
 }
 
