@@ -2,10 +2,10 @@ import { readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
 import { fetchDailyWords, fetchWordRequests, postWordRequest } from '../../../api/words';
+import { markContentRefreshed } from '../../../src/content/contentSlices';
 import { refreshContent } from '../../../src/content/refreshContent';
 import { loadDictionaryIndex } from '../../../src/dictionary/loadDictionaryIndex';
 import { updateEnvironment } from '../../../src/environment/environmentSlice';
-import { updateDevice } from '../../../src/settings/deviceSlice';
 import {
   CLIP_PATH,
   fillEntry,
@@ -30,7 +30,7 @@ const launchLearnerWithAllContent = async () => {
 /** Runs the app's next due refresh, and resolves to the gzipped size of every response that it read. */
 const measureRefresh = async (learner) => {
   const request = jest.spyOn(learner.publicClient, 'request');
-  learner.store.dispatch(updateDevice({ contentRefreshedMs: 0 }));
+  learner.store.dispatch(markContentRefreshed(0));
   await refreshContent(learner);
   const bodies = await Promise.all(request.mock.results.map(({ value }) => value));
   return bodies
