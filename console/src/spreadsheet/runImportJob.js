@@ -1,6 +1,6 @@
 import { convertFailure, fetchJson, isOutcomeUnknown, uploadFile } from '../api/client';
 
-export const MAX_MEGABYTES = 8;
+export const MAX_MEGABYTES = 16;
 
 const POLL_INTERVAL_MS = 700;
 const MAX_FAILED_POLL_COUNT = 30;

@@ -1,6 +1,7 @@
 package editor_test
 
 import (
+	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -155,4 +156,13 @@ func TestImportJobThatWasDeclaredStoppedPublishesNothing(t *testing.T) {
 
 	// The next preview starts only after the job has ended.
 	assert.Equal(t, 1, previewSpreadsheet(c, file).ChangedCount)
+}
+
+func TestFileOfInvalidRowsIsRefusedWithItsFirstError(t *testing.T) {
+	row := strings.Replace(changedBookRow, "বই", "boi", 1)
+
+	result := sendSpreadsheet(startEditor(t), catalogtest.BuildDictionary(slices.Repeat([]string{row}, 1001)...).Data, "")
+
+	assert.Equal(t, `more than 1000 rows have errors; the first is row 2: meaning_bn: has no Bangla: "boi"`,
+		servertest.Decode[api.ErrorResponse](result, 400).Error.Message)
 }

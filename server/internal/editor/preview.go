@@ -16,7 +16,14 @@ import (
 	"moyna/server/internal/spreadsheet"
 )
 
-// ImportPreview lists what a spreadsheet would change. Hash identifies those changes.
+// These limits bound the memory that the rows' problems and changes take.
+const (
+	maxInvalidRowCount = 1000
+	maxListedRowCount  = 5000
+)
+
+// ImportPreview lists what a spreadsheet would change. Hash identifies those changes. Rows holds the
+// first maxListedRowCount rows that are not unchanged, invalid ones first.
 type ImportPreview struct {
 	Hash           string      `json:"hash"`
 	AddedCount     int         `json:"addedCount"`
@@ -58,10 +65,10 @@ func buildPreview(db *gorm.DB, table spreadsheet.Table) (ImportPreview, error) {
 	if err != nil {
 		return ImportPreview{}, err
 	}
-	if err := validateRows(db, rows); err != nil {
+	if err := findRowConflicts(db, rows); err != nil {
 		return ImportPreview{}, err
 	}
-	preview := ImportPreview{IgnoredColumns: table.IgnoredColumns, UnchangedCount: len(table.Rows) - len(rows), Rows: rows}
+	preview := ImportPreview{IgnoredColumns: table.IgnoredColumns, UnchangedCount: len(table.Rows) - len(rows)}
 	hash := sha256.New()
 	for index := range rows {
 		row := &rows[index]
@@ -82,6 +89,7 @@ func buildPreview(db *gorm.DB, table spreadsheet.Table) (ImportPreview, error) {
 	}
 	preview.Hash = hex.EncodeToString(hash.Sum(nil))
 	slices.SortStableFunc(rows, func(a, b importRow) int { return cmp.Compare(min(len(b.Problems), 1), min(len(a.Problems), 1)) })
+	preview.Rows = slices.Clone(rows[:min(len(rows), maxListedRowCount)])
 	return preview, nil
 }
 
@@ -99,7 +107,7 @@ func compareRows(db *gorm.DB, table spreadsheet.Table) ([]importRow, error) {
 	if err != nil {
 		return nil, err
 	}
-	rows, rowNumbersByID := []importRow{}, map[string]int{}
+	rows, rowNumbersByID, invalidCount := []importRow{}, map[string]int{}, 0
 	for _, tableRow := range table.Rows {
 		row := parseRow(tableRow)
 		if earlierNumber, isRepeated := rowNumbersByID[row.word.ID]; isRepeated {
@@ -109,11 +117,26 @@ func compareRows(db *gorm.DB, table spreadsheet.Table) ([]importRow, error) {
 		if err := row.compareWith(statesByID[row.word.ID], rarestBand, table.MissingColumns); err != nil {
 			return nil, err
 		}
-		if len(row.Changes) > 0 || len(row.Problems) > 0 {
-			rows = append(rows, row)
+		if len(row.Changes) == 0 && len(row.Problems) == 0 {
+			continue
+		}
+		if len(row.Problems) == 0 {
+			for _, problem := range catalog.Validate(&row.word) {
+				row.addProblem(problem.Field, "%s", problem.Message)
+			}
+		}
+		rows, invalidCount = append(rows, row), invalidCount+min(len(row.Problems), 1)
+		if invalidCount > maxInvalidRowCount {
+			return nil, newInvalidRowsError(rows)
 		}
 	}
 	return rows, nil
+}
+
+func newInvalidRowsError(rows []importRow) error {
+	first := rows[slices.IndexFunc(rows, func(row importRow) bool { return len(row.Problems) > 0 })]
+	problem := catalog.Problem{Row: fmt.Sprintf("row %d", first.RowNumber), Field: first.Problems[0].Field, Message: first.Problems[0].Message}
+	return apperror.New(apperror.InvalidRequest, "more than %d rows have errors; the first is %s", maxInvalidRowCount, problem)
 }
 
 func parseRow(tableRow spreadsheet.Row) importRow {
@@ -168,7 +191,8 @@ func (row *importRow) compareWith(state itemState, rarestBand int, missingColumn
 	return nil
 }
 
-func validateRows(db *gorm.DB, rows []importRow) error {
+// findRowConflicts checks the valid rows against each other and the published entries.
+func findRowConflicts(db *gorm.DB, rows []importRow) error {
 	var candidates []catalog.Item
 	var checkedRows []*importRow
 	for index := range rows {
@@ -176,7 +200,7 @@ func validateRows(db *gorm.DB, rows []importRow) error {
 			candidates, checkedRows = append(candidates, &row.word), append(checkedRows, row)
 		}
 	}
-	problemsByID, err := findProblems(db, catalog.GetKind(&catalog.Word{}), candidates)
+	problemsByID, err := findConflicts(db, catalog.GetKind(&catalog.Word{}), candidates)
 	for _, row := range checkedRows {
 		for _, problem := range problemsByID[row.word.ID] {
 			row.addProblem(problem.Field, "%s", problem.Message)

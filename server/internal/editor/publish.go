@@ -57,11 +57,15 @@ func (t transaction) buildValidItem(ctx context.Context, state itemState, value 
 	if err != nil {
 		return content.Item{}, err
 	}
-	problemsByID, err := findProblems(t.tx, catalog.GetKind(value), []catalog.Item{value})
+	problemsByID, err := findConflicts(t.tx, catalog.GetKind(value), []catalog.Item{value})
 	if err != nil {
 		return content.Item{}, err
 	}
-	if problems := append(problemsByID[state.ID], mediaProblems...); len(problems) > 0 {
+	var problems []apperror.FieldProblem
+	for _, problem := range catalog.Validate(value) {
+		problems = append(problems, apperror.FieldProblem{Field: problem.Field, Message: problem.Message})
+	}
+	if problems = slices.Concat(problems, problemsByID[state.ID], mediaProblems); len(problems) > 0 {
 		return content.Item{}, newProblemError(slices.Compact(problems))
 	}
 	return buildItem(value)

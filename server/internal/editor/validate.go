@@ -12,8 +12,9 @@ import (
 	"moyna/server/internal/content"
 )
 
-// findProblems runs the catalog's checks on candidates of one kind, as if they were published.
-func findProblems(db *gorm.DB, kind *catalog.Kind, candidates []catalog.Item) (map[string][]apperror.FieldProblem, error) {
+// findConflicts returns the problems that candidates of one kind would have with each other and with
+// the published items.
+func findConflicts(db *gorm.DB, kind *catalog.Kind, candidates []catalog.Item) (map[string][]apperror.FieldProblem, error) {
 	problemsByID := map[string][]apperror.FieldProblem{}
 	addProblems := func(id string, problems ...catalog.Problem) {
 		for _, problem := range problems {
@@ -26,7 +27,6 @@ func findProblems(db *gorm.DB, kind *catalog.Kind, candidates []catalog.Item) (m
 		id := candidate.Locate().ID
 		idsByLabel[buildLabel(kind.Name, id)] = id
 		candidateEntries = append(candidateEntries, catalog.Entry{Source: buildLabel(kind.Name, id), Item: candidate})
-		addProblems(id, catalog.Validate(candidate)...)
 	}
 	publishedEntries, err := readComparedEntries(db, kind, candidates, idsByLabel)
 	if err != nil {

@@ -13,13 +13,13 @@ import (
 
 const (
 	// MaxByteCount is the size limit of a file.
-	MaxByteCount = 8 << 20
+	MaxByteCount = 16 << 20
 
 	maxRowCount     = 40_000
 	maxColumnCount  = 100
 	maxRowByteCount = 64 << 10
 	// maxTextByteCount limits the text of a workbook, which may be far larger than its file.
-	maxTextByteCount = 16 << 20
+	maxTextByteCount = MaxByteCount
 	// maxHeaderIndex allows for titles and notes above the header.
 	maxHeaderIndex = 20
 )
