@@ -44,7 +44,9 @@ const ImportPreview = ({ fileName, preview, onApply }) => {
         </Alert>
       )}
       {rows.length < addedCount + changedCount + invalidCount && (
-        <Alert severity="info">Only the first {formatCount(rows.length, 'row')} are listed. Publishing applies them all.</Alert>
+        <Alert severity="info">
+          Only the first {formatCount(rows.length, 'row')} are listed. Publishing applies them all.
+        </Alert>
       )}
       {ignoredColumns.length > 0 && (
         <Alert severity="info">Ignored columns: {ignoredColumns.join(', ')}</Alert>

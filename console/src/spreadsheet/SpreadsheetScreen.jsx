@@ -36,7 +36,8 @@ const SpreadsheetScreen = () => {
       </Section>
       <Section title="2. Import">
         <Typography color="text.secondary">
-          An .xlsx or CSV UTF-8 file of up to {MAX_MEGABYTES} MB. You see the changes before they are published. Entries that are not in the file stay as they are.
+          An .xlsx or CSV UTF-8 file of up to {MAX_MEGABYTES} MB. You see the changes before they
+          are published. Entries that are not in the file stay as they are.
         </Typography>
         <FileButton
           label="Choose a file"

@@ -4,6 +4,8 @@ import (
 	"context"
 	"errors"
 	"net"
+	"os"
+	"runtime/debug"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
@@ -18,8 +20,15 @@ import (
 // shutdownTimeout exceeds the request timeout, so that requests in flight finish.
 const shutdownTimeout = 20 * time.Second
 
+// defaultMemoryLimit makes the collector run before a replica reaches 512 MB. Without a limit, the
+// heap grows to twice its live size.
+const defaultMemoryLimit = 420 << 20
+
 // Run serves listener and processes jobs until ctx is cancelled.
 func (app *App) Run(ctx context.Context, listener net.Listener) error {
+	if os.Getenv("GOMEMLIMIT") == "" {
+		debug.SetMemoryLimit(defaultMemoryLimit)
+	}
 	if err := app.Teacher.RefreshEngine(ctx); err != nil {
 		return err
 	}

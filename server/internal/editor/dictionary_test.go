@@ -166,3 +166,11 @@ func TestFileOfInvalidRowsIsRefusedWithItsFirstError(t *testing.T) {
 	assert.Equal(t, `more than 1000 rows have errors; the first is row 2: meaning_bn: has no Bangla: "boi"`,
 		servertest.Decode[api.ErrorResponse](result, 400).Error.Message)
 }
+
+func TestHeadwordWithACurlyApostropheMatchesItsEntry(t *testing.T) {
+	server := servertest.Start(t)
+	server.ImportWords("o'clock")
+	file := catalogtest.BuildDictionary(strings.Replace(catalogtest.BuildWordRow("o'clock", ""), "'", "’", 1))
+
+	assert.Equal(t, 1, previewSpreadsheet(server.SignInAsEditor(), file.Data).UnchangedCount)
+}

@@ -48,8 +48,8 @@ func (t transaction) readEdit(body []byte) (itemState, catalog.Item, error) {
 	if err != nil {
 		return state, nil, err
 	}
-	if word, isWord := value.(*catalog.Word); isWord && word.FrequencyBand < 1 {
-		if word.FrequencyBand, err = readRarestBand(t.tx); err != nil {
+	if word, isWord := value.(*catalog.Word); isWord {
+		if err := prepareWord(t.tx, word); err != nil {
 			return state, nil, err
 		}
 	}

@@ -149,6 +149,7 @@ func parseRow(tableRow spreadsheet.Row) importRow {
 		}
 	}
 	word := catalog.ParseWordCells(cells)
+	straightenApostrophes(&word)
 	word.POS, word.CEFR = strings.ToLower(word.POS), strings.ToUpper(word.CEFR)
 	word.ID = catalog.BuildWordID(word.Headword, word.POS)
 	row := importRow{

@@ -11,6 +11,25 @@ import (
 	"moyna/server/internal/content"
 )
 
+// Autocorrect and some keyboards type a curly apostrophe, which would make "o’clock" a second entry.
+var apostropheReplacer = strings.NewReplacer("’", "'", "‘", "'")
+
+func straightenApostrophes(word *catalog.Word) {
+	word.Headword, word.AmericanSpelling = apostropheReplacer.Replace(word.Headword), apostropheReplacer.Replace(word.AmericanSpelling)
+	for index, form := range word.InflectedForms {
+		word.InflectedForms[index] = apostropheReplacer.Replace(form)
+	}
+}
+
+// prepareWord completes an entry from the console's form.
+func prepareWord(db *gorm.DB, word *catalog.Word) (err error) {
+	straightenApostrophes(word)
+	if word.FrequencyBand < 1 {
+		word.FrequencyBand, err = readRarestBand(db)
+	}
+	return err
+}
+
 // readRarestBand returns the frequency band of new entries, which rank after the common words.
 func readRarestBand(db *gorm.DB) (band int, err error) {
 	err = content.SelectPublished(db, catalog.KindWord).

@@ -22,3 +22,7 @@ func TestProperNounCanStandBesideItsCommonNoun(t *testing.T) {
 
 	assert.Equal(t, "Turkey:noun", publishItem(editor, newWord, country).ID)
 }
+
+func TestCurlyApostropheInAHeadwordIsStraightened(t *testing.T) {
+	assert.Equal(t, "o'clock:noun", saveDraft(startEditor(t), newWord, buildWord("o’clock")).ID)
+}
