@@ -48,6 +48,10 @@ UPDATE content_drafts AS draft
 SET (title, subtitle, category, search_text) = (s.title, s.subtitle, s.category, s.search_text)
 FROM summaries AS s WHERE s.is_draft AND (s.kind, s.id) = (draft.kind, draft.id);
 
+-- Lets editors search a million display names. The owner of a database may create this extension.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX users_display_name_trigram_idx ON users USING gin (lower(display_name) gin_trgm_ops);
+
 CREATE TABLE dictionary_imports (
     id uuid PRIMARY KEY,
     editor_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -60,13 +64,16 @@ CREATE TABLE dictionary_imports (
 );
 CREATE INDEX ON dictionary_imports (editor_id);
 
+CREATE INDEX content_drafts_open_idx ON content_drafts (kind, id) WHERE body IS NOT NULL;
+
 -- Each item as editors see it. The revision changes with every edit and every import of the item.
+-- The first join is skipped by a query that reads none of its columns.
 CREATE VIEW editor_items AS
 SELECT kind, id, sort_order, item.body, item.body AS stored_body, is_published, true AS was_published, false AS has_draft,
     concat(version, '-', left(body_hash, 16), '-', is_published) AS revision, editor_id, updated_at,
     item.title, item.subtitle, item.category, item.search_text
 FROM content_items AS item LEFT JOIN content_drafts AS draft USING (kind, id)
-WHERE draft.body IS NULL
+WHERE NOT EXISTS (SELECT FROM content_drafts WHERE kind = item.kind AND id = item.id AND body IS NOT NULL)
 UNION ALL
 SELECT kind, id, coalesce(sort_order, 0), draft.body, item.body, coalesce(is_published, false), item.id IS NOT NULL, true,
     concat_ws('-', version, left(body_hash, 16), is_published), editor_id, updated_at,
@@ -76,6 +83,7 @@ WHERE draft.body IS NOT NULL;
 
 -- +goose Down
 DROP VIEW editor_items;
+DROP INDEX users_display_name_trigram_idx, content_drafts_open_idx;
 DROP TABLE dictionary_imports, content_sources;
 ALTER TABLE content_items DROP COLUMN title, DROP COLUMN subtitle, DROP COLUMN category, DROP COLUMN search_text;
 ALTER TABLE content_drafts DROP COLUMN change_id, DROP COLUMN title, DROP COLUMN subtitle, DROP COLUMN category, DROP COLUMN search_text;

@@ -18,6 +18,7 @@ const ActiveLearnersChart = ({ dailyCounts }) => (
         {
           dataKey: 'date',
           height: 40,
+          tickPlacement: 'middle',
           tickInterval: (_, index) => index % DAYS_PER_TICK === 2,
           valueFormatter: (date) => formatDate(date, 'd LLL'),
         },

@@ -1,8 +1,10 @@
 import { intersection, isEqual, isPlainObject, union } from 'lodash-es';
 
+import { formatInstant } from '../ui/format';
 import { isSameBody } from './isSameBody';
 
-const CONTEXT_WORD_COUNT = 4;
+const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
+const CONTEXT_WORD_COUNT = 6;
 const MAX_EXCERPT_LENGTH = 200;
 
 const joinPath = (path, name) => (path ? `${path}.${name}` : String(name));
@@ -14,7 +16,7 @@ const formatValue = (value) => {
     return Object.values(fields).filter(Boolean).map(formatValue).filter(Boolean).join(' · ');
   }
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  return String(value ?? '');
+  return INSTANT_PATTERN.test(value) ? formatInstant(value) : String(value ?? '');
 };
 
 const countSharedWords = (first, second) => {

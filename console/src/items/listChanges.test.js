@@ -31,7 +31,13 @@ test('a blank value for an omitted field is no change', () => {
 });
 
 test('a long text is shown from just before its change', () => {
-  const [change] = listChanges({ text: 'a b c d e f old' }, { text: 'a b c d e f new' });
+  const [change] = listChanges({ text: 'a b c d e f g h old' }, { text: 'a b c d e f g h new' });
 
-  expect(change.after).toBe('… c d e f new');
+  expect(change.after).toBe('… c d e f g h new');
+});
+
+test('an instant is shown in Dhaka time', () => {
+  const [change] = listChanges({ endsAt: null }, { endsAt: '2027-02-28T18:00:00Z' });
+
+  expect(change.after).toBe('1 Mar 2027, 00:00');
 });

@@ -17,7 +17,7 @@ const renderStanding = ({ isExcluded, isInLeague }) => {
 const LearnersScreen = () => (
   <Page
     title="Learners"
-    description="This week’s top 500 in League order, and the excluded. Search to find any other learner."
+    description="This week’s top 500 in League order, and the excluded. Search with three or more letters to find any other learner."
   >
     <PagedList
       resource="learners"

@@ -1,6 +1,7 @@
 package editor_test
 
 import (
+	"net/url"
 	"strings"
 	"testing"
 
@@ -153,4 +154,15 @@ func TestCampaignPastItsEndHasEnded(t *testing.T) {
 	publishItem(editor, editor.FetchItem("ad_campaign", "book-fair"), campaign)
 
 	assert.EqualValues(t, "ended", servertest.Fetch[api.CampaignResultList](editor, "/editor/campaign-results")[0].State)
+}
+
+func TestLearnerSearchTakesWildcardsAsText(t *testing.T) {
+	server := servertest.Start(t)
+	server.SignIn(servertest.RinaEmail).Send("PATCH", "/account", servertest.Object{"displayName": "রিনা_99"}).RequireStatus(200)
+	server.SignIn(servertest.KarimEmail).Send("PATCH", "/account", servertest.Object{"displayName": "রিনা 99"}).RequireStatus(200)
+
+	page := servertest.Fetch[api.LearnerPage](server.SignInAsEditor(), "/editor/learners?q="+url.QueryEscape("রিনা_9")+"&"+servertest.FirstPage)
+
+	require.Len(t, page.Items, 1)
+	assert.Equal(t, "রিনা_99", page.Items[0].DisplayName)
 }

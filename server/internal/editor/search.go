@@ -2,6 +2,7 @@ package editor
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"strings"
 	"time"
@@ -10,8 +11,11 @@ import (
 	"gorm.io/gorm/clause"
 
 	"moyna/server/internal/apperror"
-	"moyna/server/internal/database"
 )
+
+// The subquery runs only for the page's rows, whereas the view's updated_at joins every row.
+const summaryColumns = `kind, id, title, subtitle, category, is_published, was_published, has_draft,
+	(SELECT updated_at FROM content_drafts WHERE kind = editor_items.kind AND id = editor_items.id)`
 
 var conditionsByStatus = map[string]string{
 	"":            "true",
@@ -49,8 +53,7 @@ func (service *Service) ListItems(ctx context.Context, itemQuery ItemQuery) ([]I
 	if !isKnown {
 		return nil, 0, apperror.New(apperror.InvalidRequest, "status %q is unknown", itemQuery.Status)
 	}
-	query := service.DB.WithContext(ctx).Model(&itemState{}).Where(statusCondition).
-		Select("kind, id, title, subtitle, category, is_published, was_published, has_draft, updated_at")
+	query := service.DB.WithContext(ctx).Model(&itemState{}).Where(statusCondition)
 	if itemQuery.Kind != "" {
 		query = query.Where("kind = ?", itemQuery.Kind)
 	}
@@ -60,9 +63,15 @@ func (service *Service) ListItems(ctx context.Context, itemQuery ItemQuery) ([]I
 		order = gorm.Expr(`lower(title COLLATE "C") = ? DESC, strpos(concat(E'\n', search_text, E'\n'), ?) > 0 DESC,
 			starts_with(lower(title COLLATE "C"), ?) DESC, ?`, text, "\n"+text+"\n", text, order)
 	}
-	items, totalCount, err := database.ReadPage[ItemSummary](query.Order(clause.OrderBy{Expression: order}), itemQuery.Offset, itemQuery.Limit)
+	query = query.Session(&gorm.Session{})
+	var items []ItemSummary
+	var totalCount int64
+	err := errors.Join(
+		query.Count(&totalCount).Error,
+		query.Select(summaryColumns).Order(clause.OrderBy{Expression: order}).Offset(itemQuery.Offset).Limit(itemQuery.Limit).Scan(&items).Error,
+	)
 	if err != nil {
 		return nil, 0, fmt.Errorf("list items: %w", err)
 	}
-	return items, totalCount, nil
+	return items, int(totalCount), nil
 }

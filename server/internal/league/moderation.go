@@ -3,10 +3,13 @@ package league
 import (
 	"context"
 	"fmt"
+	"regexp"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	"golang.org/x/text/unicode/norm"
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"moyna/server/internal/apperror"
@@ -15,7 +18,17 @@ import (
 )
 
 // listedLeaderCount bounds the list without a search, which would otherwise sort every learner.
-const listedLeaderCount = 500
+const (
+	listedLeaderCount = 500
+	// maxMatchCount keeps a search for a common name from ranking every learner who has it.
+	maxMatchCount = 1000
+)
+
+var (
+	likeEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
+	// The index cannot serve a search without three letters or digits in a row.
+	trigramPattern = regexp.MustCompile(`[\pL\pM\pN]{3}`)
+)
 
 // isRankedSQL is the condition on weekly_scores that leaves out excluded users.
 const isRankedSQL = "NOT EXISTS (SELECT FROM league_exclusions WHERE league_exclusions.user_id = weekly_scores.user_id)"
@@ -39,8 +52,9 @@ func (learner Learner) GetWeeklyXP() int {
 	return decodeXP(learner.Score)
 }
 
-// ListLearners returns one page in league order, and the total count. It holds the learners whose
-// names contain search or, for an empty search, this week's leaders and every excluded learner.
+// ListLearners returns one page in league order, and the total count. It holds this week's leaders and
+// every excluded learner or, with a search, those of them whose names contain it. A search with
+// three letters in a row adds up to maxMatchCount other such learners.
 func (service *Service) ListLearners(ctx context.Context, search string, offset, limit int) ([]Learner, int, error) {
 	db, weekID := service.DB.WithContext(ctx), calendar.GetWeek(service.Clock()).ID
 	query := db.Table("users").
@@ -48,12 +62,17 @@ func (service *Service) ListLearners(ctx context.Context, search string, offset,
 		Joins("LEFT JOIN weekly_scores ON weekly_scores.user_id = id AND week_id = ?", weekID).
 		Joins("LEFT JOIN league_exclusions ON league_exclusions.user_id = id").
 		Order("score DESC, id DESC")
-	if search == "" {
-		leaderIDs := service.selectWeek(ctx, weekID).Select("user_id").Order("score DESC").Limit(listedLeaderCount)
-		query = query.Where("id IN ((?) UNION SELECT user_id FROM league_exclusions)", leaderIDs)
-	} else {
-		query = query.Where("strpos(lower(display_name), lower(?)) > 0", norm.NFC.String(search))
+	leaderIDs := service.selectWeek(ctx, weekID).Select("user_id").Order("score DESC").Limit(listedLeaderCount)
+	listedIDs := gorm.Expr("(?) UNION SELECT user_id FROM league_exclusions", leaderIDs)
+	if search = norm.NFC.String(strings.TrimSpace(search)); search != "" {
+		// LIKE, unlike strpos, can use the trigram index.
+		hasName := gorm.Expr("lower(display_name) LIKE lower(?)", "%"+likeEscaper.Replace(search)+"%")
+		if trigramPattern.MatchString(search) {
+			listedIDs = gorm.Expr("? UNION (?)", listedIDs, db.Table("users").Select("id").Where(hasName).Limit(maxMatchCount))
+		}
+		query = query.Where(hasName)
 	}
+	query = query.Where("id = ANY (ARRAY(?))", listedIDs)
 	return database.ReadPage[Learner](query, offset, limit)
 }
 

@@ -30,7 +30,7 @@ const ScheduleCell = ({ itemId }) => {
   return (
     <>
       <Tag {...STATE_TAGS[result.state]} />
-      <Typography variant="body2" color="text.secondary" sx={{ mt: 0.5 }}>
+      <Typography variant="body2" color="text.secondary" sx={{ mt: 0.5, minWidth: 110 }}>
         {formatDates(result)}
       </Typography>
     </>
