@@ -12,7 +12,7 @@ import (
 
 	"moyna/server/internal/apperror"
 	"moyna/server/internal/calendar"
-	"moyna/server/internal/content"
+	"moyna/server/internal/catalog"
 	"moyna/server/internal/ratelimit"
 )
 
@@ -48,7 +48,7 @@ func (service *Service) RecordEvents(ctx context.Context, network string, events
 	db := service.DB.WithContext(ctx)
 	var campaignIDs []string
 	// One row order prevents a deadlock between concurrent batches.
-	err := db.Table("content_items").Where("kind = ? AND id IN ?", content.KindAdCampaign, slices.Collect(maps.Keys(totals))).
+	err := db.Table("content_items").Where("kind = ? AND id IN ?", catalog.KindAdCampaign, slices.Collect(maps.Keys(totals))).
 		Order("id").Pluck("id", &campaignIDs).Error
 	if err != nil {
 		return fmt.Errorf("read ad campaigns: %w", err)

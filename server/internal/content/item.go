@@ -12,16 +12,6 @@ import (
 	"moyna/server/internal/catalog"
 )
 
-// These repeat the constants of package catalog, which new code uses.
-const (
-	KindUnit          = catalog.KindUnit
-	KindWord          = catalog.KindWord
-	KindModelAnswer   = catalog.KindModelAnswer
-	KindGrammarTopic  = catalog.KindGrammarTopic
-	KindTeacherAnswer = catalog.KindTeacherAnswer
-	KindAdCampaign    = catalog.KindAdCampaign
-)
-
 // Summary holds the columns by which editors list and search an item. SearchText is in lower case.
 type Summary struct {
 	Title      string

@@ -69,11 +69,11 @@ func (service *Service) loadEngine(ctx context.Context) (*engine.Engine, error) 
 }
 
 func loadCorpus(db *gorm.DB) (engine.Corpus, error) {
-	words, wordsError := content.ListPublished[catalog.Word](db, content.KindWord)
-	units, unitsError := content.ListPublished[catalog.Unit](db, content.KindUnit)
-	topics, topicsError := content.ListPublished[catalog.GrammarTopic](db, content.KindGrammarTopic)
-	models, modelsError := content.ListPublished[catalog.ModelAnswer](db, content.KindModelAnswer)
-	answers, answersError := content.ListPublished[catalog.TeacherAnswer](db, content.KindTeacherAnswer)
+	words, wordsError := content.ListPublished[catalog.Word](db, catalog.KindWord)
+	units, unitsError := content.ListPublished[catalog.Unit](db, catalog.KindUnit)
+	topics, topicsError := content.ListPublished[catalog.GrammarTopic](db, catalog.KindGrammarTopic)
+	models, modelsError := content.ListPublished[catalog.ModelAnswer](db, catalog.KindModelAnswer)
+	answers, answersError := content.ListPublished[catalog.TeacherAnswer](db, catalog.KindTeacherAnswer)
 	conversations, conversationsError := content.ListPublished[catalog.Conversation](db, catalog.KindConversation)
 	corpus := engine.Corpus{
 		Words: words, Units: units, GrammarTopics: topics, ModelAnswers: models, TeacherAnswers: answers, Conversations: conversations,
