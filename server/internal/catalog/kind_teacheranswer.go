@@ -53,9 +53,11 @@ func (answer TeacherAnswer) Validate() []Problem {
 	c.checkText("title", answer.Title)
 	c.checkRange("questions", "question count", len(answer.Questions), 2, 12)
 	c.checkDistinctTexts("questions", answer.Questions)
-	c.checkBangla("text", answer.Text)
 	c.checkRange("text", "character count", utf8.RuneCountInString(answer.Text), 80, maxReplyLength)
-	if answer.SummaryBn != "" {
+	if answer.SummaryBn == "" {
+		c.checkBangla("text", answer.Text)
+	} else {
+		c.checkText("text", answer.Text)
 		c.checkBangla("summaryBn", answer.SummaryBn)
 		replyLength := utf8.RuneCountInString("**" + answer.Title + "**\n\n" + answer.SummaryBn + "\n\n" + answer.Text)
 		c.checkRange("summaryBn", "character count with the title and the reply", replyLength, 0, maxReplyLength)

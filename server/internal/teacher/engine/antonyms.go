@@ -23,7 +23,26 @@ const antonymPairs = `good/bad big/small large/small hot/cold warm/cool happy/sa
 	hide/reveal unite/divide friend/enemy day/night war/peace life/death success/failure victory/defeat profit/loss
 	joy/sorrow hope/despair truth/lie virtue/vice knowledge/ignorance strength/weakness wealth/poverty freedom/slavery
 	advantage/disadvantage arrival/departure entrance/exit question/answer top/bottom front/back majority/minority
-	courage/cowardice honesty/dishonesty happiness/sadness blessing/curse demand/supply`
+	courage/cowardice honesty/dishonesty happiness/sadness blessing/curse demand/supply
+	obscure/clear obscure/famous benevolent/malevolent candid/evasive frugal/extravagant humble/arrogant modest/arrogant timid/bold
+	hostile/friendly amateur/professional concise/lengthy brief/lengthy voluntary/compulsory mandatory/optional genuine/fake authentic/fake
+	flexible/rigid fragile/sturdy vague/precise explicit/implicit ambiguous/clear transient/permanent ephemeral/eternal mortal/immortal
+	prudent/reckless cautious/reckless lenient/strict gentle/rough tame/wild domestic/wild native/foreign fresh/stale raw/cooked
+	vacant/occupied sufficient/insufficient adequate/inadequate relevant/irrelevant significant/insignificant essential/unnecessary
+	necessary/unnecessary important/unimportant famous/unknown popular/unpopular loyal/disloyal faithful/unfaithful grateful/ungrateful
+	obedient/disobedient responsible/irresponsible sincere/insincere fortunate/unfortunate lucky/unlucky comfortable/uncomfortable
+	harmful/harmless hopeful/hopeless powerful/powerless dependent/independent direct/indirect correct/incorrect complete/incomplete
+	perfect/imperfect mature/immature moral/immoral rational/irrational logical/illogical formal/informal fair/unfair just/unjust
+	intelligent/stupid interesting/boring busy/idle calm/agitated cheerful/gloomy selfish/selfless huge/tiny gigantic/tiny vast/tiny
+	ordinary/extraordinary conservative/liberal abstract/concrete vertical/horizontal former/latter previous/next initial/final
+	hazardous/safe hinder/help assist/hinder mitigate/aggravate alleviate/aggravate accelerate/decelerate ascend/descend advance/retreat
+	admit/deny condemn/praise conceal/reveal gather/scatter prohibit/permit approve/disapprove connect/disconnect appoint/dismiss
+	strengthen/weaken improve/worsen gain/lose reduce/increase extend/shorten enlarge/reduce maximise/minimise preserve/destroy
+	respect/disrespect trust/distrust acquit/convict abolish/establish resist/yield enter/leave join/separate raise/lower float/sink
+	prosperity/adversity harmony/discord order/chaos scarcity/abundance surplus/deficit income/expenditure credit/debit asset/liability
+	optimism/pessimism pride/humility kindness/cruelty love/hatred pleasure/pain wisdom/folly justice/injustice literacy/illiteracy
+	merit/demerit ancestor/descendant predecessor/successor host/guest ally/enemy beginning/end birth/death heaven/hell safety/danger
+	presence/absence beauty/ugliness progress/decline employment/unemployment security/insecurity synonym/antonym zenith/nadir`
 
 var antonymsByWord = parseAntonyms()
 

@@ -38,7 +38,7 @@ func (engine *Engine) findPosition(history []Message, maxSkippedCount int) (conv
 
 // findOpenQuestion is findPosition for a conversation that has not ended.
 func (engine *Engine) findOpenQuestion(history []Message) (conversation.Position, bool) {
-	if len(history) > 0 && !entryHeadingRegexp.MatchString(history[len(history)-1].Text) {
+	if !entryHeadingRegexp.MatchString(getLastReply(history)) {
 		return engine.findPosition(history, 0)
 	}
 	return engine.findPosition(history, maxInterruptionCount)

@@ -11,9 +11,10 @@ import (
 )
 
 const (
-	maxEntryCount   = 3
-	maxExampleCount = 3
-	maxSynonymCount = 5
+	maxEntryCount          = 3
+	maxExampleCount        = 3
+	maxSynonymCount        = 5
+	maxSynonymMeaningCount = 3
 )
 
 var formLabels = []struct {
@@ -34,11 +35,15 @@ func joinParagraphs(paragraphs ...string) string {
 }
 
 func formatExamples(examples []catalog.Example) string {
+	return joinParagraphs(formatEachExample(examples)...)
+}
+
+func formatEachExample(examples []catalog.Example) []string {
 	var quotes []string
 	for _, example := range examples {
 		quotes = append(quotes, fmt.Sprintf("> %s\n> %s", example.TextEn, example.TextBn))
 	}
-	return joinParagraphs(quotes...)
+	return quotes
 }
 
 func formatBoldList(texts []string) string {
@@ -104,10 +109,21 @@ func (engine *Engine) describeWords(term string, words []*catalog.Word, aspect r
 		introduction = describeMissingForms(words[0])
 	case request.AspectSynonyms:
 		introduction = describeRelatedWords(headword, "a similar meaning (সমার্থক শব্দ)", engine.listSynonyms(words))
+		if antonyms := antonymsByWord[headword]; antonyms != nil {
+			introduction += " The opposite (বিপরীত): " + formatBoldList(antonyms) + "."
+		}
+	case request.AspectExamples:
+		examples := takeFirst(engine.sentences.listExamples(words[0]), maxCandidateCount)
+		result := createWordAnswer("", takeFirst(words, 1))
+		result.Text = joinParagraphs(result.Text, joinParagraphs(selectUnseenExamples(formatEachExample(examples), maxExampleCount, []Message{{Text: result.Text}})...))
+		return result
 	case request.AspectAntonyms:
 		introduction = describeRelatedWords(headword, "the opposite meaning (বিপরীত শব্দ)", antonymsByWord[headword])
 	case request.AspectPronunciation:
 		introduction = fmt.Sprintf(pronunciationText, headword, words[0].IPA)
+		if sound := engine.pronunciationsByWord[headword]; sound != "" {
+			introduction += fmt.Sprintf(banglaSoundText, sound)
+		}
 	default:
 		if !strings.EqualFold(term, headword) && slices.Contains(words[0].InflectedForms, term) {
 			introduction = fmt.Sprintf("**%s** is a form (রূপ) of **%s**.", term, headword)
@@ -130,18 +146,36 @@ func describeRelatedWords(headword, relation string, relatedWords []string) stri
 	return fmt.Sprintf("Words with %s to **%s**: %s.", relation, headword, formatBoldList(relatedWords))
 }
 
-// listSynonyms returns the headwords that share a part of speech and a Bangla meaning with words.
+// listSynonyms returns the headwords that share a part of speech and their first, or two, Bangla meanings
+// with the commonest of words. One later meaning would also match other senses: "big" and "elder".
 func (engine *Engine) listSynonyms(words []*catalog.Word) []string {
+	word := words[0]
+	meanings := lexicon.ListMeanings(word)
 	var synonyms []*catalog.Word
-	for _, word := range words {
-		for _, meaning := range lexicon.ListMeanings(word) {
-			candidates, _ := engine.lexicon.FindBangla(meaning)
-			for _, candidate := range candidates {
-				if candidate.POS == word.POS && candidate.Headword != word.Headword {
-					synonyms = append(synonyms, candidate)
-				}
+	for _, meaning := range takeFirst(meanings, maxSynonymMeaningCount) {
+		candidates, _ := engine.lexicon.FindBangla(meaning)
+		for _, candidate := range candidates {
+			candidateMeanings := lexicon.ListMeanings(candidate)
+			sharedCount := len(slices.DeleteFunc(slices.Clone(candidateMeanings), func(other string) bool { return !slices.Contains(meanings, other) }))
+			isClose := sharedCount > 1 || (candidateMeanings[0] == meaning || meaning == meanings[0] && word.CEFR != "A1") && !strings.Contains(candidate.MeaningBn, "(")
+			if candidate.POS == word.POS && candidate.Headword != word.Headword && isClose {
+				synonyms = append(synonyms, candidate)
 			}
 		}
 	}
 	return takeFirst(listHeadwords(synonyms), maxSynonymCount)
+}
+
+// indexPronunciations keeps the Bangla-script sound that the course gives a new word.
+func (engine *Engine) indexPronunciations(units []catalog.Unit) {
+	engine.pronunciationsByWord = map[string]string{}
+	for _, unit := range units {
+		for _, lesson := range unit.Lessons {
+			for _, word := range lesson.NewWords {
+				if word.PronunciationBn != "" {
+					engine.pronunciationsByWord[strings.ToLower(word.TextEn)] = word.PronunciationBn
+				}
+			}
+		}
+	}
 }

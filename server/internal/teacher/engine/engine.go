@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"moyna/server/internal/catalog"
+	"moyna/server/internal/checker"
 	"moyna/server/internal/teacher/engine/conversation"
 	"moyna/server/internal/teacher/engine/lexicon"
 	"moyna/server/internal/teacher/engine/model"
@@ -18,17 +19,19 @@ import (
 
 // Engine is immutable after New and safe for concurrent use.
 type Engine struct {
-	lexicon          *lexicon.Lexicon
-	solver           *solver.Solver
-	guide            *conversation.Guide
-	translator       *translator.Translator
-	sentences        *sentenceIndex
-	topicsByID       map[string]*catalog.GrammarTopic
-	explanations     []explanation
-	explanationIndex *retrieval.Index
-	modelAnswers     []catalog.ModelAnswer
-	modelAnswerIndex *retrieval.Index
-	model            *model.Client
+	lexicon              *lexicon.Lexicon
+	solver               *solver.Solver
+	guide                *conversation.Guide
+	translator           *translator.Translator
+	sentences            *sentenceIndex
+	topicsByID           map[string]*catalog.GrammarTopic
+	explanations         []explanation
+	explanationIndex     *retrieval.Index
+	modelAnswers         []catalog.ModelAnswer
+	modelAnswerIndex     *retrieval.Index
+	model                *model.Client
+	quizQuestionsByText  map[string]quizQuestion
+	pronunciationsByWord map[string]string
 }
 
 // answer is a reply under construction.
@@ -53,6 +56,10 @@ func New(corpus Corpus, options Options) *Engine {
 	engine := &Engine{lexicon: words, solver: solver.New(words), guide: conversation.New(corpus.Conversations), sentences: newSentenceIndex(corpus)}
 	engine.translator = translator.New(engine.sentences.examples)
 	engine.indexExplanations(corpus)
+	engine.indexQuizQuestions(corpus.GrammarTopics)
+	engine.indexPronunciations(corpus.Units)
+	// Otherwise the first question would wait for the checker's data.
+	checker.Load()
 	engine.indexModelAnswers(corpus.ModelAnswers)
 	if options.ModelURL != "" {
 		engine.model = model.NewClient(options.ModelURL, options.ModelName)
@@ -69,8 +76,9 @@ func (engine *Engine) Answer(ctx context.Context, text string, history []Message
 	if category := safety.Classify(text); category != safety.Safe {
 		return Reply{Type: TypeRedirect, Text: safetyTexts[category]}, nil
 	}
-	current := turn{history: history[max(0, len(history)-maxHistoryLength):], hits: engine.explanationIndex.Search(text)}
-	reply, err := engine.answerWithRules(ctx, request.Recognise(engine.lexicon, text, engine.readContext(current.history)), current)
+	correctedText := request.CorrectTerms(engine.lexicon, text)
+	current := turn{history: history[max(0, len(history)-maxHistoryLength):], hits: engine.explanationIndex.Search(correctedText)}
+	reply, err := engine.answerWithRules(ctx, request.Recognise(engine.lexicon, correctedText, engine.readContext(current.history)), current)
 	if err != nil || engine.model == nil || slices.Contains(finalReplyTypes, reply.Type) {
 		return reply, err
 	}
@@ -118,7 +126,12 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.reviewSentence(reading.Text)
 	case request.ModelAnswer:
 		return engine.findModelAnswer(reading)
+	case request.WritingGuide:
+		return engine.guideWriting(reading.Category)
 	case request.Explanation:
+		if reading.Text != "" {
+			current.hits = engine.explanationIndex.Search(reading.Text)
+		}
 		return engine.answerExplanation(current, reading.MinScore)
 	case request.Lookup:
 		return engine.defineTerm(reading.Text, reading.Aspect)
@@ -128,6 +141,16 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.defineMisspelt(reading.Text, reading.Aspect)
 	case request.UnlistedWord:
 		return createAnswer(TypeUnknown, fmt.Sprintf(unlistedWordText, reading.Text)), true
+	case request.Spelling:
+		return engine.checkSpelling(reading.Terms)
+	case request.RelatedForm:
+		return engine.describeRelatedForm(reading.Text, reading.Category)
+	case request.QuizQuestion:
+		return engine.askQuizQuestion(current)
+	case request.QuizAnswer:
+		return engine.markQuizAnswer(reading.Text, current.history)
+	case request.UnknownLiterature:
+		return createAnswer(TypeUnknown, literatureText), true
 	case request.Comparison:
 		return engine.compareWords(reading.Terms)
 	case request.Translation:

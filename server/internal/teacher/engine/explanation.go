@@ -36,9 +36,7 @@ func convertTopic(topic *catalog.GrammarTopic) explanation {
 	for _, exercise := range listWorkedExamples(topic, solver.Exercise{}) {
 		result.examples = append(result.examples, formatWorkedExample(exercise))
 	}
-	for _, example := range listQuotedExamples(topic.ExplanationBn) {
-		result.examples = append(result.examples, formatExamples([]catalog.Example{example}))
-	}
+	result.examples = append(result.examples, formatEachExample(listQuotedExamples(topic.ExplanationBn))...)
 	return result
 }
 

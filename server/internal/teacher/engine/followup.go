@@ -16,13 +16,13 @@ const (
 )
 
 var (
-	// A reply names its subject as a dictionary entry's heading, or in the first bold text of its first line.
+	// A reply names its subject as a dictionary entry's heading, or in its first bold text.
 	entryHeadingRegexp = regexp.MustCompile(`(?m)^\*\*([^*\n]+)\*\* /`)
-	replyTitleRegexp   = regexp.MustCompile(`^[^*\n]*\*\*([^*\n]+)\*\*`)
+	replyTitleRegexp   = regexp.MustCompile(`^[^*]*\*\*([^*\n]+)\*\*`)
 )
 
 func (engine *Engine) readContext(history []Message) request.Context {
-	var context request.Context
+	context := request.Context{HasQuiz: engine.hasQuiz(history)}
 	_, context.IsInConversation = engine.findOpenQuestion(history)
 	for _, message := range history {
 		if message.Role == RoleUser {
@@ -92,9 +92,7 @@ func (engine *Engine) addExamples(count int, history []Message) (answer, bool) {
 	case len(previous.words) > 0:
 		word := previous.words[0]
 		result.Type, result.Links, title = TypeDefinition, []Link{createWordLink(word)}, word.Headword
-		for _, example := range takeFirst(engine.sentences.listExamples(word), maxCandidateCount) {
-			candidates = append(candidates, formatExamples([]catalog.Example{example}))
-		}
+		candidates = formatEachExample(takeFirst(engine.sentences.listExamples(word), maxCandidateCount))
 	case previous.explanation != nil:
 		result.Type, title, candidates = TypeGrammar, previous.explanation.title, previous.explanation.examples
 		result.addTopic(previous.explanation.topic)

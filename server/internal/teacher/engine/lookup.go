@@ -2,6 +2,7 @@ package engine
 
 import (
 	"fmt"
+	"slices"
 
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/teacher/engine/bangla"
@@ -47,4 +48,20 @@ func (engine *Engine) compareWords(terms []string) (answer, bool) {
 		words = append(words, entries[0])
 	}
 	return createWordAnswer(comparisonText, words), true
+}
+
+// checkSpelling names the one of terms that the dictionary has, or corrects a single term.
+func (engine *Engine) checkSpelling(terms []string) (answer, bool) {
+	listed := slices.DeleteFunc(slices.Clone(terms), func(term string) bool { return engine.lexicon.FindEnglish(term) == nil })
+	switch {
+	case len(listed) == 1:
+		return createWordAnswer(fmt.Sprintf(rightSpellingText, listed[0]), takeFirst(engine.lexicon.FindEnglish(listed[0]), 1)), true
+	case len(listed) > 1:
+		return answer{}, false
+	}
+	words := engine.lexicon.FindMisspelt(terms[0])
+	if len(words) == 0 {
+		return answer{}, false
+	}
+	return createWordAnswer(fmt.Sprintf(wrongSpellingText, terms[0], words[0].Headword), takeFirst(words, 1)), true
 }

@@ -14,6 +14,9 @@ import (
 // solveExercise puts the whole answer on the reply's first quoted line.
 func (engine *Engine) solveExercise(exercise solver.Exercise) (answer, bool) {
 	solution, isSolved := engine.solver.Solve(exercise)
+	if !isSolved {
+		solution, isSolved = selectOption(exercise)
+	}
 	topic := engine.topicsByID[exercise.GetTopicID()]
 	steps := make([]string, len(solution.Steps))
 	for index, step := range solution.Steps {

@@ -23,8 +23,15 @@ const (
 	noMoreExamplesText = "I have no more examples of **%s**. Write a sentence of your own (নিজে একটি বাক্য লিখুন), and I will look for mistakes."
 
 	unlistedWordText  = "I could not find **%s** in the dictionary. Check its spelling (বানান), or ask us to add it from the Dictionary tab."
+	rightSpellingText = "The right spelling (সঠিক বানান) is **%s**."
+	wrongSpellingText = "The dictionary has no “%s”. You probably mean (সম্ভবত আপনি বলতে চান) **%s**."
+	relatedFormText   = "The %s (রূপ) from *%s* is **%s**."
+	unlistedFormText  = "I am not sure of the %s from **%s**, so I will not guess (এই রূপটি আমার নিশ্চিত জানা নেই)."
+	literatureText    = "I have no note on that, and I do not want to guess (সাহিত্যের এই বিষয়টি আমার জানা নেই). " +
+		"You can ask me about the literary periods, the major writers and their works, or the figures of speech."
 	assumedWordText   = "I read “%s” as **%s** (ধরে নিচ্ছি).\n\n"
 	pronunciationText = "**%s** is pronounced (উচ্চারণ) /%s/. Open the entry below to hear it."
+	banglaSoundText   = " বাংলা অক্ষরে কাছাকাছি উচ্চারণ: **%s**।"
 	comparisonText    = "Compare their meanings and examples (অর্থ ও উদাহরণ মিলিয়ে দেখুন):"
 
 	noErrorText = "I did not find any of the common mistakes that I know (পরিচিত কোনো ভুল পাইনি). " +
@@ -49,7 +56,8 @@ const (
 		"রোজ একই সময়ে বসুন। সামনে পরীক্ষা থাকলে এর সঙ্গে প্রতিদিন এক ধরনের প্রশ্ন, আর সপ্তাহে একদিন ঘড়ি ধরে পুরো প্রশ্নপত্র অনুশীলন করুন।"
 	planLinkTitle = "Today's plan (আজকের পরিকল্পনা)"
 
-	modelAnswerText = "Here is a model %s (নমুনা উত্তর): **%s** (%s).\n\n> %s …\n\nOpen it below for the full text and a Bangla note."
+	missingModelText = "I have no model %s on that topic (এই বিষয়ের নমুনা আমার কাছে নেই). Here is how to write one; send me your lines, and I will look for mistakes."
+	modelAnswerText  = "Here is a model %s (নমুনা উত্তর): **%s** (%s).\n\n> %s …\n\nOpen it below for the full text and a Bangla note."
 )
 
 var smallTalkTexts = map[string]string{
@@ -58,7 +66,7 @@ var smallTalkTexts = map[string]string{
 	request.SmallTalkWellBeing: "I am fine, thank you (ভালো আছি, ধন্যবাদ). When someone asks how you are, you can say “I am fine, thank you. And you?”\n\n" +
 		suggestionText,
 	request.SmallTalkIdentity: "My name is Moyna. I am a computer program that teaches English (আমি ইংরেজি শেখানোর একটি প্রোগ্রাম, মানুষ নই). " +
-		"I explain words and rules, solve grammar exercises, translate short sentences and look for mistakes.\n\n" + suggestionText,
+		"Write in Bangla or English (বাংলায়ও লিখতে পারেন). I explain words and rules, solve grammar exercises, translate short sentences and look for mistakes.\n\n" + suggestionText,
 	request.SmallTalkThanks:   "Happy to help! Ask me another question about English whenever you like (যখন খুশি প্রশ্ন করুন).",
 	request.SmallTalkStop:     "All right, we will stop here. Write *let's talk* whenever you want to practise again (আবার চর্চা করতে চাইলে let's talk লিখুন).",
 	request.SmallTalkFarewell: "Goodbye! Practise a little every day (রোজ একটু করে চর্চা করুন). See you soon.",

@@ -45,6 +45,13 @@ func (engine *Engine) findModelAnswer(reading request.Request) (answer, bool) {
 	return result, true
 }
 
+// guideWriting explains the category's format, for a topic that has no model answer.
+func (engine *Engine) guideWriting(category string) (answer, bool) {
+	guide, isFound := engine.answerExplanation(turn{hits: engine.explanationIndex.Search("write " + category)}, retrieval.AcceptedScore)
+	guide.Text = joinParagraphs(fmt.Sprintf(missingModelText, category), guide.Text)
+	return guide, isFound
+}
+
 // extractOpening returns the start of the longest paragraph, which skips a letter's address lines.
 func extractOpening(body string) string {
 	longest := slices.MaxFunc(strings.Split(body, "\n"), func(first, second string) int { return len(first) - len(second) })

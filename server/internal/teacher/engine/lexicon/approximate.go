@@ -18,13 +18,16 @@ const (
 // FindRomanised returns the entries that mean the Bangla word that text romanises, and that word.
 func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
 	key := bangla.BuildKey(text)
+	if strings.ContainsAny(key, "0123456789") {
+		return nil, ""
+	}
 	// A Bangla-script misspelling sounds the same. A romanisation may add a vowel to each consonant.
 	bestMeaning, bestDistance := "", len(key)/2+1
 	if bangla.HasLetter(key) {
 		bestDistance = 1
 	}
 	for _, meaning := range lexicon.meaningsBySound[bangla.BuildConsonantKey(key)] {
-		if bangla.BuildSoundKey(meaning) != bangla.BuildSoundKey(key) {
+		if bangla.BuildSoundKey(meaning) != bangla.BuildSoundKey(key) || startsWithVowel(meaning) != startsWithVowel(key) {
 			continue
 		}
 		if distance := edlib.LCSEditDistance(bangla.Romanise(key), bangla.Romanise(meaning)); distance < bestDistance {
@@ -55,4 +58,9 @@ func (lexicon *Lexicon) FindMisspelt(text string) []*catalog.Word {
 		}
 	}
 	return lexicon.wordsByHeadword[bestHeadword]
+}
+
+// startsWithVowel tells অভিনন্দন from বিনোদন, whose sound keys are equal.
+func startsWithVowel(text string) bool {
+	return strings.IndexAny(bangla.Romanise(text), "aeiou") == 0
 }

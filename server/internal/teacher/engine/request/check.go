@@ -19,7 +19,7 @@ const (
 
 var (
 	checkRequestPattern = bangla.CompilePattern(
-		`^(please |plz |can you |could you )*(correct|check|fix)`, `(correct|check|fix) (this|it|my|kor\w+|কর\S*|please)`, `correction`,
+		`^(please |plz |can you |could you )*(correct|check|fix)`, `(grammar|sentence) check`, `\w+ \w+ naki \w+ \w+`, `(correct|check|fix) (this|it|my|kor\w+|কর\S*|please)`, `correction`,
 		`is (this|it|that|my|the) (\w+ )?`+checkWords, `^is .* (correct|grammatical)( english| or \w+)?$`, `(correct|right) or (not|wrong|incorrect)`,
 		`(any|the|a|my) (mistakes?|errors?) (in|here)`, `find the (mistakes?|errors?)`, `wrong (with|in)`, `which (one |sentence )?is (correct|right)`, `can i say`,
 		`ঠিক|সঠিক|শুদ্ধ|ভুল\S*|সংশোধন|চেক|কারেক্ট|thik|s?h?othik|vul|bhul|(ki|কি) (correct|right)`,
@@ -32,9 +32,10 @@ var (
 		`(?:what is|what's) wrong (?:with|in)(?: this sentence)?|find the (?:mistakes?|errors?)(?: in)?|(?:` + romanisedWords + `\b ?)+(?:ache|ase|kore dao|kore din|dao|din)?)[\s:,?.\-]*`)
 	requestSuffixes = regexp.MustCompile(`(?i)[\s,\-]*\b(?:is ` + sentenceWords + ` ` + checkWords + `|is (?:correct|right|wrong)(?: or \w+)?|(?:correct|right) or \w+|` +
 		`(?:please )?(?:correct|check|fix) (?:it|this|please)(?: sentence)?(?: please)?|(?:sentence )?` + romanisedWords + `\b.*|sentence)[\s?.]*$`)
-	isCorrectRegexp   = regexp.MustCompile(`(?i)^is (.+ .+) (?:correct|grammatical)(?: english)?\??$`)
-	alternativeRegexp = regexp.MustCompile(`(?i),? (?:or|naki|na) | / `)
-	choicePattern     = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)
+	verdictSuffixRegexp = regexp.MustCompile(`(?i)([.?!])\s*(?:correct|right)\s*\??$`)
+	isCorrectRegexp     = regexp.MustCompile(`(?i)^is (.+ .+) (?:correct|grammatical)(?: english)?\??$`)
+	alternativeRegexp   = regexp.MustCompile(`(?i),? (?:or|naki|na) | / `)
+	choicePattern       = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)
 )
 
 func listQuotations(text string) []string {
@@ -51,6 +52,7 @@ func listSentences(msg message) []string {
 	if sentences == nil {
 		for _, run := range englishRunRegexp.FindAllString(msg.text, -1) {
 			run = requestPrefixes.ReplaceAllString(strings.TrimSpace(run), "")
+			run = verdictSuffixRegexp.ReplaceAllString(run, "$1")
 			run = isCorrectRegexp.ReplaceAllString(run, "$1")
 			alternatives := []string{run}
 			if choicePattern.MatchString(msg.key) {
@@ -68,7 +70,7 @@ func listSentences(msg message) []string {
 
 // recogniseCheck reads "Is this correct: …". A written answer, such as "elder or older", outranks finding no error.
 func recogniseCheck(msg message) []Request {
-	if !checkRequestPattern.MatchString(msg.key) {
+	if !checkRequestPattern.MatchString(msg.key) && !verdictSuffixRegexp.MatchString(msg.text) {
 		return nil
 	}
 	sentences := listSentences(msg)

@@ -23,12 +23,12 @@ var (
 		solver.Degree: "degree ডিগ্রি", solver.ChangeTense: "present past future", solver.NameTense: "tense টেন্স",
 		solver.Simple: "simple সিম্পল", solver.Complex: "complex কমপ্লেক্স", solver.Compound: "compound কম্পাউন্ড",
 		solver.Article: "article articles আর্টিকেল", solver.Preposition: "preposition prepositions prepo প্রিপজিশন",
-		solver.VerbForm: "verb verbs", solver.Gap: "fill blank blanks gap gaps শূন্যস্থান শূন্যস্থানে",
+		solver.Continuation: "complete completing", solver.VerbForm: "verb verbs", solver.Gap: "fill blank blanks gap gaps শূন্যস্থান শূন্যস্থানে",
 	})
 	// A keyword of these tasks only qualifies another: "passive voice", "tag question", "past simple".
 	genericTasks = []solver.Task{solver.Voice, solver.Narration, solver.Degree, solver.Question, solver.NameTense, solver.Gap, solver.VerbForm}
 	// A sentence can itself start or end with one of these.
-	everydayKeywords = bangla.SplitWords("active direct simple complex positive negative voice speech question degree present past future fill article tense gap compound reported")
+	everydayKeywords = bangla.SplitWords("complete active direct simple complex positive negative voice speech question degree present past future fill article tense gap compound reported")
 
 	// edgeWords belong to an instruction even where they touch the sentence.
 	edgeWordRegexp = regexp.MustCompile(`^(form|forms|sentence|sentences|perfect|continuous|indefinite|progressive|questions|qus|change|convert|transform|` +
@@ -42,6 +42,8 @@ var (
 	tenseRegexp        = regexp.MustCompile(`(simple )?(present|past|future)( perfect continuous| perfect| continuous| progressive| simple| indefinite)?`)
 	keepMeaningRegexp  = bangla.CompilePattern(`meaning|affirmative|transform\w*|অর্থ`)
 	tagGapRegexp       = regexp.MustCompile(`, *(_+|-{2,}|[—–…]+|\.{3,}) *\??$`)
+	finalGapRegexp     = regexp.MustCompile(`(_{2,}|-{2,}|[—…]|\.{3,}) *\.?$`)
+	continuationRegexp = regexp.MustCompile(`(?i)^(if|unless|though|although|had|as|since|when|no sooner)\b[^,]*,?[^,a-z]*$|\b(lest|that|if|because|time|than)[^a-z]*$`)
 	blankRegexp        = regexp.MustCompile(`_{2,}| _ |\w (-{2,}|—+|…+|\.{3,}) ?\w|\( *(not )?[a-z]+( ?[/,] ?[a-z]+)* *\)`)
 	letterOptionRegexp = regexp.MustCompile(`\s*\(?\b[a-dA-D][).]\s+`)
 	numberingRegexp    = regexp.MustCompile(`^\(?(\d{1,2}|[a-j])[.)]\s+`)
@@ -231,6 +233,10 @@ func inferTask(exercise solver.Exercise, instructionKey string) solver.Exercise 
 	hasBlank := blankRegexp.MatchString(exercise.Sentence)
 	isGapTask := slices.Contains([]solver.Task{solver.Gap, solver.Article, solver.Preposition, solver.VerbForm}, exercise.Task)
 	switch {
+	case exercise.Task == solver.Continuation && !solver.HasGap(exercise.Sentence) && !continuationRegexp.MatchString(exercise.Sentence):
+		exercise.Task = ""
+	case exercise.Task != solver.Tag && continuationRegexp.MatchString(exercise.Sentence) && (exercise.Task == solver.Continuation || finalGapRegexp.MatchString(exercise.Sentence)):
+		exercise.Task = solver.Continuation
 	case tagGapRegexp.MatchString(exercise.Sentence):
 		exercise.Task = solver.Tag
 	case hasBlank && !isGapTask && exercise.Task != solver.Tag:
@@ -255,12 +261,15 @@ func recogniseExercise(msg message) []Request {
 		previous.Sentence = msg.text
 		exercise, isBorrowed = previous, true
 	}
-	if exercise.Task == "" || exercise.Sentence == "" || bangla.HasLetter(exercise.Sentence) {
+	// In "I have went — thik ache?", the dash is no gap.
+	isCheck := exercise.Task == solver.Gap && checkRequestPattern.MatchString(msg.key) && !strings.ContainsAny(msg.text, "_(")
+	if exercise.Task == "" || exercise.Sentence == "" || isCheck || bangla.HasLetter(exercise.Sentence) ||
+		romanisedPattern.MatchString(bangla.BuildKey(exercise.Sentence)) {
 		return nil
 	}
 	requests := []Request{{Kind: Solution, Exercise: exercise}}
 	words := bangla.SplitWords(exercise.Sentence)
-	if isBorrowed || len(words) < minDeclinedWordCount || romanisedPattern.MatchString(strings.Join(words, " ")) || lessonPattern.MatchString(strings.Join(words, " ")) {
+	if isBorrowed || len(words) < minDeclinedWordCount || lessonPattern.MatchString(strings.Join(words, " ")) {
 		return requests
 	}
 	return append(requests, explain(retrieval.ExactScore), Request{Kind: WorkedExample, Exercise: exercise})

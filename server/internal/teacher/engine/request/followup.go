@@ -45,7 +45,8 @@ func (msg message) isFollowUp() bool {
 	hasSubject := slices.ContainsFunc(msg.words, func(word string) bool {
 		return !slices.Contains(frameWords, word) && !slices.Contains(followUpWords, word) && parseCount(word) == 0
 	})
-	if hasSubject || grammarTermPattern.MatchString(msg.key) && !referencePattern.MatchString(msg.key) {
+	isTranslation := toEnglishPattern.MatchString(msg.key) && strings.Contains(msg.extractSentenceToTranslate(), " ")
+	if hasSubject || isTranslation || grammarTermPattern.MatchString(msg.key) && !referencePattern.MatchString(msg.key) {
 		return false
 	}
 	isShortRequest := msg.aspect != AspectNone && (referencePattern.MatchString(msg.key) || len(msg.listTerms()) == 0 && len(msg.words) <= 3)

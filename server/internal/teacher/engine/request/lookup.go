@@ -9,7 +9,10 @@ import (
 	"moyna/server/internal/teacher/engine/retrieval"
 )
 
-const maxComparedTermCount = 3
+const (
+	maxComparedTermCount = 3
+	minWordyLookupLength = 5
+)
 
 var (
 	// These capture a term that is itself a frame word, as in "what does explain mean".
@@ -21,7 +24,7 @@ var (
 		`the word ([a-z]+)|(\S+) (?:শব্দ(?:ের|টির|টার|টা|টি)|word (?:er|এর|tar|টার)|s?h?obd(?:er|otar))(?: |$)|(?:^|chai |na |pari )([a-z]+) er (?:mane|ortho|meaning|past|plural)`,
 	))
 	toEnglishPattern  = bangla.CompilePattern(`english\w*|[ie]ngre[jz]i\w*|ইংরে?া?জ[িী]\S*|ইংলিশ\S*`)
-	whatIsPattern     = bangla.CompilePattern(`^(what is|what's|whats)`, `(কী|কি|ki)$`)
+	whatIsPattern     = bangla.CompilePattern(`^(what is|what's|whats)`, `(কী|কি|ki)( জিনিস| jinish?)?$`)
 	comparisonPattern = bangla.CompilePattern(`differences?|different|vs|versus|পার্থক্য\S*|তফা[তৎ]|parth?okk?y?o`)
 	listPattern       = bangla.CompilePattern(`^\w+ (and|or|আর|ও|এবং|ar|o) \w+$`)
 	comparisonWords   = bangla.SplitWords(`difference differences different between vs versus or পার্থক্য তফাত তফাৎ মধ্যে মাঝে কোথায়
@@ -43,12 +46,21 @@ func (msg message) listTerms() []string {
 
 // recogniseLookup reads a question about a word, phrase or sentence: "honest মানে কী?".
 func recogniseLookup(msg message) []Request {
-	if msg.aspect == AspectNone {
-		return nil
-	}
 	var requests []Request
-	if sentence := msg.extractSentenceToTranslate(); strings.Contains(sentence, " ") {
+	switch sentence := msg.extractSentenceToTranslate(); {
+	case strings.Contains(sentence, " ") && bangla.HasLetter(sentence):
+		requests = append(requests, Request{Kind: Translation, Text: sentence}, Request{Kind: Lookup, Text: sentence, Aspect: AspectMeaning})
+	case strings.Contains(sentence, " "):
 		requests = append(requests, Request{Kind: Lookup, Text: sentence, Aspect: AspectMeaning}, Request{Kind: Translation, Text: sentence})
+	case bangla.HasLetter(sentence):
+		requests = append(requests, Request{Kind: Lookup, Text: sentence, Aspect: AspectMeaning})
+	}
+	if msg.aspect == AspectNone {
+		return requests
+	}
+	// "Daily use er kichu sentence dao" is not about the word "daily".
+	if len(msg.words) >= minWordyLookupLength && msg.aspect == AspectExamples {
+		requests = append(requests, explain(retrieval.StrongScore))
 	}
 	isRomanisedTerm := msg.aspect == AspectMeaning && toEnglishPattern.MatchString(msg.key) && !msg.isEnglish && !bangla.HasLetter(msg.text)
 	for _, term := range msg.listTerms() {
@@ -56,8 +68,8 @@ func recogniseLookup(msg message) []Request {
 			requests = append(requests, Request{Kind: RomanisedLookup, Text: term})
 		}
 		requests = append(requests, Request{Kind: Lookup, Text: term, Aspect: msg.aspect})
-		if msg.aspect == AspectMeaning && strings.Contains(term, " ") && msg.extractSentenceToTranslate() == "" {
-			requests = append(requests, explain(retrieval.ExactScore), Request{Kind: Translation, Text: term})
+		if msg.isTranslationRequest() && strings.Contains(term, " ") && msg.extractSentenceToTranslate() == "" {
+			requests = append(requests, explain(retrieval.StrongScore), Request{Kind: Translation, Text: term})
 		}
 	}
 	return requests
@@ -94,9 +106,7 @@ func recogniseUnlistedLookup(msg message) []Request {
 	switch {
 	case subject == "":
 		return nil
-	case msg.aspect == AspectNone && isOneWord && whatIsPattern.MatchString(msg.key) && !bangla.HasLetter(subject):
-		return []Request{{Kind: Lookup, Text: subject, Aspect: AspectMeaning}}
-	case msg.aspect == AspectNone:
+	case msg.aspect == AspectNone && (msg.isEnglish || !strings.HasSuffix(msg.key, "english")):
 		return nil
 	case isOneWord:
 		return append(msg.listApproximateLookups(subject), Request{Kind: UnlistedWord, Text: subject})

@@ -37,7 +37,7 @@ var aspectPatterns = []struct {
 		`(দিয়ে|diye)( \S+)? (বাক্য|sentence|bakk?y?o)|বাক্যে|বাক্য (রচনা|তৈরি|বানা\S*)`,
 	)},
 	{AspectMeaning, bangla.CompilePattern(
-		`mean(s|ing|ings)?|define|definition|translat\w+|spell(ing)?|(in|into|to|er) (english|bangla|bengali)|(english|bangla|bengali) (of|for|word|ki|e|te|কী|কি)`,
+		`mean(s|ing|ings)?|understand the word|define|definition|translat\w+|spell(ing)?|(in|into|to|er) (english|bangla|bengali)|(english|bangla|bengali) (of|for|word|ki|e|te|কী|কি)`,
 		`parts? of speech|মানে\S*|অর্থ\S*|বোঝায়|বুঝায়|অনুবাদ|ট্রান্সলেট|বানান|ইংরে?া?জ[িী]\S*|ইংলিশ\S*|বাংলা|বাংলায়|এর (english|bangla)`,
 		`maa?ne|orth?o|onubad|banan|[ie]ngre[jz]i\w*|banglay|englishe`,
 	)},
@@ -57,7 +57,7 @@ var frameWords = bangla.SplitWords(`what what's whats is are the a an of for doe
 	বুঝিয়ে বোঝান দয়া জানি জানাবেন বলবে পারবেন পারেন দিবেন দেবেন আসলে আচ্ছা ভাই ম্যাম দরকার লাগবে হলো গুলো কোনটি কোনটা লেখে লিখব লিখতে লিখি বাগধারা প্রবাদ প্রবাদটির বাগধারাটির
 	ki kii er ar r ke ta ti e te ei eta etar shobdo shobder sobder shobdotar mane maane ortho orto onubad banan ingreji engreji ingrejite banglay englishe
 	hobe hoy bole bolbo bolte bolun bolo bolen koro korun kore korbo din dao den diye ekta kichu kivabe kibhabe kon uccharon ucharon udahoron bakko
-	banao banaw daw dau deo dio bolo bolen kore koren mam madam apu vaiya bhaiya hoi hbe eita ata aita etar plzz banie baniye biporit somarthok bojhay bujhay vai bhai bolben jante chai bujhiye accha dorkar lagbe gulo tinta likhe jay bola banan korte`)
+	জিনিস 3 ৩ ৩টা ৩টি jinis jinish koren kre sob shob banao banaw daw dau deo dio bolo bolen kore koren mam madam apu vaiya bhaiya hoi hbe eita ata aita etar plzz banie baniye biporit somarthok bojhay bujhay vai bhai bolben jante chai bujhiye accha dorkar lagbe gulo tinta likhe jay bola banan korte`)
 
 var (
 	// learningPattern matches words that make a question one about English, even without an answer.
@@ -66,29 +66,31 @@ var (
 		`idioms?|voice|narration|plural|vocabulary|spelling|pronunciation|mean(s|ing)?|difference|vs|rules?|usage|(to|i|we) use|use of|explain|ielts|ssc|hsc|bcs`,
 		`confus\w+|say|(gerund|participle|infinitive|modal|vowel|conjunction|conditional)s?|paragraph|essay|composition|dialogue|synonyms?|antonyms?|speaking|(ইংরে?া?জ|ইংলিশ|গ্রামার|ব্যাকরণ|শব্দ|বাক্য|উচ্চারণ|বানান|পার্থক্য|নিয়ম|ব্যবহার|অনুচ্ছেদ|রচনা)\S*`,
 		`how (do|can|should|to)( i| we)? (ask|tell|answer|reply|greet|talk|speak|introduce|order|request|describe|write|read|learn|apolog\w+|thank|call)`,
-		`বলব\S*|বলতে হয়|জিজ্ঞ\S*|শিখ\S*|শেখ\S*|bolbo|bolte (hoy|hobe)|jigg?esh?|sh?ikh\w+|interview|viva|ইন্টারভিউ\S*|literature|poe(m|t|try)s?|letter|application`,
+		`বলব\S*|বলতে হয়|জিজ্ঞ\S*|শিখ\S*|শেখ\S*|bolbo|bolte (hoy|hobe)|jigg?esh?|sh?ikh\w+|interview|viva|resume|cv|strengths?|weakness\w*|answer|reply|ইন্টারভিউ\S*|literature|poe(m|t|try)s?|letter|application`,
 		`মানে|অর্থ|কাকে বলে|[ie]ngre[jz]i\w*|mane|niy?om|parth?okk?y?o|b[ae]bohar|kake bole`,
 	)
 	interrogativePattern = bangla.CompilePattern(
 		`^(what|what's|who|whom|where|when|why|how|which|tell me|give me|show me|write|solve|recommend|suggest|can you|could you|do you|will you|are you)`,
 		`কী|কি|কে|কেন|কখন|কবে|কোথায়|কত\S*|কেমন|কোন\S*|কার|কীভাবে|কিভাবে|বলো|বলুন|দাও|দিন|শোনাও`,
-		`ki|ke|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|bolo|bolun|dao`,
+		`ki|ke|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|bolo|bolun|dao|sh?[uo]na[ow]`,
 	)
 	romanisedPattern = bangla.CompilePattern(
 		`ki|er|ami|amar|amake|amra|tumi|tomar|apni|apnar|ke|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|hobe|hoy`,
 		`kor(bo|te|e|o|un|ar|en|i)|bolo|bolen|bolbo|dao|naki|niy?om|ekta|lagbe|chai|jonno|niye|diye|mane|kake|ekhane|eta|bujh\w+|likh\w+`,
+		`kar|kara|ukti|uttor|dibo|debo|thak(le|be|e)|bose|thik|kichu|kisu|jodi|kintu|onek|khub|valo|bhalo|ekhon|ajke?|jabo|pabo|sathe|theke|achi|nai|hoi|hbe|sh?ikh\w+|parth?okk?y?o|jante|por[ae]r`,
 	)
 )
 
 // message is what a learner typed. Its subject is words[start:end], what remains inside the frame.
 type message struct {
-	text       string
-	key        string
-	words      []string
-	aspect     Aspect
-	isEnglish  bool
-	start, end int
-	context    Context
+	text        string
+	key         string
+	words       []string
+	aspect      Aspect
+	isEnglish   bool
+	start, end  int
+	englishRuns []string
+	context     Context
 }
 
 func parseMessage(dictionary *lexicon.Lexicon, text string) message {
@@ -102,6 +104,9 @@ func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 	}
 	msg.aspect = msg.findAspect(msg.start, msg.end)
 	msg.isEnglish = !bangla.HasLetter(msg.text) && !IsRomanised(dictionary, msg.words)
+	if !msg.isEnglish {
+		msg.englishRuns = listEnglishRuns(dictionary, msg.words)
+	}
 	return msg
 }
 
@@ -139,7 +144,7 @@ func (msg message) listSubjects() []string {
 }
 
 func (msg message) isAboutLearning() bool {
-	return learningPattern.MatchString(msg.key)
+	return learningPattern.MatchString(msg.key) || msg.isInterrogative() && quotedRegexp.MatchString(msg.text)
 }
 
 func (msg message) isInterrogative() bool {

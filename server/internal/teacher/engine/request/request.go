@@ -5,6 +5,7 @@ package request
 import (
 	"slices"
 
+	"moyna/server/internal/teacher/engine/bangla"
 	"moyna/server/internal/teacher/engine/lexicon"
 	"moyna/server/internal/teacher/engine/retrieval"
 	"moyna/server/internal/teacher/engine/solver"
@@ -28,11 +29,17 @@ const (
 	Correction                     // Text; declined without an error
 	NoErrorFound                   // Text; declined without a verb
 	ModelAnswer                    // Text, Category, MinScore
-	Explanation                    // MinScore
+	WritingGuide                   // Category
+	Explanation                    // MinScore, and Text to search for instead of the message
 	Lookup                         // Text, Aspect
 	RomanisedLookup                // Text
 	MisspeltLookup                 // Text, Aspect
 	UnlistedWord                   // Text
+	Spelling                       // Terms, one word or its rival spellings
+	RelatedForm                    // Text, Category, a part of speech
+	QuizQuestion                   // none
+	QuizAnswer                     // Text
+	UnknownLiterature              // none
 	Comparison                     // Terms
 	Translation                    // Text; declined unless certain
 	Gloss                          // Text
@@ -61,25 +68,32 @@ type Context struct {
 	PreviousMessage string
 	// IsInConversation is set while one of the teacher's questions awaits an answer.
 	IsInConversation bool
+	// HasQuiz is set after a quiz question or its verdict.
+	HasQuiz bool
 }
 
 // recognisers has the explicit kinds of request before those that are inferred from bare text.
 var recognisers = []func(message) []Request{
+	recogniseQuiz,
 	recogniseExercise,
 	recogniseInvitation,
 	recogniseConversationTurn,
 	recogniseSmallTalk,
 	recogniseIntroduction,
 	recogniseFollowUp,
+	recogniseWordClass,
+	recogniseSpelling,
 	recogniseCheck,
 	recognisePlan,
 	recogniseWriting,
 	recogniseGrammarTerm,
 	recogniseLookup,
 	recogniseEmbeddedLookup,
+	recogniseLiterature,
 	recogniseBareSentence,
 	recogniseExplanation,
 	recogniseComparison,
+	recogniseMixedText,
 	recogniseUnlistedLookup,
 	recogniseBareText,
 }
@@ -105,11 +119,17 @@ func recogniseExplanation(msg message) []Request {
 	switch {
 	case len(msg.words) == 1 && !grammarTermPattern.MatchString(msg.key):
 		return []Request{{Kind: Lookup, Text: msg.key, Aspect: AspectMeaning}, explain(retrieval.StrongScore)}
+	case msg.aspect == AspectNone && msg.end-msg.start == 1 && whatIsPattern.MatchString(msg.key) && !grammarTermPattern.MatchString(msg.key) &&
+		!bangla.HasLetter(msg.getSubject()) && !offTopicPattern.MatchString(msg.key):
+		return []Request{explain(retrieval.TitledScore), {Kind: Lookup, Text: msg.getSubject(), Aspect: AspectMeaning}, explain(retrieval.AcceptedScore)}
 	// "What is the weather?" is off topic, but "weather or climate" names a written answer.
 	case offTopicPattern.MatchString(msg.key) && !msg.isAboutLearning() && !isChoice:
 		return []Request{explain(retrieval.ExactScore)}
-	case msg.isTranslationRequest():
+	case msg.isTranslationRequest() && !situationPattern.MatchString(msg.key):
 		return []Request{explain(retrieval.StrongScore)}
+	// "আমার মাথা ব্যথা করছে" is a sentence to translate before it is a topic.
+	case !msg.isEnglish && !msg.isInterrogative() && !msg.isAboutLearning():
+		return []Request{explain(retrieval.StrongScore), {Kind: Translation, Text: msg.text}, explain(retrieval.AcceptedScore)}
 	default:
 		return []Request{explain(retrieval.AcceptedScore)}
 	}

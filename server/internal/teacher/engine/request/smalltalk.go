@@ -33,8 +33,9 @@ var smallTalkPatterns = []struct {
 	{SmallTalkGreeting, bangla.CompilePattern(`^` + greetingWords + addressWords + `$`)},
 	{SmallTalkSalam, bangla.CompilePattern(`^` + salamWords + addressWords + `$`)},
 	{SmallTalkWellBeing, bangla.CompilePattern(openingWords +
-		`(how (are|r) (you|u)( doing)?|(আপনি |তুমি )?কেমন আছ\S*|(apni |tumi )?kemon a(ch|s)h?(o|en))` + addressWords + `$`)},
+		`(how (are|r) (you|u)( doing)?|(আপনি |তুমি )?কেমন আছ\S*|(apni |tumi )?ke?mo?n a(ch?|s)h?(o|en))` + addressWords + `$`)},
 	{SmallTalkIdentity, bangla.CompilePattern(openingWords + `(who are you|what( is|'s) your name|what can you do( for me)?|(can you )?help( me)?|` +
+		`(tomar|apnar|তোমার|আপনার) (naa?m|নাম) (ki|কী|কি)|(can you |please )?teach me( english)?|(do|can) you (speak|know|understand) (bangla|bengali)|(tumi|apni|তুমি|আপনি) (ki|কি) (bangla|বাংলা) \S+|` +
 		`are you (a |an )?(real|human|robot|ai|bot)( \w+)*|(তুমি|আপনি) (কে|(কী|কি) (\S+ )?করতে পার\S*|কি (মানুষ|রোবট)( \S+)*)|(tumi|apni) (ke|ki (ki )?korte par\w+|ki (manush|robot)( \w+)*))` + addressWords + `$`)},
 	{SmallTalkThanks, bangla.CompilePattern(`^((ok|okay|অনেক|onek|আচ্ছা|accha|ekhon|এখন|এবার|now) )*((thanks?|thank (you|u)|thnx|tnx|ok|okay|got it|i understand|ধন্যবাদ|আচ্ছা|ঠিক আছে|বুঝেছি|বুঝতে পেরেছি|` +
 		`dh?onn[oy]+bad|accha|thik a(ch|s)e|bujh?e?(ch|s)i)` + addressWords + ` ?)+$`)},
@@ -45,8 +46,11 @@ var offTopicPattern = bangla.CompilePattern(
 	`cricket|football|match|score|world cup|weather|election|vote|politic\w*|minister|president|movie|song|joke|recipe|biryani|bitcoin|price`,
 	`^\d+ \d+|girlfriend|boyfriend|python|javascript|code|maths?|physics|chemistry|equation|capital of|medicine|horoscope|free fire|pubg|facebook|tiktok`,
 	`(ক্রিকেট|ফুটবল|খেলা|আবহাওয়া|নির্বাচন|ভোট|রাজনী|প্রধানমন্ত্রী|সিনেমা|নাটক|কৌতুক|জোকস|রান্না|রেসিপি|বিরিয়ানি|প্রেম|অঙ্ক|অংক|গণিত|রাজধানী|ওষুধ|ফেসবুক)\S*`,
-	`গান|দাম|আয়|রেট|khela\w*|ranna|dam|prem|gaan|rate`,
+	`গান|দাম|আয়|রেট|khela\w*|ranna|dam|prem|gaa?n|rate|bkash|nagad|বিকাশ\S*|(golpo|jokes?) (bolo|s[uoh]+na[ow])`,
 )
+
+// factPattern starts a question about the world, which is off topic unless a written answer is near.
+var factPattern = bangla.CompilePattern(`^(who|where|when (is|was|did|will)|how (many|much|old|far|to (make|cook|earn|get|lose))|what (is|was) the|tell me (a|about))`)
 
 func findSmallTalk(msg message) string {
 	for _, candidate := range smallTalkPatterns {
@@ -72,7 +76,8 @@ func recogniseBareText(msg message) []Request {
 	}
 	requests := []Request{{Kind: Lookup, Text: msg.key, Aspect: AspectMeaning}}
 	isOffTopic := (msg.isInterrogative() && offTopicPattern.MatchString(msg.key) || strings.ContainsAny(msg.text, "+=×")) && !msg.isAboutLearning()
-	if !msg.isEnglish && !isOffTopic {
+	// "Taka kivabe pathabo" wants advice, and not its English.
+	if !msg.isEnglish && !isOffTopic && !howPattern.MatchString(msg.key) && !msg.isAboutLearning() {
 		requests = append(requests, Request{Kind: Translation, Text: msg.text})
 	}
 	switch {
@@ -81,6 +86,8 @@ func recogniseBareText(msg message) []Request {
 	case len(msg.words) == 1:
 		return append(requests, msg.listApproximateLookups(msg.key)...)
 	case msg.isAboutLearning():
+		return requests
+	case msg.isEnglish && msg.isInterrogative() && !factPattern.MatchString(msg.key):
 		return requests
 	case msg.isEnglish && msg.isInterrogative():
 		return append(requests, Request{Kind: OffTopic, MinScore: retrieval.RelatedScore})

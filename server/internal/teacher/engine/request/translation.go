@@ -8,12 +8,13 @@ import (
 )
 
 const (
-	languageWords  = `(?:english|bangla|bengali|[ie]ngre[jz]i|ইংরে?া?জ[িী]|ইংলিশ|বাংলা)(?:\s?-?(?:te|e|y|তে|ে|এ|য়))?`
+	languageWords  = `(?:english|bangla|bengali|[ie]ngre[jz]i|ইংরে?া?জ[িী]|ইংলিশ|বাংলা)(?:\s?-?(?:te|e|a|y|তে|ে|এ|য়))?`
 	translateWords = `(?:translat(?:e|ion)|onubad|অনুবাদ|ট্রান্সলে(?:ট|শন))`
 	meaningWords   = `(?:meaning|maa?ne|ortho|মানে|অর্থ)`
 	askWords       = `(?:ki|kii|hobe|hbe|hoy|ki[vb]h?abe|kemne|bol\w+|likh\w+|kor\w+|d[ae]o|daw|din|den|jay|ta|please|plz|` +
 		`কী|কি|হবে|হয়|কীভাবে|কিভাবে|বল\p{Bengali}*|লিখ\p{Bengali}*|কর\p{Bengali}*|দাও|দিন|দেন|যায়|প্লিজ)`
 	referenceWords = `(?:er|ar|eta|etar|eita|eitar|etake|ei \w+|এর|এটা|এটার|এটাকে|এটি|এটির|কে|এই \p{Bengali}+|কথা\p{Bengali}+|বাক্য\p{Bengali}+)`
+	howToSayWords  = `(?:ki[vb]h?abe|kemne|কীভাবে|কিভাবে) (?:bolbo|bole|বলবো?|বলে)`
 	addressPrefix  = `^(?:(?:please|plz|sir|mam|vai|bhai|স্যার|ভাই|can you|could you)[\s,]+)*`
 )
 
@@ -31,7 +32,12 @@ var (
 		compileFrame(addressPrefix + `(?:in )?` + languageWords + `(?:\s+` + askWords + `)*\s*[:\-–?]+\s*(.+)$`),
 		compileFrame(addressPrefix + `(.+?)[\s,\-–]+(?:` + referenceWords + `\s+)?(?:(?:in|into) ` + languageWords + `|` +
 			`(?:` + languageWords + `\s+)?(?:` + translateWords + `|` + meaningWords + `)(?: (?:in|into|to) ` + languageWords + `)?|` + languageWords + `)(?:\s+` + askWords + `)*[\s?.।]*$`),
+		compileFrame(`(?:^|\s)` + howToSayWords + `(?: je| যে)?[\s:,\-?]+(.+ .+)$`),
+		compileFrame(addressPrefix + `(.+ .+?)[\s,\-–]+(?:` + referenceWords + `\s+)?` + howToSayWords + `[\s?.।]*$`),
 	}
+
+	// "What do I say to the doctor?" may have a written answer even where a sentence cannot be translated.
+	situationPattern = bangla.CompilePattern(howToSayWords, `(ki|কী|কি) (bolbo|bolte|বলব\S*|বলতে)`)
 )
 
 func compileFrame(expression string) *regexp.Regexp {
@@ -49,7 +55,7 @@ func (msg message) isTranslationRequest() bool {
 
 // extractSentenceToTranslate returns "" unless the message is a request around one sentence or word.
 func (msg message) extractSentenceToTranslate() string {
-	if msg.findAspect(0, 0) == AspectNone {
+	if msg.findAspect(0, 0) == AspectNone && msg.isEnglish {
 		return ""
 	}
 	for _, frame := range translationFrameRegexps {

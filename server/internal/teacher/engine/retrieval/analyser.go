@@ -14,33 +14,47 @@ const minLoanwordKeyLength = 3
 type analyser struct {
 	lexicon           *lexicon.Lexicon
 	englishByLoanword map[string]string
+	// titleWords include names that the dictionary lacks, such as "Shakespeare".
+	titleWords map[string]bool
 }
 
 func newAnalyser(words *lexicon.Lexicon, documents []Document) analyser {
-	englishByLoanword := map[string]string{}
+	englishByLoanword, titleWords := map[string]string{}, map[string]bool{}
 	for _, document := range documents {
 		for _, word := range bangla.SplitWords(document.Phrasings[0]) {
 			if key := bangla.BuildLoanwordKey(word); !bangla.HasLetter(word) && len(key) >= minLoanwordKeyLength {
-				englishByLoanword[key] = word
+				englishByLoanword[key], titleWords[word] = word, true
 			}
 		}
 	}
-	return analyser{words, englishByLoanword}
+	return analyser{words, englishByLoanword, titleWords}
 }
 
 func (analyser analyser) listTerms(text string) []string {
-	key := bangla.BuildKey(text)
+	return analyser.analyse(text).terms
+}
+
+// query is the terms of a question. A weak term comes from a Bangla word that is not in the vocabulary,
+// which more often pads a question than names its topic.
+type query struct {
+	terms     []string
+	weakTerms map[string]bool
+}
+
+func (analyser analyser) analyse(text string) query {
+	key := durationPattern.ReplaceAllString(bangla.BuildKey(text), " duration ")
 	// Neighbouring phrases share a space, so one pass can miss the second.
 	for range 2 {
 		key = framePattern.ReplaceAllString(key, " ")
 	}
-	var terms []string
+	result := query{weakTerms: map[string]bool{}}
 	for word := range strings.FieldsSeq(key) {
-		if term := analyser.findTerm(word); term != "" && !slices.Contains(terms, term) {
-			terms = append(terms, term)
+		if term := analyser.findTerm(word); term != "" && !slices.Contains(result.terms, term) {
+			result.terms = append(result.terms, term)
+			result.weakTerms[term] = termsByWord[word] == "" && !analyser.titleWords[word] && (len(word) == 1 || analyser.lexicon.FindEnglish(word) == nil)
 		}
 	}
-	return terms
+	return result
 }
 
 // findTerm returns "" for a word that says nothing about the topic.

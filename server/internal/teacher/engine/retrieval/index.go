@@ -18,14 +18,24 @@ const (
 	namedTitleBonus     = 0.35
 	functionWordFactor  = 0.45
 	unknownTermFactor   = 0.55
+	weakTermFactor      = 0.45
+	minPhrasingCoverage = 0.65
+	partialMatchFactor  = 0.7
+	missingTermFactor   = 0.85
+
+	// These count terms. The second bounds the work for one question.
+	maxShortQuestionLength = 3
+	maxQuestionLength      = 24
 )
 
 // Scores: an exact or strong match overrides another reading of the question, an accepted one is
 // the reply, a related one shows that the question is on topic, and a nearby one is only suggested.
 const (
-	ExactScore    = 0.95
+	ExactScore = 0.95
+	// A question reaches TitledScore only if it names part of the title.
+	TitledScore   = 0.87
 	StrongScore   = 0.8
-	AcceptedScore = 0.5
+	AcceptedScore = 0.56
 	RelatedScore  = 0.35
 	NearbyScore   = 0.3
 )
@@ -90,13 +100,32 @@ func (index *Index) getWeight(term string) float64 {
 	return weight
 }
 
-// measureCoverage returns the share of the weight of terms that getCredit grants.
-func (index *Index) measureCoverage(terms []string, getCredit func(term string) float64) float64 {
+// measureQuestionCoverage returns the share of the question's weight that the document covers, with
+// full credit for the terms of phrasing.
+func (index *Index) measureQuestionCoverage(document indexedDocument, phrasing []string, question query) float64 {
 	var grantedWeight, totalWeight float64
-	for _, term := range terms {
-		weight := index.getWeight(term)
-		grantedWeight += weight * getCredit(term)
+	for _, term := range question.terms {
+		weight, credit := index.getWeight(term), document.credits[term]
+		if slices.Contains(phrasing, term) {
+			credit = 1
+		}
+		if question.weakTerms[term] && credit < otherPhrasingCredit {
+			weight *= weakTermFactor
+		}
+		grantedWeight += weight * credit
 		totalWeight += weight
+	}
+	return grantedWeight / totalWeight
+}
+
+// measurePhrasingCoverage returns the share of phrasing's weight that terms cover.
+func (index *Index) measurePhrasingCoverage(phrasing, terms []string) float64 {
+	var grantedWeight, totalWeight float64
+	for _, term := range phrasing {
+		totalWeight += index.getWeight(term)
+		if slices.Contains(terms, term) {
+			grantedWeight += index.getWeight(term)
+		}
 	}
 	if totalWeight == 0 {
 		return 0
@@ -104,49 +133,51 @@ func (index *Index) measureCoverage(terms []string, getCredit func(term string) 
 	return grantedWeight / totalWeight
 }
 
-// compareTerms returns how much of the question the document covers, with full credit for the terms
-// of phrasing, and how much of phrasing the question covers.
-func (index *Index) compareTerms(document indexedDocument, phrasing, terms []string) (float64, float64) {
-	questionCoverage := index.measureCoverage(terms, func(term string) float64 {
-		if slices.Contains(phrasing, term) {
-			return 1
-		}
-		return document.credits[term]
-	})
-	phrasingCoverage := index.measureCoverage(phrasing, func(term string) float64 {
-		if slices.Contains(terms, term) {
-			return 1
-		}
-		return 0
-	})
-	return questionCoverage, phrasingCoverage
+// scorePhrasing demands more of a match that rests on part of a phrasing, or on weak terms alone.
+func (index *Index) scorePhrasing(document indexedDocument, phrasing []string, question query) float64 {
+	questionCoverage, phrasingCoverage := index.measureQuestionCoverage(document, phrasing, question), index.measurePhrasingCoverage(phrasing, question.terms)
+	score := questionCoverage * (1 - phrasingShare + phrasingShare*phrasingCoverage)
+	hasStrongMatch := slices.ContainsFunc(phrasing, func(term string) bool { return slices.Contains(question.terms, term) && !question.weakTerms[term] })
+	isQuestionCovered, isPhrasingCovered := questionCoverage >= otherPhrasingCredit, phrasingCoverage >= minPhrasingCoverage
+	if isQuestionCovered && isPhrasingCovered || hasStrongMatch && (isQuestionCovered || isPhrasingCovered) {
+		return score
+	}
+	return score * partialMatchFactor
 }
 
 // scoreDocument is highest when one phrasing has every term of the question and no others, and
 // the question names the title.
-func (index *Index) scoreDocument(document indexedDocument, terms []string) float64 {
+func (index *Index) scoreDocument(document indexedDocument, question query) float64 {
 	var bestScore float64
 	for _, phrasing := range document.phrasings {
-		questionCoverage, phrasingCoverage := index.compareTerms(document, phrasing, terms)
-		bestScore = max(bestScore, questionCoverage*(1-phrasingShare+phrasingShare*phrasingCoverage))
+		if slices.ContainsFunc(phrasing, func(term string) bool { return slices.Contains(question.terms, term) }) {
+			bestScore = max(bestScore, index.scorePhrasing(document, phrasing, question))
+		}
 	}
 	title := document.phrasings[0]
-	_, titleCoverage := index.compareTerms(document, title, terms)
-	titleTermCount := len(slices.DeleteFunc(slices.Clone(title), func(term string) bool { return !slices.Contains(terms, term) }))
+	titleCoverage := index.measurePhrasingCoverage(title, question.terms)
+	titleTermCount := len(slices.DeleteFunc(slices.Clone(title), func(term string) bool { return !slices.Contains(question.terms, term) }))
 	// A wordy question that names two terms of the title, such as "there" and "their", is about it.
 	if titleTermCount >= 2 {
 		bestScore += (1 - bestScore) * namedTitleBonus * titleCoverage
 	}
+	// "A resignation letter" is not answered by a document on letters that never mentions resigning.
+	if len(question.terms) <= maxShortQuestionLength && slices.ContainsFunc(question.terms, func(term string) bool {
+		return document.credits[term] == 0 && !question.weakTerms[term] && !functionWords[term] && !genericTerms[term]
+	}) {
+		bestScore *= missingTermFactor
+	}
 	return bestScore * (1 - titleShare + titleShare*titleCoverage)
 }
 
-// Search returns the documents whose phrasings share a term with question, the best first.
-func (index *Index) Search(question string) []Hit {
-	terms := index.analyser.listTerms(question)
+// Search returns the documents whose phrasings share a term with text, the best first.
+func (index *Index) Search(text string) []Hit {
+	question := index.analyser.analyse(text)
+	question.terms = question.terms[:min(len(question.terms), maxQuestionLength)]
 	var hits []Hit
 	for documentIndex, document := range index.documents {
-		if slices.ContainsFunc(terms, func(term string) bool { return document.credits[term] > bodyCredit }) {
-			hits = append(hits, Hit{documentIndex, index.scoreDocument(document, terms)})
+		if slices.ContainsFunc(question.terms, func(term string) bool { return document.credits[term] > bodyCredit }) {
+			hits = append(hits, Hit{documentIndex, index.scoreDocument(document, question)})
 		}
 	}
 	slices.SortStableFunc(hits, func(first, second Hit) int { return cmp.Compare(second.Score, first.Score) })

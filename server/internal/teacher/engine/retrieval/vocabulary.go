@@ -18,12 +18,15 @@ var framePattern = bangla.CompilePattern(
 	`i (am|get) confused( about| with| between)?`, `i (don't|do not|cannot|can't) understand`, `which (one )?is`, `is it`, `(should|do|can) (i|we)`,
 )
 
+// durationPattern is made of stop words, but is a topic.
+var durationPattern = bangla.CompilePattern(`(koto|koy|কত|কয়) ?(din|somoy|mash?|bochor|দিন|সময়|মাস|বছর)\S*`)
+
 var functionWords = buildSet(`a an the i me my you your we it is am are was were be been being do does did have has had
 	can could will would shall should may might must to of in on at for from by with about as that this these those
 	what which who whom whose when where why how not no so if but than there some any`)
 
 // genericTerms occur in questions on any topic, so they weigh as little as function words.
-var genericTerms = map[string]bool{truncateStem("identify"): true, truncateStem("grammar"): true, "type": true, "always": true}
+var genericTerms = map[string]bool{truncateStem("identify"): true, truncateStem("grammar"): true, "type": true, "always": true, "learn": true, "mark": true, "write": true}
 
 const stopWords = `and or vs versus please plz pls sir madam explain use used using usage rule rules between difference
 	example examples english mean means meaning define definition tips way ways know easy easily best properly
@@ -35,7 +38,12 @@ const stopWords = `and or vs versus please plz pls sir madam explain use used us
 	ki kii ke kake bole bolte er ar o ebong ba naki na moddhe modhe majhe kokhon kothay kon konta keno kivabe kibhabe kemne kemon
 	kore korbo korte kora korar kori hoy hoi hobe hole bose boshe jay jai ami amar amake ektu ekta din dao den bolun bolo bolen
 	bujhiye bujhi bujhte chai pari parbo ache ta ti gulo te e r jonno niye diye somporke shomporke soho sohoj upay niyom niom
-	bebohar babohar byabohar parthokko partokko parthokyo mane ortho udahoron ingreji engreji ingrejite kichu theke vai bhai`
+	bebohar babohar byabohar parthokko partokko parthokyo mane ortho udahoron ingreji engreji ingrejite kichu theke vai bhai
+	koren korle korlam korchi korben korish kori koi kothai kemon hoile hbe hoye hoyeche pete pabo pai pari paro parben lagbe dorkar dibo debo dite daw deo dio diben
+	bolle boli bolben bolar janan jante jani janina bujhina bujhlam bujhao bujhan bujhay ase achi nai nei ekhon ekdom khub onek aro kisu sob shob
+	amader amra apni tumi apnar tomar eta ei oi je jeno to toh tai abar ektu mam apu vaiya bhaiya hello hi help problem somossa list full bepare bishoye por pore age
+	sale kom onno banabo banano banay korar nibo nite gele jonne valo bhalo vabe bhabe sothik thikmoto সঠিক ভালো ভাবে খুব অনেক আরও আরো এখন আপনি তুমি এটা এই দরকার লাগবে পাব পেতে দেব দিব সমস্যা পরে পর আগে
+	করলে বললে বলার ব্যাপারে বিষয়ে সব গেলে জানি ভাই আপু দেবেন দিবেন করবেন`
 
 // The first word of each line is the term for all of its words.
 const synonyms = `tense কাল টেন্স
@@ -77,8 +85,8 @@ const synonyms = `tense কাল টেন্স
 	spelling spell বানান banan
 	pronunciation pronounce উচ্চারণ uccharon
 	listening লিসেনিং
-	write লেখা লিখব লিখতে lekha lekhar likhbo likhte
-	learn শেখা শিখব শিখতে shikhbo sikhbo shekhar shikhte
+	write লেখা লিখব লিখতে lekha lekhar likhe likhar likha likhi likhbo likhte
+	learn শেখা শিখব শিখতে shikhbo sikhbo shekhar shikhte sikhte sikha shikha shekha sekha sekhar sikhar
 	remember memorise memorize মুখস্থ mukhosto
 	fear afraid scared nervous shy ভয় লজ্জা voy bhoy
 	exam examination পরীক্ষা porikkha porikkhar
@@ -99,6 +107,29 @@ const synonyms = `tense কাল টেন্স
 	dialogue সংলাপ ডায়ালগ
 	report প্রতিবেদন রিপোর্ট
 	story গল্প golpo
+	first 1st
+	curriculum syllabus সিলেবাস
+	read porte pori porbo pora porar পড়তে পড়ি পড়ব পড়ার
+	name nam নাম
+	time somoy সময়
+	book boi বই
+	transfer tc
+	second 2nd
+	third 3rd
+	comma কমা
+	salary beton betan বেতন wages
+	leave chuti suti ছুটি
+	boss malik মালিক বস supervisor foreman kofil manager
+	abroad bidesh bideshe বিদেশ probash probashi প্রবাস প্রবাসী saudi dubai malaysia qatar oman kuwait singapore সৌদি দুবাই মালয়েশিয়া কাতার
+	doctor ডাক্তার daktar
+	pain betha batha ব্যথা
+	ask jiggesh jigges jiggasa জিজ্ঞেস জিজ্ঞাসা
+	answer reply uttor উত্তর জবাব
+	start begin shuru suru শুরু
+	job chakri chakrir চাকরি
+	weak durbol দুর্বল kacha
+	rearrange rearranging সাজানো
+	wrote author writer lekhok লেখক
 	translate translation অনুবাদ onubad`
 
 var termsByWord, termsBySound = buildTermMaps()

@@ -4,11 +4,15 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"moyna/server/internal/teacher/engine/solver/syntax"
 )
 
-const gapMark = "___"
+const (
+	gapMark        = "___"
+	maxOptionCount = 4
+)
 
 var (
 	gapRegexp     = regexp.MustCompile(`_+|-{2,}|—+|–+|\.{3,}|…+| - |\bdash\b`)
@@ -92,4 +96,33 @@ func (blank gap) getPhrase() (phrase syntax.Phrase, remainder syntax.Words, isPa
 		}
 	}
 	return syntax.Phrase{}, nil, false
+}
+
+// Completion is a sentence with one of its gap's options, which spans the code points from Start to End.
+type Completion struct {
+	Sentence, Option string
+	Start, End       int
+}
+
+// ListCompletions returns none unless the exercise has one gap and options in brackets.
+func ListCompletions(exercise Exercise) []Completion {
+	brackets := bracketRegexp.FindAllStringSubmatch(exercise.Sentence, -1)
+	if len(brackets) != 1 {
+		return nil
+	}
+	parts := gapRegexp.Split(bracketRegexp.ReplaceAllString(exercise.Sentence, " "), -1)
+	if len(parts) == 1 {
+		parts = bracketRegexp.Split(exercise.Sentence, -1)
+	}
+	options := optionRegexp.Split(strings.TrimSpace(brackets[0][1]), -1)
+	if len(parts) != 2 || len(options) < 2 || len(options) > maxOptionCount {
+		return nil
+	}
+	var completions []Completion
+	for _, option := range options {
+		end := utf8.RuneCountInString(syntax.Join(parts[0], option))
+		text := spaceRegexp.ReplaceAllString(syntax.BuildSentence("", parts[0], option, parts[1]), "$1")
+		completions = append(completions, Completion{text, option, end - utf8.RuneCountInString(option), end})
+	}
+	return completions
 }

@@ -43,6 +43,8 @@ const (
 	Preposition   Task = "preposition"
 	VerbForm      Task = "verb-form"
 	Gap           Task = "gap"
+	// Continuation has many right answers, so it is always declined.
+	Continuation Task = "continuation"
 )
 
 // Exercise is one sentence with its instruction.
@@ -137,6 +139,8 @@ func (solver *Solver) solveTask(input sentence) Solution {
 		return solver.changeStructure(input)
 	case Article, Preposition, VerbForm, Gap:
 		return solver.fillGap(input)
+	case Continuation:
+		return Solution{}
 	default:
 		panic(fmt.Sprintf("task=%q has no solver", input.Task))
 	}

@@ -32,6 +32,8 @@ func (exercise Exercise) GetTopicID() string {
 		return "articles"
 	case Preposition:
 		return "appropriate-prepositions"
+	case Continuation:
+		return "completing-sentences"
 	case Gap:
 		return "cloze"
 	default:
