@@ -27,6 +27,7 @@ const FEATURES = [
   'sharing',
   'reports',
   'progress',
+  'profiles',
   'subscription',
   'hearts',
   'ads',

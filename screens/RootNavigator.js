@@ -12,6 +12,7 @@ import { useSelector, useStore } from 'react-redux';
 
 import { closeAd, selectVisibleAd } from '../src/ads/adSlices';
 import { useLogScreen } from '../src/environment/useLogScreen';
+import { selectProfileId, updateOwner } from '../src/owner/ownerSlice';
 import { useReadAloud } from '../src/speech/useReadAloud';
 import Column from '../src/ui/Column';
 import { useTheme } from '../src/ui/theme';
@@ -36,7 +37,7 @@ const buildInitialState = ({ quizzes: { byId, openId } }) => {
   return { routes: [{ name: 'Tabs' }, { name: 'Player', params }] };
 };
 
-const RootNavigator = () => {
+const ProfileNavigator = () => {
   const { t } = useTranslation();
   const store = useStore();
   const readAloud = useReadAloud();
@@ -47,12 +48,20 @@ const RootNavigator = () => {
   const ad = useSelector(selectVisibleAd);
   const isOnboarded = useSelector((state) => state.device.isOnboarded);
   const hasSaveFailed = useSelector((state) => state.environment.hasSaveFailed);
+  const hasDeletionNotice = useSelector((state) => state.owner.hasDeletionNotice);
   const [initialState] = useState(() => buildInitialState(store.getState()));
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
 
   useEffect(() => {
     if (hasSaveFailed) showToast(t('errors.storageFull'));
   }, [hasSaveFailed, showToast, t]);
+
+  // Without another profile to return to, onboarding shows this notice.
+  useEffect(() => {
+    if (!hasDeletionNotice || !isOnboarded) return;
+    showToast(t('account.deleted'));
+    store.dispatch(updateOwner({ hasDeletionNotice: false }));
+  }, [hasDeletionNotice, isOnboarded, showToast, store, t]);
 
   const handleStateChange = () => {
     const routeName = navigationRef.getCurrentRoute()?.name;
@@ -90,5 +99,8 @@ const RootNavigator = () => {
     </NavigationContainer>
   );
 };
+
+/** Each profile starts on Home, with nothing left of what the previous learner had open or typed. */
+const RootNavigator = () => <ProfileNavigator key={useSelector(selectProfileId)} />;
 
 export default RootNavigator;

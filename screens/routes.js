@@ -33,6 +33,7 @@ export const MAIN_SCREENS = {
   SavedAnswers: () => require('./teacher/SavedAnswersScreen').default,
   Badges: () => require('./profile/BadgesScreen').default,
   ShareProgress: () => require('./profile/ShareProgressScreen').default,
+  ProfileForm: () => require('./profiles/ProfileFormScreen').default,
   Settings: () => require('./settings/SettingsScreen').default,
   Subscription: () => require('./settings/SubscriptionScreen').default,
   Licences: () => require('./settings/LicencesScreen').default,
@@ -44,6 +45,7 @@ export const ACCOUNT_SCREENS = {
 };
 
 export const SHEET_SCREENS = {
+  Profiles: () => require('./profiles/ProfilesScreen').default,
   Hearts: () => require('./lesson/HeartsScreen').default,
   WordMeaning: () => require('./dictionary/WordMeaningScreen').default,
 };

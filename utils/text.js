@@ -17,3 +17,5 @@ export const stripMarkdown = (markdown) =>
     .replace(/ ?\| ?/g, ' ')
     .replace(/[*`]|\\(?=\W)/g, '')
     .trim();
+
+export const normalizeName = (text) => text.normalize('NFC').replace(/\s+/g, ' ').trim();

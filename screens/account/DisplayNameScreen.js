@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { isValidNameLength, MAX_NAME_LENGTH, normalizeName } from '../../src/account/inputRules';
+import { isValidNameLength, MAX_NAME_LENGTH } from '../../src/account/inputRules';
 import { useSaveDisplayName } from '../../src/account/useSignIn';
 import { useLocale } from '../../src/i18n/useLocale';
 import { selectUser } from '../../src/owner/ownerSlice';
@@ -11,7 +11,7 @@ import Header from '../../src/ui/Header';
 import MascotBubble from '../../src/ui/MascotBubble';
 import Screen from '../../src/ui/Screen';
 import TextField from '../../src/ui/TextField';
-import { countCodePoints } from '../../utils/text';
+import { countCodePoints, normalizeName } from '../../utils/text';
 import { useLeaveSignIn } from './useLeaveSignIn';
 
 const DisplayNameScreen = () => {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectNowMs } from '../../src/environment/environmentSlice';
-import { selectUser } from '../../src/owner/ownerSlice';
+import { selectLearnerName } from '../../src/profiles/profilesSlice';
 import AppText from '../../src/ui/AppText';
 import { useSceneColors } from '../../src/ui/artwork/Scene';
 import { getDhakaHour } from '../../utils/dhakaTime';
@@ -19,7 +19,7 @@ const Greeting = ({ sectionNumber }) => {
   const { t } = useTranslation();
   const { skyColor, textColor } = useSceneColors(sectionNumber);
   const greeting = t(`home.greetings.${useSelector(selectDayPart)}`);
-  const name = useSelector((state) => selectUser(state)?.displayName);
+  const name = useSelector(selectLearnerName);
   return (
     <View accessible role="heading" style={[styles.greeting, { backgroundColor: skyColor }]}>
       <AppText variant={name ? 'caption' : 'heading'} color={textColor}>

@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 
-import Mascot from '../../src/ui/Mascot';
 import Row from '../../src/ui/Row';
 import { SCREEN_MARGIN } from '../../src/ui/theme';
+import ProfileButton from '../profiles/ProfileButton';
 import DailyGoalChip from './DailyGoalChip';
 import HeartsChip from './HeartsChip';
 import StreakChip from './StreakChip';
 
 const HomeHeader = () => (
   <Row gap={6} isSpread style={styles.header}>
-    <Mascot size={48} hasDisc />
+    <ProfileButton />
     <Row gap={6} style={styles.chips}>
       <StreakChip />
       <DailyGoalChip />

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { showInterstitialIfDue } from '../../src/ads/adThunks';
 import { getSectionNumber } from '../../src/course/courseRules';
 import { useLocale } from '../../src/i18n/useLocale';
-import { selectUser } from '../../src/owner/ownerSlice';
+import { selectLearnerName } from '../../src/profiles/profilesSlice';
 import { calculatePercent, PASS_PERCENT } from '../../src/progress/xp';
 import { useSoundEffect } from '../../src/settings/useSoundEffect';
 import Confetti from '../../src/ui/Confetti';
@@ -28,7 +28,7 @@ const ResultsScreen = ({ navigation, route }) => {
   const dispatch = useDispatch();
   const playEffect = useSoundEffect();
   const hasSaveFailed = useSelector((state) => state.environment.hasSaveFailed);
-  const learnerName = useSelector(selectUser)?.displayName;
+  const learnerName = useSelector(selectLearnerName);
   const { name, sound, hasConfetti, ...hero } = getCelebration(result);
 
   useEffect(() => {

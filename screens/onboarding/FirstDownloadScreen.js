@@ -6,6 +6,7 @@ import { useChunks } from '../../src/content/contentQueries';
 import { useContentDownload } from '../../src/content/downloadQueries';
 import { buildUnitChunkId, OUTLINE_CHUNK_ID } from '../../src/course/courseChunks';
 import { selectCurrentUnitId } from '../../src/course/courseSelectors';
+import { updateOwner } from '../../src/owner/ownerSlice';
 import { updateDevice } from '../../src/settings/deviceSlice';
 import ErrorView from '../../src/ui/ErrorView';
 import MessageView from '../../src/ui/MessageView';
@@ -20,7 +21,9 @@ const FirstDownloadScreen = () => {
   const { isSuccess, isFetching, error, refetch } = useChunks(chunkIds);
 
   useEffect(() => {
-    if (isSuccess) dispatch(updateDevice({ isOnboarded: true }));
+    if (!isSuccess) return;
+    dispatch(updateOwner({ hasDeletionNotice: false }));
+    dispatch(updateDevice({ isOnboarded: true }));
   }, [isSuccess, dispatch]);
 
   return (

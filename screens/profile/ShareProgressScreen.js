@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useLocale } from '../../src/i18n/useLocale';
-import { selectUser } from '../../src/owner/ownerSlice';
+import { selectLearnerName } from '../../src/profiles/profilesSlice';
 import { useSharing } from '../../src/sharing/useSharing';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
@@ -21,7 +21,7 @@ const ShareProgressScreen = () => {
   const sharing = useSharing();
   const showToast = useToast();
   const cardRef = useRef(null);
-  const name = useSelector(selectUser)?.displayName;
+  const name = useSelector(selectLearnerName);
   const { mutate } = useMutation({
     mutationFn: () => sharing.shareView(cardRef),
     onError: (error) => showToast(describeError(error)),

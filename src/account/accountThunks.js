@@ -8,14 +8,15 @@ import {
 import ApiError from '../../api/ApiError';
 import { ACCOUNT_DELETED_REASON, hasServerIdentity } from '../owner/ownerClient';
 import {
-  GUEST_OWNER_ID,
   selectOwnerId,
+  selectProfileId,
   selectUser,
   switchOwner,
   updateOwner,
 } from '../owner/ownerSlice';
+import { selectOtherProfiles } from '../profiles/profilesSlice';
+import { buildFreshState, eraseProfile } from '../profiles/profileThunks';
 import { closeOpenAttempts } from '../progress/attemptQueue';
-import { updateDevice } from '../settings/deviceSlice';
 import { filterSlices, mapSlices } from '../storage/defineSlice';
 import { isValidEmail } from './inputRules';
 
@@ -28,23 +29,10 @@ const waitForSync = (syncTask) =>
     syncTask.run().then(() => resolve(clearTimeout(timer)));
   });
 
-/** The next owner keeps only the interface language and theme, so that the screen stays readable. */
-const buildFreshState = (slices, { settings: { uiLanguage, theme } }) => {
-  const state = mapSlices(filterSlices(slices, 'learner'), (slice) => slice.getInitialState());
-  return { ...state, settings: { ...state.settings, uiLanguage, theme } };
-};
-
 const mergeGuestState = (slices, account, guest) =>
   mapSlices(filterSlices(slices, 'learner'), ({ name, mergeGuest }) =>
     mergeGuest(account[name], guest[name]),
   );
-
-const changeOwner =
-  (user, learnerState) =>
-  (dispatch, getState, { queryClient }) => {
-    dispatch(switchOwner(user, learnerState));
-    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'content' });
-  };
 
 const activateAccount =
   (user) =>
@@ -58,13 +46,13 @@ const activateAccount =
       const state = getState();
       const accountState = { ...buildFreshState(slices, state), ...storedState };
       if (selectUser(state)) {
-        dispatch(changeOwner(user, accountState));
+        dispatch(switchOwner({ user }, accountState));
         return;
       }
       // The server may already hold these attempts, so they must be answered before the guest's.
       accountState.progress = closeOpenAttempts(transaction, accountState.progress);
-      transaction.removeOwner(GUEST_OWNER_ID);
-      dispatch(changeOwner(user, mergeGuestState(slices, accountState, state)));
+      transaction.removeOwner(selectProfileId(state));
+      dispatch(switchOwner({ user }, mergeGuestState(slices, accountState, state)));
     });
   };
 
@@ -72,6 +60,8 @@ export const sendSignInCode =
   (email) =>
   async (dispatch, getState, { publicClient }) => {
     if (!isValidEmail(email)) throw new ApiError('invalid_email', 'email is not an address');
+    if (selectOtherProfiles(getState()).some(({ owner }) => owner.user?.email === email))
+      throw new ApiError('account_in_other_profile', 'another profile is signed in with email');
     await requestSignInCode(publicClient, email);
   };
 
@@ -80,7 +70,7 @@ export const signIn =
   ({ email, code }) =>
   async (dispatch, getState, { publicClient, tokenStore, subscriptionTask, syncTask }) => {
     const previousOwnerId = selectOwnerId(getState());
-    const guestToken = await tokenStore.readToken(GUEST_OWNER_ID);
+    const guestToken = await tokenStore.readToken(selectProfileId(getState()));
     const { token, user } = await verifySignInCode(publicClient, { email, code, guestToken });
     await tokenStore.writeToken(user.id, token);
     await dispatch(activateAccount(user));
@@ -97,28 +87,31 @@ export const signOut =
     await waitForSync(syncTask);
     const ownerId = selectOwnerId(getState());
     const token = await tokenStore.readToken(ownerId);
-    dispatch(changeOwner(null, buildFreshState(slices, getState())));
+    dispatch(switchOwner({}, buildFreshState(slices, getState())));
     await persistence.flushChanges();
     await tokenStore.deleteToken(ownerId);
     // Offline, the session cannot be revoked; with its token deleted, it expires unused.
     revokeSession(publicClient, token).catch(() => {});
   };
 
-/** Removes everything of the current learner from the phone, and returns to onboarding. */
-export const wipeOwner =
+/** Removes the current learner, whose data the server has deleted, from the phone. */
+export const wipeOwner = () => (dispatch, getState) =>
+  dispatch(eraseProfile({ hasDeletionNotice: Boolean(selectUser(getState())) }));
+
+/**
+ * Removes the current profile, offline too. A guest's data on the server is deleted if it can be
+ * reached. An account stays there, with whatever has been synced.
+ */
+export const removeProfile =
   () =>
-  async (dispatch, getState, { persistence, slices, tokenStore, notifier }) => {
-    const state = getState();
-    const ownerId = selectOwnerId(state);
-    await persistence.runTransaction((transaction) => {
-      state.progress.segmentNames.forEach(transaction.removeDocument);
-      transaction.removeOwner(ownerId);
-      dispatch(updateDevice({ isOnboarded: false }));
-      dispatch(changeOwner(null, buildFreshState(slices, state)));
-      dispatch(updateOwner({ hasDeletionNotice: Boolean(selectUser(state)) }));
-    });
-    await tokenStore.deleteToken(ownerId);
-    await notifier.cancel();
+  async (dispatch, getState, { publicClient, tokenStore, syncTask }) => {
+    const user = selectUser(getState());
+    if (user) await waitForSync(syncTask);
+    const token = await tokenStore.readToken(selectOwnerId(getState()));
+    await dispatch(eraseProfile());
+    if (!token) return;
+    const client = { request: (options) => publicClient.request({ ...options, token }) };
+    (user ? revokeSession(publicClient, token) : deleteRemoteAccount(client)).catch(() => {});
   };
 
 export const deleteAccount =

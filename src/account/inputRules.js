@@ -10,7 +10,5 @@ export const isValidEmail = (email) => /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email);
 
 export const normalizeCode = (text) => convertToAsciiDigits(text).replace(/\D/g, '');
 
-export const normalizeName = (text) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
-
 export const isValidNameLength = (name) =>
   countCodePoints(name) >= MIN_NAME_LENGTH && countCodePoints(name) <= MAX_NAME_LENGTH;

@@ -56,7 +56,7 @@ test('a response that arrives after the owner has changed is not stored', async 
   queueAttempts(runtime, buildAttempts(1));
   backend.intercept = async ({ url }, send) => {
     if (url === '/attempts')
-      runtime.store.dispatch(switchOwner(null, { progress: progressSlice.getInitialState() }));
+      runtime.store.dispatch(switchOwner({}, { progress: progressSlice.getInitialState() }));
     return send();
   };
 

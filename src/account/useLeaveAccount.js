@@ -2,18 +2,23 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useDependency } from '../dependencies/useDependency';
 import { selectHasQueuedAttempts } from '../progress/progressSlice';
+import { hasUnsentRecords } from '../sync/recordSync';
 import { useExclusiveMutation } from '../ui/useExclusiveMutation';
-import { deleteAccount, signOut } from './accountThunks';
+import { deleteAccount, removeProfile, signOut } from './accountThunks';
 
-const ACTION_THUNKS = { signOut, deleteAccount, deleteGuestData: deleteAccount };
+const ACTION_THUNKS = { signOut, deleteAccount, deleteGuestData: deleteAccount, removeProfile };
 
-/** A mutation whose `mutate` takes `signOut`, `deleteAccount` or `deleteGuestData`. */
+/** A mutation whose `mutate` takes `signOut`, `deleteAccount`, `deleteGuestData` or `removeProfile`. */
 export const useLeaveAccount = () => {
   const dispatch = useDispatch();
   const syncTask = useDependency('syncTask');
+  const slices = useDependency('slices');
   return {
     ...useExclusiveMutation({ mutationFn: (actionName) => dispatch(ACTION_THUNKS[actionName]()) }),
     hasUnsentLessons: useSelector(selectHasQueuedAttempts),
+    hasUnsentWork: useSelector(
+      (state) => selectHasQueuedAttempts(state) || hasUnsentRecords(slices, state),
+    ),
     sendLessons: syncTask.run,
   };
 };

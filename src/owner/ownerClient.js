@@ -1,6 +1,6 @@
 import { createGuestSession } from '../../api/account';
 import ApiError from '../../api/ApiError';
-import { GUEST_OWNER_ID, selectOwnerId, updateOwner } from './ownerSlice';
+import { selectOwnerId, selectUser, updateOwner } from './ownerSlice';
 
 const UNAUTHORIZED_STATUS = 401;
 export const ACCOUNT_DELETED_REASON = 'account_deleted';
@@ -10,24 +10,28 @@ export const ACCOUNT_DELETED_REASON = 'account_deleted';
  * changed, that client's calls fail, so a response is never stored under another owner.
  */
 export const createOwnerClientFactory = ({ store, publicClient, tokenStore }) => {
-  let pendingGuestToken = null;
+  const pendingTokensByOwnerId = new Map();
 
-  const issueGuestToken = () => {
-    pendingGuestToken ??= createGuestSession(publicClient)
-      .then(async ({ token }) => {
-        await tokenStore.writeToken(GUEST_OWNER_ID, token);
-        return token;
-      })
-      .finally(() => {
-        pendingGuestToken = null;
-      });
-    return pendingGuestToken;
+  const requestGuestToken = async (ownerId) => {
+    const { token } = await createGuestSession(publicClient);
+    await tokenStore.writeToken(ownerId, token);
+    return token;
+  };
+
+  const issueGuestToken = (ownerId) => {
+    if (!pendingTokensByOwnerId.has(ownerId)) {
+      pendingTokensByOwnerId.set(
+        ownerId,
+        requestGuestToken(ownerId).finally(() => pendingTokensByOwnerId.delete(ownerId)),
+      );
+    }
+    return pendingTokensByOwnerId.get(ownerId);
   };
 
   return () => {
     const ownerId = selectOwnerId(store.getState());
     const { switchCount } = store.getState().owner;
-    const isGuest = ownerId === GUEST_OWNER_ID;
+    const isGuest = !selectUser(store.getState());
 
     const assertSameOwner = () => {
       if (store.getState().owner.switchCount !== switchCount)
@@ -41,12 +45,12 @@ export const createOwnerClientFactory = ({ store, publicClient, tokenStore }) =>
 
     const request = async (options) => {
       const token =
-        (await tokenStore.readToken(ownerId)) ?? (isGuest ? await issueGuestToken() : null);
+        (await tokenStore.readToken(ownerId)) ?? (isGuest ? await issueGuestToken(ownerId) : null);
       try {
         return await send(options, token);
       } catch (error) {
         if (error.status !== UNAUTHORIZED_STATUS) throw error;
-        if (isGuest) return send(options, await issueGuestToken());
+        if (isGuest) return send(options, await issueGuestToken(ownerId));
         // A request that was sent before a new sign-in says nothing about the new session.
         if (token === (await tokenStore.readToken(ownerId))) {
           assertSameOwner();

@@ -49,3 +49,7 @@ export const calculateStreak = (goalDates, today) => {
   }
   return applyMissedDays(streak, today);
 };
+
+/** Returns the last date on which `streak`, calculated on `today`, survives without another goal. */
+export const getLastSafeDate = ({ lastActiveDate, streakFreezes }, today) =>
+  addDays(today, streakFreezes + (lastActiveDate >= today ? 1 : 0));

@@ -14,6 +14,7 @@ import { mistakesFeature } from '../mistakes/feature';
 import { ownerSlice } from '../owner/ownerSlice';
 import { playerFeature } from '../player/feature';
 import { practiceFeature } from '../practice/feature';
+import { profilesFeature } from '../profiles/feature';
 import { progressFeature } from '../progress/feature';
 import { reminderFeature } from '../reminder/feature';
 import { reportsFeature } from '../reports/feature';
@@ -43,6 +44,7 @@ export const FEATURES = [
   speechFeature,
   reportsFeature,
   progressFeature,
+  profilesFeature,
   subscriptionFeature,
   heartsFeature,
   adsFeature,
