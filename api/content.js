@@ -27,6 +27,7 @@ const CHUNK_SCHEMAS = [
   [/^unit-/, zUnitChunk],
   [/^pictures-/, zPictureSetChunk],
   [/^words-/, zWordChunk],
+  [/^wordlist-/, zWordChunk],
   [/^models-/, zModelAnswerChunk],
   [/^grammar-index$/, zGrammarIndexChunk],
   [/^grammar-/, zGrammarChunk],

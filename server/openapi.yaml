@@ -1046,6 +1046,7 @@ components:
       required: [textEn, meaningBn]
       properties:
         textEn: { type: string }
+        wordId: { type: string, description: The dictionary entry of the word or of its headword. }
         meaningBn: { type: string }
         pronunciationBn: { type: string }
         emoji: { type: string }
@@ -1597,7 +1598,7 @@ components:
       required: [signedPayload]
       properties:
         signedPayload: { type: string, maxLength: 100000 }
-    ItemKind: { type: string, enum: [unit, word, model_answer, grammar_topic, listening_item, tongue_twister, teacher_answer, conversation, ad_campaign, picture_set, phrase_pack, role_play, letter_lesson, speaking_question] }
+    ItemKind: { type: string, enum: [unit, word, model_answer, grammar_topic, listening_item, tongue_twister, teacher_answer, conversation, ad_campaign, picture_set, word_list, phrase_pack, role_play, letter_lesson, speaking_question] }
     FieldProblem:
       type: object
       required: [field, message]

@@ -58,9 +58,10 @@ type Lesson struct {
 	Exercises []Exercise     `json:"exercises"`
 }
 
-// NewWord is a word or phrase that a lesson introduces.
+// NewWord is a word or phrase that a lesson introduces. WordID names its dictionary entry, if it has one.
 type NewWord struct {
 	TextEn          string `json:"textEn"`
+	WordID          string `json:"wordId,omitempty"`
 	MeaningBn       string `json:"meaningBn"`
 	PronunciationBn string `json:"pronunciationBn,omitempty"`
 	Emoji           string `json:"emoji,omitempty"`
@@ -184,6 +185,9 @@ func (c checker) checkNewWords(words []NewWord, needsPronunciation bool) {
 		wordChecker := c.enterElement("newWords", index)
 		wordChecker.checkEnglish("textEn", word.TextEn)
 		wordChecker.checkBangla("meaningBn", word.MeaningBn)
+		if word.WordID != "" {
+			wordChecker.checkWordID("wordId", word.WordID)
+		}
 		if needsPronunciation || word.PronunciationBn != "" {
 			wordChecker.checkBangla("pronunciationBn", word.PronunciationBn)
 		}

@@ -29,6 +29,9 @@ func (chunk) TableName() string {
 
 func rebuildItemChunk(tx *gorm.DB, kind *catalog.Kind, chunkID string, now time.Time) error {
 	bodies, err := readBodies(SelectPublished(tx, kind.Name).Where("chunk_id = ?", chunkID))
+	if err == nil && kind.Name == catalog.KindWordList {
+		bodies, err = readListedWords(tx, bodies)
+	}
 	if err != nil {
 		return fmt.Errorf("read items of chunk_id=%s: %w", chunkID, err)
 	}

@@ -45,6 +45,9 @@ func (service *Service) WriteItemsWithProgress(tx *gorm.DB, items []Item, onProg
 			onProgress(float64(writtenCount) / float64(len(items)))
 		}
 	}
+	if err := addWordListChunks(tx, items, chunkKinds); err != nil {
+		return err
+	}
 	if err := service.rebuildChunks(tx, chunkKinds); err != nil {
 		return err
 	}

@@ -24,6 +24,11 @@ const LessonFields = ({ source }) => (
           <TextInput source={`${wordSource}.meaningBn`} label="Meaning in Bangla" />
           <TextInput source={`${wordSource}.pronunciationBn`} label="Sound in Bangla" />
           <TextInput source={`${wordSource}.emoji`} label="Emoji" />
+          <TextInput
+            source={`${wordSource}.wordId`}
+            label="Dictionary entry"
+            hint="Such as book:noun"
+          />
         </InputRow>
       )}
     </ListInput>
