@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
 import AppText from '../../src/ui/AppText';
@@ -10,13 +11,18 @@ import { useTheme } from '../../src/ui/theme';
 // A speaker's name, "Subject:" or a CV field at the start of a line.
 const LINE_LABEL_PATTERN = /^([A-Z][\w.'’ ]{0,22}:)?(.*)$/;
 
-const TextBlocks = ({ text, textScale }) => {
-  const sizeStyle = { fontSize: 16 * textScale, lineHeight: 26 * textScale };
+const splitBlocks = (text) => text.trim().split(/\n{2,}/).map((block) => block.split('\n'));
 
-  const renderLine = (line, index) => {
+/** `translation` has the same blocks and lines as `text`. */
+const TextBlocks = ({ text, translation, textScale }) => {
+  const sizeStyle = { fontSize: 16 * textScale, lineHeight: 26 * textScale };
+  const translationStyle = [styles.translation, { fontSize: 14 * textScale, lineHeight: 23 * textScale, borderColor: useTheme().colors.steel }];
+  const translatedBlocks = translation ? splitBlocks(translation) : [];
+
+  const renderLine = (line) => {
     const [, label, rest] = line.match(LINE_LABEL_PATTERN);
     return (
-      <AppText key={index} style={sizeStyle}>
+      <AppText style={sizeStyle}>
         {Boolean(label) && (
           <AppText variant="label" style={sizeStyle}>
             {label}
@@ -27,9 +33,12 @@ const TextBlocks = ({ text, textScale }) => {
     );
   };
 
-  return text.split(/\n{2,}/).map((block, index) => (
-    <Column key={index} gap={2}>
-      {block.split('\n').map(renderLine)}
+  return splitBlocks(text).map((lines, blockIndex) => (
+    <Column key={blockIndex} gap={2}>
+      {lines.map((line, lineIndex) => (
+<Fragment key={lineIndex}>{renderLine(line)}
+{translatedBlocks[blockIndex] && <AppText color="textSecondary" style={translationStyle}>{translatedBlocks[blockIndex][lineIndex]}</AppText>}
+</Fragment>))}
     </Column>
   ));
 };
@@ -57,7 +66,7 @@ const Envelope = ({ from, to }) => {
 };
 
 /** A model answer laid out as on the exam paper, whose own labels stay in English. */
-const AnswerSheet = ({ answer: { title, titleBn, bodyEn, envelope, cvEn }, textScale }) => (
+const AnswerSheet = ({ answer: { title, titleBn, bodyEn, bodyBn, envelope, cvEn }, textScale, isTranslated }) => (
   <Card style={styles.sheet}>
     <Column>
       <AppText role="heading" variant="headword" color="primary" isCentered>
@@ -67,7 +76,7 @@ const AnswerSheet = ({ answer: { title, titleBn, bodyEn, envelope, cvEn }, textS
         {titleBn}
       </AppText>
     </Column>
-    <TextBlocks text={bodyEn} textScale={textScale} />
+    <TextBlocks text={bodyEn} translation={isTranslated && bodyBn} textScale={textScale} />
     {envelope && <Envelope {...envelope} />}
     {Boolean(cvEn) && (
       <>
@@ -82,6 +91,7 @@ const AnswerSheet = ({ answer: { title, titleBn, bodyEn, envelope, cvEn }, textS
 
 const styles = StyleSheet.create({
   sheet: { gap: 14, padding: 16 },
+  translation: { marginBottom: 4, paddingLeft: 8, borderLeftWidth: 3 },
   envelope: { padding: 10, borderWidth: 1 },
   stamp: { alignSelf: 'flex-end', padding: 6, borderWidth: 1, borderStyle: 'dashed' },
   addresses: { alignItems: 'flex-start' },

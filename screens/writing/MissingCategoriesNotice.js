@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import MissingContentNotice from '../../src/ui/MissingContentNotice';
-import { buildModelsChunkId } from '../../src/writing/writingChunks';
-import { CATEGORIES } from './categories';
+import { CATEGORIES, listCategoryChunkIds } from '../../src/writing/writingChunks';
 
 /** Names the categories whose chunks `query`, from useAvailableChunks, lacks. */
 const MissingCategoriesNotice = ({ query }) => {
   const { t } = useTranslation();
   const names = CATEGORIES.filter((category) =>
-    query.missingChunkIds.includes(buildModelsChunkId(category)),
+    listCategoryChunkIds(category).some((id) => query.missingChunkIds.includes(id)),
   ).map((category) => t(`writing.categories.${category}`));
   return (
     <MissingContentNotice

@@ -1,15 +1,14 @@
 import { useMemo } from 'react';
 
-import { useAvailableChunks } from '../../src/content/contentQueries';
 import ContentGate from '../../src/ui/ContentGate';
 import { createTitleSearch } from '../../src/writing/searchTitles';
-import { buildModelsChunkId } from '../../src/writing/writingChunks';
-import { CATEGORIES } from './categories';
+import { MODEL_CHUNK_IDS } from '../../src/writing/writingChunks';
+import { useModelAnswers } from '../../src/writing/writingQueries';
 import MissingCategoriesNotice from './MissingCategoriesNotice';
 import ModelAnswerList from './ModelAnswerList';
 
 const TitleSearchResults = ({ text }) => {
-  const query = useAvailableChunks(CATEGORIES.map(buildModelsChunkId));
+  const query = useModelAnswers(MODEL_CHUNK_IDS);
   const searchTitles = useMemo(() => createTitleSearch(query.data ?? []), [query.data]);
   return (
     <ContentGate query={query}>

@@ -8,7 +8,8 @@ import ItemList from '../../src/ui/ItemList';
 import ListRow from '../../src/ui/ListRow';
 import Screen from '../../src/ui/Screen';
 import SearchField from '../../src/ui/SearchField';
-import { CATEGORIES } from './categories';
+import { CATEGORIES } from '../../src/writing/writingChunks';
+import OwnWritingTiles from './OwnWritingTiles';
 import TitleSearchResults from './TitleSearchResults';
 
 const WritingScreen = ({ navigation }) => {
@@ -31,7 +32,7 @@ const WritingScreen = ({ navigation }) => {
       {query.trim() ? (
         <TitleSearchResults text={query} />
       ) : (
-        <ItemList data={CATEGORIES} keyExtractor={String} renderItem={renderCategory} />
+        <ItemList data={CATEGORIES} keyExtractor={String} renderItem={renderCategory} ListHeaderComponent={OwnWritingTiles} />
       )}
     </Screen>
   );

@@ -81,10 +81,11 @@ type Envelope struct {
 
 // Locate gives each form a chunk of its own, which keeps its category's chunk under the size limit.
 func (answer ModelAnswer) Locate() Location {
-	if answer.Form != "" {
-		return Location{ID: answer.ID, ChunkID: "models-" + answer.Category + "-" + answer.Form}
-	}
-	return Location{ID: answer.ID, ChunkID: "models-" + answer.Category}
+	return Location{ID: answer.ID, ChunkID: "models-" + answer.joinCategoryAndForm()}
+}
+
+func (answer ModelAnswer) joinCategoryAndForm() string {
+	return strings.TrimSuffix(answer.Category+"-"+answer.Form, "-")
 }
 
 // Summarize implements Item.
@@ -98,7 +99,7 @@ func (answer *ModelAnswer) DeriveFields(publishedID string) (err error) {
 		answer.Envelope = nil
 	}
 	answer.Task = removeBlankTaskParts(answer.Task)
-	answer.ID, err = deriveID(publishedID, answer.Category+"-", answer.Title)
+	answer.ID, err = deriveID(publishedID, answer.joinCategoryAndForm()+"-", answer.Title)
 	return err
 }
 
@@ -138,6 +139,9 @@ func (c checker) checkAnswerForm(answer ModelAnswer) {
 	}
 	if form, hasForm := modelAnswerForms[answer.Form]; hasForm {
 		words = form.words
+		if prefix := answer.joinCategoryAndForm() + "-"; !strings.HasPrefix(answer.ID, prefix) {
+			c.addProblem("form", "id %q must start with %q", answer.ID, prefix)
+		}
 		if form.category != answer.Category {
 			c.addProblem("form", "%q belongs to the category %q, not %q", answer.Form, form.category, answer.Category)
 		}

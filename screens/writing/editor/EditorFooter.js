@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { MAX_CHECKED_LENGTH } from '../../../api/writing';
+import { useLocale } from '../../../src/i18n/useLocale';
+import AppText from '../../../src/ui/AppText';
+import Column from '../../../src/ui/Column';
+import Mascot from '../../../src/ui/Mascot';
+import Notice from '../../../src/ui/Notice';
+import Row from '../../../src/ui/Row';
+import ButtonPair from './ButtonPair';
+
+const CheckNotice = ({ editor: { excessLength, isCheckWaiting, checkError } }) => {
+  const { t, describeError } = useLocale();
+  if (excessLength > 0) {
+    const message = t('writing.tooLong', { maximum: MAX_CHECKED_LENGTH, excess: excessLength });
+    return <Notice isError icon="alert-circle" message={message} />;
+  }
+  if (isCheckWaiting) return <Notice icon="cloud-offline" message={t('writing.checkWaiting')} />;
+  if (checkError?.code === 'quota_exceeded') return <Notice icon="hourglass" message={t('writing.checkLimit')} />;
+  return checkError && <Notice isError icon="alert-circle" message={describeError(checkError)} />;
+};
+
+const CheckSummary = ({ editor: { findings, openFindings, quota } }) => {
+  const { t } = useTranslation();
+  const key = findings.length === 0 ? 'noFindings' : openFindings.length === 0 ? 'allChanged' : 'someOpen';
+  return (
+    <Row>
+      <Mascot pose="teacher" size={56} hasDisc />
+      <Column isFilling>
+        <AppText variant="captionBold" aria-live="polite" maxFontSizeMultiplier={1.3}>
+          {t(`writing.summaries.${key}`)}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          {t('writing.remainingChecks', { remaining: quota.remainingCheckCount, limit: quota.dailyCheckLimit })}
+        </AppText>
+      </Column>
+    </Row>
+  );
+};
+
+const EditorFooter = ({ editor, onOpenHints, onFinish }) => {
+  const { t } = useTranslation();
+  const { isReviewing, isChecking, isCheckWaiting, checkError, excessLength } = editor;
+  // The report needs no server, so it is offered whenever a check is impossible.
+  const isCheckBlocked = isCheckWaiting || excessLength > 0 || checkError?.code === 'quota_exceeded';
+
+  const handleCheck = () => {
+    Keyboard.dismiss();
+    editor.requestCheck();
+  };
+
+  const editButton = { label: t('writing.edit'), icon: 'create-outline', onPress: () => editor.startEditing() };
+  const hintsButton = { label: t('writing.hintsButton'), picture: 'light-bulb', onPress: onOpenHints };
+  const finishButton = { label: t('writing.finish'), isDisabled: editor.wordCount === 0, onPress: onFinish };
+  const checkButton = {
+    label: t('writing.check'),
+    isBusy: isChecking,
+    isDisabled: !editor.canCheck,
+    onPress: handleCheck,
+  };
+
+  return (
+    <>
+      <CheckNotice editor={editor} />
+      {isReviewing && !isChecking && !isCheckBlocked && <CheckSummary editor={editor} />}
+      <ButtonPair
+        secondary={isReviewing ? editButton : hintsButton}
+        primary={(isReviewing && !isChecking) || isCheckBlocked ? finishButton : checkButton}
+      />
+    </>
+  );
+};
+
+export default EditorFooter;
