@@ -15,7 +15,7 @@ export const stripMarkdown = (markdown) =>
     .replace(/^[|:\- ]+$/gm, '')
     .replace(/^(#+|>|-) ?/gm, '')
     .replace(/ ?\| ?/g, ' ')
-    .replace(/[*`]|\\(?=\W)/g, '')
+    .replace(/[*`]|~~|\\(?=\W)/g, '')
     .trim();
 
 export const normalizeName = (text) => text.normalize('NFC').replace(/\s+/g, ' ').trim();

@@ -127,25 +127,6 @@ export const studyFlows = {
     await capture('exams');
   },
 
-  teacher: async ({ launch, pressKey, capture, type, setNetwork }) => {
-    await launch(ONBOARDED);
-    await pressKey('features.teacher');
-    await capture('teacher-empty');
-    await pressKey('teacher.suggestions.difference');
-    await pressKey('common.addBookmark');
-    await setNetwork('failing');
-    await type('teacher.placeholder', 'Check: He did not went.');
-    await pressKey('teacher.send');
-    await capture('teacher');
-    await setNetwork('stalled');
-    await pressKey('common.retry');
-    await capture('teacher-typing');
-    await setNetwork('offline');
-    await capture('teacher-offline');
-    await pressKey('teacher.savedAnswers');
-    await capture('teacher-saved');
-  },
-
   contentStates: async ({ launch, pressKey, capture, setNetwork, waitForText, t }) => {
     for (const [stateName, networkState] of Object.entries(NETWORK_STATES)) {
       await setNetwork('online');

@@ -8,26 +8,27 @@ import Row from '../../src/ui/Row';
 import TextButton from '../../src/ui/TextButton';
 import QuestionBubble from './QuestionBubble';
 
-const PendingQuestion = ({ text, isSending, canRetry, onRetry }) => {
+const PendingQuestion = ({ text, isSending, canRetry, onRetry, onDismiss }) => {
   const { t } = useTranslation();
   return (
     <Column>
       <QuestionBubble text={text} />
       {isSending ? (
         <Row style={styles.typing}>
-          <Mascot size={36} hasDisc />
+          <Mascot pose="writing" size={56} />
           <AppText variant="caption" color="textSecondary" aria-live="polite">
             {t('teacher.typing')}
           </AppText>
         </Row>
       ) : (
-        <Row style={styles.failure}>
+        <Row gap={12} isWrapping style={styles.failure}>
           <AppText variant="caption" color="accent">
-            {t('teacher.notSent')}
+            {t('teacher.noAnswer')}
           </AppText>
           {canRetry && (
             <TextButton icon="refresh" color="accent" label={t('common.retry')} onPress={onRetry} />
           )}
+          <TextButton icon="close" color="textSecondary" label={t('teacher.dismiss')} onPress={onDismiss} />
         </Row>
       )}
     </Column>
@@ -35,7 +36,7 @@ const PendingQuestion = ({ text, isSending, canRetry, onRetry }) => {
 };
 
 const styles = StyleSheet.create({
-  typing: { minHeight: 48 },
+  typing: { marginTop: 8 },
   failure: { minHeight: 48, justifyContent: 'flex-end' },
 });
 

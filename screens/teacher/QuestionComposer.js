@@ -11,9 +11,7 @@ import Row from '../../src/ui/Row';
 import TextField from '../../src/ui/TextField';
 import { countCodePoints } from '../../utils/text';
 
-const SUGGESTION_NAMES = ['articles', 'meaning', 'correction', 'difference', 'writing'];
-
-const QuestionComposer = ({ canSend, onSend }) => {
+const QuestionComposer = ({ canSend, suggestionNames, onSend }) => {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const question = text.trim();
@@ -34,13 +32,14 @@ const QuestionComposer = ({ canSend, onSend }) => {
             : t('common.fraction', { value: length, total: MAX_QUESTION_LENGTH })}
         </AppText>
       ) : (
-        <ScrollView
+        suggestionNames.length > 0 && <ScrollView
+ key={suggestionNames[0]}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.suggestions}
         >
-          {SUGGESTION_NAMES.map((name) => t(`teacher.suggestions.${name}`)).map((suggestion) => (
+          {suggestionNames.map((name) => t(`teacher.suggestions.${name}`)).map((suggestion) => (
             <Chip
               key={suggestion}
               label={suggestion}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,59 +6,57 @@ import BookmarkButton from '../../src/bookmarks/BookmarkButton';
 import ReportButton from '../../src/reports/ReportButton';
 import { useSharing } from '../../src/sharing/useSharing';
 import SpeakerButton from '../../src/speech/SpeakerButton';
+import { getSpokenText, isUncountedReply } from '../../src/teacher/replies';
+import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
+import Column from '../../src/ui/Column';
 import IconButton from '../../src/ui/IconButton';
 import MarkdownText from '../../src/ui/MarkdownText';
 import Mascot from '../../src/ui/Mascot';
 import Row from '../../src/ui/Row';
-import TextButton from '../../src/ui/TextButton';
 import { stripMarkdown } from '../../utils/text';
+import ReplyLinks from './ReplyLinks';
 
-const LINK_TARGETS = {
-  word: { icon: 'book', buildRoute: (wordId) => ['WordEntry', { wordId }] },
-  grammar: { icon: 'school', buildRoute: (topicId) => ['GrammarTopic', { topicId }] },
-  model: { icon: 'create', buildRoute: (answerId) => ['ModelAnswer', { answerId }] },
-};
+const MASCOT_POSES = { conversation: 'wave', solution: 'cheer', unknown: 'sad' };
 
-const ReplyBubble = ({ message: { id, text, links } }) => {
+const ReplyBubble = ({ message }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const sharing = useSharing();
-  const plainText = stripMarkdown(text);
+  const { id, type, text } = message;
   return (
-    <Row gap={6} style={styles.row}>
-      <Mascot size={36} hasDisc />
-      <Card style={styles.bubble}>
-        <MarkdownText markdown={text} />
-        {links.map((link) => (
-          <TextButton
-            key={`${link.type}/${link.id}`}
-            icon={LINK_TARGETS[link.type].icon}
-            label={link.title}
-            style={styles.link}
-            onPress={() => navigation.navigate(...LINK_TARGETS[link.type].buildRoute(link.id))}
-          />
-        ))}
-        <Row gap={0} style={styles.actions}>
-          <SpeakerButton text={plainText} language="en" fill={null} />
-          <BookmarkButton targetType="teacher_reply" targetId={id} />
-          <IconButton
-            icon="share-social-outline"
-            label={t('common.share')}
-            onPress={() => sharing.shareText(`${plainText}\n\nMoyna`)}
-          />
-          <ReportButton targetType="teacher_reply" targetId={id} />
-        </Row>
-      </Card>
-    </Row>
+    <Card style={styles.bubble}>
+      <Row>
+        <Mascot pose={MASCOT_POSES[type]} size={36} hasDisc />
+        <Column isFilling>
+          <AppText variant="captionBold" color="primary">
+            {t([`teacher.replyTypes.${type}`, 'teacher.replyTypes.other'])}
+          </AppText>
+          {isUncountedReply(message) && (
+            <AppText variant="caption" color="textSecondary">
+              {t('teacher.notCounted')}
+            </AppText>
+          )}
+        </Column>
+      </Row>
+      <MarkdownText markdown={text} hasMarkedChanges={type === 'correction'} />
+      <ReplyLinks message={message} />
+      <Row gap={0} style={styles.actions}>
+        <SpeakerButton text={getSpokenText(message)} language="en" fill={null} />
+        <BookmarkButton targetType="teacher_reply" targetId={id} />
+        <IconButton
+          icon="share-social-outline"
+          label={t('common.share')}
+          onPress={() => sharing.shareText(`${stripMarkdown(text)}\n\nMoyna`)}
+        />
+        <ReportButton targetType="teacher_reply" targetId={id} />
+      </Row>
+    </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-end' },
-  bubble: { flex: 1, gap: 0, padding: 12, paddingBottom: 0, borderBottomLeftRadius: 4 },
-  link: { justifyContent: 'flex-start' },
-  actions: { justifyContent: 'flex-end', marginRight: -10 },
+  bubble: { marginRight: 16, padding: 12, paddingBottom: 0, borderBottomLeftRadius: 4 },
+  actions: { justifyContent: 'flex-end', marginTop: -8, marginRight: -10 },
 });
 
 export default memo(ReplyBubble);

@@ -3,20 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectIsOnline } from '../../src/environment/environmentSlice';
-import { selectRemainingMessageCount } from '../../src/teacher/chatSlice';
+import { dismissQuestion, selectRemainingMessageCount } from '../../src/teacher/chatSlice';
 import { refreshChat } from '../../src/teacher/chatThunks';
+import { listSuggestionNames } from '../../src/teacher/replies';
 import { useAskTeacher } from '../../src/teacher/useAskTeacher';
 import AppText from '../../src/ui/AppText';
 import Header from '../../src/ui/Header';
 import IconButton from '../../src/ui/IconButton';
 import ItemList from '../../src/ui/ItemList';
-import MessageView from '../../src/ui/MessageView';
 import Notice from '../../src/ui/Notice';
 import Screen from '../../src/ui/Screen';
 import PendingQuestion from './PendingQuestion';
 import QuestionBubble from './QuestionBubble';
 import QuestionComposer from './QuestionComposer';
 import ReplyBubble from './ReplyBubble';
+import TeacherWelcome from './TeacherWelcome';
 
 const CHAT_SCROLL_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 1 };
 
@@ -34,6 +35,7 @@ const TeacherScreen = ({ navigation }) => {
     enabled: remainingCount === undefined,
   });
   const canSend = isOnline && remainingCount !== 0 && !sendingQuestionId;
+  const welcomePose = !isOnline ? 'offline' : remainingCount === 0 ? 'sleeping' : 'teacher';
   const rows = [
     ...messages,
     ...pendingQuestions.map((question) => ({ ...question, role: 'pending' })),
@@ -47,6 +49,7 @@ const TeacherScreen = ({ navigation }) => {
           isSending={sendingQuestionId === item.id}
           canRetry={canSend}
           onRetry={() => retryQuestion(item)}
+ onDismiss={() => dispatch(dismissQuestion(item.id))}
         />
       );
     return item.role === 'user' ? (
@@ -75,18 +78,14 @@ const TeacherScreen = ({ navigation }) => {
     <>
       {!isOnline && <Notice icon="cloud-offline" message={t('teacher.offline')} />}
       {remainingCount === 0 && <Notice icon="hourglass" message={t('teacher.limit')} />}
-      <QuestionComposer canSend={canSend} onSend={sendQuestion} />
+      <QuestionComposer canSend={canSend} suggestionNames={rows.length > 0 ? listSuggestionNames(messages.at(-1)) : []} onSend={sendQuestion} />
     </>
   );
 
   return (
     <Screen isScrollable={rows.length === 0} header={header} footer={footer}>
       {rows.length === 0 ? (
-        <MessageView
-          pose="teacher"
-          title={t('teacher.welcomeTitle')}
-          message={t('teacher.welcomeMessage')}
-        />
+        <TeacherWelcome pose={welcomePose} canSend={canSend} onSend={sendQuestion} />
       ) : (
         <ItemList
           isRecycling

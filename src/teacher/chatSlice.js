@@ -22,6 +22,9 @@ export const chatSlice = defineSlice({
         question,
       ];
     },
+    dismissQuestion: (state, { payload: questionId }) => {
+      state.pendingQuestions = state.pendingQuestions.filter(({ id }) => id !== questionId);
+    },
     addMessages: (state, { payload: { messages, savedIds } }) => {
       const knownIds = new Set(state.messages.map(({ id }) => id));
       state.messages = [...state.messages, ...messages.filter(({ id }) => !knownIds.has(id))]
@@ -44,4 +47,4 @@ export const chatSlice = defineSlice({
 export const selectRemainingMessageCount = ({ chat, environment }) =>
   chat.quota?.date === environment.today ? chat.quota.remainingCount : undefined;
 
-export const { addPendingQuestion, addMessages, setQuota } = chatSlice.actions;
+export const { addPendingQuestion, dismissQuestion, addMessages, setQuota } = chatSlice.actions;

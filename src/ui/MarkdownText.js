@@ -44,8 +44,6 @@ const VerdictIcon = ({ verdict: { icon, color, labelKey } }) => {
   );
 };
 
-const renderChildren = (node, children) => <Text key={node.key}>{children}</Text>;
-
 const renderBold = (node, children) => (
   <Text key={node.key} style={styles.bold}>
     {children}
@@ -112,16 +110,24 @@ const renderListItem = (node, children, [list]) => {
   );
 };
 
-const buildRules = (colors) => ({
+const renderChange = (node, children, colors) => (
+  <Text key={node.key} style={[styles.bold, { color: colors.success, backgroundColor: colors.successContainer }]}>
+    {children}
+  </Text>
+);
+
+const isQuoted = (parents) => parents.some(({ type }) => type === 'blockquote');
+
+const buildRules = (colors, hasMarkedChanges) => ({
   body: renderBlocks,
   paragraph: renderContainer,
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, renderContainer])),
   textgroup: renderTextGroup,
   text: renderText,
-  strong: renderBold,
+  strong: (node, children, parents) => hasMarkedChanges && isQuoted(parents) ? renderChange(node, children, colors) : renderBold(node, children),
   // The bundled font has no italic.
   em: renderBold,
-  s: renderChildren,
+  s: (node, children) => (<Text key={node.key} style={[styles.struck, { color: colors.error }]}>{children}</Text>),
   code_inline: (node) => node.content,
   softbreak: renderLineBreak,
   hardbreak: renderLineBreak,
@@ -150,15 +156,19 @@ const buildRules = (colors) => ({
   td: renderCell,
 });
 
-/** Explanations and teacher replies. A quote is an example; a list item that starts with ✗ or ✓ is an error or its correction. */
-const MarkdownText = ({ markdown }) => (
-  <Markdown markdownit={parser} rules={buildRules(useTheme().colors)}>
+/**
+ * Explanations and teacher replies. A quote is an example; a list item that starts with ✗ or ✓ is an
+ * error or its correction. With `hasMarkedChanges`, bold text in a quote is a corrected word.
+ */
+const MarkdownText = ({ markdown, hasMarkedChanges }) => (
+  <Markdown markdownit={parser} rules={buildRules(useTheme().colors, hasMarkedChanges)}>
     {markdown}
   </Markdown>
 );
 
 const styles = StyleSheet.create({
   bold: { fontFamily: FONTS.bold },
+  struck: { textDecorationLine: 'line-through' },
   listItem: { alignItems: 'flex-start', paddingVertical: 1 },
   example: { gap: 8, borderRadius: 14, paddingHorizontal: 12, paddingVertical: 8 },
   table: { borderWidth: 1, borderBottomWidth: 0, borderRadius: 10, overflow: 'hidden' },

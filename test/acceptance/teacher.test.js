@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
-import { findControl, press, renderApp, typeText } from '../renderApp';
+import { findControl, press, renderApp, typeText, waitUntilIdle } from '../renderApp';
 
 const INPUT_LABEL = 'Write in Bangla or English';
 const REPLY_PATTERN = /with a starting point/;
@@ -20,6 +21,15 @@ const listChatBodies = ({ requests }) =>
   requests
     .filter(({ method, url }) => method === 'post' && url === '/chat')
     .map(({ body }) => JSON.parse(body));
+
+const receiveReply = async (fields) => {
+  const app = await renderTeacher();
+  const reply = { id: '1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed', type: 'generated', text: 'Reply', links: [], ...fields };
+  const text = JSON.stringify({ reply, remainingMessageCount: 3 });
+  app.backend.intercept = ({ url }, send) => (url === '/chat' ? { status: 200, text } : send());
+  await askQuestion('Hello');
+  return app;
+};
 
 test('a guest gets a reply and the remaining count', async () => {
   await renderTeacher();
@@ -93,19 +103,7 @@ test('a 429 shows the daily-limit message', async () => {
 });
 
 test('a link or image in a reply stays plain text', async () => {
-  const { backend } = await renderTeacher();
-  const reply = {
-    id: '1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed',
-    type: 'generated',
-    text: '![a](https://a.test/a.png) [b](https://b.test)',
-    links: [],
-  };
-  backend.intercept = ({ url }, send) =>
-    url === '/chat'
-      ? { status: 200, text: JSON.stringify({ reply, remainingMessageCount: 3 }) }
-      : send();
-
-  await askQuestion('Hello');
+  await receiveReply({ text: '![a](https://a.test/a.png) [b](https://b.test)' });
 
   expect(screen.getByText('![a](https://a.test/a.png) [b](https://b.test)')).toBeOnTheScreen();
 });
@@ -118,4 +116,76 @@ test('a saved reply is listed in Saved answers', async () => {
   await press('Saved answers');
 
   expect(screen.getByText(REPLY_PATTERN)).toBeOnTheScreen();
+});
+
+test('a question in flight still shows as such after reopening', async () => {
+  const { backend } = await renderTeacher();
+  backend.intercept = ({ url }, send) => (url === '/chat' ? new Promise(() => {}) : send());
+  await askQuestion('First');
+
+  await press('Back');
+  await press('AI Teacher');
+
+  expect(screen.getByText('Moyna is writing…')).toBeOnTheScreen();
+  expect(screen.queryByText('No answer came')).toBeNull();
+});
+
+test('a failed question can be dismissed', async () => {
+  const { backend } = await renderTeacher();
+  backend.intercept = ({ url }, send) => url !== '/chat' && send();
+  await askQuestion('First');
+
+  await press('Dismiss');
+
+  expect(screen.queryByText('First')).toBeNull();
+});
+
+test('a double tap on a suggested question sends it once', async () => {
+  const { backend } = await renderTeacher();
+  const suggestion = findControl('Solve an exercise');
+
+  await act(async () => {
+    fireEvent.press(suggestion);
+    fireEvent.press(suggestion);
+  });
+  await waitUntilIdle();
+
+  expect(listChatBodies(backend)).toHaveLength(1);
+});
+
+test("a correction strikes out the learner's error", async () => {
+  await receiveReply({ type: 'correction', text: '> He **goes**.\n\n- ~~go~~ → **goes**' });
+
+  const struckTexts = screen.root.findAll(
+    ({ type, props }) => type === 'Text' && StyleSheet.flatten(props.style)?.textDecorationLine === 'line-through',
+  );
+  expect(struckTexts[0]).toHaveTextContent('go');
+});
+
+test('a plan link opens Home', async () => {
+  await receiveReply({ extraLinks: [{ type: 'plan', id: 'today', title: 'My routine' }] });
+
+  await press('My routine');
+
+  expect(screen.getByLabelText("Today's goal")).toBeOnTheScreen();
+});
+
+test('a link of an unknown type is left out', async () => {
+  await receiveReply({ extraLinks: [{ type: 'video', id: '1', title: 'A video' }] });
+
+  expect(screen.queryByText('A video')).toBeNull();
+});
+
+test('a refusal says that it was not counted', async () => {
+  await receiveReply({ type: 'redirect' });
+
+  expect(screen.getByText("Not counted in today's limit")).toBeOnTheScreen();
+});
+
+test('a conversation offers help', async () => {
+  const { backend } = await receiveReply({ type: 'conversation' });
+
+  await press('help');
+
+  expect(listChatBodies(backend).at(-1).question).toBe('help');
 });

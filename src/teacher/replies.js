@@ -1,0 +1,35 @@
+import { stripMarkdown } from '../../utils/text';
+
+/** What the teacher can do. Each is a reply type, and names a suggested question that gets that type. */
+export const ABILITY_NAMES = [
+  'correction',
+  'solution',
+  'translation',
+  'conversation',
+  'definition',
+  'grammar',
+  'model_answer',
+];
+
+const FOLLOW_UP_NAMES = {
+  conversation: ['help', 'stop'],
+  grammar: ['moreExamples', 'notUnderstood'],
+  definition: ['moreExamples'],
+};
+
+const UNCOUNTED_TYPES = ['redirect', 'unknown'];
+const TYPES_WITH_QUOTED_ANSWER = ['correction', 'solution', 'translation'];
+
+export const listSuggestionNames = (lastReply) => [
+  ...(FOLLOW_UP_NAMES[lastReply?.type] ?? []),
+  ...ABILITY_NAMES,
+];
+
+/** The server does not count small talk, a refusal or "I don't know" towards the daily limit. */
+export const isUncountedReply = ({ type }) => UNCOUNTED_TYPES.includes(type);
+
+/** Where a reply quotes its answer, only that is read aloud: the rest repeats the learner's errors. */
+export const getSpokenText = ({ type, text }) => {
+  const quotedAnswer = TYPES_WITH_QUOTED_ANSWER.includes(type) && text.match(/^> .*/m)?.[0];
+  return stripMarkdown(quotedAnswer || text);
+};

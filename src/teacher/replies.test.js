@@ -1,0 +1,11 @@
+import { getSpokenText } from './replies';
+
+test('a correction is read aloud without the errors that it lists', () => {
+  const text = 'My changes:\n\n> He **goes**.\n\n- ~~go~~ → **goes**';
+
+  expect(getSpokenText({ type: 'correction', text })).toBe('He goes.');
+});
+
+test('an explanation is read aloud whole', () => {
+  expect(getSpokenText({ type: 'grammar', text: 'Use **for**.\n> for a year' })).toBe('Use for.\nfor a year');
+});
