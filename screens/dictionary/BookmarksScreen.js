@@ -10,7 +10,7 @@ import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import MessageView from '../../src/ui/MessageView';
 import Screen from '../../src/ui/Screen';
-import { listModelChunkIds } from '../writing/categories';
+import { listModelChunkIds } from '../../src/writing/writingChunks';
 import MissingCategoriesNotice from '../writing/MissingCategoriesNotice';
 import ModelAnswerList from '../writing/ModelAnswerList';
 import BookmarkedWordList from './BookmarkedWordList';

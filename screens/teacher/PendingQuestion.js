@@ -28,7 +28,12 @@ const PendingQuestion = ({ text, isSending, canRetry, onRetry, onDismiss }) => {
           {canRetry && (
             <TextButton icon="refresh" color="accent" label={t('common.retry')} onPress={onRetry} />
           )}
-          <TextButton icon="close" color="textSecondary" label={t('teacher.dismiss')} onPress={onDismiss} />
+          <TextButton
+            icon="close"
+            color="textSecondary"
+            label={t('teacher.dismiss')}
+            onPress={onDismiss}
+          />
         </Row>
       )}
     </Column>

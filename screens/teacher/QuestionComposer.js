@@ -32,21 +32,25 @@ const QuestionComposer = ({ canSend, suggestionNames, onSend }) => {
             : t('common.fraction', { value: length, total: MAX_QUESTION_LENGTH })}
         </AppText>
       ) : (
-        suggestionNames.length > 0 && <ScrollView
- key={suggestionNames[0]}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.suggestions}
-        >
-          {suggestionNames.map((name) => t(`teacher.suggestions.${name}`)).map((suggestion) => (
-            <Chip
-              key={suggestion}
-              label={suggestion}
-              onPress={() => (canSend ? onSend(suggestion) : setText(suggestion))}
-            />
-          ))}
-        </ScrollView>
+        suggestionNames.length > 0 && (
+          <ScrollView
+            key={suggestionNames[0]}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.suggestions}
+          >
+            {suggestionNames
+              .map((name) => t(`teacher.suggestions.${name}`))
+              .map((suggestion) => (
+                <Chip
+                  key={suggestion}
+                  label={suggestion}
+                  onPress={() => (canSend ? onSend(suggestion) : setText(suggestion))}
+                />
+              ))}
+          </ScrollView>
+        )
       )}
       <Row style={styles.inputRow}>
         <Column isFilling>

@@ -21,7 +21,9 @@ const SavedAnswersScreen = ({ navigation }) => {
       header={<Header title={t('teacher.savedAnswers')} />}
     >
       {replies.length === 0 ? (
-        <MessageView title={t('bookmarks.emptyTitle')} message={t('teacher.savedEmpty')}><Button label={t('teacher.askQuestion')} onPress={navigation.goBack} /></MessageView>
+        <MessageView title={t('bookmarks.emptyTitle')} message={t('teacher.savedEmpty')}>
+          <Button label={t('teacher.askQuestion')} onPress={navigation.goBack} />
+        </MessageView>
       ) : (
         <ItemList data={replies} renderItem={({ item }) => <ReplyBubble message={item} />} />
       )}

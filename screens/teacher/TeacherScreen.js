@@ -35,7 +35,7 @@ const TeacherScreen = ({ navigation }) => {
     enabled: remainingCount === undefined,
   });
   const canSend = isOnline && remainingCount !== 0 && !sendingQuestionId;
-  const welcomePose = !isOnline ? 'offline' : remainingCount === 0 ? 'sleeping' : 'teacher';
+  const onlinePose = remainingCount === 0 ? 'sleeping' : 'teacher';
   const rows = [
     ...messages,
     ...pendingQuestions.map((question) => ({ ...question, role: 'pending' })),
@@ -49,7 +49,7 @@ const TeacherScreen = ({ navigation }) => {
           isSending={sendingQuestionId === item.id}
           canRetry={canSend}
           onRetry={() => retryQuestion(item)}
- onDismiss={() => dispatch(dismissQuestion(item.id))}
+          onDismiss={() => dispatch(dismissQuestion(item.id))}
         />
       );
     return item.role === 'user' ? (
@@ -78,14 +78,18 @@ const TeacherScreen = ({ navigation }) => {
     <>
       {!isOnline && <Notice icon="cloud-offline" message={t('teacher.offline')} />}
       {remainingCount === 0 && <Notice icon="hourglass" message={t('teacher.limit')} />}
-      <QuestionComposer canSend={canSend} suggestionNames={rows.length > 0 ? listSuggestionNames(messages.at(-1)) : []} onSend={sendQuestion} />
+      <QuestionComposer
+        canSend={canSend}
+        suggestionNames={rows.length > 0 ? listSuggestionNames(messages.at(-1)) : []}
+        onSend={sendQuestion}
+      />
     </>
   );
 
   return (
     <Screen isScrollable={rows.length === 0} header={header} footer={footer}>
       {rows.length === 0 ? (
-        <TeacherWelcome pose={welcomePose} canSend={canSend} onSend={sendQuestion} />
+        <TeacherWelcome pose={isOnline ? onlinePose : 'offline'} canSend={canSend} onSend={sendQuestion} />
       ) : (
         <ItemList
           isRecycling

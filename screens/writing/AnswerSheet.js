@@ -11,12 +11,19 @@ import { useTheme } from '../../src/ui/theme';
 // A speaker's name, "Subject:" or a CV field at the start of a line.
 const LINE_LABEL_PATTERN = /^([A-Z][\w.'’ ]{0,22}:)?(.*)$/;
 
-const splitBlocks = (text) => text.trim().split(/\n{2,}/).map((block) => block.split('\n'));
+const splitBlocks = (text) =>
+  text
+    .trim()
+    .split(/\n{2,}/)
+    .map((block) => block.split('\n'));
 
 /** `translation` has the same blocks and lines as `text`. */
 const TextBlocks = ({ text, translation, textScale }) => {
   const sizeStyle = { fontSize: 16 * textScale, lineHeight: 26 * textScale };
-  const translationStyle = [styles.translation, { fontSize: 14 * textScale, lineHeight: 23 * textScale, borderColor: useTheme().colors.steel }];
+  const translationStyle = [
+    styles.translation,
+    { fontSize: 14 * textScale, lineHeight: 23 * textScale, borderColor: useTheme().colors.steel },
+  ];
   const translatedBlocks = translation ? splitBlocks(translation) : [];
 
   const renderLine = (line) => {
@@ -36,9 +43,15 @@ const TextBlocks = ({ text, translation, textScale }) => {
   return splitBlocks(text).map((lines, blockIndex) => (
     <Column key={blockIndex} gap={2}>
       {lines.map((line, lineIndex) => (
-<Fragment key={lineIndex}>{renderLine(line)}
-{translatedBlocks[blockIndex] && <AppText color="textSecondary" style={translationStyle}>{translatedBlocks[blockIndex][lineIndex]}</AppText>}
-</Fragment>))}
+        <Fragment key={lineIndex}>
+          {renderLine(line)}
+          {translatedBlocks[blockIndex] && (
+            <AppText color="textSecondary" style={translationStyle}>
+              {translatedBlocks[blockIndex][lineIndex]}
+            </AppText>
+          )}
+        </Fragment>
+      ))}
     </Column>
   ));
 };
@@ -66,7 +79,11 @@ const Envelope = ({ from, to }) => {
 };
 
 /** A model answer laid out as on the exam paper, whose own labels stay in English. */
-const AnswerSheet = ({ answer: { title, titleBn, bodyEn, bodyBn, envelope, cvEn }, textScale, isTranslated }) => (
+const AnswerSheet = ({
+  answer: { title, titleBn, bodyEn, bodyBn, envelope, cvEn },
+  textScale,
+  isTranslated,
+}) => (
   <Card style={styles.sheet}>
     <Column>
       <AppText role="heading" variant="headword" color="primary" isCentered>

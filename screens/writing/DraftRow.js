@@ -35,12 +35,21 @@ const DraftRow = ({ draft, onOpen, onDelete }) => {
           </AppText>
           <Row gap={6} isWrapping style={styles.tags}>
             <Tag label={t('writing.wordCount', { count: countWords(text) })} />
-            {isFinished && <Tag label={t('writing.drafts.finished')} fill="successContainer" color="success" />}
-            {hasOtherCopy && <Tag label={t('writing.drafts.copy')} fill="yellowTint" color="text" />}
+            {isFinished && (
+              <Tag label={t('writing.drafts.finished')} fill="successContainer" color="success" />
+            )}
+            {hasOtherCopy && (
+              <Tag label={t('writing.drafts.copy')} fill="yellowTint" color="text" />
+            )}
           </Row>
         </ListRow>
       </Column>
-      <IconButton icon="trash-outline" color="textSecondary" label={t('writing.drafts.delete')} onPress={onDelete} />
+      <IconButton
+        icon="trash-outline"
+        color="textSecondary"
+        label={t('writing.drafts.delete')}
+        onPress={onDelete}
+      />
     </Card>
   );
 };

@@ -35,10 +35,20 @@ const DraftsScreen = ({ navigation }) => {
     <Screen
       isScrollable={drafts.length === 0}
       header={<Header title={t('writing.drafts.title')} />}
-      footer={<Button icon="add" label={t('writing.drafts.new')} onPress={() => navigation.navigate(...buildEditorRoute())} />}
+      footer={
+        <Button
+          icon="add"
+          label={t('writing.drafts.new')}
+          onPress={() => navigation.navigate(...buildEditorRoute())}
+        />
+      }
     >
       {drafts.length === 0 ? (
-        <MessageView pose="writing" title={t('writing.drafts.emptyTitle')} message={t('writing.drafts.emptyMessage')} />
+        <MessageView
+          pose="writing"
+          title={t('writing.drafts.emptyTitle')}
+          message={t('writing.drafts.emptyMessage')}
+        />
       ) : (
         <ItemList data={drafts} renderItem={renderItem} />
       )}

@@ -33,7 +33,11 @@ const ModelAnswerScreen = ({ navigation, route }) => {
 
   const renderAnswer = () => (
     <>
-      {answer.task && <Card><TaskPrompt task={answer.task} /></Card>}
+      {answer.task && (
+        <Card>
+          <TaskPrompt task={answer.task} />
+        </Card>
+      )}
       <Row isSpread isWrapping>
         <Stepper
           name={t('writing.textSize')}
@@ -44,7 +48,15 @@ const ModelAnswerScreen = ({ navigation, route }) => {
           step={20}
           onChange={(readerTextPercent) => dispatch(updateDevice({ readerTextPercent }))}
         />
-{Boolean(answer.bodyBn) && <Chip role="switch" aria-checked={isTranslated} label={t('writing.translation')} isSelected={isTranslated} onPress={() => setIsTranslated(!isTranslated)} />}
+        {Boolean(answer.bodyBn) && (
+          <Chip
+            role="switch"
+            aria-checked={isTranslated}
+            label={t('writing.translation')}
+            isSelected={isTranslated}
+            onPress={() => setIsTranslated(!isTranslated)}
+          />
+        )}
         <SpeakerButton text={`${answer.title}. ${answer.bodyEn}`} />
       </Row>
       {answer.category === 'report' && <Notice message={t('writing.inventedReport')} />}
@@ -63,7 +75,15 @@ const ModelAnswerScreen = ({ navigation, route }) => {
           {answer && <BookmarkButton targetType="model" targetId={answerId} />}
         </Header>
       }
-      footer={answer && <Button picture="pencil" label={t(hasDraft ? 'writing.continueWriting' : 'writing.writeYourself')} onPress={() => navigation.navigate(...buildEditorRoute({ answerId }))} />}
+      footer={
+        answer && (
+          <Button
+            picture="pencil"
+            label={t(hasDraft ? 'writing.continueWriting' : 'writing.writeYourself')}
+            onPress={() => navigation.navigate(...buildEditorRoute({ answerId }))}
+          />
+        )
+      }
     >
       <ContentGate query={query} select={() => answer}>
         {renderAnswer}

@@ -31,7 +31,13 @@ const EditorLoader = ({ params }) => {
         </ContentGate>
       </Screen>
     );
-  return <Editor initialDraft={draft} answerId={answerId} assignment={answer ?? openedAssignment ?? {}} />;
+  return (
+    <Editor
+      initialDraft={draft}
+      answerId={answerId}
+      assignment={answer ?? openedAssignment ?? {}}
+    />
+  );
 };
 
 /** Its params are those of `buildEditorRoute`. A task opens with its latest draft. */

@@ -32,7 +32,12 @@ const WritingScreen = ({ navigation }) => {
       {query.trim() ? (
         <TitleSearchResults text={query} />
       ) : (
-        <ItemList data={CATEGORIES} keyExtractor={String} renderItem={renderCategory} ListHeaderComponent={OwnWritingTiles} />
+        <ItemList
+          data={CATEGORIES}
+          keyExtractor={String}
+          renderItem={renderCategory}
+          ListHeaderComponent={OwnWritingTiles}
+        />
       )}
     </Screen>
   );

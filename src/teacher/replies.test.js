@@ -7,5 +7,7 @@ test('a correction is read aloud without the errors that it lists', () => {
 });
 
 test('an explanation is read aloud whole', () => {
-  expect(getSpokenText({ type: 'grammar', text: 'Use **for**.\n> for a year' })).toBe('Use for.\nfor a year');
+  expect(getSpokenText({ type: 'grammar', text: 'Use **for**.\n> for a year' })).toBe(
+    'Use for.\nfor a year',
+  );
 });

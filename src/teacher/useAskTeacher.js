@@ -11,7 +11,10 @@ export const useAskTeacher = () => {
   const crypto = useDependency('crypto');
   const dispatch = useDispatch();
   const queryClient = useQueryClient();
-  const { mutate } = useMutation({ mutationKey, mutationFn: (question) => dispatch(askTeacher(question)) });
+  const { mutate } = useMutation({
+    mutationKey,
+    mutationFn: (question) => dispatch(askTeacher(question)),
+  });
   const [sendingQuestionId] = useMutationState({
     filters: { mutationKey, status: 'pending' },
     select: ({ state }) => state.variables.id,

@@ -111,7 +111,10 @@ const renderListItem = (node, children, [list]) => {
 };
 
 const renderChange = (node, children, colors) => (
-  <Text key={node.key} style={[styles.bold, { color: colors.success, backgroundColor: colors.successContainer }]}>
+  <Text
+    key={node.key}
+    style={[styles.bold, { color: colors.success, backgroundColor: colors.successContainer }]}
+  >
     {children}
   </Text>
 );
@@ -124,10 +127,17 @@ const buildRules = (colors, hasMarkedChanges) => ({
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, renderContainer])),
   textgroup: renderTextGroup,
   text: renderText,
-  strong: (node, children, parents) => hasMarkedChanges && isQuoted(parents) ? renderChange(node, children, colors) : renderBold(node, children),
+  strong: (node, children, parents) =>
+    hasMarkedChanges && isQuoted(parents)
+      ? renderChange(node, children, colors)
+      : renderBold(node, children),
   // The bundled font has no italic.
   em: renderBold,
-  s: (node, children) => (<Text key={node.key} style={[styles.struck, { color: colors.error }]}>{children}</Text>),
+  s: (node, children) => (
+    <Text key={node.key} style={[styles.struck, { color: colors.error }]}>
+      {children}
+    </Text>
+  ),
   code_inline: (node) => node.content,
   softbreak: renderLineBreak,
   hardbreak: renderLineBreak,

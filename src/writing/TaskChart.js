@@ -9,7 +9,15 @@ import Row from '../ui/Row';
 import { useTheme } from '../ui/theme';
 
 const PLOT_HEIGHT = 110;
-const SLICE_COLORS = ['dictionary', 'goalProgress', 'listening', 'heart', 'steel', 'writing', 'lessonProgress'];
+const SLICE_COLORS = [
+  'dictionary',
+  'goalProgress',
+  'listening',
+  'heart',
+  'steel',
+  'writing',
+  'lessonProgress',
+];
 // A circle of this radius has a circumference of 100, so a dash's length is its percentage.
 const PIE_RADIUS = 50 / Math.PI;
 
@@ -52,7 +60,15 @@ const ChartLine = ({ heights }) => {
   return (
     <Svg width="100%" height={PLOT_HEIGHT} style={styles.line} aria-hidden>
       {positions.slice(1).map(({ x, y }, index) => (
-        <Line key={x} x1={positions[index].x} y1={positions[index].y} x2={x} y2={y} stroke={color} strokeWidth={2} />
+        <Line
+          key={x}
+          x1={positions[index].x}
+          y1={positions[index].y}
+          x2={x}
+          y2={y}
+          stroke={color}
+          strokeWidth={2}
+        />
       ))}
       {positions.map(({ x, y }) => (
         <Circle key={x} cx={x} cy={y} r={4} fill={color} />
@@ -72,14 +88,22 @@ const AxisChart = ({ points, isLine }) => {
         {isLine && <ChartLine heights={heights} />}
         {points.map(({ label, value }, index) => (
           <Column key={label} isFilling isCentered accessible aria-label={`${label}: ${value}`}>
-            <AppText variant="captionBold" maxFontSizeMultiplier={1.2}>{value}</AppText>
+            <AppText variant="captionBold" maxFontSizeMultiplier={1.2}>
+              {value}
+            </AppText>
             <View style={[styles.bar, { height: heights[index], backgroundColor: barColor }]} />
           </Column>
         ))}
       </Row>
       <Row gap={0} aria-hidden style={styles.labels}>
         {points.map(({ label }) => (
-          <AppText key={label} variant="caption" isCentered maxFontSizeMultiplier={1} style={styles.label}>
+          <AppText
+            key={label}
+            variant="caption"
+            isCentered
+            maxFontSizeMultiplier={1}
+            style={styles.label}
+          >
             {label}
           </AppText>
         ))}
@@ -92,7 +116,11 @@ const AxisChart = ({ points, isLine }) => {
 const TaskChart = ({ chart: { chartType, title, unit, points } }) => (
   <Card>
     <AppText variant="captionBold" isCentered>{`${title} (${unit})`}</AppText>
-    {chartType === 'pie' ? <PieChart points={points} /> : <AxisChart points={points} isLine={chartType === 'line'} />}
+    {chartType === 'pie' ? (
+      <PieChart points={points} />
+    ) : (
+      <AxisChart points={points} isLine={chartType === 'line'} />
+    )}
   </Card>
 );
 

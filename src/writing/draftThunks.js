@@ -26,7 +26,14 @@ export const saveDraft =
     const id = isContinued ? base.id : crypto.createUuid();
     const revision = isContinued ? base.revision + 1 : 1;
     const originId = base?.originId ?? id;
-    const draft = { text, assignment, ...(answerId && { answerId }), originId, replicaId, revision };
+    const draft = {
+      text,
+      assignment,
+      ...(answerId && { answerId }),
+      originId,
+      replicaId,
+      revision,
+    };
     persistence.runTransaction(() => {
       dispatch(storeDraft({ id, draft, nowMs }));
       if (base && !isContinued) dispatch(deleteDraft({ ...base, nowMs }));

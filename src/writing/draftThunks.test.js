@@ -8,14 +8,18 @@ const FINISHED_TEXT = 'I like my village very much.';
 
 const listDrafts = ({ store }) => selectDrafts(store.getState());
 
-const listTexts = (phone) => listDrafts(phone).map(({ text }) => text).sort();
+const listTexts = (phone) =>
+  listDrafts(phone)
+    .map(({ text }) => text)
+    .sort();
 
 const save = ({ store }, text, base) =>
   store.dispatch(saveDraft({ base, text, assignment: { targetWordCount: 5 } }));
 
 const editDraft = (phone, text) => save(phone, text, listDrafts(phone)[0]);
 
-const finishNewDraft = (phone, text = FINISHED_TEXT) => phone.store.dispatch(finishDraft(save(phone, text).id));
+const finishNewDraft = (phone, text = FINISHED_TEXT) =>
+  phone.store.dispatch(finishDraft(save(phone, text).id));
 
 beforeEach(() => void connectFixtureBackend());
 
@@ -48,7 +52,8 @@ describe('a draft on two phones', () => {
 
     await syncPhones(...listPhones());
 
-    for (const phone of listPhones()) expect(listTexts(phone)).toEqual(['One. First.', 'One. Second.']);
+    for (const phone of listPhones())
+      expect(listTexts(phone)).toEqual(['One. First.', 'One. Second.']);
   });
 
   test('keeps the text that arrived while the editor was open', async () => {

@@ -47,7 +47,10 @@ const receiveCheck = (state, { findings: sentFindings, ...quota }) => {
 
 const REDUCERS = {
   typeText: (state, text) =>
-    setText(state, { text, findings: state.findings && trackEdit(state.findings, state.text, text) }),
+    setText(state, {
+      text,
+      findings: state.findings && trackEdit(state.findings, state.text, text),
+    }),
   replaceFinding: (state, { id, spanText }) => setText(state, replaceSpan(state, id, spanText)),
   selectFinding: (state, selectedId) => ({ ...state, selectedId }),
   startReview: (state) => ({
@@ -56,7 +59,12 @@ const REDUCERS = {
     selectedId: findFirstOpenId(state.text, state.findings),
   }),
   startEditing: (state) => ({ ...state, isReviewing: false }),
-  requestCheck: (state) => ({ ...state, requestedText: state.text, selectedId: null, checkError: null }),
+  requestCheck: (state) => ({
+    ...state,
+    requestedText: state.text,
+    selectedId: null,
+    checkError: null,
+  }),
   sendCheck: (state, text) => ({ ...state, textsSinceSent: [text] }),
   receiveCheck,
   failCheck: (state, checkError) => ({ ...endCheck(state), checkError }),

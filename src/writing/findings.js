@@ -29,7 +29,10 @@ const findEdit = (before, after) => {
   let start = 0;
   while (start < sharedLength && before[start] === after[start]) start += 1;
   let suffixLength = 0;
-  while (start + suffixLength < sharedLength && before.at(-1 - suffixLength) === after.at(-1 - suffixLength))
+  while (
+    start + suffixLength < sharedLength &&
+    before.at(-1 - suffixLength) === after.at(-1 - suffixLength)
+  )
     suffixLength += 1;
   const insertedText = after.slice(start, after.length - suffixLength);
   return { start, end: before.length - suffixLength, insertedText };
@@ -49,7 +52,9 @@ const isTouching = (finding, { start, end, insertedText }) =>
 
 const isInSameSentence = (text, finding, edit) => {
   const textBetween =
-    edit.start >= finding.end ? text.slice(finding.end - 1, edit.start) : text.slice(edit.end, finding.start);
+    edit.start >= finding.end
+      ? text.slice(finding.end - 1, edit.start)
+      : text.slice(edit.end, finding.start);
   return !SENTENCE_END_PATTERN.test(textBetween);
 };
 

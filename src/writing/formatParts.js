@@ -16,7 +16,8 @@ const hasShortLine = (pattern) => (lines) => hasLine(pattern)(lines.filter(isSho
 
 const countParagraphs = (lines) => lines.filter((line) => !isShort(line)).length;
 
-const listSpeakers = (lines) => lines.flatMap((line) => line.match(SPEAKER_PATTERN)?.[1].trim() ?? []);
+const listSpeakers = (lines) =>
+  lines.flatMap((line) => line.match(SPEAKER_PATTERN)?.[1].trim() ?? []);
 
 // Each test takes the text's lines, trimmed and without the blank ones.
 const PART_TESTS = {
@@ -28,9 +29,9 @@ const PART_TESTS = {
   subject: hasLine(/^sub(?:ject)?\.? ?[:-]/i),
   greeting: hasShortLine(/^(?:(?:my )?dear(?:est)?|sir|madam|hi|hello)\b/i),
   closing: (lines) =>
-    hasShortLine(/^(?:yours?|sincerely|(?:with )?(?:best|love|(?:kind |warm )?regards)|lots of love)\b/i)(
-      lines.slice(-6),
-    ),
+    hasShortLine(
+      /^(?:yours?|sincerely|(?:with )?(?:best|love|(?:kind |warm )?regards)|lots of love)\b/i,
+    )(lines.slice(-6)),
   twoSpeakers: (lines) => new Set(listSpeakers(lines)).size >= 2,
   eightTurns: (lines) => listSpeakers(lines).length >= 8,
   question: hasLine(/\?/),
@@ -53,7 +54,10 @@ const PARTS_BY_FORMAT = {
 
 /** Returns {name, isFound} for each part of the assignment's format that its layout can show. */
 export const findFormatParts = (text, { category, form }) => {
-  const lines = text.split('\n').map((line) => line.trim()).filter(Boolean);
+  const lines = text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);
   const names = PARTS_BY_FORMAT[form] ?? PARTS_BY_FORMAT[category] ?? [];
   return names.map((name) => ({ name, isFound: PART_TESTS[name](lines) }));
 };

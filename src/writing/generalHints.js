@@ -2,7 +2,10 @@
 export const GENERAL_HINTS = {
   questions: [
     { textEn: 'What are you writing about?', meaningBn: 'আপনি কী নিয়ে লিখছেন?' },
-    { textEn: 'What should your reader know about it?', meaningBn: 'এ বিষয়ে পাঠকের কী জানা দরকার?' },
+    {
+      textEn: 'What should your reader know about it?',
+      meaningBn: 'এ বিষয়ে পাঠকের কী জানা দরকার?',
+    },
     { textEn: 'Can you give an example?', meaningBn: 'একটি উদাহরণ দিতে পারেন?' },
     { textEn: 'What do you think, and why?', meaningBn: 'আপনার মত কী, এবং কেন?' },
   ],

@@ -1,3 +1,6 @@
+/** The API's limit, in code points. */
+export const MAX_CHECKED_LENGTH = 4000;
+
 const MIN_FINISHED_FRACTION = 0.8;
 const MIN_REPEAT_COUNT = 4;
 const MAX_REPEATED_WORD_COUNT = 5;
@@ -21,7 +24,8 @@ const FUNCTION_WORDS = new Set(
 );
 
 /** Counts the words that have an English letter or digit. */
-export const countWords = (text) => text.split(/\s+/).filter((word) => /[a-z\d]/i.test(word)).length;
+export const countWords = (text) =>
+  text.split(/\s+/).filter((word) => /[a-z\d]/i.test(word)).length;
 
 /** Returns how many more words `text` needs to count as finished. */
 export const countMissingWords = (text, targetWordCount) =>

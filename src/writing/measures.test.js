@@ -18,7 +18,10 @@ test('punctuation, emoji and Bangla are not counted as words', () => {
 });
 
 test('each linking word is listed once', () => {
-  expect(listLinkingWords('I ran and fell. However, I won and smiled.')).toEqual(['and', 'however']);
+  expect(listLinkingWords('I ran and fell. However, I won and smiled.')).toEqual([
+    'and',
+    'however',
+  ]);
 });
 
 test('"so" before an adjective is not a linking word', () => {

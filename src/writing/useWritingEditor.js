@@ -1,13 +1,12 @@
 import { useEffect, useMemo, useReducer } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { MAX_CHECKED_LENGTH } from '../../api/writing';
 import { countCodePoints } from '../../utils/text';
 import { setCheckWaiting } from './draftsSlice';
 import { finishDraft } from './draftThunks';
 import { createEditorState, EDITOR_ACTION_NAMES, reduceEditorState } from './editorState';
 import { listOpenFindings } from './findings';
-import { countWords } from './measures';
+import { countWords, MAX_CHECKED_LENGTH } from './measures';
 import { useDraftAutosave } from './useDraftAutosave';
 import { useWritingCheck } from './useWritingCheck';
 
@@ -22,7 +21,12 @@ export const useWritingEditor = ({ initialDraft, assignment, answerId }) => {
   const [state, dispatchAction] = useReducer(reduceEditorState, initialDraft, createEditorState);
   const actions = useMemo(() => bindActions(dispatchAction), []);
   const { text, findings } = state;
-  const { savedDraft, hasUnsavedText, saveNow } = useDraftAutosave({ initialDraft, text, assignment, answerId });
+  const { savedDraft, hasUnsavedText, saveNow } = useDraftAutosave({
+    initialDraft,
+    text,
+    assignment,
+    answerId,
+  });
   const wordCount = countWords(text);
   const excessLength = Math.max(0, countCodePoints(text) - MAX_CHECKED_LENGTH);
   const canCheck = wordCount > 0 && excessLength === 0;
@@ -31,7 +35,8 @@ export const useWritingEditor = ({ initialDraft, assignment, answerId }) => {
 
   // A check that still waits when the editor closes runs when the draft next opens.
   useEffect(() => {
-    if (savedDraft) dispatch(setCheckWaiting({ id: savedDraft.id, isCheckWaiting: isCheckRequested }));
+    if (savedDraft)
+      dispatch(setCheckWaiting({ id: savedDraft.id, isCheckWaiting: isCheckRequested }));
   }, [dispatch, savedDraft, isCheckRequested]);
 
   const requestCheck = () => {

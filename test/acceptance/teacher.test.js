@@ -24,7 +24,13 @@ const listChatBodies = ({ requests }) =>
 
 const receiveReply = async (fields) => {
   const app = await renderTeacher();
-  const reply = { id: '1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed', type: 'generated', text: 'Reply', links: [], ...fields };
+  const reply = {
+    id: '1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed',
+    type: 'generated',
+    text: 'Reply',
+    links: [],
+    ...fields,
+  };
   const text = JSON.stringify({ reply, remainingMessageCount: 3 });
   app.backend.intercept = ({ url }, send) => (url === '/chat' ? { status: 200, text } : send());
   await askQuestion('Hello');
@@ -157,7 +163,8 @@ test("a correction strikes out the learner's error", async () => {
   await receiveReply({ type: 'correction', text: '> He **goes**.\n\n- ~~go~~ → **goes**' });
 
   const struckTexts = screen.root.findAll(
-    ({ type, props }) => type === 'Text' && StyleSheet.flatten(props.style)?.textDecorationLine === 'line-through',
+    ({ type, props }) =>
+      type === 'Text' && StyleSheet.flatten(props.style)?.textDecorationLine === 'line-through',
   );
   expect(struckTexts[0]).toHaveTextContent('go');
 });

@@ -1,7 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildContent } from '../fakes/content';
-import { advanceTime, findControl, press, renderApp, setAppState, typeText, waitUntilIdle } from '../renderApp';
+import {
+  advanceTime,
+  findControl,
+  press,
+  renderApp,
+  setAppState,
+  typeText,
+  waitUntilIdle,
+} from '../renderApp';
 
 const INPUT_LABEL = 'Your writing';
 const TEXT = 'My father are a farmar.';
@@ -75,7 +83,12 @@ describe('a model answer', () => {
   test('with a form is listed in its category', async () => {
     const content = buildContent();
     const [answer] = content.modelAnswers;
-    content.modelAnswers.push({ ...answer, id: 'paragraph-graph-a', form: 'graph', title: 'A Graph' });
+    content.modelAnswers.push({
+      ...answer,
+      id: 'paragraph-graph-a',
+      form: 'graph',
+      title: 'A Graph',
+    });
     await renderApp({ content });
 
     await pressAll('Writing', 'Paragraph');
@@ -134,7 +147,10 @@ describe('a draft', () => {
 
     await pressAll('Hints', 'Phrases', 'I love to …');
 
-    expect(getInput()).toHaveDisplayValue('I love to ', { exact: true, normalizer: (text) => text });
+    expect(getInput()).toHaveDisplayValue('I love to ', {
+      exact: true,
+      normalizer: (text) => text,
+    });
   });
 
   test('over the limit is kept whole, with a message', async () => {
@@ -207,7 +223,8 @@ describe('a check', () => {
 
   test('follows the edits that were made while it ran', async () => {
     const { backend } = await renderEditor();
-    backend.intercept = (request, send) => new Promise((resolve) => setTimeout(() => resolve(send()), 3000));
+    backend.intercept = (request, send) =>
+      new Promise((resolve) => setTimeout(() => resolve(send()), 3000));
     await press('Check');
     await typeText(INPUT_LABEL, `Hello. ${TEXT}`);
     await typeText(INPUT_LABEL, `Hello. ${TEXT} Bye.`);
@@ -228,7 +245,8 @@ describe('a check', () => {
   test('past the daily limit says so', async () => {
     const { backend } = await renderEditor();
     const text = JSON.stringify({ error: { code: 'quota_exceeded', message: 'limit' } });
-    backend.intercept = ({ url }, send) => (url === '/writing/check' ? { status: 429, text } : send());
+    backend.intercept = ({ url }, send) =>
+      url === '/writing/check' ? { status: 429, text } : send();
 
     await press('Check');
 

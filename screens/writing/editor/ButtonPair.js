@@ -6,10 +6,12 @@ import Row from '../../../src/ui/Row';
 
 /** Two buttons, given as their props. They share a row where both labels fit. */
 const ButtonPair = ({ secondary, primary }) => (
-<DoubleTapGuard key={primary.label}><Row isWrapping>
-    <Button tone="plain" {...secondary} style={styles.secondary} />
-    <Button {...primary} style={styles.primary} />
-  </Row></DoubleTapGuard>
+  <DoubleTapGuard key={primary.label}>
+    <Row isWrapping>
+      <Button tone="plain" {...secondary} style={styles.secondary} />
+      <Button {...primary} style={styles.primary} />
+    </Row>
+  </DoubleTapGuard>
 );
 
 const styles = StyleSheet.create({

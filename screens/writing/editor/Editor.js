@@ -21,7 +21,9 @@ const Editor = ({ initialDraft, assignment, answerId }) => {
   const navigation = useNavigation();
   const editor = useWritingEditor({ initialDraft, assignment, answerId });
   const { text, savedDraft, isReviewing } = editor;
-  const hasOtherCopy = useSelector((state) => Boolean(savedDraft) && selectHasOtherCopy(state, savedDraft));
+  const hasOtherCopy = useSelector(
+    (state) => Boolean(savedDraft) && selectHasOtherCopy(state, savedDraft),
+  );
   const hasGivenMaterial = Boolean(assignment.task?.sourceEn || assignment.task?.chart);
   const [hintTab, setHintTab] = useState(hasGivenMaterial && !initialDraft ? 'task' : null);
   const cursorIndex = useRef(text.length);
@@ -40,7 +42,8 @@ const Editor = ({ initialDraft, assignment, answerId }) => {
     setHintTab(null);
   };
 
-  const handleFinish = () => navigation.navigate('WritingReport', { ...editor.finishWriting(), assignment });
+  const handleFinish = () =>
+    navigation.navigate('WritingReport', { ...editor.finishWriting(), assignment });
 
   const header = (
     <Header title={t(`writing.editorTitles.${assignment.category ?? 'blank'}`)}>
@@ -65,9 +68,17 @@ const Editor = ({ initialDraft, assignment, answerId }) => {
       header={header}
       overlay={hintSheet}
       panel={finding && <FindingPanel editor={editor} finding={finding} />}
-      footer={<EditorFooter editor={editor} onOpenHints={() => openHints('questions')} onFinish={handleFinish} />}
+      footer={
+        <EditorFooter
+          editor={editor}
+          onOpenHints={() => openHints('questions')}
+          onFinish={handleFinish}
+        />
+      }
     >
-      {hasOtherCopy && !isReviewing && <Notice icon="copy" message={t('writing.otherCopyNotice')} />}
+      {hasOtherCopy && !isReviewing && (
+        <Notice icon="copy" message={t('writing.otherCopyNotice')} />
+      )}
       <PaperCard
         editor={editor}
         assignment={assignment}

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { MAX_CHECKED_LENGTH } from '../../../api/writing';
 import { useLocale } from '../../../src/i18n/useLocale';
 import AppText from '../../../src/ui/AppText';
 import Column from '../../../src/ui/Column';
 import Mascot from '../../../src/ui/Mascot';
 import Notice from '../../../src/ui/Notice';
 import Row from '../../../src/ui/Row';
+import { MAX_CHECKED_LENGTH } from '../../../src/writing/measures';
 import ButtonPair from './ButtonPair';
 
 const CheckNotice = ({ editor: { excessLength, isCheckWaiting, checkError } }) => {
@@ -17,13 +17,15 @@ const CheckNotice = ({ editor: { excessLength, isCheckWaiting, checkError } }) =
     return <Notice isError icon="alert-circle" message={message} />;
   }
   if (isCheckWaiting) return <Notice icon="cloud-offline" message={t('writing.checkWaiting')} />;
-  if (checkError?.code === 'quota_exceeded') return <Notice icon="hourglass" message={t('writing.checkLimit')} />;
+  if (checkError?.code === 'quota_exceeded')
+    return <Notice icon="hourglass" message={t('writing.checkLimit')} />;
   return checkError && <Notice isError icon="alert-circle" message={describeError(checkError)} />;
 };
 
 const CheckSummary = ({ editor: { findings, openFindings, quota } }) => {
   const { t } = useTranslation();
-  const key = findings.length === 0 ? 'noFindings' : openFindings.length === 0 ? 'allChanged' : 'someOpen';
+  const progressKey = openFindings.length === 0 ? 'allChanged' : 'someOpen';
+const key = findings.length === 0 ? 'noFindings' : progressKey;
   return (
     <Row>
       <Mascot pose="teacher" size={56} hasDisc />
@@ -32,7 +34,10 @@ const CheckSummary = ({ editor: { findings, openFindings, quota } }) => {
           {t(`writing.summaries.${key}`)}
         </AppText>
         <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {t('writing.remainingChecks', { remaining: quota.remainingCheckCount, limit: quota.dailyCheckLimit })}
+          {t('writing.remainingChecks', {
+            remaining: quota.remainingCheckCount,
+            limit: quota.dailyCheckLimit,
+          })}
         </AppText>
       </Column>
     </Row>
@@ -43,16 +48,29 @@ const EditorFooter = ({ editor, onOpenHints, onFinish }) => {
   const { t } = useTranslation();
   const { isReviewing, isChecking, isCheckWaiting, checkError, excessLength } = editor;
   // The report needs no server, so it is offered whenever a check is impossible.
-  const isCheckBlocked = isCheckWaiting || excessLength > 0 || checkError?.code === 'quota_exceeded';
+  const isCheckBlocked =
+    isCheckWaiting || excessLength > 0 || checkError?.code === 'quota_exceeded';
 
   const handleCheck = () => {
     Keyboard.dismiss();
     editor.requestCheck();
   };
 
-  const editButton = { label: t('writing.edit'), icon: 'create-outline', onPress: () => editor.startEditing() };
-  const hintsButton = { label: t('writing.hintsButton'), picture: 'light-bulb', onPress: onOpenHints };
-  const finishButton = { label: t('writing.finish'), isDisabled: editor.wordCount === 0, onPress: onFinish };
+  const editButton = {
+    label: t('writing.edit'),
+    icon: 'create-outline',
+    onPress: () => editor.startEditing(),
+  };
+  const hintsButton = {
+    label: t('writing.hintsButton'),
+    picture: 'light-bulb',
+    onPress: onOpenHints,
+  };
+  const finishButton = {
+    label: t('writing.finish'),
+    isDisabled: editor.wordCount === 0,
+    onPress: onFinish,
+  };
   const checkButton = {
     label: t('writing.check'),
     isBusy: isChecking,

@@ -16,7 +16,9 @@ const FindingChange = ({ text, finding }) => {
   const { colors } = useTheme();
   const { start, end, original, replacement, isStale } = finding;
   const status = getFindingStatus(text, finding);
-  const context = text.slice(Math.max(0, start - CONTEXT_LENGTH), start).match(PRECEDING_WORD_PATTERN)?.[0];
+  const context = text
+    .slice(Math.max(0, start - CONTEXT_LENGTH), start)
+    .match(PRECEDING_WORD_PATTERN)?.[0];
   const suggestion = isStale ? null : replacement;
   const nextText = status === 'open' ? suggestion : text.slice(start, end);
   const hasNextText = nextText !== null;
@@ -40,7 +42,14 @@ const FindingChange = ({ text, finding }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', rowGap: 0, padding: 8 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    rowGap: 0,
+    padding: 8,
+  },
   removed: { textDecorationLine: 'line-through' },
 });
 

@@ -22,7 +22,13 @@ const PanelHeader = ({ editor: { findings, selectFinding }, finding }) => {
   const topicTitle = topic ? getLocalisedField(topic, 'title') : t('features.grammar');
   return (
     <Row gap={0} style={styles.header}>
-      <AppText variant="captionBold" color="accent" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.fill}>
+      <AppText
+        variant="captionBold"
+        color="accent"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        style={styles.fill}
+      >
         {finding.topicId ? topicTitle : t('writing.spelling')}
       </AppText>
       <IconButton
@@ -61,17 +67,27 @@ const FindingDetails = ({ editor, finding }) => {
 
   const chooseButtons = () => {
     const tryButton = { label: t('writing.tryFix'), onPress: () => setAttempt(original.trim()) };
-    const nextButton = { label: t('common.next'), onPress: () => editor.selectFinding(nextFinding?.id ?? null) };
+    const nextButton = {
+      label: t('common.next'),
+      onPress: () => editor.selectFinding(nextFinding?.id ?? null),
+    };
     if (attempt !== null)
       return [
         { label: t('common.cancel'), onPress: () => setAttempt(null) },
         { label: t('writing.useFix'), onPress: submitAttempt },
       ];
     if (status !== 'open')
-      return [{ label: t('writing.undo'), icon: 'arrow-undo', onPress: () => replaceWith(original) }, nextButton];
-    if (isStale) return [tryButton, { label: t('writing.checkAgain'), onPress: editor.requestCheck }];
+      return [
+        { label: t('writing.undo'), icon: 'arrow-undo', onPress: () => replaceWith(original) },
+        nextButton,
+      ];
+    if (isStale)
+      return [tryButton, { label: t('writing.checkAgain'), onPress: editor.requestCheck }];
     if (replacement === null) return [{ ...nextButton, label: t('writing.skip') }, tryButton];
-    return [tryButton, { label: t('writing.applyFix'), tone: 'success', onPress: () => replaceWith(replacement) }];
+    return [
+      tryButton,
+      { label: t('writing.applyFix'), tone: 'success', onPress: () => replaceWith(replacement) },
+    ];
   };
   const [secondary, primary] = chooseButtons();
   const noteName = status === 'open' && isStale ? 'stale' : status;
@@ -93,10 +109,18 @@ const FindingDetails = ({ editor, finding }) => {
           />
         )}
         <Row gap={12}>
-          <CastAvatar name="teacher" expression={status === 'fixed' ? 'happy' : 'neutral'} size={52} />
+          <CastAvatar
+            name="teacher"
+            expression={status === 'fixed' ? 'happy' : 'neutral'}
+            size={52}
+          />
           <SpeechBubble style={styles.fill}>
             {noteName !== 'open' && (
-              <AppText variant="captionBold" color={status === 'fixed' ? 'success' : 'text'} aria-live="polite">
+              <AppText
+                variant="captionBold"
+                color={status === 'fixed' ? 'success' : 'text'}
+                aria-live="polite"
+              >
                 {t(`writing.findingNotes.${noteName}`)}
               </AppText>
             )}
@@ -104,7 +128,7 @@ const FindingDetails = ({ editor, finding }) => {
           </SpeechBubble>
         </Row>
       </ScrollView>
-<ButtonPair secondary={secondary} primary={primary} />
+      <ButtonPair secondary={secondary} primary={primary} />
     </>
   );
 };
@@ -113,7 +137,12 @@ const FindingPanel = ({ editor, finding }) => {
   const { colors } = useTheme();
   const paddingBottom = useSafeAreaInsets().bottom + 12;
   return (
-    <View style={[styles.panel, { paddingBottom, backgroundColor: colors.surface, borderColor: colors.border }]}>
+    <View
+      style={[
+        styles.panel,
+        { paddingBottom, backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
+    >
       <PanelHeader editor={editor} finding={finding} />
       <FindingDetails key={finding.id} editor={editor} finding={finding} />
     </View>

@@ -24,18 +24,32 @@ const TitleRow = ({ assignment: { category, title, titleBn }, editor }) => {
     <Row gap={10} style={styles.titleRow}>
       <Picture picture={getWritingPicture(category)} size={36} />
       <Column isFilling>
-        <AppText variant={title ? 'headword' : 'label'} numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.title}>
+        <AppText
+          variant={title ? 'headword' : 'label'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          style={styles.title}
+        >
           {title ?? t('writing.blankPage')}
         </AppText>
         {Boolean(titleBn) && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
             {titleBn}
           </AppText>
         )}
       </Column>
       {openCount > 0 && (
         <FlatPressable onPress={() => editor.startReview()}>
-          <Tag label={t('writing.findingCount', { count: openCount })} fill="errorContainer" color="error" />
+          <Tag
+            label={t('writing.findingCount', { count: openCount })}
+            fill="errorContainer"
+            color="error"
+          />
         </FlatPressable>
       )}
     </Row>
@@ -65,7 +79,9 @@ const PaperCard = ({ editor, assignment, onOpenTask, onMoveCursor }) => {
       {!isKeyboardVisible && (
         <Column style={[styles.heading, borderStyle]}>
           <TitleRow assignment={assignment} editor={editor} />
-          {assignment.task && !editor.isReviewing && <PromptRow task={assignment.task} onPress={onOpenTask} />}
+          {assignment.task && !editor.isReviewing && (
+            <PromptRow task={assignment.task} onPress={onOpenTask} />
+          )}
         </Column>
       )}
       {editor.isReviewing ? (
@@ -107,7 +123,13 @@ const styles = StyleSheet.create({
   titleRow: { minHeight: 52 },
   title: { fontSize: 16, lineHeight: 22 },
   promptRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  text: { paddingHorizontal: 14, paddingVertical: 10, fontFamily: FONTS.regular, fontSize: 17, lineHeight: 30 },
+  text: {
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    fontFamily: FONTS.regular,
+    fontSize: 17,
+    lineHeight: 30,
+  },
   input: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
   wordCount: { paddingHorizontal: 14, paddingVertical: 8, borderTopWidth: 2 },
 });

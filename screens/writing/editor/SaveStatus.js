@@ -14,7 +14,8 @@ const STATUSES = {
 const SaveStatus = ({ hasUnsavedText }) => {
   const { t } = useTranslation();
   const hasSaveFailed = useSelector((state) => state.environment.hasSaveFailed);
-  const name = hasSaveFailed ? 'failed' : hasUnsavedText ? 'saving' : 'saved';
+  const progressName = hasUnsavedText ? 'saving' : 'saved';
+const name = hasSaveFailed ? 'failed' : progressName;
   return (
     <Row gap={4}>
       <Icon name={STATUSES[name].icon} size={16} color={STATUSES[name].color} />

@@ -30,8 +30,14 @@ const FormatPart = ({ name, isFound }) => {
   const part = t(`writing.parts.${name}`);
   return (
     <Row gap={6}>
-      <Icon name={isFound ? 'checkmark-circle' : 'help-circle'} size={18} color={isFound ? 'success' : 'accent'} />
-      <AppText variant="caption">{isFound ? part : t('writing.report.partNotFound', { part })}</AppText>
+      <Icon
+        name={isFound ? 'checkmark-circle' : 'help-circle'}
+        size={18}
+        color={isFound ? 'success' : 'accent'}
+      />
+      <AppText variant="caption">
+        {isFound ? part : t('writing.report.partNotFound', { part })}
+      </AppText>
     </Row>
   );
 };
@@ -52,11 +58,16 @@ const TagList = ({ labels, emptyMessage, fill }) =>
 const MeasureCards = ({ text, assignment }) => {
   const { t } = useTranslation();
   const parts = findFormatParts(text, assignment);
-  const repeatLabels = listRepeatedWords(text, assignment.title).map((repeat) => t('writing.report.repeat', repeat));
+  const repeatLabels = listRepeatedWords(text, assignment.title).map((repeat) =>
+    t('writing.report.repeat', repeat),
+  );
   return (
     <RowGroup>
       <Measure picture="input-numbers" tint="blue" title={t('writing.report.length')}>
-        <WordCountBar wordCount={countWords(text)} targetWordCount={getTargetWordCount(assignment)} />
+        <WordCountBar
+          wordCount={countWords(text)}
+          targetWordCount={getTargetWordCount(assignment)}
+        />
       </Measure>
       {parts.length > 0 && (
         <Measure picture="puzzle-piece" tint="green" title={t('writing.report.format')}>
@@ -66,10 +77,22 @@ const MeasureCards = ({ text, assignment }) => {
         </Measure>
       )}
       <Measure picture="link" tint="violet" title={t('writing.report.linkingWords')}>
-        <TagList labels={listLinkingWords(text)} fill="violetTint" emptyMessage={t('writing.report.noLinkingWords')} />
+        <TagList
+          labels={listLinkingWords(text)}
+          fill="violetTint"
+          emptyMessage={t('writing.report.noLinkingWords')}
+        />
       </Measure>
-      <Measure picture="counterclockwise-arrows-button" tint="yellow" title={t('writing.report.repeatedWords')}>
-        <TagList labels={repeatLabels} fill="yellowTint" emptyMessage={t('writing.report.noRepeatedWords')} />
+      <Measure
+        picture="counterclockwise-arrows-button"
+        tint="yellow"
+        title={t('writing.report.repeatedWords')}
+      >
+        <TagList
+          labels={repeatLabels}
+          fill="yellowTint"
+          emptyMessage={t('writing.report.noRepeatedWords')}
+        />
       </Measure>
     </RowGroup>
   );

@@ -28,7 +28,12 @@ const ModelComparison = ({ text, modelText }) => {
   return (
     <>
       <SectionTitle title={t('writing.report.comparison')} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller} contentContainerStyle={styles.pages}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.pages}
+      >
         <Page title={t('writing.inputLabel')} text={text} color="card" />
         <Page title={t('writing.report.model')} text={modelText} color="surface" />
       </ScrollView>

@@ -23,7 +23,11 @@ const ReportBanner = ({ text, assignment, originId, earnedXp }) => {
           {t(isFinished ? 'writing.report.finished' : 'writing.report.unfinished')}
         </AppText>
         {earnedXp > 0 ? (
-          <Tag label={`+${t('common.xp', { xp: earnedXp })}`} fill="highlight" color="onHighlight" />
+          <Tag
+            label={`+${t('common.xp', { xp: earnedXp })}`}
+            fill="highlight"
+            color="onHighlight"
+          />
         ) : (
           <AppText variant="caption" color="onBannerSecondary">
             {isFinished
