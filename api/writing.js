@@ -1,7 +1,5 @@
 import { zWritingCheckResponse } from './generated/schemas';
 
-
-
 export const postWritingCheck = (client, text) =>
   client.request({
     method: 'post',

@@ -89,7 +89,11 @@ const TeacherScreen = ({ navigation }) => {
   return (
     <Screen isScrollable={rows.length === 0} header={header} footer={footer}>
       {rows.length === 0 ? (
-        <TeacherWelcome pose={isOnline ? onlinePose : 'offline'} canSend={canSend} onSend={sendQuestion} />
+        <TeacherWelcome
+          pose={isOnline ? onlinePose : 'offline'}
+          canSend={canSend}
+          onSend={sendQuestion}
+        />
       ) : (
         <ItemList
           isRecycling

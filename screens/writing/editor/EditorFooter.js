@@ -25,7 +25,7 @@ const CheckNotice = ({ editor: { excessLength, isCheckWaiting, checkError } }) =
 const CheckSummary = ({ editor: { findings, openFindings, quota } }) => {
   const { t } = useTranslation();
   const progressKey = openFindings.length === 0 ? 'allChanged' : 'someOpen';
-const key = findings.length === 0 ? 'noFindings' : progressKey;
+  const key = findings.length === 0 ? 'noFindings' : progressKey;
   return (
     <Row>
       <Mascot pose="teacher" size={56} hasDisc />

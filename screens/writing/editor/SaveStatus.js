@@ -15,7 +15,7 @@ const SaveStatus = ({ hasUnsavedText }) => {
   const { t } = useTranslation();
   const hasSaveFailed = useSelector((state) => state.environment.hasSaveFailed);
   const progressName = hasUnsavedText ? 'saving' : 'saved';
-const name = hasSaveFailed ? 'failed' : progressName;
+  const name = hasSaveFailed ? 'failed' : progressName;
   return (
     <Row gap={4}>
       <Icon name={STATUSES[name].icon} size={16} color={STATUSES[name].color} />
