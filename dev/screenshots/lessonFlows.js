@@ -4,7 +4,7 @@ import { convertToRecall } from '../../src/exercises/exerciseTypes';
 import { buildAttempt, buildOpenQuiz } from '../fakes/storedState';
 import { buildExperiencedLearner, ONBOARDED, readChunk } from './sampleState';
 
-const COUNT_UP_MS = 700;
+const CONFETTI_MS = 1500;
 const UNIT_IDS = Array.from({ length: 64 }, (_, index) => index + 1);
 
 const readUnit = (api, unitId) => readChunk(api, `unit-${unitId}`)[0];
@@ -37,6 +37,29 @@ const openAnswered = (plan, results) => {
 
 const listResults = (count, wrongCount) =>
   Array.from({ length: count }, (_, index) => index >= wrongCount);
+
+const openTest = (api, unitId, results) =>
+  openAnswered(buildUnitTestPlan(readUnit(api, unitId)), results);
+
+const openLesson = (api, wrongCount) => {
+  const unit = readUnit(api, 6);
+  const plan = buildLessonPlan(unit, unit.lessons[0]);
+  return openAnswered(plan, listResults(plan.exercises.length, wrongCount));
+};
+
+const captureResults = async ({ launch, capture, page, waitForText, t }, name, slices) => {
+  await launch({ ...buildExperiencedLearner(), ...slices });
+  await waitForText(t('results.accuracy'));
+  await page.waitForTimeout(CONFETTI_MS);
+  await capture(name);
+};
+
+const captureWords = async ({ launch, capture, api }, name, firstType) => {
+  const unit = readUnit(api, 6);
+  const lesson = unit.lessons.find(({ exercises }) => exercises[0].type === firstType);
+  await launch({ ...ONBOARDED, ...buildOpenQuiz(buildLessonPlan(unit, lesson)) });
+  await capture(name);
+};
 
 export const lessonFlows = {
   lesson: async ({ launch, press, pressKey, capture, api }) => {
@@ -94,11 +117,7 @@ export const lessonFlows = {
     const translations = UNIT_IDS.flatMap((unitId) => listLessonExercises(api, unitId)).filter(
       (exercise) => exercise.type === 'translate',
     );
-    const longest = findLargest(
-      translations,
-      ({ promptEn, promptBn, options }) =>
-        (promptEn + promptBn).length + 3 * options.join('  ').length,
-    );
+    const longest = findLargest(translations, ({ options }) => options.join('    ').length);
     const plan = {
       kind: 'lesson',
       sourceId: 'u21-l8',
@@ -124,38 +143,36 @@ export const lessonFlows = {
     await capture('lesson-keyboard-unlisted');
   },
 
-  lessonWords: async ({ launch, pressKey, capture, api }) => {
-    const unit = readUnit(api, 6);
-    await launch({ ...ONBOARDED, ...buildOpenQuiz(buildLessonPlan(unit, unit.lessons[0])) });
-    await capture('lesson-word-cards');
-    await pressKey('common.continue');
-    await capture('lesson-after-word-cards');
-  },
+  lessonWord: (preview) => captureWords(preview, 'lesson-word-card', 'mcq'),
 
-  results: async ({ launch, pressKey, capture, api, page, waitForText, t }) => {
-    const captureResults = async (name, slices) => {
-      await launch({ ...buildExperiencedLearner(), ...slices });
-      await waitForText(t('results.accuracy'));
-      await page.waitForTimeout(COUNT_UP_MS);
-      await capture(name);
-    };
-    const unit = readUnit(api, 6);
-    const lessonPlan = buildLessonPlan(unit, unit.lessons[0]);
-    const exerciseCount = lessonPlan.exercises.length;
-    const openTest = (unitId, results) =>
-      openAnswered(buildUnitTestPlan(readUnit(api, unitId)), results);
+  lessonWords: (preview) => captureWords(preview, 'lesson-word-cards', 'match'),
 
-    await captureResults('results-unit', openTest(6, listResults(15, 1)));
-    await captureResults('results-section', openTest(16, listResults(15, 0)));
-    await captureResults('results-test-failed', openTest(6, listResults(9, 4).reverse()));
-    await captureResults('results-perfect', {
-      ...openAnswered(lessonPlan, listResults(exerciseCount, 0)),
+  resultsUnit: (preview) =>
+    captureResults(preview, 'results-unit', openTest(preview.api, 6, listResults(15, 1))),
+
+  resultsSection: (preview) =>
+    captureResults(preview, 'results-section', openTest(preview.api, 16, listResults(15, 0))),
+
+  resultsFailedTest: (preview) =>
+    captureResults(
+      preview,
+      'results-test-failed',
+      openTest(preview.api, 6, listResults(9, 4).reverse()),
+    ),
+
+  resultsPerfect: async (preview) => {
+    await captureResults(preview, 'results-perfect', {
+      ...openLesson(preview.api, 0),
       progress: { openAttempts: [1, 2, 3, 4, 5, 6].map((daysAgo) => buildAttempt({ daysAgo })) },
     });
-    await pressKey('common.continue');
-    await capture('streak-milestone');
-    await captureResults('results', {
-      ...openAnswered(lessonPlan, listResults(exerciseCount, 1)),
+    await preview.pressKey('common.continue');
+    await preview.capture('streak-milestone');
+  },
+
+  resultsLesson: async (preview) => {
+    const { api, pressKey, capture } = preview;
+    await captureResults(preview, 'results', {
+      ...openLesson(api, 1),
       interstitial: { lessonsSinceAdCount: 1 },
     });
     await pressKey('common.continue');

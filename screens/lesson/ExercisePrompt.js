@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -18,25 +19,33 @@ import { useIsCompact } from './useIsCompact';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const MAX_TITLE_LENGTH = 24;
-const MAX_SCENE_TEXT_LENGTH = 110;
-const MAX_COMPACT_SCENE_TEXT_LENGTH = 40;
+const MAX_SCENE_TEXT_HEIGHT = 175;
+const MAX_COMPACT_SCENE_TEXT_HEIGHT = 95;
+const MAX_TYPED_GAP_WORD_COUNT = 3;
 
 const getExpression = (answer) => {
   if (!answer) return 'neutral';
   return answer.isCorrect ? 'happy' : 'sad';
 };
 
-const GapSentence = ({ parts: [textBefore, textAfter], choice, textStyle }) => (
-  <AppText variant="prompt" style={textStyle}>
-    {choice === EMPTY_GAP_OPTION ? textBefore.trimEnd() : textBefore}
-    {choice !== EMPTY_GAP_OPTION && (
-      <AppText variant="heading" color="accent" style={textStyle}>
-        {choice || '______'}
+// A longer response is the whole sentence, which would not fit in its own gap.
+const getGapText = ({ inputMode }, response) =>
+  inputMode === 'choice' || response.trim().split(' ').length <= MAX_TYPED_GAP_WORD_COUNT
+    ? response
+    : '';
+
+const GapSentence = ({ parts: [textBefore, textAfter], text, isWrong, textStyle }) => {
+  if (text === EMPTY_GAP_OPTION) return textBefore.trimEnd() + textAfter;
+  return (
+    <>
+      {textBefore}
+      <AppText variant="heading" color="accent" style={[textStyle, isWrong && styles.wrongText]}>
+        {text || '______'}
       </AppText>
-    )}
-    {textAfter}
-  </AppText>
-);
+      {textAfter}
+    </>
+  );
+};
 
 /** The instruction, and the cast member who says the sentence. `runCount` puts a run's banner over the instruction. */
 const ExercisePrompt = ({ question, speaker, isRepeat, runCount, onAudioFailure }) => {
@@ -47,9 +56,15 @@ const ExercisePrompt = ({ question, speaker, isRepeat, runCount, onAudioFailure 
   const { exercise, answer, response, isTextForm } = question;
   const unitId = parseUnitId(exercise.chunkId);
   const prompt = getExerciseType(exercise).describePrompt(exercise, { canListen: !isTextForm });
-  const { titleKey, title = t(titleKey), speech, gapParts, audio, caption } = prompt;
-  const textLength = (speech ?? gapParts?.join('') ?? '').length;
-  const maxTextLength = isCompact ? MAX_COMPACT_SCENE_TEXT_LENGTH : MAX_SCENE_TEXT_LENGTH;
+  const { titleKey, title = t(titleKey), speechKey, speech, gapParts, audio, caption } = prompt;
+  const bubbleText = speechKey ? t(speechKey) : speech;
+  // Long or enlarged text needs the whole width, so the scene gives way.
+  const [isTextTall, setIsTextTall] = useState(false);
+  const maxTextHeight = isCompact ? MAX_COMPACT_SCENE_TEXT_HEIGHT : MAX_SCENE_TEXT_HEIGHT;
+  const handleTextLayout = ({ nativeEvent }) =>
+    nativeEvent.layout.height > maxTextHeight && setIsTextTall(true);
+  const isCollapsed = isKeyboardVisible || isTextTall;
+  const spacerStyle = isCollapsed && exercise.inputMode !== 'typing' && styles.spacer;
   const textStyle = isCompact && styles.compactText;
   const isTitleLong = title.length > MAX_TITLE_LENGTH;
   const [shortVariant, longVariant] = isCompact ? ['heading', 'label'] : ['title', 'heading'];
@@ -64,7 +79,11 @@ const ExercisePrompt = ({ question, speaker, isRepeat, runCount, onAudioFailure 
                 {t('player.repeat')}
               </AppText>
             )}
-            <AppText role="heading" variant={isTitleLong ? longVariant : shortVariant}>
+            <AppText
+              role="heading"
+              variant={isTitleLong ? longVariant : shortVariant}
+              maxFontSizeMultiplier={1.3}
+            >
               {title}
             </AppText>
           </Column>
@@ -76,34 +95,42 @@ const ExercisePrompt = ({ question, speaker, isRepeat, runCount, onAudioFailure 
         </Row>
         {runCount > 0 && <RunBanner runCount={runCount} />}
       </Column>
-      {Boolean(speech || gapParts || audio) && (
-        <SpeakerStage
-          speaker={speaker}
-          expression={getExpression(answer)}
-          sectionNumber={unitId ? getSectionNumber(unitId) : currentSectionNumber}
-          isCollapsed={isKeyboardVisible || textLength > maxTextLength}
-        >
-          {Boolean(speech) && (
-            <AppText variant="prompt" style={textStyle}>
-              {speech}
-            </AppText>
-          )}
-          {gapParts && (
-            <GapSentence
-              parts={gapParts}
-              choice={exercise.inputMode === 'choice' ? response : ''}
-              textStyle={textStyle}
-            />
-          )}
-          {audio && <ListeningControls {...audio} onFailure={onAudioFailure} />}
-        </SpeakerStage>
+      <SpeakerStage
+        speaker={speaker}
+        expression={getExpression(answer)}
+        sectionNumber={unitId ? getSectionNumber(unitId) : currentSectionNumber}
+        isCollapsed={isCollapsed}
+        style={!caption && spacerStyle}
+      >
+        {audio ? (
+          <ListeningControls {...audio} onFailure={onAudioFailure} />
+        ) : (
+          <AppText variant="prompt" style={textStyle} onLayout={handleTextLayout}>
+            {gapParts ? (
+              <GapSentence
+                parts={gapParts}
+                text={getGapText(exercise, response)}
+                isWrong={answer?.isCorrect === false}
+                textStyle={textStyle}
+              />
+            ) : (
+              bubbleText
+            )}
+          </AppText>
+        )}
+      </SpeakerStage>
+      {Boolean(caption) && (
+        <AppText color="textSecondary" style={spacerStyle}>
+          {caption}
+        </AppText>
       )}
-      {Boolean(caption) && <AppText color="textSecondary">{caption}</AppText>}
     </>
   );
 };
 
 const styles = StyleSheet.create({
+  spacer: { marginBottom: 'auto' },
+  wrongText: { textDecorationLine: 'line-through' },
   covered: { opacity: 0 },
   speaker: { marginVertical: -10, marginRight: -8 },
   compactText: { fontSize: 16, lineHeight: 23 },

@@ -77,14 +77,13 @@ const ExerciseStep = ({ kind, quiz, position, speaker, onSubmit, onContinue, onT
       panel={feedback}
       footer={<ExerciseFooter kind={kind} question={question} onSubmit={handleSubmit} />}
     >
-      {/* The content keeps its height under the feedback, so that nothing shifts. */}
       <Column
         gap={isCompact ? 8 : 14}
         onLayout={({ nativeEvent }) => !answer && setUnansweredHeight(nativeEvent.layout.height)}
         style={[
           styles.content,
           isCompact && styles.compactContent,
-          answer && !mode.isSelfSubmitting && { minHeight: unansweredHeight },
+          answer && mode.keepsHeight && !isCompact && { minHeight: unansweredHeight },
         ]}
       >
         <ExercisePrompt

@@ -55,6 +55,7 @@ const ResultsScreen = ({ navigation, route }) => {
     >
       <CelebrationHero
         {...hero}
+        isLarge={newWords.length === 0}
         title={learnerName ? title.replace(/!$/, () => `, ${learnerName}!`) : title}
         subtitle={
           lessonOrder ? t('results.lessonDone', { unit: unitId, lesson: lessonOrder }) : message

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { markBadgesCelebrated, selectEarnedBadges } from '../../src/badges/badgesSlice';
@@ -38,8 +39,8 @@ const StreakCelebrationScreen = () => {
 
   const flame = (
     <Column isCentered aria-hidden>
-      <Picture picture="fire" size={56} />
-      <AppText variant="title" color="onHighlight" allowFontScaling={false}>
+      <Picture picture="fire" size={48} />
+      <AppText variant="title" color="onHighlight" style={styles.dayCount} allowFontScaling={false}>
         {formatNumber(streakDays)}
       </AppText>
     </Column>
@@ -57,6 +58,7 @@ const StreakCelebrationScreen = () => {
         tint={hasMilestone ? 'red' : 'orange'}
         cast={hasMilestone ? ['doctor', 'worker'] : []}
         pictures={hasMilestone ? ['dhol', 'sports-medal'] : ['fire', 'fire']}
+        isLarge={newBadges.length === 0}
         centre={hasMilestone ? flame : undefined}
       />
       <Card color="card">
@@ -83,5 +85,7 @@ const StreakCelebrationScreen = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ dayCount: { fontSize: 34, lineHeight: 44 } });
 
 export default StreakCelebrationScreen;

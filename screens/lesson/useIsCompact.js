@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_FULL_HEIGHT = 660;
+const MIN_FULL_HEIGHT = 640;
 
-/** Whether a short screen leaves an exercise no room to spare. */
+/** Whether a short screen or enlarged text leaves an exercise no room to spare. */
 export const useIsCompact = () => {
-  const { height } = useWindowDimensions();
-  return height < MIN_FULL_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_FULL_HEIGHT;
 };

@@ -12,12 +12,15 @@ import {
 } from '../../src/exams/mockExam';
 import { useLocale } from '../../src/i18n/useLocale';
 import { useStartQuiz } from '../../src/player/useStartQuiz';
+import Dialog from '../../src/ui/Dialog';
+import ErrorView from '../../src/ui/ErrorView';
 import Header from '../../src/ui/Header';
 import ListRow from '../../src/ui/ListRow';
 import Notice from '../../src/ui/Notice';
 import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';
 import Tag from '../../src/ui/Tag';
+import TextButton from '../../src/ui/TextButton';
 import { useToast } from '../../src/ui/ToastProvider';
 import { useExclusiveMutation } from '../../src/ui/useExclusiveMutation';
 import { getDhakaDate } from '../../utils/dhakaTime';
@@ -31,7 +34,7 @@ const EXAM_TILES = {
 };
 
 const ExamsScreen = ({ navigation }) => {
-  const { t, formatDate, describeError } = useLocale();
+  const { t, formatDate } = useLocale();
   const dispatch = useDispatch();
   const startQuiz = useStartQuiz();
   const showToast = useToast();
@@ -53,6 +56,7 @@ const ExamsScreen = ({ navigation }) => {
   const {
     mutate,
     error,
+    reset,
     isPending,
     variables: loadingExamName,
   } = useExclusiveMutation({
@@ -63,13 +67,6 @@ const ExamsScreen = ({ navigation }) => {
   return (
     <Screen gap={8} header={<Header title={t('features.exams')} />}>
       <Notice message={t('exams.disclaimer')} />
-      {error && (
-        <Notice
-          isError
-          icon="cloud-offline"
-          message={error.code === 'unreachable' ? t('content.offline') : describeError(error)}
-        />
-      )}
       {Object.entries(EXAMS).map(([name, { minuteCount }]) => (
         <PracticeRow
           key={name}
@@ -106,6 +103,16 @@ const ExamsScreen = ({ navigation }) => {
           onStart={handleStartShort}
           onClose={() => setShortPlan(null)}
         />
+      )}
+      {error && (
+        <Dialog onClose={reset}>
+          <ErrorView
+            error={error}
+            offlineMessage={t('content.offline')}
+            onRetry={() => mutate(loadingExamName)}
+          />
+          <TextButton label={t('common.close')} onPress={reset} />
+        </Dialog>
       )}
     </Screen>
   );

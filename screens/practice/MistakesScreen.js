@@ -50,15 +50,28 @@ const MistakesScreen = ({ navigation }) => {
       ? t('mistakes.nextDue', { date: formatDate(getDueDate(openMistakes[0])) })
       : t('mistakes.emptyMessage');
 
+  const renderState = () => {
+    if (drill?.exercises.length === 0 && drill.missingCount > 0)
+      return (
+        <MessageView
+          pose="offline"
+          title={t('common.offlineTitle')}
+          message={t('mistakes.missing', { count: drill.missingCount })}
+        />
+      );
+    if (isDue)
+      return (
+        <MessageView pose="teacher" title={t('mistakes.dueTitle', { count: dueMistakes.length })}>
+          <BenefitList benefits={rules} />
+        </MessageView>
+      );
+    const pose = openMistakes.length > 0 ? 'sleeping' : 'done';
+    return <MessageView pose={pose} title={t('mistakes.emptyTitle')} message={emptyMessage} />;
+  };
+
   const footer = (
     <>
       {error && <Notice isError icon="cloud-offline" message={describeError(error)} />}
-      {drill?.missingCount > 0 && (
-        <Notice
-          icon="cloud-offline"
-          message={t('mistakes.missing', { count: drill.missingCount })}
-        />
-      )}
       {openMistakes.length > 0 && (
         <Button
           label={t(isDue ? 'common.start' : 'mistakes.practiseEarly')}
@@ -78,17 +91,7 @@ const MistakesScreen = ({ navigation }) => {
 
   return (
     <Screen header={<Header title={t('features.mistakes')} />} footer={footer}>
-      {isDue ? (
-        <MessageView pose="teacher" title={t('mistakes.dueTitle', { count: dueMistakes.length })}>
-          <BenefitList benefits={rules} />
-        </MessageView>
-      ) : (
-        <MessageView
-          pose={openMistakes.length > 0 ? 'sleeping' : 'done'}
-          title={t('mistakes.emptyTitle')}
-          message={emptyMessage}
-        />
-      )}
+      {renderState()}
     </Screen>
   );
 };

@@ -11,7 +11,8 @@ import { translateType } from './types/translate';
  * Each type is one module. An input mode is `choice`, `tiles`, `typing` or `pairs`.
  *
  * - `inputMode`, and `inputModeWithoutOptions` where the type can be published without options;
- * - `describePrompt(exercise, {canListen})`: a `title` or `titleKey`, and `speech`, `gapParts` or `audio`;
+ * - `describePrompt(exercise, {canListen})`: a `title` or `titleKey`, and `speech`,
+ *   `speechKey`, `gapParts` or `audio`;
  * - `graders`: by input mode, a function of (exercise, response) that returns {isCorrect, note} or {retry};
  * - optional: `needsAudio`, `canBeRecalled`, `shuffle`, `formatSentence` and `describeFeedback`.
  */

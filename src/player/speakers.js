@@ -35,12 +35,13 @@ const SENTENCE_RULES = [
 /** Returns a cast member for each of `exercises`: one who fits its English, and never the same twice running. */
 export const listSpeakers = (exercises) => {
   const speakers = [];
-  exercises.forEach(({ promptEn, answer }, index) => {
+  for (const { promptEn, answer } of exercises) {
     const text = `${promptEn.replace('___', answer[0])} ${answer[0]}`;
     const fittingNames = SENTENCE_RULES.find(([pattern]) => pattern.test(text))?.[1] ?? [];
-    const rotatedNames = [0, 1].map((offset) => ANYONE[(index + offset) % ANYONE.length]);
+    // The length picks among the rest: it varies between sentences, and is the same after a restart.
+    const rotatedNames = [0, 1].map((offset) => ANYONE[(text.length + offset) % ANYONE.length]);
     speakers.push([...fittingNames, ...rotatedNames].find((name) => name !== speakers.at(-1)));
-  });
+  }
   return speakers;
 };
 

@@ -253,3 +253,19 @@ test('a tongue twister that is left after two lines earns 2 XP', async () => {
 
   expect(screen.getByText('2 / 20 XP')).toBeOnTheScreen();
 });
+
+test('a drill with none of its mistakes on the phone says so and keeps them', async () => {
+  const mistake = {
+    ...buildDueMistake('connectors-1')['connectors-1'],
+    chunkId: 'grammar-connectors',
+  };
+  const { backend, readStoredState } = await renderFeature('Mistakes, 1 due', {
+    slices: { mistakes: { 'connectors-1': mistake } },
+  });
+  backend.isReachable = false;
+
+  await press('Start');
+
+  expect(screen.getByText(/^1 mistake isn't on this phone/)).toBeOnTheScreen();
+  expect(Object.keys((await readStoredState()).mistakes)).toEqual(['connectors-1']);
+});

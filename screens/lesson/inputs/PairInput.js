@@ -9,6 +9,7 @@ import { DOUBLE_TAP_MS } from '../../../src/ui/DoubleTapGuard';
 import RaisedPressable, { TONES } from '../../../src/ui/RaisedPressable';
 import Row from '../../../src/ui/Row';
 import { useForegroundStopwatch } from '../../../src/ui/useForegroundStopwatch';
+import { useIsCompact } from '../useIsCompact';
 
 const isSameCell = (cell, otherCell) =>
   cell.side === otherCell?.side && cell.pairIndex === otherCell.pairIndex;
@@ -17,6 +18,7 @@ const isSameCell = (cell, otherCell) =>
 const PairInput = ({ exercise, response, answer, onChange }) => {
   const speakOption = useSpeakOption();
   const playEffect = useSoundEffect();
+  const isCompact = useIsCompact();
   const getElapsedMs = useForegroundStopwatch();
   const { matchedIndexes, missedIndexes, wrongCount } = response;
   const rightTexts = answer ? exercise.answer : exercise.counterparts;
@@ -69,7 +71,7 @@ const PairInput = ({ exercise, response, answer, onChange }) => {
         tone={tone}
         aria-selected={tone === 'selected'}
         disabled={matchedIndexes.includes(cell.pairIndex)}
-        style={styles.cell}
+        style={[styles.cell, !isCompact && styles.tallCell]}
         onPress={() => handlePress(cell, text)}
       >
         <AppText color={TONES[tone].content} isCentered style={styles.text}>
@@ -80,7 +82,7 @@ const PairInput = ({ exercise, response, answer, onChange }) => {
   };
 
   return (
-    <Column gap={8} style={styles.board}>
+    <Column gap={isCompact ? 6 : 8}>
       {exercise.options.map((option, index) => (
         <Row key={option} gap={10} style={styles.row}>
           {renderCell({ side: 'left', pairIndex: index }, option)}
@@ -95,9 +97,9 @@ const PairInput = ({ exercise, response, answer, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  board: { flexGrow: 1 },
-  row: { flexGrow: 1, alignItems: 'stretch' },
+  row: { alignItems: 'stretch' },
   cell: { flex: 1, paddingHorizontal: 8, paddingVertical: 4 },
+  tallCell: { minHeight: 60 },
   text: { fontSize: 17 },
 });
 

@@ -10,7 +10,7 @@ import { useIsCompact } from '../useIsCompact';
 import Tile from './Tile';
 
 const MAX_LARGE_TILE_COUNT = 10;
-const MAX_COMPACT_LARGE_TILE_COUNT = 6;
+const MAX_COMPACT_LARGE_TILE_COUNT = 7;
 
 /** Recovers the chosen tiles from a saved response. Two identical tiles have different indexes. */
 const findTileIndexes = (tiles, response) => {

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../../../src/ui/AppText';
 import CastFigure from '../../../src/ui/artwork/CastFigure';
-import Scene from '../../../src/ui/artwork/Scene';
+import Scene, { useSceneColors } from '../../../src/ui/artwork/Scene';
 import Column from '../../../src/ui/Column';
 import EntranceView from '../../../src/ui/EntranceView';
 import Mascot from '../../../src/ui/Mascot';
@@ -26,18 +26,27 @@ const CelebrationHero = ({
   pose = 'cheer',
   pictures = [],
   centre,
+  isLarge,
 }) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const discSize = heightPercentageToDP(19);
+  const { skyColor, textColor } = useSceneColors(sectionNumber ?? 1);
+  const discSize = heightPercentageToDP(isLarge ? 24 : 19);
   return (
-    <View style={[styles.hero, { paddingTop: insets.top + SCREEN_MARGIN }]}>
-      <Sunburst tint={tint} />
+    <View
+      style={[styles.hero, { paddingTop: insets.top + SCREEN_MARGIN, backgroundColor: skyColor }]}
+    >
+      {!sectionNumber && <Sunburst tint={tint} />}
       <Column isCentered style={styles.titles}>
-        <AppText role="heading" variant="title" isCentered>
+        <AppText
+          role="heading"
+          variant="title"
+          color={sectionNumber ? textColor : 'text'}
+          isCentered
+        >
           {title}
         </AppText>
-        <AppText color="textOnTint" isCentered>
+        <AppText color={sectionNumber ? textColor : 'textOnTint'} isCentered>
           {subtitle}
         </AppText>
       </Column>
@@ -61,7 +70,7 @@ const CelebrationHero = ({
             key={name}
             name={name}
             expression={expression}
-            height={discSize * 0.8}
+            height={heightPercentageToDP(isLarge ? 17 : 15)}
             style={[styles.figure, index === 0 ? { left: 4 } : { right: 4 }]}
           />
         ))}

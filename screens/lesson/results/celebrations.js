@@ -21,7 +21,6 @@ const CELEBRATIONS = {
     sound: 'goal',
   }),
   section: ({ unitId }) => ({
-    tint: 'violet',
     sectionNumber: getSectionNumber(unitId),
     cast: ['office-worker', 'grandfather'],
     pictures: ['crown', 'party-popper'],

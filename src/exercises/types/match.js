@@ -10,7 +10,7 @@ export const matchType = {
     answer: reorder(exercise.answer),
     counterparts: shuffleArray(exercise.answer),
   }),
-  describePrompt: () => ({ titleKey: 'player.match' }),
+  describePrompt: () => ({ titleKey: 'player.match', speechKey: 'player.matchHint' }),
   graders: { pairs: (exercise, { wrongCount }) => ({ isCorrect: wrongCount === 0 }) },
   describeFeedback: ({ options, answer }, { response: { missedIndexes, wrongCount } }) => ({
     wrongTitle: ['player.wrongPairs', { count: wrongCount }],
