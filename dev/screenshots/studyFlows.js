@@ -81,7 +81,7 @@ export const studyFlows = {
       device: { isOnboarded: true, twisterLineSeconds: 3 },
       mistakes: { [exerciseId]: mistake },
     });
-    await pressKey('home.dueMistakes', { count: 1 });
+    await pressKey('home.dueItems', { title: t('features.mistakes'), count: 1 });
     await capture('mistakes-due');
     await pressKey('common.back');
     await pressKey('features.listening');
@@ -141,6 +141,7 @@ export const studyFlows = {
       await pressKey('features.exams');
       await pressKey('exams.titles.hsc');
       await capture(`exams-${stateName}`);
+      if (stateName !== 'loading') await pressKey('common.close');
       await pressKey('common.back');
       await pressKey('features.writing');
       await pressKey('writing.categories.story');
