@@ -21,7 +21,7 @@ func createGuestRecords(c servertest.Client) {
 }
 
 func createAccountRecords(c servertest.Client) {
-	checkWriting(c, "I like rice.").RequireStatus(200)
+	c.Send("POST", "/writing/check", api.WritingCheckRequest{Text: "I like rice."}).RequireStatus(200)
 	createGuestRecords(c)
 	// A reservation exists only while its question is in progress.
 	require.NoError(c.Server.T, c.Server.DB.Exec("INSERT INTO chat_reservations VALUES (?, ?, now())", c.User.ID, uuid.New()).Error)

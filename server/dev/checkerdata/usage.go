@@ -11,7 +11,7 @@ import (
 )
 
 const (
-	minCountableUseCount  = 3
+	minCountableUseCount  = 2
 	maxCountableBareShare = 0.07
 )
 

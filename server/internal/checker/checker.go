@@ -45,7 +45,7 @@ func Check(ctx context.Context, text string) ([]Finding, error) {
 			finding := Finding{RuleID: found.rule.id, ReasonBn: found.reason, TopicID: found.rule.topicID}
 			finding.Start = countCodePoints(spans[index].Start + found.Start)
 			finding.End = countCodePoints(spans[index].Start + found.End)
-			if found.isCertain {
+			if found.isCertain && !found.isWithheld {
 				finding.Replacement = &found.replacement
 			}
 			findings = append(findings, finding)
@@ -74,17 +74,17 @@ func Apply(text string, findings []Finding) string {
 
 // HasVerb reports whether a word of text is a verb, so that text may be a sentence.
 func HasVerb(text string) bool {
-	sentences, _ := syntax.AnalyseText(text)
-	return slices.ContainsFunc(sentences, func(sentence *syntax.Sentence) bool {
-		return sentence.Has("VERB", "MODAL")
+	return slices.ContainsFunc(syntax.SplitSentences(text), func(span syntax.Span) bool {
+		return syntax.Analyse(text[span.Start:span.End], syntax.Passage{}).Has("VERB", "MODAL")
 	})
 }
 
 // checkSentence applies each rule once, to the sentence as the earlier rules have corrected it.
 func checkSentence(sentence *syntax.Sentence, speller *spelling.Speller) []edit {
 	revised, revisionCount := revision{original: sentence.Text}, 0
+	isCandidate := findCandidates(sentence)
 	for _, current := range getRules() {
-		edits := current.listEdits(sentence, speller)
+		edits := current.listEdits(sentence, isCandidate, speller)
 		if len(edits) == 0 {
 			continue
 		}
@@ -97,6 +97,7 @@ func checkSentence(sentence *syntax.Sentence, speller *spelling.Speller) []edit 
 				break
 			}
 			sentence = syntax.Analyse(text, sentence.Passage)
+			isCandidate = findCandidates(sentence)
 		}
 	}
 	return slices.DeleteFunc(revised.edits, func(found edit) bool {
@@ -105,9 +106,12 @@ func checkSentence(sentence *syntax.Sentence, speller *spelling.Speller) []edit 
 }
 
 // listEdits returns edits in text order. Of two that overlap, the earlier case's wins.
-func (r *rule) listEdits(sentence *syntax.Sentence, speller *spelling.Speller) []edit {
+func (r *rule) listEdits(sentence *syntax.Sentence, isCandidate []bool, speller *spelling.Speller) []edit {
 	var edits []edit
 	for index := range r.cases {
+		if !isCandidate[r.cases[index].id] {
+			continue
+		}
 		matches := r.cases[index].pattern.listMatches(sentence)
 		for exceptionIndex := 0; exceptionIndex < len(r.exceptions) && len(matches) > 0; exceptionIndex++ {
 			exceptions := r.exceptions[exceptionIndex].listMatches(sentence)

@@ -43,7 +43,7 @@ var fixFunctions = map[string]fixFunction{
 	"confused":          (*fixer).findConfusedWord,
 	"usual-preposition": (*fixer).findUsualPreposition,
 	"sound-alike": translateWith("week weak right write by buy meat meet sea see see sea no know new knew leave live " +
-		"parson person price prize"),
+		"parson person price prize piece peace cloths clothes loose lose"),
 	"without-ly":    func(_ *fixer, word string) string { return findAdjective(word) },
 	"meaning":       func(_ *fixer, word string) string { return meaningsByWord[word] },
 	"joined":        (*fixer).joinWithFirstWord,

@@ -67,7 +67,7 @@ func (f *fixer) findBestSuggestion() (spelling.Suggestion, bool) {
 			return best, false
 		}
 	}
-	if token.Key == best.Text+"s" && findLexeme(best.Text, lexicon.Noun).Inflect(lexicon.Plural) == "" && findLexeme(best.Text, lexicon.Adjective) == nil {
+	if token.Key == strings.ToLower(best.Text)+"s" && findLexeme(best.Text, lexicon.Noun).Inflect(lexicon.Plural) == "" && findLexeme(best.Text, lexicon.Adjective) == nil {
 		return best, false
 	}
 	if token.Word != nil {

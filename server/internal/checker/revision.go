@@ -16,8 +16,10 @@ type edit struct {
 	isCertain   bool
 	// isDoubted marks words that an uncertain rule has flagged. Later rules leave them alone.
 	isDoubted bool
-	rule      *rule
-	reason    string
+	// isWithheld marks a certain edit whose result another rule doubts. Its finding has no replacement.
+	isWithheld bool
+	rule       *rule
+	reason     string
 }
 
 // revision holds a sentence's edits, so that each rule sees the corrections of the rules before it
@@ -65,6 +67,8 @@ func (r *revision) add(next edit) {
 		}
 		if !next.isCertain {
 			r.edits[last].isDoubted, r.edits[last].reason = true, earlier.reason+" "+next.reason
+			// A spelling stays right whatever the grammar, but a word form in doubt may not.
+			r.edits[last].isWithheld = earlier.rule.topicID != "" && earlier.rule.topicID != punctuationTopicID
 			return
 		}
 		covered.Start = min(covered.Start, earlier.Start+shift)

@@ -28,6 +28,7 @@ type rule struct {
 
 // ruleCase is one pattern of a rule.
 type ruleCase struct {
+	id      int
 	pattern pattern
 	fix     []string
 	// example marks an error and its correction as {wrong>right}. The tests check it.
@@ -46,6 +47,13 @@ var getRules = sync.OnceValue(func() []*rule {
 			panic(err)
 		}
 		rules = append(rules, parseRules(string(data))...)
+	}
+	caseCount := 0
+	for _, parsed := range rules {
+		for index := range parsed.cases {
+			parsed.cases[index].id = caseCount
+			caseCount++
+		}
 	}
 	return rules
 })

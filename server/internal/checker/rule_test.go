@@ -27,7 +27,7 @@ func matchesAlone(tested *rule, testedCase ruleCase, text string) bool {
 	alone.cases = []ruleCase{testedCase}
 	sentences, _ := syntax.AnalyseText(text)
 	return slices.ContainsFunc(sentences, func(sentence *syntax.Sentence) bool {
-		return len(alone.listEdits(sentence, spelling.NewSpeller(text))) > 0
+		return len(alone.listEdits(sentence, findCandidates(sentence), spelling.NewSpeller(text))) > 0
 	})
 }
 

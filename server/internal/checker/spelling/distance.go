@@ -21,7 +21,7 @@ const (
 const (
 	vowels = "aeiouy"
 	// Bangla speakers also merge j with z, b with v, and p with f.
-	soundAlikePairs = "cs ck cq kq sz jz gj gz bv pf fv ts tc dt mn uw ow xs xc"
+	soundAlikePairs = "cs ck cq kq sz jz gj gz bv pf fv dt mn uw ow xs xc"
 	maxWordLength   = 24
 )
 
@@ -30,7 +30,7 @@ var respellings = [][2]string{
 	{"f", "ph"}, {"f", "gh"}, {"sh", "ti"}, {"sh", "ci"}, {"sh", "s"}, {"s", "sh"}, {"sh", "ss"}, {"sh", "ch"},
 	{"ch", "t"}, {"k", "ch"}, {"k", "ck"}, {"ks", "x"}, {"x", "cc"}, {"x", "ct"}, {"ite", "ight"}, {"t", "ght"},
 	{"t", "th"}, {"w", "wh"}, {"n", "kn"}, {"r", "wr"}, {"s", "sc"}, {"j", "dg"}, {"g", "dg"}, {"kw", "qu"},
-	{"t", "ct"}, {"t", "pt"}, {"ss", "t"}, {"ss", "c"}, {"el", "le"}, {"al", "le"}, {"ol", "le"}, {"se", "ce"}, {"s", "ce"},
+	{"si", "ti"}, {"ti", "si"}, {"ci", "ti"}, {"ti", "ci"}, {"g", "gue"}, {"t", "ct"}, {"t", "pt"}, {"ss", "t"}, {"ss", "c"}, {"el", "le"}, {"al", "le"}, {"ol", "le"}, {"se", "ce"}, {"s", "ce"},
 }
 
 var substitutionCosts = buildSubstitutionCosts()

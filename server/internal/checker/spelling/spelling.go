@@ -15,8 +15,8 @@ import (
 
 const (
 	// The number of searches is bounded by the text's length. Later misspellings get no suggestion.
-	baseSearchCount     = 10
-	bytesPerSearch      = 40
+	baseSearchCount     = 6
+	bytesPerSearch      = 50
 	maxLengthDifference = 3
 	maxLetterDifference = 3
 	maxCost             = 7.0
@@ -43,20 +43,30 @@ type Suggestion struct {
 	words []*lexicon.Word
 }
 
-type entry struct {
-	key     string
-	letters uint32
-	word    *lexicon.Word
+// bucket holds the suggestible words that have one length and one first letter. The letter sets have
+// a slice of their own because a search reads them all, and little else.
+type bucket struct {
+	letterSets []uint32
+	keys       []string
+	words      []*lexicon.Word
 }
 
-var getEntriesByLength = sync.OnceValue(func() (entriesByLength [maxWordLength + 1][]entry) {
+var getBucketsByLength = sync.OnceValue(func() (bucketsByLength [maxWordLength + 1]map[byte]*bucket) {
+	for length := range bucketsByLength {
+		bucketsByLength[length] = map[byte]*bucket{}
+	}
 	words := lexicon.Get().Words
 	for index := range words {
-		if key := strings.ToLower(words[index].Spelling); words[index].Has(lexicon.Suggestible) && len(key) <= maxWordLength {
-			entriesByLength[len(key)] = append(entriesByLength[len(key)], entry{key, buildLetterSet(key), &words[index]})
+		key := strings.ToLower(words[index].Spelling)
+		if !words[index].Has(lexicon.Suggestible) || len(key) > maxWordLength {
+			continue
 		}
+		target := cmp.Or(bucketsByLength[len(key)][key[0]], &bucket{})
+		target.letterSets = append(target.letterSets, buildLetterSet(key))
+		target.keys, target.words = append(target.keys, key), append(target.words, &words[index])
+		bucketsByLength[len(key)][key[0]] = target
 	}
-	return entriesByLength
+	return bucketsByLength
 })
 
 func buildLetterSet(key string) (letters uint32) {
@@ -95,7 +105,9 @@ func (speller *Speller) ListSuggestions(typed string, previous, next *lexicon.Wo
 	for index := range suggestions {
 		suggestions[index].Probability = math.Pow(10, suggestions[index].Score) / total
 	}
-	slices.SortStableFunc(suggestions, func(first, second Suggestion) int { return cmp.Compare(second.Score, first.Score) })
+	slices.SortFunc(suggestions, func(first, second Suggestion) int {
+		return cmp.Or(cmp.Compare(second.Score, first.Score), cmp.Compare(first.Text, second.Text))
+	})
 	return suggestions
 }
 
@@ -116,20 +128,24 @@ func (speller *Speller) listCandidates(key string) []Suggestion {
 
 func listSimilarWords(key string) []Suggestion {
 	var candidates []Suggestion
-	entriesByLength, letters, distance := getEntriesByLength(), buildLetterSet(key), newMeasure(key)
+	bucketsByLength, letters, distance := getBucketsByLength(), buildLetterSet(key), newMeasure(key)
 	costLimit := min(maxCost, baseCost+costPerLetter*float64(len(key)))
 	lengthDifference := min(maxLengthDifference, 1+len(key)/4)
 	for length := max(1, len(key)-lengthDifference); length <= min(maxWordLength, len(key)+lengthDifference); length++ {
-		for _, candidate := range entriesByLength[length] {
-			letterDifference := bits.OnesCount32(letters ^ candidate.letters)
-			if candidate.key[0] != key[0] {
-				letterDifference++
+		for firstLetter, entries := range bucketsByLength[length] {
+			// A first letter is rarely wrong unless it sounds alike.
+			letterLimit := maxLetterDifference
+			if substitutionCosts[key[0]][firstLetter] == substitutionCost {
+				letterLimit = 1
 			}
-			if letterDifference > maxLetterDifference || candidate.key == key {
-				continue
-			}
-			if cost := distance.calculateCost(candidate.key, costLimit); cost <= costLimit {
-				candidates = append(candidates, Suggestion{Text: candidate.word.Spelling, Cost: cost, words: []*lexicon.Word{candidate.word}})
+			for index, letterSet := range entries.letterSets {
+				if bits.OnesCount32(letters^letterSet) > letterLimit || entries.keys[index] == key {
+					continue
+				}
+				if cost := distance.calculateCost(entries.keys[index], costLimit); cost <= costLimit {
+					word := entries.words[index]
+					candidates = append(candidates, Suggestion{Text: word.Spelling, Cost: cost, words: []*lexicon.Word{word}})
+				}
 			}
 		}
 	}

@@ -176,5 +176,6 @@ func (sentence *Sentence) isComplete(verbIndex int) bool {
 		return next.Is("ARTICLE", "DEGREE", "MY", "NUMBER", "NAME", "ADJECTIVE")
 	}
 	hasObject := next.Is("PHRASE_START") && !next.Is("every", "last", "next", "this", "that", "all", "most") && !verb.Is("@give", "@tell", "@send", "@show", "@teach", "@buy", "@call")
+	hasObject = hasObject || next.Is("OBJECT_ONLY") && sentence.At(verbIndex+2).Is("ARTICLE")
 	return verb.Is("MAIN_VERB") && hasObject || verb.Is("@INTRANSITIVE", "@live", "@work") && next.Is("PREPOSITION") && sentence.At(verbIndex+2).Is("PHRASE_START")
 }

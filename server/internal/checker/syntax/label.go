@@ -156,9 +156,11 @@ var classLabels = [lexicon.ClassCount]string{"NOUN", "VERB", "ADJECTIVE", "ADVER
 
 // setClass replaces the token's word class, and the labels that follow from it.
 func (token *Token) setClass(class lexicon.Class) {
-	isStart := token.Is("START")
-	token.labelSpelling()
-	token.setLabel("START", isStart)
+	if token.Is("NOUN", "VERB", "ADJECTIVE", "ADVERB", "PREPOSITION") {
+		isStart := token.Is("START")
+		token.labelSpelling()
+		token.setLabel("START", isStart)
+	}
 	token.labels[classLabels[class]] = true
 	token.Lexeme = token.FindLexeme(class)
 	if token.Lexeme == nil {

@@ -6,8 +6,8 @@ import "strings"
 type Passage struct {
 	Setting Setting
 	// Gender is "MALE" or "FEMALE" if the text so far mentions only such people, and otherwise "".
-	Gender          string
-	StartsParagraph bool
+	Gender                             string
+	StartsParagraph, StartsInQuotation bool
 	// A sentence that is too long is analysed in parts, which begin and end in mid-sentence.
 	IsContinuation, IsUnfinished bool
 }
@@ -19,6 +19,8 @@ func AnalyseText(text string) ([]*Sentence, []Span) {
 	previous, previousEnd := &Sentence{}, 0
 	for index, span := range spans {
 		passage := Passage{StartsParagraph: strings.Contains(text[previousEnd:span.Start], "\n"), IsContinuation: previous.Passage.IsUnfinished}
+		quotationMarkCount := strings.Count(previous.Text, `"`) + strings.Count(previous.Text, "“") + strings.Count(previous.Text, "”")
+		passage.StartsInQuotation = !passage.StartsParagraph && previous.Passage.StartsInQuotation != (quotationMarkCount%2 == 1)
 		sentences[index] = Analyse(text[span.Start:span.End], passage)
 		previous, previousEnd = sentences[index], span.End
 		previous.Passage.IsUnfinished = len(previous.Tokens) > maxSentenceTokenCount || len(previous.Tokens) == maxSentenceTokenCount && !previous.Has("TERMINATOR")
@@ -46,7 +48,10 @@ func findGenders(sentences []*Sentence) []string {
 			// "Her name is Amena" and "She is a teacher" mention nobody new.
 			isComplement := sentence.At(sentence.skip(index-1, -1, "NAME", "NOUN", "ADJECTIVE", "ARTICLE", "MY", "very", "most")).Is("BE")
 			isThing := token.Is("PLACE_NAME", "LANGUAGE", "WEEKDAY", "MONTH")
-			stem := LabelWord(strings.TrimSuffix(token.Key, "'s"))
+			stem := token
+			if token.Is("POSSESSIVE") {
+				stem = LabelWord(strings.TrimSuffix(token.Key, "'s"))
+			}
 			switch {
 			case stem.Is("MALE", "allah", "god"):
 				isMentioned["MALE"] = true

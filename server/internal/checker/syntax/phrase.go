@@ -53,7 +53,7 @@ func (sentence *Sentence) findPhraseEnd(start int) int {
 		if sentence.At(index).Is("NOUN", "NAME") {
 			end = index + 1
 		}
-		if sentence.At(index).Is("PLURAL_NOUN") && !sentence.At(index).Is("@sport", "@garment", "@sale", "@art") {
+		if sentence.At(index).Is("PLURAL_NOUN") && !sentence.At(index).Is("@sport", "@game", "@garment", "@sale", "@art") {
 			break
 		}
 	}
@@ -99,11 +99,11 @@ func (sentence *Sentence) getAgreement(start, end int) Agreement {
 		return FirstPerson
 	case head.Is("he", "she", "it", "INDEFINITE", "SINGULAR_ONLY"):
 		return Singular
-	case head.Is("we", "you", "they"):
+	case head.Is("we", "you", "they", "those"):
 		return Plural
 	case head.Is("rich", "poor") && end-start == 2 && sentence.At(start).Is("the"):
 		return Plural
-	case head.Is("COLLECTIVE") && sentence.At(start).Is("each", "every"):
+	case head.Is("COLLECTIVE") && sentence.At(start).Is("each", "every"), head.Is("number") && sentence.At(start).Is("the"):
 		return Singular
 	case head.Is("COLLECTIVE"), head.Is("PLURAL_NOUN") && strings.HasSuffix(sentence.At(start).Key, "ing") && end-start > 1, isCounted && (!head.Is("PLURAL_NOUN") || head.Is("@MEASURE")):
 		return UnknownAgreement

@@ -1,6 +1,10 @@
 package syntax
 
-import "strings"
+import (
+	"iter"
+	"maps"
+	"strings"
+)
 
 // Sentence is an analysed sentence. Its last token is always punctuation, which is empty if the
 // text has none.
@@ -14,7 +18,7 @@ type Sentence struct {
 
 // Analyse labels one of the sentences that SplitSentences found.
 func Analyse(text string, passage Passage) *Sentence {
-	sentence := &Sentence{Text: text, Tokens: Tokenise(text), Passage: passage, labels: LabelSet{}}
+	sentence := &Sentence{Text: text, Tokens: Tokenise(text), Passage: passage, labels: make(LabelSet, 2*typicalLabelCount)}
 	if count := len(sentence.Tokens); count == 0 || !IsPunctuation(sentence.Tokens[count-1].Text) {
 		sentence.Tokens = append(sentence.Tokens, Token{Start: len(text), End: len(text)})
 	}
@@ -33,7 +37,9 @@ func Analyse(text string, passage Passage) *Sentence {
 		token.setLabel("NO_PUNCTUATION", token.Key == "" && !passage.IsUnfinished)
 		token.setLabel("WRONG_GENDER", passage.Gender == "FEMALE" && token.Is("he", "his", "him") || passage.Gender == "MALE" && token.Is("she", "her"))
 		for label, isSet := range token.labels {
-			sentence.labels[label] = sentence.labels[label] || isSet
+			if isSet {
+				sentence.labels[label] = true
+			}
 		}
 	}
 	return sentence
@@ -52,6 +58,11 @@ var outsideToken Token
 // Has reports whether any token has any of labels.
 func (sentence *Sentence) Has(labels ...string) bool {
 	return (&Token{labels: sentence.labels}).Is(labels...)
+}
+
+// AllLabels returns the labels that any token has.
+func (sentence *Sentence) AllLabels() iter.Seq[string] {
+	return maps.Keys(sentence.labels)
 }
 
 // GetText returns the tokens of span as they were typed.

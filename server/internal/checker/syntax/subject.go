@@ -23,7 +23,9 @@ func (sentence *Sentence) parseSubject(start int) *Subject {
 		subject.End, subject.Head, subject.Agreement = innerEnd, Span{start, innerEnd}, sentence.getPartAgreement(start, innerEnd)
 	case token.Is("this", "that") && (token.Is("START") || sentence.At(start-1).Is("COORDINATOR", "because")):
 		subject.End, subject.Head.End, subject.Agreement = start+1, start+1, Singular
-	case token.Is("these", "those"):
+	case token.Is("no") && sentence.At(start+1).Is("one"):
+		subject.End, subject.Head.End, subject.Agreement = start+2, start+2, Singular
+	case token.Is("these", "those"), token.Is("some", "many", "both") && sentence.At(start+1).Is("BE") && !sentence.At(start+1).Is("is"):
 		subject.End, subject.Head.End, subject.Agreement = start+1, start+1, Plural
 	case token.Is("ING_VERB") && !sentence.At(start-1).Is("SUBORDINATOR") || sentence.At(start-1).Is("because") && token.Is("ING_VERB"):
 		subject.End = max(start+1, sentence.At(start+1).PhraseEnd)

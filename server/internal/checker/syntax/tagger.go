@@ -114,6 +114,9 @@ func (sentence *Sentence) chooseClass(index int, pennTag string) lexicon.Class {
 		return lexicon.Verb
 	case takesObject && next.Is("OBJECT_ONLY") && verbShare > 0 && !previous.Is("DETERMINER") && !token.Is("like", "CAN_BE_ADJECTIVE"):
 		return lexicon.Verb
+	case previous.Is("@PERSON") && takesObject && verbShare >= minShare && !token.Is("like") && !sentence.At(index-2).Is("PREPOSITION") && !sentence.At(index-3).Is("MAIN_VERB"),
+		previous.Is("who") && verbShare >= minShare:
+		return lexicon.Verb
 	case previous.Is("and") && verbShare >= fairShare && (takesObject || next.Is("it", "up")):
 		return lexicon.Verb
 	case sentence.isNounPosition(index), next.Is("BE", "MODAL", "has") && token.Is("CAN_BE_NOUN") && !isGerund && !previous.Is("to"):
@@ -139,7 +142,7 @@ func (sentence *Sentence) chooseClass(index int, pennTag string) lexicon.Class {
 
 // isVerbPosition reports whether the words before index call for a verb: "they", "can", "do not".
 func (sentence *Sentence) isVerbPosition(index int) bool {
-	leadIndex := sentence.skip(index-1, -1, "FREQUENCY", "not")
+	leadIndex := sentence.skip(index-1, -1, "FREQUENCY", "not", "now")
 	lead, beforeLead := sentence.At(leadIndex), sentence.At(sentence.skip(leadIndex-1, -1, "not"))
 	switch {
 	case lead.Is("SUBJECT_PRONOUN"):
@@ -179,7 +182,6 @@ func (sentence *Sentence) findMissedVerbs() {
 		isIntroduction := sentence.At(index).Is(",", "SUBJECT_PRONOUN") && !lead.Is("when", "if", "although", "though") || lead.Is(",", "that") && bestShare < fairShare
 		if bestIndex >= 0 && !sentence.mayHaveTense(index) && !isIntroduction {
 			sentence.Tokens[bestIndex].setClass(lexicon.Verb)
-			delete(sentence.Tokens[bestIndex].labels, "PREPOSITION")
 		}
 	}
 }

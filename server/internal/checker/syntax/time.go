@@ -11,14 +11,10 @@ const (
 	PresentSetting Setting = iota
 	// UnclearSetting has past verbs nearby, but too few to call it a story.
 	UnclearSetting
+	// EndingSetting follows a story, with no past verb after it. It may be a general remark.
+	EndingSetting
 	PastSetting
 )
-
-// presentMarkers show a habit, the present or the future.
-var presentMarkers = []string{
-	"now", "nowadays", "today", "tomorrow", "every", "everyday", "daily", "always", "usually", "often", "sometimes", "still",
-	"never", "regularly", "generally", "will", "should", "must", "since", "ever", "if", "whenever", "please",
-}
 
 // findSettings returns the setting of each of a text's sentences, from the tenses of the others.
 func findSettings(sentences []*Sentence) []Setting {
@@ -40,13 +36,17 @@ func findSettings(sentences []*Sentence) []Setting {
 			}
 		}
 		switch {
+		case pastWeight == 0 && current == noTense && index+1 < len(tenses) && tenses[index+1] == pastTense:
+			settings[index] = UnclearSetting
 		case pastWeight == 0 && current < pastTense:
 		case current == markedPresentTense:
 			settings[index] = UnclearSetting
 		case current == presentTense && nextTense < pastTense:
 			settings[index] = UnclearSetting
-		case current == markedPastTense, pastWeight >= 3, pastWeight >= 1 && (nextTense >= pastTense || current == pastTense):
+		case current == markedPastTense, pastWeight >= 1 && (nextTense >= pastTense || current == pastTense):
 			settings[index] = PastSetting
+		case pastWeight >= 3:
+			settings[index] = EndingSetting
 		default:
 			settings[index] = UnclearSetting
 		}
@@ -70,7 +70,8 @@ const (
 var tenseWeights = map[tense]int{presentTense: -1, markedPresentTense: -3, pastTense: 1, markedPastTense: 3}
 
 func (sentence *Sentence) getTense() tense {
-	var hasPast, hasPresent, hasMarker, isQuoted bool
+	var hasPast, hasPresent, hasMarker bool
+	isQuoted := sentence.Passage.StartsInQuotation
 	for index := range sentence.Tokens {
 		token := &sentence.Tokens[index]
 		isQuoted = isQuoted != token.Is(`"`, "“", "”")
@@ -100,27 +101,44 @@ func (sentence *Sentence) getTense() tense {
 }
 
 func (sentence *Sentence) labelTimes() {
-	setting := sentence.Passage.Setting
 	for index := range sentence.Tokens {
 		sentence.Tokens[index].setLabel("FINISHED_TIME", sentence.isFinishedTime(index))
 	}
-	count := len(sentence.Tokens)
-	isSpeech := sentence.hasBetween(0, count, `"`, "“", "”", "?", ":")
+	isQuestion, isQuoted := sentence.At(len(sentence.Tokens)-1).Is("?"), sentence.Passage.StartsInQuotation
 	for index := range sentence.Tokens {
-		verb := &sentence.Tokens[index]
-		verb.setLabel("INSIDE_PAST_STORY", setting == PastSetting && verb.Is("is", "are") && sentence.At(index-1).Is("there") && !sentence.hasPresentMarker(index) && !isSpeech)
-		if !verb.Is("FINITE") {
-			continue
+		token := &sentence.Tokens[index]
+		isQuoted = isQuoted != token.Is(`"`, "“", "”") || token.Is(":")
+		if token.Is("FINITE") {
+			token.setLabel("AT_FINISHED_TIME", sentence.hasFinishedTime(index))
 		}
-		hasPresentMarker := sentence.hasPresentMarker(index)
-		isAction := !verb.Is("@TIMELESS_VERB", "MODAL") && !(verb.Is("say") && sentence.At(index-1).Is("people")) && !hasPresentMarker && !isSpeech
-		verb.setLabel("AT_FINISHED_TIME", sentence.hasFinishedTime(index))
-		verb.setLabel("BESIDE_PAST", isAction && sentence.isBesidePast(index))
-		verb.setLabel("IN_PAST_STORY", isAction && setting == PastSetting && !verb.Is("SUBORDINATE") &&
-			(verb.Is("PERSONAL_SUBJECT") || verb.Is("BASE_VERB") && (verb.Is("DISAGREES") || sentence.At(verb.Subject.Head.End-1).Is("GROUP"))))
-		verb.setLabel("INSIDE_PAST_STORY", setting == PastSetting && !hasPresentMarker && !isSpeech && sentence.isPassingState(index))
-		verb.setLabel("MAY_BE_PAST", setting != PresentSetting && !hasPresentMarker && !isSpeech)
+		if token.Is("FINITE", "BE") && !isQuoted && !isQuestion {
+			sentence.labelStoryTime(index)
+		}
 	}
+}
+
+func (sentence *Sentence) labelStoryTime(verbIndex int) {
+	verb, setting := &sentence.Tokens[verbIndex], sentence.Passage.Setting
+	// "He often shout" fits either time, so only a word for the present settles it.
+	verb.setLabel("MAY_BE_PAST", setting != PresentSetting && !sentence.hasBetween(0, len(sentence.Tokens), "now", "nowadays", "today", "will", "should"))
+	if sentence.hasPresentMarker(verbIndex) {
+		return
+	}
+	if !verb.Is("FINITE") {
+		verb.setLabel("INSIDE_PAST_STORY", setting == PastSetting && sentence.At(verbIndex-1).Is("there"))
+		return
+	}
+	verb.setLabel("INSIDE_PAST_STORY", setting >= EndingSetting && sentence.isPassingState(verbIndex))
+	// "People walk barefoot" states a custom as often as an event.
+	if verb.Is("@TIMELESS_VERB", "MODAL") || verb.Is("BASE_VERB") && sentence.At(verb.Subject.Start).Is("people") && !sentence.Has("CLEAR_PAST") ||
+		verb.Is("say") && sentence.At(verbIndex-1).Is("people") {
+		return
+	}
+	lacksEnding := verb.Is("BASE_VERB") && (verb.Is("DISAGREES") || sentence.At(verb.Subject.Head.End-1).Is("GROUP"))
+	isNarrated := setting == PastSetting && (verb.Is("PERSONAL_SUBJECT") || lacksEnding) ||
+		setting == EndingSetting && verb.Is("PERSONAL_SUBJECT") && verb.Is("BASE_VERB")
+	verb.setLabel("IN_PAST_STORY", isNarrated && !verb.Is("SUBORDINATE"))
+	verb.setLabel("BESIDE_PAST", sentence.isBesidePast(verbIndex))
 }
 
 // hasPresentMarker looks before the verb, and after it as far as the next verb.
@@ -129,7 +147,7 @@ func (sentence *Sentence) hasPresentMarker(verbIndex int) bool {
 	for end < len(sentence.Tokens) && !sentence.At(end).Is("FINITE") && !(sentence.At(end).Is("to") && sentence.At(end+1).Is("VERB")) {
 		end++
 	}
-	return sentence.hasBetween(0, end, presentMarkers...) || sentence.hasBetween(end, len(sentence.Tokens), "will", "should", "must", "if")
+	return sentence.hasBetween(0, end, "PRESENT_MARKER") || sentence.hasBetween(end, len(sentence.Tokens), "will", "should", "must", "if")
 }
 
 // isPassingState finds "we are tired" and "he has no money", but not "he is a doctor".
@@ -154,6 +172,8 @@ func (sentence *Sentence) isFinishedTime(index int) bool {
 		return false
 	}
 	return token.Is("yesterday", "ago") || token.Is("last") && next.Is("TIME_NOUN") ||
+		token.Is("in") && next.Is("the") && sentence.At(index+2).Is("past") && !sentence.At(index+3).Is("NUMBER", "few", "@PERIOD", "tense") && token.Is("START") ||
+		token.Is("at") && next.Is("that") && sentence.At(index+2).Is("time") && sentence.Passage.Setting != PresentSetting ||
 		token.Is("in") && next.Is("YEAR") && next.Key <= lastFinishedYear
 }
 

@@ -11,13 +11,28 @@ func (sentence *Sentence) linkVerb(index int, subject *Subject) {
 	verb.Subject, verb.labels["FINITE"] = subject, true
 	verb.setLabel("SINGULAR_SUBJECT", subject.Agreement == Singular)
 	verb.setLabel("PLURAL_SUBJECT", subject.Agreement == Plural)
-	verb.setLabel("PERSONAL_SUBJECT", head.Is("SUBJECT_PRONOUN", "you", "@PERSON", "people", "everyone", "everybody") || head.Is("NAME") && !head.Is("PLACE_NAME", "LANGUAGE"))
+	verb.setLabel("PERSONAL_SUBJECT", head.Is("SUBJECT_PRONOUN", "you", "@PERSON", "people", "everyone", "everybody", "nobody", "one") || head.Is("NAME") && !head.Is("PLACE_NAME", "LANGUAGE"))
 	verb.setLabel("DISTANT_SUBJECT", subject.End > subject.Head.End)
 	verb.setLabel("ING_SUBJECT", sentence.At(subject.Start).Is("ING_VERB"))
 	if verb.Is("BE", "PRESENT_VERB") && !sentence.mayBeNoun(index) {
 		expected := Conjugate(verb.Lexeme, subject.Agreement, verb.Is("was", "were"))
 		verb.setLabel("DISAGREES", expected != "" && expected != verb.Key)
+		verb.setLabel("DOUBTFUL_SUBJECT", verb.Is("DISAGREES") && sentence.mayLackPlural(subject, index))
 	}
+}
+
+// mayLackPlural reports whether a plural verb may be right and its singular subject wrong: "Hunter
+// kill tigers", "The student are happy".
+func (sentence *Sentence) mayLackPlural(subject *Subject, verbIndex int) bool {
+	first, head, verb := sentence.At(subject.Head.Start), sentence.At(subject.Head.End-1), sentence.At(verbIndex)
+	if !head.Is("HAS_PLURAL") || first.Is("ING_VERB", "one", "each") {
+		return false
+	}
+	isBare := first.Is("NOUN", "ADJECTIVE") && !head.Is("MASS_NOUN") && !sentence.hasBetween(subject.Head.Start, subject.Head.End, "POSSESSIVE")
+	hasSingularComplement := sentence.At(sentence.skip(verbIndex+1, 1, "not", "FREQUENCY")).Is("a", "an", "NAME", "the", "MY")
+	mayBeSeveral := first.Is("the", "our", "their", "his", "her", "my") && verb.Is("are", "were") && !hasSingularComplement &&
+		!head.Is("father", "mother", "grandfather", "grandmother", "village", "country", "name", "water", "food", "weather", "school", "hair", "air") && !verb.Is("DISTANT_SUBJECT")
+	return isBare || mayBeSeveral || first.Is("some", "all", "most", "many", "these", "those")
 }
 
 // mayBeNoun reports whether the verb at index may end a compound instead: "Cigarette smoke harms us".

@@ -1,4 +1,4 @@
-package test
+package writing_test
 
 import (
 	"fmt"
