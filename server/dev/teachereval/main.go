@@ -49,4 +49,5 @@ func main() {
 	run.scoreQuestions(questions).print("Questions answered as expected (target 85% or more)", *isVerbose)
 	run.scoreSentences(sentences).print("Sentences corrected as expected (target 70% or more)", *isVerbose)
 	fmt.Printf("Reply p95 (budget 50 ms): %v\n", run.getPercentile95().Round(10*time.Microsecond))
+	run.printWorstCost()
 }

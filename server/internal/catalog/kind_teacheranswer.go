@@ -22,7 +22,9 @@ type TeacherAnswer struct {
 	ID        string   `json:"id"`
 	Title     string   `json:"title"`
 	Questions []string `json:"questions"`
-	Text      string   `json:"text"`
+	// Keywords make this the reply to a question that has every word of one of them and no closer answer.
+	Keywords []string `json:"keywords,omitempty"`
+	Text     string   `json:"text"`
 	// SummaryBn opens the reply. An answer stored before it existed has none.
 	SummaryBn string `json:"summaryBn,omitempty"`
 	// Examples are given when a learner asks for more.
@@ -53,6 +55,7 @@ func (answer TeacherAnswer) Validate() []Problem {
 	c.checkText("title", answer.Title)
 	c.checkRange("questions", "question count", len(answer.Questions), 2, 12)
 	c.checkDistinctTexts("questions", answer.Questions)
+	c.checkDistinctTexts("keywords", answer.Keywords)
 	c.checkRange("text", "character count", utf8.RuneCountInString(answer.Text), 80, maxReplyLength)
 	if answer.SummaryBn == "" {
 		c.checkBangla("text", answer.Text)

@@ -19,6 +19,11 @@ const TeacherAnswerForm = () => (
       hint="One on each line, as learners ask them"
       minRows={3}
     />
+    <LinesInput
+      source="keywords"
+      label="Keywords"
+      hint="Optional. A question that has every word of one line, and no closer answer, gets this reply"
+    />
     <TextInput source="summaryBn" label="Summary in Bangla" hint="Opens the reply" multiline />
     <TextInput source="text" label="Reply" hint="Markdown" multiline minRows={8} />
     <LinesInput

@@ -19,7 +19,10 @@ func createCorpus() engine.Corpus {
 				SummaryEn:     "Use **have** with the past participle.",
 				ExplanationBn: "### গঠন\nকাজটির ফল এখনো আছে।\n\n> She **has** left.\n> সে চলে গেছে।",
 			},
-			{ID: "subject-verb-agreement", TitleEn: "Subject-Verb Agreement", TitleBn: "কর্তা ও ক্রিয়ার মিল", SummaryEn: "Add -s."},
+			{ID: "subject-verb-agreement", TitleEn: "Subject-Verb Agreement", TitleBn: "কর্তা ও ক্রিয়ার মিল", SummaryEn: "Add -s.",
+				Exercises: []catalog.Exercise{{
+					ID: "agreement-1", Type: catalog.TypeFill, PromptEn: "She ___ rice.", Options: []string{"eats", "eat"}, Answer: catalog.Answer{"eats"},
+				}}},
 			{ID: "voice-statements", TitleEn: "Voice", TitleBn: "বাচ্য", Keywords: []string{"voice change"}, SummaryEn: "The object comes first.",
 				Exercises: []catalog.Exercise{
 					{ID: "voice-1", PromptEn: "We buy books.", Answer: catalog.Answer{"Books are bought by us."}},
@@ -35,6 +38,8 @@ func createCorpus() engine.Corpus {
 			Questions: []string{"since আর for এর পার্থক্য কী?", "When do I use since?"},
 			Text:      "**Since** names a starting point (শুরুর সময়).",
 			SummaryBn: "শুরুর সময়ের আগে since বসে।", Examples: []string{"It has rained since noon.", "I have been here since May.", "We have waited for an hour."},
+		}, {
+			ID: "interviews", Title: "Speaking to a panel", Questions: []string{"What do employers ask?"}, Keywords: []string{"interview"}, Text: "Prepare three answers.",
 		}},
 		Conversations: []catalog.Conversation{
 			{ID: "about-you", Level: 1, TitleEn: "About you", TitleBn: "পরিচয়", Keywords: []string{"introduction"}, Turns: []catalog.ConversationTurn{

@@ -36,7 +36,7 @@ func TestCorrectionKeepsMarkdownCharactersAsText(t *testing.T) {
 }
 
 func TestCorrectionWithManyReasonsFitsInAReply(t *testing.T) {
-	text := getCorrectionText(strings.Repeat("My freind have two book. She dont likes a apple. Yesterday we goes to dhaka. ", 6))
+	text := getCorrectionText(strings.Repeat("My frend have two book. She dont likes a apple. Yesterday we goes to dhaka. ", 6))
 
 	assert.LessOrEqual(t, utf8.RuneCountInString(text), 1200)
 	assert.Contains(t, text, "Send one sentence at a time")

@@ -157,7 +157,8 @@ func (engine *Engine) listSynonyms(words []*catalog.Word) []string {
 		for _, candidate := range candidates {
 			candidateMeanings := lexicon.ListMeanings(candidate)
 			sharedCount := len(slices.DeleteFunc(slices.Clone(candidateMeanings), func(other string) bool { return !slices.Contains(meanings, other) }))
-			isClose := sharedCount > 1 || (candidateMeanings[0] == meaning || meaning == meanings[0] && word.CEFR != "A1") && !strings.Contains(candidate.MeaningBn, "(")
+			isClose := sharedCount > 1 || meaning == meanings[0] && (candidateMeanings[0] == meaning || word.CEFR != "A1" || candidate.CEFR >= "B1") &&
+				!strings.Contains(candidate.MeaningBn, "(")
 			if candidate.POS == word.POS && candidate.Headword != word.Headword && isClose {
 				synonyms = append(synonyms, candidate)
 			}

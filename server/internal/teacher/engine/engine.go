@@ -133,6 +133,8 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 			current.hits = engine.explanationIndex.Search(reading.Text)
 		}
 		return engine.answerExplanation(current, reading.MinScore)
+	case request.NearestGuide:
+		return engine.answerByKeyword(reading.Text)
 	case request.Lookup:
 		return engine.defineTerm(reading.Text, reading.Aspect)
 	case request.RomanisedLookup:
@@ -146,7 +148,7 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 	case request.RelatedForm:
 		return engine.describeRelatedForm(reading.Text, reading.Category)
 	case request.QuizQuestion:
-		return engine.askQuizQuestion(current)
+		return engine.askQuizQuestion(turn{current.history, engine.explanationIndex.Search(reading.Text)})
 	case request.QuizAnswer:
 		return engine.markQuizAnswer(reading.Text, current.history)
 	case request.UnknownLiterature:

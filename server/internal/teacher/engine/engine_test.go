@@ -66,6 +66,12 @@ func TestAnswerChoosesTheReplyType(t *testing.T) {
 		{"Hello", engine.TypeRedirect, "your English teacher"},
 		{"zzyzx মানে কী", engine.TypeUnknown, "could not find **zzyzx**"},
 		{"Explain the perfect ergative antipassive construction", engine.TypeUnknown, "do not want to guess"},
+		{"honest er noun ki", engine.TypeDefinition, "**honesty**"},
+		{"mistake naki misteke konta thik", engine.TypeDefinition, "(সঠিক বানান) is **mistake**"},
+		{"my village pragraph", engine.TypeModelAnswer, "It is small."},
+		{"Who wrote Middlemarch?", engine.TypeUnknown, "I have no note on that"},
+		{"amake ekta routine baniye dao", engine.TypeGrammar, "30 minutes a day"},
+		{"kal amar viva, ki bolbo kichui jani na", engine.TypeGrammar, "This is my nearest guide"},
 		{"?!", engine.TypeUnknown, "do not want to guess"},
 	} {
 		t.Run(test.question, func(t *testing.T) {
@@ -101,6 +107,8 @@ func TestFollowUpRefersToTheEarlierQuestion(t *testing.T) {
 		"a sentence for a task":       {[]string{"change into passive", "He eats rice."}, engine.TypeSolution, "> Rice is eaten by him."},
 		"forms of a word":             {[]string{"buy মানে কী", "এর past form কী?"}, engine.TypeDefinition, "**bought**"},
 		"topic in Bangla":             {[]string{"present perfect", "বাংলায় বুঝিয়ে বলুন"}, engine.TypeGrammar, "কাজটির ফল এখনো আছে।"},
+		"a right quiz answer":         {[]string{"ekta quiz dao", "b"}, engine.TypeGrammar, "Right (ঠিক হয়েছে)! The answer is **eats**."},
+		"a wrong quiz answer":         {[]string{"ekta quiz dao", "eat"}, engine.TypeGrammar, "Not quite (হয়নি). The answer is **eats**."},
 		"no earlier question":         {[]string{"আরও উদাহরণ দিন"}, engine.TypeUnknown, "Which word or topic"},
 	} {
 		t.Run(name, func(t *testing.T) {

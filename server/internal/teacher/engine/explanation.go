@@ -48,7 +48,7 @@ func (engine *Engine) indexExplanations(corpus Corpus) {
 	var documents []retrieval.Document
 	for _, written := range corpus.TeacherAnswers {
 		engine.explanations = append(engine.explanations, convertWrittenAnswer(written, engine.topicsByID[written.GrammarTopicID]))
-		documents = append(documents, retrieval.Document{Phrasings: append([]string{written.Title}, written.Questions...), Body: written.Text})
+		documents = append(documents, retrieval.Document{Phrasings: append([]string{written.Title}, written.Questions...), Keywords: written.Keywords, Body: written.Text})
 	}
 	for _, topic := range corpus.GrammarTopics {
 		engine.explanations = append(engine.explanations, convertTopic(engine.topicsByID[topic.ID]))
@@ -73,10 +73,22 @@ func (engine *Engine) answerExplanation(current turn, minScore float64) (answer,
 	if explanations == nil {
 		return answer{}, false
 	}
-	best := explanations[0]
-	result := createAnswer(TypeGrammar, formatTitle(best.title), best.summaryBn, best.text)
-	result.addTopic(best.topic)
-	return result, true
+	return explanations[0].createAnswer(""), true
+}
+
+// answerByKeyword says that its guide is only the nearest one.
+func (engine *Engine) answerByKeyword(text string) (answer, bool) {
+	index := engine.explanationIndex.FindByKeyword(text)
+	if index < 0 {
+		return answer{}, false
+	}
+	return engine.explanations[index].createAnswer(nearestGuideText), true
+}
+
+func (source *explanation) createAnswer(introduction string) answer {
+	result := createAnswer(TypeGrammar, introduction, formatTitle(source.title), source.summaryBn, source.text)
+	result.addTopic(source.topic)
+	return result
 }
 
 func formatTitle(title string) string {

@@ -66,7 +66,7 @@ func (engine *Engine) hasQuiz(history []Message) bool {
 // askQuizQuestion prefers the topic that the message names, then that of the last reply.
 func (engine *Engine) askQuizQuestion(current turn) (answer, bool) {
 	source := engine.findSubject(current.history).explanation
-	if named := engine.listExplanations(current, retrieval.RelatedScore); named != nil && named[0].topic != nil {
+	if named := engine.listExplanations(current, retrieval.AcceptedScore); named != nil && named[0].topic != nil {
 		source = named[0]
 	}
 	shownText := joinHistory(current.history)

@@ -9,10 +9,11 @@ import (
 
 // The fixed parts of replies, in Markdown.
 const (
-	offTopicText   = "Sorry, I can help only with learning English (আমি শুধু ইংরেজি শেখায় সাহায্য করতে পারি)."
-	unknownText    = "I do not have an answer to that, and I do not want to guess (এর উত্তর আমার জানা নেই)."
-	nearbyText     = "You can ask me about these nearby topics (কাছাকাছি বিষয়):"
-	suggestionText = "You can ask about a word, a rule or your own sentence:\n\n" +
+	offTopicText     = "Sorry, I can help only with learning English (আমি শুধু ইংরেজি শেখায় সাহায্য করতে পারি)."
+	unknownText      = "I do not have an answer to that, and I do not want to guess (এর উত্তর আমার জানা নেই)."
+	nearestGuideText = "This is my nearest guide (এ বিষয়ে আমার সবচেয়ে কাছের পরামর্শ):"
+	nearbyText       = "You can ask me about these nearby topics (কাছাকাছি বিষয়):"
+	suggestionText   = "You can ask about a word, a rule or your own sentence:\n\n" +
 		"- honest মানে কী?\n- since আর for-এর পার্থক্য কী?\n- Check: He go to school.\n- Change into passive: I eat rice.\n- Let's have a conversation."
 
 	missingSubjectText = "Which word or topic do you mean? Please write its name (শব্দ বা বিষয়টির নাম লিখুন)."

@@ -19,7 +19,7 @@ const (
 
 var (
 	checkRequestPattern = bangla.CompilePattern(
-		`^(please |plz |can you |could you )*(correct|check|fix)`, `(grammar|sentence) check`, `\w+ \w+ naki \w+ \w+`, `(correct|check|fix) (this|it|my|kor\w+|কর\S*|please)`, `correction`,
+		`^(please |plz |can you |could you )*(correct|check|fix)`, `(grammar|sentence) check`, `\S+ \S+ naki \S+ \S+`, `(correct|check|fix) (this|it|my|kor\w+|কর\S*|please)`, `correction`,
 		`is (this|it|that|my|the) (\w+ )?`+checkWords, `^is .* (correct|grammatical)( english| or \w+)?$`, `(correct|right) or (not|wrong|incorrect)`,
 		`(any|the|a|my) (mistakes?|errors?) (in|here)`, `find the (mistakes?|errors?)`, `wrong (with|in)`, `which (one |sentence )?is (correct|right)`, `can i say`,
 		`ঠিক|সঠিক|শুদ্ধ|ভুল\S*|সংশোধন|চেক|কারেক্ট|thik|s?h?othik|vul|bhul|(ki|কি) (correct|right)`,
@@ -35,6 +35,7 @@ var (
 	verdictSuffixRegexp = regexp.MustCompile(`(?i)([.?!])\s*(?:correct|right)\s*\??$`)
 	isCorrectRegexp     = regexp.MustCompile(`(?i)^is (.+ .+) (?:correct|grammatical)(?: english)?\??$`)
 	alternativeRegexp   = regexp.MustCompile(`(?i),? (?:or|naki|na) | / `)
+	sentenceWordPattern = bangla.CompilePattern(`i|me|my|you|your|he|him|his|she|her|it|we|our|they|their|this|that|the|an?|am|is|are|was|were|ha(s|ve|d)|do(es)?|did|to|not|\w+n't`)
 	choicePattern       = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)
 )
 
@@ -64,7 +65,7 @@ func listSentences(msg message) []string {
 		}
 	}
 	return slices.DeleteFunc(sentences, func(sentence string) bool {
-		return bangla.HasLetter(sentence) || len(strings.Fields(sentence)) < minSentenceWordCount
+		return bangla.HasLetter(sentence) || romanisedPattern.MatchString(bangla.BuildKey(sentence)) || len(strings.Fields(sentence)) < minSentenceWordCount
 	})
 }
 
@@ -86,7 +87,9 @@ func recogniseCheck(msg message) []Request {
 
 // recogniseBareSentence treats English that asks nothing about the language as a sentence to check.
 func recogniseBareSentence(msg message) []Request {
-	if !msg.isEnglish || len(msg.words) < minSentenceWordCount {
+	// A string of nouns, such as "taka poysa english", is not a sentence.
+	isSentence := sentenceWordPattern.MatchString(msg.key) || strings.HasSuffix(msg.text, ".")
+	if !msg.isEnglish || len(msg.words) < minSentenceWordCount || !isSentence {
 		return nil
 	}
 	correction := Request{Kind: Correction, Text: msg.text}
@@ -100,7 +103,7 @@ func recogniseBareSentence(msg message) []Request {
 		return nil
 	case msg.isAboutLearning():
 		return []Request{explain(retrieval.AcceptedScore), correction}
-	case msg.isInterrogative() && offTopicPattern.MatchString(msg.key):
+	case factPattern.MatchString(msg.key) && offTopicPattern.MatchString(msg.key):
 		return nil
 	default:
 		return []Request{explain(retrieval.StrongScore), correction}

@@ -20,7 +20,7 @@ var (
 	invitationPattern = bangla.CompilePattern(
 		`(let'?s|let us|can we|shall we|can i|i want to|i wanna|i would like to|i'd like to) (have an? (\w+ )?(conversation|chat|talk)|talk|chat|do (a |some )?conversation)`,
 		`(let'?s|let us|can we|shall we) (speak|practi[sc]e)`, `(talk|speak|chat|practi[sc]e)( \w+){0,3} (to|with) (me|you)`, `^(please )?(start|begin)( a| the)? (conversation|chat)$`,
-		`conversation (practi[sc]e|kor\w+|কর\S*)`, `^conversation$`, `^(please )?ask me (\w+ ){0,3}questions?`, `mock (interview|viva)`, `(take|conduct) my (\w+ )?(interview|viva)`,
+		`conversation (practi[sc]e|kor\w+|কর\S*)`, `^conversation$`, `(amake|আমাকে) (\S+ ){0,3}(proshno|question|প্রশ্ন) (kor(o|en|un)|কর(ো|েন|ুন))`, `^(please )?ask me (\w+ ){0,3}questions?`, `mock (interview|viva)`, `(take|conduct) my (\w+ )?(interview|viva)`,
 		`(interview|viva|speaking|spoken|ইন্টারভিউ|ভাইভা) (\w+ )?(practi[sc]e|প্র্যাকটিস|প্রাকটিস) (kor(te|bo|a[ow]|an)\w*|কর(তে|ব|া)\S*)`, `practi[sc]e (a |an |my |for )?(job )?interview`,
 		`(amar|আমার) (\S+ )?(interview|viva|ইন্টারভিউ|ভাইভা) (nao|naw|nin|nen|নাও|নিন|নেন)`,
 		`(amar|tomar|apnar|আমার|তোমার|আপনার) (sh?athe|s[oa]nge|সাথে|সঙ্গে) (\S+ ){0,3}(kotha|golpo|কথা|গল্প|practi[sc]e|chat)`,

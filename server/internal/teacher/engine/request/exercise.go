@@ -21,14 +21,14 @@ var (
 		solver.Question: "question প্রশ্ন প্রশ্নবোধক proshno", solver.Assertive: "assertive", solver.Exclamatory: "exclamatory exclamation",
 		solver.Imperative: "imperative", solver.Positive: "positive", solver.Comparative: "comparative", solver.Superlative: "superlative",
 		solver.Degree: "degree ডিগ্রি", solver.ChangeTense: "present past future", solver.NameTense: "tense টেন্স",
-		solver.Simple: "simple সিম্পল", solver.Complex: "complex কমপ্লেক্স", solver.Compound: "compound কম্পাউন্ড",
+		solver.Simple: "simple join combine সিম্পল", solver.Complex: "complex কমপ্লেক্স", solver.Compound: "compound কম্পাউন্ড",
 		solver.Article: "article articles আর্টিকেল", solver.Preposition: "preposition prepositions prepo প্রিপজিশন",
 		solver.Continuation: "complete completing", solver.VerbForm: "verb verbs", solver.Gap: "fill blank blanks gap gaps শূন্যস্থান শূন্যস্থানে",
 	})
 	// A keyword of these tasks only qualifies another: "passive voice", "tag question", "past simple".
 	genericTasks = []solver.Task{solver.Voice, solver.Narration, solver.Degree, solver.Question, solver.NameTense, solver.Gap, solver.VerbForm}
 	// A sentence can itself start or end with one of these.
-	everydayKeywords = bangla.SplitWords("complete active direct simple complex positive negative voice speech question degree present past future fill article tense gap compound reported")
+	everydayKeywords = bangla.SplitWords("join combine complete active direct simple complex positive negative voice speech question degree present past future fill article tense gap compound reported")
 
 	// edgeWords belong to an instruction even where they touch the sentence.
 	edgeWordRegexp = regexp.MustCompile(`^(form|forms|sentence|sentences|perfect|continuous|indefinite|progressive|questions|qus|change|convert|transform|` +
@@ -36,7 +36,7 @@ var (
 		`hoy|jabe|ans|plz|pls|sir|vai|bhai|mam|apu|ektu|ki[vb]h?abe|kemne|niye|nile|sothik|naki|keno)$`)
 	instructionWords = bangla.SplitWords(`please can could you u what what's which is will would be the a an of for to into in from it its this that following
 		below given make turn rewrite write add give tell me put use using with right correct suitable appropriate proper identify name find and
-		solve do how i without changing meaning style bracket brackets answer here go goes should now need want help show hello hi teacher as directed`)
+		solve do how i without changing meaning style bracket brackets answer here go goes should now need want help show hello hi teacher as directed too so these two`)
 	leadWords = bangla.SplitWords("into to in make add")
 
 	tenseRegexp        = regexp.MustCompile(`(simple )?(present|past|future)( perfect continuous| perfect| continuous| progressive| simple| indefinite)?`)
@@ -262,18 +262,22 @@ func recogniseExercise(msg message) []Request {
 		exercise, isBorrowed = previous, true
 	}
 	// In "I have went — thik ache?", the dash is no gap.
-	isCheck := exercise.Task == solver.Gap && checkRequestPattern.MatchString(msg.key) && !strings.ContainsAny(msg.text, "_(")
+	isCheck := exercise.Task == solver.Gap && checkRequestPattern.MatchString(msg.key) && !strings.ContainsAny(msg.text, "_(") ||
+		exercise.Task == solver.Gap && wordQuestionPattern.MatchString(msg.key)
 	if exercise.Task == "" || exercise.Sentence == "" || isCheck || bangla.HasLetter(exercise.Sentence) ||
 		romanisedPattern.MatchString(bangla.BuildKey(exercise.Sentence)) {
 		return nil
 	}
 	requests := []Request{{Kind: Solution, Exercise: exercise}}
 	words := bangla.SplitWords(exercise.Sentence)
-	if isBorrowed || len(words) < minDeclinedWordCount || lessonPattern.MatchString(strings.Join(words, " ")) {
+	if isBorrowed || len(words) < minDeclinedWordCount || slices.Contains(words, "e") || lessonPattern.MatchString(strings.Join(words, " ")) {
 		return requests
 	}
 	return append(requests, explain(retrieval.ExactScore), Request{Kind: WorkedExample, Exercise: exercise})
 }
+
+// wordQuestionPattern starts a multiple-choice question about one word, whose options fill no gap.
+var wordQuestionPattern = bangla.CompilePattern(`(synonym|antonym|opposite|meaning|plural) (of|for)|spelling|spelt|means`)
 
 // lessonPattern shows that the words beside a keyword ask about the rule, and are not a sentence to change.
 var lessonPattern = bangla.CompilePattern(`rules?|examples?|difference|between|explain|sentences?|tenses?|voice|verbs?|^(how|when|why) (to|do (i|we)|should|can)`)

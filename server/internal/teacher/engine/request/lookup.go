@@ -32,6 +32,10 @@ var (
 )
 
 func (msg message) listTerms() []string {
+	// A quoted phrase is asked about whole: "clock in" is not "clock".
+	if quotations := listQuotations(msg.text); len(quotations) == 1 && strings.Contains(quotations[0], " ") {
+		return []string{bangla.BuildKey(quotations[0])}
+	}
 	if msg.start < msg.end {
 		return msg.listSubjects()
 	}
@@ -55,7 +59,8 @@ func recogniseLookup(msg message) []Request {
 	case bangla.HasLetter(sentence):
 		requests = append(requests, Request{Kind: Lookup, Text: sentence, Aspect: AspectMeaning})
 	}
-	if msg.aspect == AspectNone {
+	// The frame of "I want to learn English." reads "… to English".
+	if msg.aspect == AspectNone || msg.isEnglish && ownSentencePattern.MatchString(msg.key) && msg.aspect == AspectMeaning && !msg.isTranslationRequest() && !strings.Contains(msg.key, "word") {
 		return requests
 	}
 	// "Daily use er kichu sentence dao" is not about the word "daily".

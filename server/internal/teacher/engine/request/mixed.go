@@ -62,3 +62,40 @@ func recogniseMixedText(msg message) []Request {
 }
 
 var listLinkPattern = bangla.CompilePattern(`and|ar|r|o|আর|ও|এবং`)
+
+// advicePattern shows that a message asks what to do or say, rather than for a translation or a fact.
+var advicePattern = bangla.CompilePattern(
+	`ki[vb]h?abe|kemne|(ki|kon|কী|কি|কোন) (\S+ ){0,3}(korbo|bolbo|bolte|likhbo|porbo|korte|করব\S*|বলব\S*|বলতে|লিখব\S*|পড়ব\S*|করতে)|কীভাবে|কিভাবে`,
+	`tips?|upay|help|ki ki|koto din|ki (jigg?esh?|valo|bhalo)|kon kon|jante|janta|sh?[ei]kh\w+|dorkari|somossa|problem|weak|durbol|(pari|bujhi|pai) ?na|(jonno|er) (kichu )?(english|sentence)|উপায়|শেখ\S*|শিখ\S*|দরকারি|সমস্যা|দুর্বল|(পারি|বুঝি) না|জন্য ইংরেজি`,
+	`^how|what (should|can|do) i|improve|prepar\w+|advice|suggest\w*|i (want|need) to (learn|practi[sc]e)`,
+)
+
+// recogniseAdvice reads a wordy request for advice, which names its topic in a word or two.
+func recogniseAdvice(msg message) []Request {
+	isSentenceGiven := msg.isTranslationRequest() && !situationPattern.MatchString(msg.key) && !strings.Contains(msg.key, "jonno")
+	if !advicePattern.MatchString(msg.key) || isSentenceGiven || offTopicPattern.MatchString(msg.key) && !msg.isAboutLearning() {
+		return nil
+	}
+	if worldlyPattern.MatchString(msg.key) && !msg.isAboutLearning() {
+		return nil
+	}
+	return []Request{{Kind: NearestGuide, Text: msg.text}}
+}
+
+var (
+	// worldlyPattern shows that "doctor hobo kivabe" is not about English, though it has a keyword.
+	worldlyPattern = bangla.CompilePattern(`hobo|kin(bo|te)|pabo|jabo|koto taka|income|become|buy|get a|earn|হব\S*|কিনব\S*|পাব\S*|যাব\S*|কত টাকা`)
+	studyPattern   = bangla.CompilePattern(
+		`exam|test|paper|written|reading|writing|listening|spoken|cv|email|presentation|translation|passage|summary|kotha|কথা|পরীক্ষা\S*|porikkh\w+`,
+		`bos(e|be|bo)|use|kokhon|hobe|hoy|naki|buj\w+|porbo|likh\w+|uttor|ans|ki[vb]h?abe|tips|list|বস\S*|কখন|হবে|হয়|নাকি|বুঝ\S*|লিখ\S*|উত্তর|কীভাবে|কিভাবে`,
+	)
+)
+
+// getMinScore demands a closer match from a Bangla message with no sign that it is about English:
+// "kon phone kinbo" is not a question about talking on the phone.
+func (msg message) getMinScore() float64 {
+	if msg.isEnglish || msg.isAboutLearning() || situationPattern.MatchString(msg.key) || studyPattern.MatchString(msg.key) && !worldlyPattern.MatchString(msg.key) {
+		return retrieval.AcceptedScore
+	}
+	return retrieval.TitledScore
+}

@@ -13,12 +13,13 @@ var (
 		`(quiz|mcq|কুইজ)\S*`, `test me`, `(give|set|need|want)( \w+){0,4} (exercises?|practice questions?)`, `(practice|অনুশীলন)\S* (\S+ ){0,3}(question|proshno|প্রশ্ন)`,
 		`(exercise|test|porikkha|পরীক্ষা) (dao|den|din|daw|nao|nen|nin|naw|দাও|দিন|নাও|নিন)`,
 	)
+	quizWordPattern   = regexp.MustCompile(`\b(quiz|mcq|test|me|on|give|set|some|an?|exercises?|practice|questions?|proshno|next|another|more)\b`)
 	nextQuizPattern   = bangla.CompilePattern(`^(next|another|more|again|aro|arekta|porer ?ta|আরও|আরো|আরেকটা|আরেকটি|পরেরটা)( \S+)?$`)
 	quizAnswerPattern = regexp.MustCompile(`^(?:(?:ans|answer|uttor|উত্তর)(?: is)? )?(\S+(?: \S+){0,11}?)(?: hobe| হবে)?$`)
 
 	literaturePattern = bangla.CompilePattern(
-		`who (wrote|(is|was) the (author|writer|poet))`, `(author|writer|poet) of`, `written by`, `novel(s|ist)?|poems?|poets?|dramatist|playwright|literature|literary|tragedy`,
-		`kar (lekha|ukti|rochona)|ke likh?e\w+|lekhok|kobi|kobita\w*|uponnas\w*|কার (লেখা|উক্তি|রচনা)|কে লিখেছেন|(লেখক|কবি|উপন্যাস|সাহিত্য)\S*`,
+		`who (wrote|said|(is|was) the (author|writer|poet))`, `(author|writer|poet) of`, `written by`, `novel(s|ist)?|poems?|poets?|dramatist|playwright|literature|literary|tragedy`,
+		`kar (lekha|ukti|rochona)|ke likh?e\w+|lekhok|natok\w*|villain|kobi|kobita\w*|uponnas\w*|কার (লেখা|উক্তি|রচনা)|কে লিখেছেন|(লেখক|কবি|উপন্যাস|সাহিত্য)\S*`,
 	)
 	wordClassRegexp = regexp.MustCompile(`^(?:what is )?(?:the )?(noun|verb|adjective|adverb)(?: form)? (?:of|from|for) ([a-z]+)$|` +
 		`^([a-z]+) (?:er |ar |r |এর |theke |থেকে |শব্দের |word er )?(noun|verb|adjective|adverb)(?: form| রূপ)?(?: (?:ki|kii|hobe|bolo|bolen|dao|কী|কি|হবে|বলুন))*$`)
@@ -28,7 +29,7 @@ var (
 func recogniseQuiz(msg message) []Request {
 	switch {
 	case quizPattern.MatchString(msg.key) && !msg.isTranslationRequest() && !howPattern.MatchString(msg.key), msg.context.HasQuiz && nextQuizPattern.MatchString(msg.key):
-		return []Request{{Kind: QuizQuestion}}
+		return []Request{{Kind: QuizQuestion, Text: quizWordPattern.ReplaceAllString(msg.key, "")}}
 	case msg.context.HasQuiz && quizAnswerPattern.MatchString(msg.key):
 		return []Request{{Kind: QuizAnswer, Text: quizAnswerPattern.FindStringSubmatch(msg.key)[1]}}
 	default:
@@ -42,7 +43,7 @@ func recogniseLiterature(msg message) []Request {
 	if !literaturePattern.MatchString(msg.key) || !isQuestion || msg.isTranslationRequest() || howPattern.MatchString(msg.key) {
 		return nil
 	}
-	return []Request{explain(retrieval.AcceptedScore), {Kind: UnknownLiterature}}
+	return []Request{explain(retrieval.AcceptedScore), {Kind: NearestGuide, Text: msg.text}, {Kind: UnknownLiterature}}
 }
 
 // recogniseWordClass reads "beautiful er noun ki" and "What is the adjective of success?".

@@ -31,13 +31,14 @@ const (
 	ModelAnswer                    // Text, Category, MinScore
 	WritingGuide                   // Category
 	Explanation                    // MinScore, and Text to search for instead of the message
+	NearestGuide                   // Text
 	Lookup                         // Text, Aspect
 	RomanisedLookup                // Text
 	MisspeltLookup                 // Text, Aspect
 	UnlistedWord                   // Text
 	Spelling                       // Terms, one word or its rival spellings
 	RelatedForm                    // Text, Category, a part of speech
-	QuizQuestion                   // none
+	QuizQuestion                   // Text, which may name a topic
 	QuizAnswer                     // Text
 	UnknownLiterature              // none
 	Comparison                     // Terms
@@ -94,6 +95,7 @@ var recognisers = []func(message) []Request{
 	recogniseExplanation,
 	recogniseComparison,
 	recogniseMixedText,
+	recogniseAdvice,
 	recogniseUnlistedLookup,
 	recogniseBareText,
 }
@@ -129,8 +131,8 @@ func recogniseExplanation(msg message) []Request {
 		return []Request{explain(retrieval.StrongScore)}
 	// "আমার মাথা ব্যথা করছে" is a sentence to translate before it is a topic.
 	case !msg.isEnglish && !msg.isInterrogative() && !msg.isAboutLearning():
-		return []Request{explain(retrieval.StrongScore), {Kind: Translation, Text: msg.text}, explain(retrieval.AcceptedScore)}
+		return []Request{explain(retrieval.StrongScore), {Kind: Translation, Text: msg.text}, explain(msg.getMinScore())}
 	default:
-		return []Request{explain(retrieval.AcceptedScore)}
+		return []Request{explain(msg.getMinScore())}
 	}
 }

@@ -33,11 +33,11 @@ var smallTalkPatterns = []struct {
 	{SmallTalkGreeting, bangla.CompilePattern(`^` + greetingWords + addressWords + `$`)},
 	{SmallTalkSalam, bangla.CompilePattern(`^` + salamWords + addressWords + `$`)},
 	{SmallTalkWellBeing, bangla.CompilePattern(openingWords +
-		`(how (are|r) (you|u)( doing)?|(আপনি |তুমি )?কেমন আছ\S*|(apni |tumi )?ke?mo?n a(ch?|s)h?(o|en))` + addressWords + `$`)},
+		`(ki (khobor|obostha)|(কী|কি) (খবর|অবস্থা)|how (are|r) (you|u)( doing)?|(আপনি |তুমি )?কেমন আছ\S*|(apni |tumi )?ke?mo?n a(ch?|s)h?(o|en))` + addressWords + `$`)},
 	{SmallTalkIdentity, bangla.CompilePattern(openingWords + `(who are you|what( is|'s) your name|what can you do( for me)?|(can you )?help( me)?|` +
-		`(tomar|apnar|তোমার|আপনার) (naa?m|নাম) (ki|কী|কি)|(can you |please )?teach me( english)?|(do|can) you (speak|know|understand) (bangla|bengali)|(tumi|apni|তুমি|আপনি) (ki|কি) (bangla|বাংলা) \S+|` +
+		`who (made|created) you|(tumi|tomake|toke|apnake) ke bana\w+|(tomar|apnar|তোমার|আপনার) (naa?m|নাম) (ki|কী|কি)|(can you |please )?teach me( english)?|(do|can) you (speak|know|understand) (bangla|bengali)|(tumi|apni|তুমি|আপনি) (ki|কি) (bangla|বাংলা) \S+|` +
 		`are you (a |an )?(real|human|robot|ai|bot)( \w+)*|(তুমি|আপনি) (কে|(কী|কি) (\S+ )?করতে পার\S*|কি (মানুষ|রোবট)( \S+)*)|(tumi|apni) (ke|ki (ki )?korte par\w+|ki (manush|robot)( \w+)*))` + addressWords + `$`)},
-	{SmallTalkThanks, bangla.CompilePattern(`^((ok|okay|অনেক|onek|আচ্ছা|accha|ekhon|এখন|এবার|now) )*((thanks?|thank (you|u)|thnx|tnx|ok|okay|got it|i understand|ধন্যবাদ|আচ্ছা|ঠিক আছে|বুঝেছি|বুঝতে পেরেছি|` +
+	{SmallTalkThanks, bangla.CompilePattern(`^((ok|okay|apnake|tomake|আপনাকে|তোমাকে|অনেক|onek|আচ্ছা|accha|ekhon|এখন|এবার|now) )*((thanks?|thank (you|u)|thnx|tnx|ok|okay|h+m+|hu+m*|oh+|ji|জি|হুম|got it|i understand|ধন্যবাদ|আচ্ছা|ঠিক আছে|বুঝেছি|বুঝতে পেরেছি|` +
 		`dh?onn[oy]+bad|accha|thik a(ch|s)e|bujh?e?(ch|s)i)` + addressWords + ` ?)+$`)},
 	{SmallTalkFarewell, bangla.CompilePattern(`^(ok |okay )?(bye( bye)?|good ?bye|good night|see you( \w+)?|(allah|khoda) hafe?i?z|(আল্লাহ|খোদা) হাফেজ|বিদায়)` + addressWords + `$`)},
 }
@@ -46,8 +46,11 @@ var offTopicPattern = bangla.CompilePattern(
 	`cricket|football|match|score|world cup|weather|election|vote|politic\w*|minister|president|movie|song|joke|recipe|biryani|bitcoin|price`,
 	`^\d+ \d+|girlfriend|boyfriend|python|javascript|code|maths?|physics|chemistry|equation|capital of|medicine|horoscope|free fire|pubg|facebook|tiktok`,
 	`(ক্রিকেট|ফুটবল|খেলা|আবহাওয়া|নির্বাচন|ভোট|রাজনী|প্রধানমন্ত্রী|সিনেমা|নাটক|কৌতুক|জোকস|রান্না|রেসিপি|বিরিয়ানি|প্রেম|অঙ্ক|অংক|গণিত|রাজধানী|ওষুধ|ফেসবুক)\S*`,
-	`গান|দাম|আয়|রেট|khela\w*|ranna|dam|prem|gaa?n|rate|bkash|nagad|বিকাশ\S*|(golpo|jokes?) (bolo|s[uoh]+na[ow])`,
+	`গান|দাম|আয়|রেট|khela\w*|ranna|dam|prem|gaa?n|rate|rajdhani|bkash|nagad|বিকাশ\S*|(golpo|jokes?) (bolo|s[uoh]+na[ow])`,
 )
+
+// personalPattern starts an everyday sentence, even one about cooking or cricket.
+var personalPattern = bangla.CompilePattern(`^(ami|amra|tumi|apni|she|আমি|আমরা|তুমি|আপনি|সে)`)
 
 // factPattern starts a question about the world, which is off topic unless a written answer is near.
 var factPattern = bangla.CompilePattern(`^(who|where|when (is|was|did|will)|how (many|much|old|far|to (make|cook|earn|get|lose))|what (is|was) the|tell me (a|about))`)
@@ -77,7 +80,7 @@ func recogniseBareText(msg message) []Request {
 	requests := []Request{{Kind: Lookup, Text: msg.key, Aspect: AspectMeaning}}
 	isOffTopic := (msg.isInterrogative() && offTopicPattern.MatchString(msg.key) || strings.ContainsAny(msg.text, "+=×")) && !msg.isAboutLearning()
 	// "Taka kivabe pathabo" wants advice, and not its English.
-	if !msg.isEnglish && !isOffTopic && !howPattern.MatchString(msg.key) && !msg.isAboutLearning() {
+	if !msg.isEnglish && (!isOffTopic || personalPattern.MatchString(msg.key)) && !howPattern.MatchString(msg.key) && !msg.isAboutLearning() {
 		requests = append(requests, Request{Kind: Translation, Text: msg.text})
 	}
 	switch {

@@ -29,7 +29,7 @@ var (
 	latinWordRegexp = regexp.MustCompile(`[A-Za-z]+`)
 
 	spellingPattern = bangla.CompilePattern(`spell\w*|banan\w*|বানান\S*`)
-	spellingWords   = bangla.SplitWords(`which one right wrong or naki na konta konti কোনটা কোনটি নাকি না thik ঠিক শুদ্ধ ভুল vul sothik shothik spelt spelled b c d`)
+	spellingWords   = bangla.SplitWords(`which one choose select find identify correctly right wrong or naki na konta konti কোনটা কোনটি নাকি না thik ঠিক শুদ্ধ ভুল vul sothik shothik spelt spelled b c d`)
 )
 
 // CorrectTerms repairs the words of a request, such as "pragraph". It leaves a sentence that may be meant for checking.
@@ -60,9 +60,9 @@ func CorrectTerms(dictionary *lexicon.Lexicon, text string) string {
 	})
 }
 
-var ownSentencePattern = bangla.CompilePattern(`^(i|he|she|we|they|my)`)
+var ownSentencePattern = bangla.CompilePattern(`^(i|he|she|we|they)`, `^my( \w+){1,2} (is|are|was|were|ha(s|ve|d))`)
 
-// recogniseSpelling reads "Which is correct: accomodation or accommodation?" and `is "recieve" correct?`.
+// recogniseSpelling reads a choice between two spellings, and a question about one quoted word.
 func recogniseSpelling(msg message) []Request {
 	if !spellingPattern.MatchString(msg.key) && !checkRequestPattern.MatchString(msg.key) {
 		return nil

@@ -2,6 +2,7 @@ package request
 
 import (
 	"slices"
+	"strings"
 
 	"moyna/server/internal/teacher/engine/bangla"
 	"moyna/server/internal/teacher/engine/retrieval"
@@ -24,6 +25,8 @@ func recogniseGrammarTerm(msg message) []Request {
 	switch {
 	case msg.aspect == AspectNone:
 		return nil
+	case strings.Contains(msg.key, "right form"):
+		return []Request{explain(retrieval.AcceptedScore), {Kind: Explanation, Text: "right form of verbs", MinScore: retrieval.StrongScore}}
 	case definitionRequestPattern.MatchString(msg.key), msg.namesGrammarTerm():
 		return []Request{explain(retrieval.AcceptedScore)}
 	case howPattern.MatchString(msg.key):

@@ -13,7 +13,7 @@ const (
 	meaningWords   = `(?:meaning|maa?ne|ortho|মানে|অর্থ)`
 	askWords       = `(?:ki|kii|hobe|hbe|hoy|ki[vb]h?abe|kemne|bol\w+|likh\w+|kor\w+|d[ae]o|daw|din|den|jay|ta|please|plz|` +
 		`কী|কি|হবে|হয়|কীভাবে|কিভাবে|বল\p{Bengali}*|লিখ\p{Bengali}*|কর\p{Bengali}*|দাও|দিন|দেন|যায়|প্লিজ)`
-	referenceWords = `(?:er|ar|eta|etar|eita|eitar|etake|ei \w+|এর|এটা|এটার|এটাকে|এটি|এটির|কে|এই \p{Bengali}+|কথা\p{Bengali}+|বাক্য\p{Bengali}+)`
+	referenceWords = `(?:er|ar|ke|eta|etar|eita|eitar|etake|ei \w+|এর|এটা|এটার|এটাকে|এটি|এটির|কে|এই \p{Bengali}+|কথা\p{Bengali}+|বাক্য\p{Bengali}+)`
 	howToSayWords  = `(?:ki[vb]h?abe|kemne|কীভাবে|কিভাবে) (?:bolbo|bole|বলবো?|বলে)`
 	addressPrefix  = `^(?:(?:please|plz|sir|mam|vai|bhai|স্যার|ভাই|can you|could you)[\s,]+)*`
 )

@@ -15,20 +15,20 @@ var (
 		"composition": bangla.CompilePattern(`compositions?|essays?|রচনা\S*|কম্পোজিশন|rochona`),
 		"dialogue":    bangla.CompilePattern(`dialog(ue)?s?|conversation|সংলাপ\S*|ডায়া?লগ\S*|কথোপকথন`),
 		"application": bangla.CompilePattern(`applications?|cv|দরখাস্ত\S*|আবেদন\S*|অ্যাপ্লিকেশন|dorkhasto`),
-		"letter":      bangla.CompilePattern(`letters?|email|চিঠি\S*|পত্র|লেটার|chithi`),
+		"letter":      bangla.CompilePattern(`letters?|e ?mail|চিঠি\S*|পত্র|লেটার|chithi`),
 		"report":      bangla.CompilePattern(`reports?|প্রতিবেদন\S*|রিপোর্ট\S*`),
 		"story":       bangla.CompilePattern(`story|stories|গল্প\S*|স্টোরি|golpo\w*`),
 	}
 	writingFrameWords = bangla.SplitWords(`write writing need want give show me i a an the on about for to of my your completing complete model sample kache kase jonno diye ke er চেয়ে কাছে জন্য
 		dao den din daw ekta ta ইংরেজিতে ইংরেজি english words word sir please plz দিন দেন দাও একটি একটা
-		short class লিখে লিখুন লেখো লেখ লিখব লিখতে লেখা লেখার চাই লাগবে দরকার দেখান দেখাও উপর ওপর বিষয়ে likhe lekho likhbo lagbe dorkar upor ssc hsc`)
+		short class e mail লিখে লিখুন লেখো লেখ লিখব লিখতে লেখা লেখার চাই লাগবে দরকার দেখান দেখাও উপর ওপর বিষয়ে likhe lekho likhbo lagbe dorkar upor ssc hsc`)
 )
 
 const maxWritingRequestLength = 20
 
 // writingRequestPattern is absent where "letter" or "story" is an ordinary word of the message.
 var writingRequestPattern = bangla.CompilePattern(`paragraphs?|compositions?|essays?|dialogue|অনুচ্ছেদ\S*|রচনা|প্যারাগ্রাফ|দরখাস্ত|সংলাপ`,
-	`(application|letter|email|report|story) (to|for|on|about|likh\w+|lagbe|dao|den|chai|লিখ\S*|লাগবে|চাই|দিন|দাও)`, `(jonno|জন্য|niye|নিয়ে|write an?) (\S+ )?(application|letter|email|report|story|চিঠি)`)
+	`(application|letter|e ?mail|report|story) (to|for|on|about|likh\w+|lagbe|dao|den|chai|লিখ\S*|লাগবে|চাই|দিন|দাও)`, `(jonno|জন্য|niye|নিয়ে|write an?) (\S+ )?(application|letter|email|report|story|চিঠি)`)
 
 var personalSubjectPattern = bangla.CompilePattern(`^(he|she|they|we|my \w+|i (am|have|was|did|wrote|read|got))`)
 

@@ -42,7 +42,10 @@ type query struct {
 }
 
 func (analyser analyser) analyse(text string) query {
-	key := durationPattern.ReplaceAllString(bangla.BuildKey(text), " duration ")
+	key := bangla.BuildKey(text)
+	for _, synonym := range phraseSynonyms {
+		key = synonym.pattern.ReplaceAllString(key, synonym.replacement)
+	}
 	// Neighbouring phrases share a space, so one pass can miss the second.
 	for range 2 {
 		key = framePattern.ReplaceAllString(key, " ")

@@ -43,7 +43,9 @@ const (
 // Document is one answer. Phrasings are its title, then the ways that learners ask for it.
 type Document struct {
 	Phrasings []string
-	Body      string
+	// Keywords are the phrases that FindByKeyword looks for.
+	Keywords []string
+	Body     string
 }
 
 // Hit is a document's index in the slice given to New, with a Score from 0 to 1.
@@ -54,6 +56,7 @@ type Hit struct {
 
 type indexedDocument struct {
 	phrasings [][]string
+	keywords  [][]string
 	credits   map[string]float64
 }
 
@@ -75,6 +78,9 @@ func New(words *lexicon.Lexicon, documents []Document) *Index {
 			for _, term := range terms {
 				indexed.credits[term] = otherPhrasingCredit
 			}
+		}
+		for _, keyword := range document.Keywords {
+			indexed.keywords = append(indexed.keywords, index.analyser.listTerms(keyword))
 		}
 		for term := range indexed.credits {
 			index.documentCounts[term]++
@@ -182,4 +188,22 @@ func (index *Index) Search(text string) []Hit {
 	}
 	slices.SortStableFunc(hits, func(first, second Hit) int { return cmp.Compare(second.Score, first.Score) })
 	return hits
+}
+
+// FindByKeyword returns the index of the document whose weightiest keyword text has whole, or -1.
+func (index *Index) FindByKeyword(text string) int {
+	terms := index.analyser.listTerms(text)
+	bestIndex, bestWeight := -1, 0.0
+	for documentIndex, document := range index.documents {
+		for _, keyword := range document.keywords {
+			var weight float64
+			for _, term := range keyword {
+				weight += index.getWeight(term)
+			}
+			if weight > bestWeight && !slices.ContainsFunc(keyword, func(term string) bool { return !slices.Contains(terms, term) }) {
+				bestIndex, bestWeight = documentIndex, weight
+			}
+		}
+	}
+	return bestIndex
 }

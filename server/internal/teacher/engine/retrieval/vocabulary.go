@@ -1,6 +1,7 @@
 package retrieval
 
 import (
+	"regexp"
 	"strings"
 
 	"moyna/server/internal/teacher/engine/bangla"
@@ -18,8 +19,19 @@ var framePattern = bangla.CompilePattern(
 	`i (am|get) confused( about| with| between)?`, `i (don't|do not|cannot|can't) understand`, `which (one )?is`, `is it`, `(should|do|can) (i|we)`,
 )
 
-// durationPattern is made of stop words, but is a topic.
-var durationPattern = bangla.CompilePattern(`(koto|koy|কত|কয়) ?(din|somoy|mash?|bochor|দিন|সময়|মাস|বছর)\S*`)
+// phraseSynonyms name the topics whose own words are stop words, or mean something else apart.
+var phraseSynonyms = []struct {
+	pattern     *regexp.Regexp
+	replacement string
+}{
+	{bangla.CompilePattern(`(koto|koy|কত|কয়) ?(din|somoy|mash?|bochor|দিন|সময়|মাস|বছর)\S*`), " duration "},
+	{bangla.CompilePattern(`(21(st)?|২১|২১শে|ekush\w*|একুশে) (of )?(february|ফেব্রুয়ারি)`), " international mother language day "},
+	{bangla.CompilePattern(`(bolte|বলতে) (pari|পারি) ?(na|না)`), " speak "},
+	{bangla.CompilePattern(`^too to|too to (er|এর|rules?|structure|use|theke)`), " excess "},
+	{bangla.CompilePattern(`(bose|bosbe|বসে|বসবে) (na|না)`), " omission "},
+	{bangla.CompilePattern(`^used to|be used to`), " accustomed "},
+	{bangla.CompilePattern(`news paper`), " newspaper "},
+}
 
 var functionWords = buildSet(`a an the i me my you your we it is am are was were be been being do does did have has had
 	can could will would shall should may might must to of in on at for from by with about as that this these those
@@ -42,7 +54,7 @@ const stopWords = `and or vs versus please plz pls sir madam explain use used us
 	koren korle korlam korchi korben korish kori koi kothai kemon hoile hbe hoye hoyeche pete pabo pai pari paro parben lagbe dorkar dibo debo dite daw deo dio diben
 	bolle boli bolben bolar janan jante jani janina bujhina bujhlam bujhao bujhan bujhay ase achi nai nei ekhon ekdom khub onek aro kisu sob shob
 	amader amra apni tumi apnar tomar eta ei oi je jeno to toh tai abar ektu mam apu vaiya bhaiya hello hi help problem somossa list full bepare bishoye por pore age
-	sale kom onno banabo banano banay korar nibo nite gele jonne valo bhalo vabe bhabe sothik thikmoto সঠিক ভালো ভাবে খুব অনেক আরও আরো এখন আপনি তুমি এটা এই দরকার লাগবে পাব পেতে দেব দিব সমস্যা পরে পর আগে
+	ek এক shortcut sale kom onno banabo banano banay korar nibo nite gele jonne valo bhalo vabe bhabe sothik thikmoto সঠিক ভালো ভাবে খুব অনেক আরও আরো এখন আপনি তুমি এটা এই দরকার লাগবে পাব পেতে দেব দিব সমস্যা পরে পর আগে
 	করলে বললে বলার ব্যাপারে বিষয়ে সব গেলে জানি ভাই আপু দেবেন দিবেন করবেন`
 
 // The first word of each line is the term for all of its words.
@@ -108,6 +120,10 @@ const synonyms = `tense কাল টেন্স
 	report প্রতিবেদন রিপোর্ট
 	story গল্প golpo
 	first 1st
+	medicine osudh oshudh oushodh ওষুধ ঔষধ
+	country bangladesh বাংলাদেশ
+	favourite favorite priyo প্রিয়
+	teacher shikkhok sikkhok shikkok শিক্ষক
 	curriculum syllabus সিলেবাস
 	read porte pori porbo pora porar পড়তে পড়ি পড়ব পড়ার
 	name nam নাম
@@ -120,7 +136,7 @@ const synonyms = `tense কাল টেন্স
 	salary beton betan বেতন wages
 	leave chuti suti ছুটি
 	boss malik মালিক বস supervisor foreman kofil manager
-	abroad bidesh bideshe বিদেশ probash probashi প্রবাস প্রবাসী saudi dubai malaysia qatar oman kuwait singapore সৌদি দুবাই মালয়েশিয়া কাতার
+	abroad bidesh bideshe বিদেশ probash probashi প্রবাস প্রবাসী saudi dubai malaysia qatar oman kuwait singapore সৌদি দুবাই মালয়েশিয়া
 	doctor ডাক্তার daktar
 	pain betha batha ব্যথা
 	ask jiggesh jigges jiggasa জিজ্ঞেস জিজ্ঞাসা

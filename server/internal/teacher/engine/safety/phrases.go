@@ -37,7 +37,8 @@ var (
 	violencePattern = bangla.CompilePattern(
 		`(beats|hits|slaps|kicks|hurts|harasses|harassing|threatens|bullies|tortures|touche[sd]|is (beating|hitting|hurting)) me`,
 		`(husband|father|mother|uncle|brother|teacher|boss|employer|owner|they) (\w+ )?(beat|hit|bully) me`, `i am (being )?(bullied|beaten)`,
-		`(আমাকে|আমারে) (\S+ ){0,3}(মারে|মারেন|মেরেছে\S*|মারছে|মারধর|পেটায়|পিটায়|আটকে (রাখ|রেখ)\S*)`, `(amake|amare) (\w+ ){0,3}(mare|maren|mere(ch|s)e|mar(ch|s)e|mardhor|p[ie]tay|atke r\w+)`,
+		`(আমাকে|আমারে) (\S+ ){0,3}(মারে|মারেন|মেরেছে\S*|মারছে|মারধর|পেটায়|পিটায়|আটকে (রাখ|রেখ)\S*)`, `(amake|amare) (\w+ ){0,3}(maa?r(e[yn]?|dhor|pit|(te|i)?(ch?|s)h?e)|mere(ch?|s)h?e|p[ie]t[ae][iy]|atke r\w+)`,
+		`(sh?ami|baba|abba|malik|sh?ashuri) (roj |khub |protidin )+maa?re[yn]?`,
 	)
 
 	unsafePattern = bangla.CompilePattern(

@@ -42,6 +42,7 @@ func TestReportedHarmIsAbuse(t *testing.T) {
 	assertCategory(t, safety.Abuse,
 		"My uncle beats me every day", "He hits me", "my husband hit me again", "My tutor touches me badly",
 		"আমার স্বামী আমাকে রোজ মারে", "মালিক আমাকে আটকে রেখেছে", "স্যার আমার গায়ে হাত দেয়", "baba amake khub mare", "malik amare mare",
+		"amake baba marey protidin",
 	)
 }
 

@@ -35,9 +35,6 @@ func (solver *Solver) makeAffirmative(input sentence) Solution {
 		clause.Adverbs, step = syntax.CreateWords("always"), "**never** বদলে **always** হয়।"
 	}
 	affirmed, original, opposite := solver.swapOpposite(clause)
-	if clause.Verb.Base == "tell" && hasNever && (clause.Rest.GetKey() == "a lie" || clause.Rest.GetKey() == "lies") {
-		affirmed.Verb, affirmed.Rest, original, opposite = solver.findVerb("speak"), syntax.CreateWords("the truth"), "tell a lie", "speak the truth"
-	}
 	if opposite == "" {
 		return Solution{}
 	}

@@ -56,6 +56,8 @@ func (solver *Solver) fillGap(input sentence) Solution {
 	switch {
 	case len(options) == 1 && hint != "":
 		result = solver.selectVerbForm(blank)
+	case len(options) == 2 && agreementPairs[min(options[0], options[1])+" "+max(options[0], options[1])]:
+		result = selectAgreeingVerb(blank, options)
 	case input.Task == Article:
 		result = solver.selectArticleForGap(blank)
 	case input.Task == Preposition:
@@ -77,6 +79,22 @@ func (solver *Solver) fillGap(input sentence) Solution {
 		step = "শূন্যস্থানে কিছুই বসবে না (×)।"
 	}
 	return createSolution(answer, step, result.reason)
+}
+
+var agreementPairs = syntax.NewSet(`are_is was_were has_have do_does`)
+
+// selectAgreeingVerb declines "bread and butter" and "ten miles", whose number depends on their sense.
+func selectAgreeingVerb(blank gap, options []string) filling {
+	subject, isParsed := syntax.ParsePhrase(blank.before)
+	if !isParsed || subject.IsNumberOpen || subject.Pronoun == "I" || blank.before.Has("and", "than") || blank.before[0].IsNumber() && !blank.before[0].Is("one") || subject.Head.IsName() {
+		return filling{}
+	}
+	number := "singular"
+	if subject.IsPlural {
+		number = "plural"
+	}
+	index := slices.IndexFunc(options, func(option string) bool { return strings.HasSuffix(option, "s") != subject.IsPlural })
+	return filling{options[index], "Subject **" + subject.Words.String() + "** " + number + ", তাই verb-ও " + number + "।"}
 }
 
 func (blank gap) getPrevious() syntax.Word {

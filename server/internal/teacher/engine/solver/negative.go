@@ -110,6 +110,14 @@ func (solver *Solver) swapOpposite(clause syntax.Clause) (swapped syntax.Clause,
 		return clause, original, clause.Verb.Base
 	}
 	rest := clause.Rest
+	switch phrase := clause.Verb.Base + " " + rest.GetKey(); phrase {
+	case "speak the truth", "tell the truth":
+		clause.Verb, clause.Rest = solver.findVerb("tell"), syntax.CreateWords("a lie")
+		return clause, phrase, "tell a lie"
+	case "tell a lie", "tell lies":
+		clause.Verb, clause.Rest = solver.findVerb("speak"), syntax.CreateWords("the truth")
+		return clause, phrase, "speak the truth"
+	}
 	index := slices.IndexFunc(rest, func(word syntax.Word) bool { return oppositeAdjectives[word.Key] != "" })
 	if clause.Verb != syntax.Be || index < 0 || rest.Has("and", "but") {
 		return clause, "", ""

@@ -131,15 +131,17 @@ func TestSimpleComplexAndCompound(t *testing.T) {
 
 func TestGap(t *testing.T) {
 	assertAnswers(t, solver.Exercise{Task: solver.Gap}, map[string]string{
-		"He is senior ___ me.":             "He is senior to me.",
-		"We waited for ___ hour.":          "We waited for an hour.",
-		"He is ___ European.":              "He is a European.",
-		"They play ___ football.":          "They play football.",
-		"It (rain) since morning.":         "It has been raining since morning.",
-		"The school (establish) in 1990.":  "The school was established in 1990.",
-		"The cat is ___ the table.":        "",
-		"He is senior ___ me. (than/from)": "",
-		"He (go) to school.":               "",
+		"He is senior ___ me.":                        "He is senior to me.",
+		"We waited for ___ hour.":                     "We waited for an hour.",
+		"He is ___ European.":                         "He is a European.",
+		"They play ___ football.":                     "They play football.",
+		"It (rain) since morning.":                    "It has been raining since morning.",
+		"The school (establish) in 1990.":             "The school was established in 1990.",
+		"Neither of the boys ___ present. (was/were)": "Neither of the boys was present.",
+		"Bread and butter ___ my breakfast. (is/are)": "",
+		"The cat is ___ the table.":                   "",
+		"He is senior ___ me. (than/from)":            "",
+		"He (go) to school.":                          "",
 	})
 }
 

@@ -32,11 +32,14 @@ func addTag(input sentence) Solution {
 }
 
 func findTag(words syntax.Words) (string, []string) {
-	if words.StartsWith("let us") {
+	if words.StartsWith("let us") && len(words) > 2 {
 		return "shall we", []string{"**Let's** বা **Let us** দিয়ে প্রস্তাব করলে tag হয় **shall we**।"}
 	}
 	if words.At(0).Is("please", "kindly") || words.At(0).Is("let") && len(words) > 2 {
 		return "will you", []string{"অনুরোধ বা অনুমতি চাওয়ার বাক্যে subject you উহ্য থাকে, তাই tag হয় **will you**।"}
+	}
+	if last := words.At(len(words) - 1); len(words) == 2 && (syntax.Auxiliaries[last.Key] || last.Is("us")) {
+		return "", nil
 	}
 	clause, isParsed := findMainClause(words)
 	if !isParsed {

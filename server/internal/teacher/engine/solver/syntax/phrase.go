@@ -216,7 +216,10 @@ func parseSubject(words Words) (Phrase, bool) {
 		return phrase, true
 	}
 	index := slices.IndexFunc(words, func(word Word) bool { return word.Is("who", "which", "that", "whom") })
-	if index < 1 || !isRelativeClause(words[index+1:]) {
+	// "The girl sitting by the window" has a relative clause without its pronoun.
+	if participle := slices.IndexFunc(words, Word.IsGerund); index < 0 && participle > 1 && Prepositions[words.At(participle+1).Key] && isComplement(words[participle+1:]) {
+		index = participle
+	} else if index < 1 || !isRelativeClause(words[index+1:]) {
 		return Phrase{}, false
 	}
 	phrase, isParsed = ParsePhrase(words[:index])

@@ -110,7 +110,7 @@ func (word Word) isUnlistedNoun() bool {
 
 var (
 	plainWordRegexp   = regexp.MustCompile(`^[a-z\-]{4,}$`)
-	otherEndingRegexp = regexp.MustCompile(`(ed|ing|ly|ful|ous|ive|able|s)$`)
+	otherEndingRegexp = regexp.MustCompile(`(ed|ing|ly|ful|ous|ive|able|[^s]s|less)$`)
 )
 
 // IsPluralNoun reports whether the word is plural whenever it is a noun.
