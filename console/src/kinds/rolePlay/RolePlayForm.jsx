@@ -1,0 +1,22 @@
+import NumberInput from '../../inputs/NumberInput';
+import ClipsSection from '../../speaking/ClipsSection';
+import DialogueSection from '../../speaking/DialogueSection';
+import TitleInputs from '../../speaking/TitleInputs';
+import Section from '../../ui/Section';
+
+const RolePlayForm = () => (
+  <>
+    <Section title="Role-play">
+      <TitleInputs />
+      <NumberInput
+        source="unitId"
+        label="Unit number"
+        hint="Editing the unit’s own dialogue does not change this copy"
+      />
+    </Section>
+    <DialogueSection />
+    <ClipsSection />
+  </>
+);
+
+export default RolePlayForm;
