@@ -7,6 +7,8 @@ const APPLICATION_ID = 'app.moyna.english';
 // Both stores refuse an upload whose build number is not higher than the last one.
 const BUILD_NUMBER = 2;
 const BRAND_BACKGROUND_COLOR = '#D1E3F1';
+const MICROPHONE_REASON =
+  'Moyna records your English so that you can hear it. Recordings never leave your phone.';
 
 const FIREBASE_FILES = { android: './google-services.json', ios: './GoogleService-Info.plist' };
 // Firebase's plugins fail prebuild without its configuration files. With one of the two, prebuild
@@ -40,7 +42,6 @@ module.exports = {
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
-      'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
     ].map((name) => `android.permission.${name}`),
   },
@@ -62,9 +63,16 @@ module.exports = {
     'expo-font',
     ['expo-localization', { supportedLocales: ['bn', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-audio', { microphonePermission: MICROPHONE_REASON, enableBackgroundPlayback: false }],
     [
-      'expo-audio',
-      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      'expo-speech-recognition',
+      {
+        microphonePermission: MICROPHONE_REASON,
+        // The App Store requires this text of any app that links the framework. It is never asked for.
+        speechRecognitionPermission:
+          'Moyna shows which of your words were heard. This happens on your phone.',
+        androidSpeechServicePackages: ['com.google.android.as'],
+      },
     ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#2D4769' }],
     [

@@ -41,6 +41,7 @@ const FEATURES = [
   'dictionary',
   'wordRequests',
   'practice',
+  'speaking',
   'review',
   'exams',
   'writing',

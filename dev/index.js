@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import App from '../App';
 import { createFakeAds } from './fakes/fakeAds';
 import { createFakeBillingStore } from './fakes/fakeBillingStore';
+import { createFakeRecogniser, RECOGNISER_OUTCOMES } from './fakes/fakeRecogniser';
 
 const API_PORT = 8080;
 const AD_OUTCOMES = ['sponsor', 'completed', 'dismissed', 'failed'];
@@ -20,7 +21,11 @@ const PURCHASE_OUTCOMES = [
 ];
 
 const isBrowser = Platform.OS === 'web';
-const outcomes = { ad: 'sponsor', purchase: 'active' };
+const outcomes = {
+  ad: 'sponsor',
+  purchase: 'active',
+  recogniser: isBrowser ? 'unavailable' : 'device',
+};
 
 // The outcomes are chosen in the development menu on a phone, and in the console in a browser.
 if (isBrowser) {
@@ -34,6 +39,7 @@ if (isBrowser) {
   registerDevMenuItems([
     ...buildMenuItems('ad', AD_OUTCOMES),
     ...buildMenuItems('purchase', PURCHASE_OUTCOMES),
+    ...buildMenuItems('recogniser', ['device', ...RECOGNISER_OUTCOMES]),
   ]);
 }
 
@@ -41,11 +47,22 @@ const metroHost = isBrowser
   ? globalThis.location.hostname
   : Constants.expoConfig.hostUri.split(':')[0];
 
+// Each is required only on its own platform, where its imports exist.
+const platformServices = isBrowser
+  ? require('./browser/browserServices').createBrowserServices()
+  : require('../src/services/deviceServices').createDeviceServices();
+
+const fakeRecogniser = createFakeRecogniser(platformServices.recorder, outcomes);
+const getRecogniser = () =>
+  outcomes.recogniser === 'device' ? platformServices.recogniser : fakeRecogniser;
+
 const services = {
-  // Each is required only on its own platform, where its imports exist.
-  ...(isBrowser
-    ? require('./browser/browserServices').createBrowserServices()
-    : require('../src/services/deviceServices').createDeviceServices()),
+  ...platformServices,
+  recogniser: {
+    getAvailability: () => getRecogniser().getAvailability(),
+    downloadLanguage: () => getRecogniser().downloadLanguage(),
+    startCapture: (options) => getRecogniser().startCapture(options),
+  },
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `http://${metroHost}:${API_PORT}`,
   createAds: (dependencies) => createFakeAds(dependencies, outcomes),
   billingStore: createFakeBillingStore(outcomes),

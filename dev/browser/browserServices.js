@@ -4,6 +4,7 @@ import * as database from 'idb-keyval';
 import { crypto } from '../../src/services/crypto';
 import { speech } from '../../src/services/speech';
 import { runWithIdleTimeout } from '../../utils/timeout';
+import { browserMicrophone, browserRecorder } from './browserRecorder';
 
 const SILENT_VOICES = [
   { identifier: 'silent-en', language: 'en-US' },
@@ -61,9 +62,11 @@ const createAudio = () => {
   const element = new Audio();
   return {
     playClip: (uri, rate) =>
-      Object.assign(element, { src: uri, playbackRate: rate })
-        .play()
-        .catch(() => {}),
+      new Promise((resolve) => {
+        Object.assign(element, { src: uri, playbackRate: rate, onended: resolve })
+          .play()
+          .catch(() => {});
+      }),
     stopClip: () => element.pause(),
     playEffect: () => {},
   };
@@ -73,7 +76,11 @@ const createAudio = () => {
 const createSpeech = () =>
   globalThis.speechSynthesis?.getVoices().length
     ? speech
-    : { listVoices: async () => SILENT_VOICES, speak: () => {}, stop: () => {} };
+    : {
+        listVoices: async () => SILENT_VOICES,
+        speak: ({ onDone }) => setTimeout(() => onDone?.()),
+        stop: () => {},
+      };
 
 const TimePicker = ({ time, onChange }) => (
   <input
@@ -95,6 +102,8 @@ export const createBrowserServices = () => {
     audio: createAudio(),
     speech: createSpeech(),
     mediaCache: createMediaCache(),
+    microphone: browserMicrophone,
+    recorder: browserRecorder,
     notifier: {
       permission: async (channelName) =>
         channelName ? Notification.requestPermission() : Notification.permission,

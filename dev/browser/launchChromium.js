@@ -4,6 +4,9 @@ import { chromium } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// Chromium plays this file, a spoken sentence and then silence, in place of a microphone.
+const MICROPHONE_PATH = path.join(__dirname, 'microphone.wav');
+
 /** Launches the browser at CHROMIUM_PATH, or the first one on PATH. */
 export const launchChromium = () => {
   const candidatePaths = process.env.PATH.split(path.delimiter).flatMap((directory) =>
@@ -14,6 +17,11 @@ export const launchChromium = () => {
     throw new Error('Chromium is not on PATH; set CHROMIUM_PATH to its executable');
   return chromium.launch({
     executablePath,
-    args: ['--disable-background-networking', '--disable-quic'],
+    args: [
+      '--disable-background-networking',
+      '--disable-quic',
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-audio-capture=${MICROPHONE_PATH}%noloop`,
+    ],
   });
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import SayItButton from '../../src/speaking/SayItButton';
 import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
@@ -61,16 +62,26 @@ const WordDetails = ({ word }) => {
             color="onHighlight"
           />
         </Row>
-        <Row isWrapping gap={6}>
-          {[
-            cefr,
-            t(`partsOfSpeech.${pos}`),
-            americanSpelling && t('dictionary.americanSpelling', { americanSpelling }),
-          ]
-            .filter(Boolean)
-            .map((label) => (
-              <Tag key={label} label={label} fill="mascotDisc" color="banner" />
-            ))}
+        <Row>
+          <Row isWrapping gap={6} style={styles.tags}>
+            {[
+              cefr,
+              t(`partsOfSpeech.${pos}`),
+              americanSpelling && t('dictionary.americanSpelling', { americanSpelling }),
+            ]
+              .filter(Boolean)
+              .map((label) => (
+                <Tag key={label} label={label} fill="mascotDisc" color="banner" />
+              ))}
+          </Row>
+          <SayItButton
+            text={headword}
+            meaningBn={meaningBn}
+            audioUrl={audioUrl}
+            size={56}
+            fill="bannerRaised"
+            color="onBanner"
+          />
         </Row>
       </Card>
       <Card color="card" style={styles.row}>
@@ -117,6 +128,7 @@ const WordDetails = ({ word }) => {
 
 const styles = StyleSheet.create({
   banner: { padding: 18, borderRadius: 22 },
+  tags: { flex: 1 },
   longHeadword: { fontSize: 22, lineHeight: 32 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingVertical: 10, paddingRight: 4 },
   example: { fontSize: 16 },

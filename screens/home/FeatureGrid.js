@@ -16,6 +16,7 @@ import FeatureTile from './FeatureTile';
 const LARGE_TILES = [
   { name: 'grammar', castName: 'teacher' },
   { name: 'exams', castName: 'schoolgirl' },
+  { name: 'speak', castName: 'worker' },
 ];
 const SMALL_TILE_NAMES = ['dictionary', 'writing', 'listening', 'twisters', 'mistakes', 'teacher'];
 

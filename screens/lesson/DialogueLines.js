@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { mapDialogueFaces } from '../../src/player/speakers';
+import SayItButton from '../../src/speaking/SayItButton';
 import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import CastAvatar from '../../src/ui/artwork/CastAvatar';
@@ -8,7 +9,7 @@ import Column from '../../src/ui/Column';
 import Row from '../../src/ui/Row';
 import SpeechBubble from '../../src/ui/SpeechBubble';
 
-const DialogueLines = ({ lines }) => {
+const DialogueLines = ({ lines, hasSayIt }) => {
   const faces = mapDialogueFaces(lines);
   return lines.map(({ speaker, textEn, textBn }, index) => {
     const isFirstSpeaker = speaker === lines[0].speaker;
@@ -25,7 +26,10 @@ const DialogueLines = ({ lines }) => {
               {textBn}
             </AppText>
           </Column>
-          <SpeakerButton text={textEn} fill={null} />
+          <Column>
+            <SpeakerButton text={textEn} fill={null} />
+            {hasSayIt && <SayItButton text={textEn} meaningBn={textBn} fill={null} />}
+          </Column>
         </SpeechBubble>
       </Row>
     );

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { describeFeedback } from '../../src/exercises/exerciseTypes';
 import ReportButton from '../../src/reports/ReportButton';
+import SayItButton from '../../src/speaking/SayItButton';
 import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
@@ -45,6 +46,14 @@ const FeedbackPanel = ({ exercise, answer, position, onContinue }) => {
           {title}
         </AppText>
         {Boolean(spokenText) && <SpeakerButton text={spokenText} color={color} fill={null} />}
+        {Boolean(spokenText) && (
+          <SayItButton
+            text={spokenText}
+            audioUrl={spokenText === exercise.promptEn ? exercise.audioUrl : undefined}
+            color={color}
+            fill={null}
+          />
+        )}
         {Boolean(exercise.chunkId) && (
           <ReportButton
             targetType="exercise"

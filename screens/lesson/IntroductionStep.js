@@ -25,7 +25,7 @@ const IntroductionStep = ({ introduction: { words, dialogue }, unitId, onContinu
       <AppText role="heading" variant="title">
         {words ? t('player.newWords', { count: words.length }) : t('player.dialogue')}
       </AppText>
-      {dialogue && <DialogueLines lines={dialogue} />}
+      {dialogue && <DialogueLines lines={dialogue} hasSayIt />}
       {words?.map((word, index) => (
         <NewWordCard
           key={word.textEn}

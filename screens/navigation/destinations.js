@@ -7,6 +7,7 @@ export const DESTINATIONS = {
   mistakes: { picture: 'adhesive-bandage', tint: 'red', screen: 'Mistakes' },
   teacher: { picture: 'robot', tint: 'violet', screen: 'Teacher' },
   grammar: { picture: 'puzzle-piece', tint: 'blue', screen: 'Grammar' },
+  speak: { picture: 'speaking-head', tint: 'yellow', screen: 'Speak' },
   exams: { picture: 'graduation-cap', tint: 'violet', screen: 'Exams' },
 };
 

@@ -25,7 +25,9 @@ const CONTRAST_EXAMPLES = {
   'w-stress': 'wet, vet · plum, plumber',
 };
 
-const ListeningScreen = () => {
+/** With the `contrast` param, it lists that set alone. */
+const ListeningScreen = ({ route }) => {
+  const onlyContrast = route.params?.contrast;
   const { t } = useTranslation();
   const startQuiz = useStartQuiz();
   const [level, setLevel] = useState(1);
@@ -57,7 +59,11 @@ const ListeningScreen = () => {
       <LevelFilter level={level} onSelect={setLevel} />
       <ContentGate
         query={useChunk(LISTENING_CHUNK_ID)}
-        select={(items) => items.filter((item) => item.level === level)}
+        select={(items) =>
+          items.filter(
+            (item) => item.level === level && (!onlyContrast || item.contrast === onlyContrast),
+          )
+        }
       >
         {renderSets}
       </ContentGate>

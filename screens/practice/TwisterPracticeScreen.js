@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useTwisterRun } from '../../src/practice/useTwisterRun';
 import { useTwisterXp } from '../../src/practice/useTwisterXp';
 import { updateDevice } from '../../src/settings/deviceSlice';
+import SayItButton from '../../src/speaking/SayItButton';
 import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
@@ -33,6 +34,11 @@ const TwisterPracticeScreen = ({ route }) => {
   const header = (
     <Header title={t('twisters.title')}>
       <Tag label={sound} />
+      <SayItButton
+        lines={lines.map((textEn) => ({ textEn }))}
+        fill={null}
+        isDisabled={status === 'running'}
+      />
     </Header>
   );
 

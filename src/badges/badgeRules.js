@@ -17,6 +17,7 @@ export const BADGES = Object.entries({
   bookmarks: [10, 100],
   goals: [50],
   dayXp: [100],
+  speaking: [5, 100, 1000],
 }).flatMap(([metric, targets]) =>
   targets.map((target, index) => ({
     id: `${metric}-${target}`,
@@ -31,6 +32,7 @@ export const calculateBadgeMetrics = ({
   longestStreak,
   resolvedMistakeCount,
   bookmarkCount,
+  spokenLineCount,
 }) => {
   const lessonResults = Object.entries(totals.results).filter(
     ([lessonId]) => !isUnitTestId(lessonId),
@@ -43,6 +45,7 @@ export const calculateBadgeMetrics = ({
     units: findCurrentUnitId(totals.results) - 1,
     mistakes: resolvedMistakeCount,
     bookmarks: bookmarkCount,
+    speaking: spokenLineCount,
     goals: listGoalDates(totals).length,
     dayXp: Math.max(0, ...Object.values(totals.days).map(({ xp }) => xp)),
   };

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { selectBookmarkedIds } from '../bookmarks/bookmarksSlice';
 import { selectStreak, selectTotals } from '../progress/progressSelectors';
+import { selectSpokenLineCount } from '../speaking/speakingSlices';
 import { calculateBadgeMetrics } from './badgeRules';
 
 export const selectBadgeMetrics = createSelector(
@@ -10,12 +11,14 @@ export const selectBadgeMetrics = createSelector(
     selectStreak,
     (state) => state.mistakes,
     (state) => selectBookmarkedIds(state, 'word'),
+    selectSpokenLineCount,
   ],
-  (totals, { longestStreak }, mistakes, bookmarkedIds) =>
+  (totals, { longestStreak }, mistakes, bookmarkedIds, spokenLineCount) =>
     calculateBadgeMetrics({
       totals,
       longestStreak,
       resolvedMistakeCount: Object.values(mistakes).filter(({ resolved }) => resolved).length,
       bookmarkCount: bookmarkedIds.length,
+      spokenLineCount,
     }),
 );

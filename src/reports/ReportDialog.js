@@ -11,6 +11,10 @@ import { submitReport } from './submitReport';
 const REASONS_BY_TARGET_TYPE = {
   exercise: ['answer_was_right', 'wrong_meaning', 'audio_problem'],
   word: ['wrong_meaning', 'audio_problem'],
+  phrase_pack: ['wrong_meaning', 'audio_problem'],
+  role_play: ['wrong_meaning', 'audio_problem'],
+  letter_lesson: ['wrong_meaning', 'audio_problem'],
+  speaking_question: ['wrong_meaning', 'audio_problem'],
   teacher_reply: ['incorrect', 'offensive'],
   ad: ['unsuitable_ad', 'misleading_ad'],
   display_name: ['offensive_name', 'impersonation'],

@@ -20,6 +20,7 @@ import { reminderFeature } from '../reminder/feature';
 import { reportsFeature } from '../reports/feature';
 import { reviewFeature } from '../review/feature';
 import { settingsFeature } from '../settings/feature';
+import { speakingFeature } from '../speaking/feature';
 import { speechFeature } from '../speech/feature';
 import { subscriptionFeature } from '../subscription/feature';
 import { syncSlice } from '../sync/syncSlice';
@@ -57,6 +58,7 @@ export const FEATURES = [
   dictionaryFeature,
   wordRequestsFeature,
   practiceFeature,
+  speakingFeature,
   reviewFeature,
   examsFeature,
   writingFeature,

@@ -13,11 +13,20 @@ const EFFECT_SOURCES = {
 // On iOS a player that ends would otherwise deactivate the audio session that speech is using.
 const PLAYER_OPTIONS = { keepAudioSessionActive: true };
 
+// setAudioModeAsync resets each field that it is not given. While iOS allows recording, it plays
+// through the earpiece.
+export const setAudioMode = ({ allowsRecording }) =>
+  setAudioModeAsync({
+    playsInSilentMode: true,
+    interruptionMode: 'mixWithOthers',
+    allowsRecording,
+  });
+
 export const createAudio = () => {
   const effectPlayers = {};
   let clipPlayer = null;
 
-  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+  setAudioMode({ allowsRecording: false });
 
   const stopClip = () => {
     clipPlayer?.pause();
@@ -25,11 +34,18 @@ export const createAudio = () => {
     clipPlayer = null;
   };
 
+  /** Resolves when the clip has played to its end, and never if it is stopped. */
   const playClip = (uri, rate) => {
     stopClip();
     clipPlayer = createAudioPlayer({ uri }, PLAYER_OPTIONS);
     clipPlayer.setPlaybackRate(rate, 'high');
     clipPlayer.play();
+    return new Promise((resolve) => {
+      clipPlayer.addListener(
+        'playbackStatusUpdate',
+        ({ didJustFinish }) => didJustFinish && resolve(),
+      );
+    });
   };
 
   const playEffect = (name) => {

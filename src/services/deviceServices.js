@@ -4,8 +4,11 @@ import { createAudio } from './audio';
 import { crypto } from './crypto';
 import { haptics } from './haptics';
 import { mediaCache } from './mediaCache';
+import { createMicrophone } from './microphone';
 import { network } from './network';
 import { notifier } from './notifier';
+import { recogniser } from './recogniser';
+import { recorder } from './recorder';
 import { sharing } from './sharing';
 import { speech } from './speech';
 import TimePicker from './TimePicker';
@@ -18,8 +21,11 @@ export const createDeviceServices = () => ({
   crypto,
   haptics,
   mediaCache,
+  microphone: createMicrophone(),
   network,
   notifier,
+  recogniser,
+  recorder,
   sharing,
   speech,
   TimePicker,

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { stripMarkdown } from '../../utils/text';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import MarkdownText from '../ui/MarkdownText';
 import Row from '../ui/Row';
 import TextButton from '../ui/TextButton';
 import SpeakerButton from './SpeakerButton';
+import { buildSpokenText } from './spokenText';
 
 const PREVIEW_BLOCK_COUNT = 2;
 
@@ -27,7 +27,7 @@ const ExplanationCard = ({ title, markdown, isCollapsible }) => {
         <AppText variant="captionBold" color="accent">
           {title}
         </AppText>
-        <SpeakerButton text={stripMarkdown(markdown)} />
+        <SpeakerButton text={buildSpokenText(markdown)} />
       </Row>
       <MarkdownText markdown={isExpanded ? markdown : preview} />
       {isCollapsible && (

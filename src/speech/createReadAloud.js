@@ -21,15 +21,21 @@ export const createReadAloud = ({ store, apiUrl, speech, audio, mediaCache }) =>
   const refreshVoices = async () =>
     storeVoices(await resolveWithin(speech.listVoices(), VOICE_QUERY_TIMEOUT_MS, getVoices()));
 
-  const stop = () => {
+  const endPlayback = (playbackId, isComplete) => {
+    if (playbackId !== playbackCount) return;
+    const onEnd = handlePlaybackEnd;
     playbackCount += 1;
-    handlePlaybackEnd?.();
     handlePlaybackEnd = undefined;
+    onEnd?.({ isComplete });
+  };
+
+  const stop = () => {
+    endPlayback(playbackCount, false);
     speech.stop();
     audio.stopClip();
   };
 
-  const speakText = (text, rate) => {
+  const speakText = (text, voiceOptions) => {
     const playbackId = playbackCount;
 
     const handleVoiceError = ({ identifier }) => {
@@ -38,7 +44,7 @@ export const createReadAloud = ({ store, apiUrl, speech, audio, mediaCache }) =>
       storeVoices(getVoices());
       if (playbackId !== playbackCount) return;
       speech.stop();
-      speakText(text, rate);
+      if (!speakText(text, voiceOptions)) endPlayback(playbackId, false);
     };
 
     const utterances = splitIntoUtterances(text).map((utterance) => ({
@@ -47,31 +53,42 @@ export const createReadAloud = ({ store, apiUrl, speech, audio, mediaCache }) =>
     }));
     const speakableUtterances = utterances.filter(({ voice }) => voice);
     for (const utterance of speakableUtterances) {
-      const onDone = utterance === speakableUtterances.at(-1) ? handlePlaybackEnd : undefined;
+      const isLast = utterance === speakableUtterances.at(-1);
       speech.speak({
         ...utterance,
-        rate,
-        onDone,
+        ...voiceOptions,
+        onDone: isLast ? () => endPlayback(playbackId, true) : undefined,
         onError: () => handleVoiceError(utterance.voice),
       });
     }
     return speakableUtterances.length > 0;
   };
 
-  /** Resolves to false if there is neither a reachable clip nor a voice. `onEnd` runs when speech ends or is stopped. */
-  const play = async ({ text, audioUrl, rate = 1, onEnd }) => {
+  const playFile = async (uri, rate) => {
+    const playbackId = playbackCount;
+    await audio.playClip(uri, rate);
+    endPlayback(playbackId, true);
+  };
+
+  /**
+   * Plays the file at `fileUri`, else the clip at `audioUrl`, else `text`, whose voice `pitch` raises
+   * or lowers. Resolves to false if there is neither a reachable clip nor a voice.
+   * `onEnd({isComplete})` runs once, when playback ends or is stopped.
+   */
+  const play = async ({ text, audioUrl, fileUri, rate = 1, pitch, onEnd }) => {
     stop();
     handlePlaybackEnd = onEnd;
-    if (!audioUrl) return speakText(text, rate);
     const playbackId = playbackCount;
-    const uri = await resolveWithin(
-      mediaCache.downloadFile(apiUrl + audioUrl),
-      CLIP_DOWNLOAD_TIMEOUT_MS,
-      null,
-    );
+    const uri = audioUrl
+      ? await resolveWithin(
+          mediaCache.downloadFile(apiUrl + audioUrl),
+          CLIP_DOWNLOAD_TIMEOUT_MS,
+          null,
+        )
+      : fileUri;
     if (playbackId !== playbackCount) return true;
-    if (!uri) return speakText(text, rate);
-    audio.playClip(uri, rate);
+    if (!uri) return speakText(text, { rate, pitch });
+    playFile(uri, rate);
     return true;
   };
 

@@ -1,5 +1,7 @@
+import translations from './translations.json';
 import { voicesSlice } from './voicesSlice';
 
 export const speechFeature = {
+  translations,
   slices: [voicesSlice],
 };

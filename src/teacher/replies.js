@@ -1,4 +1,4 @@
-import { stripMarkdown } from '../../utils/text';
+import { buildSpokenText } from '../speech/spokenText';
 
 /** What the teacher can do. Each is a reply type, and names a suggested question that gets that type. */
 export const ABILITY_NAMES = [
@@ -31,5 +31,5 @@ export const isUncountedReply = ({ type }) => UNCOUNTED_TYPES.includes(type);
 /** Where a reply quotes its answer, only that is read aloud: the rest repeats the learner's errors. */
 export const getSpokenText = ({ type, text }) => {
   const quotedAnswer = TYPES_WITH_QUOTED_ANSWER.includes(type) && text.match(/^> .*/m)?.[0];
-  return stripMarkdown(quotedAnswer || text);
+  return buildSpokenText(quotedAnswer || text);
 };

@@ -2,8 +2,10 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { createFakeAds } from '../../dev/fakes/fakeAds';
 import { createFakeBillingStore } from '../../dev/fakes/fakeBillingStore';
+import { createFakeRecogniser } from '../../dev/fakes/fakeRecogniser';
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 import { createFakeNotifier } from './fakeNotifier';
+import { createFakeRecorder } from './fakeRecorder';
 
 export const ENGLISH_VOICE = { identifier: 'en-us-local', language: 'en-US' };
 export const BANGLA_VOICE = { identifier: 'bn-bd-local', language: 'bn-BD' };
@@ -49,14 +51,15 @@ const createMediaCache = (fetchFile) => {
   };
 };
 
-/** One phone. Its storage and tokens outlive a restart of the app. `outcomes` steers the fake ads and store. */
+/** One phone. Its storage and tokens outlive a restart of the app. `outcomes` steers the fake ads, store and recogniser. */
 export const createServices = ({
   apiUrl,
   storedRows,
   voices = [ENGLISH_VOICE, BANGLA_VOICE],
   fetchFile = async () => '',
 }) => {
-  const outcomes = { ad: 'sponsor', purchase: 'active' };
+  const outcomes = { ad: 'sponsor', purchase: 'active', recogniser: 'unavailable' };
+  const { microphone, recorder } = createFakeRecorder();
   return {
     apiUrl,
     outcomes,
@@ -64,6 +67,9 @@ export const createServices = ({
     tokenStore: createTokenStore(),
     network: createNetwork(),
     mediaCache: createMediaCache(fetchFile),
+    microphone,
+    recorder,
+    recogniser: createFakeRecogniser(recorder, outcomes),
     notifier: createFakeNotifier(),
     crypto: {
       createUuid: randomUUID,

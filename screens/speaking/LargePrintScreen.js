@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import SpeakerButton from '../../src/speech/SpeakerButton';
+import AppText from '../../src/ui/AppText';
+import Card from '../../src/ui/Card';
+import Column from '../../src/ui/Column';
+import Header from '../../src/ui/Header';
+import Row from '../../src/ui/Row';
+import Screen from '../../src/ui/Screen';
+
+const HORIZONTAL_INSET = 68;
+// Montserrat Bold's letters average a little less than this, as a fraction of the font size.
+const LETTER_WIDTH = 0.68;
+const MAX_FONT_SIZE = 56;
+const MAX_SHORT_TEXT_LENGTH = 40;
+
+const calculateFontSize = (text, width) => {
+  const longestWordLength = Math.max(...text.split(' ').map((word) => word.length));
+  const maxFontSize = text.length > MAX_SHORT_TEXT_LENGTH ? MAX_FONT_SIZE * 0.75 : MAX_FONT_SIZE;
+  return Math.min(maxFontSize, (width - HORIZONTAL_INSET) / (longestWordLength * LETTER_WIDTH));
+};
+
+/** A phrase as large as fits without breaking a word, to hold up to the other person. */
+const LargePrintScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const { textEn, meaningBn, pronunciationBn, audioUrl } = route.params.line;
+  const fontSize = calculateFontSize(textEn, useWindowDimensions().width);
+  return (
+    <Screen
+      header={<Header title={t('phrasebook.showThis')} />}
+      footer={
+        <Row gap={12}>
+          <Column isFilling>
+            <AppText variant="label">{meaningBn}</AppText>
+            <AppText color="textSecondary">{pronunciationBn}</AppText>
+          </Column>
+          <SpeakerButton
+            text={textEn}
+            audioUrl={audioUrl}
+            size={64}
+            color="onPrimary"
+            fill="primary"
+          />
+        </Row>
+      }
+    >
+      <Card color="card" style={styles.card}>
+        <AppText
+          variant="display"
+          isCentered
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * 1.25 }}
+        >
+          {textEn}
+        </AppText>
+      </Card>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'center' } });
+
+export default LargePrintScreen;

@@ -1,0 +1,35 @@
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Linking } from 'react-native';
+
+const getDirectory = () => new Directory(Paths.cache, 'recordings');
+
+const convertPermission = ({ granted, canAskAgain }) => {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+};
+
+/** Moves a finished recording to the directory that each launch empties, and resolves to its new URI. */
+export const storeRecording = async (uri) => {
+  const file = new File(uri);
+  const destination = new File(getDirectory(), `${randomUUID()}${file.extension}`);
+  getDirectory().create({ idempotent: true });
+  await file.move(destination);
+  return destination.uri;
+};
+
+/** The permission, and the files that the recorder and the recogniser write. */
+export const createMicrophone = () => {
+  // An app that was killed could not delete its last recording.
+  if (getDirectory().exists) getDirectory().delete();
+  return {
+    getPermission: async () => convertPermission(await getRecordingPermissionsAsync()),
+    requestPermission: async () => convertPermission(await requestRecordingPermissionsAsync()),
+    openSettings: () => Linking.openSettings(),
+    deleteRecording: (uri) => {
+      const file = new File(uri);
+      if (file.exists) file.delete();
+    },
+  };
+};
