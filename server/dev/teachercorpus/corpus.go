@@ -21,6 +21,7 @@ func Load(directory string) (engine.Corpus, error) {
 		GrammarTopics:  catalog.List[catalog.GrammarTopic](content),
 		ModelAnswers:   catalog.List[catalog.ModelAnswer](content),
 		Conversations:  catalog.List[catalog.Conversation](content),
+		PhrasePacks:    catalog.List[catalog.PhrasePack](content),
 		TeacherAnswers: catalog.List[catalog.TeacherAnswer](content),
 	}, nil
 }

@@ -5,11 +5,14 @@ import (
 	"strings"
 )
 
+// KindPhrasePack names the kind of a PhrasePack.
+const KindPhrasePack = "phrase_pack"
+
 var phrasePackGroups = []string{"work-abroad", "career", "study", "travel", "daily-life"}
 
 func init() {
 	register(Kind{
-		Name:         "phrase_pack",
+		Name:         KindPhrasePack,
 		NewItem:      func() Item { return &PhrasePack{} },
 		FilePattern:  "phrasebook/*.json",
 		ParseFile:    parseObject,

@@ -75,8 +75,10 @@ func loadCorpus(db *gorm.DB) (engine.Corpus, error) {
 	models, modelsError := content.ListPublished[catalog.ModelAnswer](db, catalog.KindModelAnswer)
 	answers, answersError := content.ListPublished[catalog.TeacherAnswer](db, catalog.KindTeacherAnswer)
 	conversations, conversationsError := content.ListPublished[catalog.Conversation](db, catalog.KindConversation)
+	packs, packsError := content.ListPublished[catalog.PhrasePack](db, catalog.KindPhrasePack)
 	corpus := engine.Corpus{
 		Words: words, Units: units, GrammarTopics: topics, ModelAnswers: models, TeacherAnswers: answers, Conversations: conversations,
+		PhrasePacks: packs,
 	}
-	return corpus, errors.Join(wordsError, unitsError, topicsError, modelsError, answersError, conversationsError)
+	return corpus, errors.Join(wordsError, unitsError, topicsError, modelsError, answersError, conversationsError, packsError)
 }

@@ -29,16 +29,14 @@ const matchText = (tables, text, limit) => {
 /** Returns the matches of what a learner typed, best first, possibly with repeats. */
 export const matchQuery = (tables, query, limit) => {
   if (query.length > MAX_QUERY_LENGTH) return [];
-  const isSingleWord = /^([a-z]*|[\u0980-\u09FF]*)$/i.test(query);
-  const term = isSingleWord ? query : removeFrame(query.normalize('NFKC'));
-  if (term === query) return matchText(tables, query, limit);
-  // The frame's words may belong to a headword: "by all means", "plain English".
+  // The frame's words may belong to a headword, so the whole query is tried first: "by all means".
   const isMixedScript = hasBanglaScript(query) && /[a-z]/i.test(query);
   const matches = isMixedScript ? [] : matchText(tables, query, limit);
-  return matches[0]?.isExact
-    ? matches
-    : [
-        ...matchText(tables, term, limit),
-        ...matches.filter(({ matchType }) => ['prefix', 'bangla'].includes(matchType)),
-      ];
+  if (matches[0]?.isExact || /^([a-z]*|[\u0980-\u09FF]*)$/i.test(query)) return matches;
+  const term = removeFrame(query.normalize('NFKC'));
+  if (term === query && !isMixedScript) return matches;
+  const partialMatches = matches.filter(({ matchType }) =>
+    ['prefix', 'bangla'].includes(matchType),
+  );
+  return [...matchText(tables, term, limit), ...partialMatches];
 };

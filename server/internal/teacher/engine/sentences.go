@@ -41,6 +41,11 @@ func ListTranslatedSentences(corpus Corpus) []catalog.Example {
 		}
 		examples = append(examples, listQuotedExamples(unit.ExplanationBn)...)
 	}
+	for _, pack := range corpus.PhrasePacks {
+		for _, phrase := range pack.Phrases {
+			examples = append(examples, catalog.Example{TextEn: phrase.TextEn, TextBn: phrase.MeaningBn})
+		}
+	}
 	for _, word := range corpus.Words {
 		examples = append(examples, word.Examples...)
 	}

@@ -40,6 +40,7 @@ type Corpus struct {
 	GrammarTopics  []catalog.GrammarTopic
 	ModelAnswers   []catalog.ModelAnswer
 	Conversations  []catalog.Conversation
+	PhrasePacks    []catalog.PhrasePack
 	TeacherAnswers []catalog.TeacherAnswer
 }
 

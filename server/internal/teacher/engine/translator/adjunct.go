@@ -30,7 +30,7 @@ func (writer *clauseWriter) formatAdjuncts() (string, bool) {
 	for _, adjunct := range slices.Backward(writer.adjuncts) {
 		var position int
 		var text string
-		isValid := true
+		var isValid bool
 		switch {
 		case adjunct.kind == kindNoun:
 			position, text, isValid = writer.formatNounAdjunct(adjunct)
@@ -38,7 +38,7 @@ func (writer *clauseWriter) formatAdjuncts() (string, bool) {
 			text, isValid = writer.formatManner(adjunct)
 		case adjunct.hasAny("time"):
 			position, text = positionTime, writer.frontIfAsked(adjunct, adjunct.english)
-			isValid = (!adjunct.hasAny("start") || writer.tense == future || writer.tense == imperative || writer.hasAny("need")) &&
+			isValid = (adjunct.english != "later" || !writer.isVerbless()) && (!adjunct.hasAny("start") || writer.tense == future || writer.tense == imperative || writer.hasAny("need")) &&
 				(!adjunct.hasAny("perfectOnly") || writer.tense == presentPerfect && writer.style.isNonAssertive || writer.tense == usedTo)
 		case adjunct.kind == kindDegree:
 			isValid = writer.isDegreeUsed
@@ -62,12 +62,12 @@ func (writer *clauseWriter) formatManner(adverb phrase) (string, bool) {
 		verb, _, _ = strings.Cut(main.predicate, " ")
 	}
 	english := adverb.english
-	if adverb.hasAny("early") && main.hasAny("early") && !(writer.isImperative && main.hasAny("move")) {
+	if adverb.hasAny("early") && main.hasAny("early") && (!writer.isImperative || !main.hasAny("move")) {
 		english = "early"
 	}
 	isValid := (!adverb.hasAny("skill") || slices.Contains(skillVerbs, verb)) && (!adverb.hasAny("voice") || slices.Contains(voiceVerbs, verb)) &&
 		(!adverb.hasAny("speed") || slices.Contains([]string{"drive", "run", "walk", "ride"}, verb)) &&
-		(!adverb.hasAny("travel") || main.hasAny("move")) && (adverb.english == "why" || adverb.english == "at all" || !writer.isVerbless())
+		(!adverb.hasAny("travel") || main.hasAny("move")) && (adverb.english == "why" || adverb.english == "at all" || !writer.isVerbless() && verb != "be" || strings.HasPrefix(adverb.english, "because"))
 	if english == "slowly" && slices.Contains(voiceVerbs, verb) {
 		writer.notes = append(writer.notes, "noteSlowly")
 	}
@@ -124,7 +124,7 @@ func (writer *clauseWriter) formatTimeNoun(noun phrase) (position int, text stri
 	case noun.hasAny("span") && grammaticalCase == "before":
 		return positionTime, text + " ago", true
 	case noun.hasAny("span"):
-		return positionTime, "in " + text, grammaticalCase == "after" || grammaticalCase == "within"
+		return positionTime, "in " + text, (grammaticalCase == "after" || grammaticalCase == "within") && noun.hasAny("counted")
 	case grammaticalCase == "before", grammaticalCase == "after", grammaticalCase == "until":
 		return positionTime, joinWords(noun.getValue("postposition"), text), noun.hasAny("clock", "weekday", "event", "meal", "zero")
 	case noun.hasAny("clock") && grammaticalCase == "within":

@@ -11,7 +11,7 @@ const omittedSubjectCost = 1.5
 
 var (
 	grammaticalPersons = []string{"first", "familiar", "intimate", "third", "honorific"}
-	animalVerbs        = strings.Fields("be can catch come cross die drink eat fall fly go like live love play run sit sleep stand swim walk")
+	animalVerbs        = strings.Fields("be can catch come cross die drink eat enter fall fly go like live love play run sit sleep stand swim walk")
 )
 
 // predicate is a frame with its slots filled. inner is the predicate of its non-finite verb.
@@ -236,7 +236,7 @@ func (current *clause) satisfiesFlags() bool {
 		innermost.hasAny("needsManner") && !current.hasAdjunct("voice") && !current.hasWord("slowly"),
 		// Nobody tells the listener what the listener likes or where the listener is.
 		isAboutListener && (current.hasAny("private") || current.finiteVerb.lemma == lemmaHas && current.verb == "be"),
-		current.isImperative && current.verb == "can",
+		current.isImperative && slices.Contains([]string{"can", "know", "like", "want", "understand"}, current.verb),
 		current.subject == "" && current.subjectNoun.hasAny("animal") && !slices.Contains(animalVerbs, innermost.verb),
 		current.finiteVerb.hasAny("compound") && (current.hasAny("move") || slices.Contains([]string{"reach", "arrive", "get", "can"}, current.verb)),
 		!current.isNegative() && !current.isQuestion && slices.ContainsFunc(current.listPhrases(), func(part phrase) bool { return part.hasAny("negativeOnly") }),

@@ -158,13 +158,13 @@ func canDescribe(adjective, noun phrase) bool {
 
 func attachAdjective(adjective, noun phrase) (phrase, bool) {
 	isAttributive := !adjective.hasAny("predicative", "comparativeOnly", "passing") && adjective.modifiers != "so" && adjective.modifiers != "a little"
-	isValid := isAttributive && canDescribe(adjective, noun) && !noun.hasAny("unit") && !(noun.hasAny("kin") && adjective.english == "young")
+	isValid := isAttributive && canDescribe(adjective, noun) && !noun.hasAny("unit") && (!noun.hasAny("kin") || adjective.english != "young")
 	noun.modifiers = joinWords(adjective.modifiers, adjective.english, noun.modifiers)
 	if adjective.hasAny("definite") {
-		return noun.withTags("the", "superlative"), isValid
+		return noun.withoutTags("zero").withTags("the", "superlative"), isValid
 	}
 	if adjective.english == "own" {
-		return noun.withTags("own"), isValid
+		return noun.withoutTags("zero").withTags("own"), isValid
 	}
 	return noun.withoutTags("the", "zero"), isValid
 }
@@ -196,8 +196,9 @@ func attachNumber(number, noun phrase) (phrase, bool) {
 
 func attachDeterminer(determiner, noun phrase) (phrase, bool) {
 	isMass := noun.hasAny("mass")
+	canCountUnit := determiner.hasAny("countOnly") || determiner.english == "how much" && noun.hasAny("span")
 	if determiner.hasAny("massOnly") && !isMass || determiner.hasAny("countOnly", "singular") && isMass ||
-		noun.hasAny("unit") && !(determiner.hasAny("countOnly") || determiner.english == "how much" && noun.hasAny("span")) ||
+		noun.hasAny("unit") && !canCountUnit ||
 		noun.hasAny("definite") && !determiner.hasAny("definite") && determiner.english != "which" || noun.hasAny("illness") {
 		return phrase{}, false
 	}

@@ -7,7 +7,7 @@ import (
 )
 
 // Each verb has its past tense and, where that differs, its past participle.
-var irregularVerbs = parseIrregularVerbs(`be:was:been bite:bit:bitten hit:hit blow:blew:blown become:became:become break:broke:broken bring:brought build:built buy:bought
+var irregularVerbs = parseIrregularVerbs(`be:was:been bite:bit:bitten hang:hung hit:hit blow:blew:blown become:became:become break:broke:broken bring:brought build:built buy:bought
 	catch:caught come:came:come cost:cost cut:cut do:did:done draw:drew:drawn drink:drank:drunk drive:drove:driven eat:ate:eaten
 	fall:fell:fallen feed:fed feel:felt find:found fly:flew:flown forget:forgot:forgotten forgive:forgave:forgiven get:got
 	give:gave:given go:went:gone grow:grew:grown have:had hear:heard hurt:hurt keep:kept know:knew:known learn:learnt leave:left

@@ -114,7 +114,7 @@ func createEntry(kind, target string, tags tagList) phrase {
 func (words *lexicon) addEntry(texts []string, entry phrase) {
 	for _, text := range texts {
 		switch {
-		case entry.kind == kindNoun && entry.grammaticalCase == caseBare:
+		case entry.kind == kindNoun && entry.grammaticalCase == caseBare && !entry.hasAny("invariable"):
 			words.addNoun(text, entry)
 		case entry.kind == kindNumber:
 			words.addNumber(text, entry)

@@ -2,6 +2,7 @@ package translator
 
 import (
 	"cmp"
+	"regexp"
 	"slices"
 	"strings"
 )
@@ -11,10 +12,13 @@ const (
 	// A spelling has at most this many words: "দিনে তিন বেলা".
 	maxSpellingWordCount = 3
 	// Past this many ways to split a sentence, it is refused, which bounds the time of a request.
-	maxSegmentationCount = 2000
+	maxSegmentationCount = 800
 	phraseCost           = 1.0
+	earlyWhatCost        = 0.25
 	adjunctCost          = 0.02
 )
+
+var vowelJoinRegexp = regexp.MustCompile(`[ai] a\w`)
 
 // parse is one translation of a sentence.
 type parse struct {
@@ -32,6 +36,10 @@ type chart [][][]phrase
 
 // readSpan returns the readings of adjacent words as one spelling, or as a verb joined to its না.
 func (words *lexicon) readSpan(tokens []string) []phrase {
+	// "ma amake" would sound like মামাকে.
+	if vowelJoinRegexp.MatchString(strings.Join(tokens, " ")) {
+		return nil
+	}
 	text := strings.Join(tokens, "")
 	readings := words.findReadings(text)
 	for _, negation := range []string{"না", "na"} {
@@ -122,8 +130,12 @@ func (spans chart) isCoverable() bool {
 
 func sumCosts(phrases []phrase) float64 {
 	cost := 0.0
-	for _, part := range phrases {
+	for index, part := range phrases {
 		cost += part.cost
+		// "What" stands next to its verb, so an earlier "ki" is likelier to ask yes or no.
+		if part.english == "what" && index+1 < len(phrases) && phrases[index+1].kind != kindVerb && phrases[index+1].kind != kindLiteral {
+			cost += earlyWhatCost
+		}
 		if part.kind != kindLiteral && part.kind != kindParticle && part.english != "what" && !part.isFiniteVerb() {
 			cost += phraseCost
 		}

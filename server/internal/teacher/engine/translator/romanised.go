@@ -2,29 +2,35 @@ package translator
 
 import (
 	"math"
-	"slices"
+	"regexp"
 	"strings"
 
 	"moyna/server/internal/teacher/engine/bangla"
 )
 
 const (
-	maxRomanisedCost  = 0.45
-	doubledLetterCost = 0.1
-	virama            = '\u09CD'
+	maxRomanisedCost = 0.35
+	virama           = '\u09CD'
 )
 
-// Only these differences are allowed, so that an unknown word is not taken for a known one. Each key
-// is the letter of a romanisation, then the letter typed for it.
-var substitutionCosts = map[[2]byte]float64{
-	{'O', 'o'}: 0, {'O', 'a'}: 0.2, {'o', 'u'}: 0.3, {'u', 'o'}: 0.3, {'O', 'u'}: 0.4, {'c', 's'}: 0.15, {'v', 'b'}: 0.3, {'y', 'i'}: 0.15,
-	{'y', 'e'}: 0.25, {'i', 'y'}: 0.2, {'o', 'w'}: 0.1, {'w', 'o'}: 0.1, {'e', 'a'}: 0.35, {'a', 'e'}: 0.3,
-}
+var (
+	// Only these differences are allowed, so that an unknown word is not taken for a known one. Each
+	// key is the letter of a romanisation, then the letter typed for it.
+	substitutionCosts = map[[2]byte]float64{
+		{'O', 'o'}: 0, {'o', 'u'}: 0.3, {'u', 'o'}: 0.3, {'c', 's'}: 0.15, {'v', 'b'}: 0.3, {'y', 'i'}: 0.15,
+		{'y', 'e'}: 0.25, {'i', 'y'}: 0.2, {'o', 'w'}: 0.1, {'w', 'o'}: 0.1, {'e', 'a'}: 0.35, {'a', 'e'}: 0.3,
+	}
+	doubledConsonantRegexp = regexp.MustCompile(`bb|cc|chch|dd|gg|jj|kk|ll|mm|nn|pp|rr|ss|shsh|tt`)
+	// Speech drops the vowel between these pairs, which are then typed as a doubled letter: বললেন, হাঁটতে.
+	vowelDropper = strings.NewReplacer("lOl", "l", "tOt", "t", "nOn", "n", "bOb", "b", "kOk", "k")
+)
 
+// romanisedSpelling is a romanisation, in which no letter is doubled, and its reading.
 type romanisedSpelling struct {
-	romanisation             string
-	hasGeminate, hasConjunct bool
-	reading                  phrase
+	romanisation string
+	// needsDoubling tells "ammar", আম্মার, from "amar", আমার. Any conjunct allows it: "porikkha".
+	needsDoubling, allowsDoubling bool
+	reading                       phrase
 }
 
 // buildConsonantKey keeps the letters that no allowed difference changes.
@@ -44,18 +50,30 @@ func buildConsonantKey(romanisation string) string {
 	return string(key)
 }
 
-func getSubstitutionCost(target string, index int, typed byte) float64 {
-	letter := target[index]
-	cost, isAllowed := substitutionCosts[[2]byte{letter, typed}]
-	switch {
-	case letter == typed:
-		return 0
-	// ে is typed as a only inside a word (akhon), and া as e only in ্যা (betha).
-	case !isAllowed, letter == 'e' && index > 1, letter == 'a' && (index == 0 || target[index-1] != 'y'):
-		return math.Inf(1)
+// isSubstitutionPossible limits a substitution to where people make it: "tumar", "akhon", "betha", "vay".
+func isSubstitutionPossible(target string, index int, typed byte) bool {
+	switch letter := target[index]; {
+	case letter == 'u', letter == 'o' && typed == 'u':
+		return index == 1 && len(target) > 4
+	case letter == 'e':
+		return index <= 1 && len(target) > 3
+	case letter == 'a':
+		return index > 0 && target[index-1] == 'y'
+	case letter == 'i':
+		return index > 0 && target[index-1] == 'a'
 	default:
+		return true
+	}
+}
+
+func getSubstitutionCost(target string, index int, typed byte) float64 {
+	if target[index] == typed {
+		return 0
+	}
+	if cost, isListed := substitutionCosts[[2]byte{target[index], typed}]; isListed && isSubstitutionPossible(target, index, typed) {
 		return cost
 	}
+	return math.Inf(1)
 }
 
 func followsConsonant(text string, index int) bool {
@@ -66,9 +84,9 @@ func getOmissionCost(target string, index int) float64 {
 	switch letter := target[index]; {
 	case letter == 'O' && index > 1:
 		return 0
-	case letter == 'y' && (followsConsonant(target, index) || strings.TrimSuffix(target[index+1:], "O") != ""), letter == 'w':
+	case letter == 'y' && index > 0 && (followsConsonant(target, index) || strings.TrimSuffix(target[index+1:], "O") != ""), letter == 'w':
 		return 0.05
-	case letter == 'O', letter == 'h' && followsConsonant(target, index), letter == 'g' && index > 0 && target[index-1] == 'n':
+	case letter == 'h' && index > 1 && followsConsonant(target, index), letter == 'g' && index > 0 && target[index-1] == 'n':
 		return 0.3
 	default:
 		return math.Inf(1)
@@ -76,14 +94,10 @@ func getOmissionCost(target string, index int) float64 {
 }
 
 func getInsertionCost(typed string, index int) float64 {
-	switch letter := typed[index]; {
-	case (letter == 'y' || letter == 'w') && index < len(typed)-1:
+	if (typed[index] == 'y' || typed[index] == 'w') && index > 0 && index < len(typed)-1 {
 		return 0.15
-	case letter == 'h' && followsConsonant(typed, index):
-		return 0.35
-	default:
-		return math.Inf(1)
 	}
+	return math.Inf(1)
 }
 
 // measureRomanisedCost is the edit distance from a romanisation to the respelt typed word.
@@ -119,7 +133,7 @@ func hasGeminate(text string) bool {
 func (words *lexicon) indexRomanisations(spellings []spelling) {
 	var romanisations []string
 	for index, candidate := range spellings {
-		if !bangla.HasLetter(candidate.text) || candidate.text[0] < 0x80 {
+		if strings.ContainsFunc(candidate.text, func(letter rune) bool { return !bangla.IsLetter(letter) }) {
 			continue
 		}
 		if index == 0 || candidate.text != spellings[index-1].text {
@@ -127,9 +141,20 @@ func (words *lexicon) indexRomanisations(spellings []spelling) {
 		}
 		for _, romanisation := range romanisations {
 			key := buildConsonantKey(romanisation)
-			words.romanisedByKey[key] = append(words.romanisedByKey[key], romanisedSpelling{romanisation, hasGeminate(candidate.text), strings.ContainsRune(candidate.text, virama), candidate.reading})
+			hasConjunct := strings.ContainsAny(candidate.text, string(virama)+"ঃং")
+			words.romanisedByKey[key] = append(words.romanisedByKey[key], romanisedSpelling{romanisation, hasGeminate(candidate.text), hasConjunct, candidate.reading})
+			if shortened := vowelDropper.Replace(romanisation); shortened != romanisation {
+				words.romanisedByKey[key] = append(words.romanisedByKey[key], romanisedSpelling{shortened, true, true, candidate.reading})
+			}
 		}
 	}
+}
+
+// hasStrayFinalVowel is true for "kalo" as কাল, since a noun or adverb rarely sounds its last vowel.
+func hasStrayFinalVowel(candidate romanisedSpelling, typed string) bool {
+	isSilent := (candidate.reading.kind == kindNoun || candidate.reading.kind == kindAdverb) && !candidate.allowsDoubling &&
+		strings.HasSuffix(candidate.romanisation, "O") && !strings.HasSuffix(candidate.romanisation, "tO")
+	return isSilent && strings.HasSuffix(typed, "o")
 }
 
 // isUnclearContinuous is true for "korsi", which is as often the spoken করেছি as করছি.
@@ -140,18 +165,14 @@ func isUnclearContinuous(candidate romanisedSpelling, typed string) bool {
 
 func (words *lexicon) findRomanisedReadings(text string) []phrase {
 	typed := bangla.RespellTyped(text)
-	hasDoubledLetter := len(slices.Compact([]byte(text))) < len(text)
+	isDoubled := doubledConsonantRegexp.MatchString(text)
 	var readings []phrase
 	for _, candidate := range words.romanisedByKey[buildConsonantKey(typed)] {
-		// "amar" is আমার, and only "ammar" is আম্মার.
-		if candidate.hasGeminate && !hasDoubledLetter || isUnclearContinuous(candidate, typed) {
+		isDoublingWrong := candidate.needsDoubling && !isDoubled || isDoubled && !candidate.allowsDoubling
+		if isDoublingWrong || isUnclearContinuous(candidate, typed) || hasStrayFinalVowel(candidate, typed) {
 			continue
 		}
-		cost := measureRomanisedCost(candidate.romanisation, typed)
-		if hasDoubledLetter && !candidate.hasConjunct {
-			cost += doubledLetterCost
-		}
-		if cost <= maxRomanisedCost {
+		if cost := measureRomanisedCost(candidate.romanisation, typed); cost <= maxRomanisedCost {
 			candidate.reading.cost += cost
 			readings = append(readings, candidate.reading)
 		}

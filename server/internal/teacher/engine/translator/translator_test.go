@@ -73,6 +73,7 @@ func TestPatternsThatDifferFromEnglish(t *testing.T) {
 func TestArticles(t *testing.T) {
 	assertTranslations(t, map[string]string{
 		"আমি বই পড়ি":              "I read books.",
+		"আমরা একই স্কুলে পড়ি":     "We study at the same school.",
 		"আমি বই পড়ছি":             "I am reading a book.",
 		"আমি বইটা পড়ছি":           "I am reading the book.",
 		"আমার ভাই ইঞ্জিনিয়ার":     "My brother is an engineer.",
@@ -85,6 +86,9 @@ func TestRomanisedSentences(t *testing.T) {
 		"ami kal school e jabo":        "I will go to school tomorrow.",
 		"amar deri hoye gese":          "I am late.",
 		"ami bhat khabona":             "I will not eat rice.",
+		"ma amake skule niye jan":      "Mother takes me to school.",
+		"nana amake golpo bollen":      "My grandfather told me a story.",
+		"tumi kon class e poro":        "Which class are you in?",
 		"ammar jor hoyeche":            "Mother has a fever.",
 		"ami bus er jonno wait korchi": "I am waiting for the bus.",
 	})
@@ -96,6 +100,8 @@ func TestUncertainSentencesAreRefused(t *testing.T) {
 		"আমি গতকাল স্কুলে যাব":      "",
 		"আমি ভাত খায়":              "",
 		"আমি ভাত খাই। তুমি চা খাও।": "",
+		"ei ghore prochur alo ase":  "",
+		"dine dubar joyar ase":      "",
 		"ami kaj korsi":             "",
 		"?!":                        "",
 		strings.Repeat("ki ", 2000): "",

@@ -1,16 +1,8 @@
 package translator
 
 import (
-	"regexp"
 	"slices"
-	"strconv"
 	"strings"
-)
-
-var (
-	optionalPartRegexp = regexp.MustCompile(`\[[^\]]*\]`)
-	referenceRegexp    = regexp.MustCompile(`\{(\d) ?([^}]*)\}`)
-	degreeRegexp       = regexp.MustCompile(`<([^>/]*)/?([^>]*)>`)
 )
 
 // clauseWriter builds the English of one clause.
@@ -35,104 +27,6 @@ func (writer *clauseWriter) frontIfAsked(part phrase, text string) string {
 // joinPreposition leaves the preposition in place when its noun moves: "Who are you waiting for?".
 func (writer *clauseWriter) joinPreposition(noun phrase, preposition, text string) string {
 	return joinWords(preposition, writer.frontIfAsked(noun, text))
-}
-
-// fillDegree replaces "<strong/weak>" with the word for the clause's degree adverb, if it has one.
-func (writer *clauseWriter) fillDegree(marker string) string {
-	index := slices.IndexFunc(writer.adjuncts, func(adjunct phrase) bool { return adjunct.kind == kindDegree })
-	if index < 0 {
-		return ""
-	}
-	degree, choices := writer.adjuncts[index], degreeRegexp.FindStringSubmatch(marker)
-	text := choices[1]
-	switch {
-	case text == "":
-		text = degree.english
-	case degree.hasAny("weak"):
-		text = choices[2]
-	}
-	writer.isDegreeUsed = text != ""
-	return text
-}
-
-func (writer *clauseWriter) formatAdjective(adjective phrase, option string) string {
-	isComparison := option == "comparative"
-	if writer.subjectNoun.kind != "" && writer.subject != "" && !canDescribe(adjective, writer.subjectNoun) ||
-		adjective.hasAny("comparativeOnly") && !isComparison || isComparison && adjective.hasAny("graded", "predicative") ||
-		isComparison && adjective.secondForm == "" && len(adjective.english) < 6 {
-		writer.isWrong = true
-	}
-	switch {
-	case !isComparison:
-		return writer.frontIfAsked(adjective, joinWords(adjective.modifiers, adjective.english))
-	case adjective.secondForm != "":
-		return adjective.secondForm
-	default:
-		return "more " + adjective.english
-	}
-}
-
-func (writer *clauseWriter) formatNounSlot(slot filledSlot, option string) string {
-	noun, style := slot.phrase, writer.style
-	// "I have to help me" means that the pronoun was not this verb's object.
-	if subject := writer.getSubjectPronoun(); noun.english == subject && (subject == "I" || subject == "you") {
-		writer.isWrong = true
-	}
-	// A bare মেয়েকে is the subject's daughter, not some girl.
-	if noun.hasAny("unpossessed") && isBare(noun) && noun.grammaticalCase != caseBare {
-		writer.isWrong = true
-	}
-	style.article = slot.article
-	if style.article == articleGeneric && !slices.Contains([]string{"present", "pastHabitual"}, writer.getBanglaTense()) {
-		style.article = articleDefinite
-	}
-	switch {
-	case slot.classes[0] == "to", slot.classes[0] == "at", option == "at":
-		preposition, text := formatPlace(noun, style, slot.classes[0] == "to")
-		return writer.joinPreposition(noun, preposition, text)
-	case option == "possessive":
-		return formatPossessive(noun)
-	case option == "mine" && noun.hasAny("pronoun"):
-		return writer.frontIfAsked(noun, pronouns[noun.english].standalone)
-	case option == "mine":
-		return formatPossessive(noun)
-	case option == articleComplement && writer.subjectNoun.hasAny("plural") && !noun.hasAny("mass", "counted", "name", "pronoun"):
-		noun, style.article = noun.withTags("plural"), option
-	case degreeRegexp.MatchString(option):
-		noun.modifiers = degreeRegexp.ReplaceAllStringFunc(option, writer.fillDegree)
-	case option != "":
-		style.article = option
-	case slot.grammaticalCase != caseBare && style.article == "":
-		style.article = articleDefinite
-	}
-	return writer.frontIfAsked(noun, formatNoun(noun, style))
-}
-
-func (writer *clauseWriter) fillTemplate(current *predicate) string {
-	getSlot := func(reference string) (filledSlot, string) {
-		parts := referenceRegexp.FindStringSubmatch(reference)
-		slotNumber, _ := strconv.Atoi(parts[1])
-		return current.slots[slotNumber-1], parts[2]
-	}
-	text := optionalPartRegexp.ReplaceAllStringFunc(current.predicate, func(part string) string {
-		if slot, _ := getSlot(part); slot.kind == "" {
-			return ""
-		}
-		return strings.Trim(part, "[]")
-	})
-	text = referenceRegexp.ReplaceAllStringFunc(text, func(reference string) string {
-		switch slot, option := getSlot(reference); slot.kind {
-		case kindNoun:
-			return writer.formatNounSlot(slot, option)
-		case kindAdjective:
-			return writer.formatAdjective(slot.phrase, option)
-		case kindVerb:
-			return joinWords(current.inner.verb, writer.fillTemplate(current.inner))
-		default:
-			return slot.english
-		}
-	})
-	return degreeRegexp.ReplaceAllStringFunc(text, writer.fillDegree)
 }
 
 // getSubjectPronoun returns the pronoun that could replace the subject.
@@ -172,7 +66,7 @@ func (writer *clauseWriter) formatSubject() (string, agreement) {
 	switch {
 	case text == "I":
 		return text, agreementFirst
-	case text == "you", text == "flowers", noun.kind == kindNoun && !noun.hasAny("spot") && isPluralNoun(noun, style):
+	case text == "you", strings.HasSuffix(text, "flowers"), noun.kind == kindNoun && !noun.hasAny("spot") && isPluralNoun(noun, style):
 		return text, agreementPlural
 	default:
 		return text, agreementSingular
@@ -220,8 +114,8 @@ func (writer *clauseWriter) formatSentence(middle, tail string, isNegated bool) 
 	switch {
 	case subject == "someone" && isNegated:
 		subject, isNegated = "nobody", false
-	case subject == "there" && isNegated && !writer.isQuestion && strings.HasPrefix(tail, "anything"):
-		tail, isNegated = strings.Replace(tail, "any", "no", 1), false
+	case subject == "there" && isNegated && !writer.isQuestion && (strings.HasPrefix(tail, "anything") || strings.HasPrefix(tail, "anyone")):
+		tail, isNegated = strings.NewReplacer("anything", "nothing", "anyone", "nobody").Replace(tail), false
 	case subject == "there" && isNegated && !writer.isQuestion && !strings.HasPrefix(tail, "enough"):
 		tail, isNegated = "no "+strings.TrimPrefix(strings.TrimPrefix(tail, "any "), "a "), false
 		writer.isWrong = writer.isWrong || slices.ContainsFunc(writer.slots, func(slot filledSlot) bool { return slot.hasAny("quantified", "vague") && slot.determiner != "any" })
@@ -234,8 +128,10 @@ func (writer *clauseWriter) formatSentence(middle, tail string, isNegated bool) 
 	if isNegated {
 		auxiliary = negateAuxiliary(auxiliary, writer.isQuestion)
 	}
-	if writer.subjectNoun.hasAny("also") {
-		tail += map[bool]string{false: " too", true: " either"}[isNegated]
+	if writer.subjectNoun.hasAny("also") && isNegated {
+		tail += " either"
+	} else if writer.subjectNoun.hasAny("also") {
+		tail += " too"
 	}
 	if isInverted {
 		return joinWords(writer.questionPhrase, auxiliary, subject, middle, verbs, tail)
@@ -302,7 +198,7 @@ func (writer *clauseWriter) finishClause(english string) string {
 	if writer.tense == presentPerfect && (writer.hasWord("ever") || pronoun == "I" || pronoun == "we" || pronoun == "you") {
 		english = strings.Replace(english, " gone ", " been ", 1)
 	}
-	if writer.isQuestion && writer.hasWord("please") {
+	if writer.isQuestion && (writer.hasWord("please") || writer.hasWord("softener") && writer.isRequest()) {
 		english += ", please"
 	}
 	english = finishSentence(english, writer.isQuestion)
