@@ -1,5 +1,5 @@
 // Batch sizes keep each step far below 50 ms on Hermes, so that the interface keeps responding.
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 200;
 export const CHEAP_BATCH_SIZE = 4000;
 const SORTED_RUN_LENGTH = 2000;
 const MERGE_BATCH_SIZE = 15000;

@@ -1,5 +1,5 @@
 /** Increase this whenever the stored parts or any search key changes, so that apps rebuild. */
-export const INDEX_FORMAT_VERSION = 3;
+export const INDEX_FORMAT_VERSION = 4;
 
 // A UTF-16 code unit takes at most 3 bytes of UTF-8, so a part stays under 240,000 bytes.
 const MAX_PART_LENGTH = 79000;

@@ -15,7 +15,7 @@ const INFLECTION_RULES = [
   [/(ed|ing)$/, 'e', ['verb']],
   [/(.)\1(ed|ing)$/, '$1', ['verb']],
   [/i(er|est|ly|ness)$/, 'y', ['adjective']],
-  [/(er|est|ly|ness)$/, '', ['adjective']],
+  [/([^y])(er|est|ly|ness)$/, '$1', ['adjective']],
   [/(er|est)$/, 'e', ['adjective']],
 ];
 

@@ -99,6 +99,9 @@ const countOpenVowels = (text) => {
   return count;
 };
 
+const hasSameOnset = (value, reading) =>
+  value[0] === reading[0] || (isVowel(value[0]) && isVowel(reading[0]));
+
 /**
  * Returns only the close candidates, fast enough to accompany every exact or prefix search. That
  * search has already found a loanword in its English spelling.
@@ -106,10 +109,9 @@ const countOpenVowels = (text) => {
 export const findCloseRomanisedCandidates = ({ romanisations }, query) => {
   const reading = respellTyped(query);
   const vowelCount = countOpenVowels(reading);
-  const isVowelFirst = isVowel(reading[0]);
   // Most words that share a key with a short query begin differently or have a vowel more.
   return findValues(romanisations, buildPhoneticKey(reading))
-    .filter((value) => countOpenVowels(value) <= vowelCount && isVowel(value[0]) === isVowelFirst)
+    .filter((value) => hasSameOnset(value, reading) && countOpenVowels(value) <= vowelCount)
     .map((value) => {
       const spaceIndex = value.indexOf(' ');
       const cost = measureEditDistance(

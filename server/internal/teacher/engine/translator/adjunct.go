@@ -67,7 +67,7 @@ func (writer *clauseWriter) formatManner(adverb phrase) (string, bool) {
 	}
 	isValid := (!adverb.hasAny("skill") || slices.Contains(skillVerbs, verb)) && (!adverb.hasAny("voice") || slices.Contains(voiceVerbs, verb)) &&
 		(!adverb.hasAny("speed") || slices.Contains([]string{"drive", "run", "walk", "ride"}, verb)) &&
-		(!adverb.hasAny("travel") || main.hasAny("move")) && (adverb.english == "why" || adverb.english == "at all" || !writer.isVerbless() && verb != "be" || strings.HasPrefix(adverb.english, "because"))
+		(!adverb.hasAny("travel") || main.hasAny("move")) && (adverb.english == "why" || adverb.english == "at all" || (!writer.isVerbless() || writer.inner != nil) && verb != "be" || strings.HasPrefix(adverb.english, "because"))
 	if english == "slowly" && slices.Contains(voiceVerbs, verb) {
 		writer.notes = append(writer.notes, "noteSlowly")
 	}
@@ -79,7 +79,7 @@ func (writer *clauseWriter) formatNounAdjunct(noun phrase) (position int, text s
 		return 0, "", false
 	}
 	main := writer.getInnermost()
-	isCopula := writer.isVerbless()
+	isCopula := writer.isVerbless() && writer.inner == nil
 	grammaticalCase := noun.grammaticalCase
 	switch {
 	case noun.hasAny("span", "clock", "weekday", "month"), grammaticalCase == "before", grammaticalCase == "after":

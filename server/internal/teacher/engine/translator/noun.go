@@ -148,7 +148,7 @@ func formatNoun(noun phrase, style nounStyle) string {
 func formatPlace(noun phrase, style nounStyle, isGoal bool) (preposition, text string) {
 	preposition = noun.getValue("prep")
 	switch {
-	case noun.getValue("postposition") != "" && !(isGoal && noun.hasAny("person")):
+	case noun.getValue("postposition") != "" && (!isGoal || !noun.hasAny("person")):
 		preposition = noun.getValue("postposition")
 	case isGoal && noun.hasAny("spot"):
 		preposition = ""

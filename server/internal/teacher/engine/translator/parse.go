@@ -165,7 +165,7 @@ func (words *lexicon) parseSegmentation(phrases []phrase, input sentence) (parse
 	}
 	for _, current := range words.listClauses(verb, others, input.hasQuestionMark) {
 		// Without a comma, মা or স্যার is the subject of any verb that could agree with it.
-		if phrases[0].kind == kindVocative && input.commaIndex == 0 && !phrases[0].hasAny("noSubject") && !(current.isImperative && verb.hasAny("familiar")) {
+		if phrases[0].kind == kindVocative && input.commaIndex == 0 && !phrases[0].hasAny("noSubject") && (!current.isImperative || !verb.hasAny("familiar")) {
 			continue
 		}
 		if english, notes, isValid := writeClause(current); isValid {
