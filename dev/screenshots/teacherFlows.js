@@ -46,6 +46,9 @@ export const teacherFlows = {
     await type('teacher.placeholder', 'Check: He did not went.');
     await pressKey('teacher.send');
     await capture('teacher');
+    await pressKey('teacher.dismiss');
+    await type('teacher.placeholder', 'Check: He did not went.');
+    await pressKey('teacher.send');
     await setNetwork('stalled');
     await pressKey('common.retry');
     await capture('teacher-typing');

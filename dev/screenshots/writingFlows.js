@@ -51,9 +51,12 @@ export const writingFlows = {
     await capture('editor-finding');
     await pressKey('writing.applyFix');
     await capture('editor-fixed');
-    await pressKey('common.next');
+    await pressKey('writing.next');
     await pressKey('writing.tryFix');
     await capture('editor-attempt');
+    await pressKey('common.cancel');
+    for (let index = 0; index < 11; index += 1) await pressKey('writing.nextFinding');
+    await capture('editor-late-finding');
     await pressKey('common.close');
     await capture('editor-summary');
     await pressKey('writing.finish');
@@ -80,7 +83,7 @@ export const writingFlows = {
     await capture('editor-task');
   },
 
-  editorDrafts: async ({ launch, press, pressKey, capture }) => {
+  editorBlank: async ({ launch, pressKey, capture }) => {
     await launch(ONBOARDED);
     await pressKey('features.writing');
     await capture('writing-home');
@@ -88,6 +91,9 @@ export const writingFlows = {
     await capture('drafts-empty');
     await pressKey('writing.drafts.new');
     await capture('editor-blank');
+  },
+
+  editorDrafts: async ({ launch, press, pressKey, capture }) => {
     const letter = { category: 'letter', title: 'Thanking a Friend for a Birthday Gift' };
     await launch({
       ...ONBOARDED,

@@ -9,7 +9,6 @@ import SpeakerButton from '../../src/speech/SpeakerButton';
 import { getSpokenText, isUncountedReply } from '../../src/teacher/replies';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
-import Column from '../../src/ui/Column';
 import IconButton from '../../src/ui/IconButton';
 import MarkdownText from '../../src/ui/MarkdownText';
 import Mascot from '../../src/ui/Mascot';
@@ -27,19 +26,17 @@ const ReplyBubble = ({ message }) => {
     <Card style={styles.bubble}>
       <Row>
         <Mascot pose={MASCOT_POSES[type]} size={36} hasDisc />
-        <Column isFilling>
-          <AppText variant="captionBold" color="primary">
-            {t([`teacher.replyTypes.${type}`, 'teacher.replyTypes.other'])}
-          </AppText>
-          {isUncountedReply(message) && (
-            <AppText variant="caption" color="textSecondary">
-              {t('teacher.notCounted')}
-            </AppText>
-          )}
-        </Column>
+        <AppText variant="captionBold" color="primary">
+          {t([`teacher.replyTypes.${type}`, 'teacher.replyTypes.other'])}
+        </AppText>
       </Row>
       <MarkdownText markdown={text} hasMarkedChanges={type === 'correction'} />
       <ReplyLinks message={message} />
+      {isUncountedReply(message) && (
+        <AppText variant="caption" color="textSecondary">
+          {t('teacher.notCounted')}
+        </AppText>
+      )}
       <Row gap={0} style={styles.actions}>
         <SpeakerButton text={getSpokenText(message)} language="en" fill={null} />
         <BookmarkButton targetType="teacher_reply" targetId={id} />

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -28,6 +29,8 @@ const TeacherScreen = ({ navigation }) => {
   const remainingCount = useSelector(selectRemainingMessageCount);
   const isOnline = useSelector(selectIsOnline);
   const { sendingQuestionId, sendQuestion, retryQuestion } = useAskTeacher();
+  // A recycling list must not shrink, so each dismissal starts a new one.
+  const [dismissedCount, setDismissedCount] = useState(0);
   // The history costs data, so it is fetched only while today's count is unknown.
   useQuery({
     queryKey: ['chat'],
@@ -41,6 +44,11 @@ const TeacherScreen = ({ navigation }) => {
     ...pendingQuestions.map((question) => ({ ...question, role: 'pending' })),
   ];
 
+  const handleDismiss = (questionId) => {
+    dispatch(dismissQuestion(questionId));
+    setDismissedCount(dismissedCount + 1);
+  };
+
   const renderItem = ({ item }) => {
     if (item.role === 'pending')
       return (
@@ -49,7 +57,7 @@ const TeacherScreen = ({ navigation }) => {
           isSending={sendingQuestionId === item.id}
           canRetry={canSend}
           onRetry={() => retryQuestion(item)}
-          onDismiss={() => dispatch(dismissQuestion(item.id))}
+          onDismiss={() => handleDismiss(item.id)}
         />
       );
     return item.role === 'user' ? (
@@ -96,6 +104,7 @@ const TeacherScreen = ({ navigation }) => {
         />
       ) : (
         <ItemList
+          key={dismissedCount}
           isRecycling
           data={rows}
           renderItem={renderItem}

@@ -15,7 +15,7 @@ const WritingReportScreen = ({ navigation, route }) => {
   const footer = (
     <ButtonPair
       secondary={{ label: t('writing.edit'), icon: 'create-outline', onPress: navigation.goBack }}
-      primary={{ label: t('common.done'), onPress: () => navigation.pop(2) }}
+      primary={{ label: t('writing.report.done'), onPress: () => navigation.pop(2) }}
     />
   );
   return (

@@ -18,6 +18,7 @@ export const BADGES = Object.entries({
   goals: [50],
   dayXp: [100],
   speaking: [5, 100, 1000],
+  writing: [1, 10, 50],
 }).flatMap(([metric, targets]) =>
   targets.map((target, index) => ({
     id: `${metric}-${target}`,
@@ -33,6 +34,7 @@ export const calculateBadgeMetrics = ({
   resolvedMistakeCount,
   bookmarkCount,
   spokenLineCount,
+  finishedWritingCount,
 }) => {
   const lessonResults = Object.entries(totals.results).filter(
     ([lessonId]) => !isUnitTestId(lessonId),
@@ -46,6 +48,7 @@ export const calculateBadgeMetrics = ({
     mistakes: resolvedMistakeCount,
     bookmarks: bookmarkCount,
     speaking: spokenLineCount,
+    writing: finishedWritingCount,
     goals: listGoalDates(totals).length,
     dayXp: Math.max(0, ...Object.values(totals.days).map(({ xp }) => xp)),
   };

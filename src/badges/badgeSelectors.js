@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectBookmarkedIds } from '../bookmarks/bookmarksSlice';
 import { selectStreak, selectTotals } from '../progress/progressSelectors';
 import { selectSpokenLineCount } from '../speaking/speakingSlices';
+import { selectFinishedWritingCount } from '../writing/finishedWritingsSlice';
 import { calculateBadgeMetrics } from './badgeRules';
 
 export const selectBadgeMetrics = createSelector(
@@ -12,13 +13,15 @@ export const selectBadgeMetrics = createSelector(
     (state) => state.mistakes,
     (state) => selectBookmarkedIds(state, 'word'),
     selectSpokenLineCount,
+    selectFinishedWritingCount,
   ],
-  (totals, { longestStreak }, mistakes, bookmarkedIds, spokenLineCount) =>
+  (totals, { longestStreak }, mistakes, bookmarkedIds, spokenLineCount, finishedWritingCount) =>
     calculateBadgeMetrics({
       totals,
       longestStreak,
       resolvedMistakeCount: Object.values(mistakes).filter(({ resolved }) => resolved).length,
       bookmarkCount: bookmarkedIds.length,
       spokenLineCount,
+      finishedWritingCount,
     }),
 );

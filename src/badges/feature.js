@@ -2,6 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { toggleBookmark } from '../bookmarks/bookmarksSlice';
 import { enqueueAttempt } from '../progress/progressSlice';
+import { recordFinishedWriting } from '../writing/finishedWritingsSlice';
 import { awardAchievedBadges } from './awardAchievedBadges';
 import { badgesSlice } from './badgesSlice';
 import translations from './translations.json';
@@ -11,7 +12,7 @@ export const badgesFeature = {
   slices: [badgesSlice],
   listeners: [
     {
-      matcher: isAnyOf(enqueueAttempt, toggleBookmark),
+      matcher: isAnyOf(enqueueAttempt, toggleBookmark, recordFinishedWriting),
       effect: (action, { dispatch }) => dispatch(awardAchievedBadges()),
     },
   ],

@@ -53,7 +53,7 @@ export const finishDraft =
     const xp = selectHasFinishedWritingOn(getState(), date) ? 0 : WRITING_XP;
     persistence.runTransaction(() => {
       dispatch(recordFinishedWriting({ originId, date }));
-      dispatch(earnPracticeXp({ sourceId: 'writing', correct: xp }));
+      dispatch(earnPracticeXp({ sourceId: 'writing/task', correct: xp }));
     });
     return xp;
   };

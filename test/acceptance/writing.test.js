@@ -327,4 +327,12 @@ describe('the report', () => {
 
     expect(screen.getByText('Spelling and grammar were not checked this time.')).toBeOnTheScreen();
   });
+
+  test('is followed by the first writing badge', async () => {
+    await renderReport();
+
+    await pressAll('Done', 'Back', 'Back', 'Back');
+
+    expect(screen.getByText('First page')).toBeOnTheScreen();
+  });
 });

@@ -39,12 +39,18 @@ describe.each(['bn', 'en'])('the suggested question in %s', (language) => {
     ['grammar', 'notUnderstood'],
     ['definition', 'moreExamples'],
     ['conversation', 'help'],
-    ['conversation', 'stop'],
   ])('after a %s reply, %s follows it', async (type, name) => {
     await ask(suggestions[type]);
 
     expect((await ask(suggestions[name])).type).toBe(type);
   });
+});
+
+test('the suggestion to stop ends a conversation', async () => {
+  const { suggestions } = translations.bn.teacher;
+  await ask(suggestions.conversation);
+
+  expect((await ask(suggestions.stop)).text).toContain('we will stop here');
 });
 
 test('a refusal is shown as not counted, and leaves the count as it was', async () => {

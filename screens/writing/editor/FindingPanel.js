@@ -68,7 +68,7 @@ const FindingDetails = ({ editor, finding }) => {
   const chooseButtons = () => {
     const tryButton = { label: t('writing.tryFix'), onPress: () => setAttempt(original.trim()) };
     const nextButton = {
-      label: t('common.next'),
+      label: t('writing.next'),
       onPress: () => editor.selectFinding(nextFinding?.id ?? null),
     };
     if (attempt !== null)

@@ -1,4 +1,5 @@
-import { StyleSheet, Text } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, Text } from 'react-native';
 
 import AppText from '../../../src/ui/AppText';
 import { useTheme } from '../../../src/ui/theme';
@@ -12,7 +13,24 @@ const STATUS_COLORS = {
 
 /** The learner's text with each finding underlined. A press selects the finding. */
 const MarkedText = ({ editor: { text, findings, selectedId, selectFinding }, style }) => {
-  const { colors } = useTheme();
+  const { colors, isMotionReduced } = useTheme();
+  const scroller = useRef(null);
+  const [textHeight, setTextHeight] = useState(0);
+  const [viewHeight, setViewHeight] = useState(0);
+  const selectedStart = findings.find(({ id }) => id === selectedId)?.start;
+  // Nested text reports no position, so its height is estimated from its index.
+  const selectedY =
+    selectedStart === undefined
+      ? null
+      : Math.round((selectedStart / Math.max(1, text.length)) * textHeight);
+
+  useEffect(() => {
+    if (selectedY === null) return;
+    scroller.current.scrollTo({
+      y: Math.max(0, selectedY - viewHeight / 2),
+      animated: !isMotionReduced,
+    });
+  }, [selectedY, viewHeight, isMotionReduced]);
 
   const renderPart = ({ text: partText, finding }) => {
     if (!finding) return partText;
@@ -36,9 +54,22 @@ const MarkedText = ({ editor: { text, findings, selectedId, selectFinding }, sty
     );
   };
 
-  return <AppText style={style}>{splitByFindings(text, findings).map(renderPart)}</AppText>;
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(_, height) => setTextHeight(height)}
+    >
+      <AppText style={style}>{splitByFindings(text, findings).map(renderPart)}</AppText>
+    </ScrollView>
+  );
 };
 
-const styles = StyleSheet.create({ underline: { textDecorationLine: 'underline' } });
+const styles = StyleSheet.create({
+  scroller: { flex: 1 },
+  underline: { textDecorationLine: 'underline' },
+});
 
 export default MarkedText;

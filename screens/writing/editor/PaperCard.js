@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 
 import { getWritingPicture } from '../../../src/pictures/topicPictures';
 import AppText from '../../../src/ui/AppText';
@@ -85,9 +85,7 @@ const PaperCard = ({ editor, assignment, onOpenTask, onMoveCursor }) => {
         </Column>
       )}
       {editor.isReviewing ? (
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.fill}>
-          <MarkedText editor={editor} style={styles.text} />
-        </ScrollView>
+        <MarkedText editor={editor} style={styles.text} />
       ) : (
         // The keyboard must not correct the spelling and capitals that the learner is practising.
         <TextInput
