@@ -45,6 +45,8 @@ const FEATURES = [
   'review',
   'exams',
   'writing',
+  'placement',
+  'plan',
   'badges',
   'teacher',
   'league',

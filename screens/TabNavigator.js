@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { selectIsSessionExpired, selectOwnerSwitchCount } from '../src/owner/ownerSlice';
 import { useReminder } from '../src/reminder/useReminder';
+import { useStreakReminder } from '../src/reminder/useStreakReminder';
 import UnitMapScreen from './course/UnitMapScreen';
 import DictionaryScreen from './dictionary/DictionaryScreen';
 import HomeScreen from './home/HomeScreen';
@@ -36,6 +37,7 @@ const TabNavigator = ({ navigation }) => {
   const ownerKey = String(useSelector(selectOwnerSwitchCount));
   useSessionExpiryPrompt(navigation, isFocused);
   useReminder(navigation);
+  useStreakReminder();
 
   return (
     <>

@@ -82,6 +82,15 @@ const createSpeech = () =>
         stop: () => {},
       };
 
+const DatePicker = ({ date, minimumDate, onChange }) => (
+  <input
+    type="date"
+    value={date}
+    min={minimumDate}
+    onChange={({ target }) => target.value && onChange(target.value)}
+  />
+);
+
 const TimePicker = ({ time, onChange }) => (
   <input
     type="time"
@@ -98,6 +107,7 @@ export const createBrowserServices = () => {
     tokenStore,
     network,
     crypto,
+    DatePicker,
     TimePicker,
     audio: createAudio(),
     speech: createSpeech(),
@@ -109,6 +119,8 @@ export const createBrowserServices = () => {
         channelName ? Notification.requestPermission() : Notification.permission,
       schedule: async () => {},
       cancel: async () => {},
+      scheduleStreakReminder: async () => {},
+      cancelStreakReminder: async () => {},
       subscribeToTaps: () => () => {},
     },
     haptics: { notifyResult: () => {} },

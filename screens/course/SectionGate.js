@@ -10,6 +10,7 @@ import Column from '../../src/ui/Column';
 import Icon from '../../src/ui/Icon';
 import Row from '../../src/ui/Row';
 import { SCREEN_MARGIN } from '../../src/ui/theme';
+import JumpButton from './JumpButton';
 
 /** The card at which the path enters a section. */
 const SectionGate = ({ sectionNumber, isLocked }) => {
@@ -33,6 +34,14 @@ const SectionGate = ({ sectionNumber, isLocked }) => {
             {t('course.unitRange', { firstUnit: lastUnit - UNITS_PER_SECTION + 1, lastUnit })}
           </AppText>
         </Row>
+        {isLocked && (
+          <>
+            <AppText variant="caption" color="textSecondary">
+              {t('course.jumpHint')}
+            </AppText>
+            <JumpButton sectionNumber={sectionNumber} style={styles.jump} />
+          </>
+        )}
       </Column>
     </Card>
   );
@@ -47,6 +56,7 @@ const styles = StyleSheet.create({
     marginHorizontal: SCREEN_MARGIN,
     overflow: 'hidden',
   },
+  jump: { minHeight: 48, marginTop: 4, paddingHorizontal: 8 },
   scene: { width: '36%' },
   text: { justifyContent: 'center', padding: 12 },
 });

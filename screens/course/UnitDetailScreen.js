@@ -7,6 +7,9 @@ import {
   buildUnitTestId,
   countCompletedLessons,
   findNextLesson,
+  getSectionNumber,
+  getUnitStatus,
+  hasSectionTest,
 } from '../../src/course/courseRules';
 import { useLocale } from '../../src/i18n/useLocale';
 import { useWordPictures } from '../../src/pictures/useWordPictures';
@@ -20,8 +23,10 @@ import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import IconTile from '../../src/ui/IconTile';
 import ListRow from '../../src/ui/ListRow';
+import Notice from '../../src/ui/Notice';
 import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';
+import JumpButton from './JumpButton';
 import UnitSummaryCard from './UnitSummaryCard';
 
 // A unit has several lessons of one kind in a row, so they alternate between two pictures.
@@ -57,6 +62,7 @@ const UnitDetailScreen = ({ route }) => {
   const startQuiz = useStartQuiz();
   const testResult = results[buildUnitTestId(unitId)];
   const isPassed = Boolean(testResult) && isTestPassed(testResult);
+  const isLocked = getUnitStatus(results, unitId) === 'locked';
   const formatResult = (result) => t('course.bestResult', { percent: calculatePercent(result) });
 
   const renderLesson = (unit, lesson, index) => {
@@ -82,6 +88,14 @@ const UnitDetailScreen = ({ route }) => {
       />
     );
   };
+
+  const renderLockedUnit = ([unit]) => (
+    <>
+      <UnitSummaryCard unit={unit} completedLessonCount={0} />
+      <Notice icon="lock-closed" message={t('course.lockedHint', { unit: unitId - 1 })} />
+      <ExplanationCard title={t('course.explanation')} markdown={unit.explanationBn} />
+    </>
+  );
 
   const renderUnit = ([unit]) => (
     <>
@@ -110,6 +124,15 @@ const UnitDetailScreen = ({ route }) => {
   );
 
   const renderNextStep = (unit) => {
+    if (isLocked)
+      return (
+        hasSectionTest(unitId) && (
+          <JumpButton
+            sectionNumber={getSectionNumber(unitId) + 1}
+            label={t('course.takeSectionTest')}
+          />
+        )
+      );
     const lesson = findNextLesson(results, unit);
     if (!lesson && isPassed) return null;
     return (
@@ -127,7 +150,7 @@ const UnitDetailScreen = ({ route }) => {
       header={<Header title={t('course.unitNumber', { unit: unitId })} />}
       footer={query.data?.length > 0 && renderNextStep(query.data[0])}
     >
-      <ContentGate query={query}>{renderUnit}</ContentGate>
+      <ContentGate query={query}>{isLocked ? renderLockedUnit : renderUnit}</ContentGate>
     </Screen>
   );
 };

@@ -11,7 +11,6 @@ import FlatPressable from '../../src/ui/FlatPressable';
 import Mascot from '../../src/ui/Mascot';
 import Picture from '../../src/ui/Picture';
 import { useTheme } from '../../src/ui/theme';
-import { useToast } from '../../src/ui/ToastProvider';
 import MapPath from './MapPath';
 import UnitNode, { CURRENT_NODE_SIZE, NODE_SIZE } from './UnitNode';
 
@@ -38,7 +37,6 @@ const UnitRow = ({ unit, status, isCurrent, completedLessonCount, nextLessonOrde
   const { t, getLocalisedField } = useLocale();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const showToast = useToast();
   const { width } = useWindowDimensions();
   const isNodeOnRight = unit.id % 2 === 0;
   const nodeOffset = width * NODE_OFFSET_FRACTION;
@@ -53,11 +51,6 @@ const UnitRow = ({ unit, status, isCurrent, completedLessonCount, nextLessonOrde
       : t('home.nextTest', { unit: unit.id });
   };
 
-  const handlePress = () =>
-    status === 'locked'
-      ? showToast(t('course.lockedHint', { unit: unit.id - 1 }))
-      : navigation.navigate('UnitDetail', { unitId: unit.id });
-
   return (
     <View>
       <MapPath
@@ -68,7 +61,7 @@ const UnitRow = ({ unit, status, isCurrent, completedLessonCount, nextLessonOrde
       />
       <FlatPressable
         aria-label={t(`course.unitStatus.${status}`, { unit: unit.id, title })}
-        onPress={handlePress}
+        onPress={() => navigation.navigate('UnitDetail', { unitId: unit.id })}
         style={[styles.row, { flexDirection: isNodeOnRight ? 'row-reverse' : 'row' }]}
       >
         <Column isCentered style={{ width: sideWidth }}>

@@ -1,5 +1,6 @@
 import EntranceView from '../../src/ui/EntranceView';
 import Screen from '../../src/ui/Screen';
+import StartOfferCard from '../plan/StartOfferCard';
 import OfflineDownloadRow from '../settings/OfflineDownloadRow';
 import ContinueCard from './ContinueCard';
 import DailyWordCard from './DailyWordCard';
@@ -11,6 +12,7 @@ const HomeScreen = () => (
     <EntranceView>
       <ContinueCard />
     </EntranceView>
+    <StartOfferCard />
     <EntranceView order={1}>
       <DailyWordCard />
     </EntranceView>

@@ -16,6 +16,7 @@ import Picture from '../../src/ui/Picture';
 import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
 import StreakDays from '../profile/StreakDays';
+import ReminderOfferCard from '../settings/ReminderOfferCard';
 import CelebrationHero from './results/CelebrationHero';
 import LeaveResultsButton from './results/LeaveResultsButton';
 
@@ -64,6 +65,7 @@ const StreakCelebrationScreen = () => {
       <Card color="card">
         <StreakDays />
       </Card>
+      <ReminderOfferCard />
       {newBadges.length > 0 && (
         <Card>
           <AppText role="heading" variant="heading" color="accent">

@@ -12,8 +12,16 @@ import SwitchRow from './SwitchRow';
 
 const ReminderSetting = () => {
   const { t, language } = useLocale();
-  const { isOn, setIsOn, permission, reminderTime, setReminderTime, TimePicker } =
-    useReminderSetting();
+  const {
+    isOn,
+    setIsOn,
+    permission,
+    reminderTime,
+    setReminderTime,
+    TimePicker,
+    isStreakReminderOn,
+    setIsStreakReminderOn,
+  } = useReminderSetting();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
@@ -45,6 +53,11 @@ const ReminderSetting = () => {
           onClose={() => setIsPickerOpen(false)}
         />
       )}
+      <SwitchRow
+        label={t('reminder.streak.setting')}
+        isOn={isStreakReminderOn}
+        onChange={setIsStreakReminderOn}
+      />
     </>
   );
 };

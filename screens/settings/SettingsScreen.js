@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { LANGUAGE_NAMES } from '../../src/i18n/createI18n';
+import { selectStudyGoal } from '../../src/plan/studyGoalSlice';
 import { DAILY_GOALS_XP } from '../../src/progress/xp';
 import { selectSettings, updateSettings } from '../../src/settings/settingsSlice';
 import TransferModal from '../../src/subscription/TransferModal';
@@ -26,6 +27,7 @@ const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const settings = useSelector(selectSettings);
+  const { purpose } = useSelector(selectStudyGoal);
   const restoration = useRestorePurchase();
 
   const renderChoice = (name, title, values, getLabel) => (
@@ -64,6 +66,12 @@ const SettingsScreen = ({ navigation }) => {
         />
         <ReminderSetting />
       </Card>
+      <ListRow
+        icon="compass"
+        title={t('goal.row')}
+        subtitle={t(purpose ? `goal.purposes.${purpose}` : 'goal.notChosen')}
+        onPress={() => navigation.navigate('Goal')}
+      />
       <SectionTitle title={t('subscription.title')} />
       <ListRow
         icon="infinite"

@@ -4,7 +4,7 @@ import { defineQuizKind } from '../player/defineQuizKind';
 import { countCorrect } from '../player/quiz';
 import { selectResults } from '../progress/progressSelectors';
 import { isTestPassed } from '../progress/xp';
-import { UNITS_PER_SECTION } from './courseRules';
+import { getUnitStatus, UNITS_PER_SECTION } from './courseRules';
 
 const FIRST_RECALL_UNIT_ID = 17;
 
@@ -46,4 +46,16 @@ export const unitTestKind = defineQuizKind({
   isDecided: isPassImpossible,
   onAnswer: recordMistake,
   describeResult: (quiz, score) => ({ celebration: getTestCelebration(quiz, score) }),
+});
+
+/** A learner who jumps ahead has not been taught these exercises, so they make no Mistakes. */
+export const sectionTestKind = defineQuizKind({
+  ...unitTestKind,
+  name: 'sectionTest',
+  costsHearts: false,
+  adaptPlan: (plan, state) => {
+    const isJump = getUnitStatus(selectResults(state), plan.context.unitId) === 'locked';
+    return { ...plan, context: { ...plan.context, isJump } };
+  },
+  onAnswer: (event) => (event.quiz.context.isJump ? null : recordMistake(event)),
 });

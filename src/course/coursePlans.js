@@ -1,8 +1,8 @@
 import { sampleArray } from '../../utils/arrays';
 import { attachChunkId } from '../exercises/attachChunkId';
 import { buildUnitChunkId } from './courseChunks';
-import { lessonKind, unitTestKind } from './courseKinds';
-import { buildUnitTestId, UNIT_TEST_SIZE } from './courseRules';
+import { lessonKind, sectionTestKind, unitTestKind } from './courseKinds';
+import { buildUnitTestId, hasSectionTest, UNIT_TEST_SIZE } from './courseRules';
 
 export const buildLessonPlan = (unit, { id, order, kind, newWords, dialogue = [], exercises }) => ({
   kind: lessonKind.name,
@@ -14,7 +14,7 @@ export const buildLessonPlan = (unit, { id, order, kind, newWords, dialogue = []
 });
 
 export const buildUnitTestPlan = (unit) => ({
-  kind: unitTestKind.name,
+  kind: (hasSectionTest(unit.id) ? sectionTestKind : unitTestKind).name,
   sourceId: buildUnitTestId(unit.id),
   context: { unitId: unit.id },
   exercises: attachChunkId(

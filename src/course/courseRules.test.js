@@ -33,3 +33,12 @@ test('the current unit is the only available one', () => {
     PROPERTY_OPTIONS,
   );
 });
+
+test.each([
+  [3, 'available'],
+  [16, 'completed'],
+  [17, 'available'],
+  [18, 'locked'],
+])('after only the test of unit 16 is passed, unit %i is %s', (unitId, status) => {
+  expect(getUnitStatus({ 'unit-16-test': { correct: 12, total: 15 } }, unitId)).toBe(status);
+});

@@ -1,12 +1,12 @@
 import { buildPicturesChunkId } from '../pictures/pictureChunks';
 import { buildUnitChunkId, OUTLINE_CHUNK_ID } from './courseChunks';
-import { lessonKind, unitTestKind } from './courseKinds';
+import { lessonKind, sectionTestKind, unitTestKind } from './courseKinds';
 import { selectCurrentUnitId } from './courseSelectors';
 import translations from './translations.json';
 
 export const courseFeature = {
   translations,
-  quizKinds: [lessonKind, unitTestKind],
+  quizKinds: [lessonKind, unitTestKind, sectionTestKind],
   selectRequiredChunkIds: (state) => {
     const unitId = selectCurrentUnitId(state);
     const unitIds = [unitId, unitId + 1];

@@ -87,7 +87,7 @@ export const eraseProfile =
     const nextState = nextProfile && (await dispatch(readProfileState(nextProfile)));
     if (selectOwnerId(getState()) !== ownerId) return;
     // The next profile schedules its own reminder as it opens.
-    const pendingCancellation = notifier.cancel();
+    const pendingCancellation = Promise.all([notifier.cancel(), notifier.cancelStreakReminder()]);
     await persistence.runTransaction((transaction) => {
       const state = getState();
       const id = selectProfileId(state);

@@ -1,3 +1,4 @@
+import { reminderOfferSlice } from './reminderOfferSlice';
 import translations from './translations.json';
 
-export const reminderFeature = { translations };
+export const reminderFeature = { translations, slices: [reminderOfferSlice] };

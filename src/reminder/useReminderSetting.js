@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useDependency } from '../dependencies/useDependency';
-import { updateSettings } from '../settings/settingsSlice';
+import { selectSettings, updateSettings } from '../settings/settingsSlice';
 
 const DEFAULT_REMINDER_TIME = '19:00';
 const PERMISSION_QUERY_KEY = ['notificationPermission'];
@@ -14,7 +14,7 @@ export const useReminderSetting = () => {
   const TimePicker = useDependency('TimePicker');
   const queryClient = useQueryClient();
   const dispatch = useDispatch();
-  const reminderTime = useSelector((state) => state.settings.reminderTime);
+  const { reminderTime, isStreakReminderOn } = useSelector(selectSettings);
   // The query runs again on foreground, which is when the learner returns from the phone's settings.
   const { data: permission } = useQuery({
     queryKey: PERMISSION_QUERY_KEY,
@@ -23,14 +23,32 @@ export const useReminderSetting = () => {
   });
   const setReminderTime = (time) => dispatch(updateSettings({ reminderTime: time }));
 
-  const setIsOn = async (isOn) => {
-    const status = isOn ? await notifier.permission(t('reminder.title')) : permission;
+  // A refusal belongs to this phone, and changes no setting: those are shared with other phones.
+  const requestPermission = async () => {
+    const status = await notifier.permission(t('reminder.title'));
     queryClient.setQueryData(PERMISSION_QUERY_KEY, status);
-    // A refusal belongs to this phone. The setting is shared with the learner's other phones.
+    return status === 'granted';
+  };
+
+  const setIsOn = async (isOn) => {
     if (!isOn) setReminderTime(null);
-    else if (status === 'granted') setReminderTime(reminderTime ?? DEFAULT_REMINDER_TIME);
+    else if (await requestPermission()) setReminderTime(reminderTime ?? DEFAULT_REMINDER_TIME);
+  };
+
+  const setIsStreakReminderOn = async (isOn) => {
+    if (!isOn || (await requestPermission()))
+      dispatch(updateSettings({ isStreakReminderOn: isOn }));
   };
 
   const isOn = Boolean(reminderTime) && permission === 'granted';
-  return { isOn, setIsOn, permission, reminderTime, setReminderTime, TimePicker };
+  return {
+    isOn,
+    setIsOn,
+    permission,
+    reminderTime,
+    setReminderTime,
+    TimePicker,
+    isStreakReminderOn: isStreakReminderOn && permission === 'granted',
+    setIsStreakReminderOn,
+  };
 };

@@ -12,6 +12,8 @@ import { heartsFeature } from '../hearts/feature';
 import { leagueFeature } from '../league/feature';
 import { mistakesFeature } from '../mistakes/feature';
 import { ownerSlice } from '../owner/ownerSlice';
+import { placementFeature } from '../placement/feature';
+import { planFeature } from '../plan/feature';
 import { playerFeature } from '../player/feature';
 import { practiceFeature } from '../practice/feature';
 import { profilesFeature } from '../profiles/feature';
@@ -62,6 +64,8 @@ export const FEATURES = [
   reviewFeature,
   examsFeature,
   writingFeature,
+  placementFeature,
+  planFeature,
   badgesFeature,
   teacherFeature,
   leagueFeature,

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createAudio } from './audio';
 import { crypto } from './crypto';
+import DatePicker from './DatePicker';
 import { haptics } from './haptics';
 import { mediaCache } from './mediaCache';
 import { createMicrophone } from './microphone';
@@ -28,6 +29,7 @@ export const createDeviceServices = () => ({
   recorder,
   sharing,
   speech,
+  DatePicker,
   TimePicker,
   tokenStore,
 });

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
 const REMINDER_ID = 'daily-word';
+const STREAK_REMINDER_ID = 'streak';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -12,8 +13,8 @@ Notifications.setNotificationHandler({
 });
 
 // Android 13 shows its permission prompt only after a channel exists. iOS ignores channels.
-const createChannel = (name) =>
-  Notifications.setNotificationChannelAsync(REMINDER_ID, {
+const createChannel = (name, channelId = REMINDER_ID) =>
+  Notifications.setNotificationChannelAsync(channelId, {
     name,
     importance: Notifications.AndroidImportance.DEFAULT,
   });
@@ -48,13 +49,30 @@ export const notifier = {
 
   cancel: () => Notifications.cancelScheduledNotificationAsync(REMINDER_ID),
 
-  /** Calls `listener` for each tap on the reminder, including the one that launched the app. */
+  /** Replaces the streak reminder, which shows once, at `timeMs`. */
+  scheduleStreakReminder: async (timeMs, { channelName, title, body }) => {
+    await createChannel(channelName, STREAK_REMINDER_ID);
+    await Notifications.scheduleNotificationAsync({
+      identifier: STREAK_REMINDER_ID,
+      content: { title, body, sound: 'default' },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        channelId: STREAK_REMINDER_ID,
+        date: timeMs,
+      },
+    });
+  },
+
+  cancelStreakReminder: () => Notifications.cancelScheduledNotificationAsync(STREAK_REMINDER_ID),
+
+  /** Calls `listener` for each tap on the daily reminder, including the one that launched the app. */
   subscribeToTaps: (listener) => {
-    const handleResponse = () => {
+    const handleResponse = ({ notification }) => {
       Notifications.clearLastNotificationResponse();
-      listener();
+      if (notification.request.identifier === REMINDER_ID) listener();
     };
-    if (Notifications.getLastNotificationResponse()) handleResponse();
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
     return () => subscription.remove();
   },

@@ -10,6 +10,7 @@ export const settingsSlice = defineSyncedSlice({
     theme: 'system',
     dailyGoalXp: 20,
     reminderTime: null,
+    isStreakReminderOn: false,
     isSoundOn: true,
     isTypingPreferred: false,
     updatedAt: EPOCH_TIMESTAMP,

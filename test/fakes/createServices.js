@@ -82,6 +82,7 @@ export const createServices = ({
     haptics: { notifyResult: jest.fn() },
     sharing: { shareText: jest.fn(), shareView: jest.fn() },
     crashReporter: { recordError: jest.fn(), logScreen: jest.fn() },
+    DatePicker: jest.fn(() => null),
     TimePicker: () => null,
   };
 };

@@ -10,6 +10,8 @@ export const createFakeNotifier = () => {
     }),
     schedule: jest.fn(async () => {}),
     cancel: jest.fn(async () => {}),
+    scheduleStreakReminder: jest.fn(async () => {}),
+    cancelStreakReminder: jest.fn(async () => {}),
     subscribeToTaps: (listener) => {
       handleTap = listener;
       return () => {};

@@ -17,7 +17,7 @@ import (
 var adultWordsJSON []byte
 
 var (
-	eligibleLevels        = []string{"A2", "B1", "B2", "C1"}
+	eligibleLevels        = []string{"A2", "B1"}
 	eligiblePartsOfSpeech = []string{"noun", "verb", "adjective", "adverb"}
 	headwordPattern       = regexp.MustCompile(`^[a-z]{3,}$`)
 	tokenPattern          = regexp.MustCompile(`[a-z]+`)
@@ -40,7 +40,7 @@ func buildAdultWordSet() map[string]bool {
 	return words
 }
 
-// IsEligible reports whether word is an A2 to C1 content word whose entry is fit for children.
+// IsEligible reports whether word is an A2 or B1 content word whose entry is fit for children.
 func IsEligible(word catalog.Word) bool {
 	if !slices.Contains(eligibleLevels, word.CEFR) || !slices.Contains(eligiblePartsOfSpeech, word.POS) ||
 		!headwordPattern.MatchString(word.Headword) {

@@ -9,8 +9,8 @@ import (
 	"moyna/server/internal/dailyword"
 )
 
-func TestOnlyLevelsA2ToC1AreEligible(t *testing.T) {
-	for level, isEligible := range map[string]bool{"A1": false, "A2": true, "C1": true, "C2": false} {
+func TestOnlyLevelsA2AndB1AreEligible(t *testing.T) {
+	for level, isEligible := range map[string]bool{"A1": false, "A2": true, "B1": true, "B2": false} {
 		assert.Equal(t, isEligible, dailyword.IsEligible(catalog.Word{Headword: "garden", POS: "noun", CEFR: level}), level)
 	}
 }

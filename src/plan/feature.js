@@ -1,0 +1,4 @@
+import { studyGoalSlice } from './studyGoalSlice';
+import translations from './translations.json';
+
+export const planFeature = { translations, slices: [studyGoalSlice] };
