@@ -96,9 +96,9 @@ const ExercisePrompt = ({ question, speaker, isRepeat, runCount, onAudioFailure 
         {runCount > 0 && <RunBanner runCount={runCount} />}
       </Column>
       <SpeakerStage
-        speaker={speaker}
+        speaker={exercise.cast ?? speaker}
         expression={getExpression(answer)}
-        sectionNumber={unitId ? getSectionNumber(unitId) : currentSectionNumber}
+        sectionNumber={exercise.scene ?? (unitId ? getSectionNumber(unitId) : currentSectionNumber)}
         isCollapsed={isCollapsed}
         style={!caption && spacerStyle}
       >

@@ -44,7 +44,8 @@ const PlaybackCard = ({ model, recording, playback: { playingKey, play, stop } }
             {t('sayIt.model')}
           </AppText>
           <Chip
-            picture="turtle"
+            icon="speedometer-outline"
+            iconColor={playingKey === 'slow' ? 'onPrimary' : 'primary'}
             label={t('sayIt.slow')}
             isSelected={playingKey === 'slow'}
             disabled={recording.isBusy}

@@ -47,6 +47,7 @@ const RolePlayRound = ({ play, speaker, round, onStartRound, onClose }) => {
       play={play}
       speaker={speaker}
       round={round}
+      previousLine={turns[index - 1]?.ownLine}
       {...turns[index]}
       onSpoken={() => addLine(index)}
       onContinue={handleContinue}

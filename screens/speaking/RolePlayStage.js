@@ -7,15 +7,20 @@ import Row from '../../src/ui/Row';
 import Tag from '../../src/ui/Tag';
 import { getRoleName } from '../../src/speaking/rolePlay';
 
-const HEIGHT_FRACTION = 0.22;
+const MIN_HEIGHT_FRACTION = 0.2;
+const MAX_HEIGHT_FRACTION = 0.3;
 
 /** The cast on its scene, with the learner's role on the right. `activeSpeaker` is the one who is talking. */
 const RolePlayStage = ({ scene, roles, ownSpeaker, activeSpeaker }) => {
   const { t, language } = useLocale();
-  const height = useWindowDimensions().height * HEIGHT_FRACTION;
+  const { height } = useWindowDimensions();
+  const heightStyle = {
+    minHeight: height * MIN_HEIGHT_FRACTION,
+    maxHeight: height * MAX_HEIGHT_FRACTION,
+  };
   const isOwn = ({ speaker }) => speaker === ownSpeaker;
   return (
-    <Row gap={0} style={[styles.stage, { height }]}>
+    <Row gap={0} style={[styles.stage, heightStyle]}>
       <Scene sectionNumber={scene} />
       {[...roles.filter((role) => !isOwn(role)), ...roles.filter(isOwn)].map((role) => (
         <View key={role.speaker} style={styles.person}>
@@ -38,9 +43,9 @@ const RolePlayStage = ({ scene, roles, ownSpeaker, activeSpeaker }) => {
 };
 
 const styles = StyleSheet.create({
-  stage: { borderRadius: 18, overflow: 'hidden', alignItems: 'flex-end' },
-  person: { flex: 1, height: '86%', alignItems: 'center' },
-  figure: { width: '100%', height: '100%' },
+  stage: { flexGrow: 1, borderRadius: 18, overflow: 'hidden', alignItems: 'stretch' },
+  person: { flex: 1, alignItems: 'center' },
+  figure: { position: 'absolute', top: 20, bottom: 0, left: 4, right: 4 },
   name: { position: 'absolute', bottom: 6 },
 });
 

@@ -24,6 +24,7 @@ const RolePlayTurn = ({
   play,
   speaker,
   round,
+  previousLine,
   heardLines,
   ownLine,
   onSpoken,
@@ -108,6 +109,9 @@ const RolePlayTurn = ({
           ownSpeaker={speaker}
           activeSpeaker={play.lines[playback.playingKey]?.speaker ?? speaker}
         />
+        {previousLine && (
+          <LineBubble line={previousLine} isOwn isDisabled={recording.isBusy} playback={playback} />
+        )}
         {heardLines.map((line) => (
           <LineBubble
             key={line.utterance.key}
@@ -133,6 +137,6 @@ const RolePlayTurn = ({
   );
 };
 
-const styles = StyleSheet.create({ content: { gap: 10, paddingBottom: 8 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: 10, paddingBottom: 8 } });
 
 export default RolePlayTurn;

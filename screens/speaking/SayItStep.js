@@ -18,6 +18,7 @@ const FIGURE_HEIGHT_FRACTION = 0.135;
 
 const getCoachingName = ({ recording, alignment }, isMuted) => {
   if (isMuted) return 'muted';
+  if (recording.isBusy) return 'recording';
   if (recording.status !== 'recorded') return 'ready';
   if (!alignment) return recording.transcript === '' ? 'unclear' : 'compare';
   if (alignment.isComplete) return 'complete';

@@ -13,7 +13,7 @@ import { runProgram, synthesiseClip } from './synthesis.mjs';
 const CONTENT_DIRECTORY = 'content';
 const DURATION_STRETCH = 1.1;
 const KILOBIT_RATE = 24;
-const FEMALE_CASTS = ['doctor', 'office-worker', 'schoolgirl', 'student', 'teacher'];
+const FEMALE_CASTS = JSON.parse(readFileSync('src/speaking/femaleCasts.json', 'utf8'));
 
 // Flite has one clear American voice of each sex, so a second person of that sex is a shifted copy.
 const buildVoices = (voice, shiftsInCents) =>

@@ -1,11 +1,11 @@
 import { getSectionNumber } from '../course/courseRules';
+import FEMALE_CASTS from './femaleCasts.json';
 import { findClipUrl, isPackChunk } from './speakingChunks';
 import { buildRolePlayProgressKey } from './speakingSlices';
 
 /** Help fades: the learner reads the line, then sees its Bangla, then only the situation. */
 export const ROUNDS = ['read', 'translate', 'situation'];
 
-const FEMALE_CASTS = ['doctor', 'office-worker', 'schoolgirl', 'student', 'teacher'];
 // Without clips the phone's one English voice speaks every role, each at its own pitch.
 const PITCHES = { female: [1.25, 1.05, 1.45], male: [0.8, 0.98, 0.65] };
 

@@ -1,6 +1,7 @@
 import { sampleArray, shuffleArray } from '../../utils/arrays';
 import { defineQuizKind } from '../player/defineQuizKind';
 import { recordScore } from '../practice/practiceKinds';
+import FEMALE_CASTS from './femaleCasts.json';
 import { findClipUrl } from './speakingChunks';
 import { LETTERS_PROGRESS_KEY, markDone } from './speakingSlices';
 
@@ -33,6 +34,14 @@ const buildChoices = (answer, candidates) => {
   return { options: shuffleArray([answer, ...wrongOptions]), answer: [answer] };
 };
 
+// The clips of a question's wordings alternate between a man's voice and a woman's.
+const getWordingCast = ({ dialogue }, wordingIndex) => {
+  const isFemaleVoice = wordingIndex % 2 === 1;
+  const { cast } = dialogue.roles[1];
+  if (FEMALE_CASTS.includes(cast) === isFemaleVoice) return cast;
+  return isFemaleVoice ? 'office-worker' : 'officer';
+};
+
 /** Hears two wordings of each thing that the other person says. Every option is in Bangla. */
 export const buildPackListeningPlan = (pack, t) => {
   const meanings = pack.listening.map(({ meaningBn }) => meaningBn);
@@ -44,7 +53,11 @@ export const buildPackListeningPlan = (pack, t) => {
       promptEn: wording,
       promptBn: t('phrasebook.listeningQuestion'),
       audioUrl: findClipUrl(pack, wording),
-      explanationBn: reply ? t('phrasebook.reply', reply) : '',
+      scene: pack.scene,
+      cast: getWordingCast(pack, wordings.indexOf(wording)),
+      explanationBn: [`“${wording}”`, reply && t('phrasebook.reply', reply)]
+        .filter(Boolean)
+        .join('\n'),
       ...buildChoices(meaningBn, meanings),
     }));
   });
