@@ -45,7 +45,8 @@ func readESDB(path string) ([]esdbEntry, error) {
 			continue
 		}
 		size, _ := strconv.Atoi(parts[1])
-		isSpecial := strings.Contains(parts[2], "hacker") || strings.Contains(parts[2], "roman-numerals") || strings.HasPrefix(parts[2], " AU")
+		isSpecial := strings.Contains(parts[2], "hacker") || strings.Contains(parts[2], "roman-numerals") ||
+			strings.HasPrefix(parts[2], " AU")
 		isFragment := slices.Contains([]string{"pre", "suf", "wp", "we", "x"}, parts[5])
 		isRareAbbreviation := strings.Contains(parts[5]+parts[6], "abbr") && size > commonSize
 		if size > largestSize || isSpecial || isFragment || isRareAbbreviation || strings.Contains(parts[7], "nonstandard") {

@@ -87,7 +87,8 @@ func (counts *usage) addSingularNoun(tokens []syntax.Token, tags []tag.Token, in
 		case slices.Contains([]string{"DT", "PRP$", "CD", "CC", ",", "WDT", "WP", "WP$"}, modifierTag),
 			modifier == "by", strings.Contains(modifier, "'"):
 			return
-		case !strings.HasPrefix(modifierTag, "JJ") && !strings.HasPrefix(modifierTag, "NN") && modifierTag != "RB" && modifierTag != "VBN":
+		case !strings.HasPrefix(modifierTag, "JJ") && !strings.HasPrefix(modifierTag, "NN") && modifierTag != "RB" &&
+			modifierTag != "VBN":
 			counts.bareCounts[key]++
 			return
 		}

@@ -137,7 +137,8 @@ func (v *vocabulary) addESDBEntry(entry esdbEntry, isInDictionary bool, counts *
 		// Variants of a listed word, such as "traveled", are accepted but not suggested.
 		isVariant := slices.ContainsFunc(entry.forms, func(variants []string) bool { return slices.Index(variants, spelling) > 0 })
 		known := v.addWord(spelling, entry.size, isSuggestible && !isVariant)
-		known.traits[lexicon.Familiar] = known.traits[lexicon.Familiar] || !isName && (entry.size <= commonSize || entry.size <= standardSize && entry.isAmerican)
+		known.traits[lexicon.Familiar] = known.traits[lexicon.Familiar] ||
+			!isName && (entry.size <= commonSize || entry.size <= standardSize && entry.isAmerican)
 	}
 	if isName || entry.size > standardSize {
 		return

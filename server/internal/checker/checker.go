@@ -119,7 +119,10 @@ func (r *rule) listEdits(sentence *syntax.Sentence, isCandidate []bool, speller 
 		}
 		for _, found := range matches {
 			next, isBuilt := (&fixer{rule: r, ruleCase: &r.cases[index], sentence: sentence, match: found, speller: speller}).buildEdit()
-			if isBuilt && !slices.ContainsFunc(edits, func(other edit) bool { return other.Start < next.End && next.Start < other.End }) {
+			if isBuilt && !slices.ContainsFunc(edits, func(other edit) bool {
+				return other.Start < next.End &&
+					next.Start < other.End
+			}) {
 				edits = append(edits, next)
 			}
 		}

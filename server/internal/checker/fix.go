@@ -119,7 +119,8 @@ func (f *fixer) joinWords(words []string, span syntax.Span) string {
 		if word == "n't" && (index == 0 || !isAuxiliary(words[index-1])) {
 			word = "not"
 		}
-		isAttached := word == "n't" || strings.ContainsAny(word[:1], ",.?!;:'") || strings.HasPrefix(word, "’") || word == "not" && index > 0 && words[index-1] == "can"
+		isAttached := word == "n't" || strings.ContainsAny(word[:1], ",.?!;:'") || strings.HasPrefix(word, "’") ||
+			word == "not" && index > 0 && words[index-1] == "can"
 		if index > 0 && !isAttached {
 			builder.WriteByte(' ')
 		}

@@ -105,7 +105,8 @@ func (f *fixer) conjugateInSameTense(word string) string {
 // conjugateInContext takes the tense from the replaced verb, or else from the clause and the passage.
 func (f *fixer) conjugateInContext(word string) string {
 	verb := f.sentence.At(f.getSpan().Start)
-	if verb.Is("CLEAR_PAST", "AT_FINISHED_TIME", "BESIDE_PAST", "IN_PAST_STORY") || !verb.Is("FINITE") && f.sentence.Has("FINISHED_TIME") {
+	if verb.Is("CLEAR_PAST", "AT_FINISHED_TIME", "BESIDE_PAST", "IN_PAST_STORY") ||
+		!verb.Is("FINITE") && f.sentence.Has("FINISHED_TIME") {
 		return f.conjugate(word, true)
 	}
 	f.hasUnclearTense = verb.Is("MAY_BE_PAST") || !verb.Is("FINITE") && f.sentence.Passage.Setting != syntax.PresentSetting
@@ -163,11 +164,13 @@ func (f *fixer) findIrregularForm(word string) string {
 		if last := len(stem) - 1; stem[last] == stem[last-1] && lexicon.Get().Find(stem) == nil {
 			stem = stem[:last]
 		}
-		if form := findLexeme(stem, lexicon.Verb).Inflect(pastForm); strings.HasSuffix(ending, "d") && form != "" && !strings.HasSuffix(form, "ed") {
+		if form := findLexeme(stem, lexicon.Verb).Inflect(pastForm); strings.HasSuffix(ending, "d") && form != "" &&
+			!strings.HasSuffix(form, "ed") {
 			return form
 		}
 		if form := findLexeme(stem, lexicon.Noun).Inflect(lexicon.Plural); strings.HasSuffix(ending, "s") && form != "" &&
-			(!strings.HasSuffix(form, "s") || strings.HasSuffix(form, "ves") || strings.HasSuffix(form, "ies") && ending == "s" && strings.HasSuffix(stem, "y")) {
+			(!strings.HasSuffix(form, "s") || strings.HasSuffix(form, "ves") ||
+				strings.HasSuffix(form, "ies") && ending == "s" && strings.HasSuffix(stem, "y")) {
 			return form
 		}
 	}

@@ -31,7 +31,8 @@ func (f *fixer) findCertainSpelling(word string) string {
 		return ""
 	}
 	// Few English words end in these vowels and many Bangla ones do, so "taki" may not be "take".
-	if last := word[len(word)-1:]; strings.Contains("aiou", last) && !strings.HasSuffix(best.Text, last) && len(word) <= maxBanglaWordLength {
+	if last := word[len(word)-1:]; strings.Contains("aiou", last) && !strings.HasSuffix(best.Text, last) &&
+		len(word) <= maxBanglaWordLength {
 		return ""
 	}
 	return best.Text
@@ -67,13 +68,15 @@ func (f *fixer) findBestSuggestion() (spelling.Suggestion, bool) {
 			return best, false
 		}
 	}
-	if token.Key == strings.ToLower(best.Text)+"s" && findLexeme(best.Text, lexicon.Noun).Inflect(lexicon.Plural) == "" && findLexeme(best.Text, lexicon.Adjective) == nil {
+	if token.Key == strings.ToLower(best.Text)+"s" && findLexeme(best.Text, lexicon.Noun).Inflect(lexicon.Plural) == "" &&
+		findLexeme(best.Text, lexicon.Adjective) == nil {
 		return best, false
 	}
 	if token.Word != nil {
 		// A rare word that only ends differently is likelier a derivative: "stably", "burnings".
 		isDerivative := len(token.Key) >= minNameLength && strings.HasPrefix(best.Text, token.Key[:len(token.Key)-2])
-		return best, !isDerivative && best.Cost <= maxRareWordCost && best.Score >= spelling.ScoreInContext(previous, next, token.Word)+rareWordLogMargin
+		return best, !isDerivative && best.Cost <= maxRareWordCost &&
+			best.Score >= spelling.ScoreInContext(previous, next, token.Word)+rareWordLogMargin
 	}
 	return best, true
 }
@@ -84,7 +87,8 @@ func (f *fixer) mayBeName(best spelling.Suggestion) bool {
 	index := f.getSpan().Start
 	token, suggested := f.sentence.At(index), syntax.LabelWord(best.Text)
 	if suggested.Is("ALWAYS_CAPITALISED") {
-		return !suggested.Is("COUNTRY", "LANGUAGE", "MONTH", "WEEKDAY", "bangladeshi", "dhaka") || best.Cost > maxNameCost+1 || len(token.Key) < minNameLength-1
+		return !suggested.Is("COUNTRY", "LANGUAGE", "MONTH", "WEEKDAY", "bangladeshi", "dhaka") || best.Cost > maxNameCost+1 ||
+			len(token.Key) < minNameLength-1
 	}
 	if token.Is("START") && !f.sentence.At(index+1).Is("VERB", "MODAL", "NAME", "and", ":") {
 		return best.Cost > maxNameCost+1 || len(token.Key) < minNameLength-1 && !f.sentence.At(index+1).Is("FUNCTION_WORD")

@@ -45,7 +45,8 @@ func (sentence *Sentence) canStartSubject(index, lastVerbIndex int) bool {
 		return token.Is("it", "you") || previous.Is("as") && previous.Is("START")
 	case previous.Is("SUBORDINATOR", "but", "so"), previous.Is("why", "how", "what") && token.Is("it", "you"):
 		return true
-	case previous.Is("that") && sentence.At(index-2).Is("@CAUSATIVE", "PREPOSITION"), previous.Is("that") && sentence.At(index-2).Is("START") && sentence.At(index-2).Is("BASE_VERB"):
+	case previous.Is("that") && sentence.At(index-2).Is("@CAUSATIVE", "PREPOSITION"), previous.Is("that") &&
+		sentence.At(index-2).Is("START") && sentence.At(index-2).Is("BASE_VERB"):
 		return token.Is("PRONOUN", "DETERMINER")
 	case previous.Is("that"):
 		return token.Is("PHRASE_START", "most", "one") && (!sentence.At(index-2).Is("AUXILIARY") || sentence.At(index-2).Is("FINITE"))
@@ -57,11 +58,14 @@ func (sentence *Sentence) canStartSubject(index, lastVerbIndex int) bool {
 	case lastVerbIndex >= 0:
 		// "When the flowers bloom my heart fills with joy" lacks its comma.
 		// "I have a brother his name is Rafi" runs on.
-		if token.Is("MY") && sentence.At(index+1).Is("name") && sentence.At(index+2).Is("BE") || token.Is("it") && previous.Is("NOUN", "NAME") && sentence.At(index+1).Is("is", "was", "has") {
+		if token.Is("MY") && sentence.At(index+1).Is("name") && sentence.At(index+2).Is("BE") ||
+			token.Is("it") && previous.Is("NOUN", "NAME") && sentence.At(index+1).Is("is", "was", "has") {
 			return true
 		}
-		return sentence.At(0).Is("when", "if") && token.Is("MY", "the", "people", "it", "you") && sentence.At(lastVerbIndex).Is("SUBORDINATE") &&
-			!previous.Is("PREPOSITION", "DETERMINER") && !sentence.hasBetween(0, len(sentence.Tokens), ",") && !sentence.hasBetween(0, index, "@CAUSATIVE")
+		return sentence.At(0).Is("when", "if") && token.Is("MY", "the", "people", "it", "you") &&
+			sentence.At(lastVerbIndex).Is("SUBORDINATE") &&
+			!previous.Is("PREPOSITION", "DETERMINER") && !sentence.hasBetween(0, len(sentence.Tokens), ",") &&
+			!sentence.hasBetween(0, index, "@CAUSATIVE")
 	default:
 		return sentence.isIntroduction(index)
 	}
@@ -73,7 +77,8 @@ func (sentence *Sentence) isInList(index int) bool {
 	for start > 0 && !sentence.At(start).Is("PHRASE_START") {
 		start--
 	}
-	return sentence.At(index-1).Is("HEAD") && sentence.At(start-1).Is("WH", "SUBORDINATOR", "that", ",", "AUXILIARY") && !sentence.At(start-1).Is("FINITE")
+	return sentence.At(index-1).Is("HEAD") && sentence.At(start-1).Is("WH", "SUBORDINATOR", "that", ",", "AUXILIARY") &&
+		!sentence.At(start-1).Is("FINITE")
 }
 
 // isIntroduction reports whether the tokens before end are adverbials, such as "Every day" or "In winter,".
@@ -119,28 +124,32 @@ func (sentence *Sentence) addSubject(subject *Subject, lastVerbIndex int) {
 	}
 	subject.VerbIndex = verbIndex
 	sentence.linkVerb(verbIndex, subject)
-	verb.setLabel("SUBORDINATE", lead.Is("SUBORDINATOR", "WH", "that", "@TAKES_CLAUSE") || lead.Is("HEAD") && !sentence.isIntroduction(subject.Start))
+	verb.setLabel("SUBORDINATE", lead.Is("SUBORDINATOR", "WH", "that", "@TAKES_CLAUSE") ||
+		lead.Is("HEAD") && !sentence.isIntroduction(subject.Start))
 	first.setLabel("RUN_ON", sentence.isRunOn(subject.Start, lastVerbIndex))
 }
 
 // isRunOn reports whether the subject at index starts a second main clause, with no connector before it.
 func (sentence *Sentence) isRunOn(index, lastVerbIndex int) bool {
 	lastVerb := sentence.At(lastVerbIndex)
-	if !lastVerb.Is("FINITE") || lastVerb.Is("SUBORDINATE") || index <= lastVerbIndex+1 || sentence.mayDependOnAnother(lastVerb.Subject.Start, index) {
+	if !lastVerb.Is("FINITE") || lastVerb.Is("SUBORDINATE") || index <= lastVerbIndex+1 ||
+		sentence.mayDependOnAnother(lastVerb.Subject.Start, index) {
 		return false
 	}
 	if sentence.At(index - 1).Is(",") {
 		return sentence.isCommaSplice(index, lastVerbIndex)
 	}
 	takesClause := sentence.hasBetween(lastVerbIndex, index, "@TAKES_CLAUSE", "@REPORTING_VERB", "@promise", "@find", "@see", "@show", "FEELING", "COORDINATOR", "however")
-	isComparison := sentence.At(index).Is("PRONOUN") && sentence.hasBetween(lastVerbIndex, index, "SUPERLATIVE", "most", "all", "only", "first")
+	isComparison := sentence.At(index).Is("PRONOUN") &&
+		sentence.hasBetween(lastVerbIndex, index, "SUPERLATIVE", "most", "all", "only", "first")
 	if takesClause || isComparison || !sentence.At(index).Is("PRONOUN", "MY") {
 		return false
 	}
 	// After a common noun, the pronoun may begin a relative clause: "the book I read".
 	lead := sentence.At(index - 1)
 	if lead.Is("NOUN", "LANGUAGE") {
-		return sentence.isComplete(sentence.At(index).Subject.VerbIndex) && !lead.Is("@TIME_NOUN", "way", "reason", "moment", "place", "fact", "idea")
+		return sentence.isComplete(sentence.At(index).Subject.VerbIndex) &&
+			!lead.Is("@TIME_NOUN", "way", "reason", "moment", "place", "fact", "idea")
 	}
 	return lead.Is("NAME", "OBJECT_ONLY", "much", "ADJECTIVE", "there", "it", "hard", "well", "home")
 }
@@ -159,8 +168,10 @@ func (sentence *Sentence) mayDependOnAnother(subjectStart, end int) bool {
 func (sentence *Sentence) isCommaSplice(index, lastVerbIndex int) bool {
 	count := len(sentence.Tokens)
 	mayBeListItem := !sentence.At(index).Is("PRONOUN") && sentence.hasBetween(index, count, "and")
-	isComment := sentence.At(sentence.At(index).Subject.VerbIndex+1).Is("PUNCTUATION") || sentence.At(index-2).Is("@TAKES_CLAUSE", "@REPORTING_VERB", "FEELING", "OBJECT_PRONOUN") && index-lastVerbIndex <= 3
-	return !mayBeListItem && !isComment && !sentence.hasBetween(lastVerbIndex, index-1, "PUNCTUATION", "only") && !sentence.hasBetween(index, count, ",", "?")
+	isComment := sentence.At(sentence.At(index).Subject.VerbIndex+1).Is("PUNCTUATION") ||
+		sentence.At(index-2).Is("@TAKES_CLAUSE", "@REPORTING_VERB", "FEELING", "OBJECT_PRONOUN") && index-lastVerbIndex <= 3
+	return !mayBeListItem && !isComment && !sentence.hasBetween(lastVerbIndex, index-1, "PUNCTUATION", "only") &&
+		!sentence.hasBetween(index, count, ",", "?")
 }
 
 // isComplete reports whether the verb at verbIndex has its own object or complement, or needs none.
@@ -175,7 +186,9 @@ func (sentence *Sentence) isComplete(verbIndex int) bool {
 	if verb.Is("BE") {
 		return next.Is("ARTICLE", "DEGREE", "MY", "NUMBER", "NAME", "ADJECTIVE")
 	}
-	hasObject := next.Is("PHRASE_START") && !next.Is("every", "last", "next", "this", "that", "all", "most") && !verb.Is("@give", "@tell", "@send", "@show", "@teach", "@buy", "@call")
+	hasObject := next.Is("PHRASE_START") && !next.Is("every", "last", "next", "this", "that", "all", "most") &&
+		!verb.Is("@give", "@tell", "@send", "@show", "@teach", "@buy", "@call")
 	hasObject = hasObject || next.Is("OBJECT_ONLY") && sentence.At(verbIndex+2).Is("ARTICLE")
-	return verb.Is("MAIN_VERB") && hasObject || verb.Is("@INTRANSITIVE", "@live", "@work") && next.Is("PREPOSITION") && sentence.At(verbIndex+2).Is("PHRASE_START")
+	return verb.Is("MAIN_VERB") && hasObject ||
+		verb.Is("@INTRANSITIVE", "@live", "@work") && next.Is("PREPOSITION") && sentence.At(verbIndex+2).Is("PHRASE_START")
 }

@@ -106,7 +106,8 @@ func (token *Token) labelSpelling() {
 		token.labelDigits()
 	}
 	tens, unit, _ := strings.Cut(key, "-")
-	token.setLabel("NUMBER", slices.Contains(classesByKey[tens], "TENS") && (unit == "one" || slices.Contains(classesByKey[unit], "NUMBER")))
+	token.setLabel("NUMBER", slices.Contains(classesByKey[tens], "TENS") &&
+		(unit == "one" || slices.Contains(classesByKey[unit], "NUMBER")))
 	token.labelInitialSound()
 	token.labelPossibleClasses()
 }
@@ -201,8 +202,10 @@ func (token *Token) labelLemma(lemma string) {
 
 func (token *Token) labelNoun() {
 	isSingular, isPlural := token.Is("SINGULAR_NOUN"), token.Is("PLURAL_NOUN")
-	hasPluralEnding := strings.HasSuffix(token.Key, "s") && !strings.HasSuffix(token.Key, "ss") && token.Lexeme.Inflect(lexicon.Plural) == ""
-	token.labels["SINGULAR_NOUN"] = token.Is("SINGULAR_ONLY") || isSingular && !isPlural && !hasPluralEnding && !token.Is("PLURAL_ONLY")
+	hasPluralEnding := strings.HasSuffix(token.Key, "s") && !strings.HasSuffix(token.Key, "ss") &&
+		token.Lexeme.Inflect(lexicon.Plural) == ""
+	token.labels["SINGULAR_NOUN"] = token.Is("SINGULAR_ONLY") ||
+		isSingular && !isPlural && !hasPluralEnding && !token.Is("PLURAL_ONLY")
 	token.labels["PLURAL_NOUN"] = token.Is("PLURAL_ONLY") || isPlural && (!isSingular || hasPluralEnding) && !token.Is("SINGULAR_ONLY")
 	if token.Is("SINGULAR_NOUN") && !token.Is("UNCOUNTABLE", "LARGE_NUMBER", "taka", "percent", "fish", "hair") {
 		token.setLabel("HAS_PLURAL", token.Lexeme.Inflect(lexicon.Plural) != "")

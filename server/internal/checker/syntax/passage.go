@@ -23,13 +23,15 @@ func AnalyseText(text string) ([]*Sentence, []Span) {
 		passage.StartsInQuotation = !passage.StartsParagraph && previous.Passage.StartsInQuotation != (quotationMarkCount%2 == 1)
 		sentences[index] = Analyse(text[span.Start:span.End], passage)
 		previous, previousEnd = sentences[index], span.End
-		previous.Passage.IsUnfinished = len(previous.Tokens) > maxSentenceTokenCount || len(previous.Tokens) == maxSentenceTokenCount && !previous.Has("TERMINATOR")
+		previous.Passage.IsUnfinished = len(previous.Tokens) > maxSentenceTokenCount ||
+			len(previous.Tokens) == maxSentenceTokenCount && !previous.Has("TERMINATOR")
 	}
 	genders := findGenders(sentences)
 	for index, setting := range findSettings(sentences) {
 		passage := sentences[index].Passage
 		passage.Setting, passage.Gender = setting, genders[index]
-		if setting != PresentSetting || passage.IsUnfinished || passage.Gender != "" && sentences[index].Has("he", "his", "him", "she", "her") {
+		if setting != PresentSetting || passage.IsUnfinished ||
+			passage.Gender != "" && sentences[index].Has("he", "his", "him", "she", "her") {
 			sentences[index] = Analyse(sentences[index].Text, passage)
 		}
 	}
@@ -57,7 +59,9 @@ func findGenders(sentences []*Sentence) []string {
 				isMentioned["MALE"] = true
 			case stem.Is("FEMALE"):
 				isMentioned["FEMALE"] = true
-			case token.Is("he", "his", "him", "she", "her") && len(isMentioned) == 0, (stem.Is("PERSON", "INDEFINITE", "one", "who") || token.Is("NAME", "POSSESSIVE") && !isThing) && !isComplement:
+			case token.Is("he", "his", "him", "she", "her") &&
+				len(isMentioned) == 0, (stem.Is("PERSON", "INDEFINITE", "one", "who") || token.Is("NAME", "POSSESSIVE") && !isThing) &&
+				!isComplement:
 				isMentioned["unknown"] = true
 			}
 		}

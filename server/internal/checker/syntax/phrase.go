@@ -27,7 +27,8 @@ func (sentence *Sentence) findPhrases() {
 		isDetermined := sentence.hasBetween(index, end, "DETERMINER", "POSSESSIVE", "NUMBER", "ORDINAL", "YEAR", "one", "NAME",
 			"DEFINITE_ADJECTIVE", "SUPERLATIVE", "most", "UNKNOWN")
 		isContinued := sentence.At(index-1).Is("DETERMINER", "POSSESSIVE", "WH", "either", "neither", "ADJECTIVE", "-", "/", "1") ||
-			sentence.At(index-1).Is("PARTICIPLE", "ING_VERB", "BASE_VERB") && sentence.At(index-2).Is("DETERMINER", "ADVERB", "one", ",", "ADJECTIVE") && !sentence.At(index-2).Is("FREQUENCY") ||
+			sentence.At(index-1).Is("PARTICIPLE", "ING_VERB", "BASE_VERB") &&
+				sentence.At(index-2).Is("DETERMINER", "ADVERB", "one", ",", "ADJECTIVE") && !sentence.At(index-2).Is("FREQUENCY") ||
 			sentence.At(end).Is("NUMBER", "one", "1", "-", "/", ":")
 		first.setLabel("NEEDS_DETERMINER", head.Is("COUNT_NOUN") && !isDetermined && !isContinued)
 		index = end
@@ -75,7 +76,8 @@ func (sentence *Sentence) isModifier(index, start int, hasNoun bool) bool {
 		endsIdiom := sentence.At(start-1).Is("START") && sentence.At(start-1).Is("in", "for", "as", "on") &&
 			previous.Is("conclusion", "addition", "fact", "example", "instance", "result", "opinion", "hand", "SEASON", "DAY_PART", "PLACE_NAME") && token.Is("PLURAL_NOUN")
 		return token.Is("NOUN", "NAME", "POSSESSIVE") && !endsTime && !endsIdiom && !token.Is("last", "next", "home", "o'clock") ||
-			previous.Is("half") || previous.Is("NAME") && token.Is("ADJECTIVE") && next.Is("NOUN") && previous.Is("LANGUAGE", "bangladeshi")
+			previous.Is("half") || previous.Is("NAME") && token.Is("ADJECTIVE") && next.Is("NOUN") &&
+			previous.Is("LANGUAGE", "bangladeshi")
 	case token.Is("NOUN", "NAME", "ADJECTIVE", "NUMBER", "ORDINAL", "POSSESSIVE"), token.Is("one") && previous.Is("TENS"):
 		return true
 	case token.Is("ADVERB") && index > start && strings.HasSuffix(token.Key, "ly") && next.Is("NOUN", "PARTICIPLE"):
@@ -105,12 +107,15 @@ func (sentence *Sentence) getAgreement(start, end int) Agreement {
 		return Plural
 	case head.Is("COLLECTIVE") && sentence.At(start).Is("each", "every"), head.Is("number") && sentence.At(start).Is("the"):
 		return Singular
-	case head.Is("COLLECTIVE"), head.Is("PLURAL_NOUN") && strings.HasSuffix(sentence.At(start).Key, "ing") && end-start > 1, isCounted && (!head.Is("PLURAL_NOUN") || head.Is("@MEASURE")):
+	case head.Is("COLLECTIVE"), head.Is("PLURAL_NOUN") && strings.HasSuffix(sentence.At(start).Key, "ing") &&
+		end-start > 1, isCounted && (!head.Is("PLURAL_NOUN") || head.Is("@MEASURE")):
 		return UnknownAgreement
 	case head.Is("NAME"):
 		// A name such as "the Sundarbans" or "Pakistan" (the team) may be plural.
-		if strings.HasSuffix(head.Key, "s") || strings.HasSuffix(head.Key, "men") || head.Is("people", "children") || head.Is("COUNTRY") && sentence.At(end).Is("were", "play", "face", "need") ||
-			sentence.At(start).Is("the") && (strings.HasSuffix(head.Key, "sh") || strings.HasSuffix(head.Key, "ch") || strings.HasSuffix(head.Key, "ese")) ||
+		if strings.HasSuffix(head.Key, "s") || strings.HasSuffix(head.Key, "men") || head.Is("people", "children") ||
+			head.Is("COUNTRY") && sentence.At(end).Is("were", "play", "face", "need") ||
+			sentence.At(start).Is("the") && (strings.HasSuffix(head.Key, "sh") || strings.HasSuffix(head.Key, "ch") ||
+				strings.HasSuffix(head.Key, "ese")) ||
 			end-start > 1 && sentence.At(start).Is("DETERMINER") && !sentence.At(start).Is("the", "MY") {
 			return UnknownAgreement
 		}

@@ -35,7 +35,8 @@ func Analyse(text string, passage Passage) *Sentence {
 		token.setLabel("ATTACHED", index > 0 && sentence.At(index-1).End == token.Start)
 		token.setLabel("DETACHED", index > 0 && sentence.At(index-1).End != token.Start)
 		token.setLabel("NO_PUNCTUATION", token.Key == "" && !passage.IsUnfinished)
-		token.setLabel("WRONG_GENDER", passage.Gender == "FEMALE" && token.Is("he", "his", "him") || passage.Gender == "MALE" && token.Is("she", "her"))
+		token.setLabel("WRONG_GENDER", passage.Gender == "FEMALE" && token.Is("he", "his", "him") ||
+			passage.Gender == "MALE" && token.Is("she", "her"))
 		for label, isSet := range token.labels {
 			if isSet {
 				sentence.labels[label] = true
@@ -76,7 +77,8 @@ func (sentence *Sentence) GetText(span Span) string {
 func (sentence *Sentence) isStart(index int) bool {
 	token, previous := sentence.At(index), sentence.At(index-1)
 	opensQuotation := strings.ContainsAny(previous.Key, `"“‘'`) && previous.Is("PUNCTUATION") && previous.End == token.Start
-	return index == 0 && !sentence.Passage.IsContinuation || previous.Is("TERMINATOR") && token.Is("WORD") || (opensQuotation || previous.Is(":")) && token.Is("CAPITALISED")
+	return index == 0 && !sentence.Passage.IsContinuation || previous.Is("TERMINATOR") && token.Is("WORD") ||
+		(opensQuotation || previous.Is(":")) && token.Is("CAPITALISED")
 }
 
 // skip returns the first index from index on, in steps of step, whose token has none of labels.

@@ -25,9 +25,11 @@ func (sentence *Sentence) parseSubject(start int) *Subject {
 		subject.End, subject.Head.End, subject.Agreement = start+1, start+1, Singular
 	case token.Is("no") && sentence.At(start+1).Is("one"):
 		subject.End, subject.Head.End, subject.Agreement = start+2, start+2, Singular
-	case token.Is("these", "those"), token.Is("some", "many", "both") && sentence.At(start+1).Is("BE") && !sentence.At(start+1).Is("is"):
+	case token.Is("these", "those"), token.Is("some", "many", "both") && sentence.At(start+1).Is("BE") &&
+		!sentence.At(start+1).Is("is"):
 		subject.End, subject.Head.End, subject.Agreement = start+1, start+1, Plural
-	case token.Is("ING_VERB") && !sentence.At(start-1).Is("SUBORDINATOR") || sentence.At(start-1).Is("because") && token.Is("ING_VERB"):
+	case token.Is("ING_VERB") && !sentence.At(start-1).Is("SUBORDINATOR") ||
+		sentence.At(start-1).Is("because") && token.Is("ING_VERB"):
 		subject.End = max(start+1, sentence.At(start+1).PhraseEnd)
 		subject.Head, subject.Agreement = subject.Span, Singular
 		if sentence.At(subject.End-1).Is("PLURAL_NOUN", "NAME") && !token.Is("ACTIVITY") && !sentence.At(start+1).Is("DETERMINER") {
@@ -62,10 +64,12 @@ func (sentence *Sentence) extendSubject(subject *Subject) {
 		token, head, nextEnd := sentence.At(index), sentence.At(index-1), sentence.At(index+1).PhraseEnd
 		isHead := subject.End == subject.Head.End
 		switch {
-		case token.Is("and", "or") && nextEnd > 0, token.Is(",") && nextEnd > 0 && sentence.At(nextEnd).Is("and", ",") && sentence.isList(index):
+		case token.Is("and", "or") && nextEnd > 0, token.Is(",") && nextEnd > 0 && sentence.At(nextEnd).Is("and", ",") &&
+			sentence.isList(index):
 			// "Bread and butter" and "my friend and teacher" may be one thing.
 			isPlural := token.Is("and") && isHead && !sentence.At(subject.Start).Is("every", "each", "no", "ING_VERB") &&
-				(head.Is("NAME", "PRONOUN", "PLURAL_NOUN") || sentence.At(index+1).Is("DETERMINER", "PRONOUN") || head.Is("FEMALE", "MALE"))
+				(head.Is("NAME", "PRONOUN", "PLURAL_NOUN") || sentence.At(index+1).Is("DETERMINER", "PRONOUN") ||
+					head.Is("FEMALE", "MALE"))
 			subject.End, subject.Agreement = nextEnd, UnknownAgreement
 			if isPlural || token.Is("and") && isHead && sentence.hasBetween(subject.Start, index, ",") {
 				subject.Agreement = Plural
@@ -75,14 +79,16 @@ func (sentence *Sentence) extendSubject(subject *Subject) {
 			}
 		case token.Is("of") && head.Is("@QUANTITY") && nextEnd > 0 && (!head.Is("number") || !sentence.At(subject.Start).Is("the")):
 			subject.End, subject.Head.End, subject.Agreement = nextEnd, nextEnd, UnknownAgreement
-			if head.Is("lot", "lots", "plenty", "hundreds", "thousands", "millions", "lakhs") && !sentence.At(nextEnd-1).Is("COUNT_NOUN") {
+			if head.Is("lot", "lots", "plenty", "hundreds", "thousands", "millions", "lakhs") &&
+				!sentence.At(nextEnd-1).Is("COUNT_NOUN") {
 				subject.Agreement = sentence.getAgreement(index+1, nextEnd)
 			}
 		case token.Is("PREPOSITION") && !token.Is("SUBORDINATOR") && nextEnd > 0 && !sentence.At(index+1).Is("SUBJECT_PRONOUN"):
 			subject.End = nextEnd
 		case token.Is("as") && sentence.At(index+1).Is("well") && sentence.At(index+3).PhraseEnd > 0:
 			subject.End = sentence.At(index + 3).PhraseEnd
-		case token.Is("who", "which", "that", "whom", "SUBJECT_PRONOUN") && !head.Is("@TIME_NOUN") && !sentence.At(subject.Start).Is("ING_VERB"):
+		case token.Is("who", "which", "that", "whom", "SUBJECT_PRONOUN") && !head.Is("@TIME_NOUN") &&
+			!sentence.At(subject.Start).Is("ING_VERB"):
 			subject.End = sentence.findRelativeEnd(index)
 			return
 		default:
@@ -111,7 +117,8 @@ func (sentence *Sentence) findRelativeEnd(start int) int {
 		index = sentence.skip(index+1, 1, "not", "FREQUENCY")
 	}
 	isCausative := sentence.At(index).Is("@CAUSATIVE", "@TAKES_CLAUSE")
-	for index++; index < len(sentence.Tokens) && !sentence.At(index).Is("PUNCTUATION", "COORDINATOR", "WH", "that", "SUBJECT_PRONOUN", "because", "if"); index++ {
+	for index++; index < len(sentence.Tokens) &&
+		!sentence.At(index).Is("PUNCTUATION", "COORDINATOR", "WH", "that", "SUBJECT_PRONOUN", "because", "if"); index++ {
 		if sentence.mayHaveTense(index) && (!isCausative || sentence.At(index).Is("AUXILIARY")) {
 			return index
 		}

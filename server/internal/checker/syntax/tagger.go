@@ -58,7 +58,8 @@ func (sentence *Sentence) chooseClasses() {
 		switch {
 		case token.Is("ANY_BE", "HAVE", "DO"):
 			token.setClass(lexicon.Verb)
-		case token.Is("can", "will", "might") && sentence.At(index-1).Is("ARTICLE", "my", "his", "their", "ADJECTIVE") && !sentence.At(index+1).Is("be", "not"),
+		case token.Is("can", "will", "might") && sentence.At(index-1).Is("ARTICLE", "my", "his", "their", "ADJECTIVE") &&
+			!sentence.At(index+1).Is("be", "not"),
 			token.Is("am") && sentence.At(index-1).Is("NUMBER", "CLOCK"):
 			token.labels = LabelSet{"WORD": true, "NOUN": true}
 		case token.Text == "May" && !token.Is("START"):
@@ -79,7 +80,8 @@ func (sentence *Sentence) chooseClasses() {
 // isName decides for a capitalised word that the lexicon does not list as a name.
 func (sentence *Sentence) isName(index int) bool {
 	token, next := sentence.At(index), sentence.At(index+1)
-	startsName := next.Is("CAPITALISED") && !next.Is("i") && token.Word.FindLexeme(lexicon.Verb) == nil && token.Word.FindLexeme(lexicon.Adverb) == nil
+	startsName := next.Is("CAPITALISED") && !next.Is("i") && token.Word.FindLexeme(lexicon.Verb) == nil &&
+		token.Word.FindLexeme(lexicon.Adverb) == nil
 	return !token.Is("START") || token.Word == nil || len(token.Word.Readings) == 0 && !token.Word.Has(lexicon.Familiar) || startsName
 }
 
@@ -100,28 +102,35 @@ func (sentence *Sentence) chooseClass(index int, pennTag string) lexicon.Class {
 	switch {
 	case token.Is("FREQUENCY") && !previous.Is("DETERMINER"):
 		return lexicon.Adverb
-	case verbShare > 0 && sentence.isVerbPosition(index) && (verbShare >= minShare || takesObject || !token.Is("CAN_BE_ADJECTIVE", "PERSON")):
+	case verbShare > 0 && sentence.isVerbPosition(index) &&
+		(verbShare >= minShare || takesObject || !token.Is("CAN_BE_ADJECTIVE", "PERSON")):
 		return lexicon.Verb
-	case previous.Is("to") && token.Is("CAN_BE_BASE_VERB") && (verbShare >= dominantShare || (takesObject || sentence.At(index-2).Is("@TAKES_TO", "@try", "@like", "@need", "HAVE", "able")) && verbShare >= minShare):
+	case previous.Is("to") && token.Is("CAN_BE_BASE_VERB") &&
+		(verbShare >= dominantShare || (takesObject ||
+			sentence.At(index-2).Is("@TAKES_TO", "@try", "@like", "@need", "HAVE", "able")) && verbShare >= minShare):
 		return lexicon.Verb
 	case verbShare > 0 && isGerund && takesObject && !previous.Is("DETERMINER") && !token.Is("DAY_PART"):
 		return lexicon.Verb
 	case token.Is("last", "next") && next.Is("TIME_NOUN"):
 		return lexicon.Adjective
-	case sentence.At(sentence.skip(index-1, -1, "ADVERB", "not")).Is("ANY_BE") && verbShare >= fairShare && !token.Is("CAN_BE_ADJECTIVE", "MASS_NOUN") && !next.Is("NOUN", "of"):
+	case sentence.At(sentence.skip(index-1, -1, "ADVERB", "not")).Is("ANY_BE") && verbShare >= fairShare &&
+		!token.Is("CAN_BE_ADJECTIVE", "MASS_NOUN") && !next.Is("NOUN", "of"):
 		return lexicon.Verb
-	case previous.Is("people", "children", "INDEFINITE") && (verbShare >= minShare || verbShare > 0 && takesObject) && !isGerund && !token.Is("CAN_BE_ADJECTIVE", "like") && !next.Is("AUXILIARY"):
+	case previous.Is("people", "children", "INDEFINITE") && (verbShare >= minShare || verbShare > 0 && takesObject) &&
+		!isGerund && !token.Is("CAN_BE_ADJECTIVE", "like") && !next.Is("AUXILIARY"):
 		return lexicon.Verb
 	case takesObject && next.Is("OBJECT_ONLY") && verbShare > 0 && !previous.Is("DETERMINER") && !token.Is("like", "CAN_BE_ADJECTIVE"):
 		return lexicon.Verb
-	case previous.Is("@PERSON") && takesObject && verbShare >= minShare && !token.Is("like") && !sentence.At(index-2).Is("PREPOSITION") && !sentence.At(index-3).Is("MAIN_VERB"),
+	case previous.Is("@PERSON") && takesObject && verbShare >= minShare && !token.Is("like") &&
+		!sentence.At(index-2).Is("PREPOSITION") && !sentence.At(index-3).Is("MAIN_VERB"),
 		previous.Is("who") && verbShare >= minShare:
 		return lexicon.Verb
 	case previous.Is("and") && verbShare >= fairShare && (takesObject || next.Is("it", "up")):
 		return lexicon.Verb
 	case sentence.isNounPosition(index), next.Is("BE", "MODAL", "has") && token.Is("CAN_BE_NOUN") && !isGerund && !previous.Is("to"):
 		classes = []lexicon.Class{lexicon.Noun, lexicon.Adjective, lexicon.Adverb}
-		if word.FindLexeme(lexicon.Noun) != nil && next.Is("PUNCTUATION", "FUNCTION_WORD") && !next.Is("and", "but", "or", ",", "one") {
+		if word.FindLexeme(lexicon.Noun) != nil && next.Is("PUNCTUATION", "FUNCTION_WORD") &&
+			!next.Is("and", "but", "or", ",", "one") {
 			classes = classes[:1]
 		}
 	case previous.Is("DEGREE") && token.Is("CAN_BE_ADJECTIVE") && taggedClass != lexicon.Adverb:
@@ -179,7 +188,8 @@ func (sentence *Sentence) findMissedVerbs() {
 				bestIndex, bestShare = index, share
 			}
 		}
-		isIntroduction := sentence.At(index).Is(",", "SUBJECT_PRONOUN") && !lead.Is("when", "if", "although", "though") || lead.Is(",", "that") && bestShare < fairShare
+		isIntroduction := sentence.At(index).Is(",", "SUBJECT_PRONOUN") && !lead.Is("when", "if", "although", "though") ||
+			lead.Is(",", "that") && bestShare < fairShare
 		if bestIndex >= 0 && !sentence.mayHaveTense(index) && !isIntroduction {
 			sentence.Tokens[bestIndex].setClass(lexicon.Verb)
 		}
@@ -187,7 +197,8 @@ func (sentence *Sentence) findMissedVerbs() {
 }
 
 func (sentence *Sentence) endsStretch(index, start int) bool {
-	return sentence.At(index).Is("PUNCTUATION") || index > start && sentence.At(index).Is("because", "when", "if", "but", "SUBJECT_PRONOUN") ||
+	return sentence.At(index).Is("PUNCTUATION") ||
+		index > start && sentence.At(index).Is("because", "when", "if", "but", "SUBJECT_PRONOUN") ||
 		index > start+2 && sentence.At(index).Is("and", "so") && sentence.At(index+1).Is("SUBJECT_PRONOUN")
 }
 
@@ -201,7 +212,8 @@ func (sentence *Sentence) mayHaveTense(index int) bool {
 func (sentence *Sentence) getMissedVerbShare(index int) float64 {
 	token, next := sentence.At(index), sentence.At(index+1)
 	followsSubject := sentence.At(sentence.skip(index-1, -1, "FREQUENCY", "all")).Is("NOUN", "NAME", "INDEFINITE", "ING_VERB")
-	if !followsSubject || !token.Is("NOUN", "ADJECTIVE", "like") || strings.HasSuffix(token.Key, "ing") || next.Is("NO_PUNCTUATION", "of", ":") {
+	if !followsSubject || !token.Is("NOUN", "ADJECTIVE", "like") || strings.HasSuffix(token.Key, "ing") ||
+		next.Is("NO_PUNCTUATION", "of", ":") {
 		return 0
 	}
 	share := token.Word.GetShare(lexicon.Verb)

@@ -80,12 +80,16 @@ func (sentence *Sentence) getTense() tense {
 		}
 		hasMarker = hasMarker || token.Is("FINITE") && sentence.hasPresentMarker(index)
 		// A date of birth or of founding starts no story.
-		isPast := token.Is("CLEAR_PAST", "could") && (token.Is("FINITE") && !token.Is("SUBORDINATE") || sentence.At(index-1).Is("there"))
+		isPast := token.Is("CLEAR_PAST", "could") &&
+			(token.Is("FINITE") && !token.Is("SUBORDINATE") || sentence.At(index-1).Is("there"))
 		hasPast = hasPast || isPast && !sentence.At(index+1).Is("born", "established", "founded", "built")
-		hasPresent = hasPresent || token.Is("FINITE") && token.Is("S_VERB", "PRESENT_BE", "can", "@STATE_VERB") && !token.Is("CLEAR_PAST") ||
+		hasPresent = hasPresent || token.Is("FINITE") && token.Is("S_VERB", "PRESENT_BE", "can", "@STATE_VERB") &&
+			!token.Is("CLEAR_PAST") ||
 			token.Is("is", "are")
 	}
-	opensStory := sentence.At(0).Is("once") && (sentence.At(1).Is("upon", "there", "their", "a", ",") && !sentence.At(2).Is("PERIOD")) || sentence.At(0).Is("one") && sentence.At(1).Is("day", "DAY_PART") && !sentence.Has("will", "@want", "@hope")
+	opensStory := sentence.At(0).Is("once") &&
+		(sentence.At(1).Is("upon", "there", "their", "a", ",") && !sentence.At(2).Is("PERIOD")) ||
+		sentence.At(0).Is("one") && sentence.At(1).Is("day", "DAY_PART") && !sentence.Has("will", "@want", "@hope")
 	switch {
 	case opensStory, sentence.Has("AT_FINISHED_TIME") && !sentence.Has("YEAR", "now"):
 		return markedPastTense
@@ -120,7 +124,8 @@ func (sentence *Sentence) labelTimes() {
 func (sentence *Sentence) labelStoryTime(verbIndex int) {
 	verb, setting := &sentence.Tokens[verbIndex], sentence.Passage.Setting
 	// "He often shout" fits either time, so only a word for the present settles it.
-	verb.setLabel("MAY_BE_PAST", setting != PresentSetting && !sentence.hasBetween(0, len(sentence.Tokens), "now", "nowadays", "today", "will", "should"))
+	verb.setLabel("MAY_BE_PAST", setting != PresentSetting &&
+		!sentence.hasBetween(0, len(sentence.Tokens), "now", "nowadays", "today", "will", "should"))
 	if sentence.hasPresentMarker(verbIndex) {
 		return
 	}
@@ -130,7 +135,8 @@ func (sentence *Sentence) labelStoryTime(verbIndex int) {
 	}
 	verb.setLabel("INSIDE_PAST_STORY", setting >= EndingSetting && sentence.isPassingState(verbIndex))
 	// "People walk barefoot" states a custom as often as an event.
-	if verb.Is("@TIMELESS_VERB", "MODAL") || verb.Is("BASE_VERB") && sentence.At(verb.Subject.Start).Is("people") && !sentence.Has("CLEAR_PAST") ||
+	if verb.Is("@TIMELESS_VERB", "MODAL") ||
+		verb.Is("BASE_VERB") && sentence.At(verb.Subject.Start).Is("people") && !sentence.Has("CLEAR_PAST") ||
 		verb.Is("say") && sentence.At(verbIndex-1).Is("people") {
 		return
 	}
@@ -144,10 +150,11 @@ func (sentence *Sentence) labelStoryTime(verbIndex int) {
 // hasPresentMarker looks before the verb, and after it as far as the next verb.
 func (sentence *Sentence) hasPresentMarker(verbIndex int) bool {
 	end := verbIndex + 1
-	for end < len(sentence.Tokens) && !sentence.At(end).Is("FINITE") && !(sentence.At(end).Is("to") && sentence.At(end+1).Is("VERB")) {
+	for end < len(sentence.Tokens) && !sentence.At(end).Is("FINITE") && (!sentence.At(end).Is("to") || !sentence.At(end+1).Is("VERB")) {
 		end++
 	}
-	return sentence.hasBetween(0, end, "PRESENT_MARKER") || sentence.hasBetween(end, len(sentence.Tokens), "will", "should", "must", "if")
+	return sentence.hasBetween(0, end, "PRESENT_MARKER") ||
+		sentence.hasBetween(end, len(sentence.Tokens), "will", "should", "must", "if")
 }
 
 // isPassingState finds "we are tired" and "he has no money", but not "he is a doctor".
@@ -156,23 +163,28 @@ func (sentence *Sentence) isPassingState(verbIndex int) bool {
 	isWriter := sentence.At(verb.Subject.Start).Is("i", "you")
 	switch {
 	case verb.Is("@be"):
-		return verb.Is("PERSONAL_SUBJECT") && complement.Is("FEELING", "ING_VERB", "PARTICIPLE", "MOSTLY_VERB", "nervous") && !(isWriter && complement.Is("sorry", "sure", "glad", "proud", "ING_VERB")) ||
+		return verb.Is("PERSONAL_SUBJECT") && complement.Is("FEELING", "ING_VERB", "PARTICIPLE", "MOSTLY_VERB", "nervous") &&
+			(!isWriter || !complement.Is("sorry", "sure", "glad", "proud", "ING_VERB")) ||
 			sentence.At(verb.Subject.Start).Is("it") && sentence.hasBetween(verbIndex, verbIndex+5, "DAY_PART", "day", "raining")
 	case verb.Is("@have"):
 		return verb.Is("PERSONAL_SUBJECT") && (complement.Is("no", "to", "MEAL") || complement.Is("PARTICIPLE") && !isWriter)
 	default:
-		return verb.Is("PERSONAL_SUBJECT") && (verb.Is("can", "@do", "@want", "@know", "@live") && !isWriter || verb.Is("can") && sentence.At(verbIndex+1).Is("not") && !sentence.Has("@forget") ||
-			verb.Is("SUBORDINATE") && !verb.Is("@TIMELESS_VERB", "MODAL", "S_VERB"))
+		return verb.Is("PERSONAL_SUBJECT") &&
+			(verb.Is("can", "@do", "@want", "@know", "@live") && !isWriter ||
+				verb.Is("can") && sentence.At(verbIndex+1).Is("not") && !sentence.Has("@forget") ||
+				verb.Is("SUBORDINATE") && !verb.Is("@TIMELESS_VERB", "MODAL", "S_VERB"))
 	}
 }
 
 func (sentence *Sentence) isFinishedTime(index int) bool {
 	token, previous, next := sentence.At(index), sentence.At(index-1), sentence.At(index+1)
-	if previous.Is("PREPOSITION", "DETERMINER", "@bring", "@recall", "POSSESSIVE", "than", "as") && !(previous.Is("in", "on", "during") && token.Is("last")) {
+	if previous.Is("PREPOSITION", "DETERMINER", "@bring", "@recall", "POSSESSIVE", "than", "as") &&
+		(!previous.Is("in", "on", "during") || !token.Is("last")) {
 		return false
 	}
 	return token.Is("yesterday", "ago") || token.Is("last") && next.Is("TIME_NOUN") ||
-		token.Is("in") && next.Is("the") && sentence.At(index+2).Is("past") && !sentence.At(index+3).Is("NUMBER", "few", "@PERIOD", "tense") && token.Is("START") ||
+		token.Is("in") && next.Is("the") && sentence.At(index+2).Is("past") &&
+			!sentence.At(index+3).Is("NUMBER", "few", "@PERIOD", "tense") && token.Is("START") ||
 		token.Is("at") && next.Is("that") && sentence.At(index+2).Is("time") && sentence.Passage.Setting != PresentSetting ||
 		token.Is("in") && next.Is("YEAR") && next.Key <= lastFinishedYear
 }
@@ -211,12 +223,14 @@ func (sentence *Sentence) isBesidePast(verbIndex int) bool {
 		if !other.Is("FINITE") || !sentence.isNarratedPast(index) {
 			continue
 		}
-		if other.Subject == verb.Subject || sentence.isTimeClause(index) != sentence.isTimeClause(verbIndex) && !verb.Is("S_VERB") && verb.Is("PERSONAL_SUBJECT") {
+		if other.Subject == verb.Subject || sentence.isTimeClause(index) != sentence.isTimeClause(verbIndex) &&
+			!verb.Is("S_VERB") && verb.Is("PERSONAL_SUBJECT") {
 			return !verb.Is("SUBORDINATE") || sentence.isTimeClause(verbIndex)
 		}
 		// A correct -s form may state a lasting fact beside a past event.
 		isJoined := sentence.hasBetween(min(index, verbIndex), max(index, verbIndex), "and", "but", "so", "then")
-		if isJoined && step < 0 && !other.Is("SUBORDINATE") && !verb.Is("SUBORDINATE", "S_VERB") && (verb.Is("PERSONAL_SUBJECT") || verb.Is("DISAGREES")) {
+		if isJoined && step < 0 && !other.Is("SUBORDINATE") && !verb.Is("SUBORDINATE", "S_VERB") &&
+			(verb.Is("PERSONAL_SUBJECT") || verb.Is("DISAGREES")) {
 			return true
 		}
 	}
@@ -227,7 +241,9 @@ func (sentence *Sentence) isBesidePast(verbIndex int) bool {
 // contrasts the past with the present.
 func (sentence *Sentence) isNarratedPast(verbIndex int) bool {
 	verb := sentence.At(verbIndex)
-	mayBeParticiple := verb.Is("PARTICIPLE") && (verb.Is("COORDINATED") && verb.Is("CAN_BE_ADJECTIVE") || !verb.Is("PERSONAL_SUBJECT") && !sentence.At(verbIndex+1).Is("PHRASE_START"))
+	mayBeParticiple := verb.Is("PARTICIPLE") &&
+		(verb.Is("COORDINATED") && verb.Is("CAN_BE_ADJECTIVE") ||
+			!verb.Is("PERSONAL_SUBJECT") && !sentence.At(verbIndex+1).Is("PHRASE_START"))
 	return verb.Is("CLEAR_PAST", "could") && !mayBeParticiple && !verb.Is("used") && !sentence.At(verbIndex+1).Is("born")
 }
 

@@ -28,7 +28,8 @@ func (sentence *Sentence) mayLackPlural(subject *Subject, verbIndex int) bool {
 	if !head.Is("HAS_PLURAL") || first.Is("ING_VERB", "one", "each") {
 		return false
 	}
-	isBare := first.Is("NOUN", "ADJECTIVE") && !head.Is("MASS_NOUN") && !sentence.hasBetween(subject.Head.Start, subject.Head.End, "POSSESSIVE")
+	isBare := first.Is("NOUN", "ADJECTIVE") && !head.Is("MASS_NOUN") &&
+		!sentence.hasBetween(subject.Head.Start, subject.Head.End, "POSSESSIVE")
 	hasSingularComplement := sentence.At(sentence.skip(verbIndex+1, 1, "not", "FREQUENCY")).Is("a", "an", "NAME", "the", "MY")
 	mayBeSeveral := first.Is("the", "our", "their", "his", "her", "my") && verb.Is("are", "were") && !hasSingularComplement &&
 		!head.Is("father", "mother", "grandfather", "grandmother", "village", "country", "name", "water", "food", "weather", "school", "hair", "air") && !verb.Is("DISTANT_SUBJECT")
@@ -38,12 +39,15 @@ func (sentence *Sentence) mayLackPlural(subject *Subject, verbIndex int) bool {
 // mayBeNoun reports whether the verb at index may end a compound instead: "Cigarette smoke harms us".
 func (sentence *Sentence) mayBeNoun(index int) bool {
 	verb, next := sentence.At(index), sentence.At(index+1)
-	if verb.Is("AUXILIARY") || verb.Word.FindLexeme(lexicon.Noun) == nil && !verb.Is("CAN_BE_ADJECTIVE") || !sentence.At(index-1).Is("NOUN", "NAME", "this", "that") {
+	if verb.Is("AUXILIARY") || verb.Word.FindLexeme(lexicon.Noun) == nil && !verb.Is("CAN_BE_ADJECTIVE") ||
+		!sentence.At(index-1).Is("NOUN", "NAME", "this", "that") {
 		return false
 	}
 	hasPersonBefore := sentence.At(index-1).Is("@PERSON", "people")
-	nextMayBeVerb := next.Is("AUXILIARY") || !hasPersonBefore && next.Word.GetShare(lexicon.Verb) >= minShare && strings.HasSuffix(next.Key, "s")
-	for end := index + 1; !sentence.At(end).Is("PUNCTUATION", "COORDINATOR", "SUBORDINATOR", "WH", "that", "PRONOUN") && !hasPersonBefore; end++ {
+	nextMayBeVerb := next.Is("AUXILIARY") ||
+		!hasPersonBefore && next.Word.GetShare(lexicon.Verb) >= minShare && strings.HasSuffix(next.Key, "s")
+	for end := index + 1; !sentence.At(end).Is("PUNCTUATION", "COORDINATOR", "SUBORDINATOR", "WH", "that", "PRONOUN") &&
+		!hasPersonBefore; end++ {
 		nextMayBeVerb = nextMayBeVerb || sentence.mayHaveTense(end)
 	}
 	return nextMayBeVerb || next.Is("PUNCTUATION") && !verb.Is("OFTEN_VERB")
@@ -61,9 +65,12 @@ func (sentence *Sentence) linkRelativeVerb(index int) {
 		start--
 	}
 	subject := &Subject{Span: Span{start, end}, Head: Span{start, end}, Agreement: sentence.getAgreement(start, end), VerbIndex: verbIndex}
-	isAmbiguous := sentence.At(start-1).Is("PREPOSITION", "and", "or", ",") && (!sentence.At(start-1).Is("PREPOSITION") || sentence.At(start-2).Is("HEAD", "one", "some", "many"))
-	if isAmbiguous || sentence.At(index).Is("which") && (end < index || subject.Agreement == Plural && !sentence.At(verbIndex).Is("BE")) ||
-		sentence.At(index).Is("which") && sentence.At(verbIndex).Is("is") || sentence.At(end-1).Is("PRONOUN", "OBJECT_ONLY") || sentence.hasBetween(max(0, start-2), start, "@REPORTING_VERB") {
+	isAmbiguous := sentence.At(start-1).Is("PREPOSITION", "and", "or", ",") &&
+		(!sentence.At(start-1).Is("PREPOSITION") || sentence.At(start-2).Is("HEAD", "one", "some", "many"))
+	if isAmbiguous || sentence.At(index).Is("which") &&
+		(end < index || subject.Agreement == Plural && !sentence.At(verbIndex).Is("BE")) ||
+		sentence.At(index).Is("which") && sentence.At(verbIndex).Is("is") || sentence.At(end-1).Is("PRONOUN", "OBJECT_ONLY") ||
+		sentence.hasBetween(max(0, start-2), start, "@REPORTING_VERB") {
 		subject.Agreement = UnknownAgreement
 	}
 	sentence.linkVerb(verbIndex, subject)
@@ -75,19 +82,25 @@ func (sentence *Sentence) linkRelativeVerb(index int) {
 func (sentence *Sentence) linkCoordinatedVerb(index, lastVerbIndex int) {
 	verbIndex, lastVerb := sentence.skip(index+1, 1, "FREQUENCY", "ADVERB", "then"), sentence.At(lastVerbIndex)
 	verb := sentence.At(verbIndex)
-	isStrayAdjective := verb.Is("ADJECTIVE", "ADVERB") && verb.Is("OFTEN_VERB") && lastVerb.Is("MAIN_VERB") && !sentence.At(index-1).Is("ADJECTIVE") && !sentence.At(verbIndex+1).Is("NOUN")
-	if isStrayAdjective || verb.Is("NOUN", "ADJECTIVE") && verb.Word.GetShare(lexicon.Verb) >= minShare && sentence.At(verbIndex+1).Is("ARTICLE", "MY", "OBJECT_ONLY") {
+	isStrayAdjective := verb.Is("ADJECTIVE", "ADVERB") && verb.Is("OFTEN_VERB") && lastVerb.Is("MAIN_VERB") &&
+		!sentence.At(index-1).Is("ADJECTIVE") && !sentence.At(verbIndex+1).Is("NOUN")
+	if isStrayAdjective || verb.Is("NOUN", "ADJECTIVE") && verb.Word.GetShare(lexicon.Verb) >= minShare &&
+		sentence.At(verbIndex+1).Is("ARTICLE", "MY", "OBJECT_ONLY") {
 		verb.setClass(lexicon.Verb)
 	}
-	if !lastVerb.Is("FINITE") || lastVerb.Is("MODAL") && !verb.Is("AUXILIARY") || !sentence.mayHaveTense(verbIndex) || verb.Is("FINITE", "be") {
+	if !lastVerb.Is("FINITE") || lastVerb.Is("MODAL") && !verb.Is("AUXILIARY") || !sentence.mayHaveTense(verbIndex) ||
+		verb.Is("FINITE", "be") {
 		return
 	}
 	hasObject := sentence.At(verbIndex+1).Is("PHRASE_START", "her")
-	isNounPair := verb.Is("CAN_BE_NOUN", "CAN_BE_ADJECTIVE") && sentence.At(index-1).Is("NOUN", "ADJECTIVE", ",") && !hasObject && !verb.Is("MOSTLY_VERB") && !sentence.At(verbIndex+1).Is("ORDINAL") ||
+	isNounPair := verb.Is("CAN_BE_NOUN", "CAN_BE_ADJECTIVE") && sentence.At(index-1).Is("NOUN", "ADJECTIVE", ",") &&
+		!hasObject && !verb.Is("MOSTLY_VERB") && !sentence.At(verbIndex+1).Is("ORDINAL") ||
 		sentence.At(verbIndex+1).Is("BE", "MODAL", "ONLY_PAST")
-	hasOtherVerb := verb.Is("BASE_VERB", "PARTICIPLE") && sentence.hasBetween(lastVerbIndex+1, index, "BASE_VERB", "PARTICIPLE", "not") ||
+	hasOtherVerb := verb.Is("BASE_VERB", "PARTICIPLE") &&
+		sentence.hasBetween(lastVerbIndex+1, index, "BASE_VERB", "PARTICIPLE", "not") ||
 		sentence.hasBetween(lastVerbIndex+1, index, "PUNCTUATION") && verb.Is("BASE_VERB") && lastVerb.Is("AUXILIARY")
-	if isNounPair || hasOtherVerb || lastVerb.Is("SUBORDINATE") && (lastVerb.Subject.Start > 1 || lastVerb.Subject.VerbIndex != lastVerbIndex) || lastVerb.Is("DISTANT_SUBJECT") {
+	if isNounPair || hasOtherVerb || lastVerb.Is("SUBORDINATE") &&
+		(lastVerb.Subject.Start > 1 || lastVerb.Subject.VerbIndex != lastVerbIndex) || lastVerb.Is("DISTANT_SUBJECT") {
 		return
 	}
 	sentence.linkVerb(verbIndex, lastVerb.Subject)
