@@ -54,8 +54,8 @@ const captureResults = async ({ launch, capture, page, waitForText, t }, name, s
   await capture(name);
 };
 
-const captureWords = async ({ launch, capture, api }, name, firstType) => {
-  const unit = readUnit(api, 6);
+const captureWords = async ({ launch, capture, api }, name, unitId, firstType) => {
+  const unit = readUnit(api, unitId);
   const lesson = unit.lessons.find(({ exercises }) => exercises[0].type === firstType);
   await launch({ ...ONBOARDED, ...buildOpenQuiz(buildLessonPlan(unit, lesson)) });
   await capture(name);
@@ -143,9 +143,9 @@ export const lessonFlows = {
     await capture('lesson-keyboard-unlisted');
   },
 
-  lessonWord: (preview) => captureWords(preview, 'lesson-word-card', 'mcq'),
+  lessonWord: (preview) => captureWords(preview, 'lesson-word-card', 6, 'mcq'),
 
-  lessonWords: (preview) => captureWords(preview, 'lesson-word-cards', 'match'),
+  lessonWords: (preview) => captureWords(preview, 'lesson-word-cards', 21, 'match'),
 
   resultsUnit: (preview) =>
     captureResults(preview, 'results-unit', openTest(preview.api, 6, listResults(15, 1))),

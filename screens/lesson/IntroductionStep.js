@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { heightPercentageToDP } from 'react-native-responsive-screen';
 
 import { useWordPictures } from '../../src/pictures/useWordPictures';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
+import Column from '../../src/ui/Column';
 import DoubleTapGuard from '../../src/ui/DoubleTapGuard';
+import Mascot from '../../src/ui/Mascot';
 import Screen from '../../src/ui/Screen';
 import DialogueLines from './DialogueLines';
 import NewWordCard from './NewWordCard';
@@ -26,6 +30,11 @@ const IntroductionStep = ({ introduction: { words, dialogue }, unitId, onContinu
         {words ? t('player.newWords', { count: words.length }) : t('player.dialogue')}
       </AppText>
       {dialogue && <DialogueLines lines={dialogue} hasSayIt />}
+      {words?.length > 1 && (
+        <Column isCentered style={styles.mascot}>
+          <Mascot pose="teacher" size={heightPercentageToDP(words.length === 2 ? 26 : 16)} />
+        </Column>
+      )}
       {words?.map((word, index) => (
         <NewWordCard
           key={word.textEn}
@@ -38,5 +47,7 @@ const IntroductionStep = ({ introduction: { words, dialogue }, unitId, onContinu
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ mascot: { flexGrow: 1, justifyContent: 'center' } });
 
 export default IntroductionStep;

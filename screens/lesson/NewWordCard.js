@@ -16,7 +16,7 @@ const NewWordCard = ({ word: { textEn, meaningBn, pronunciationBn }, picture, in
   const { t } = useTranslation();
   const pictureSize = heightPercentageToDP(isLarge ? 24 : 11);
   return (
-    <EntranceView order={index} style={styles.frame}>
+    <EntranceView order={index} style={isLarge && styles.frame}>
       <Card color="card" style={[styles.card, !isLarge && styles.rowCard]}>
         {picture && <PictureTile picture={picture} tint={getRowTint(index)} size={pictureSize} />}
         {!picture && isLarge && <Mascot pose="teacher" size={pictureSize} />}
@@ -48,7 +48,7 @@ const NewWordCard = ({ word: { textEn, meaningBn, pronunciationBn }, picture, in
 const styles = StyleSheet.create({
   frame: { flexGrow: 1 },
   card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16 },
-  rowCard: { flexDirection: 'row', gap: 12, paddingVertical: 8 },
+  rowCard: { flexDirection: 'row', gap: 12, paddingVertical: 12 },
   word: { fontSize: 24, lineHeight: 32 },
   largeWord: { fontSize: 28, lineHeight: 38 },
 });
