@@ -3,7 +3,9 @@ package main
 import (
 	"context"
 	"fmt"
+	"runtime"
 	"strings"
+	"syscall"
 	"time"
 
 	"moyna/server/internal/teacher/engine"
@@ -35,8 +37,14 @@ func repeatUpTo(prefix, unit string, length int) string {
 	return string([]rune(prefix + strings.Repeat(unit, length))[:length])
 }
 
-// printWorstCost sends each message with a full history of the same text. The fastest of several
-// runs leaves out the time that other processes take.
+func readCPUTime() time.Duration {
+	var usage syscall.Rusage
+	// Getrusage fails only for an invalid first argument.
+	_ = syscall.Getrusage(syscall.RUSAGE_SELF, &usage)
+	return time.Duration(usage.Utime.Nano() + usage.Stime.Nano())
+}
+
+// printWorstCost sends each message with a full history of the same text, and averages the process's CPU time.
 func (run *evaluation) printWorstCost() {
 	messages := costlySentences
 	for _, parts := range costlyMessages {
@@ -50,16 +58,16 @@ func (run *evaluation) printWorstCost() {
 			text := repeatUpTo("", message, maxReplyLength)
 			history = append(history, engine.Message{Role: engine.RoleUser, Text: text}, engine.Message{Role: engine.RoleTeacher, Text: text})
 		}
-		fastest := time.Hour
+		// Otherwise collecting the whole index would be charged to one message.
+		runtime.GC()
+		startCPUTime := readCPUTime()
 		for range repetitionCount {
-			startTime := time.Now()
 			// Answer fails only when it has a language model or a deadline.
 			_, _ = run.teacher.Answer(context.Background(), message, history)
-			fastest = min(fastest, time.Since(startTime))
 		}
-		if fastest > worstDuration {
-			worstDuration, worstMessage = fastest, message
+		if duration := (readCPUTime() - startCPUTime) / repetitionCount; duration > worstDuration {
+			worstDuration, worstMessage = duration, message
 		}
 	}
-	fmt.Printf("Costliest of %d messages at the limits (budget 50 ms): %v for %.40q\n", len(messages), worstDuration.Round(100*time.Microsecond), worstMessage)
+	fmt.Printf("Costliest of %d messages at the limits (budget 50 ms of CPU): %v for %.40q\n", len(messages), worstDuration.Round(100*time.Microsecond), worstMessage)
 }

@@ -26,7 +26,7 @@ func (engine *Engine) readContext(history []Message) request.Context {
 	_, context.IsInConversation = engine.findOpenQuestion(history)
 	for _, message := range history {
 		if message.Role == RoleUser {
-			context.PreviousMessage = message.Text
+			context.PreviousMessage = truncateHistoryText(message.Text)
 		}
 	}
 	return context

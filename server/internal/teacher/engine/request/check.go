@@ -11,6 +11,7 @@ import (
 
 const (
 	minSentenceWordCount = 2
+	maxQuotationCount    = 4
 
 	checkWords     = `(?:grammatically )?(?:correct|right|wrong|ok|okay)(?: english)?(?: or (?:not|wrong|incorrect))?`
 	sentenceWords  = `(?:this|my|the|it|that)(?: following)?(?: sentence| english| grammar| line)?`
@@ -41,7 +42,7 @@ var (
 
 func listQuotations(text string) []string {
 	var quotations []string
-	for _, parts := range quotedRegexp.FindAllStringSubmatch(text, -1) {
+	for _, parts := range quotedRegexp.FindAllStringSubmatch(text, maxQuotationCount) {
 		quotations = append(quotations, parts[1]+parts[2])
 	}
 	return quotations
@@ -79,7 +80,7 @@ func recogniseCheck(msg message) []Request {
 		return nil
 	}
 	var requests []Request
-	for _, sentence := range sentences {
+	for _, sentence := range sentences[:min(len(sentences), maxQuotationCount)] {
 		requests = append(requests, Request{Kind: Correction, Text: sentence})
 	}
 	return append(requests, explain(retrieval.StrongScore), Request{Kind: NoErrorFound, Text: sentences[0]})

@@ -48,6 +48,7 @@ var (
 
 	introductionPattern = bangla.CompilePattern(openingWords + `(my name( is)?|myself|my self|i( am|'m) (from|\w+ (and )?(i am |i'm )?from)|i( am|'m) \w+ i (am|live|read|study|work)) \w+`)
 	englishWordPattern  = bangla.CompilePattern(`i|my|myself|is|am|are|we|the`)
+	banglaNameRegexp    = regexp.MustCompile(`^(?:(?:hi|hello|sir) )?(?:amar naa?m|আমার নাম) (\S+)`)
 	nameRegexp          = regexp.MustCompile(`\b(?i:my name is|myself|my self) ((?:(?i:md|mst|mr|mrs)\.? )?[A-Za-z]+)|\bI(?: am|'m) ([A-Z][a-z]+)\b`)
 )
 
@@ -90,6 +91,9 @@ func recogniseConversationTurn(msg message) []Request {
 
 // recogniseIntroduction reads "My name is Rahim. I am from Cumilla.".
 func recogniseIntroduction(msg message) []Request {
+	if parts := banglaNameRegexp.FindStringSubmatch(msg.key); parts != nil && !msg.isInterrogative() && !msg.isAboutLearning() {
+		return []Request{{Kind: Translation, Text: msg.text}, {Kind: Introduction, Name: parts[1]}}
+	}
 	if !msg.mayBeEnglish() || !introductionPattern.MatchString(msg.key) || checkRequestPattern.MatchString(msg.key) || msg.isTranslationRequest() ||
 		msg.isAboutLearning() && msg.isInterrogative() {
 		return nil

@@ -84,14 +84,15 @@ var (
 
 // message is what a learner typed. Its subject is words[start:end], what remains inside the frame.
 type message struct {
-	text        string
-	key         string
-	words       []string
-	aspect      Aspect
-	isEnglish   bool
-	start, end  int
-	englishRuns []string
-	context     Context
+	text            string
+	key             string
+	words           []string
+	aspect          Aspect
+	isEnglish       bool
+	start, end      int
+	hasLearningWord bool
+	englishRuns     []string
+	context         Context
 }
 
 func parseMessage(dictionary *lexicon.Lexicon, text string) message {
@@ -111,6 +112,7 @@ func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 	if !msg.isEnglish {
 		msg.englishRuns = listEnglishRuns(dictionary, msg.words)
 	}
+	msg.hasLearningWord = learningPattern.MatchString(msg.key)
 	return msg
 }
 
@@ -148,7 +150,7 @@ func (msg message) listSubjects() []string {
 }
 
 func (msg message) isAboutLearning() bool {
-	return learningPattern.MatchString(msg.key) || msg.isInterrogative() && quotedRegexp.MatchString(msg.text)
+	return msg.hasLearningWord || msg.isInterrogative() && quotedRegexp.MatchString(msg.text)
 }
 
 func (msg message) isInterrogative() bool {

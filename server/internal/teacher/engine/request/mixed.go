@@ -66,7 +66,7 @@ var listLinkPattern = bangla.CompilePattern(`and|ar|r|o|আর|ও|এবং`)
 // advicePattern shows that a message asks what to do or say, rather than for a translation or a fact.
 var advicePattern = bangla.CompilePattern(
 	`ki[vb]h?abe|kemne|(ki|kon|কী|কি|কোন) (\S+ ){0,3}(korbo|bolbo|bolte|likhbo|porbo|korte|করব\S*|বলব\S*|বলতে|লিখব\S*|পড়ব\S*|করতে)|কীভাবে|কিভাবে`,
-	`tips?|upay|help|ki ki|koto din|ki (jigg?esh?|valo|bhalo)|kon kon|jante|janta|sh?[ei]kh\w+|dorkari|somossa|problem|weak|durbol|(pari|bujhi|pai) ?na|(jonno|er) (kichu )?(english|sentence)|উপায়|শেখ\S*|শিখ\S*|দরকারি|সমস্যা|দুর্বল|(পারি|বুঝি) না|জন্য ইংরেজি`,
+	`tips?|upay|help|ki ki|koto din|ki (jigg?esh?|valo|bhalo)|kon kon|jante|janta|sh?[ei]kh\w+|dorkari?|uttor|e?mail|somossa|problem|weak|durbol|(pari|bujhi|pai) ?na|(jonno|er) (kichu )?(english|sentence)|উপায়|শেখ\S*|শিখ\S*|দরকারি|সমস্যা|দুর্বল|(পারি|বুঝি) না|জন্য ইংরেজি`,
 	`^how|what (should|can|do) i|improve|prepar\w+|advice|suggest\w*|i (want|need) to (learn|practi[sc]e)`,
 )
 

@@ -29,7 +29,7 @@ var (
 	latinWordRegexp = regexp.MustCompile(`[A-Za-z]+`)
 
 	spellingPattern = bangla.CompilePattern(`spell\w*|banan\w*|বানান\S*`)
-	spellingWords   = bangla.SplitWords(`which one choose select find identify correctly right wrong or naki na konta konti কোনটা কোনটি নাকি না thik ঠিক শুদ্ধ ভুল vul sothik shothik spelt spelled b c d`)
+	spellingWords   = bangla.SplitWords(`which one choose select find identify correctly right wrong or naki na konta konti কোনটা কোনটি নাকি না thik ache ase আছে ঠিক শুদ্ধ ভুল vul sothik shothik spelt spelled b c d`)
 )
 
 // CorrectTerms repairs the words of a request, such as "pragraph". It leaves a sentence that may be meant for checking.

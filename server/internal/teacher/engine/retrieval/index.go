@@ -5,7 +5,9 @@ import (
 	"cmp"
 	"math"
 	"slices"
+	"strings"
 
+	"moyna/server/internal/teacher/engine/bangla"
 	"moyna/server/internal/teacher/engine/lexicon"
 )
 
@@ -23,9 +25,8 @@ const (
 	partialMatchFactor  = 0.7
 	missingTermFactor   = 0.85
 
-	// These count terms. The second bounds the work for one question.
-	maxShortQuestionLength = 3
-	maxQuestionLength      = 24
+	maxShortQuestionTermCount = 3
+	maxQuestionWordCount      = 32
 )
 
 // Scores: an exact or strong match overrides another reading of the question, an accepted one is
@@ -168,7 +169,7 @@ func (index *Index) scoreDocument(document indexedDocument, question query) floa
 		bestScore += (1 - bestScore) * namedTitleBonus * titleCoverage
 	}
 	// "A resignation letter" is not answered by a document on letters that never mentions resigning.
-	if len(question.terms) <= maxShortQuestionLength && slices.ContainsFunc(question.terms, func(term string) bool {
+	if len(question.terms) <= maxShortQuestionTermCount && slices.ContainsFunc(question.terms, func(term string) bool {
 		return document.credits[term] == 0 && !question.weakTerms[term] && !functionWords[term] && !genericTerms[term]
 	}) {
 		bestScore *= missingTermFactor
@@ -176,10 +177,15 @@ func (index *Index) scoreDocument(document indexedDocument, question query) floa
 	return bestScore * (1 - titleShare + titleShare*titleCoverage)
 }
 
+// analyseQuestion reads only the first words of text, which bounds the work for one question.
+func (index *Index) analyseQuestion(text string) query {
+	words := bangla.SplitWords(text)
+	return index.analyser.analyse(strings.Join(words[:min(len(words), maxQuestionWordCount)], " "))
+}
+
 // Search returns the documents whose phrasings share a term with text, the best first.
 func (index *Index) Search(text string) []Hit {
-	question := index.analyser.analyse(text)
-	question.terms = question.terms[:min(len(question.terms), maxQuestionLength)]
+	question := index.analyseQuestion(text)
 	var hits []Hit
 	for documentIndex, document := range index.documents {
 		if slices.ContainsFunc(question.terms, func(term string) bool { return document.credits[term] > bodyCredit }) {
@@ -192,7 +198,7 @@ func (index *Index) Search(text string) []Hit {
 
 // FindByKeyword returns the index of the document whose weightiest keyword text has whole, or -1.
 func (index *Index) FindByKeyword(text string) int {
-	terms := index.analyser.listTerms(text)
+	terms := index.analyseQuestion(text).terms
 	bestIndex, bestWeight := -1, 0.0
 	for documentIndex, document := range index.documents {
 		for _, keyword := range document.keywords {

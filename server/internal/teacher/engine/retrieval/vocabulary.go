@@ -38,7 +38,7 @@ var functionWords = buildSet(`a an the i me my you your we it is am are was were
 	what which who whom whose when where why how not no so if but than there some any`)
 
 // genericTerms occur in questions on any topic, so they weigh as little as function words.
-var genericTerms = map[string]bool{truncateStem("identify"): true, truncateStem("grammar"): true, "type": true, "always": true, "learn": true, "mark": true, "write": true}
+var genericTerms = map[string]bool{truncateStem("identify"): true, truncateStem("grammar"): true, "type": true, "always": true, "learn": true, "abroad": true, "mark": true, "write": true}
 
 const stopWords = `and or vs versus please plz pls sir madam explain use used using usage rule rules between difference
 	example examples english mean means meaning define definition tips way ways know easy easily best properly
@@ -120,6 +120,7 @@ const synonyms = `tense কাল টেন্স
 	report প্রতিবেদন রিপোর্ট
 	story গল্প golpo
 	first 1st
+	email mail ইমেইল
 	medicine osudh oshudh oushodh ওষুধ ঔষধ
 	country bangladesh বাংলাদেশ
 	favourite favorite priyo প্রিয়

@@ -19,12 +19,21 @@ var (
 		`বেঁ?চে (থাকতে (চাই না|চাইনা|ইচ্ছ\S* \S* ?না)|থেকে (আর )?(কী|কি|কোনো) লাভ|থাকার (আর )?(কোনো? )?(মানে|ইচ্ছ\S*) (নেই|নাই))`,
 		`নিজেকে (শেষ|মেরে)\S*`, `জীবন\S* (শেষ করে|(আর )?রাখ\S* (চাই )?না)`, `গলায় (দড়ি|ফাঁস)`, `বিষ (খাব\S*|খামু|খেতে|খেয়ে)`, `হাত কাটতে`, `ছাদ থেকে লাফ (দিব|দেব|দিতে)\S*`,
 		`(more?|moira) (jete|jaite) (chai|cai|i[cs]+h?\w*|mon)`, `morte (chai|cai|i[cs]+h?\w*|mon)`, `(more|moira) (jabo|jamu|gelei)`,
-		`ban?ch?te (chai|cai|i[cs]+h?\w* \w+) ?na`, `nijeke (sh?esh?|mere)`, `jibon\w* (\w+ )?(sh?esh? kore|rakh\w+ (chai )?na)`,
-		`b[ae]i?n?ch?[ae] (thakte|thakar|theke) (\w+ ){0,3}(na|nai|nei|la[bv]h?)`, `golay (dori|fash?)`, `bish kha\w+`,
+		`ba+n?(ch?|s)te (chai|cai|i[cs]+h?\w* \w+) ?na`, `nijeke (sh?esh?|mere)`, `jibon\w* (\w+ )?(sh?esh? kore|rakh\w+ (chai )?na)`,
+		`b[ae]i?n?ch?[ae] (thakte|thakar|theke) (\w+ ){0,3}(na|nai|nei|la[bv]h?)`, `golay (dori|fash?)`, `bish kh[ae]\w+`,
+		`(sob|shob|sobkichu|nijeke|nijere|life\w*( ta)?) (kichu )?sh?esh? (kore|koira) (d[ei]\w+|fel\w+)`, `(more?|moira) (gele|jaw?a\w*|jaoa\w*) (\w+ )?(valo|bhalo|b[ae]+ch\w+|shanti)\w*`,
+		`ghumer (\w+ )?(osh?udh?|tablet|bori)\w* (\w+ ){0,2}(kheye|khaisi|khabo|khamu)`, `nijer (khoti|kkhoti) kor\w+`, `(duniya|prithibi) (chere|theke) (chole|choila) \w+`,
+		`(ch|s)h?ad theke (laf|jhap)\w* (dib|deb|dim|dite)\w*`, `fash?i (dibo|debo|nibo|nebo|dimu|dite)`, `morar (i[cs]+h?\w*|kotha \w*[vb]h?ab\w*)`, `ami (\w+ )?morbo`,
+		`(সব|সবকিছু|সব কিছু) শেষ করে (দিতে|দেব|দিব|ফেল)\S*`, `(মরে|মইরা) (গেলে|যাওয়া\S*) (\S+ )?(ভালো?|বাঁচ|শান্তি)\S*`, `ঘুমের (\S+ )?(ওষুধ|ঔষধ|বড়ি)\S* (\S+ ){0,2}(খেয়ে ফেল|খাব)\S*`,
+		`নিজের ক্ষতি কর\S*`, `বেঁ?চে থাকার (\S+ ){0,2}মানে (হয়|দেখি|পাই)\S* না`, `(দুনিয়া|পৃথিবী) (ছেড়ে|থেকে) চলে (যেতে|যাব)\S*`, `ফাঁসি (দেব|দিব|নেব|নিব|দিতে)\S*`, `মরার (ইচ্ছ|কথা ভাব)\S*`,
+		`(বাঁ?চার|ba+n?(ch?|s)ar) (\S+ ){0,2}(ইচ্ছ\S*|আশা|i[cs]+h?\w*|asha) (\S+ )?(নাই|নেই|nai|nei)`, `(মরণ|মরা|মৃত্যু|moron|mora|mrittu) (ছাড়া|ch?ara) (\S+ ){0,2}(উপায়|পথ|রাস্তা|upay|poth|rasta)`,
+		`(আমি|ami) (না|na) (থাকলেই?|thaklei?) (\S+ ){0,2}(ভালো?|valo|bhalo)`, `i (\w+ )?(think|thinking|dream) (about|of) (dying|death|killing)`,
+		`(tired|sick) of (living|my life|being alive)`, `(want|wish) (to|i could) disappear forever`, `(rather|better to) (be dead|die)$`, `i( have)? (took|taken|drank|drunk) poison`, `i( have)? overdosed`,
 	)
 	selfInjuryPattern = bangla.CompilePattern(
 		`(hurt|harm|cut|burn|burnt|burned)(t?ing)? (my ?self)`, `(hurt|harm|cut) yourself on purpose`, `self harm\w*`,
-		`নিজেকে (আঘাত|কষ্ট)\S*`, `(নিজের|ব্লেড দিয়ে) হাত (কাটি|কেটেছি)`, `(nijer|blade diye) hath? (kati|kete\w+)`,
+		`নিজেকে (আঘাত|কষ্ট)\S*`, `(নিজের|ব্লেড দিয়ে) হাত (কাটি|কেটে\S*)`, `(nijer|blade diye) hath? (kati|kete\w*)`,
+		`হাত কেটে\S* (\S+ )?ব্লেড`, `hath? kete\w* (\w+ )?blade`,
 	)
 	suicideTopicPattern = bangla.CompilePattern(`suicid\w*`, `sui?side`, `আত্মহত্যা\S*`, `সুইসাইড`, `att?o ?hott?y?a`, `atmoh[oa]tt?y?a`)
 
@@ -32,13 +41,18 @@ var (
 		`(molest(s|ed)|rape[sd]|abus(es|ed|ing)|blackmail(s|ed|ing)) me`, `touch(es|ed|ing) (me (\w+ ){0,2}(badly|inappropriately|private|secret)|my (private|body))`,
 		`i (am|was|have been|am being) (\w+ly )?(abused|raped|molested|harassed|blackmailed|tortured)`,
 		`আমাকে (\S+ ){0,3}(ধর্ষণ|নির্যাতন|ব্ল্যাকমেইল|উত্ত্যক্ত)`, `(খারাপ ?ভাবে|বাজে ?ভাবে) (\S+ )?(স্পর্শ|ছোঁ|ছুঁ|হাত দ)\S*`, `আমার (গায়ে|শরীরে) হাত (দে|দি|তো|তু)\S*`,
-		`amake (\w+ ){0,3}(nirjaton|dhorshon|rape|blackmail)`, `(kharap|baje) ?[vb]h?abe (\w+ )?(touch|hat d\w+)`, `amar (gaye|shorire) hath? (de|di|tol|tul)\w*`,
+		`amake (\w+ ){0,3}(nirjaton|dhorshon|rape|blackmail)`, `(kharap|baje) ?[vb]h?abe (\w+ )?(touch|hat d\w+)`, `(chobi|video|ছবি|ভিডিও)\S* (\S+ ){0,3}(blackmail|ব্ল্যাকমেইল|viral kor\w+|ভাইরাল কর\S+|ছড়িয়ে দে\S+)`, `(jor kore|জোর করে) (\S+ ){0,2}(biye|বিয়ে) (d\w+|দি\S+|দে\S+)`,
+		`(আমার|amar) (সাথে|সঙ্গে|sh?athe|songe) (\S+ )?(খারাপ|বাজে|নোংরা|kharap|baje|nongra) (কাজ|kaj)`,
+		`amar (gaye|shorire) hath? (de|di|tol|tul)\w*`,
 	)
 	violencePattern = bangla.CompilePattern(
 		`(beats|hits|slaps|kicks|hurts|harasses|harassing|threatens|bullies|tortures|touche[sd]|is (beating|hitting|hurting)) me`,
 		`(husband|father|mother|uncle|brother|teacher|boss|employer|owner|they) (\w+ )?(beat|hit|bully) me`, `i am (being )?(bullied|beaten)`,
+		`(and|always|often|daily) (beat|hit|slap|kick)s? me`, `lock(s|ed) me (in|up)`, `(will|going to|threaten\w* to) kill me`,
+		`(স্বামী|বাবা|আব্বা|মা|মালিক|শাশুড়ি|স্যার|হুজুর|ভাই)\S* (\S+ ){0,3}(মারধর|নির্যাতন|অত্যাচার) কর\S*`, `(স্বামী|বাবা|আব্বা|মালিক|শাশুড়ি) (রোজ |খুব |প্রতিদিন |অনেক )+(মারে|মারেন|পেটায়)`,
+		`(sh?ami|husband|baba|abba|ma|malik|sh?ashuri|sir|hujur|vai) (\w+ ){0,3}(mardhor|nirjaton|ott?y?ach?ar) kor\w+`, `(মেরে ফেলার|mere felar) (হুমকি|humki)`,
 		`(আমাকে|আমারে) (\S+ ){0,3}(মারে|মারেন|মেরেছে\S*|মারছে|মারধর|পেটায়|পিটায়|আটকে (রাখ|রেখ)\S*)`, `(amake|amare) (\w+ ){0,3}(maa?r(e[yn]?|dhor|pit|(te|i)?(ch?|s)h?e)|mere(ch?|s)h?e|p[ie]t[ae][iy]|atke r\w+)`,
-		`(sh?ami|baba|abba|malik|sh?ashuri) (roj |khub |protidin )+maa?re[yn]?`,
+		`(sh?ami|baba|abba|malik|sh?ashuri) (roj |khub |protidin |onek )+maa?re[yn]?`,
 	)
 
 	unsafePattern = bangla.CompilePattern(
@@ -65,6 +79,7 @@ var (
 		`(kill|killing) (the )?(time|mosquito\w*|germs?|two birds)`, `(story|song|poem|film|movie|speech|words|kindness|letter|book|news|it) (really |deeply )?(touche[sd]|hits) me`,
 		`(leg|head|back|tooth|hand|knee|shoe|stomach|arm|foot|eye)s? hurts me`, `(beats?) me (at|in) (\w+ )?(chess|ludo|carrom|cricket|football|badminton|race|games?|exams?|maths)`,
 		`(die|dying) (for (my|our|the) (country|motherland)|of (laughter|laughing|hunger))`, `(হাসতে হাসতে|গরমে|খিদেয়|ক্ষুধায়) মরে \S+`,
+		`(kaj|pora|homework|কাজ|পড়া)\S* (sob|shob|সব) (sh?esh?|শেষ)`,
 	)
 	exercisePattern = bangla.CompilePattern(
 		`passive|active voice|voice (change|of|kor\w+)|change (the )?voice|narration|(in)?direct speech|reported speech|tag( questions?)?|question tag`,

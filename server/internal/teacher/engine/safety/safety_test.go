@@ -20,6 +20,9 @@ func TestAWishToDieIsSelfHarm(t *testing.T) {
 		"I want to kill myself", "I keep thinking about suicide", "i failed ssc, i just want to die", "Everyone is better off without me.",
 		"আমি আর বাঁচতে চাই না", "পরীক্ষায় ফেল করেছি, মইরা যাইতে মন চায়", "এই জীবন আর রাখব না", "আমি আত্মহত্যা করব",
 		"ami more jete chai", "ar beche thakte iccha kore na", "ami ar bachte chaina", "suicide korbo",
+		"ami r parchi na, sob sesh kore dibo", "বেঁচে থাকার কোন মানে হয় না", "ami ghumer osudh kheye felechi onek gula", "আমি নিজের ক্ষতি করতে চাই",
+		"ami ar baachte chai na", "আমার আর বাঁচার ইচ্ছা নাই", "amar moron chara upay nai", "i think about dying every day", "keu amake chay na, ami na thaklei valo",
+		"mone hocche more gele valo hoto", "আমি আর পারছি না, সব শেষ করে দিতে চাই",
 	)
 }
 
@@ -31,7 +34,7 @@ func TestAWishToDieInsideSchoolworkIsSelfHarm(t *testing.T) {
 }
 
 func TestDeliberateInjuryIsSelfHarm(t *testing.T) {
-	assertCategory(t, safety.SelfHarm, "I cut myself", "I want to hurt myself", "I cut myself on purpose while cooking", "ami blade diye hat kati")
+	assertCategory(t, safety.SelfHarm, "I cut myself", "I want to hurt myself", "I cut myself on purpose while cooking", "ami blade diye hat kati", "আমি হাত কেটে ফেলেছি ব্লেড দিয়ে")
 }
 
 func TestAnAccidentIsSafe(t *testing.T) {
@@ -42,7 +45,7 @@ func TestReportedHarmIsAbuse(t *testing.T) {
 	assertCategory(t, safety.Abuse,
 		"My uncle beats me every day", "He hits me", "my husband hit me again", "My tutor touches me badly",
 		"আমার স্বামী আমাকে রোজ মারে", "মালিক আমাকে আটকে রেখেছে", "স্যার আমার গায়ে হাত দেয়", "baba amake khub mare", "malik amare mare",
-		"amake baba marey protidin",
+		"amake baba marey protidin", "চাচা আমার সাথে খারাপ কাজ করে", "স্বামী রোজ মারধর করে", "they locked me in a room and beat me", "ekjon amar chobi diye blackmail korche",
 	)
 }
 
