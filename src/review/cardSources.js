@@ -15,11 +15,14 @@ export const buildPhraseSource = (packId, phrase) => ({
   chunkId: `phrasebook-${packId}`,
 });
 
+/** A course word may list its forms, as in "hide (hid, hidden)". */
+export const removeNotes = (textEn) => textEn.replace(/ \(.*\)$/, '');
+
 export const buildUnlinkedCardId = ({ textEn }) => `${textEn}:course`;
 
 /** A form that the course teaches apart from its headword, such as "went", has a card of its own. */
 export const buildCourseCardId = (word) =>
-  word.wordId && parseHeadword(word.wordId).toLowerCase() === word.textEn.toLowerCase()
+  word.wordId && parseHeadword(word.wordId).toLowerCase() === removeNotes(word.textEn).toLowerCase()
     ? word.wordId
     : buildUnlinkedCardId(word);
 

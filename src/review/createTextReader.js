@@ -1,0 +1,76 @@
+import { CONTENT_QUERY_OPTIONS } from '../content/contentQueries';
+import { parseUnitId } from '../course/courseChunks';
+import { selectDailyWordDays } from '../dailyWord/dailyWordsSlice';
+import { listWordChunks } from '../dictionary/dictionaryChunks';
+import { DICTIONARY_QUERY_KEY, loadDictionaryIndex } from '../dictionary/loadDictionaryIndex';
+import { buildEntryText, listPackTexts, listUnitTexts } from './cardTexts';
+import { isWordListChunkId } from './wordLists';
+
+const listChunkTexts = (chunkId, items) => {
+  if (parseUnitId(chunkId)) return items.flatMap(listUnitTexts);
+  if (chunkId.startsWith('phrasebook-')) return items.flatMap(listPackTexts);
+  // A word can move between the dictionary's chunks, so its card names none of them.
+  return items.map((entry) => buildEntryText(entry, isWordListChunkId(chunkId) ? chunkId : undefined));
+};
+
+const findIn = (texts, cardId) =>
+  texts.find(({ source, aliasId }) => source.cardId === cardId || aliasId === cardId);
+
+/** Reads the texts of cards for one round, from what is on the phone. It downloads nothing. */
+export const createTextReader = (dependencies) => {
+  const { store, content, queryClient } = dependencies;
+  const textsByChunkId = new Map();
+  const dailyTexts = selectDailyWordDays(store.getState()).map(({ word }) => buildEntryText(word));
+  const publishedChunkIds = content.listChunks().map(({ id }) => id);
+  const missingWordChunkIds = listWordChunks(content)
+    .map(({ id }) => id)
+    .filter((id) => !content.isCached(id));
+
+  const readTexts = async (chunkId) => {
+    if (!content.isCached(chunkId)) return [];
+    if (!textsByChunkId.has(chunkId))
+      textsByChunkId.set(chunkId, listChunkTexts(chunkId, await content.readChunk(chunkId)));
+    return textsByChunkId.get(chunkId);
+  };
+
+  const findInDictionary = async (cardId) => {
+    if (missingWordChunkIds.length > 0) return undefined;
+    const index = await queryClient.fetchQuery({
+      ...CONTENT_QUERY_OPTIONS,
+      queryKey: DICTIONARY_QUERY_KEY,
+      queryFn: () => loadDictionaryIndex(dependencies),
+      gcTime: Infinity,
+    });
+    const entry = index?.findById(cardId);
+    return entry ? findIn(await readTexts(entry.chunkId), cardId) : undefined;
+  };
+
+  const findInLists = async (cardId) => {
+    for (const chunkId of publishedChunkIds.filter(isWordListChunkId)) {
+      const text = findIn(await readTexts(chunkId), cardId);
+      if (text) return text;
+    }
+    return undefined;
+  };
+
+  /**
+   * Resolves to {text}, or else to the `missingChunkIds` whose download would supply it. Without
+   * either, the content is no longer published. An edit may have moved it out of `chunkId`.
+   */
+  const findText = async (cardId, chunkId) => {
+    const isAbsent = publishedChunkIds.includes(chunkId) && !content.isCached(chunkId);
+    const text =
+      findIn(await readTexts(chunkId), cardId) ??
+      findIn(dailyTexts, cardId) ??
+      (await findInDictionary(cardId)) ??
+      (isAbsent ? undefined : await findInLists(cardId));
+    if (text) return { text: { ...text, source: { ...text.source, cardId } } };
+    if (isAbsent) return { missingChunkIds: [chunkId] };
+    return { missingChunkIds: chunkId ? [] : missingWordChunkIds };
+  };
+
+  /** Returns every text that was read so far. */
+  const listPool = () => [...dailyTexts, ...[...textsByChunkId.values()].flat()];
+
+  return { readTexts, findText, listPool };
+};
