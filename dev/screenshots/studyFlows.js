@@ -40,11 +40,6 @@ export const studyFlows = {
     await capture('bookmarks');
     await pressKey('bookmarks.types.model');
     await capture('bookmarks-empty');
-    await pressKey('common.back');
-    await pressKey('wordPractice.title');
-    await capture('word-practice');
-    await press('A2');
-    await capture('word-quiz');
   },
 
   writing: async ({ launch, press, pressKey, capture, type, page, api }) => {

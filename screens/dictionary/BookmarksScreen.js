@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { selectBookmarkedIds } from '../../src/bookmarks/bookmarksSlice';
 import { useAvailableChunks } from '../../src/content/contentQueries';
+import { BOOKMARKS_LIST_NAME } from '../../src/review/wordLists';
 import Button from '../../src/ui/Button';
 import ChipGroup from '../../src/ui/ChipGroup';
 import ContentGate from '../../src/ui/ContentGate';
@@ -32,7 +33,10 @@ const BookmarksScreen = ({ navigation }) => {
   const ids = useSelector((state) => selectBookmarkedIds(state, targetType));
   const BookmarkList = targetType === 'word' ? BookmarkedWordList : BookmarkedModelAnswers;
   const footer = targetType === 'word' && ids.length > 0 && (
-    <Button label={t('wordPractice.title')} onPress={() => navigation.navigate('WordPractice')} />
+    <Button
+      label={t('review.list.status.ready')}
+      onPress={() => navigation.navigate('WordList', { listName: BOOKMARKS_LIST_NAME })}
+    />
   );
 
   return (

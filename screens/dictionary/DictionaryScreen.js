@@ -32,9 +32,9 @@ const DictionaryScreen = ({ navigation }) => {
   const header = (
     <Header isTab title={t('tabs.Dictionary')}>
       <IconButton
-        icon="extension-puzzle-outline"
-        label={t('wordPractice.title')}
-        onPress={() => navigation.navigate('WordPractice')}
+        icon="albums-outline"
+        label={t('review.title')}
+        onPress={() => navigation.navigate('Review')}
       />
       <IconButton
         icon="bookmarks-outline"

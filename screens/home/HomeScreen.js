@@ -1,6 +1,7 @@
 import EntranceView from '../../src/ui/EntranceView';
 import Screen from '../../src/ui/Screen';
 import StartOfferCard from '../plan/StartOfferCard';
+import ReviewRow from '../review/ReviewRow';
 import OfflineDownloadRow from '../settings/OfflineDownloadRow';
 import ContinueCard from './ContinueCard';
 import DailyWordCard from './DailyWordCard';
@@ -13,6 +14,9 @@ const HomeScreen = () => (
       <ContinueCard />
     </EntranceView>
     <StartOfferCard />
+    <EntranceView order={1}>
+      <ReviewRow />
+    </EntranceView>
     <EntranceView order={1}>
       <DailyWordCard />
     </EntranceView>

@@ -24,6 +24,8 @@ const FeedbackPanel = ({ exercise, answer, position, onContinue }) => {
   const insets = useSafeAreaInsets();
   const { isCorrect, note } = answer;
   const { wrongTitle, spokenText, responseText } = describeFeedback(exercise, answer);
+  const { chunkId, reportTarget = chunkId && { targetType: 'exercise', targetId: exercise.id } } =
+    exercise;
   const color = isCorrect ? 'success' : 'error';
   const title = isCorrect ? t(`player.praise.${position % PRAISE_COUNT}`) : t(...wrongTitle);
 
@@ -54,10 +56,9 @@ const FeedbackPanel = ({ exercise, answer, position, onContinue }) => {
             fill={null}
           />
         )}
-        {Boolean(exercise.chunkId) && (
+        {reportTarget && (
           <ReportButton
-            targetType="exercise"
-            targetId={exercise.id}
+            {...reportTarget}
             answerText={isCorrect ? undefined : responseText}
             color={color}
           />

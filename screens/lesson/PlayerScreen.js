@@ -9,6 +9,7 @@ import { listSpeakers } from '../../src/player/speakers';
 import { useQuizKind } from '../../src/player/useQuizKind';
 import { useReadAloud } from '../../src/speech/useReadAloud';
 import Screen from '../../src/ui/Screen';
+import ReviewStep from '../review/ReviewStep';
 import CorrectionCard from './CorrectionCard';
 import ExerciseStep from './ExerciseStep';
 import ExitGuard from './ExitGuard';
@@ -60,6 +61,7 @@ const PlayerScreen = ({ navigation, route }) => {
 
   const introduction = findDueIntroduction(introductions, quiz);
   const seenIntroductionCount = quiz.seenIntroductionCount + 1;
+  const Step = getExercise(quiz, position).card ? ReviewStep : ExerciseStep;
   return (
     <>
       <PlayerHeader kind={kind} quiz={quiz} onClose={navigation.goBack} />
@@ -71,7 +73,7 @@ const PlayerScreen = ({ navigation, route }) => {
           onContinue={() => dispatch(updateQuiz({ quizId, seenIntroductionCount }))}
         />
       ) : (
-        <ExerciseStep
+        <Step
           key={position}
           kind={kind}
           quiz={quiz}

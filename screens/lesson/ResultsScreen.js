@@ -13,6 +13,7 @@ import EntranceView from '../../src/ui/EntranceView';
 import Notice from '../../src/ui/Notice';
 import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
+import ReviewRow from '../review/ReviewRow';
 import CelebrationHero from './results/CelebrationHero';
 import { getCelebration } from './results/celebrations';
 import DailyGoalCard from './results/DailyGoalCard';
@@ -103,6 +104,7 @@ const ResultsScreen = ({ navigation, route }) => {
           <DailyGoalCard />
         </EntranceView>
       )}
+      {Boolean(lessonOrder) && <ReviewRow isHiddenUnlessDue />}
     </Screen>
   );
 };

@@ -10,6 +10,7 @@ import RowGroup from '../../src/ui/RowGroup';
 import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';
 import TextButton from '../../src/ui/TextButton';
+import WordsKnownCard from '../review/WordsKnownCard';
 import BadgePreview from './BadgePreview';
 import LearnerCard from './LearnerCard';
 import TotalsGrid from './TotalsGrid';
@@ -47,6 +48,7 @@ const ProfileScreen = ({ navigation }) => {
       )}
       <TotalsGrid />
       <WeekChartCard />
+      <WordsKnownCard />
       <SectionTitle title={t('badges.title')}>
         <TextButton label={t('common.seeAll')} onPress={() => navigation.navigate('Badges')} />
       </SectionTitle>

@@ -15,6 +15,7 @@ export const BADGES = Object.entries({
   units: [1, 8, 32, 64],
   mistakes: [1, 25],
   bookmarks: [10, 100],
+  review: [10, 200, 2000],
   goals: [50],
   dayXp: [100],
   speaking: [5, 100, 1000],
@@ -35,6 +36,7 @@ export const calculateBadgeMetrics = ({
   bookmarkCount,
   spokenLineCount,
   finishedWritingCount,
+  reviewCount,
 }) => {
   const lessonResults = Object.entries(totals.results).filter(
     ([lessonId]) => !isUnitTestId(lessonId),
@@ -49,6 +51,7 @@ export const calculateBadgeMetrics = ({
     bookmarks: bookmarkCount,
     speaking: spokenLineCount,
     writing: finishedWritingCount,
+    review: reviewCount,
     goals: listGoalDates(totals).length,
     dayXp: Math.max(0, ...Object.values(totals.days).map(({ xp }) => xp)),
   };

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { selectBookmarkedIds } from '../bookmarks/bookmarksSlice';
 import { selectStreak, selectTotals } from '../progress/progressSelectors';
+import { selectReviewCount } from '../review/reviewSelectors';
 import { selectSpokenLineCount } from '../speaking/speakingSlices';
 import { selectFinishedWritingCount } from '../writing/finishedWritingsSlice';
 import { calculateBadgeMetrics } from './badgeRules';
@@ -14,13 +15,15 @@ export const selectBadgeMetrics = createSelector(
     (state) => selectBookmarkedIds(state, 'word'),
     selectSpokenLineCount,
     selectFinishedWritingCount,
+    selectReviewCount,
   ],
-  (totals, { longestStreak }, mistakes, bookmarkedIds, spokenLineCount, finishedWritingCount) =>
+  (totals, { longestStreak }, mistakes, bookmarkedIds, spokenLineCount, finishedWritingCount, reviewCount) =>
     calculateBadgeMetrics({
       totals,
       longestStreak,
       resolvedMistakeCount: Object.values(mistakes).filter(({ resolved }) => resolved).length,
       bookmarkCount: bookmarkedIds.length,
+      reviewCount,
       spokenLineCount,
       finishedWritingCount,
     }),

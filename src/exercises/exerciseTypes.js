@@ -5,6 +5,7 @@ import { fillType } from './types/fill';
 import { listenType } from './types/listen';
 import { matchType } from './types/match';
 import { mcqType } from './types/mcq';
+import { recallType } from './types/recall';
 import { translateType } from './types/translate';
 
 /**
@@ -22,6 +23,7 @@ const EXERCISE_TYPES = {
   fill: fillType,
   listen: listenType,
   match: matchType,
+  recall: recallType,
 };
 
 export const getExerciseType = ({ id, type }) => {

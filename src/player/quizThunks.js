@@ -91,7 +91,7 @@ export const submitAnswer =
     if (selectIsWaitingForHeart(getState(), kind, quiz)) return null;
 
     const { retry, ...grade } = gradeResponse(
-      { ...getExercise(quiz, position), inputMode },
+      { ...getExercise(quiz, position), inputMode, hint: quiz.draft.hint },
       response,
     );
     if (retry) {

@@ -1,23 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { defineSyncedSlice } from '../sync/defineSyncedSlice';
-import { markChanged } from '../sync/syncedRecord';
 
 const MAX_MISSED_WORD_COUNT = 200;
 
-/** Words answered wrongly in word practice, by id. A right answer leaves a tombstone. */
+/** The words that release 1.0.0's word practice recorded as missed, by id. Review makes cards of them. */
 export const missedWordsSlice = defineSyncedSlice({
   name: 'missedWords',
   recordsPerSegment: 40,
-  reducers: {
-    recordWordAnswer: {
-      prepare: (answer) => ({ payload: { ...answer, nowMs: Date.now() } }),
-      reducer: (state, { payload: { wordId, isCorrect, nowMs } }) => {
-        if (!isCorrect || state[wordId]?.isDeleted === false)
-          state[wordId] = markChanged({ isDeleted: isCorrect }, state[wordId], nowMs);
-      },
-    },
-  },
+  reducers: {},
 });
 
 /** Returns the most recently missed words, oldest first. */
@@ -29,5 +20,3 @@ export const selectMissedWordIds = createSelector([(state) => state.missedWords]
     )
     .slice(-MAX_MISSED_WORD_COUNT),
 );
-
-export const { recordWordAnswer } = missedWordsSlice.actions;

@@ -2,7 +2,6 @@ import { recordMistake } from '../mistakes/mistakeKinds';
 import { defineQuizKind } from '../player/defineQuizKind';
 import { countCorrect } from '../player/quiz';
 import { calculatePercent } from '../progress/xp';
-import { recordWordAnswer } from './missedWordsSlice';
 import { recordPracticeScore } from './practiceScoresSlice';
 
 /** A quiz kind's `onFinish` that adds the score to the average of the quiz's sourceId. */
@@ -27,11 +26,4 @@ export const listeningKind = defineQuizKind({
   },
   describeResult: (quiz) =>
     listHeardAnswers(quiz).length < quiz.answers.length ? { noticeKey: 'listening.unscored' } : {},
-});
-
-export const wordsKind = defineQuizKind({
-  name: 'words',
-  onAnswer: ({ exercise, answer: { isCorrect } }) =>
-    recordWordAnswer({ wordId: exercise.id, isCorrect }),
-  onFinish: recordScore,
 });

@@ -35,7 +35,7 @@ const listGaps = ({ textEn, meaningBn, forms, sentences, isSentence }) => {
 };
 
 /** A card that has passed every step alternates the last two. */
-const getStep = (card, { isSentence }) => {
+export const getStep = (card, { isSentence }) => {
   // A whole sentence is harder to type than one gap in it.
   const steps = isSentence ? ['choose', 'hear', 'gap', 'type'] : STEPS;
   return steps[countPassedSteps(card)] ?? steps.at(-1 - (card.reviews.length % 2));

@@ -13,6 +13,7 @@ export const settingsSlice = defineSyncedSlice({
     isStreakReminderOn: false,
     isSoundOn: true,
     isTypingPreferred: false,
+    reviewListName: null,
     updatedAt: EPOCH_TIMESTAMP,
     changedMsByField: {},
   },

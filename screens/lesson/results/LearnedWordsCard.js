@@ -6,6 +6,7 @@ import AppText from '../../../src/ui/AppText';
 import Card from '../../../src/ui/Card';
 import Picture from '../../../src/ui/Picture';
 import Row from '../../../src/ui/Row';
+import ReviewNote from '../../review/ReviewNote';
 
 const LearnedWordsCard = ({ words, unitId }) => {
   const { t } = useTranslation();
@@ -16,7 +17,10 @@ const LearnedWordsCard = ({ words, unitId }) => {
   );
   return (
     <Card color="card" style={styles.card}>
-      <AppText variant="label">{t('results.learnedWords', { count: words.length })}</AppText>
+      <Row isSpread isWrapping style={styles.title}>
+        <AppText variant="label">{t('results.learnedWords', { count: words.length })}</AppText>
+        <ReviewNote words={words} />
+      </Row>
       <Row isWrapping gap={6} style={styles.words}>
         {sortedWords.map(({ textEn, meaningBn }) => (
           <Card key={textEn} accessible style={styles.word}>
@@ -36,6 +40,7 @@ const LearnedWordsCard = ({ words, unitId }) => {
 
 const styles = StyleSheet.create({
   card: { padding: 10 },
+  title: { rowGap: 0 },
   words: { alignItems: 'stretch' },
   word: {
     flexGrow: 1,
