@@ -137,10 +137,10 @@ export const reviewFlows = {
     await capture('review-list-offline');
   },
 
-  'review-add': async ({ launch, pressKey, capture, type, page }) => {
+  'review-add': async ({ launch, pressKey, capture, type, page, t }) => {
     await launch(ONBOARDED);
     await pressKey('tabs.Dictionary');
-    await downloadDictionary();
+    await page.getByRole('button', { name: t('content.download') }).last().click();
     await type('dictionary.search', 'umbrella');
     await page.getByTestId('word-row').first().click();
     await capture('review-add-entry');

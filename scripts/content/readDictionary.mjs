@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-const DICTIONARY_DIRECTORY = fileURLToPath(new URL('../../content/dictionary', import.meta.url));
+const getDefaultDirectory = () => fileURLToPath(new URL('../../content/dictionary', import.meta.url));
 
 const parseRow = (row, frequencyBand) => {
   const [headword, pos, cefr, ipa, meaningBn, ...cells] = row.split('\t');
@@ -29,7 +29,7 @@ const parseRow = (row, frequencyBand) => {
 };
 
 /** Returns the dictionary's rows as the API's Word objects. `content:check` validates them. */
-export const readDictionary = (directory = DICTIONARY_DIRECTORY) =>
+export const readDictionary = (directory = getDefaultDirectory()) =>
   readdirSync(directory)
     .filter((fileName) => fileName.endsWith('.tsv'))
     .sort()

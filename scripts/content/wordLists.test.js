@@ -1,11 +1,15 @@
-import { readContent } from '../../dev/fixtures/readContent';
+import { readDirectory, readUnits } from '../../dev/fixtures/contentFiles';
 import { isAdultEntry } from '../../src/dictionary/search/adultWords';
 import { attachInputMode, gradeResponse } from '../../src/exercises/exerciseTypes';
 import { buildCardExercise } from '../../src/review/cardExercises';
 import { buildEntryText, listPackTexts, listUnitTexts } from '../../src/review/cardTexts';
 import { buildCard, TODAY } from '../../test/fakes/reviewContent';
+import { readDictionary } from './readDictionary.mjs';
 
-  const { units, words, wordLists, phrasePacks } = readContent();
+const units = readUnits();
+const words = readDictionary('content/dictionary');
+const wordLists = readDirectory('word-lists').flat();
+const phrasePacks = readDirectory('phrasebook');
   const entriesById = new Map(words.map((entry) => [entry.id, entry]));
   const listEntries = (parts) =>
     parts.flatMap(({ wordIds }) => wordIds.map((id) => entriesById.get(id)));

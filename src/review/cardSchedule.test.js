@@ -107,12 +107,12 @@ describe('the daily queue', () => {
     Array.from({ length: count }, (_, index) => [`${prefix}${index}`, card]);
   const overdueEntries = buildEntries('old', 400, buildCard([TODAY - 40]));
 
-  test('holds 30 cards after a month away', () => {
-    expect(buildDailyQueue(overdueEntries, TODAY).dueIds).toHaveLength(30);
+  test('holds 26 cards after a month away', () => {
+    expect(buildDailyQueue(overdueEntries, TODAY).dueIds).toHaveLength(26);
   });
 
-  test("is empty once the day's 30 are answered", () => {
-    const doneEntries = buildEntries('done', 30, buildCard([TODAY - 9, TODAY]));
+  test("is empty once the day's 26 are answered", () => {
+    const doneEntries = buildEntries('done', 26, buildCard([TODAY - 9, TODAY]));
 
     expect(buildDailyQueue([...overdueEntries, ...doneEntries], TODAY).dueIds).toEqual([]);
   });

@@ -2,12 +2,12 @@ import { getFirstReviewDay, getLastReviewDay, isNewCard } from './cardSchedule';
 
 // test/bench/review.bench.js measures the minutes that these limits give.
 export const ROUND_SIZE = 15;
-const DAILY_CARD_LIMIT = 2 * ROUND_SIZE;
+const DAILY_CARD_LIMIT = 26;
 const DAILY_NEW_CARD_LIMIT = 10;
 // A backlog leaves this many places a day to the words of the latest lessons.
 const RESERVED_NEW_CARD_COUNT = 4;
 // New words only fill a day up to this many cards, since each returns several times soon after.
-const LIGHT_DAY_CARD_COUNT = 26;
+const LIGHT_DAY_CARD_COUNT = 24;
 const MAX_ROUND_NEW_WORD_COUNT = 5;
 
 /** The less overdue a card is for its interval, the likelier a review still saves it. */
