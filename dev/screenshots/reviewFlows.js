@@ -13,12 +13,23 @@ const buildCard = ({ chunkId, level }, daysAgo) => {
   return { chunkId, level, reviews, dueDay: calculateDueDay(reviews) };
 };
 
-const HISTORIES = [[14, 12, 1], [15, 13, 2], [5, 3], [16, 14, 3], [6, 4], [20, 18, 7], [13, 11]];
+const HISTORIES = [
+  [14, 12, 1],
+  [15, 13, 2],
+  [5, 3],
+  [16, 14, 3],
+  [6, 4],
+  [20, 18, 7],
+  [13, 11],
+];
 
 const buildListCards = (api, chunkId, count) =>
   readChunk(api, chunkId)
     .slice(0, count)
-    .map(({ id, cefr }, index) => [id, buildCard({ chunkId, level: cefr }, HISTORIES[index % HISTORIES.length])]);
+    .map(({ id, cefr }, index) => [
+      id,
+      buildCard({ chunkId, level: cefr }, HISTORIES[index % HISTORIES.length]),
+    ]);
 
 const buildReviewer = (api) => ({
   ...buildExperiencedLearner(),
@@ -37,8 +48,12 @@ const buildStepsPlan = (api) => {
     ...readChunk(api, 'unit-2').flatMap(listUnitTexts),
     ...readChunk(api, 'wordlist-a1-1').map((entry) => buildEntryText(entry, 'wordlist-a1-1')),
   ];
-  const pictured = readChunk(api, 'pictures-2')[0].words.map(({ textEn }) => pool.find((text) => text.pictureKey === textEn));
-  const phrases = listPackTexts(readChunk(api, `phrasebook-${readChunk(api, 'phrasebook-index')[0].id}`)[0]);
+  const pictured = readChunk(api, 'pictures-2')[0].words.map(({ textEn }) =>
+    pool.find((text) => text.pictureKey === textEn),
+  );
+  const phrases = listPackTexts(
+    readChunk(api, `phrasebook-${readChunk(api, 'phrasebook-index')[0].id}`)[0],
+  );
   const build = (text, daysAgo, texts = pool) =>
     buildCardExercise({
       text,
@@ -53,7 +68,10 @@ const buildStepsPlan = (api) => {
       build(pictured[0], []),
       build(pictured[1], [3]),
       build(pictured[2], [13, 11]),
-      build(pool.find(({ textEn }) => textEn === 'week'), [60, 58, 47]),
+      build(
+        pool.find(({ textEn }) => textEn === 'week'),
+        [60, 58, 47],
+      ),
       build(phrases[3], [60, 58, 47], phrases),
       build(phrases[4], [], phrases),
     ],
@@ -125,7 +143,10 @@ export const reviewFlows = {
   },
 
   'review-states': async ({ launch, pressKey, capture, setNetwork, waitForText, api, t }) => {
-    const doneCards = buildListCards(api, 'wordlist-a1-1', 30).map(([id, card]) => [id, buildCard(card, [2, 0])]);
+    const doneCards = buildListCards(api, 'wordlist-a1-1', 30).map(([id, card]) => [
+      id,
+      buildCard(card, [2, 0]),
+    ]);
     await launch({ ...ONBOARDED, cards: Object.fromEntries(doneCards) });
     await pressKey('review.title');
     await waitForText(t('review.byLevel'));
@@ -140,7 +161,10 @@ export const reviewFlows = {
   'review-add': async ({ launch, pressKey, capture, type, page, t }) => {
     await launch(ONBOARDED);
     await pressKey('tabs.Dictionary');
-    await page.getByRole('button', { name: t('content.download') }).last().click();
+    await page
+      .getByRole('button', { name: t('content.download') })
+      .last()
+      .click();
     await type('dictionary.search', 'umbrella');
     await page.getByTestId('word-row').first().click();
     await capture('review-add-entry');

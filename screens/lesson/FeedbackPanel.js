@@ -23,7 +23,11 @@ const FeedbackPanel = ({ exercise, answer, position, onContinue }) => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { isCorrect, note } = answer;
-  const { wrongTitle, spokenText, responseText } = describeFeedback(exercise, answer);
+  const {
+    wrongTitle,
+    spokenText = exercise.spokenText,
+    responseText,
+  } = describeFeedback(exercise, answer);
   const { chunkId, reportTarget = chunkId && { targetType: 'exercise', targetId: exercise.id } } =
     exercise;
   const color = isCorrect ? 'success' : 'error';

@@ -21,7 +21,13 @@ const RecallInput = ({ question, onHint, onSubmit }) => {
   return (
     <>
       {hint && (
-        <AppText variant="headword" color="accent" isCentered aria-label={hintLabel} style={styles.mask}>
+        <AppText
+          variant="headword"
+          color="accent"
+          isCentered
+          aria-label={hintLabel}
+          style={styles.mask}
+        >
           {maskLetters(expectedText)}
         </AppText>
       )}
@@ -43,7 +49,12 @@ const RecallInput = ({ question, onHint, onSubmit }) => {
         trailing={
           !answer &&
           !hint && (
-            <IconButton icon="bulb-outline" color="primary" label={t('review.showHint')} onPress={onHint} />
+            <IconButton
+              icon="bulb-outline"
+              color="primary"
+              label={t('review.showHint')}
+              onPress={onHint}
+            />
           )
         }
         onChangeText={setResponse}

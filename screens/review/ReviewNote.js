@@ -9,7 +9,9 @@ import AppText from '../../src/ui/AppText';
 const ReviewNote = ({ words }) => {
   const { t } = useTranslation();
   const isTomorrow = useSelector((state) =>
-    words.some((word) => state.cards[buildCourseCardId(word)]?.dueDay === selectStudyDay(state) + 1),
+    words.some(
+      (word) => state.cards[buildCourseCardId(word)]?.dueDay === selectStudyDay(state) + 1,
+    ),
   );
   return (
     <AppText variant="caption" color="textSecondary">

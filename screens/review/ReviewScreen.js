@@ -25,7 +25,14 @@ import RoundCard from './RoundCard';
 import RoundDownloads from './RoundDownloads';
 import WordsKnownCard from './WordsKnownCard';
 
-const POSES = { due: 'teacher', new: 'search', missing: 'download', done: 'done', rest: 'sleeping', empty: 'wave' };
+const POSES = {
+  due: 'teacher',
+  new: 'search',
+  missing: 'download',
+  done: 'done',
+  rest: 'sleeping',
+  empty: 'wave',
+};
 
 const getStatus = ({ plan, missingChunkIds }, { dueCount, reviewedCount, dayCount }) => {
   if (plan.exercises.length > plan.newWords.length) return 'due';

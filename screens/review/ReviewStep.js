@@ -53,7 +53,12 @@ const ReviewStep = ({ quiz, position, onContinue }) => {
 
   const footer = (
     <DoubleTapGuard style={styles.footer}>
-      <Button tone="plain" label={t('review.forgot')} style={styles.forgot} onPress={() => handleSubmit('')} />
+      <Button
+        tone="plain"
+        label={t('review.forgot')}
+        style={styles.forgot}
+        onPress={() => handleSubmit('')}
+      />
       <Button
         label={t('player.check')}
         isDisabled={!question.isComplete}
@@ -63,7 +68,12 @@ const ReviewStep = ({ quiz, position, onContinue }) => {
     </DoubleTapGuard>
   );
   const feedback = answer && (
-    <FeedbackPanel exercise={exercise} answer={answer} position={position} onContinue={onContinue} />
+    <FeedbackPanel
+      exercise={exercise}
+      answer={answer}
+      position={position}
+      onContinue={onContinue}
+    />
   );
 
   return (
@@ -71,7 +81,10 @@ const ReviewStep = ({ quiz, position, onContinue }) => {
       <Column
         gap={isCompact ? 6 : 12}
         onLayout={({ nativeEvent }) => !answer && setUnansweredHeight(nativeEvent.layout.height)}
-        style={[styles.content, answer && exercise.inputMode === 'choice' && { minHeight: unansweredHeight }]}
+        style={[
+          styles.content,
+          answer && exercise.inputMode === 'choice' && { minHeight: unansweredHeight },
+        ]}
       >
         <Row isSpread>
           <AppText role="heading" variant={isCompact ? 'heading' : 'title'} style={styles.title}>
@@ -91,7 +104,12 @@ const ReviewStep = ({ quiz, position, onContinue }) => {
         <ReviewCard question={question} onAudioFailure={() => setIsListeningOff(true)} />
         {hint && hint !== 'requested' && <Notice icon="bulb" message={t(`review.hints.${hint}`)} />}
         {exercise.inputMode === 'choice' ? (
-          <ChoiceInput exercise={exercise} response={response} answer={answer} onChange={question.setResponse} />
+          <ChoiceInput
+            exercise={exercise}
+            response={response}
+            answer={answer}
+            onChange={question.setResponse}
+          />
         ) : (
           <RecallInput
             question={question}

@@ -10,7 +10,9 @@ const MissingContentRow = ({ name, isIncluded }) => {
     download.missingCount > 0 && (
       <DownloadRow
         title={t(`review.downloads.${name}.title`)}
-        hint={t(`review.downloads.${name}.hint`, { size: formatByteCount(download.missingByteCount) })}
+        hint={t(`review.downloads.${name}.hint`, {
+          size: formatByteCount(download.missingByteCount),
+        })}
         download={download}
       />
     )
@@ -20,8 +22,13 @@ const MissingContentRow = ({ name, isIncluded }) => {
 /** Offers what a round lacks, with its size. The large dictionary is a choice of its own. */
 const RoundDownloads = ({ chunkIds }) => (
   <>
-    <MissingContentRow name="words" isIncluded={(id) => chunkIds.includes(id) && !isWordChunkId(id)} />
-    {chunkIds.some(isWordChunkId) && <MissingContentRow name="dictionary" isIncluded={isWordChunkId} />}
+    <MissingContentRow
+      name="words"
+      isIncluded={(id) => chunkIds.includes(id) && !isWordChunkId(id)}
+    />
+    {chunkIds.some(isWordChunkId) && (
+      <MissingContentRow name="dictionary" isIncluded={isWordChunkId} />
+    )}
   </>
 );
 

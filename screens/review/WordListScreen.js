@@ -20,7 +20,13 @@ import { LIST_PICTURES } from './listPictures';
 import RoundCard from './RoundCard';
 import RoundDownloads from './RoundDownloads';
 
-const POSES = { ready: 'search', missing: 'download', done: 'done', empty: 'empty', noBookmarks: 'empty' };
+const POSES = {
+  ready: 'search',
+  missing: 'download',
+  done: 'done',
+  empty: 'empty',
+  noBookmarks: 'empty',
+};
 
 const getStatus = ({ plan, missingChunkIds, begunCount }, isBookmarks) => {
   if (plan.exercises.length > 0) return 'ready';
@@ -57,7 +63,9 @@ const WordListScreen = ({ route }) => {
           <Row gap={12}>
             <PictureTile picture={LIST_PICTURES[listName]} tint="teal" />
             <Column isFilling>
-              <AppText variant="label">{t('review.list.begun', { count: round.begunCount })}</AppText>
+              <AppText variant="label">
+                {t('review.list.begun', { count: round.begunCount })}
+              </AppText>
               {count > 0 && (
                 <AppText variant="caption" color="textSecondary">
                   {t('practice.statistics', { count, percent })}
@@ -74,7 +82,9 @@ const WordListScreen = ({ route }) => {
             <SwitchRow
               label={t('review.list.useDaily')}
               isOn={isChosen}
-              onChange={(isOn) => dispatch(updateSettings({ reviewListName: isOn ? listName : null }))}
+              onChange={(isOn) =>
+                dispatch(updateSettings({ reviewListName: isOn ? listName : null }))
+              }
             />
           </Card>
         )}

@@ -22,7 +22,11 @@ const WordsKnownCard = () => {
   const sumField = (field) => sumValues(levels.map((counts) => counts[field]));
 
   const renderLevel = ({ level, knownCount, learningCount }) => (
-    <Row key={level} accessible aria-label={t('review.known.level', { level, knownCount, learningCount })}>
+    <Row
+      key={level}
+      accessible
+      aria-label={t('review.known.level', { level, knownCount, learningCount })}
+    >
       <AppText variant="captionBold" allowFontScaling={false} style={styles.level}>
         {level}
       </AppText>
@@ -31,7 +35,12 @@ const WordsKnownCard = () => {
         <View style={{ flex: learningCount / maxCount, backgroundColor: colors.highlight }} />
         <View style={{ flex: 1 - (knownCount + learningCount) / maxCount }} />
       </Row>
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.count}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.2}
+        style={styles.count}
+      >
         {`${formatNumber(knownCount)} / ${formatNumber(knownCount + learningCount)}`}
       </AppText>
     </Row>
@@ -42,7 +51,9 @@ const WordsKnownCard = () => {
       <Row gap={12}>
         <PictureTile picture="books" tint="green" />
         <Column isFilling>
-          <AppText variant="label">{t('review.known.title', { count: sumField('knownCount') })}</AppText>
+          <AppText variant="label">
+            {t('review.known.title', { count: sumField('knownCount') })}
+          </AppText>
           {levels.length > 0 && (
             <AppText variant="caption" color="textSecondary">
               {t('review.known.learning', { count: sumField('learningCount') })}

@@ -2,7 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-const getDefaultDirectory = () => fileURLToPath(new URL('../../content/dictionary', import.meta.url));
+const getDefaultDirectory = () =>
+  fileURLToPath(new URL('../../content/dictionary', import.meta.url));
 
 const parseRow = (row, frequencyBand) => {
   const [headword, pos, cefr, ipa, meaningBn, ...cells] = row.split('\t');

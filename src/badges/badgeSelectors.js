@@ -17,7 +17,15 @@ export const selectBadgeMetrics = createSelector(
     selectFinishedWritingCount,
     selectReviewCount,
   ],
-  (totals, { longestStreak }, mistakes, bookmarkedIds, spokenLineCount, finishedWritingCount, reviewCount) =>
+  (
+    totals,
+    { longestStreak },
+    mistakes,
+    bookmarkedIds,
+    spokenLineCount,
+    finishedWritingCount,
+    reviewCount,
+  ) =>
     calculateBadgeMetrics({
       totals,
       longestStreak,

@@ -12,7 +12,9 @@ const escapePattern = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
 /** Returns `sentence` with a gap for its one use of `form`; undefined if it has none or several. */
 const cutGap = (sentence, form) => {
-  const parts = sentence.textEn.split(new RegExp(`(^|[ "“])(${escapePattern(form)})(?![\\w'’-])`, 'i'));
+  const parts = sentence.textEn.split(
+    new RegExp(`(^|[ "“])(${escapePattern(form)})(?![\\w'’-])`, 'i'),
+  );
   if (parts.length !== 4) return undefined;
   const [textBefore, separator, answer, textAfter] = parts;
   return { ...sentence, answer, promptEn: textBefore + separator + GAP_MARKER + textAfter };
@@ -45,6 +47,7 @@ const buildMeaningQuestion = ({ textEn, meaningBn, audioUrl }, step, distractors
   type: step === 'hear' ? 'listen' : 'mcq',
   promptEn: textEn,
   promptBn: '',
+  spokenText: textEn,
   audioUrl,
   options: [meaningBn, ...distractors.map((distractor) => distractor.meaningBn)],
   answer: [meaningBn],

@@ -10,7 +10,12 @@ const findText = (textEn) => POOL.find((text) => text.textEn === textEn);
 
 const buildExercise = (text, stepCount) =>
   attachInputMode(
-    buildCardExercise({ text, card: buildCard([0, 2, 13].slice(0, stepCount)), pool: POOL, day: TODAY }),
+    buildCardExercise({
+      text,
+      card: buildCard([0, 2, 13].slice(0, stepCount)),
+      pool: POOL,
+      day: TODAY,
+    }),
   );
 
 test.each([
@@ -69,4 +74,3 @@ test.each([
 ])('the answer %j has FSRS rating %i', (answer, rating) => {
   expect(gradeAnswer(answer)).toBe(rating);
 });
-

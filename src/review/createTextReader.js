@@ -10,7 +10,9 @@ const listChunkTexts = (chunkId, items) => {
   if (parseUnitId(chunkId)) return items.flatMap(listUnitTexts);
   if (chunkId.startsWith('phrasebook-')) return items.flatMap(listPackTexts);
   // A word can move between the dictionary's chunks, so its card names none of them.
-  return items.map((entry) => buildEntryText(entry, isWordListChunkId(chunkId) ? chunkId : undefined));
+  return items.map((entry) =>
+    buildEntryText(entry, isWordListChunkId(chunkId) ? chunkId : undefined),
+  );
 };
 
 const findIn = (texts, cardId) =>

@@ -37,7 +37,11 @@ export const buildDailyQueue = (entries, day) => {
     dueEntries.filter(([, card]) => !isNewCard(card)),
     (card) => calculateLateness(card, day),
   );
-  const allowedNewCount = Math.max(0, RESERVED_NEW_CARD_COUNT - begunCount, freeCount - seenIds.length);
+  const allowedNewCount = Math.max(
+    0,
+    RESERVED_NEW_CARD_COUNT - begunCount,
+    freeCount - seenIds.length,
+  );
   const newIds = listSortedIds(
     dueEntries.filter(([, card]) => isNewCard(card)),
     ({ dueDay }) => -dueDay,

@@ -20,7 +20,10 @@ export const reviewFeature = {
   slices: [cardsSlice, enrolledLessonsSlice, postponedCardsSlice],
   quizKinds: [dailyReviewKind, wordListKind],
   listeners: [
-    { actionCreator: toggleBookmark, effect: ({ payload }, { dispatch }) => dispatch(followBookmark(payload.target)) },
+    {
+      actionCreator: toggleBookmark,
+      effect: ({ payload }, { dispatch }) => dispatch(followBookmark(payload.target)),
+    },
     {
       predicate: mayHaveNewCards,
       effect: async (action, { cancelActiveListeners, delay, extra }) => {

@@ -27,4 +27,8 @@ export const dailyReviewKind = defineQuizKind({
   onAnswer: recordReview,
 });
 
-export const wordListKind = defineQuizKind({ ...dailyReviewKind, name: 'words', onFinish: recordScore });
+export const wordListKind = defineQuizKind({
+  ...dailyReviewKind,
+  name: 'words',
+  onFinish: recordScore,
+});

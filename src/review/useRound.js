@@ -26,7 +26,8 @@ export const useRound = (listName) => {
   const chosenListName = useSelector((state) => state.settings.reviewListName);
   return useQuery({
     queryKey: ['review', listName, queue, chosenListName, contentRevision],
-    queryFn: () => (listName ? loadListRound(dependencies, listName) : loadDailyRound(dependencies)),
+    queryFn: () =>
+      listName ? loadListRound(dependencies, listName) : loadDailyRound(dependencies),
     enabled: isFocused,
     networkMode: 'always',
     placeholderData: keepPreviousData,
