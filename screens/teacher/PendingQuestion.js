@@ -21,20 +21,27 @@ const PendingQuestion = ({ text, isSending, canRetry, onRetry, onDismiss }) => {
           </AppText>
         </Row>
       ) : (
-        <Row gap={12} isWrapping style={styles.failure}>
+        <Column style={styles.failure}>
           <AppText variant="caption" color="accent">
             {t('teacher.noAnswer')}
           </AppText>
-          {canRetry && (
-            <TextButton icon="refresh" color="accent" label={t('common.retry')} onPress={onRetry} />
-          )}
-          <TextButton
-            icon="close"
-            color="textSecondary"
-            label={t('teacher.dismiss')}
-            onPress={onDismiss}
-          />
-        </Row>
+          <Row gap={16}>
+            {canRetry && (
+              <TextButton
+                icon="refresh"
+                color="accent"
+                label={t('common.retry')}
+                onPress={onRetry}
+              />
+            )}
+            <TextButton
+              icon="close"
+              color="textSecondary"
+              label={t('teacher.dismiss')}
+              onPress={onDismiss}
+            />
+          </Row>
+        </Column>
       )}
     </Column>
   );
@@ -42,7 +49,7 @@ const PendingQuestion = ({ text, isSending, canRetry, onRetry, onDismiss }) => {
 
 const styles = StyleSheet.create({
   typing: { marginTop: 8 },
-  failure: { minHeight: 48, justifyContent: 'flex-end' },
+  failure: { alignItems: 'flex-end', paddingTop: 4 },
 });
 
 export default PendingQuestion;

@@ -70,7 +70,7 @@ const TeacherScreen = ({ navigation }) => {
   const header = (
     <Header title={t('features.teacher')}>
       {remainingCount !== undefined && (
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
           {t('teacher.remaining', { count: remainingCount })}
         </AppText>
       )}

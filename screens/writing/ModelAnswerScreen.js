@@ -48,16 +48,18 @@ const ModelAnswerScreen = ({ navigation, route }) => {
           step={20}
           onChange={(readerTextPercent) => dispatch(updateDevice({ readerTextPercent }))}
         />
-        {Boolean(answer.bodyBn) && (
-          <Chip
-            role="switch"
-            aria-checked={isTranslated}
-            label={t('writing.translation')}
-            isSelected={isTranslated}
-            onPress={() => setIsTranslated(!isTranslated)}
-          />
-        )}
-        <SpeakerButton text={`${answer.title}. ${answer.bodyEn}`} />
+        <Row>
+          {Boolean(answer.bodyBn) && (
+            <Chip
+              role="switch"
+              aria-checked={isTranslated}
+              label={t('writing.translation')}
+              isSelected={isTranslated}
+              onPress={() => setIsTranslated(!isTranslated)}
+            />
+          )}
+          <SpeakerButton text={`${answer.title}. ${answer.bodyEn}`} />
+        </Row>
       </Row>
       {answer.category === 'report' && <Notice message={t('writing.inventedReport')} />}
       <AnswerSheet answer={answer} textScale={textPercent / 100} isTranslated={isTranslated} />

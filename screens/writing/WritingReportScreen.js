@@ -14,7 +14,7 @@ const WritingReportScreen = ({ navigation, route }) => {
   const { text, assignment, topicIds } = route.params;
   const footer = (
     <ButtonPair
-      secondary={{ label: t('writing.edit'), icon: 'create-outline', onPress: navigation.goBack }}
+      secondary={{ label: t('writing.edit'), onPress: navigation.goBack }}
       primary={{ label: t('writing.report.done'), onPress: () => navigation.pop(2) }}
     />
   );

@@ -8,7 +8,7 @@ import TaskChart from './TaskChart';
 const TaskPrompt = ({ task: { promptEn, promptBn, sourceEn, chart } }) => (
   <Column gap={8}>
     <Column gap={2}>
-      <AppText variant="label">{promptEn}</AppText>
+      <AppText>{promptEn}</AppText>
       <AppText variant="caption" color="textSecondary">
         {promptBn}
       </AppText>

@@ -91,6 +91,26 @@ describe('a draft on two phones', () => {
   });
 });
 
+test('a save beside 200 drafts of the longest checked length writes under 20 KB', async () => {
+  const phone = await launchPhone();
+  const text = 'rain '.repeat(800);
+  const [base] = Array.from({ length: 200 }, () => save(phone, text));
+  await phone.persistence.flushChanges();
+  const spies = ['multiSet', 'setItem'].map((name) => jest.spyOn(phone.storage, name));
+
+  save(phone, `${text}more`, base);
+  await phone.persistence.flushChanges();
+
+  const byteCount = Buffer.byteLength(
+    spies
+      .flatMap(({ mock }) => mock.calls)
+      .flat(3)
+      .join(''),
+  );
+  expect(byteCount).toBeGreaterThan(4000);
+  expect(byteCount).toBeLessThan(20_000);
+});
+
 test('a finished text gives 10 XP', async () => {
   expect(finishNewDraft(await launchPhone())).toBe(10);
 });

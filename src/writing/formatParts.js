@@ -5,7 +5,12 @@ const DATE_PATTERN = new RegExp(
   `\\b(?:\\d{1,2}(?:st|nd|rd|th)? ${MONTH}|${MONTH}\\.? \\d{1,2}|\\d{1,2}[./-]\\d{1,2}[./-]\\d{2,4})`,
   'i',
 );
+const SUBJECT_PATTERN = /^sub(?:ject)?\.? ?[:-]/i;
+const GREETING_PATTERN = /^(?:(?:my )?dear(?:est)?|sir|madam|hi|hello)\b/i;
+const CLOSING_PATTERN =
+  /^(?:yours\b|your (?:loving|affectionate|most|obedient)\b|(?:your \w+(?: always| ever)?|sincerely(?: yours)?|(?:with |lots of )?love|(?:with )?(?:best wishes|(?:best |kind |warm )?regards))[,.]?$)/i;
 const SPEAKER_PATTERN = /^([^:]{1,24}):/;
+const MAX_HEADING_LINE_COUNT = 3;
 const MAX_SHORT_LINE_WORD_COUNT = 12;
 
 const isShort = (line) => countWords(line) <= MAX_SHORT_LINE_WORD_COUNT;
@@ -13,6 +18,14 @@ const isShort = (line) => countWords(line) <= MAX_SHORT_LINE_WORD_COUNT;
 const hasLine = (pattern) => (lines) => lines.some((line) => pattern.test(line));
 
 const hasShortLine = (pattern) => (lines) => hasLine(pattern)(lines.filter(isShort));
+
+/** Returns the lines above the subject or the greeting. */
+const listHeadingLines = (lines) => {
+  const endIndex = lines.findIndex(
+    (line) => SUBJECT_PATTERN.test(line) || GREETING_PATTERN.test(line),
+  );
+  return lines.slice(0, endIndex < 0 ? MAX_HEADING_LINE_COUNT : endIndex);
+};
 
 const countParagraphs = (lines) => lines.filter((line) => !isShort(line)).length;
 
@@ -24,14 +37,11 @@ const PART_TESTS = {
   oneParagraph: (lines) => countParagraphs(lines) === 1,
   threeParagraphs: (lines) => countParagraphs(lines) >= 3,
   date: hasShortLine(DATE_PATTERN),
-  recipient: hasShortLine(/^(?:to,? )?the \w+/i),
+  recipient: (lines) => hasShortLine(/^(?:to,? )?the \w+/i)(listHeadingLines(lines)),
   emailAddress: hasLine(/\S+@\S+\.\w+/),
-  subject: hasLine(/^sub(?:ject)?\.? ?[:-]/i),
-  greeting: hasShortLine(/^(?:(?:my )?dear(?:est)?|sir|madam|hi|hello)\b/i),
-  closing: (lines) =>
-    hasShortLine(
-      /^(?:yours?|sincerely|(?:with )?(?:best|love|(?:kind |warm )?regards)|lots of love)\b/i,
-    )(lines.slice(-6)),
+  subject: hasLine(SUBJECT_PATTERN),
+  greeting: hasShortLine(GREETING_PATTERN),
+  closing: hasShortLine(CLOSING_PATTERN),
   twoSpeakers: (lines) => new Set(listSpeakers(lines)).size >= 2,
   eightTurns: (lines) => listSpeakers(lines).length >= 8,
   question: hasLine(/\?/),

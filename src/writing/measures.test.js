@@ -44,6 +44,18 @@ test('an application without a date or a subject lacks those parts', () => {
   expect(listMissingParts(text, { category: 'application' })).toEqual(['date', 'subject']);
 });
 
+test('a sentence that starts with "Your" is not a closing', () => {
+  expect(
+    listMissingParts('1 May 2026\nDear Raisa,\nYour gift came today.', { category: 'letter' }),
+  ).toEqual(['closing']);
+});
+
+test('a sentence that starts with "The" is not a recipient', () => {
+  expect(listMissingParts('Dear Sir,\nThe road is broken.', { category: 'application' })).toContain(
+    'recipient',
+  );
+});
+
 test('every model answer has all the parts of its format', () => {
   const problems = MODEL_ANSWERS.flatMap((answer) =>
     listMissingParts(answer.bodyEn, answer).map((name) => `${answer.id}: ${name}`),

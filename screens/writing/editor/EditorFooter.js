@@ -9,13 +9,17 @@ import Notice from '../../../src/ui/Notice';
 import Row from '../../../src/ui/Row';
 import { MAX_CHECKED_LENGTH } from '../../../src/writing/measures';
 import ButtonPair from './ButtonPair';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const CheckNotice = ({ editor: { excessLength, isCheckWaiting, checkError } }) => {
   const { t, describeError } = useLocale();
+  const isKeyboardVisible = useIsKeyboardVisible();
   if (excessLength > 0) {
     const message = t('writing.tooLong', { maximum: MAX_CHECKED_LENGTH, excess: excessLength });
     return <Notice isError icon="alert-circle" message={message} />;
   }
+  // The other notices can wait until there is room for them.
+  if (isKeyboardVisible) return null;
   if (isCheckWaiting) return <Notice icon="cloud-offline" message={t('writing.checkWaiting')} />;
   if (checkError?.code === 'quota_exceeded')
     return <Notice icon="hourglass" message={t('writing.checkLimit')} />;
@@ -58,7 +62,7 @@ const EditorFooter = ({ editor, onOpenHints, onFinish }) => {
 
   const editButton = {
     label: t('writing.edit'),
-    icon: 'create-outline',
+
     onPress: () => editor.startEditing(),
   };
   const hintsButton = {

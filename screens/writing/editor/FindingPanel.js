@@ -14,6 +14,7 @@ import { getFindingStatus } from '../../../src/writing/findings';
 import { useGrammarTopicsById } from '../../../src/writing/writingQueries';
 import ButtonPair from './ButtonPair';
 import FindingChange from './FindingChange';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const PanelHeader = ({ editor: { findings, selectFinding }, finding }) => {
   const { t, getLocalisedField } = useLocale();
@@ -77,10 +78,7 @@ const FindingDetails = ({ editor, finding }) => {
         { label: t('writing.useFix'), onPress: submitAttempt },
       ];
     if (status !== 'open')
-      return [
-        { label: t('writing.undo'), icon: 'arrow-undo', onPress: () => replaceWith(original) },
-        nextButton,
-      ];
+      return [{ label: t('writing.undo'), onPress: () => replaceWith(original) }, nextButton];
     if (isStale)
       return [tryButton, { label: t('writing.checkAgain'), onPress: editor.requestCheck }];
     if (replacement === null) return [{ ...nextButton, label: t('writing.skip') }, tryButton];
@@ -135,12 +133,13 @@ const FindingDetails = ({ editor, finding }) => {
 
 const FindingPanel = ({ editor, finding }) => {
   const { colors } = useTheme();
+  const maxHeight = useIsKeyboardVisible() ? '80%' : '60%';
   const paddingBottom = useSafeAreaInsets().bottom + 12;
   return (
     <View
       style={[
         styles.panel,
-        { paddingBottom, backgroundColor: colors.surface, borderColor: colors.border },
+        { maxHeight, paddingBottom, backgroundColor: colors.surface, borderColor: colors.border },
       ]}
     >
       <PanelHeader editor={editor} finding={finding} />
@@ -152,7 +151,6 @@ const FindingPanel = ({ editor, finding }) => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   panel: {
-    maxHeight: '60%',
     marginTop: 10,
     paddingHorizontal: SCREEN_MARGIN,
     borderTopWidth: 2,

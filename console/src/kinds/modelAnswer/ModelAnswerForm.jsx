@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
 import ChoiceInput from '../../inputs/ChoiceInput';
+import { useServerChoices } from '../../inputs/choices';
 import InputRow from '../../inputs/InputRow';
 import TextInput from '../../inputs/TextInput';
 import Section from '../../ui/Section';
@@ -11,6 +12,8 @@ const ModelAnswerForm = ({ wasPublished }) => {
   const [category, form, envelope, cvEn] = useWatch({
     name: ['category', 'form', 'envelope', 'cvEn'],
   });
+  const formNames = useServerChoices('form');
+  const formChoices = Object.fromEntries([['', 'none'], ...formNames.map((name) => [name, name])]);
   return (
     <>
       <Section title="Title">
@@ -28,6 +31,7 @@ const ModelAnswerForm = ({ wasPublished }) => {
           <ChoiceInput
             source="form"
             label="Form"
+            choices={formChoices}
             disabled={wasPublished}
             hint={wasPublished ? 'Fixed once published' : 'Optional'}
           />
