@@ -131,7 +131,7 @@ func recogniseExplanation(msg message) []Request {
 		return []Request{explain(retrieval.StrongScore)}
 	// "আমার মাথা ব্যথা করছে" is a sentence to translate before it is a topic.
 	case !msg.isEnglish && !msg.isAboutLearning():
-		return []Request{explain(retrieval.StrongScore), {Kind: Translation, Text: msg.text}, explain(msg.getMinScore())}
+		return []Request{explain(retrieval.ExactScore), {Kind: Translation, Text: msg.text}, explain(msg.getMinScore())}
 	default:
 		return []Request{explain(msg.getMinScore())}
 	}
