@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 
 import { useDependency } from '../dependencies/useDependency';
-import { useIsForeground } from '../ui/useIsForeground';
 import { createRecordingController } from './createRecordingController';
 
 const MAX_LINE_DURATION_MS = 25_000;
@@ -16,19 +16,22 @@ export const useRecording = (options) => {
   const recorder = useDependency('recorder');
   const recogniser = useDependency('recogniser');
   const readAloud = useDependency('readAloud');
-  const isForeground = useIsForeground();
   const isFocused = useIsFocused();
   const [controller] = useState(() =>
     createRecordingController({ microphone, recorder, recogniser, readAloud }),
   );
   const state = useSyncExternalStore(controller.subscribe, controller.getState);
-  // The permission dialog also takes the app out of the foreground, so `starting` is left alone.
   const isRecording = state.status === 'recording';
 
+  // Only a change while recording counts: the permission dialog also takes the app out of the foreground.
   useEffect(() => {
-    if (isRecording && !isForeground) controller.discard('backgrounded');
-    else if (isRecording && !isFocused) controller.discard();
-  }, [controller, isRecording, isForeground, isFocused]);
+    if (!isRecording) return undefined;
+    if (!isFocused) return controller.discard();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') controller.discard('backgrounded');
+    });
+    return () => subscription.remove();
+  }, [controller, isRecording, isFocused]);
 
   useEffect(() => () => controller.discard(), [controller]);
 

@@ -13,6 +13,7 @@ import { recordCorrectAnswer, recordWrongAnswer } from '../mistakes/mistakesSlic
 import { recordPracticeScore } from '../practice/practiceScoresSlice';
 import { addReview, setInReview } from '../review/cardsSlice';
 import { updateSettings } from '../settings/settingsSlice';
+import { markDone, recordSpokenLine } from '../speaking/speakingSlices';
 import { mapSlices } from '../storage/defineSlice';
 import { sumCounter } from './counters';
 
@@ -30,6 +31,8 @@ const CHANGES = {
   heart: () => loseHeart(Date.now()),
   badge: (choice) =>
     awardBadges({ badgeIds: [`b${choice}`], earnedAt: formatTimestamp(Date.now()) }),
+  phrase: (choice) => markDone({ progressKey: 'pack/clinic', id: `clinic-${choice}` }),
+  line: recordSpokenLine,
   score: (choice) => recordPracticeScore({ sourceId: 'listening', percent: choice * 50 }),
   review: (choice) =>
     addReview({ source: { cardId: 'book:noun' }, day: 377 + (choice % 2), grade: choice + 1 }),
@@ -68,11 +71,11 @@ const readSyncedState = ({ store, slices }) => {
     ({ name }) => store.getState()[name],
   );
   const isCounter = (name, value) =>
-    /^(count|percentSum|wrongCountByReplica)$/.test(name) && isPlainObject(value);
+    /^(count|lineCount|percentSum|wrongCountByReplica)$/.test(name) && isPlainObject(value);
   return JSON.parse(
     JSON.stringify(state, (name, value) => {
-      // Each phone celebrates its own badges, and limits the refill timer by its own clock.
-      if (name === 'isNew' || name === 'refillAt') return undefined;
+      // Each phone celebrates its own badges, counts its own day's lines, and limits the refill timer by its own clock.
+      if (['isNew', 'refillAt', 'lastDay'].includes(name)) return undefined;
       return isCounter(name, value) ? sumCounter(value) : value;
     }),
   );
