@@ -58,6 +58,7 @@ func TestAnswerChoosesTheReplyType(t *testing.T) {
 		{"Check: I like rice.", engine.TypeNoErrorFound, "I can miss mistakes"},
 		{"তোমার নাম কি ইংরেজিতে কী হবে?", engine.TypeTranslation, "What is your name?"},
 		{"বাবা বই কেনেন এর ইংরেজি কী", engine.TypeTranslation, "> Father buys books."},
+		{"Translate into English: তুমি ঠিক বলেছ।", engine.TypeTranslation, "> You are right."},
 		{"লাইব্রেরিতে অজস্র পাণ্ডুলিপি সংরক্ষিত এর ইংরেজি কী", engine.TypeTranslation, "only its words' meanings"},
 		{"my village paragraph", engine.TypeModelAnswer, "It is small."},
 		{"আমার গ্রাম রচনা লিখে দিন", engine.TypeModelAnswer, "It lies by a river."},

@@ -72,6 +72,10 @@ func listSentences(msg message) []string {
 
 // recogniseCheck reads "Is this correct: …". A written answer, such as "elder or older", outranks finding no error.
 func recogniseCheck(msg message) []Request {
+	// ঠিক and ভুল ask for a check, except inside a sentence to translate.
+	if bangla.HasLetter(msg.extractSentenceToTranslate()) {
+		return nil
+	}
 	if !checkRequestPattern.MatchString(msg.key) && !verdictSuffixRegexp.MatchString(msg.text) {
 		return nil
 	}
