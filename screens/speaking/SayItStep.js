@@ -66,6 +66,11 @@ const SayItStep = ({ header, line, cast, isLast, onSpoken, onContinue }) => {
           <AppText variant="caption" color="textSecondary">
             {t(`sayIt.coaching.${coachingName}.text`, { ...attempt.alignment })}
           </AppText>
+          {attempt.alignment?.substitution && (
+            <AppText variant="captionBold" color="accent">
+              {t('sayIt.seeTip')}
+            </AppText>
+          )}
         </SpeechBubble>
       </Row>
       <SpokenLine line={line} model={model} attempt={attempt} playback={playback} />
