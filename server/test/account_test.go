@@ -1,7 +1,6 @@
 package test
 
 import (
-	"fmt"
 	"testing"
 
 	"github.com/google/uuid"
@@ -36,22 +35,6 @@ func createAccountRecords(c servertest.Client) {
 	})
 }
 
-// listTablesContaining searches the text of every row of every table.
-func listTablesContaining(server *servertest.Server, text string) []string {
-	tables, err := server.DB.Migrator().GetTables()
-	require.NoError(server.T, err)
-	var matchingTables []string
-	for _, table := range tables {
-		var hasMatch bool
-		query := fmt.Sprintf("SELECT EXISTS (SELECT FROM %q AS item WHERE strpos(item::text, ?) > 0)", table)
-		require.NoError(server.T, server.DB.Raw(query, text).Scan(&hasMatch).Error)
-		if hasMatch {
-			matchingTables = append(matchingTables, table)
-		}
-	}
-	return matchingTables
-}
-
 func TestGuestRecordsMoveToTheAccount(t *testing.T) {
 	server := servertest.Start(t)
 	server.SignIn(servertest.RinaEmail).RequestWord("zzyzx").RequireStatus(201)
@@ -65,7 +48,7 @@ func TestGuestRecordsMoveToTheAccount(t *testing.T) {
 	assert.Len(t, history.Messages, 2)
 	assert.Equal(t, 99, history.RemainingMessageCount)
 	assert.EqualValues(t, 1, server.CountRows("reports"))
-	assert.Empty(t, listTablesContaining(server, guest.User.ID.String()))
+	assert.Empty(t, server.ListTablesContaining(guest.User.ID.String()))
 }
 
 func TestSwitchingAccountsMovesNothing(t *testing.T) {
@@ -86,10 +69,10 @@ func TestDeletionLeavesNoRowThatRefersToTheUser(t *testing.T) {
 	require.NoError(t, server.DB.Raw(
 		"SELECT table_name FROM information_schema.columns WHERE table_schema = 'public' AND column_name = 'user_id'",
 	).Scan(&userTables).Error)
-	require.Subset(t, listTablesContaining(server, rina.User.ID.String()), userTables, "createAccountRecords must fill every user table")
+	require.Subset(t, server.ListTablesContaining(rina.User.ID.String()), userTables, "createAccountRecords must fill every user table")
 
 	rina.Send("DELETE", "/account", nil).RequireStatus(204)
 
-	assert.Empty(t, listTablesContaining(server, rina.User.ID.String()))
-	assert.Empty(t, listTablesContaining(server, servertest.RinaEmail))
+	assert.Empty(t, server.ListTablesContaining(rina.User.ID.String()))
+	assert.Empty(t, server.ListTablesContaining(servertest.RinaEmail))
 }

@@ -11,11 +11,11 @@ const passUnits = (unitCount) =>
     ]),
   );
 
-test('unit 64 unlocks after the 63 tests before it are passed', () => {
-  expect([62, 63].map((unitCount) => getUnitStatus(passUnits(unitCount), 64))).toEqual([
-    'locked',
-    'available',
-  ]);
+test.each([
+[62, 'locked'],
+[63, 'available'],
+])('after %i passed tests, unit 64 is %s', (unitCount, status) => {
+  expect(getUnitStatus(passUnits(unitCount), 64)).toBe(status);
 });
 
 test('11 of 15 does not unlock the next unit', () => {

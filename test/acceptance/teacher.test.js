@@ -52,7 +52,8 @@ test('a request carries only the last 10 messages', async () => {
   for (let index = 1; index <= 7; index += 1) await askQuestion(`Question ${index}`);
 
   const { history } = listChatBodies(backend).at(-1);
-  expect([history.length, history[0].text]).toEqual([10, 'Question 2']);
+  expect(history).toHaveLength(10);
+  expect(history[0].text).toBe('Question 2');
 });
 
 test('a failed question is kept across a restart and retried with the same id', async () => {

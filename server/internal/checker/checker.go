@@ -41,12 +41,12 @@ func Check(ctx context.Context, text string) ([]Finding, error) {
 		if err := ctx.Err(); err != nil {
 			return nil, err
 		}
-		for _, found := range checkSentence(sentence, speller) {
-			finding := Finding{RuleID: found.rule.id, ReasonBn: found.reason, TopicID: found.rule.topicID}
-			finding.Start = countCodePoints(spans[index].Start + found.Start)
-			finding.End = countCodePoints(spans[index].Start + found.End)
-			if found.isCertain && !found.isWithheld {
-				finding.Replacement = &found.replacement
+		for _, matched := range checkSentence(sentence, speller) {
+			finding := Finding{RuleID: matched.rule.id, ReasonBn: matched.reason, TopicID: matched.rule.topicID}
+			finding.Start = countCodePoints(spans[index].Start + matched.Start)
+			finding.End = countCodePoints(spans[index].Start + matched.End)
+			if matched.isCertain && !matched.isWithheld {
+				finding.Replacement = &matched.replacement
 			}
 			findings = append(findings, finding)
 		}
@@ -100,8 +100,8 @@ func checkSentence(sentence *syntax.Sentence, speller *spelling.Speller) []edit 
 			isCandidate = findCandidates(sentence)
 		}
 	}
-	return slices.DeleteFunc(revised.edits, func(found edit) bool {
-		return found.isCertain && found.replacement == revised.original[found.Start:found.End]
+	return slices.DeleteFunc(revised.edits, func(matched edit) bool {
+		return matched.isCertain && matched.replacement == revised.original[matched.Start:matched.End]
 	})
 }
 
@@ -115,10 +115,10 @@ func (r *rule) listEdits(sentence *syntax.Sentence, isCandidate []bool, speller 
 		matches := r.cases[index].pattern.listMatches(sentence)
 		for exceptionIndex := 0; exceptionIndex < len(r.exceptions) && len(matches) > 0; exceptionIndex++ {
 			exceptions := r.exceptions[exceptionIndex].listMatches(sentence)
-			matches = slices.DeleteFunc(matches, func(found match) bool { return slices.ContainsFunc(exceptions, found.overlaps) })
+			matches = slices.DeleteFunc(matches, func(matched match) bool { return slices.ContainsFunc(exceptions, matched.overlaps) })
 		}
-		for _, found := range matches {
-			next, isBuilt := (&fixer{rule: r, ruleCase: &r.cases[index], sentence: sentence, match: found, speller: speller}).buildEdit()
+		for _, matched := range matches {
+			next, isBuilt := (&fixer{rule: r, ruleCase: &r.cases[index], sentence: sentence, match: matched, speller: speller}).buildEdit()
 			if isBuilt && !slices.ContainsFunc(edits, func(other edit) bool {
 				return other.Start < next.End &&
 					next.Start < other.End

@@ -105,10 +105,10 @@ func (p *pattern) listMatches(sentence *syntax.Sentence) []match {
 		return nil
 	}
 	var matches []match
-	found := make(match, len(p.elements)+1)
+	matched := make(match, len(p.elements)+1)
 	for start := range sentence.Tokens {
-		if found[0] = start; p.matchFrom(sentence, found, 0) {
-			matches = append(matches, slices.Clone(found))
+		if matched[0] = start; p.matchFrom(sentence, matched, 0) {
+			matches = append(matches, slices.Clone(matched))
 		}
 	}
 	return matches
@@ -116,14 +116,14 @@ func (p *pattern) listMatches(sentence *syntax.Sentence) []match {
 
 // matchFrom matches the elements from elementIndex on. A repeat takes as many tokens as it can, and
 // a gap as few.
-func (p *pattern) matchFrom(sentence *syntax.Sentence, found match, elementIndex int) bool {
+func (p *pattern) matchFrom(sentence *syntax.Sentence, matched match, elementIndex int) bool {
 	if elementIndex == len(p.elements) {
 		return true
 	}
-	part, start := &p.elements[elementIndex], found[elementIndex]
+	part, start := &p.elements[elementIndex], matched[elementIndex]
 	continueAt := func(end int) bool {
-		found[elementIndex+1] = end
-		return p.matchFrom(sentence, found, elementIndex+1)
+		matched[elementIndex+1] = end
+		return p.matchFrom(sentence, matched, elementIndex+1)
 	}
 	token := sentence.At(start)
 	switch part.symbol {
@@ -154,14 +154,14 @@ func (p *pattern) matchFrom(sentence *syntax.Sentence, found match, elementIndex
 	return false
 }
 
-func (found match) getSpan(elements syntax.Span) syntax.Span {
-	return syntax.Span{Start: found[elements.Start], End: found[elements.End]}
+func (matched match) getSpan(elements syntax.Span) syntax.Span {
+	return syntax.Span{Start: matched[elements.Start], End: matched[elements.End]}
 }
 
-func (found match) getElementSpan(index int) syntax.Span {
-	return syntax.Span{Start: found[index], End: found[index+1]}
+func (matched match) getElementSpan(index int) syntax.Span {
+	return syntax.Span{Start: matched[index], End: matched[index+1]}
 }
 
-func (found match) overlaps(other match) bool {
-	return found[0] < other[len(other)-1] && other[0] < found[len(found)-1]
+func (matched match) overlaps(other match) bool {
+	return matched[0] < other[len(other)-1] && other[0] < matched[len(matched)-1]
 }

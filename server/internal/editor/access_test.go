@@ -47,6 +47,7 @@ func TestDeletedEditorLeavesAnonymousPublications(t *testing.T) {
 
 	editor.Send("DELETE", "/account", nil).RequireStatus(204)
 
+	assert.Empty(t, server.ListTablesContaining(editor.User.ID.String()))
 	assert.Nil(t, server.SignInAsEditor().FetchItem("word", "book:noun").Publications[0].EditorEmail)
 }
 

@@ -42,8 +42,8 @@ describe('English search', () => {
     });
   });
 
-  test('capitals choose between headwords that differ only in case', () => {
-    expect([searchHeadwords('May')[0], searchHeadwords('may')[0]]).toEqual(['May', 'may']);
+  test.each(['May', 'may'])('capitals choose %s among headwords that differ only in case', (query) => {
+    expect(searchHeadwords(query)[0]).toBe(query);
   });
 
   test.each(['zzyzx', '', '  ', '?!', '😀', 'a'.repeat(500)])('"%s" finds nothing', (query) => {
@@ -82,8 +82,11 @@ describe('Bangla search', () => {
     expect(index.search(query)).toMatchObject({ entries: [{ headword }], hasExactMatch: true });
   });
 
-  test('vowel signs distinguish words', () => {
-    expect([searchHeadwords('কাল'), searchHeadwords('কুল')]).toEqual([['tomorrow'], ['jujube']]);
+  test.each([
+['কাল', 'tomorrow'],
+['কুল', 'jujube'],
+])('by its vowel sign, %s finds only %s', (query, headword) => {
+    expect(searchHeadwords(query)).toEqual([headword]);
   });
 
   test.each([
