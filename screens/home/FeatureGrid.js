@@ -14,9 +14,10 @@ import FeatureTile from './FeatureTile';
 
 // Two in a row. One with a `castName` shows that person in place of its picture.
 const LARGE_TILES = [
-  { name: 'grammar', castName: 'teacher' },
-  { name: 'exams', castName: 'schoolgirl' },
   { name: 'speak', castName: 'worker' },
+  { name: 'exams', castName: 'schoolgirl' },
+  { name: 'grammar' },
+  { name: 'review' },
 ];
 const SMALL_TILE_NAMES = ['dictionary', 'writing', 'listening', 'twisters', 'mistakes', 'teacher'];
 

@@ -1,7 +1,7 @@
 import EntranceView from '../../src/ui/EntranceView';
 import Screen from '../../src/ui/Screen';
 import StartOfferCard from '../plan/StartOfferCard';
-import ReviewRow from '../review/ReviewRow';
+import TodayPlanCard from '../plan/TodayPlanCard';
 import OfflineDownloadRow from '../settings/OfflineDownloadRow';
 import ContinueCard from './ContinueCard';
 import DailyWordCard from './DailyWordCard';
@@ -15,12 +15,12 @@ const HomeScreen = () => (
     </EntranceView>
     <StartOfferCard />
     <EntranceView order={1}>
-      <ReviewRow />
-    </EntranceView>
-    <EntranceView order={1}>
-      <DailyWordCard />
+      <TodayPlanCard />
     </EntranceView>
     <EntranceView order={2}>
+      <DailyWordCard />
+    </EntranceView>
+    <EntranceView order={3}>
       <FeatureGrid />
     </EntranceView>
     <OfflineDownloadRow isHiddenWhenComplete />

@@ -8,6 +8,7 @@ export const DESTINATIONS = {
   teacher: { picture: 'robot', tint: 'violet', screen: 'Teacher' },
   grammar: { picture: 'puzzle-piece', tint: 'blue', screen: 'Grammar' },
   speak: { picture: 'speaking-head', tint: 'yellow', screen: 'Speak' },
+  review: { picture: 'brain', tint: 'rose', screen: 'Review' },
   exams: { picture: 'graduation-cap', tint: 'violet', screen: 'Exams' },
 };
 

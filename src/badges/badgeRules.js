@@ -1,4 +1,4 @@
-import { findCurrentUnitId, isUnitTestId } from '../course/courseRules';
+import { countPassedUnits, isUnitTestId } from '../course/courseRules';
 import { calculateTotalXp, listGoalDates } from '../progress/totals';
 
 const getTier = (index, badgeCount) => {
@@ -20,6 +20,7 @@ export const BADGES = Object.entries({
   dayXp: [100],
   speaking: [5, 100, 1000],
   writing: [1, 10, 50],
+  exam: [1, 10, 30],
 }).flatMap(([metric, targets]) =>
   targets.map((target, index) => ({
     id: `${metric}-${target}`,
@@ -37,6 +38,7 @@ export const calculateBadgeMetrics = ({
   spokenLineCount,
   finishedWritingCount,
   reviewCount,
+  examCount,
 }) => {
   const lessonResults = Object.entries(totals.results).filter(
     ([lessonId]) => !isUnitTestId(lessonId),
@@ -46,12 +48,13 @@ export const calculateBadgeMetrics = ({
     streak: longestStreak,
     perfect: lessonResults.filter(([, { correct, total }]) => correct === total).length,
     xp: calculateTotalXp(totals),
-    units: findCurrentUnitId(totals.results) - 1,
+    units: countPassedUnits(totals.results),
     mistakes: resolvedMistakeCount,
     bookmarks: bookmarkCount,
     speaking: spokenLineCount,
     writing: finishedWritingCount,
     review: reviewCount,
+    exam: examCount,
     goals: listGoalDates(totals).length,
     dayXp: Math.max(0, ...Object.values(totals.days).map(({ xp }) => xp)),
   };

@@ -1,38 +1,52 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { sumValues } from '../../utils/arrays';
 import { selectBookmarkedIds } from '../bookmarks/bookmarksSlice';
+import { buildExamSourceId, EXAMS } from '../exams/mockExam';
+import { selectPracticeCount } from '../practice/practiceScoresSlice';
 import { selectStreak, selectTotals } from '../progress/progressSelectors';
 import { selectReviewCount } from '../review/reviewSelectors';
 import { selectSpokenLineCount } from '../speaking/speakingSlices';
 import { selectFinishedWritingCount } from '../writing/finishedWritingsSlice';
 import { calculateBadgeMetrics } from './badgeRules';
 
+const selectResolvedMistakeCount = createSelector(
+  [(state) => state.mistakes],
+  (mistakes) => Object.values(mistakes).filter(({ resolved }) => resolved).length,
+);
+
+const selectExamCount = (state) =>
+  sumValues(Object.keys(EXAMS).map((name) => selectPracticeCount(state, buildExamSourceId(name))));
+
 export const selectBadgeMetrics = createSelector(
   [
     selectTotals,
     selectStreak,
-    (state) => state.mistakes,
-    (state) => selectBookmarkedIds(state, 'word'),
+    selectResolvedMistakeCount,
+    (state) => selectBookmarkedIds(state, 'word').length,
     selectSpokenLineCount,
     selectFinishedWritingCount,
     selectReviewCount,
+    selectExamCount,
   ],
   (
     totals,
     { longestStreak },
-    mistakes,
-    bookmarkedIds,
+    resolvedMistakeCount,
+    bookmarkCount,
     spokenLineCount,
     finishedWritingCount,
     reviewCount,
+    examCount,
   ) =>
     calculateBadgeMetrics({
       totals,
       longestStreak,
-      resolvedMistakeCount: Object.values(mistakes).filter(({ resolved }) => resolved).length,
-      bookmarkCount: bookmarkedIds.length,
-      reviewCount,
+      resolvedMistakeCount,
+      bookmarkCount,
       spokenLineCount,
       finishedWritingCount,
+      reviewCount,
+      examCount,
     }),
 );

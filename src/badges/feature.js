@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { toggleBookmark } from '../bookmarks/bookmarksSlice';
+import { practiceScoresSlice } from '../practice/practiceScoresSlice';
 import { enqueueAttempt } from '../progress/progressSlice';
 import { recordFinishedWriting } from '../writing/finishedWritingsSlice';
 import { awardAchievedBadges } from './awardAchievedBadges';
@@ -12,7 +13,12 @@ export const badgesFeature = {
   slices: [badgesSlice],
   listeners: [
     {
-      matcher: isAnyOf(enqueueAttempt, toggleBookmark, recordFinishedWriting),
+      matcher: isAnyOf(
+        enqueueAttempt,
+        toggleBookmark,
+        recordFinishedWriting,
+        practiceScoresSlice.actions.addScore,
+      ),
       effect: (action, { dispatch }) => dispatch(awardAchievedBadges()),
     },
   ],

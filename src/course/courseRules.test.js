@@ -12,8 +12,8 @@ const passUnits = (unitCount) =>
   );
 
 test.each([
-[62, 'locked'],
-[63, 'available'],
+  [62, 'locked'],
+  [63, 'available'],
 ])('after %i passed tests, unit 64 is %s', (unitCount, status) => {
   expect(getUnitStatus(passUnits(unitCount), 64)).toBe(status);
 });

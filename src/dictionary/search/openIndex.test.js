@@ -42,9 +42,12 @@ describe('English search', () => {
     });
   });
 
-  test.each(['May', 'may'])('capitals choose %s among headwords that differ only in case', (query) => {
-    expect(searchHeadwords(query)[0]).toBe(query);
-  });
+  test.each(['May', 'may'])(
+    'capitals choose %s among headwords that differ only in case',
+    (query) => {
+      expect(searchHeadwords(query)[0]).toBe(query);
+    },
+  );
 
   test.each(['zzyzx', '', '  ', '?!', '😀', 'a'.repeat(500)])('"%s" finds nothing', (query) => {
     expect(index.search(query)).toMatchObject({
@@ -83,9 +86,9 @@ describe('Bangla search', () => {
   });
 
   test.each([
-['কাল', 'tomorrow'],
-['কুল', 'jujube'],
-])('by its vowel sign, %s finds only %s', (query, headword) => {
+    ['কাল', 'tomorrow'],
+    ['কুল', 'jujube'],
+  ])('by its vowel sign, %s finds only %s', (query, headword) => {
     expect(searchHeadwords(query)).toEqual([headword]);
   });
 
