@@ -67,7 +67,7 @@ describe('a lesson', () => {
 
     await returnAfter(DAY_MS);
 
-    expect(screen.getByText('2 left for today')).toBeOnTheScreen();
+    expect(screen.getByText('Review the cards that are due (2)')).toBeOnTheScreen();
   });
 });
 

@@ -21,6 +21,7 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-firebase/app', () => ({ getApps: () => [] }));
 jest.mock('@react-native-firebase/crashlytics', () => ({}));
 jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [], stop: () => {} }));
+jest.mock('expo-speech-recognition', () => ({}));
 jest.mock('expo-audio', () => ({ setAudioModeAsync: () => {} }));
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'sha256' },
