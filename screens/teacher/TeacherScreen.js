@@ -37,7 +37,9 @@ const TeacherScreen = ({ navigation }) => {
     queryFn: () => dispatch(refreshChat()).then(() => null),
     enabled: remainingCount === undefined,
   });
-  const canSend = isOnline && remainingCount !== 0 && !sendingQuestionId;
+  // Past the limit a typed message is still sent, because the server answers one that tells of distress.
+  const canSendText = isOnline && !sendingQuestionId;
+  const canSend = canSendText && remainingCount !== 0;
   const onlinePose = remainingCount === 0 ? 'sleeping' : 'teacher';
   const rows = [
     ...messages,
@@ -87,8 +89,10 @@ const TeacherScreen = ({ navigation }) => {
       {!isOnline && <Notice icon="cloud-offline" message={t('teacher.offline')} />}
       {remainingCount === 0 && <Notice icon="hourglass" message={t('teacher.limit')} />}
       <QuestionComposer
-        canSend={canSend}
-        suggestionNames={rows.length > 0 ? listSuggestionNames(messages.at(-1)) : []}
+        canSend={canSendText}
+        suggestionNames={
+          rows.length > 0 && remainingCount !== 0 ? listSuggestionNames(messages.at(-1)) : []
+        }
         onSend={sendQuestion}
       />
     </>

@@ -109,6 +109,16 @@ test('a 429 shows the daily-limit message', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/all of today's questions/);
 });
 
+test('past the daily limit, a typed message still reaches the server', async () => {
+  const { backend } = await renderTeacher();
+  backend.intercept = ({ url }, send) => (url === '/chat' ? { status: 429, text: '{}' } : send());
+  await askQuestion('Hello');
+
+  await askQuestion('I am not safe at home');
+
+  expect(listChatBodies(backend).at(-1).question).toBe('I am not safe at home');
+});
+
 test('a link or image in a reply stays plain text', async () => {
   await receiveReply({ text: '![a](https://a.test/a.png) [b](https://b.test)' });
 
