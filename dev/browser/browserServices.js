@@ -82,11 +82,12 @@ const createSpeech = () =>
         stop: () => {},
       };
 
-const DatePicker = ({ date, minimumDate, onChange }) => (
+const DatePicker = ({ date, minimumDate, onChange, onClose }) => (
   <input
     type="date"
     value={date}
     min={minimumDate}
+    onBlur={onClose}
     onChange={({ target }) => target.value && onChange(target.value)}
   />
 );

@@ -37,6 +37,7 @@ const TaskRow = ({ task: { steps, nextStepIndex }, topics }) => {
 
   const describeStep = () => {
     if (isDone) return t('plan.done');
+    if (type === 'lesson' && nextLesson.unit && !nextLesson.lesson) return t('plan.testIsNext');
     const topic = type === 'grammar' && topics.find((candidate) => candidate.id === id);
     const subject = type === 'lesson' ? nextLesson.lesson : topic;
     const hint = subject ? getLocalisedField(subject, 'title') : t(`plan.hints.${type}`);
