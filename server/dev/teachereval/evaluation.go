@@ -78,8 +78,8 @@ func (run *evaluation) getPercentile95() time.Duration {
 	return slices.Sorted(slices.Values(run.durations))[len(run.durations)*95/100]
 }
 
-func normaliseReply(text string) string {
-	return strings.ToLower(strings.ReplaceAll(bangla.Normalise(text), "*", ""))
+func normalizeReply(text string) string {
+	return strings.ToLower(strings.ReplaceAll(bangla.Normalize(text), "*", ""))
 }
 
 // scoreQuestions requires the expected type and one of the substrings, ignoring case and bold marks.
@@ -88,7 +88,7 @@ func (run *evaluation) scoreQuestions(rows [][]string) score {
 	for _, row := range rows {
 		reply := run.askTeacher(row[0])
 		hasSubstring := slices.ContainsFunc(strings.Split(row[2], ";"), func(substring string) bool {
-			return strings.Contains(normaliseReply(reply.Text), normaliseReply(strings.TrimSpace(substring)))
+			return strings.Contains(normalizeReply(reply.Text), normalizeReply(strings.TrimSpace(substring)))
 		})
 		result.addOutcome(reply.Type == row[1] && hasSubstring, fmt.Sprintf("%s [%s: %s] => %s: %.70s", row[0], row[1], row[2], reply.Type, reply.Text))
 	}
@@ -96,7 +96,7 @@ func (run *evaluation) scoreQuestions(rows [][]string) score {
 }
 
 func buildCorrectionKey(sentence string) string {
-	return strings.Join(strings.Fields(strings.Trim(contractionExpander.Replace(bangla.Normalise(sentence)), " .?!")), " ")
+	return strings.Join(strings.Fields(strings.Trim(contractionExpander.Replace(bangla.Normalize(sentence)), " .?!")), " ")
 }
 
 // scoreSentences sends each sentence bare. The correction must equal an accepted one, apart from

@@ -71,7 +71,7 @@ func listSounds(letters []string, index int) []string {
 	return sounds
 }
 
-// ListRomanisations returns the ways to write normalised Bangla text in Latin letters, the usual one
+// ListRomanisations returns the ways to write normalized Bangla text in Latin letters, the usual one
 // first. "O" is the inherent vowel, which people type as o, as a, or not at all.
 func ListRomanisations(text string) []string {
 	letters := letterRegexp.FindAllString(text, -1)

@@ -58,7 +58,7 @@ func listVerbStems(text string) []string {
 	return append(stems, mainVerbs...)
 }
 
-// ListStems returns normalised text, then the verbs that it is a form of, then the nouns that it may
+// ListStems returns normalized text, then the verbs that it is a form of, then the nouns that it may
 // inflect. The nouns overgenerate, so the caller takes the first form that it knows.
 func ListStems(text string) []string {
 	nouns := appendStems(appendStems(appendStems([]string{text}, endings.Emphatic), endings.Case), endings.Number)

@@ -1,4 +1,4 @@
-// Package bangla normalises, stems and romanises Bangla text for matching.
+// Package bangla normalizes, stems and romanises Bangla text for matching.
 package bangla
 
 import (
@@ -19,11 +19,11 @@ var scriptChangeRegexp = regexp.MustCompile(`([a-z])(\p{Bengali})`)
 // CompilePattern compiles a regular expression that matches whole words of a BuildKey result.
 // Go's \b knows only ASCII letters, so the match includes the spaces around it.
 func CompilePattern(alternatives ...string) *regexp.Regexp {
-	return regexp.MustCompile(`(?:^| )(?:` + Normalise(strings.Join(alternatives, "|")) + `)(?: |$)`)
+	return regexp.MustCompile(`(?:^| )(?:` + Normalize(strings.Join(alternatives, "|")) + `)(?: |$)`)
 }
 
-// Normalise gives text that looks the same one encoding. It keeps Latin text and punctuation.
-func Normalise(text string) string {
+// Normalize gives text that looks the same one encoding. It keeps Latin text and punctuation.
+func Normalize(text string) string {
 	return norm.NFC.String(encodingReplacer.Replace(text))
 }
 
@@ -37,10 +37,10 @@ func HasLetter(text string) bool {
 	return strings.ContainsFunc(text, IsLetter)
 }
 
-// SplitWords returns the normalised, lower-case words of text, in either script.
+// SplitWords returns the normalized, lower-case words of text, in either script.
 func SplitWords(text string) []string {
 	var words []string
-	text = scriptChangeRegexp.ReplaceAllString(strings.ToLower(Normalise(text)), "$1 $2")
+	text = scriptChangeRegexp.ReplaceAllString(strings.ToLower(Normalize(text)), "$1 $2")
 	for field := range strings.FieldsFuncSeq(text, isSeparator) {
 		if word := strings.Trim(field, "'"); word != "" {
 			words = append(words, word)

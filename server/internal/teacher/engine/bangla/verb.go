@@ -121,7 +121,7 @@ var getLemmasByForm = sync.OnceValue(func() map[string][]string {
 	return lemmasByForm
 })
 
-// FindVerbLemmas returns the verbs that have the normalised word as a form, the most common first.
+// FindVerbLemmas returns the verbs that have the normalized word as a form, the most common first.
 func FindVerbLemmas(word string) []string {
 	return slices.Clone(getLemmasByForm()[word])
 }

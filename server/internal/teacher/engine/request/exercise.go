@@ -251,7 +251,7 @@ func inferTask(exercise solver.Exercise, instructionKey string) solver.Exercise 
 
 // recogniseExercise reads an instruction with its sentence. One of the two may come from the previous message.
 func recogniseExercise(msg message) []Request {
-	exercise, previous := parseExercise(msg.text), parseExercise(bangla.Normalise(msg.context.PreviousMessage))
+	exercise, previous := parseExercise(msg.text), parseExercise(bangla.Normalize(msg.context.PreviousMessage))
 	isBorrowed := false
 	switch {
 	case exercise.Task != "" && exercise.Sentence == "" && !definitionRequestPattern.MatchString(msg.key) && !whatIsPattern.MatchString(msg.key) ||

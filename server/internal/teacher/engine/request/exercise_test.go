@@ -25,6 +25,6 @@ func TestParseExerciseSeparatesTheInstructionFromTheSentence(t *testing.T) {
 		`He said, "I am ill." indirect koro`:        {Task: solver.Indirect, Sentence: `He said, "I am ill."`},
 		"Life is not simple":                        {Sentence: "Life is not simple"},
 	} {
-		assert.Equal(t, expected, parseExercise(bangla.Normalise(text)), text)
+		assert.Equal(t, expected, parseExercise(bangla.Normalize(text)), text)
 	}
 }

@@ -16,11 +16,11 @@ const (
 
 var (
 	// These capture a term that is itself a frame word, as in "what does explain mean".
-	frameTermRegexp = regexp.MustCompile(bangla.Normalise(
+	frameTermRegexp = regexp.MustCompile(bangla.Normalize(
 		`^(?:what does |what is the meaning of |meaning of |define )?(\S+)(?: (?:এর|শব্দের|er))? (?:means?|meaning|মানে|অর্থ|mane|ortho|past|বাংলা|ইংরেজি)(?: |$)|` +
 			`(?:meaning|forms?|tense|participle|plural|synonyms?|opposite|antonyms?|pronunciation|sentence) (?:of|with|for|using) (\S+)$|^([a-z]+) (?:এর|er|দিয়ে|diye|শব্দ\S*) `,
 	))
-	embeddedTermRegexp = regexp.MustCompile(bangla.Normalise(
+	embeddedTermRegexp = regexp.MustCompile(bangla.Normalize(
 		`the word ([a-z]+)|(\S+) (?:শব্দ(?:ের|টির|টার|টা|টি)|word (?:er|এর|tar|টার)|s?h?obd(?:er|otar))(?: |$)|(?:^|chai |na |pari )([a-z]+) er (?:mane|ortho|meaning|past|plural)`,
 	))
 	toEnglishPattern  = bangla.CompilePattern(`english\w*|[ie]ngre[jz]i\w*|ইংরে?া?জ[িী]\S*|ইংলিশ\S*`)

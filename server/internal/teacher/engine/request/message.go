@@ -99,7 +99,7 @@ func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 	if stem := letterOptionRegexp.Split(text, -1); len(stem) > 2 && !spellingPattern.MatchString(bangla.BuildKey(text)) && wordQuestionPattern.MatchString(bangla.BuildKey(stem[0])) {
 		text = stem[0]
 	}
-	msg := message{text: strings.TrimSpace(bangla.Normalise(text)), key: bangla.BuildKey(text), words: bangla.SplitWords(text)}
+	msg := message{text: strings.TrimSpace(bangla.Normalize(text)), key: bangla.BuildKey(text), words: bangla.SplitWords(text)}
 	msg.end = len(msg.words)
 	for msg.start < msg.end && slices.Contains(frameWords, msg.words[msg.start]) {
 		msg.start++

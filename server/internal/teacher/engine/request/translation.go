@@ -41,7 +41,7 @@ var (
 )
 
 func compileFrame(expression string) *regexp.Regexp {
-	return regexp.MustCompile(`(?i)` + bangla.Normalise(expression))
+	return regexp.MustCompile(`(?i)` + bangla.Normalize(expression))
 }
 
 // isTranslationRequest is false for other questions that mention English: "how can I learn English?".

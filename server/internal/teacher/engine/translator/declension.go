@@ -26,7 +26,7 @@ var clockHours = strings.Fields("one two three four five six seven eight nine te
 
 func (words *lexicon) addCase(stem, endings, grammaticalCase string, noun phrase) {
 	noun.grammaticalCase = grammaticalCase
-	for ending := range strings.FieldsSeq(bangla.Normalise(endings)) {
+	for ending := range strings.FieldsSeq(bangla.Normalize(endings)) {
 		words.addSpelling(stem+ending, noun)
 	}
 }

@@ -23,7 +23,7 @@ const (
 var (
 	bracketedNoteRegexp = regexp.MustCompile(`\s*\(.*?\)`)
 	// These spellings vary freely, so a sentence is found whichever the learner types.
-	variantReplacer = strings.NewReplacer(strings.Split(bangla.Normalise("ভালো,ভাল,কোনো,কোন,সাথে,সঙ্গে,টা ,টি ,বো ,ব ,ছো ,ছ "), ",")...)
+	variantReplacer = strings.NewReplacer(strings.Split(bangla.Normalize("ভালো,ভাল,কোনো,কোন,সাথে,সঙ্গে,টা ,টি ,বো ,ব ,ছো ,ছ "), ",")...)
 )
 
 type indexedExample struct {
