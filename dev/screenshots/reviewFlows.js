@@ -1,3 +1,4 @@
+import { buildLessonPlan } from '../../src/course/coursePlans';
 import { buildCardExercise } from '../../src/review/cardExercises';
 import { calculateDueDay, encodeReview, getDayNumber, GRADES } from '../../src/review/cardSchedule';
 import { buildEntryText, listPackTexts, listUnitTexts } from '../../src/review/cardTexts';
@@ -48,7 +49,7 @@ const buildStepsPlan = (api) => {
     ...readChunk(api, 'unit-2').flatMap(listUnitTexts),
     ...readChunk(api, 'wordlist-a1-1').map((entry) => buildEntryText(entry, 'wordlist-a1-1')),
   ];
-  const pictured = readChunk(api, 'pictures-2')[0].words.map(({ textEn }) =>
+  const pictured = readChunk(api, 'pictures-1')[0].words.map(({ textEn }) =>
     pool.find((text) => text.pictureKey === textEn),
   );
   const phrases = listPackTexts(
@@ -158,6 +159,22 @@ export const reviewFlows = {
     await capture('review-list-offline');
   },
 
+  'review-results': async ({ launch, press, pressKey, capture, waitForText, page, api, t }) => {
+    const [unit] = readChunk(api, 'unit-1');
+    const plan = buildLessonPlan(unit, unit.lessons[0]);
+    const exercise = plan.exercises.find(({ type }) => type === 'mcq');
+    const quiz = buildOpenQuiz({ ...plan, exercises: [exercise], dialogue: [] });
+    quiz.quizzes.byId[quiz.quizzes.openId].seenIntroductionCount = plan.newWords.length;
+    await launch({ ...ONBOARDED, cards: buildReviewer(api).cards, ...quiz });
+    await press(exercise.answer[0]);
+    await page.waitForTimeout(2000);
+    await pressKey('player.check');
+    await pressKey('common.continue');
+    await waitForText(t('review.tomorrow'));
+    await page.getByText(t('review.title')).last().scrollIntoViewIfNeeded();
+    await capture('review-results');
+  },
+
   'review-add': async ({ launch, pressKey, capture, type, page, t }) => {
     await launch(ONBOARDED);
     await pressKey('tabs.Dictionary');
@@ -168,7 +185,7 @@ export const reviewFlows = {
     await type('dictionary.search', 'umbrella');
     await page.getByTestId('word-row').first().click();
     await capture('review-add-entry');
-    await page.getByText('rain', { exact: false }).last().click();
+    await page.getByText('wind', { exact: true }).last().click();
     await capture('review-add-sheet');
   },
 };

@@ -104,7 +104,7 @@ const ResultsScreen = ({ navigation, route }) => {
           <DailyGoalCard />
         </EntranceView>
       )}
-      {Boolean(lessonOrder) && <ReviewRow isHiddenUnlessDue />}
+      {Boolean(lessonOrder) && <ReviewRow />}
     </Screen>
   );
 };

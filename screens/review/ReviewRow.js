@@ -2,29 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectDueCardCount, selectReviewedCardCount } from '../../src/review/reviewSelectors';
-import Icon from '../../src/ui/Icon';
+import { selectDueCardCount } from '../../src/review/reviewSelectors';
 import ListRow from '../../src/ui/ListRow';
 
-/** Opens daily review, and says what is left of it today. */
-const ReviewRow = ({ isHiddenUnlessDue, ...rowProps }) => {
+/** Opens daily review. Renders nothing unless cards are due. */
+const ReviewRow = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dueCount = useSelector(selectDueCardCount);
-  const isDone = useSelector(selectReviewedCardCount) > 0 && dueCount === 0;
-  if (isHiddenUnlessDue && dueCount === 0) return null;
-
-  const idleStatus = isDone ? 'done' : 'new';
   return (
-    <ListRow
-      picture="brain"
-      tint="violet"
-      title={t('review.title')}
-      subtitle={t(`review.status.${dueCount > 0 ? 'due' : idleStatus}`, { dueCount })}
-      trailing={isDone ? <Icon name="checkmark-circle" size={26} color="success" /> : undefined}
-      onPress={() => navigation.navigate('Review')}
-      {...rowProps}
-    />
+    dueCount > 0 && (
+      <ListRow
+        picture="brain"
+        tint="violet"
+        title={t('review.title')}
+        subtitle={t('review.status.due', { dueCount })}
+        onPress={() => navigation.navigate('Review')}
+      />
+    )
   );
 };
 

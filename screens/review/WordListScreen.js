@@ -6,6 +6,7 @@ import { useRound } from '../../src/review/useRound';
 import { BOOKMARKS_LIST_NAME, buildListSourceId, LEVELS } from '../../src/review/wordLists';
 import { updateSettings } from '../../src/settings/settingsSlice';
 import AppText from '../../src/ui/AppText';
+import Button from '../../src/ui/Button';
 import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
 import ContentGate from '../../src/ui/ContentGate';
@@ -15,6 +16,7 @@ import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';
 import Tag from '../../src/ui/Tag';
+import { buildDestinationRoute } from '../navigation/destinations';
 import SwitchRow from '../settings/SwitchRow';
 import { LIST_PICTURES } from './listPictures';
 import RoundCard from './RoundCard';
@@ -35,7 +37,7 @@ const getStatus = ({ plan, missingChunkIds, begunCount }, isBookmarks) => {
   return isBookmarks ? 'noBookmarks' : 'empty';
 };
 
-const WordListScreen = ({ route }) => {
+const WordListScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { listName } = route.params;
   const dispatch = useDispatch();
@@ -59,6 +61,14 @@ const WordListScreen = ({ route }) => {
           message={t(`review.list.messages.${status}`, '')}
         />
         <RoundDownloads chunkIds={round.missingChunkIds} />
+        {status === 'noBookmarks' && (
+          <Button
+            tone="plain"
+            icon="search"
+            label={t('features.dictionary')}
+            onPress={() => navigation.navigate(...buildDestinationRoute('dictionary'))}
+          />
+        )}
         <Card color="card">
           <Row gap={12}>
             <PictureTile picture={LIST_PICTURES[listName]} tint="teal" />

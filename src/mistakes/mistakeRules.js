@@ -31,7 +31,10 @@ export const getDueDate = (mistake) => getDhakaDate(Date.parse(mistake.dueAt));
 export const listOpenMistakes = (mistakes) =>
   mistakes
     .filter(({ resolved }) => !resolved)
-    .sort((first, second) => Date.parse(first.dueAt) - Date.parse(second.dueAt));
+    // Parsing inside the comparison would slow a launch with thousands of mistakes.
+    .map((mistake) => ({ mistake, dueMs: Date.parse(mistake.dueAt) }))
+    .sort((first, second) => first.dueMs - second.dueMs)
+    .map(({ mistake }) => mistake);
 
 export const filterDueMistakes = (openMistakes, today) => {
   const dayStartMs = getDayStartMs(today);

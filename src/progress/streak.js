@@ -8,6 +8,7 @@ const countMissedDays = ({ lastActiveDate }, date) =>
 
 const applyMissedDays = (streak, date) => {
   const missedDayCount = countMissedDays(streak, date);
+  if (missedDayCount === 0) return streak;
   const frozenDayCount = Math.min(missedDayCount, streak.streakFreezes);
   const frozenDates = Array.from({ length: frozenDayCount }, (_, index) =>
     addDays(streak.lastActiveDate, index + 1),

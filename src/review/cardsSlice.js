@@ -36,7 +36,7 @@ const applyChange = (cards, cardId, change) => {
 /** Cards by id: {chunkId, level, reviews, dueDay, toggleCount}. docs/review.md describes each field. */
 export const cardsSlice = defineSyncedSlice({
   name: 'cards',
-  recordsPerSegment: 80,
+  recordsPerSegment: 50,
   merge: mergeCards,
   // A guest can only have removed its own card, never the account's.
   prepareGuest: (cards) =>

@@ -2,7 +2,7 @@ import { getFirstReviewDay, getLastReviewDay, isNewCard } from './cardSchedule';
 
 // test/bench/review.bench.js measures the minutes that these limits give.
 export const ROUND_SIZE = 15;
-const DAILY_CARD_LIMIT = 26;
+export const DAILY_CARD_LIMIT = 26;
 const DAILY_NEW_CARD_LIMIT = 10;
 // A backlog leaves this many places a day to the words of the latest lessons.
 const RESERVED_NEW_CARD_COUNT = 4;

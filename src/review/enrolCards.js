@@ -1,3 +1,5 @@
+import { createSelector } from '@reduxjs/toolkit';
+
 import { selectIsBookmarked } from '../bookmarks/bookmarksSlice';
 import { buildUnitChunkId, OUTLINE_CHUNK_ID } from '../course/courseChunks';
 import { isUnitTestId } from '../course/courseRules';
@@ -71,12 +73,19 @@ export const followBookmark = (target) => (dispatch, getState) => {
     dispatch(setInReview({ cardId }, isBookmarked));
 };
 
+// selectBookmarkedIds sorts by date, which would slow the launch.
+const selectSavedWordIds = createSelector(
+  [(state) => state.bookmarks, selectMissedWordIds],
+  (bookmarks, missedWordIds) =>
+    Object.values(bookmarks)
+      .filter(({ targetType, isDeleted }) => targetType === 'word' && !isDeleted)
+      .map(({ targetId }) => targetId)
+      .concat(missedWordIds),
+);
+
 const enrolWords = ({ store }) => {
   const state = store.getState();
-  const bookmarkedIds = Object.values(state.bookmarks)
-    .filter(({ targetType, isDeleted }) => targetType === 'word' && !isDeleted)
-    .map(({ targetId }) => targetId);
-  const groups = [...bookmarkedIds, ...selectMissedWordIds(state)]
+  const groups = selectSavedWordIds(state)
     .filter((wordId) => !state.cards[wordId] && !isAdultWordId(wordId))
     .reverse()
     .map((cardId) => [{ cardId }]);
