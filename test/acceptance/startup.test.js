@@ -22,7 +22,10 @@ jest.mock('@react-native-firebase/app', () => ({ getApps: () => [] }));
 jest.mock('@react-native-firebase/crashlytics', () => ({}));
 jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [], stop: () => {} }));
 jest.mock('expo-speech-recognition', () => ({}));
-jest.mock('expo-audio', () => ({ setAudioModeAsync: () => {} }));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: () => {},
+  RecordingPresets: { HIGH_QUALITY: {} },
+}));
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'sha256' },
   digestStringAsync: async (algorithm, text) =>
