@@ -18,8 +18,9 @@ const LEVEL_WORD_COUNTS = { A1: 300, A2: 700, B1: 1000, B2: 700, C1: 200, C2: 10
 const EXAM_WORD_COUNT = 300;
 const EXAM_LEVELS = { ssc: ['A2', 'B1'], hsc: ['B1', 'B2'], job: ['B2', 'C1', 'C2'] };
 const PARTS_OF_SPEECH = ['noun', 'verb', 'adjective', 'adverb', 'preposition', 'conjunction'];
-// These owe their frequency to a name, to another word's form or to films, not to their own use.
-const OVERCOUNTED_HEADWORDS = 'accord cop march mount opera papal smith spy united unto'.split(' ');
+// These are dated, or owe their frequency to a name, to another word's form or to films.
+const EXCLUDED_HEADWORDS =
+  'accord cop handicapped march mount opera papal smith spy united unto'.split(' ');
 
 const listTokens = (text) => text.toLowerCase().match(/[a-z]+(?:'[a-z]+)?/g) ?? [];
 
@@ -36,7 +37,7 @@ const mapSpellings = (entries) => {
 const isSuitable = ({ headword, pos, examples }) =>
   /^[a-z]{3,}$/.test(headword) &&
   PARTS_OF_SPEECH.includes(pos) &&
-  !OVERCOUNTED_HEADWORDS.includes(headword) &&
+  !EXCLUDED_HEADWORDS.includes(headword) &&
   ![headword, ...examples.map(({ textEn }) => textEn)].some((text) =>
     isAdultEntry({ headword: text }),
   );

@@ -32,8 +32,11 @@ const listGaps = ({ textEn, meaningBn, forms, sentences, isSentence }) => {
     return length >= MIN_SENTENCE_WORD_COUNT && length <= MAX_SENTENCE_WORD_COUNT;
   });
   const cutGaps = (form) => usableSentences.flatMap((sentence) => cutGap(sentence, form) ?? []);
+  const isTranslated = ({ textBn }) => Boolean(textBn);
   const gaps = cutGaps(textEn);
-  return gaps.length > 0 ? gaps : forms.flatMap(cutGaps);
+  if (gaps.some(isTranslated)) return gaps.filter(isTranslated);
+  // Only the translation tells which inflected form a gap needs.
+  return gaps.length > 0 ? gaps : forms.flatMap(cutGaps).filter(isTranslated);
 };
 
 /** A card that has passed every step alternates the last two. */
@@ -88,7 +91,8 @@ export const buildCardExercise = ({ text, card = { reviews: [] }, pool, day }) =
   return {
     id: text.source.cardId,
     ...question,
-    explanationBn: example && step !== 'gap' ? `${example.textEn}\n${example.textBn}` : undefined,
+    explanationBn:
+      example && step !== 'gap' ? [example.textEn, example.textBn].join('\n').trim() : undefined,
     reportTarget: text.reportTarget,
     card: {
       step,

@@ -1,7 +1,8 @@
+import { buildContent } from '../../test/fakes/content';
 import { buildCard, LISTED_ENTRIES, TODAY } from '../../test/fakes/reviewContent';
 import { attachInputMode, gradeResponse } from '../exercises/exerciseTypes';
 import { buildCardExercise } from './cardExercises';
-import { buildEntryText } from './cardTexts';
+import { buildEntryText, listUnitTexts } from './cardTexts';
 import { pickDistractors } from './distractors';
 import { gradeAnswer } from './reviewKinds';
 
@@ -29,6 +30,19 @@ test.each([
 
 test('a gap takes the form that its sentence uses', () => {
   expect(buildExercise(findText('cow'), 3).answer).toEqual(['cows']);
+});
+
+test("a course word's gap comes from its unit", () => {
+  const [unit] = buildContent().units;
+  const text = listUnitTexts(unit).find(({ textEn }) => textEn === 'mango');
+
+  expect(buildExercise(text, 3).promptEn).toBe('He eats a ___.');
+});
+
+test("a meaning's note in English is not shown", () => {
+  const entry = { ...LISTED_ENTRIES[0], meaningBn: 'সিঁড়ি (stairs); ধাপ' };
+
+  expect(buildEntryText(entry).meaningBn).toBe('সিঁড়ি');
 });
 
 test('a synonym is never a wrong option', () => {

@@ -46,6 +46,13 @@ export const getFirstReviewDay = (card) => (isNewCard(card) ? undefined : getDay
 export const getLastReviewDay = (card) =>
   isNewCard(card) ? undefined : getDay(card.reviews.at(-1));
 
+/** Returns the card without the reviews that a clock set far ahead has dated after tomorrow. */
+export const ignoreFutureReviews = (card, day) => {
+  if (isNewCard(card) || getLastReviewDay(card) <= day + 1) return card;
+  const reviews = card.reviews.filter((review) => getDay(review) <= day + 1);
+  return { ...card, reviews, dueDay: reviews.length > 0 ? calculateDueDay(reviews) : day };
+};
+
 const STEP_CHANGES = { [GRADES.wrong]: -1, [GRADES.helped]: 0, [GRADES.right]: 1 };
 
 /** Returns 0 to STEPS.length. A right answer climbs a step, and a wrong one descends. */

@@ -1,3 +1,4 @@
+import { formatSentence } from '../exercises/exerciseTypes';
 import {
   buildCourseSource,
   buildEntrySource,
@@ -11,6 +12,11 @@ import {
 
 const MAX_SHOWN_MEANING_COUNT = 2;
 
+/** A note such as "(do not)" would give the answer away. */
+const removeEnglishNotes = (meaningBn) => meaningBn.replace(/ ?\([^)]*[a-z][^)]*\)/gi, '');
+
+const parsePos = (wordId) => wordId?.split(':').at(-1);
+
 /** Returns the first synonyms of the first sense. A comma inside brackets separates nothing. */
 const shortenMeaning = (meaningBn) =>
   meaningBn
@@ -22,7 +28,7 @@ const shortenMeaning = (meaningBn) =>
 export const buildEntryText = (entry, chunkId) => ({
   source: buildEntrySource(entry, chunkId),
   textEn: entry.headword,
-  meaningBn: shortenMeaning(entry.meaningBn),
+  meaningBn: shortenMeaning(removeEnglishNotes(entry.meaningBn)),
   allMeaningsBn: entry.meaningBn,
   pos: entry.pos,
   ipa: entry.ipa,
@@ -33,17 +39,31 @@ export const buildEntryText = (entry, chunkId) => ({
   reportTarget: { targetType: 'word', targetId: entry.id },
 });
 
-/** Returns the unit's English sentences whose Bangla is a translation and not an instruction. */
+const isTranslation = ({ type, promptEn, promptBn, answer }) =>
+  (type === 'listen' ? answer.includes(promptEn) : type === 'translate' && !promptEn) &&
+  !/[a-z]/i.test(promptBn);
+
+/** Returns the exercise's correct sentence. Only a translation's `promptBn` is surely its meaning. */
+const listExerciseSentences = (exercise) => {
+  const textEn = formatSentence(exercise, exercise.answer[0]);
+  if (isTranslation(exercise)) return [{ textEn, textBn: exercise.promptBn }];
+  const isWholeSentence = /^[A-Z][^()/→:]*[.?!]$/.test(textEn);
+  return ['fill', 'translate'].includes(exercise.type) && isWholeSentence ? [{ textEn }] : [];
+};
+
 const listUnitSentences = ({ lessons }) =>
   lessons.flatMap(({ exercises, dialogue = [] }) => [
-    ...exercises
-      .filter(({ type, promptEn, answer }) =>
-        type === 'listen' ? answer.includes(promptEn) : type === 'translate' && !promptEn,
-      )
-      .map(({ answer, promptBn }) => ({ textEn: answer[0], textBn: promptBn }))
-      .filter(({ textBn }) => !/[a-z]/i.test(textBn)),
+    ...exercises.flatMap(listExerciseSentences),
     ...dialogue.map(({ textEn, textBn }) => ({ textEn, textBn })),
   ]);
+
+/** A unit lists no forms. A made-up one matches no sentence, but a short word's may be another word. */
+const listRegularForms = (textEn, pos) => {
+  if (!/^[a-z]{4,}$/.test(textEn)) return [];
+  if (pos === 'verb')
+    return [`${textEn}s`, ...['ed', 'ing'].map((end) => textEn.replace(/e?$/, end))];
+  return pos === 'noun' ? [`${textEn}s`] : [];
+};
 
 /** A course word keeps the meaning and the sentences with which its unit teaches it. */
 export const listUnitTexts = (unit) => {
@@ -54,13 +74,12 @@ export const listUnitTexts = (unit) => {
       source: buildCourseSource(unit, word),
       aliasId: buildUnlinkedCardId(word),
       textEn: removeNotes(word.textEn),
-      // A note in English, such as "(do not)", would give the answer away.
-      meaningBn: word.meaningBn.replace(/ ?\([^)]*[a-z][^)]*\)/gi, ''),
+      meaningBn: removeEnglishNotes(word.meaningBn),
       allMeaningsBn: word.meaningBn,
-      pos: word.wordId?.split(':').at(-1),
+      pos: parsePos(word.wordId),
       pronunciationBn: word.pronunciationBn,
       pictureKey: word.textEn,
-      forms: [],
+      forms: listRegularForms(word.textEn, parsePos(word.wordId)),
       sentences,
       reportTarget: { targetType: 'unit', targetId: String(unit.id) },
     }));

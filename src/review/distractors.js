@@ -1,6 +1,8 @@
 import { isAdultEntry } from '../dictionary/search/adultWords';
 
 const DISTRACTOR_COUNT = 3;
+// The few words of any other part of speech overlap too much in meaning.
+const OPEN_CLASSES = ['noun', 'verb', 'adjective'];
 // These end thousands of meanings, and make no two of them alike.
 const LIGHT_WORDS = ['করা', 'হওয়া', 'দেওয়া', 'নেওয়া', 'থাকা', 'যাওয়া', 'এমন'];
 
@@ -25,7 +27,7 @@ const isConfusable = (text, other) => {
 /** An unlike option is ruled out unread. But words of one unit share a topic, and are often near synonyms. */
 const rankCandidate = (text, candidate) =>
   8 * (candidate.isSentence === text.isSentence) +
-  4 * (candidate.pos === text.pos) +
+  4 * (candidate.pos === text.pos && OPEN_CLASSES.includes(text.pos)) +
   2 * (candidate.source.level === text.source.level) +
   (candidate.source.chunkId !== text.source.chunkId);
 

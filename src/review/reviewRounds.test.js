@@ -1,10 +1,11 @@
 import { buildAttempt } from '../../dev/fakes/storedState';
 import { readUnits } from '../../dev/fixtures/contentFiles';
 import { connectFixtureBackend } from '../../test/fakes/fixtureBackend';
-import { buildDueCard, buildReviewContent, TODAY } from '../../test/fakes/reviewContent';
+import { buildCard, buildDueCard, buildReviewContent, TODAY } from '../../test/fakes/reviewContent';
 import { launchPhone, launchSignedIn, signInAs, syncPhones } from '../../test/fixturePhone';
 import { answerQuestion, playLesson } from '../../test/runtimeActions';
 import { DAY_MS } from '../../utils/dhakaTime';
+import { signOut } from '../account/accountThunks';
 import { toggleBookmark } from '../bookmarks/bookmarksSlice';
 import { advanceClock } from '../environment/environmentSlice';
 import { startQuiz } from '../player/quizThunks';
@@ -189,6 +190,22 @@ describe('a round', () => {
   });
 });
 
+test('a card that was reviewed with the clock a year ahead is due once the clock is right', async () => {
+  const { store } = await launchPhone({
+    cards: { 'shop:noun': buildCard([TODAY - 5, TODAY + 365]) },
+  });
+
+  expect(selectDueCardCount(store.getState())).toBe(1);
+});
+
+test('the next learner of the phone has none of the cards', async () => {
+  const runtime = await launchSignedIn({ cards: { 'shop:noun': buildDueCard(1) } });
+
+  await runtime.store.dispatch(signOut());
+
+  expect(getCards(runtime)).toEqual({});
+});
+
 describe('between phones', () => {
   const reviewMorning = async (runtime, response) => {
     runtime.store.dispatch(advanceClock(Date.now()));
@@ -210,6 +227,20 @@ describe('between phones', () => {
     await syncPhones(first, second);
 
     expect(getCards(first)['morning:noun'].reviews).toEqual([3773, 3781]);
+  });
+
+  test('a review whose upload response was lost counts once', async () => {
+    const backend = connectFixtureBackend(buildReviewContent());
+    const runtime = await download(await launchSignedIn(), 'unit-1');
+    addMorning(runtime);
+    await reviewMorning(runtime);
+    backend.intercept = (request, send) => send() && null;
+    await runtime.syncTask.run();
+    backend.intercept = (request, send) => send();
+
+    await syncPhones(runtime);
+
+    expect(getCards(await launchSignedIn())['morning:noun'].reviews).toEqual([3773]);
   });
 
   test("a guest's reviews join the account", async () => {

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { sumValues } from '../../utils/arrays';
-import { getLastReviewDay, isCardKnown, isNewCard } from './cardSchedule';
+import { getLastReviewDay, ignoreFutureReviews, isCardKnown, isNewCard } from './cardSchedule';
 import { isCardActive, selectStudyDay } from './cardsSlice';
 import { buildDailyQueue } from './dailyQueue';
 import { LEVELS } from './wordLists';
@@ -13,12 +13,11 @@ export const selectTodayEntries = createSelector(
   [selectCards, (state) => state.postponedCards, selectStudyDay],
   (cards, postponedCards, day) =>
     Object.keys(cards)
-      .filter((cardId) => {
-        const card = cards[cardId];
+      .map((cardId) => [cardId, ignoreFutureReviews(cards[cardId], day)])
+      .filter(([cardId, card]) => {
         if (card.dueDay > day) return getLastReviewDay(card) === day;
         return isCardActive(card) && (postponedCards[cardId] ?? day) <= day;
-      })
-      .map((cardId) => [cardId, cards[cardId]]),
+      }),
 );
 
 export const selectDailyQueue = createSelector(
