@@ -25,7 +25,32 @@ const recordLine = async (preview, outcome, buttonKey = 'recording.start') => {
   await preview.waitForText(preview.t('recording.again'));
 };
 
+// These two run in the page.
+const silenceMicrophone = () => {
+  AnalyserNode.prototype.getFloatTimeDomainData = () => {};
+};
+
+const hidePage = () => {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+  document.dispatchEvent(new Event('visibilitychange'));
+};
+
 export const speakingFlows = {
+  speakFailures: async (preview) => {
+    const { page, t, pressKey, capture, waitForText } = preview;
+    await openPack(preview);
+    await allowMicrophone(preview);
+    await pressKey('phrasebook.practise');
+    await page.evaluate(silenceMicrophone);
+    await pressKey('recording.start');
+    await waitForText(t('recording.failures.silent'));
+    await capture('speak-say-silent');
+    await pressKey('recording.start');
+    await waitForText(t('recording.progress.recording'));
+    await page.evaluate(hidePage);
+    await capture('speak-say-backgrounded');
+  },
+
   speak: async (preview) => {
     const { launch, page, t, pressKey, capture, type, setNetwork } = preview;
     await launch(ONBOARDED);

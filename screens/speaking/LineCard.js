@@ -75,8 +75,8 @@ const LineCard = ({ line: { textEn, pronunciationBn = '', meaningBn, noteBn }, m
 };
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, paddingHorizontal: 8, paddingVertical: 12 },
-  words: { flexGrow: 1, justifyContent: 'center', alignContent: 'center', alignItems: 'stretch' },
+  card: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 8, paddingVertical: 12 },
+  words: { justifyContent: 'center', alignItems: 'stretch' },
   word: { maxWidth: '100%', paddingHorizontal: 3, paddingVertical: 4 },
   missedWord: { borderWidth: 2, borderRadius: 14, paddingVertical: 2, paddingHorizontal: 5 },
   meaning: { borderTopWidth: 1, marginHorizontal: 6, paddingTop: 10 },

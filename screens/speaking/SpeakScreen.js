@@ -63,7 +63,7 @@ const SpeakScreen = ({ navigation }) => {
       <Row gap={10} style={styles.tiles}>
         <TintedTile
           tint="red"
-          picture="speaking-head"
+          picture="mouth"
           title={t('sounds.title')}
           subtitle="v · b · f · p"
           onPress={() => navigation.navigate('Sounds')}

@@ -3,6 +3,7 @@ import { hasBangla } from '../../utils/text';
 import { listNounStems, listVerbStems } from '../dictionary/search/banglaStems';
 import { normalizeBangla, normalizeEnglish } from '../dictionary/search/normalizeText';
 import {
+  buildConsonantKey,
   buildPhoneticKey,
   listRomanisations,
   listTypedReadings,
@@ -10,9 +11,20 @@ import {
 
 const MAX_RESULT_COUNT = 30;
 const MIN_COVERAGE = 0.5;
-const MIN_PREFIX_LENGTH = 3;
+const MIN_BANGLA_PREFIX_LENGTH = 3;
+const MIN_ENGLISH_PREFIX_LENGTH = 4;
+const MIN_APPROXIMATE_LENGTH = 5;
 const STEM_SCORE = 0.8;
+const APPROXIMATE_SCORE = 0.5;
 const TITLE_WEIGHT = 0.4;
+
+const cacheResults = (calculate) => {
+  const results = new Map();
+  return (key) => {
+    if (!results.has(key)) results.set(key, calculate(key));
+    return results.get(key);
+  };
+};
 
 const splitWords = (text) =>
   text
@@ -20,69 +32,112 @@ const splitWords = (text) =>
     .map((word) => (hasBangla(word) ? normalizeBangla(word) : normalizeEnglish(word)))
     .filter(Boolean);
 
+// The caches hold only the phrasebook's own texts and words.
+const getWords = cacheResults(splitWords);
+
 const listStems = (word) => [...listNounStems(word), ...listVerbStems(word)];
 
-// The phonetic key drops a first vowel, which would make "ami" and "ma" the same word.
-const buildSoundKey = (romanisation) =>
-  `${/^[aeiouO]/.test(romanisation) ? '^' : ''}${buildPhoneticKey(romanisation)}`;
+const getStems = cacheResults(listStems);
 
-const listBanglaKeys = (word) => [word, ...listRomanisations(word).map(buildSoundKey)];
+const getRomanisations = cacheResults(listRomanisations);
 
-const indexText = (text) => {
-  const words = splitWords(text);
-  const banglaWords = words.filter(hasBangla);
-  return {
-    words,
-    keys: new Set([...words, ...banglaWords.flatMap(listBanglaKeys)]),
-    stemKeys: new Set(banglaWords.flatMap(listStems).flatMap(listBanglaKeys)),
+const getInitialSound = (romanisation) => buildConsonantKey(romanisation[0] ?? '');
+
+const getInitialSounds = cacheResults((letter) => listRomanisations(letter).map(getInitialSound));
+
+const getConsonantKeys = cacheResults((word) => getRomanisations(word).map(buildConsonantKey));
+
+// The inherent vowel O is typed as o, as a, or not at all. People write ব্যথা as betha, and often leave out h, w and y.
+const LOOSE_SPELLINGS = {
+  yO: '(?:y?[oa]?|e)',
+  ya: '(?:y?a|e)',
+  O: '[oa]?',
+  h: 'h?',
+  w: 'w?',
+  y: 'y?',
+};
+
+const getPattern = cacheResults(
+  (romanisation) =>
+    new RegExp(
+      `^${romanisation.replace(/(?!^)(y[Oa]|[hwy])|O/g, (letters) => LOOSE_SPELLINGS[letters])}$`,
+    ),
+);
+
+const createBanglaScorer = (queryWord) => {
+  const queryForms = [queryWord, ...listStems(queryWord)];
+  return (word) =>
+    word[0] === queryWord[0] && [word, ...getStems(word)].some((form) => queryForms.includes(form))
+      ? STEM_SCORE
+      : 0;
+};
+
+const createRomanisedScorer = (queryWord) => {
+  const readings = listTypedReadings(queryWord);
+  const initialSounds = readings.map(getInitialSound);
+  const keyPrefixes = readings.map((reading) => buildConsonantKey(reading).slice(0, 2));
+  // Romanising every word and its stems would block a slow phone for seconds.
+  const isCandidate = (word) =>
+    hasBangla(word) &&
+    getInitialSounds(word[0]).some((sound) => initialSounds.includes(sound)) &&
+    getConsonantKeys(word).some((key) => keyPrefixes.some((prefix) => key.startsWith(prefix)));
+  // The same first letters are another form of the word: "pathabo" for পাঠাতে.
+  const isSimilar = (romanisation) =>
+    readings.some(
+      (reading) =>
+        reading.length >= MIN_APPROXIMATE_LENGTH &&
+        (romanisation.startsWith(reading.slice(0, MIN_APPROXIMATE_LENGTH)) ||
+          buildPhoneticKey(romanisation) === buildPhoneticKey(reading)),
+    );
+  const isSpelt = (word) =>
+    getRomanisations(word).some((romanisation) =>
+      readings.some((reading) => getPattern(romanisation).test(reading)),
+    );
+  return (word) => {
+    if (!isCandidate(word)) return 0;
+    if (isSpelt(word)) return 1;
+    if (getStems(word).some(isSpelt)) return STEM_SCORE;
+    return getRomanisations(word).some(isSimilar) ? APPROXIMATE_SCORE : 0;
   };
 };
 
-const parseQueryWord = (word) =>
-  hasBangla(word)
-    ? { word, keys: [word], stems: listStems(word) }
-    : { word, keys: [word, ...listTypedReadings(word).map(buildSoundKey)], stems: [] };
-
-const scoreWord = ({ word, keys, stems }, index) => {
-  if (keys.some((key) => index.keys.has(key))) return 1;
-  const hasSameStem = [...keys, ...stems].some(
-    (key) => index.stemKeys.has(key) || index.keys.has(key),
+/** Returns the function that gives the best score of `queryWord` among a text's words, from 0 to 1. */
+const createTextScorer = (queryWord) => {
+  const scoreVariant = (hasBangla(queryWord) ? createBanglaScorer : createRomanisedScorer)(
+    queryWord,
   );
-  const isPrefix =
-    word.length >= MIN_PREFIX_LENGTH && index.words.some((other) => other.startsWith(word));
-  return hasSameStem || isPrefix ? STEM_SCORE : 0;
-};
-
-// A phrase is indexed at its first search, and the index lives as long as the phrase's chunk is loaded.
-const indexesByOwner = new WeakMap();
-
-const getIndex = (owner, text) => {
-  if (!indexesByOwner.has(owner)) indexesByOwner.set(owner, indexText(text));
-  return indexesByOwner.get(owner);
+  const minPrefixLength = hasBangla(queryWord)
+    ? MIN_BANGLA_PREFIX_LENGTH
+    : MIN_ENGLISH_PREFIX_LENGTH;
+  const scoreWord = cacheResults((word) => {
+    if (word === queryWord) return 1;
+    const isPrefix = queryWord.length >= minPrefixLength && word.startsWith(queryWord);
+    return isPrefix ? STEM_SCORE : scoreVariant(word);
+  });
+  return (words) => Math.max(0, ...words.map(scoreWord));
 };
 
 /** Finds phrases by Bangla, romanised Bangla or English words. Returns {pack, phrase} pairs, best first. */
 export const searchPhrases = (packs, query) => {
-  const queryWords = splitWords(query).map(parseQueryWord);
+  const scorers = splitWords(query).map(createTextScorer);
   const matches = packs.flatMap((pack) => {
-    const titleIndex = getIndex(pack, `${pack.titleBn} ${pack.titleEn}`);
+    const titleWords = getWords(`${pack.titleBn} ${pack.titleEn}`);
+    const titleScores = scorers.map((scoreText) => scoreText(titleWords) * TITLE_WEIGHT);
     return pack.phrases.map((phrase) => {
-      const index = getIndex(phrase, `${phrase.meaningBn} ${phrase.textEn}`);
-      const scores = queryWords.map(
-        (word) => scoreWord(word, index) || scoreWord(word, titleIndex) * TITLE_WEIGHT,
-      );
-      return { pack, phrase, scores, wordCount: index.words.length };
+      const words = getWords(`${phrase.meaningBn} ${phrase.textEn}`);
+      const scores = scorers.map((scoreText, index) => scoreText(words) || titleScores[index]);
+      return { pack, phrase, scores, wordCount: words.length };
     });
   });
   // A word that many phrases have, such as আমি, says little about which one is meant.
-  const weights = queryWords.map(
+  const weights = scorers.map(
     (_, wordIndex) =>
       1 / Math.log(2 + matches.filter(({ scores }) => scores[wordIndex] > 0).length),
   );
   const calculateScore = ({ scores }) =>
     sumValues(scores.map((score, index) => score * weights[index]));
   return matches
-    .filter(({ scores }) => scores.filter(Boolean).length / queryWords.length >= MIN_COVERAGE)
+    .filter(({ scores }) => scores.filter(Boolean).length / scorers.length >= MIN_COVERAGE)
     .map((match) => ({ ...match, score: calculateScore(match) }))
     .sort((first, second) => second.score - first.score || first.wordCount - second.wordCount)
     .slice(0, MAX_RESULT_COUNT)

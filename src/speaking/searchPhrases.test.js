@@ -1,4 +1,4 @@
-import { readJson } from '../../dev/fixtures/contentFiles';
+import { readDirectory, readJson } from '../../dev/fixtures/contentFiles';
 import { searchPhrases } from './searchPhrases';
 
 const packs = [readJson('phrasebook', 'immigration.json')];
@@ -16,6 +16,17 @@ test.each([
   [' VISA ', 'I have a work visa.'],
 ])('%s finds "%s" first', (query, expectedText) => {
   expect(searchPhrases(packs, query)[0].phrase.textEn).toBe(expectedText);
+});
+
+test.each([
+  ['jor', 'জ্বর'],
+  ['betha', 'ব্যথা'],
+  ['chuti', 'ছুটি'],
+  ['taka pathabo', 'টাকা পাঠা'],
+])('in the whole phrasebook, %s finds %s first', (query, expectedWords) => {
+  expect(searchPhrases(readDirectory('phrasebook'), query)[0].phrase.meaningBn).toContain(
+    expectedWords,
+  );
 });
 
 test.each(['zzyzx', '?!', 'ইলিশ'])('%s finds nothing', (query) => {
