@@ -7,6 +7,7 @@ import { useLocale } from '../../src/i18n/useLocale';
 import { selectUser } from '../../src/owner/ownerSlice';
 import ConfirmationModal from '../../src/ui/ConfirmationModal';
 import ListRow from '../../src/ui/ListRow';
+import Notice from '../../src/ui/Notice';
 import SectionTitle from '../../src/ui/SectionTitle';
 
 const AccountSection = () => {
@@ -14,7 +15,8 @@ const AccountSection = () => {
   const navigation = useNavigation();
   const user = useSelector(selectUser);
   const [actionName, setActionName] = useState(null);
-  const { mutate, reset, error, isPending, hasUnsentLessons, sendLessons } = useLeaveAccount();
+  const { mutate, reset, error, isPending, hasUnsentLessons, hasRefusedWork, sendLessons } =
+    useLeaveAccount();
   const deletionName = user ? 'deleteAccount' : 'deleteGuestData';
   const messageName = actionName === 'signOut' && hasUnsentLessons ? 'unsentMessage' : 'message';
 
@@ -31,6 +33,7 @@ const AccountSection = () => {
   return (
     <>
       <SectionTitle title={t('settings.account')} />
+      {user && hasRefusedWork && <Notice isError icon="warning" message={t('account.tooLarge')} />}
       {user ? (
         <ListRow
           icon="log-out"

@@ -19,6 +19,7 @@ import { buildFreshState, eraseProfile } from '../profiles/profileThunks';
 import { closeOpenAttempts } from '../progress/attemptQueue';
 import { filterSlices, mapSlices } from '../storage/defineSlice';
 import { isValidEmail } from './inputRules';
+import { cancelRemoval, scheduleRemoval } from './signedOutAccounts';
 
 // A slow or hung sync continues in the background, and must not hold the learner on a busy button.
 const MAX_SYNC_WAIT_MS = 4_000;
@@ -45,7 +46,9 @@ const activateAccount =
     await persistence.runTransaction((transaction) => {
       const state = getState();
       const accountState = { ...buildFreshState(slices, state), ...storedState };
+      dispatch(cancelRemoval(user.id));
       if (selectUser(state)) {
+        dispatch(scheduleRemoval());
         dispatch(switchOwner({ user }, accountState));
         return;
       }
@@ -87,8 +90,10 @@ export const signOut =
     await waitForSync(syncTask);
     const ownerId = selectOwnerId(getState());
     const token = await tokenStore.readToken(ownerId);
-    dispatch(switchOwner({}, buildFreshState(slices, getState())));
-    await persistence.flushChanges();
+    await persistence.runTransaction(() => {
+      dispatch(scheduleRemoval());
+      dispatch(switchOwner({}, buildFreshState(slices, getState())));
+    });
     await tokenStore.deleteToken(ownerId);
     // Offline, the session cannot be revoked; with its token deleted, it expires unused.
     revokeSession(publicClient, token).catch(() => {});

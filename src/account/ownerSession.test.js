@@ -10,7 +10,8 @@ import {
 } from '../../test/fixturePhone';
 import { buildAttempts, getTotalXp, queueAttempts } from '../../test/runtimeActions';
 import { DAY_MS } from '../../utils/dhakaTime';
-import { switchOwner } from '../owner/ownerSlice';
+import { advanceClock } from '../environment/environmentSlice';
+import { selectOwnerId, switchOwner } from '../owner/ownerSlice';
 import { progressSlice } from '../progress/progressSlice';
 import { askTeacher } from '../teacher/chatThunks';
 import { deleteAccount, signOut } from './accountThunks';
@@ -101,4 +102,53 @@ test("a guest's 401 renews the token without asking for sign-in", async () => {
   await runtime.tokenStore.writeToken('guest', 'expired-token');
 
   await expect(fetchAccount(runtime.createOwnerClient())).resolves.toMatchObject({ isGuest: true });
+});
+
+describe("a signed-out account's data", () => {
+  const signOutAndGetId = async ({ store }) => {
+    const accountId = selectOwnerId(store.getState());
+    await store.dispatch(signOut());
+    return accountId;
+  };
+
+  const readStorageAfter = async ({ store, persistence, storage }, dayCount) => {
+    store.dispatch(advanceClock(Date.now() + dayCount * DAY_MS));
+    await persistence.flushChanges();
+    return JSON.stringify([...storage.rows]);
+  };
+
+  test('is on the phone after 29 days', async () => {
+    const runtime = await launchSignedIn({ progress: { openAttempts: buildAttempts(1) } });
+    await signOutAndGetId(runtime);
+
+    expect(await readStorageAfter(runtime, 29)).toContain('u01-l1');
+  });
+
+  test('leaves the phone after 30 days', async () => {
+    const runtime = await launchSignedIn({ progress: { openAttempts: buildAttempts(1) } });
+    const accountId = await signOutAndGetId(runtime);
+
+    expect(await readStorageAfter(runtime, 30)).not.toContain(accountId);
+  });
+
+  test('keeps its unsent attempts after 30 days', async () => {
+    const runtime = await launchSignedIn();
+    queueAttempts(runtime, buildAttempts(3));
+    backend.isReachable = false;
+    await signOutAndGetId(runtime);
+    await readStorageAfter(runtime, 30);
+    backend.isReachable = true;
+
+    await signInAs(runtime, RINA);
+
+    expect(getTotalXp(runtime)).toBe(75);
+  });
+
+  test('is not removed once its owner has signed in again', async () => {
+    const runtime = await launchSignedIn({ progress: { openAttempts: buildAttempts(1) } });
+    await signOutAndGetId(runtime);
+    await signInAs(runtime, RINA);
+
+    expect(await readStorageAfter(runtime, 30)).toContain('u01-l1');
+  });
 });

@@ -2,9 +2,10 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useDependency } from '../dependencies/useDependency';
 import { selectHasQueuedAttempts } from '../progress/progressSlice';
-import { hasUnsentRecords } from '../sync/recordSync';
+import { hasRefusedRecords } from '../sync/recordSync';
 import { useExclusiveMutation } from '../ui/useExclusiveMutation';
 import { deleteAccount, removeProfile, signOut } from './accountThunks';
+import { hasUnsentWork } from './signedOutAccounts';
 
 const ACTION_THUNKS = { signOut, deleteAccount, deleteGuestData: deleteAccount, removeProfile };
 
@@ -16,9 +17,8 @@ export const useLeaveAccount = () => {
   return {
     ...useExclusiveMutation({ mutationFn: (actionName) => dispatch(ACTION_THUNKS[actionName]()) }),
     hasUnsentLessons: useSelector(selectHasQueuedAttempts),
-    hasUnsentWork: useSelector(
-      (state) => selectHasQueuedAttempts(state) || hasUnsentRecords(slices, state),
-    ),
+    hasUnsentWork: useSelector((state) => hasUnsentWork(slices, state)),
+    hasRefusedWork: useSelector((state) => hasRefusedRecords(slices, state)),
     sendLessons: syncTask.run,
   };
 };

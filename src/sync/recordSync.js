@@ -14,16 +14,24 @@ const rejectedRecords = new WeakSet();
 
 const filterSyncedSlices = (slices) => slices.filter(({ sync }) => sync);
 
+const buildItem = ({ name, sync }, key, record) => ({
+  collection: name,
+  key,
+  value: sync.getValue(record),
+});
+
+const isRefused = (record, itemByteCount) =>
+  rejectedRecords.has(record) || itemByteCount > MAX_VALUE_BYTE_COUNT;
+
 /** Returns the next page to upload, as {record, item} pairs, where `item` is what is sent. */
 const listUploads = (slices, state) => {
   const uploads = [];
   let byteCount = 0;
-  for (const { name, sync } of filterSyncedSlices(slices)) {
-    for (const [key, record] of sync.listDirtyEntries(state[name])) {
-      if (rejectedRecords.has(record)) continue;
-      const item = { collection: name, key, value: sync.getValue(record) };
+  for (const slice of filterSyncedSlices(slices)) {
+    for (const [key, record] of slice.sync.listDirtyEntries(state[slice.name])) {
+      const item = buildItem(slice, key, record);
       const itemByteCount = measureJsonBytes(item);
-      if (itemByteCount > MAX_VALUE_BYTE_COUNT) continue;
+      if (isRefused(record, itemByteCount)) continue;
       byteCount += itemByteCount;
       if (byteCount > MAX_PAGE_BYTE_COUNT && uploads.length > 0) return uploads;
       uploads.push({ record, item });
@@ -34,6 +42,14 @@ const listUploads = (slices, state) => {
 };
 
 export const hasUnsentRecords = (slices, state) => listUploads(slices, state).length > 0;
+
+/** Whether a record exceeds a limit, and so exists only on this phone. */
+export const hasRefusedRecords = (slices, state) =>
+  filterSyncedSlices(slices).some((slice) =>
+    slice.sync
+      .listDirtyEntries(state[slice.name])
+      .some(([key, record]) => isRefused(record, measureJsonBytes(buildItem(slice, key, record)))),
+  );
 
 /** Replaces each synced slice with the result of its operation on its share of `items`. */
 const applyToSlices = ({ store, slices }, getOperation, items = []) => {

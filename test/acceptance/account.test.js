@@ -262,3 +262,13 @@ test('a deletion whose response was lost wipes the phone on the retry', async ()
 
   expect(screen.getByText(/Your account has been deleted/)).toBeOnTheScreen();
 });
+
+test('Settings says that a draft is too large for the account', async () => {
+  const draft = { text: 'word '.repeat(14_000), revision: 1, isDirty: true };
+  await renderApp({ slices: { writingDrafts: { long: draft } } });
+  await signInFromLeague();
+
+  await openSettings();
+
+  expect(screen.getByText(/too large for your account/)).toBeOnTheScreen();
+});
