@@ -1,4 +1,4 @@
-import { ONBOARDED } from './sampleState';
+import { ONBOARDED, readChunk } from './sampleState';
 
 const PACK_TITLES = { bn: 'ইমিগ্রেশনে', en: 'At immigration' };
 
@@ -170,6 +170,15 @@ export const speakingFlows = {
       await pressKey('common.continue');
     await pressKey('letters.startQuiz');
     await capture('speak-letters-quiz');
+  },
+
+  speakTwister: async ({ launch, api, press, pressKey, capture }) => {
+    await launch(ONBOARDED);
+    await pressKey('features.twisters');
+    await press(readChunk(api, 'twisters').find(({ level }) => level === 1).lines[0]);
+    await capture('speak-twister');
+    await pressKey('sayIt.open');
+    await capture('speak-twister-say');
   },
 
   speakFreely: async (preview) => {

@@ -24,8 +24,9 @@ const buildVoices = (voice, shiftsInCents) =>
 const MALE_VOICES = buildVoices('rms', ['250', '-200']);
 const FEMALE_VOICES = buildVoices('slt', ['-250', '200']);
 
-const HETERONYMS = new Set(
-  'bow close content contract desert excuse lead live lives minute object permit present project read record refund refuse resume row tear use wind wound'.split(
+// Heteronyms, and words that flite is known to misread.
+const DOUBTFUL_WORDS = new Set(
+  "absent haven't ms neighbours practise rumour we're bow close content contract desert excuse lead live lives minute object permit present project read record refund refuse resume row tear use wind wound".split(
     ' ',
   ),
 );
@@ -61,14 +62,14 @@ const UTTERANCE_LISTERS = {
   'speaking-questions': ({ questionEn }) => [[questionEn, FEMALE_VOICES[0]]],
 };
 
-/** Prints how flite reads a text that has a heteronym, or how it reads each word that it may not know. */
+/** Prints how flite reads a text that has one of DOUBTFUL_WORDS, or how it reads each word that it may not know. */
 const printDoubtfulReadings = (text) => {
   const words = text.toLowerCase().match(/[a-z]+(?:'[a-z]+)?/g) ?? [];
-  const doubtfulTexts = words.some((word) => HETERONYMS.has(word))
+  const doubtfulTexts = words.some((word) => DOUBTFUL_WORDS.has(word))
     ? [text]
     : words.filter((word) => !Object.hasOwn(dictionary, word));
   for (const doubtfulText of doubtfulTexts) {
-    const phonemes = runProgram('flite', '-ps', '-t', doubtfulText, '-o', 'none');
+    const phonemes = runProgram('flite', '-voice', 'rms', '-ps', '-t', doubtfulText, '-o', 'none');
     console.log(`Check "${doubtfulText}": ${phonemes.replaceAll('pau', '').trim()}`);
   }
 };
