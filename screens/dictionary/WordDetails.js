@@ -47,6 +47,7 @@ const WordDetails = ({ word }) => {
             <AppText
               role="heading"
               variant="display"
+              maxFontSizeMultiplier={1.1}
               color="onBanner"
               style={headword.length > LONG_HEADWORD_LENGTH && styles.longHeadword}
             >

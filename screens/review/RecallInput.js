@@ -24,6 +24,7 @@ const RecallInput = ({ question, onHint, onSubmit }) => {
         <AppText
           variant="headword"
           color="accent"
+          maxFontSizeMultiplier={1.2}
           isCentered
           aria-label={hintLabel}
           style={styles.mask}
@@ -34,7 +35,7 @@ const RecallInput = ({ question, onHint, onSubmit }) => {
       <TextField
         isLabelHidden
         label={t('player.typeAnswer')}
-        placeholder={t('player.typeAnswer')}
+        placeholder={t('review.typeHere')}
         value={response}
         readOnly={Boolean(answer)}
         autoFocus

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { heightPercentageToDP } from 'react-native-responsive-screen';
 
 import { parseUnitId } from '../../src/course/courseChunks';
 import { GAP_MARKER } from '../../src/exercises/types/fill';
@@ -10,14 +9,12 @@ import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
-import Mascot from '../../src/ui/Mascot';
-import PictureTile from '../../src/ui/PictureTile';
 import Row from '../../src/ui/Row';
 import SegmentBar from '../../src/ui/SegmentBar';
 import { useTheme } from '../../src/ui/theme';
 import ListeningControls from '../lesson/ListeningControls';
 import { useIsCompact } from '../lesson/useIsCompact';
-import { useIsKeyboardVisible } from '../lesson/useIsKeyboardVisible';
+import CardArtwork from './CardArtwork';
 
 const MAX_LARGE_TEXT_LENGTH = 14;
 const MASCOT_POSES = { choose: 'teacher', hear: 'listening', type: 'writing', gap: 'writing' };
@@ -70,16 +67,12 @@ const ReviewCard = ({ question: { exercise, answer, isTextForm }, onAudioFailure
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isCompact = useIsCompact();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const { card, audioUrl } = exercise;
   const picture = useCardPicture(parseUnitId(card.chunkId), card.pictureKey);
   const isRecall = exercise.type === 'recall';
   const isHeard = card.step === 'hear' && !isTextForm && !answer;
-  const hasOptions = exercise.inputMode === 'choice';
-  const hasArtwork = !isKeyboardVisible && !(isCompact && (hasOptions || card.step === 'gap'));
   // Beside options in Bangla, the picture would give the answer away.
-  const isPictureShown = picture && (isRecall || answer);
-  const artworkSize = heightPercentageToDP(hasOptions || isCompact ? 13 : 20);
+  const isPictureShown = isRecall || Boolean(answer);
   const edgeStyle = { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
@@ -105,13 +98,11 @@ const ReviewCard = ({ question: { exercise, answer, isTextForm }, onAudioFailure
               : t('review.lastReview', { count: card.elapsedDayCount })}
           </AppText>
         </Row>
-        <Column isCentered gap={8} style={styles.face}>
-          {hasArtwork && isPictureShown && (
-            <PictureTile isRound picture={picture} size={artworkSize} />
-          )}
-          {hasArtwork && !isPictureShown && (
-            <Mascot pose={MASCOT_POSES[card.step]} size={artworkSize} hasDisc />
-          )}
+        <Column isCentered gap={4} style={styles.face}>
+          <CardArtwork
+            picture={isPictureShown ? picture : undefined}
+            pose={MASCOT_POSES[card.step]}
+          />
           {isRecall && <BanglaSide exercise={exercise} />}
           {isHeard && (
             <ListeningControls text={card.textEn} audioUrl={audioUrl} onFailure={onAudioFailure} />

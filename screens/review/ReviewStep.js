@@ -87,7 +87,12 @@ const ReviewStep = ({ quiz, position, onContinue }) => {
         ]}
       >
         <Row isSpread>
-          <AppText role="heading" variant={isCompact ? 'heading' : 'title'} style={styles.title}>
+          <AppText
+            role="heading"
+            maxFontSizeMultiplier={1.1}
+            variant={isCompact ? 'heading' : 'title'}
+            style={styles.title}
+          >
             {t(getTitleKey(question))}
           </AppText>
           {isRepeat(quiz, position) && <Tag label={t('review.again')} />}

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { useLocale } from '../i18n/useLocale';
 import AppText from './AppText';
 import Column from './Column';
@@ -17,7 +19,7 @@ const DownloadProgress = ({ download }) => {
         <AppText variant="caption" color="textSecondary">
           {t('content.remaining', { size: formatByteCount(missingByteCount) })}
         </AppText>
-        <Row>
+        <Row isWrapping style={styles.controls}>
           {error && <TextButton label={t('common.retry')} onPress={startDownload} />}
           <TextButton label={t('content.cancelDownload')} onPress={cancelDownload} />
         </Row>
@@ -31,5 +33,7 @@ const DownloadProgress = ({ download }) => {
     </Column>
   );
 };
+
+const styles = StyleSheet.create({ controls: { flexShrink: 1, rowGap: 0 } });
 
 export default DownloadProgress;
