@@ -41,12 +41,12 @@ func Check(ctx context.Context, text string) ([]Finding, error) {
 		if err := ctx.Err(); err != nil {
 			return nil, err
 		}
-		for _, matched := range checkSentence(sentence, speller) {
-			finding := Finding{RuleID: matched.rule.id, ReasonBn: matched.reason, TopicID: matched.rule.topicID}
-			finding.Start = countCodePoints(spans[index].Start + matched.Start)
-			finding.End = countCodePoints(spans[index].Start + matched.End)
-			if matched.isCertain && !matched.isWithheld {
-				finding.Replacement = &matched.replacement
+		for _, sentenceEdit := range checkSentence(sentence, speller) {
+			finding := Finding{RuleID: sentenceEdit.rule.id, ReasonBn: sentenceEdit.reason, TopicID: sentenceEdit.rule.topicID}
+			finding.Start = countCodePoints(spans[index].Start + sentenceEdit.Start)
+			finding.End = countCodePoints(spans[index].Start + sentenceEdit.End)
+			if sentenceEdit.isCertain && !sentenceEdit.isWithheld {
+				finding.Replacement = &sentenceEdit.replacement
 			}
 			findings = append(findings, finding)
 		}
@@ -100,8 +100,8 @@ func checkSentence(sentence *syntax.Sentence, speller *spelling.Speller) []edit 
 			isCandidate = findCandidates(sentence)
 		}
 	}
-	return slices.DeleteFunc(revised.edits, func(matched edit) bool {
-		return matched.isCertain && matched.replacement == revised.original[matched.Start:matched.End]
+	return slices.DeleteFunc(revised.edits, func(recordedEdit edit) bool {
+		return recordedEdit.isCertain && recordedEdit.replacement == revised.original[recordedEdit.Start:recordedEdit.End]
 	})
 }
 
@@ -115,10 +115,10 @@ func (r *rule) listEdits(sentence *syntax.Sentence, isCandidate []bool, speller 
 		matches := r.cases[index].pattern.listMatches(sentence)
 		for exceptionIndex := 0; exceptionIndex < len(r.exceptions) && len(matches) > 0; exceptionIndex++ {
 			exceptions := r.exceptions[exceptionIndex].listMatches(sentence)
-			matches = slices.DeleteFunc(matches, func(matched match) bool { return slices.ContainsFunc(exceptions, matched.overlaps) })
+			matches = slices.DeleteFunc(matches, func(caseMatch match) bool { return slices.ContainsFunc(exceptions, caseMatch.overlaps) })
 		}
-		for _, matched := range matches {
-			next, isBuilt := (&fixer{rule: r, ruleCase: &r.cases[index], sentence: sentence, match: matched, speller: speller}).buildEdit()
+		for _, caseMatch := range matches {
+			next, isBuilt := (&fixer{rule: r, ruleCase: &r.cases[index], sentence: sentence, match: caseMatch, speller: speller}).buildEdit()
 			if isBuilt && !slices.ContainsFunc(edits, func(other edit) bool {
 				return other.Start < next.End &&
 					next.Start < other.End

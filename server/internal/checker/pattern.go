@@ -105,10 +105,10 @@ func (p *pattern) listMatches(sentence *syntax.Sentence) []match {
 		return nil
 	}
 	var matches []match
-	matched := make(match, len(p.elements)+1)
+	boundaries := make(match, len(p.elements)+1)
 	for start := range sentence.Tokens {
-		if matched[0] = start; p.matchFrom(sentence, matched, 0) {
-			matches = append(matches, slices.Clone(matched))
+		if boundaries[0] = start; p.matchFrom(sentence, boundaries, 0) {
+			matches = append(matches, slices.Clone(boundaries))
 		}
 	}
 	return matches
@@ -116,14 +116,14 @@ func (p *pattern) listMatches(sentence *syntax.Sentence) []match {
 
 // matchFrom matches the elements from elementIndex on. A repeat takes as many tokens as it can, and
 // a gap as few.
-func (p *pattern) matchFrom(sentence *syntax.Sentence, matched match, elementIndex int) bool {
+func (p *pattern) matchFrom(sentence *syntax.Sentence, boundaries match, elementIndex int) bool {
 	if elementIndex == len(p.elements) {
 		return true
 	}
-	part, start := &p.elements[elementIndex], matched[elementIndex]
+	part, start := &p.elements[elementIndex], boundaries[elementIndex]
 	continueAt := func(end int) bool {
-		matched[elementIndex+1] = end
-		return p.matchFrom(sentence, matched, elementIndex+1)
+		boundaries[elementIndex+1] = end
+		return p.matchFrom(sentence, boundaries, elementIndex+1)
 	}
 	token := sentence.At(start)
 	switch part.symbol {
@@ -154,14 +154,14 @@ func (p *pattern) matchFrom(sentence *syntax.Sentence, matched match, elementInd
 	return false
 }
 
-func (matched match) getSpan(elements syntax.Span) syntax.Span {
-	return syntax.Span{Start: matched[elements.Start], End: matched[elements.End]}
+func (boundaries match) getSpan(elements syntax.Span) syntax.Span {
+	return syntax.Span{Start: boundaries[elements.Start], End: boundaries[elements.End]}
 }
 
-func (matched match) getElementSpan(index int) syntax.Span {
-	return syntax.Span{Start: matched[index], End: matched[index+1]}
+func (boundaries match) getElementSpan(index int) syntax.Span {
+	return syntax.Span{Start: boundaries[index], End: boundaries[index+1]}
 }
 
-func (matched match) overlaps(other match) bool {
-	return matched[0] < other[len(other)-1] && other[0] < matched[len(matched)-1]
+func (boundaries match) overlaps(other match) bool {
+	return boundaries[0] < other[len(other)-1] && other[0] < boundaries[len(boundaries)-1]
 }
