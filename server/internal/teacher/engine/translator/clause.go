@@ -155,7 +155,7 @@ func (current *clause) resolveMood() bool {
 			questionWordCount++
 		}
 	}
-	if current.getValue("wh") != "" {
+	if current.getValue("wh") != "" || current.subject == "what" {
 		questionWordCount++
 	}
 	current.isQuestion = current.hasQuestionMark || questionWordCount > 0
@@ -177,7 +177,9 @@ func (current *clause) resolveMood() bool {
 	case tense == "future":
 		current.isImperative = !current.isSubjectTyped && (verb.hasAny("honorific") || isPolite)
 	case tense == "present" && !current.isSubjectTyped:
-		current.isImperative = current.isNegative() && verb.hasAny("familiar") && !current.hasAny("state")
+		// "করো না" is also typed for "কোরো না". A verb such as খাওয়া has its own prohibition, and "খাও না" urges.
+		hasOwnProhibition := strings.HasSuffix(verb.lemma, "ওয়া") || verb.lemma == "আসা"
+		current.isImperative = current.isNegative() && verb.hasAny("familiar") && !current.hasAny("state") && !hasOwnProhibition
 	case tense == "present":
 		return current.hasAny("state") || current.hasAdjunct("habit", "skill") || current.isNegative()
 	}
@@ -229,10 +231,15 @@ func (current *clause) satisfiesFlags() bool {
 		current.hasAny("result") && current.verb == "be" && tense == "present" && !current.isVerbless(),
 		// "সবাই আসবেন" is more often an invitation than a prediction.
 		current.subjectNoun.english == "everyone" && tense == "future" && current.finiteVerb.hasAny("honorific"),
+		// "আমি আসি" takes leave, and states no habit.
+		current.hasAny("move") && !current.hasAny("state") && tense == "present" && current.finiteVerb.hasAny("first") &&
+			!current.isNegative() && len(current.adjuncts) == 0 && !hasFilledSlot(current.slots),
 		innermost.hasAny("request") && !current.isRequest(),
 		current.hasAny("statement") && current.isQuestion,
 		innermost.hasAny("needsAdjunct") && !current.hasAdjunct("time", "place", "spot", "manner", "clock", "span", "weekday", "month"),
 		innermost.hasAny("needsDuration") && !current.hasAdjunct("span"),
+		innermost.hasAny("needsHour") && !current.hasAdjunct("clock", "early", "hour"),
+		innermost.hasAny("needsEver") && !current.hasWord("ever"),
 		innermost.hasAny("needsManner") && !current.hasAdjunct("voice") && !current.hasWord("slowly"),
 		// Nobody tells the listener what the listener likes or where the listener is.
 		isAboutListener && (current.hasAny("private") || current.finiteVerb.lemma == lemmaHas && current.verb == "be"),

@@ -71,7 +71,7 @@ func (words *lexicon) addNoun(stem string, noun phrase) {
 		words.addCases(stem+suffix, plural)
 	}
 	if noun.hasAny("person", "animal") {
-		words.addCase(stem, chooseByScript(stem, "রা েরা য়েরা", "ra"), caseBare, plural)
+		words.addCase(stem, chooseByScript(stem, "রা েরা য়েরা", "ra"), caseBare, plural.withTags("suffixRa"))
 		words.addCase(stem, chooseByScript(stem, "দের", "der"), caseGenitive, plural)
 		words.addCase(stem, chooseByScript(stem, "দের দেরকে", "der"), caseObjective, plural)
 	}

@@ -10,14 +10,14 @@ import (
 var irregularVerbs = parseIrregularVerbs(`be:was:been bite:bit:bitten hang:hung hit:hit blow:blew:blown become:became:become break:broke:broken bring:brought build:built buy:bought
 	catch:caught come:came:come cost:cost cut:cut do:did:done draw:drew:drawn drink:drank:drunk drive:drove:driven eat:ate:eaten
 	fall:fell:fallen feed:fed feel:felt find:found fly:flew:flown forget:forgot:forgotten forgive:forgave:forgiven get:got
-	give:gave:given go:went:gone grow:grew:grown have:had hear:heard hurt:hurt keep:kept know:knew:known learn:learnt leave:left
+	give:gave:given go:went:gone grow:grew:grown have:had hear:heard hold:held hurt:hurt keep:kept know:knew:known learn:learnt leave:left
 	lend:lent let:let lie:lay:lain lose:lost make:made meet:met pay:paid put:put read:read ride:rode:ridden rise:rose:risen run:ran:run
 	say:said see:saw:seen sell:sold send:sent set:set sew:sewed:sewn show:showed:shown sing:sang:sung sit:sat sleep:slept speak:spoke:spoken
 	spend:spent stand:stood sweep:swept swim:swam:swum take:took:taken teach:taught tell:told think:thought throw:threw:thrown
-	understand:understood wake:woke:woken wear:wore:worn win:won withdraw:withdrew:withdrawn write:wrote:written`)
+	understand:understood misunderstand:misunderstood wake:woke:woken wear:wore:worn win:won withdraw:withdrew:withdrawn write:wrote:written`)
 
 var (
-	doublingVerbs     = strings.Fields("chat cut drop forget get hit let plan put quarrel run set sit stop swim travel win")
+	doublingVerbs     = strings.Fields("cancel chat cut drop forget get hit let plan put quarrel run set sit stop swim travel win")
 	consonantYRegexp  = regexp.MustCompile(`[^aeiou]y$`)
 	vowelSoundRegexp  = regexp.MustCompile(`\ba ([aeioAEIO]|u[^nst]|un[^i]|hour|honest)`)
 	negativeShortener = strings.NewReplacer("cannot", "can't", "will not", "won't", "am not", "aren't", " not", "n't")

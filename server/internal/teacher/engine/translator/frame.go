@@ -188,6 +188,9 @@ func bindFrame(pattern *frame, phrases []phrase) (slots []filledSlot, rest []phr
 			slots = append(slots, slot)
 		}
 	}
-	isFilled := slices.ContainsFunc(slots, func(slot filledSlot) bool { return slot.kind != "" })
-	return slots, rest, isFilled || !pattern.hasAny("needsSlot")
+	return slots, rest, hasFilledSlot(slots) || !pattern.hasAny("needsSlot")
+}
+
+func hasFilledSlot(slots []filledSlot) bool {
+	return slices.ContainsFunc(slots, func(slot filledSlot) bool { return slot.kind != "" })
 }

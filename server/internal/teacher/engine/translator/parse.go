@@ -15,8 +15,12 @@ const (
 	maxSegmentationCount = 800
 	phraseCost           = 1.0
 	earlyWhatCost        = 0.25
+	yesNoVerbBonus       = 0.25
 	adjunctCost          = 0.02
 )
+
+// With these verbs, "ki" more often asks yes or no: "Can you cook?", not "What can you cook?".
+var yesNoVerbs = []string{"can", "know", "understand"}
 
 var vowelJoinRegexp = regexp.MustCompile(`[ai] a\w`)
 
@@ -106,8 +110,9 @@ func (spans chart) visitSegmentations(start int, phrases []phrase, visit func([]
 	hasVerb := slices.ContainsFunc(phrases, phrase.isFiniteVerb)
 	for end := start + 1; end <= len(spans); end++ {
 		for _, candidate := range spans[start][end] {
-			// Only a question word, a particle, a time or a pronoun follows the verb.
-			isMisplaced := hasVerb && !candidate.hasAny("wh", "time", "pronoun") && candidate.kind != kindParticle
+			// Only a question word, a particle, a degree, a time, a location or a pronoun follows the verb.
+			isMisplaced := hasVerb && !candidate.hasAny("wh", "time", "pronoun") && candidate.kind != kindParticle &&
+				candidate.kind != kindDegree && !isLocation(candidate)
 			if canStandAlone(candidate) && !isMisplaced && !spans.visitSegmentations(end, append(phrases, candidate), visit) {
 				return false
 			}
@@ -170,6 +175,9 @@ func (words *lexicon) parseSegmentation(phrases []phrase, input sentence) (parse
 		}
 		if english, notes, isValid := writeClause(current); isValid {
 			cost := sumCosts(phrases) + current.calculateCost() + adjunctCost*float64(len(current.adjuncts))
+			if current.hasWord("yes-no") && slices.Contains(yesNoVerbs, current.verb) {
+				cost -= yesNoVerbBonus
+			}
 			hasWhatDeterminer := slices.ContainsFunc(phrases, func(part phrase) bool { return part.determiner == "what" })
 			return parse{english, notes, cost, current.hasWord("yes-no"), hasWhatDeterminer}, true
 		}

@@ -10,6 +10,7 @@ import (
 var (
 	optionalPartRegexp = regexp.MustCompile(`\[[^\]]*\]`)
 	referenceRegexp    = regexp.MustCompile(`\{(\d) ?([^}]*)\}`)
+	habitRegexp        = regexp.MustCompile(`\(([^/)]*)/([^)]*)\)`)
 	degreeRegexp       = regexp.MustCompile(`<([^>/]*)/?([^>]*)>`)
 )
 
@@ -29,6 +30,14 @@ func (writer *clauseWriter) fillDegree(marker string) string {
 	}
 	writer.isDegreeUsed = text != ""
 	return text
+}
+
+// chooseHabitForms replaces "(a photo/photos)" with its second part for a habit, and else its first.
+func (writer *clauseWriter) chooseHabitForms(template string) string {
+	if writer.style.isHabitual {
+		return habitRegexp.ReplaceAllString(template, "$2")
+	}
+	return habitRegexp.ReplaceAllString(template, "$1")
 }
 
 func (writer *clauseWriter) formatAdjective(adjective phrase, option string) string {
@@ -92,7 +101,7 @@ func (writer *clauseWriter) fillTemplate(current *predicate) string {
 		slotNumber, _ := strconv.Atoi(parts[1])
 		return current.slots[slotNumber-1], parts[2]
 	}
-	text := optionalPartRegexp.ReplaceAllStringFunc(current.predicate, func(part string) string {
+	text := optionalPartRegexp.ReplaceAllStringFunc(writer.chooseHabitForms(current.predicate), func(part string) string {
 		if slot, _ := getSlot(part); slot.kind == "" {
 			return ""
 		}

@@ -47,6 +47,9 @@ func (current *clause) chooseTense() (englishTense, bool) {
 		// With a modal or a negative this form is usually conditional, and "করতে" is usually an infinitive.
 		return usedTo, !isFuture && current.inner == nil && current.verb != "can" && !current.isNegative() && !current.finiteVerb.hasAny("familiar")
 	}
+	if current.hasWord("just") && current.getBanglaTense() == "past" {
+		return presentPerfect, !isFuture && !isPast
+	}
 	if current.hasAny("continuous") {
 		return pastContinuous, !isFuture
 	}

@@ -29,6 +29,8 @@ func TestTenseAndPersonComeFromTheVerb(t *testing.T) {
 	assertTranslations(t, map[string]string{
 		"আমি ভাত খাই":               "I eat rice.",
 		"রিনা ভাত খাচ্ছে":           "Rina is eating rice.",
+		"বাসটা এইমাত্র চলে গেল":     "The bus has just left.",
+		"তুমি আমাকে ভুল বুঝেছ":      "You have misunderstood me.",
 		"ভাত খেয়েছি":               "I have eaten rice.",
 		"আমরা গতকাল ক্রিকেট খেলেছি": "We played cricket yesterday.",
 		"আমি এখনো ভাত খাইনি":        "I have not eaten rice yet.",
@@ -43,6 +45,7 @@ func TestQuestions(t *testing.T) {
 		"তুমি কার সাথে কথা বলছ":      "Who are you talking to?",
 		"তুমি কেন আসোনি?":            "Why didn't you come?",
 		"এই শার্টটার দাম কত?":        "How much is this shirt?",
+		"তোমার কী হয়েছে":            "What happened to you?",
 		"কে দরজা খুলল?":              "Who opened the door?",
 	})
 }
@@ -63,6 +66,11 @@ func TestPatternsThatDifferFromEnglish(t *testing.T) {
 		"আমার দুই ছেলে আছে":        "I have two sons.",
 		"আমার মাথা ব্যথা করছে":     "I have a headache.",
 		"আমার ঠান্ডা লাগছে":        "I feel cold.",
+		"আমি কখনো বিমানে উঠিনি":    "I have never been on a plane.",
+		"ঘরে কোনো চাল নেই":         "There is no rice in the house.",
+		"আমার কিছু ভালো লাগছে না":  "I do not feel like doing anything.",
+		"আমি ওকে দেখতে পারি না":    "I cannot stand him.",
+		"আমার বাবা রিকশা চালান":    "My father drives a rickshaw.",
 		"আমাকে এখন যেতে হবে":       "I have to go now.",
 		"আমি সাঁতার কাটতে পারি না": "I cannot swim.",
 		"দাদি রোজ ওষুধ খান":        "My grandmother takes her medicine every day.",
@@ -78,6 +86,44 @@ func TestArticles(t *testing.T) {
 		"আমি বইটা পড়ছি":           "I am reading the book.",
 		"আমার ভাই ইঞ্জিনিয়ার":     "My brother is an engineer.",
 		"টেবিলের ওপর একটা কলম আছে": "There is a pen on the table.",
+	})
+}
+
+func TestAHabitHasAPluralObject(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"আমি ছবি তুলতে ভালোবাসি": "I love to take photos.",
+		"মানুষ ভুল করে":          "People make mistakes.",
+		"আমি ছবি তুলছি":          "I am taking a photo.",
+	})
+}
+
+func TestAWholeClassHasNoArticle(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"শিশুরা মিষ্টি পছন্দ করে": "Children like sweets.",
+		"পাখিরা আকাশে ওড়ে":       "Birds fly in the sky.",
+		"শিশুরা খেলছে":            "The children are playing.",
+	})
+}
+
+func TestSleepingAtAnHourIsGoingToBed(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"আমি রাতে দেরিতে ঘুমাই": "I go to bed late at night.",
+		"তুমি কখন ঘুমাও":        "When do you go to bed?",
+		"আমি দুপুরে ঘুমাই":      "I sleep in the afternoon.",
+	})
+}
+
+func TestKiAsksYesOrNoAboutAnAbility(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"tumi ki ranna korte paro": "Can you cook?",
+		"তুমি কী রান্না করতে পারো": "What can you cook?",
+	})
+}
+
+func TestALocationOrDegreeMayFollowTheVerb(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"আমি যাব বাজারে":        "I will go to the market.",
+		"আমার খিদে পেয়েছে খুব": "I am very hungry.",
 	})
 }
 
@@ -102,6 +148,8 @@ func TestUncertainSentencesAreRefused(t *testing.T) {
 		"আমি ভাত খাই। তুমি চা খাও।": "",
 		"ei ghore prochur alo ase":  "",
 		"dine dubar joyar ase":      "",
+		"আমি আসি":                   "",
+		"ভাত খাও না":                "",
 		"ami kaj korsi":             "",
 		"?!":                        "",
 		strings.Repeat("ki ", 2000): "",
@@ -120,7 +168,7 @@ func TestAStatementDoesNotAnswerAQuestion(t *testing.T) {
 }
 
 func TestAnOpenWordGetsANote(t *testing.T) {
-	for text, expected := range map[string]string{"সে ভাত খায়": "she, her", "সে কুয়ার ধারে গেছে": "she, her", "আমি কাল আসব": "**কাল**"} {
+	for text, expected := range map[string]string{"সে ভাত খায়": "she, her", "সে কুয়ার ধারে গেছে": "she, her", "আমি কাল আসব": "**কাল**", "রিনা আসতে পারে": "**may**", "ঘরে কেউ নেই": "**house**"} {
 		if actual, _ := translator.New(examples).Translate(text); len(actual.NotesBn) != 1 || !strings.Contains(actual.NotesBn[0], expected) {
 			t.Errorf("notes of %q = %q, expected one with %q", text, actual.NotesBn, expected)
 		}

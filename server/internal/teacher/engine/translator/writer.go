@@ -48,12 +48,23 @@ func (writer *clauseWriter) getSubjectPronoun() string {
 	}
 }
 
+// isAboutWholeClass is true for "শিশুরা মিষ্টি পছন্দ করে". Unlike গুলো, রা does not make a noun definite.
+func (writer *clauseWriter) isAboutWholeClass() bool {
+	noun := writer.subjectNoun
+	hasPronoun := slices.ContainsFunc(writer.listPhrases(), func(part phrase) bool { return part.hasAny("pronoun") })
+	return noun.hasAny("suffixRa") && !hasPronoun && !noun.hasAny("kin") && noun.determiner == "" && writer.getBanglaTense() == "present" &&
+		!writer.isVerbless() && !writer.isQuestion && !writer.hasAdjunct("time", "clock", "spot")
+}
+
 func (writer *clauseWriter) formatSubject() (string, agreement) {
 	noun := writer.subjectNoun
 	style := nounStyle{isSubject: true, article: articleDefinite, isNonAssertive: writer.isQuestion}
 	isGeneral := writer.tense == presentSimple && writer.verb != "be" && noun.hasAny("animal") || noun.hasAny("many") && noun.hasAny("animal", "person")
 	if isGeneral || writer.subjectSlot.article == articleGeneric {
 		style.article = articleGeneric
+	}
+	if writer.isAboutWholeClass() {
+		noun, style.article = noun.withoutTags("definite"), articleGeneric
 	}
 	text := formatNoun(noun, style)
 	if noun.kind == "" {
@@ -225,6 +236,9 @@ func (writer *clauseWriter) listNotes() []string {
 	}
 	if !writer.isSubjectTyped && writer.subjectNoun.english == "I" && !writer.hasWord("let's") {
 		tags = append(tags, "noteSubject")
+	}
+	if writer.verb == "can" && writer.inner != nil && writer.inner.hasAny("move") && writer.getBanglaTense() == "present" && !writer.style.isNonAssertive {
+		tags = append(tags, "noteMay")
 	}
 	tags = slices.DeleteFunc(tags, func(tag string) bool { return noteTexts[tag] == "" })
 	slices.Sort(tags)
