@@ -70,6 +70,27 @@ func TestAgreementHasNoReplacementWhereTheTenseIsUnclear(t *testing.T) {
 	assert.Nil(t, findings[0].Replacement)
 }
 
+func TestOnePastSentenceDoesNotPutALaterFactInThePast(t *testing.T) {
+	text := "Dengue is dangerous. Last year many people died. The patient feel pain. We should be careful."
+
+	assert.Equal(t, text, checker.Apply(text, check(t, text)))
+}
+
+func TestAHabitInAStoryDoesNotPutTheRestInThePresent(t *testing.T) {
+	findings := check(t, "Once a farmer had three sons. They always quarrel. The farmer become worried.")
+
+	require.Len(t, findings, 1)
+	assert.Nil(t, findings[0].Replacement)
+}
+
+func TestSpellingNeverDropsANegativePrefix(t *testing.T) {
+	assert.Equal(t, "It was unmeaningful.", checker.Apply("It was unmeaningful.", check(t, "It was unmeaningful.")))
+}
+
+func TestSpellingLeavesABrandWithAnInnerCapital(t *testing.T) {
+	assert.Empty(t, check(t, "The iPods are costly."))
+}
+
 func TestVeryLongSentenceGetsNoStopOrCapitalInside(t *testing.T) {
 	assert.Empty(t, check(t, "We sang"+strings.Repeat(" and we danced", 60)+"."))
 }

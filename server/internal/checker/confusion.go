@@ -15,6 +15,10 @@ const (
 	maxTypedAssociation = -0.3
 	minOtherAssociation = 0.5
 
+	minUsualClassShare = 0.5
+	// A typed word counts as common unless the other word is ten times as frequent.
+	maxCommonWordLogGap = 1.0
+
 	// A word's usual preposition follows it in at least two fifths of its uses.
 	minPrepositionLogShare    = -0.4
 	maxPrepositionAssociation = -0.25
@@ -62,6 +66,23 @@ func (f *fixer) findConfusedWord(word string) string {
 		}
 	}
 	return best
+}
+
+// findCertainConfusedWord returns "" for two common words of one class. Both are then grammatical,
+// and only the writer knows whether "brought" or "bought" is meant.
+func (f *fixer) findCertainConfusedWord(word string) string {
+	alternative := f.findConfusedWord(word)
+	if alternative == "" {
+		return ""
+	}
+	typed, other := lexicon.Get().Find(word), lexicon.Get().Find(alternative)
+	isSameClass := slices.ContainsFunc([]lexicon.Class{lexicon.Noun, lexicon.Verb, lexicon.Adjective}, func(class lexicon.Class) bool {
+		return min(typed.GetShare(class), other.GetShare(class)) >= minUsualClassShare
+	})
+	if isSameClass && other.GetLogProbability()-typed.GetLogProbability() < maxCommonWordLogGap {
+		return ""
+	}
+	return alternative
 }
 
 // findUsualPreposition returns the preposition that follows the previous word far more often than

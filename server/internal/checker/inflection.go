@@ -40,10 +40,11 @@ var fixFunctions = map[string]fixFunction{
 	"irregular":         (*fixer).findIrregularForm,
 	"listed":            func(_ *fixer, word string) string { return findListedSpelling(word) },
 	"spelling":          (*fixer).findCertainSpelling,
-	"confused":          (*fixer).findConfusedWord,
+	"confused":          (*fixer).findCertainConfusedWord,
+	"confused-guess":    (*fixer).findConfusedWord,
 	"usual-preposition": (*fixer).findUsualPreposition,
 	"sound-alike": translateWith("week weak right write by buy meat meet sea see see sea no know new knew leave live " +
-		"parson person price prize piece peace cloths clothes loose lose"),
+		"parson person price prize piece peace cloths clothes loose lose quiet quite exiting exciting"),
 	"without-ly":    func(_ *fixer, word string) string { return findAdjective(word) },
 	"meaning":       func(_ *fixer, word string) string { return meaningsByWord[word] },
 	"joined":        (*fixer).joinWithFirstWord,

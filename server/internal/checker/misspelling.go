@@ -1,7 +1,9 @@
 package checker
 
 import (
+	"slices"
 	"strings"
+	"unicode"
 
 	"moyna/server/internal/checker/lexicon"
 	"moyna/server/internal/checker/spelling"
@@ -23,6 +25,8 @@ const (
 	rareWordLogMargin = 1.0
 	maxRareWordCost   = 2.7
 )
+
+var negativePrefixes = []string{"un", "non", "in", "im", "dis", "mis"}
 
 // findCertainSpelling returns "" unless one suggestion is both close and much likelier than the rest.
 func (f *fixer) findCertainSpelling(word string) string {
@@ -52,8 +56,9 @@ func (f *fixer) findBestSuggestion() (spelling.Suggestion, bool) {
 	if index == 0 {
 		previous = lexicon.Get().Find(lexicon.Boundary)
 	}
-	isAbbreviation := token.Text == strings.ToUpper(token.Text)
-	if isAbbreviation || token.Is("POSSESSIVE") {
+	// An abbreviation or a brand has a capital after its first letter: "SSC", "iPods".
+	hasInnerCapital := strings.LastIndexFunc(token.Text, unicode.IsUpper) > 0
+	if hasInnerCapital || token.Text == strings.ToUpper(token.Text) || token.Is("POSSESSIVE") {
 		return spelling.Suggestion{}, false
 	}
 	suggestions := f.speller.ListSuggestions(token.Text, previous, next)
@@ -61,6 +66,10 @@ func (f *fixer) findBestSuggestion() (spelling.Suggestion, bool) {
 		return spelling.Suggestion{}, false
 	}
 	best := suggestions[0]
+	// "meaningful" would reverse the meaning of "unmeaningful".
+	if slices.ContainsFunc(negativePrefixes, func(prefix string) bool { return token.Key == prefix+best.Text }) {
+		return best, false
+	}
 	if token.Is("CAPITALISED") {
 		best.Text = syntax.Capitalise(best.Text)
 		isFamiliar := lexicon.Get().Find(strings.ToLower(strings.Fields(best.Text)[0])).Has(lexicon.Familiar)

@@ -25,9 +25,14 @@ func findSettings(sentences []*Sentence) []Setting {
 	settings := make([]Setting, len(sentences))
 	// pastWeight rises with each past sentence, and falls with each one in the present.
 	pastWeight := 0
+	// A paragraph that opens in the past may still be there after a sentence such as "They always quarrel".
+	opensInPast := false
 	for index, current := range tenses {
 		if sentences[index].Passage.StartsParagraph {
 			pastWeight = min(pastWeight, 1)
+		}
+		if index == 0 || sentences[index].Passage.StartsParagraph {
+			opensInPast = current == markedPastTense
 		}
 		nextTense := noTense
 		for _, following := range tenses[index+1 : min(len(tenses), index+4)] {
@@ -38,6 +43,8 @@ func findSettings(sentences []*Sentence) []Setting {
 		switch {
 		case pastWeight == 0 && current == noTense && index+1 < len(tenses) && tenses[index+1] == pastTense:
 			settings[index] = UnclearSetting
+		case pastWeight == 0 && current == noTense && opensInPast:
+			settings[index] = UnclearSetting
 		case pastWeight == 0 && current < pastTense:
 		case current == markedPresentTense:
 			settings[index] = UnclearSetting
@@ -45,7 +52,8 @@ func findSettings(sentences []*Sentence) []Setting {
 			settings[index] = UnclearSetting
 		case current == markedPastTense, pastWeight >= 1 && (nextTense >= pastTense || current == pastTense):
 			settings[index] = PastSetting
-		case pastWeight >= 3:
+		// One past sentence between present ones is an aside, not a story.
+		case pastWeight > tenseWeights[markedPastTense], pastWeight == tenseWeights[markedPastTense] && nextTense == noTense:
 			settings[index] = EndingSetting
 		default:
 			settings[index] = UnclearSetting
@@ -89,6 +97,7 @@ func (sentence *Sentence) getTense() tense {
 	}
 	opensStory := sentence.At(0).Is("once") &&
 		(sentence.At(1).Is("upon", "there", "their", "a", ",") && !sentence.At(2).Is("PERIOD")) ||
+		sentence.At(0).Is("yesterday") && sentence.At(1).Is("was") ||
 		sentence.At(0).Is("one") && sentence.At(1).Is("day", "DAY_PART") && !sentence.Has("will", "@want", "@hope")
 	switch {
 	case opensStory, sentence.Has("AT_FINISHED_TIME") && !sentence.Has("YEAR", "now"):

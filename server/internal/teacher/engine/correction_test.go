@@ -20,7 +20,7 @@ func TestCorrectionMarksEachChange(t *testing.T) {
 
 func TestCorrectionExplainsAChangeInBangla(t *testing.T) {
 	assert.Contains(t, getCorrectionText("He go to school."),
-		"\n- ~~go~~ → **goes**: কর্তা “he” একবচন (third person), তাই “go” নয়, “goes” হবে।")
+		"\n- ~~go~~ → **goes**: কর্তা “he” third person singular, অর্থাৎ I ও you ছাড়া অন্য একজন বা একটি। তাই “go” নয়, “goes” হবে।")
 }
 
 func TestCorrectionSaysThatThereMayBeMoreMistakes(t *testing.T) {
