@@ -24,12 +24,27 @@ const buildVoices = (voice, shiftsInCents) =>
 const MALE_VOICES = buildVoices('rms', ['250', '-200']);
 const FEMALE_VOICES = buildVoices('slt', ['-250', '200']);
 
-// Heteronyms, and words that flite is known to misread.
+// Heteronyms: flite's reading depends on the sentence.
 const DOUBTFUL_WORDS = new Set(
-  "absent haven't ms neighbours practise rumour we're bow close content contract desert excuse lead live lives minute object permit present project read record refund refuse resume row tear use wind wound".split(
+  'absent bow close content contract desert excuse lead live lives minute object permit present project read record refund refuse resume row tear use wind wound'.split(
     ' ',
   ),
 );
+
+// Flite misreads these words. Each value is a spelling for `spokenAs` that it reads correctly.
+const RESPELLINGS = {
+  certificate: 'certiffikit',
+  eid: 'Eed',
+  "haven't": 'have-ent',
+  "isn't": 'izzent',
+  ms: 'Miz',
+  "mustn't": 'mussent',
+  neighbours: 'neighbors',
+  practise: 'practice',
+  ringgit: 'ring gitt',
+  rumour: 'rumor',
+  "we're": 'weir',
+};
 
 const getRoleVoice = (roles, speaker) => {
   const isFemale = ({ cast }) => FEMALE_CASTS.includes(cast);
@@ -62,9 +77,11 @@ const UTTERANCE_LISTERS = {
   'speaking-questions': ({ questionEn }) => [[questionEn, FEMALE_VOICES[0]]],
 };
 
-/** Prints how flite reads a text that has one of DOUBTFUL_WORDS, or how it reads each word that it may not know. */
+/** Prints the RESPELLINGS that `text` needs, then how flite reads its DOUBTFUL_WORDS or unknown words. */
 const printDoubtfulReadings = (text) => {
   const words = text.toLowerCase().match(/[a-z]+(?:'[a-z]+)?/g) ?? [];
+  for (const word of words.filter((candidate) => Object.hasOwn(RESPELLINGS, candidate)))
+    console.log(`Check "${text}": write "${word}" as "${RESPELLINGS[word]}" in spokenAs`);
   const doubtfulTexts = words.some((word) => DOUBTFUL_WORDS.has(word))
     ? [text]
     : words.filter((word) => !Object.hasOwn(dictionary, word));
