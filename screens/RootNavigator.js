@@ -18,6 +18,7 @@ import Column from '../src/ui/Column';
 import { useTheme } from '../src/ui/theme';
 import { useToast } from '../src/ui/ToastProvider';
 import AdOverlay from './ads/AdOverlay';
+import DoubleTapOverlay from './navigation/DoubleTapOverlay';
 import { ACCOUNT_SCREENS, MAIN_SCREENS, ONBOARDING_SCREENS, SHEET_SCREENS } from './routes';
 
 const Stack = createStackNavigator();
@@ -29,6 +30,13 @@ const renderScreens = (screens) =>
   Object.entries(screens).map(([name, getComponent]) => (
     <Stack.Screen key={name} name={name} getComponent={getComponent} />
   ));
+
+const renderLayout = ({ state, children }) => (
+  <>
+    {children}
+    <DoubleTapOverlay routeKey={state.routes[state.index].key} />
+  </>
+);
 
 /** Reopens the quiz that was on screen when the app was killed. */
 const buildInitialState = ({ quizzes: { byId, openId } }) => {
@@ -80,6 +88,7 @@ const ProfileNavigator = () => {
     >
       <Column isFilling aria-hidden={Boolean(ad)}>
         <Stack.Navigator
+          layout={renderLayout}
           screenOptions={isMotionReduced ? { ...STACK_OPTIONS, animation: 'fade' } : STACK_OPTIONS}
         >
           {renderScreens(isOnboarded ? MAIN_SCREENS : ONBOARDING_SCREENS)}

@@ -1,6 +1,7 @@
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 
 import Card from './Card';
+import DoubleTapGuard from './DoubleTapGuard';
 import { useTheme } from './theme';
 
 /** A centred modal that is open while mounted. */
@@ -18,9 +19,11 @@ const Dialog = ({ onClose, children }) => {
         style={{ backgroundColor: colors.backdrop }}
         contentContainerStyle={styles.backdrop}
       >
-        <Card color="background" style={[styles.card, { borderColor: colors.border }]}>
-          {children}
-        </Card>
+        <DoubleTapGuard>
+          <Card color="background" style={[styles.card, { borderColor: colors.border }]}>
+            {children}
+          </Card>
+        </DoubleTapGuard>
       </ScrollView>
     </Modal>
   );

@@ -28,9 +28,23 @@ const answerExercise = async ({ press }, { type, options, answer }) => {
     await press(label);
 };
 
-test('on screen, a guest finishes a lesson with the server stopped, signs in and sees that XP in the League', async () => {
+const openEnglishPreview = () => {
   const variant = { language: 'en', theme: 'light', viewport: { width: 360, height: 780 } };
-  const preview = await openPreview({ browser, apiPort: new URL(server.apiUrl).port, variant });
+  return openPreview({ browser, apiPort: new URL(server.apiUrl).port, variant });
+};
+
+test('a double tap on Start does not skip the daily goal', async () => {
+  const { launch, page } = await openEnglishPreview();
+  await launch();
+
+  await page.getByRole('button', { name: 'Start' }).dblclick({ delay: 100 });
+  await page.waitForTimeout(1000);
+
+  expect(await page.getByRole('heading', { name: 'Daily goal' }).count()).toBe(1);
+}, 60_000);
+
+test('on screen, a guest finishes a lesson with the server stopped, signs in and sees that XP in the League', async () => {
+  const preview = await openEnglishPreview();
   const { launch, press, type, waitForText, page } = preview;
   await launch();
   for (const label of ['Start', 'Continue', 'Continue as guest']) await press(label);

@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DOUBLE_TAP_MS } from '../../src/ui/DoubleTapGuard';
+
+/** Absorbs touches just after `routeKey` changes: they are the second tap of the one that navigated. */
+const DoubleTapOverlay = ({ routeKey }) => {
+  const [readyRouteKey, setReadyRouteKey] = useState(routeKey);
+
+  useEffect(() => {
+    const timer = setTimeout(setReadyRouteKey, DOUBLE_TAP_MS, routeKey);
+    return () => clearTimeout(timer);
+  }, [routeKey]);
+
+  // Android removes a view that draws nothing unless it is not collapsable.
+  return routeKey !== readyRouteKey && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+};
+
+export default DoubleTapOverlay;
