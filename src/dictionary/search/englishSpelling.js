@@ -7,6 +7,7 @@ import { findValues, getValuesAt } from './sortedTable';
 const MIN_QUERY_LENGTH = 3;
 const MAX_RANKED_CANDIDATE_COUNT = 60;
 const FIRST_LETTER_COST = 0.35;
+const SILENT_LETTER_COST = 0.25;
 const SOUND_MATCH_FACTOR = 0.7;
 const LETTER_COUNT = 26;
 const LETTER_MASK = 2 ** LETTER_COUNT - 1;
@@ -40,10 +41,20 @@ const getLetterCost = (text, index, vowelCost, consonantCost) => {
   return isVowel(text[index]) || text[index] === ' ' ? vowelCost : consonantCost;
 };
 
+// The letters that a learner who spells by ear omits: "wich", "anser", "ofen", "onest".
+const SILENT_LETTER_PATTERN = /(?<=w)h|^h(?=on|our)|w(?=r)|(?<=s)w(?=er|ord)|(?<=[fs])t(?=en|le)/y;
+
+const isSilentLetter = (word, index) => {
+  if (!'htw'.includes(word[index])) return false;
+  SILENT_LETTER_PATTERN.lastIndex = index;
+  return SILENT_LETTER_PATTERN.test(word);
+};
+
 const SPELLING_COSTS = {
   transpositionCost: 0.5,
   getExtraCost: (typed, index) => getLetterCost(typed, index, 0.7, 0.9),
-  getMissingCost: (target, index) => getLetterCost(target, index, 0.55, 0.7),
+  getMissingCost: (target, index) =>
+    isSilentLetter(target, index) ? SILENT_LETTER_COST : getLetterCost(target, index, 0.55, 0.7),
   getSubstitutionCost: createSubstitutionCosts(
     { cs: 0.6, ck: 0.6, sz: 0.6, jz: 0.6, gj: 0.6, bv: 0.7, fp: 0.7, mn: 0.7, dt: 0.8, st: 0.8 },
     (first, second) => (isVowel(first) && isVowel(second) ? 0.65 : 1.1),
