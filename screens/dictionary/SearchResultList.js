@@ -26,7 +26,7 @@ const SearchResultList = ({ index, query: typedQuery }) => {
   const { entries, hasExactMatch, matchType, assumedBangla, assumedHeadword, contraction } =
     useMemo(() => index.search(query, { limit: RESULT_LIMIT }), [index, query]);
   const handleOpen = useCallback(() => dispatch(recordSearch(query)), [dispatch, query]);
-  const handleRequest = () => navigation.navigate('WordRequest', { word: query });
+  const handleRequest = () => navigation.navigate('WordRequest', { word: typedQuery });
 
   useEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
