@@ -17,9 +17,11 @@ const (
 	StatusRejected Status = "rejected"
 )
 
-// The literal kind lets PostgreSQL use the partial indexes.
+// The literal kind lets PostgreSQL use the partial indexes. With min(id) or ORDER BY id LIMIT 1, it
+// walks the primary key instead, which reads the whole dictionary for each request.
 const (
-	wordIDSQL = `(SELECT min(entry.id) FROM content_items AS entry WHERE kind = 'word' AND is_published
+	wordIDSQL = `(SELECT (array_agg(entry.id ORDER BY entry.id))[1] FROM content_items AS entry
+		WHERE kind = 'word' AND is_published
 		AND (lower(body ->> 'headword') = word OR lower(body ->> 'americanSpelling') = word OR entry.id = linked_word_id))`
 	currentStatusSQL = `CASE WHEN ` + wordIDSQL + ` IS NOT NULL THEN 'added' WHEN status = 'added' THEN 'pending' ELSE status END`
 )

@@ -81,3 +81,25 @@ func TestAskingAgainForALinkedWordReturnsItsEntry(t *testing.T) {
 
 	assert.Equal(t, "dox:noun", servertest.Decode[api.ExistingWord](guest.RequestWord("doxxed"), 200).WordID)
 }
+
+func TestMarkAddedReadsNoEntryForAMissingWord(t *testing.T) {
+	server := servertest.Start(t)
+	createRequester(server, "zzyzx")
+	require.NoError(t, server.DB.Exec(`
+		INSERT INTO content_items (kind, id, chunk_id, sort_order, body, body_hash, is_published, is_editor_changed)
+		SELECT 'word', 'word' || number, '', 0, json_build_object('headword', 'word' || number), '', true, false
+		FROM generate_series(1, 20000) AS number`).Error)
+	require.NoError(t, server.DB.Exec("ANALYZE").Error)
+	tx := server.DB.Begin()
+	defer tx.Rollback()
+	countReadRows := func() (rowCount int) {
+		require.NoError(t, tx.Raw(`SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables
+			WHERE relname = 'content_items'`).Scan(&rowCount).Error)
+		return rowCount
+	}
+	previousRowCount := countReadRows()
+
+	require.NoError(t, wordrequest.MarkAdded(tx))
+
+	assert.Equal(t, 0, countReadRows()-previousRowCount)
+}
