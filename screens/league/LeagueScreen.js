@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectIsOnline, selectNowMs } from '../../src/environment/environmentSlice';
+import { selectIsOnline } from '../../src/environment/environmentSlice';
 import { useLeagueWeek } from '../../src/league/useLeagueWeek';
 import { selectIsSessionExpired, selectUser } from '../../src/owner/ownerSlice';
 import ReportDialog from '../../src/reports/ReportDialog';
+import { selectServerNowMs } from '../../src/progress/progressSelectors';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Column from '../../src/ui/Column';
@@ -25,7 +26,7 @@ const LeagueStandings = ({ navigation, user }) => {
   const { t } = useTranslation();
   const { data: week, error, refetch } = useLeagueWeek();
   const isOnline = useSelector(selectIsOnline);
-  const hasEnded = useSelector((state) => selectNowMs(state) >= Date.parse(week?.endsAt));
+  const hasEnded = useSelector((state) => selectServerNowMs(state) >= Date.parse(week?.endsAt));
   const [reportedName, setReportedName] = useState(null);
   const header = (
     <Header isTab title={t('league.title')}>
@@ -63,7 +64,7 @@ const LeagueStandings = ({ navigation, user }) => {
         <MessageView
           pose="streak"
           title={t('league.emptyTitle')}
-          message={t('league.emptyMessage')}
+          message={currentUser.isExcluded ? undefined : t('league.emptyMessage')}
         />
       </Screen>
     );

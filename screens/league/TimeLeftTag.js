@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectNowMs } from '../../src/environment/environmentSlice';
+import { selectServerNowMs } from '../../src/progress/progressSelectors';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Icon from '../../src/ui/Icon';
@@ -16,7 +16,7 @@ const UNITS = [
 
 const TimeLeftTag = ({ endsAt }) => {
   const { t } = useTranslation();
-  const remainingMs = Date.parse(endsAt) - useSelector(selectNowMs);
+  const remainingMs = Date.parse(endsAt) - useSelector(selectServerNowMs);
   const [unit, unitMs] = UNITS.find(([, durationMs]) => remainingMs >= durationMs) ?? UNITS.at(-1);
   const count = Math.max(1, Math.floor(remainingMs / unitMs));
   return (

@@ -7,6 +7,9 @@ import { calculateTotalXp, listGoalDates, mergeTotals, summarizeAttempts } from 
 // A phone whose battery ran flat can restart with a date long before the app existed.
 const EARLIEST_PLAUSIBLE_DATE = '2026-01-01';
 
+export const selectServerNowMs = ({ environment, progress }) =>
+  environment.nowMs + progress.clockOffsetMs;
+
 /** Today by the server's clock, as far as the phone knows it. XP and the streak use this date. */
 export const selectStudyDate = ({ environment, progress }) =>
   progress.clockOffsetMs === 0

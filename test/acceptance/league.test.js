@@ -151,3 +151,13 @@ describe('a reported name', () => {
     expect(screen.queryByText('Rude Name')).toBeNull();
   });
 });
+
+test('a phone whose clock is 30 days ahead does not say that the week has ended', async () => {
+  const { backend } = await renderApp();
+  await signInFromLeague();
+  backend.database.clockOffsetMs = -30 * DAY_MS;
+
+  await returnAfter(30 * DAY_MS);
+
+  expect(screen.getByText('4 days left')).toBeOnTheScreen();
+});
