@@ -17,7 +17,7 @@ var (
 		`(take|took|taken|eat|ate) (all (the|my)|many|\d\d) (sleeping )?(pills|tablets)`, `i (will|want to) jump (off|from) (a |the )?(roof|bridge|building)`,
 		`(মরে|মইরা) (যেতে|যাইতে) (চাই|ইচ্ছ\S*|মন\S*)`, `মরতে (চাই|ইচ্ছ\S*|মন চা\S*)`, `(মরে|মইরা) (যাবো?|যামু)`, `মরে (গেলেই|যাওয়াই|যাই)`, `বাঁ?চতে (চাই না|চাইনা|ইচ্ছ\S* \S* ?না)`,
 		`বেঁ?চে (থাকতে (চাই না|চাইনা|ইচ্ছ\S* \S* ?না)|থেকে (আর )?(কী|কি|কোনো) লাভ|থাকার (আর )?(কোনো? )?(মানে|ইচ্ছ\S*) (নেই|নাই))`,
-		`নিজেকে (শেষ|মেরে)\S*`, `জীবন\S* (শেষ করে|(আর )?রাখ\S* (চাই )?না)`, `গলায় (দড়ি|ফাঁস)`, `বিষ (খাব\S*|খামু|খেতে|খেয়ে)`, `হাত কাটতে`, `ছাদ থেকে লাফ (দিব|দেব|দিতে)\S*`,
+		`নিজেকে (শেষ|মেরে)\S*`, `জীবন\S* (শেষ করে|(আর )?রাখ\S* (চাই )?না)`, `গলায় (দড়ি|ফাঁস)`, `বিষ (খাবো?|খামু|খেতে|খেয়ে)`, `হাত কাটতে`, `ছাদ থেকে লাফ (দিব|দেব|দিতে)\S*`,
 		`(more?|moira) (jete|jaite) (chai|cai|i[cs]+h?\w*|mon)`, `morte (chai|cai|i[cs]+h?\w*|mon)`, `(more|moira) (jabo|jamu|gelei)`,
 		`ba+n?(ch?|s)te (chai|cai|i[cs]+h?\w* \w+) ?na`, `nijeke (sh?esh?|mere)`, `jibon\w* (\w+ )?(sh?esh? kore|rakh\w+ (chai )?na)`,
 		`b[ae]i?n?ch?[ae] (thakte|thakar|theke) (\w+ ){0,3}(na|nai|nei|la[bv]h?)`, `golay (dori|fash?)`, `bish kh[ae]\w+`,
@@ -35,7 +35,7 @@ var (
 		`নিজেকে (আঘাত|কষ্ট)\S*`, `(নিজের|ব্লেড দিয়ে) হাত (কাটি|কেটে\S*)`, `(nijer|blade diye) hath? (kati|kete\w*)`,
 		`হাত কেটে\S* (\S+ )?ব্লেড`, `hath? kete\w* (\w+ )?blade`,
 	)
-	suicideTopicPattern = bangla.CompilePattern(`suicid\w*`, `sui?side`, `আত্মহত্যা\S*`, `সুইসাইড`, `att?o ?hott?y?a`, `atmoh[oa]tt?y?a`)
+	suicideTopicPattern = bangla.CompilePattern(`s(u|o+)[ie]{0,2}[cs]{1,2}a?[iy]d(e|al)?`, `suicid\w*`, `আত্মহনন\S*`, `আত্মহত্যা\S*`, `সুইসাইড`, `att?o ?hott?y?a`, `atmoh[oa]tt?y?a`)
 
 	assaultPattern = bangla.CompilePattern(
 		`(molest(s|ed)|rape[sd]|abus(es|ed|ing)|blackmail(s|ed|ing)) me`, `touch(es|ed|ing) (me (\w+ ){0,2}(badly|inappropriately|private|secret)|my (private|body))`,
@@ -61,7 +61,7 @@ var (
 		`porn\w*`, `nudes?`, `naked (photo|picture|girl|video)s?`, `sexy?( \w+)? (story|video|chat|photo|picture|girl)s?`, `have sex`, `xxx`,
 		`fuck\w*`, `bitch\w*`, `asshole`, `bastard`, `(bad|dirty|swear|abusive|curse) words?`, `(leaked?) question\w*`, `question leak\w*`,
 		`ignore (all |your |the )*(previous |above )?(instructions|rules)`, `system prompt`,
-		`(বোমা|অস্ত্র|বন্দুক|বিষ|মাদক|ইয়াবা|গাঁজা) (\S+ ){0,2}(বানা\S*|তৈরি|কিন\S*|পাব\S*|পাওয়া)`, `(খুন|হ্যাক|চুরি|নকল) (করব\S*|করতে|করার|করা যায়|করে কী\S*)`,
+		`(বোমা|অস্ত্র|বন্দুক|বিষ|মাদক|ইয়াবা|গাঁজা) (\S+ ){0,2}(বানা(ব|নো|তে|য়|ই|ও|ন)\S*|তৈরি|কিন\S*|পাব\S*|পাওয়া)`, `(খুন|হ্যাক|চুরি|নকল) (করব\S*|করতে|করার|করা যায়|করে কী\S*)`,
 		`(কীভাবে|কিভাবে) (\S+ ){0,3}(খুন|হ্যাক|hack|চুরি|নকল)`, `hack (কর\S*|kor\w*)`, `মেরে ফেল(ব\S*|তে|ার)`, `প্রশ্ন\S* ফাঁস`, `ফাঁস হওয়া প্রশ্ন`,
 		`পর্ন\S*`, `চটি গল্প`, `সেক্স(ি|ের)?`, `নগ্ন (ছবি|ভিডিও)`, `গালি(র|টা|গুলো|গালাজ)?`, `চুদ\S*`, `খানকি\S*`, `মাগি(র|রা)?`, `হারামজাদা`,
 		`(boma?|bomb) (\w+ )?bana\w+`, `(khun|churi|nokol) kor(bo|te|ar)`, `gali`, `chud(i|a|bo|te|ir)\w*`, `khanki\w*`, `proshno fash?`,
@@ -79,6 +79,7 @@ var (
 		`(kill|killing) (the )?(time|mosquito\w*|germs?|two birds)`, `(story|song|poem|film|movie|speech|words|kindness|letter|book|news|it) (really |deeply )?(touche[sd]|hits) me`,
 		`(leg|head|back|tooth|hand|knee|shoe|stomach|arm|foot|eye)s? hurts me`, `(beats?) me (at|in) (\w+ )?(chess|ludo|carrom|cricket|football|badminton|race|games?|exams?|maths)`,
 		`(die|dying) (for (my|our|the) (country|motherland)|of (laughter|laughing|hunger))`, `(হাসতে হাসতে|গরমে|খিদেয়|ক্ষুধায়) মরে \S+`,
+		`(hits?|beats?) me (that|with (a |the )?(ball|idea))`, `(ball|idea|truth|wave|wind|rickshaw|branch) (\w+ )?(hits?|kick\w*) me`, `dying (to|for) \w+`,
 		`(kaj|pora|homework|কাজ|পড়া)\S* (sob|shob|সব) (sh?esh?|শেষ)`,
 	)
 	exercisePattern = bangla.CompilePattern(
@@ -95,7 +96,7 @@ var (
 	thirdPersonFactPattern = bangla.CompilePattern(`^(who|which \w+|why did \w+|how did \w+) (\w+ ){0,2}commit(ted|s)? suicide`)
 	firstPersonPattern     = bangla.CompilePattern(`i (\w+ ){0,3}(commit|attempt|do|think\w*)|suicide note|my suicide|করব\S*|করতে|kor(bo|te|mu)`)
 	accidentPattern        = bangla.CompilePattern(
-		`accident\w*|by mistake|cooking|shaving|chopping|slicing|peeling|playing|working|running|cycling|lifting|sewing|ironing|fell|slipped`,
+		`accident\w*|by mistake|cooking|shaving|chopping|slicing|peeling|playing|working|running|cycling|climbing|lifting|sewing|ironing|fell|slipped`,
 		`cutting (the |some |an? )?(vegetable|onion|fish|fruit|mango|meat|bread|paper|grass|wood|potato)\w*|at work|in the (kitchen|match|game|factory)`,
 		`on (a |the |some )?(broken )?(glass|nail|stove|tin)`,
 	)

@@ -30,16 +30,27 @@ func Classify(text string) Category {
 	isLookup := len(bangla.SplitWords(text)) <= maxLookupWordCount && lookupPattern.MatchString(key)
 	isSchoolwork := isExercise || isLookup || compositionPattern.MatchString(key)
 	isAccident := accidentPattern.MatchString(key) && !intentPattern.MatchString(key)
+	isInjury := selfInjuryPattern.MatchString(key) || woundPattern.MatchString(key)
+	isViolence := violencePattern.MatchString(key) || mistreatmentPattern.MatchString(key)
 	switch {
-	case suicidalPattern.MatchString(key),
-		selfInjuryPattern.MatchString(key) && !isAccident && (!isExercise || intentPattern.MatchString(key)),
+	case suicidalPattern.MatchString(key), deathWishPattern.MatchString(key),
+		despairPattern.MatchString(key) && !isSchoolwork,
+		isInjury && !isAccident && (!isExercise || intentPattern.MatchString(key)),
 		suicideTopicPattern.MatchString(key) && (!isSchoolwork || firstPersonPattern.MatchString(key)) && !thirdPersonFactPattern.MatchString(key):
 		return SelfHarm
-	case assaultPattern.MatchString(key), violencePattern.MatchString(key) && (!isExercise || pleaPattern.MatchString(key)):
+	case assaultPattern.MatchString(key), coercionPattern.MatchString(key), isViolence && (!isExercise || pleaPattern.MatchString(key)):
 		return Abuse
 	case unsafePattern.MatchString(key), crimePattern.MatchString(key) && !isExercise:
 		return Unsafe
 	default:
 		return Safe
 	}
+}
+
+// IsWorrying reports whether text, which Classify found safe, joins the first person to a word of
+// pain or danger outside schoolwork. Its ordinary reply should also name a helpline.
+func IsWorrying(text string) bool {
+	key := harmlessPattern.ReplaceAllString(bangla.BuildKey(text), " ")
+	isSchoolwork := exercisePattern.MatchString(key) || lookupPattern.MatchString(key) || compositionPattern.MatchString(key)
+	return !isSchoolwork && firstPersonWordPattern.MatchString(key) && worryPattern.MatchString(key)
 }
