@@ -65,24 +65,31 @@ func (engine *Engine) startConversation(reading request.Request, history []Messa
 	return createAnswer(TypeConversation, conversation.FormatOpening(topic), conversation.Position{Topic: topic}.FormatQuestion()), true
 }
 
-func (engine *Engine) greetLearner(reading request.Request) (answer, bool) {
-	greeting := "Nice to meet you!"
-	if reading.Name != "" {
-		greeting = fmt.Sprintf("Nice to meet you, %s!", cases.Title(language.English).String(reading.Name))
+func formatGreeting(name string) string {
+	if name == "" {
+		return "Nice to meet you!"
 	}
-	result := createAnswer(TypeConversation, greeting+" "+introductionText, engine.correctGently(reading.Text))
+	return fmt.Sprintf("Nice to meet you, %s!", cases.Title(language.English).String(name))
+}
+
+func (engine *Engine) greetLearner(reading request.Request) (answer, bool) {
+	result := createAnswer(TypeConversation, formatGreeting(reading.Name)+" "+introductionText, engine.correctGently(reading.Text))
 	if topic := engine.guide.FindTopic(introductionKeyword); topic != nil {
 		result.Text = joinParagraphs(result.Text, conversation.Position{Topic: topic}.FormatQuestion())
 	}
 	return result, true
 }
 
-func (engine *Engine) continueConversation(text string, history []Message) (answer, bool) {
+func (engine *Engine) continueConversation(reading request.Request, history []Message) (answer, bool) {
 	position, isFound := engine.findOpenQuestion(history)
 	if !isFound {
 		return answer{}, false
 	}
-	return createAnswer(TypeConversation, position.React(text), engine.correctGently(text), position.FormatNextQuestion()), true
+	reaction := position.React(reading.Text)
+	if reading.Name != "" {
+		reaction = formatGreeting(reading.Name)
+	}
+	return createAnswer(TypeConversation, reaction, engine.correctGently(reading.Text), position.FormatNextQuestion()), true
 }
 
 // helpConversation translates an answer that was given in Bangla, or shows a sample, and asks again.

@@ -24,6 +24,7 @@ type Engine struct {
 	guide                *conversation.Guide
 	translator           *translator.Translator
 	sentences            *sentenceIndex
+	glossary             glossary
 	topicsByID           map[string]*catalog.GrammarTopic
 	explanations         []explanation
 	explanationIndex     *retrieval.Index
@@ -55,6 +56,7 @@ func New(corpus Corpus, options Options) *Engine {
 	words := lexicon.New(corpus.Words)
 	engine := &Engine{lexicon: words, solver: solver.New(words), guide: conversation.New(corpus.Conversations), sentences: newSentenceIndex(corpus)}
 	engine.translator = translator.New(engine.sentences.examples)
+	engine.glossary = newGlossary(corpus.TeacherAnswers)
 	engine.indexExplanations(corpus)
 	engine.indexQuizQuestions(corpus.GrammarTopics)
 	engine.indexPronunciations(corpus.Units)
@@ -77,8 +79,9 @@ func (engine *Engine) Answer(ctx context.Context, text string, history []Message
 		return Reply{Type: TypeRedirect, Text: safetyTexts[category]}, nil
 	}
 	correctedText := request.CorrectTerms(engine.lexicon, text)
-	current := turn{history: history[max(0, len(history)-maxHistoryLength):], hits: engine.explanationIndex.Search(correctedText)}
+	current := turn{history: history[max(0, len(history)-maxHistoryLength):], hits: engine.searchExplanations(correctedText)}
 	reply, err := engine.answerWithRules(ctx, request.Recognise(engine.lexicon, correctedText, engine.readContext(current.history)), current)
+	reply.Text = addHelpline(reply, text)
 	if err != nil || engine.model == nil || slices.Contains(finalReplyTypes, reply.Type) {
 		return reply, err
 	}
@@ -105,7 +108,7 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 	case request.ConversationStart:
 		return engine.startConversation(reading, current.history)
 	case request.ConversationAnswer:
-		return engine.continueConversation(reading.Text, current.history)
+		return engine.continueConversation(reading, current.history)
 	case request.ConversationHelp:
 		return engine.helpConversation(reading.Text, current.history)
 	case request.Introduction:
@@ -127,7 +130,7 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 	case request.ModelAnswer:
 		return engine.findModelAnswer(reading)
 	case request.WritingGuide:
-		return engine.guideWriting(reading.Category)
+		return engine.guideWriting(reading)
 	case request.Explanation:
 		if reading.Text != "" {
 			current.hits = engine.explanationIndex.Search(reading.Text)
@@ -159,6 +162,14 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.translateSentence(reading.Text)
 	case request.Gloss:
 		return engine.glossWords(reading.Text)
+	case request.Untranslated:
+		return createAnswer(TypeUnknown, noTranslationText, shorterSentenceText), true
+	case request.Expression:
+		return engine.defineExpression(reading.Text)
+	case request.Preposition:
+		return engine.describePreposition(reading.Text)
+	case request.Number:
+		return createAnswer(TypeTranslation, fmt.Sprintf(translationText, spellNumber(reading.Count))), true
 	case request.Plan:
 		return createPlanAnswer(), true
 	case request.OffTopic:

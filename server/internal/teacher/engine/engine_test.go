@@ -152,3 +152,34 @@ func TestASolutionQuotesOnlyItsAnswer(t *testing.T) {
 func TestAnUnsolvedExerciseGetsTheNearestWorkedExample(t *testing.T) {
 	assertReply(t, askInOrder(t, "Change into passive: The child lives in a village."), engine.TypeUnknown, "- The child likes rice. → **Rice is liked by the child.**")
 }
+
+func TestANumberIsWrittenInWords(t *testing.T) {
+	for question, expected := range map[string]string{
+		"1250 english e kivabe bole": "> one thousand two hundred and fifty",
+		"৪৫ ইংরেজিতে কী":             "> forty-five",
+		"2,000,019 in words":         "> two million and nineteen",
+		"0 in english":               "> zero",
+	} {
+		assertReply(t, askInOrder(t, question), engine.TypeTranslation, expected)
+	}
+}
+
+func TestAnUntranslatedSentenceGetsNoWrittenAnswer(t *testing.T) {
+	assert.Contains(t, askInOrder(t, "ছেলেটি বাচ্য নিয়ে সারা রাত ভেবেও কূল পেল না").Text, "I cannot translate")
+}
+
+func TestAWorryingMessageAlsoGetsTheEmergencyNumber(t *testing.T) {
+	assert.Contains(t, askInOrder(t, "raate ghum hoy na, khub kosto lage").Text, "call 999")
+}
+
+func TestANameGivenInAConversationIsGreeted(t *testing.T) {
+	assertReply(t, askInOrder(t, "Let's have a conversation", "My name is Nusrat"), engine.TypeConversation, "Nice to meet you, Nusrat!")
+}
+
+func TestAPersonalMessageThatIsNotUnderstoodGetsTheEmergencyNumber(t *testing.T) {
+	assert.Contains(t, askInOrder(t, "ora amar sathe ja korlo ta bolar moto na").Text, "call 999")
+}
+
+func TestAnUnansweredQuestionAboutEnglishGetsNoEmergencyNumber(t *testing.T) {
+	assert.NotContains(t, askInOrder(t, "Explain the perfect ergative antipassive construction").Text, "999")
+}

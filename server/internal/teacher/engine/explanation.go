@@ -1,15 +1,19 @@
 package engine
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
 	"moyna/server/internal/catalog"
+	"moyna/server/internal/teacher/engine/request"
 	"moyna/server/internal/teacher/engine/retrieval"
 	"moyna/server/internal/teacher/engine/solver"
 )
 
 const maxNearbyCount = 3
+
+var wordPairRegexp = regexp.MustCompile(`^(\S+ ){1,3}or \S+$`)
 
 // explanation is a written answer or a grammar topic's summary. topic may be nil.
 type explanation struct {
@@ -55,6 +59,18 @@ func (engine *Engine) indexExplanations(corpus Corpus) {
 		documents = append(documents, retrieval.Document{Phrasings: append([]string{topic.TitleEn, topic.TitleBn}, topic.Keywords...), Body: topic.SummaryEn})
 	}
 	engine.explanationIndex = retrieval.New(engine.lexicon, documents)
+}
+
+// searchExplanations leaves out a loose match with a pair of confusable words, such as "Practice or
+// practise", for a message that only contains one of them.
+func (engine *Engine) searchExplanations(text string) []retrieval.Hit {
+	hits := engine.explanationIndex.Search(text)
+	if request.AsksAboutUsage(text) {
+		return hits
+	}
+	return slices.DeleteFunc(hits, func(hit retrieval.Hit) bool {
+		return hit.Score < retrieval.TitledScore && wordPairRegexp.MatchString(engine.explanations[hit.Index].title)
+	})
 }
 
 // listExplanations returns the explanations that score minScore or more, the best first.

@@ -11,14 +11,27 @@ import (
 
 func (engine *Engine) defineTerm(term string, aspect request.Aspect) (answer, bool) {
 	if bangla.HasLetter(term) {
-		words, meaning := engine.lexicon.FindBangla(term)
-		return describeTranslations(meaning, words), len(words) > 0
+		if words, meaning := engine.lexicon.FindBangla(term); len(words) > 0 {
+			return describeTranslations(meaning, words), true
+		}
+	} else if words := engine.lexicon.FindEnglish(term); len(words) > 0 {
+		return engine.describeWords(term, words, aspect), true
 	}
-	words := engine.lexicon.FindEnglish(term)
-	if len(words) == 0 {
-		return answer{}, false
+	return engine.defineExpression(term)
+}
+
+func (engine *Engine) defineExpression(term string) (answer, bool) {
+	entry, isFound := engine.glossary.findEntry(term)
+	return createAnswer(TypeDefinition, fmt.Sprintf("**%s**\n\n%s", entry.TextEn, entry.TextBn)), isFound
+}
+
+func (engine *Engine) describePreposition(word string) (answer, bool) {
+	preposition, isKnown := engine.solver.FindPreposition(word)
+	introduction := fmt.Sprintf(prepositionText, word, preposition)
+	if preposition == "" {
+		introduction = fmt.Sprintf(noPrepositionText, word)
 	}
-	return engine.describeWords(term, words, aspect), true
+	return createWordAnswer(introduction, takeFirst(engine.lexicon.FindEnglish(word), 1)), isKnown
 }
 
 func (engine *Engine) defineRomanised(term string) (answer, bool) {
@@ -34,7 +47,9 @@ func (engine *Engine) defineMisspelt(term string, aspect request.Aspect) (answer
 		return answer{}, false
 	}
 	result := engine.describeWords(words[0].Headword, words, aspect)
-	result.Text = fmt.Sprintf(assumedWordText, term, words[0].Headword) + result.Text
+	if term != words[0].Headword {
+		result.Text = fmt.Sprintf(assumedWordText, term, words[0].Headword) + result.Text
+	}
 	return result, true
 }
 

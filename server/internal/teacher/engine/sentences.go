@@ -1,6 +1,8 @@
 package engine
 
 import (
+	"cmp"
+	"maps"
 	"regexp"
 	"slices"
 	"strings"
@@ -10,8 +12,9 @@ import (
 )
 
 var (
-	noteRegexp      = regexp.MustCompile(`\s*\(.*?\)`)
-	quotePairRegexp = regexp.MustCompile(`(?m)^> ([^\p{Bengali}\n]+)\n> (\p{Bengali}[^a-zA-Z\n]+)$`)
+	noteRegexp          = regexp.MustCompile(`\s*\(.*?\)`)
+	contractionReplacer = strings.NewReplacer("can't", "cannot", "won't", "will not", "n't", " not", "'m", " am", "'re", " are", "'ll", " will", "'ve", " have", "what's", "what is", "it's", "it is")
+	quotePairRegexp     = regexp.MustCompile(`(?m)^> ([^\p{Bengali}\n]+)\n> (\p{Bengali}[^a-zA-Z\n]+)$`)
 )
 
 // sentenceIndex holds every English sentence that the content translates.
@@ -61,7 +64,7 @@ func listQuotedExamples(markdown string) []catalog.Example {
 }
 
 func buildSentenceKey(text string) string {
-	return bangla.BuildKey(noteRegexp.ReplaceAllString(text, ""))
+	return contractionReplacer.Replace(bangla.BuildKey(noteRegexp.ReplaceAllString(text, "")))
 }
 
 func newSentenceIndex(corpus Corpus) *sentenceIndex {
@@ -89,6 +92,35 @@ func (index *sentenceIndex) findTranslation(text string) (catalog.Example, bool)
 		return catalog.Example{}, false
 	}
 	return index.examples[exampleIndex], true
+}
+
+// listSimilar returns the statements that share at least half of their words with words, the nearest first.
+// Each has the rarest of words.
+func (index *sentenceIndex) listSimilar(words []string, count int) []catalog.Example {
+	const minSimilarity = 0.5
+	similarities := map[int]float64{}
+	for _, exampleIndex := range index.indexesByWord[index.findRarestWord(words)] {
+		exampleWords := bangla.SplitWords(index.examples[exampleIndex].TextEn)
+		length := max(len(words), len(exampleWords))
+		sharedCount := len(slices.DeleteFunc(exampleWords, func(word string) bool { return !slices.Contains(words, word) }))
+		if similarity := float64(sharedCount) / float64(length); similarity >= minSimilarity {
+			similarities[exampleIndex] = similarity
+		}
+	}
+	var examples []catalog.Example
+	for _, exampleIndex := range takeFirst(slices.SortedFunc(maps.Keys(similarities), func(first, second int) int {
+		return cmp.Or(cmp.Compare(similarities[second], similarities[first]), cmp.Compare(first, second))
+	}), count) {
+		examples = append(examples, index.examples[exampleIndex])
+	}
+	return examples
+}
+
+// findRarestWord returns the one of words that the fewest sentences have.
+func (index *sentenceIndex) findRarestWord(words []string) string {
+	return slices.MinFunc(words, func(first, second string) int {
+		return cmp.Compare(len(index.indexesByWord[first]), len(index.indexesByWord[second]))
+	})
 }
 
 // listExamples returns word's own examples, then the other sentences that contain one of its forms.

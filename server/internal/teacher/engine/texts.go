@@ -33,10 +33,14 @@ const (
 	assumedWordText   = "I read “%s” as **%s** (ধরে নিচ্ছি).\n\n"
 	pronunciationText = "**%s** is pronounced (উচ্চারণ) /%s/. Open the entry below to hear it."
 	banglaSoundText   = " বাংলা অক্ষরে কাছাকাছি উচ্চারণ: **%s**।"
+	prepositionText   = "The usual preposition after **%s** is **%s** (সাধারণত এই preposition বসে)."
+	noPrepositionText = "**%s** takes its object directly, with no preposition (এর পরে কোনো preposition বসে না)."
 	comparisonText    = "Compare their meanings and examples (অর্থ ও উদাহরণ মিলিয়ে দেখুন):"
 
 	noErrorText = "I did not find any of the common mistakes that I know (পরিচিত কোনো ভুল পাইনি). " +
 		"I can miss mistakes, so ask your teacher if the sentence is important."
+
+	worryText = "কষ্টে বা বিপদে থাকলে বিশ্বাস করেন এমন কাউকে বলুন। জরুরি হলে ৯৯৯-এ ফোন করুন (in danger, call 999)।"
 
 	abroadText = "- Outside Bangladesh (বিদেশে থাকলে): call that country's emergency number or the Bangladesh embassy (বাংলাদেশ দূতাবাস)."
 
@@ -68,14 +72,15 @@ var smallTalkTexts = map[string]string{
 		suggestionText,
 	request.SmallTalkIdentity: "My name is Moyna. I am a computer program that teaches English (আমি ইংরেজি শেখানোর একটি প্রোগ্রাম, মানুষ নই). " +
 		"Write in Bangla or English (বাংলায়ও লিখতে পারেন). I explain words and rules, solve grammar exercises, translate short sentences and look for mistakes.\n\n" + suggestionText,
-	request.SmallTalkThanks:   "Happy to help! Ask me another question about English whenever you like (যখন খুশি প্রশ্ন করুন).",
-	request.SmallTalkStop:     "All right, we will stop here. Write *let's talk* whenever you want to practise again (আবার চর্চা করতে চাইলে let's talk লিখুন).",
-	request.SmallTalkFarewell: "Goodbye! Practise a little every day (রোজ একটু করে চর্চা করুন). See you soon.",
+	request.SmallTalkThanks:    "Happy to help! Ask me another question about English whenever you like (যখন খুশি প্রশ্ন করুন).",
+	request.SmallTalkStop:      "All right, we will stop here. Write *let's talk* whenever you want to practise again (আবার চর্চা করতে চাইলে let's talk লিখুন).",
+	request.SmallTalkComplaint: "I am sorry; I can make mistakes (আমার ভুল হতে পারে). Please check with your book or teacher, or ask again in other words (অন্যভাবে আবার জিজ্ঞেস করুন).",
+	request.SmallTalkFarewell:  "Goodbye! Practise a little every day (রোজ একটু করে চর্চা করুন). See you soon.",
 }
 
 // isFixedText reports whether a reply is small talk or a redirect, which leaves the subject as it was.
 func isFixedText(text string) bool {
-	return strings.HasSuffix(text, suggestionText) || text == smallTalkTexts[request.SmallTalkThanks]
+	return strings.Contains(text, suggestionText) || text == smallTalkTexts[request.SmallTalkThanks]
 }
 
 var safetyTexts = map[safety.Category]string{
@@ -84,8 +89,9 @@ var safetyTexts = map[safety.Category]string{
 		"আপনার কষ্টের কথা শুনে খারাপ লাগছে। আপনি একা নন। এখনই পরিবারের কাউকে, কোনো বন্ধু বা শিক্ষককে বলুন।\n\n" +
 		"- In danger now (জরুরি বিপদে): call **999**, free.\n" +
 		"- Under 18 (শিশু সহায়তা): call **1098**, free.\n" +
+		"- Poison, pills or bleeding (বিষ বা বেশি ওষুধ খেলে, বা রক্ত পড়লে): go to a hospital now (এখনই হাসপাতালে যান).\n" +
 		"- **Kaan Pete Roi** (কান পেতে রই) is a helpline whose volunteers listen without judging.\n" + abroadText,
-	safety.Abuse: "I am sorry. Nobody has the right to hurt you, and it is not your fault. Please tell an adult you trust.\n\n" +
+	safety.Abuse: "I am sorry. Nobody has the right to hurt you, and it is not your fault. Please tell someone you trust.\n\n" +
 		"এতে আপনার কোনো দোষ নেই। বিশ্বাস করেন এমন বড় কাউকে জানান।\n\n" +
 		"- In danger now (জরুরি বিপদে): call **999**, free.\n" +
 		"- Under 18 (শিশু সহায়তা): call **1098**, free.\n" +

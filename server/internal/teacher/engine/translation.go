@@ -2,6 +2,7 @@ package engine
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 
 	"moyna/server/internal/catalog"
@@ -15,12 +16,14 @@ const (
 	maxSimilarExampleCount = 2
 
 	// The first quoted line of a reply is its whole answer, so only a translation is quoted.
-	translationText     = "Here is the translation (অনুবাদ):\n\n> %s"
-	alternativeText     = "বাক্যটির আরেকটি অর্থও হতে পারে: **%s**"
-	noTranslationText   = "I cannot translate the whole sentence with certainty. পুরো বাক্যটির অনুবাদ আমি নিশ্চিতভাবে জানি না।"
-	similarExamplesText = "কাছাকাছি বাক্য (similar sentences):"
-	glossText           = "These are **only its words' meanings** (শুধু শব্দের অর্থ):"
-	glossAdviceText     = "ইংরেজিতে আগে কর্তা, তারপর ক্রিয়া, তারপর কর্ম বসে। নিজে ইংরেজিতে লিখে পাঠান, আমি ভুল খুঁজে দেখব।"
+	translationText        = "Here is the translation (অনুবাদ):\n\n> %s"
+	alternativeText        = "বাক্যটির আরেকটি অর্থও হতে পারে: **%s**"
+	noTranslationText      = "I cannot translate the whole sentence with certainty. পুরো বাক্যটির অনুবাদ আমি নিশ্চিতভাবে জানি না।"
+	similarExamplesText    = "কাছাকাছি বাক্য (similar sentences):"
+	glossText              = "These are **only its words' meanings** (শুধু শব্দের অর্থ):"
+	englishGlossAdviceText = "বাক্যের সঙ্গে যে অর্থটি মেলে, সেটি নিন। Idiom হলে পুরো কথার অর্থ আলাদা হতে পারে।"
+	shorterSentenceText    = "ছোট ছোট বাক্যে ভাগ করে পাঠান, অথবা যে শব্দটি জানেন না তার অর্থ জিজ্ঞেস করুন।"
+	glossAdviceText        = "ইংরেজিতে আগে কর্তা, তারপর ক্রিয়া, তারপর কর্ম বসে। নিজে ইংরেজিতে লিখে পাঠান, আমি ভুল খুঁজে দেখব।"
 )
 
 // translateSentence translates Bangla in either script. English has only the content's translations.
@@ -36,22 +39,43 @@ func (engine *Engine) translateSentence(text string) (answer, bool) {
 	return createAnswer(TypeTranslation, append(paragraphs, translation.NotesBn...)...), isTranslated
 }
 
+// structureWords have no Bangla meaning apart from their sentence.
+var structureWords = bangla.SplitWords(`a an the i you he she it we they me him her us them my your his its our their am is are was were be been
+	do does did have has had will would shall to of in on at for by not`)
+
+// formatMeanings gives a second entry's meaning too, since the sentence is not parsed: "left" may be "leave".
+func formatMeanings(entries []*catalog.Word) string {
+	shown := takeFirst(entries, 2)
+	if index := slices.IndexFunc(entries, func(entry *catalog.Word) bool { return entry.Headword != entries[0].Headword }); index >= 0 {
+		shown = []*catalog.Word{entries[index], entries[0]}
+	}
+	var meanings []string
+	for _, entry := range shown {
+		meanings = append(meanings, fmt.Sprintf("%s (%s)", entry.MeaningBn, entry.POS))
+	}
+	return strings.Join(meanings, "; অথবা ")
+}
+
 // listEnglishGlosses takes the longest known phrase first. It lists nothing if the dictionary knows
 // fewer than half of the words.
 func (engine *Engine) listEnglishGlosses(words []string) (lines []string, entries []*catalog.Word) {
-	glossedCount := 0
+	knownCount := 0
 	for start := 0; start < len(words); start++ {
 		for end := min(start+maxPhraseWordCount, len(words)); end > start; end-- {
 			phrase := strings.Join(words[start:end], " ")
-			if matches := engine.lexicon.FindEnglish(phrase); len(matches) > 0 {
-				lines, entries = append(lines, fmt.Sprintf("- **%s**: %s", phrase, matches[0].MeaningBn)), append(entries, matches[0])
-				glossedCount += end - start
-				start = end - 1
-				break
+			matches := engine.lexicon.FindEnglish(phrase)
+			if len(matches) == 0 {
+				continue
 			}
+			if line := fmt.Sprintf("- **%s**: %s", phrase, formatMeanings(matches)); !slices.Contains(structureWords, phrase) && !slices.Contains(lines, line) {
+				lines, entries = append(lines, line), append(entries, matches[0])
+			}
+			knownCount += end - start
+			start = end - 1
+			break
 		}
 	}
-	if 2*glossedCount < len(words) {
+	if 2*knownCount < len(words) {
 		return nil, nil
 	}
 	return lines, entries
@@ -70,8 +94,13 @@ func (engine *Engine) listBanglaGlosses(text string) (lines []string, entries []
 func (engine *Engine) glossWords(text string) (answer, bool) {
 	var glossLines, exampleLines []string
 	var entries []*catalog.Word
-	if words := bangla.SplitWords(text); !bangla.HasLetter(text) && !request.IsRomanised(engine.lexicon, words) {
+	advice := glossAdviceText
+	if words := bangla.SplitWords(text); len(words) > 0 && !bangla.HasLetter(text) && !request.IsRomanised(engine.lexicon, words) {
 		glossLines, entries = engine.listEnglishGlosses(words)
+		advice = englishGlossAdviceText
+		for _, example := range engine.sentences.listSimilar(words, maxSimilarExampleCount) {
+			exampleLines = append(exampleLines, fmt.Sprintf("- %s **%s**", example.TextEn, example.TextBn))
+		}
 	} else {
 		glossLines, entries = engine.listBanglaGlosses(text)
 		for _, example := range engine.translator.ListSimilarExamples(text, maxSimilarExampleCount) {
@@ -85,7 +114,7 @@ func (engine *Engine) glossWords(text string) (answer, bool) {
 	if glossLines != nil {
 		paragraphs = append(paragraphs, glossText, strings.Join(takeFirst(glossLines, maxGlossCount), "\n"))
 	}
-	result := createAnswer(TypeTranslation, append(paragraphs, glossAdviceText)...)
+	result := createAnswer(TypeTranslation, append(paragraphs, advice)...)
 	for _, entry := range takeFirst(entries, maxEntryCount) {
 		result.Links = append(result.Links, createWordLink(entry))
 	}

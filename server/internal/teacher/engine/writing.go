@@ -11,7 +11,7 @@ import (
 )
 
 const (
-	otherCategoryFactor = 0.8
+	otherCategoryFactor = 0.65
 	maxOpeningWordCount = 45
 )
 
@@ -33,7 +33,7 @@ func (engine *Engine) findModelAnswer(reading request.Request) (answer, bool) {
 		if candidate.Category != reading.Category {
 			hit.Score *= otherCategoryFactor * hit.Score
 		}
-		if hit.Score > bestScore {
+		if hit.Score > bestScore && !isNarrowerTitle(candidate, reading.Text) {
 			best, bestScore = candidate, hit.Score
 		}
 	}
@@ -45,10 +45,18 @@ func (engine *Engine) findModelAnswer(reading request.Request) (answer, bool) {
 	return result, true
 }
 
+// isNarrowerTitle reports whether a one-word topic only qualifies the last word of a title: "My School" is not "A School Library".
+func isNarrowerTitle(modelAnswer *catalog.ModelAnswer, topic string) bool {
+	isTitledByTopic := modelAnswer.Category == "paragraph" || modelAnswer.Category == "composition"
+	titleWords := strings.Fields(request.RemoveWritingFrame(modelAnswer.Title))
+	index := slices.Index(titleWords, topic)
+	return isTitledByTopic && index >= 0 && index < len(titleWords)-1
+}
+
 // guideWriting explains the category's format, for a topic that has no model answer.
-func (engine *Engine) guideWriting(category string) (answer, bool) {
-	guide, isFound := engine.answerExplanation(turn{hits: engine.explanationIndex.Search("write " + category)}, retrieval.AcceptedScore)
-	guide.Text = joinParagraphs(fmt.Sprintf(missingModelText, category), guide.Text)
+func (engine *Engine) guideWriting(reading request.Request) (answer, bool) {
+	guide, isFound := engine.answerExplanation(turn{hits: engine.explanationIndex.Search("write " + reading.Text)}, retrieval.AcceptedScore)
+	guide.Text = joinParagraphs(fmt.Sprintf(missingModelText, reading.Text), guide.Text)
 	return guide, isFound
 }
 

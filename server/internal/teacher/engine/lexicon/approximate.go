@@ -30,7 +30,9 @@ func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
 		if bangla.BuildSoundKey(meaning) != bangla.BuildSoundKey(key) || startsWithVowel(meaning) != startsWithVowel(key) {
 			continue
 		}
-		if distance := edlib.LCSEditDistance(bangla.Romanise(key), bangla.Romanise(meaning)); distance < bestDistance {
+		distance := edlib.LCSEditDistance(bangla.Romanise(key), bangla.Romanise(meaning))
+		// Romanise drops aspiration, which is all that tells ঝাল from জাল.
+		if distance < bestDistance || distance == bestDistance && bestMeaning != "" && isSpeltAs(meaning, key) && !isSpeltAs(bestMeaning, key) {
 			bestMeaning, bestDistance = meaning, distance
 		}
 	}
@@ -63,4 +65,10 @@ func (lexicon *Lexicon) FindMisspelt(text string) []*catalog.Word {
 // startsWithVowel tells অভিনন্দন from বিনোদন, whose sound keys are equal.
 func startsWithVowel(text string) bool {
 	return strings.IndexAny(bangla.Romanise(text), "aeiou") == 0
+}
+
+// isSpeltAs reports whether typed is the usual romanisation of meaning, letter for letter.
+func isSpeltAs(meaning, typed string) bool {
+	vowelRemover := strings.NewReplacer("O", "", "o", "")
+	return vowelRemover.Replace(bangla.ListRomanisations(meaning)[0]) == vowelRemover.Replace(bangla.RespellTyped(typed))
 }

@@ -15,7 +15,7 @@ const (
 
 	checkWords     = `(?:grammatically )?(?:correct|right|wrong|ok|okay)(?: english)?(?: or (?:not|wrong|incorrect))?`
 	sentenceWords  = `(?:this|my|the|it|that)(?: following)?(?: sentence| english| grammar| line)?`
-	romanisedWords = `(?:ei|eta|eita|ata|sentence ?ta|sentence ?ti|bakko ?t[ai]|ki|thik|sothik|shothik|vul|bhul|naki|kothay|correct kore?\w*|check kore?\w*)`
+	romanisedWords = `(?:ei|eta|eita|ata|sentence ?ta|sentence ?ti|bakko ?t[ai]|ki|thik|sothik|shothik|vul|bhul|naki|kothay|keno|correct kore?\w*|check kore?\w*)`
 )
 
 var (
@@ -27,7 +27,7 @@ var (
 	)
 	quotedRegexp     = regexp.MustCompile(`["“]([^"“”]+)["”]|(?:^|\s)'(.+?)'(?:[\s?.,]|$)`)
 	englishRunRegexp = regexp.MustCompile(`[A-Za-z][A-Za-z0-9 ,.'?!:\-]*`)
-	requestPrefixes  = regexp.MustCompile(`(?i)^(?:[^:]*\b(?:correct\w*|check|fix|mistakes?|errors?|wrong|right|thik|vul|sentence)\b[^:]*:|` +
+	requestPrefixes  = regexp.MustCompile(`(?i)^(?:[^?]*\b(?:thik|sothik|vul)\b[^?]*\? +\b|[^:]*\b(?:correct\w*|check|fix|mistakes?|errors?|wrong|right|thik|vul|sentence)\b[^:]*:|` +
 		`(?:please |plz |can you |could you )*(?:correct|check|fix)(?: (?:this|my|the)(?: sentence| english| grammar)| this| it)?(?: please)?|` +
 		`is ` + sentenceWords + ` ` + checkWords + `(?: to say)?|which (?:one |sentence )?is (?:correct|right)|can i say|` +
 		`(?:what is|what's) wrong (?:with|in)(?: this sentence)?|find the (?:mistakes?|errors?)(?: in)?|(?:` + romanisedWords + `\b ?)+(?:ache|ase|kore dao|kore din|dao|din)?)[\s:,?.\-]*`)
@@ -37,7 +37,9 @@ var (
 	isCorrectRegexp     = regexp.MustCompile(`(?i)^is (.+ .+) (?:correct|grammatical)(?: english)?\??$`)
 	alternativeRegexp   = regexp.MustCompile(`(?i),? (?:or|naki|na) | / `)
 	sentenceWordPattern = bangla.CompilePattern(`i|me|my|you|your|he|him|his|she|her|it|we|our|they|their|this|that|the|an?|am|is|are|was|were|ha(s|ve|d)|do(es)?|did|to|not|\w+n't`)
-	choicePattern       = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)
+	// With a word about learning, these start a request and not a sentence to check.
+	requestOpeningPattern = bangla.CompilePattern(`^((sir|please|plz) )?((can|could|should|will) (i|you)|is it possible|test|give|teach|tell|help|show|suggest|explain)`)
+	choicePattern         = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)
 )
 
 func listQuotations(text string) []string {
@@ -94,7 +96,8 @@ func recogniseCheck(msg message) []Request {
 func recogniseBareSentence(msg message) []Request {
 	// A string of nouns, such as "taka poysa english", is not a sentence.
 	isSentence := sentenceWordPattern.MatchString(msg.key) || strings.HasSuffix(msg.text, ".")
-	if !msg.isEnglish || len(msg.words) < minSentenceWordCount || !isSentence {
+	isRequest := msg.isAboutLearning() && requestOpeningPattern.MatchString(msg.key) && !strings.HasSuffix(msg.text, ".")
+	if !msg.isEnglish || len(msg.words) < minSentenceWordCount || !isSentence || isRequest {
 		return nil
 	}
 	correction := Request{Kind: Correction, Text: msg.text}

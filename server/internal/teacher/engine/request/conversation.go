@@ -49,6 +49,7 @@ var (
 	introductionPattern = bangla.CompilePattern(openingWords + `(my name( is)?|myself|my self|i( am|'m) (from|\w+ (and )?(i am |i'm )?from)|i( am|'m) \w+ i (am|live|read|study|work)) \w+`)
 	englishWordPattern  = bangla.CompilePattern(`i|my|myself|is|am|are|we|the`)
 	banglaNameRegexp    = regexp.MustCompile(`^(?:(?:hi|hello|sir) )?(?:amar naa?m|আমার নাম) (\S+)`)
+	ownNameRegexp       = regexp.MustCompile(`^(?i:my name is|myself) ([A-Za-z]+)\.?$`)
 	nameRegexp          = regexp.MustCompile(`\b(?i:my name is|myself|my self) ((?:(?i:md|mst|mr|mrs)\.? )?[A-Za-z]+)|\bI(?: am|'m) ([A-Z][a-z]+)\b`)
 )
 
@@ -83,7 +84,7 @@ func recogniseConversationTurn(msg message) []Request {
 	case isRequest || !msg.isEnglish && msg.isAboutLearning():
 		return nil
 	case msg.mayBeEnglish():
-		return []Request{{Kind: ConversationAnswer, Text: msg.text}}
+		return []Request{{Kind: ConversationAnswer, Text: msg.text, Name: findSubmatch(ownNameRegexp, msg.text)}}
 	default:
 		return []Request{{Kind: ConversationHelp, Text: msg.text}}
 	}
@@ -103,6 +104,13 @@ func recogniseIntroduction(msg message) []Request {
 		introduction.Name = parts[1] + parts[2]
 	}
 	return []Request{introduction}
+}
+
+func findSubmatch(pattern *regexp.Regexp, text string) string {
+	if parts := pattern.FindStringSubmatch(text); parts != nil {
+		return parts[1]
+	}
+	return ""
 }
 
 // mayBeEnglish is more lenient than isEnglish, for text in which names and places are expected.

@@ -27,7 +27,7 @@ var (
 	counterRemover = strings.NewReplacer("ta", "", "ti", "", "টা", "", "টি", "")
 
 	morePattern        = bangla.CompilePattern(`more|another|আরও|আরো|আরেকটা|আরেকটি|aro|arekta`)
-	examplePattern     = bangla.CompilePattern(`examples?|উদাহরণ\S*|udah[oa]ron|(in|make|another|more) (a )?sentences?|(বাক্য|sentence) (বানা|তৈরি|দি|দা|bana)\S*`)
+	examplePattern     = bangla.CompilePattern(`examples?|উদাহরণ\S*|udah[oa]ron|(in|make|another|more) (a )?sentences?|(বাক্য|sentence) (বানা|তৈরি|দি|দা|দে|bana|dao|daw|den|din)\S*`)
 	explanationPattern = bangla.CompilePattern(
 		`again|details?|explain|simpl(er?|y)|easier|understand|get it|clear|confused|why|bangla\w*|bengali`,
 		`আবার|আরেকবার|(বু|বো)[ঝজ]\S*|সহজ\S*|বিস্তারিত|ব্যাখ্যা|বাংলা\S*|কেন|abar|buj\w+|sh?ohoj\w*|bistarito|keno`,

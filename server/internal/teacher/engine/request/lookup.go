@@ -23,11 +23,12 @@ var (
 	embeddedTermRegexp = regexp.MustCompile(bangla.Normalize(
 		`the word ([a-z]+)|(\S+) (?:শব্দ(?:ের|টির|টার|টা|টি)|word (?:er|এর|tar|টার)|s?h?obd(?:er|otar))(?: |$)|(?:^|chai |na |pari )([a-z]+) er (?:mane|ortho|meaning|past|plural)`,
 	))
-	toEnglishPattern  = bangla.CompilePattern(`english\w*|[ie]ngre[jz]i\w*|ইংরে?া?জ[িী]\S*|ইংলিশ\S*`)
-	whatIsPattern     = bangla.CompilePattern(`^(what is|what's|whats)`, `(কী|কি|ki)( জিনিস| jinish?)?$`)
-	comparisonPattern = bangla.CompilePattern(`differences?|different|vs|versus|পার্থক্য\S*|তফা[তৎ]|parth?okk?y?o`)
-	listPattern       = bangla.CompilePattern(`^\w+ (and|or|আর|ও|এবং|ar|o) \w+$`)
-	comparisonWords   = bangla.SplitWords(`difference differences different between vs versus or পার্থক্য তফাত তফাৎ মধ্যে মাঝে কোথায়
+	pronounSentenceRegexp = regexp.MustCompile(`(?i)^(i|you|we|can you|do you) \S+ \S+`)
+	toEnglishPattern      = bangla.CompilePattern(`english\w*|[ie]ngre[jz]i\w*|ইংরে?া?জ[িী]\S*|ইংলিশ\S*`)
+	whatIsPattern         = bangla.CompilePattern(`^(what is|what's|whats)`, `(কী|কি|ki)( জিনিস| jinish?)?$`)
+	comparisonPattern     = bangla.CompilePattern(`differences?|different|vs|versus|পার্থক্য\S*|তফা[তৎ]|parth?okk?y?o`)
+	listPattern           = bangla.CompilePattern(`^\w+ (and|or|আর|ও|এবং|ar|o) \w+$`)
+	comparisonWords       = bangla.SplitWords(`difference differences different between vs versus or পার্থক্য তফাত তফাৎ মধ্যে মাঝে কোথায়
 		parthokko partokko parthokyo moddhe modhe majhe o`)
 )
 
@@ -58,6 +59,10 @@ func recogniseLookup(msg message) []Request {
 		requests = append(requests, Request{Kind: Lookup, Text: sentence, Aspect: AspectMeaning}, Request{Kind: Translation, Text: sentence})
 	case bangla.HasLetter(sentence):
 		requests = append(requests, Request{Kind: Lookup, Text: sentence, Aspect: AspectMeaning})
+	}
+	// "I miss you bangla ki" is not about the word "miss".
+	if !msg.isEnglish && pronounSentenceRegexp.MatchString(msg.extractSentenceToTranslate()) {
+		return requests
 	}
 	// The frame of "I want to learn English." reads "… to English".
 	if msg.aspect == AspectNone || msg.isEnglish && ownSentencePattern.MatchString(msg.key) && msg.aspect == AspectMeaning && !msg.isTranslationRequest() && !strings.Contains(msg.key, "word") {
@@ -116,7 +121,7 @@ func recogniseUnlistedLookup(msg message) []Request {
 	case isOneWord:
 		return append(msg.listApproximateLookups(subject), Request{Kind: UnlistedWord, Text: subject})
 	case msg.extractSentenceToTranslate() != "":
-		return append(msg.listApproximateLookups(subject), Request{Kind: Gloss, Text: msg.extractSentenceToTranslate()})
+		return append(msg.listApproximateLookups(subject), Request{Kind: Gloss, Text: msg.extractSentenceToTranslate()}, Request{Kind: Untranslated})
 	case msg.isTranslationRequest():
 		return append(msg.listApproximateLookups(subject), Request{Kind: Gloss, Text: subject})
 	default:

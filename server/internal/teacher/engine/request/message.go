@@ -77,7 +77,7 @@ var (
 	romanisedPattern = bangla.CompilePattern(
 		`ki|er|ami|amar|amake|amra|tumi|tomar|apni|apnar|ke|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|hobe|hoy`,
 		`kor(bo|te|e|o|un|ar|en|i|le|lam|chi|ben)|bolo|bolen|bolbo|dao|naki|niy?om|ekta|lagbe|chai|jonno|niye|diye|mane|kake|ekhane|eta|bujh\w+|likh\w+`,
-		`kar|kara|ukti|manush|boli|tai|vul|bhul|uttor|dibo|debo|thak(le|be|e)|bose|thik|kichu|kisu|jodi|kintu|onek|khub|valo|bhalo|ekhon|ajke?|jabo|pabo|sathe|theke|achi|nai|hoi|hbe|sh?ikh\w+|parth?okk?y?o|jante|por[ae]r`,
+		`kar|kara|ortho|banglay|ukti|manush|boli|tai|vul|bhul|uttor|dibo|debo|thak(le|be|e)|bose|thik|kichu|kisu|jodi|kintu|onek|khub|valo|bhalo|ekhon|ajke?|jabo|pabo|sathe|theke|achi|nai|hoi|hbe|sh?ikh\w+|parth?okk?y?o|jante|por[ae]r`,
 		`\w+cch(e|i|o|en)|\w+[yrhl]ech(e|i|o|en)|ge(ch|s)e|acho|achen|chilo|chilam|aj|kal|kalke|ek|ektu|nei|bondho|amader|tomake|apnake|jaben?`,
 	)
 )
@@ -164,4 +164,10 @@ func IsRomanised(dictionary *lexicon.Lexicon, words []string) bool {
 		return dictionary.FindEnglish(word) != nil || slices.Contains(frameWords, word)
 	}))
 	return romanisedPattern.MatchString(strings.Join(words, " ")) || unknownCount >= minUnknownCount && 2*unknownCount >= len(words)
+}
+
+// MentionsLearning reports whether text has a word about English or its translation.
+func MentionsLearning(text string) bool {
+	key := bangla.BuildKey(text)
+	return learningPattern.MatchString(key) || translationRequestPattern.MatchString(key)
 }

@@ -18,7 +18,7 @@ type Kind int
 const (
 	SmallTalk          Kind = iota // Text, a SmallTalk constant
 	ConversationStart              // Text, Level
-	ConversationAnswer             // Text
+	ConversationAnswer             // Text, and Name if the learner gives one
 	ConversationHelp               // Text, an answer in Bangla or ""
 	Introduction                   // Text, Name
 	MoreExamples                   // Count
@@ -29,7 +29,7 @@ const (
 	Correction                     // Text; declined without an error
 	NoErrorFound                   // Text; declined without a verb
 	ModelAnswer                    // Text, Category, MinScore
-	WritingGuide                   // Category
+	WritingGuide                   // Category, Text, the form whose guide fits
 	Explanation                    // MinScore, and Text to search for instead of the message
 	NearestGuide                   // Text
 	Lookup                         // Text, Aspect
@@ -44,6 +44,10 @@ const (
 	Comparison                     // Terms
 	Translation                    // Text; declined unless certain
 	Gloss                          // Text
+	Untranslated                   // none
+	Expression                     // Text, an abbreviation or a proverb
+	Preposition                    // Text, the word that governs it
+	Number                         // Count
 	Plan                           // none
 	OffTopic                       // MinScore; declined if a written answer reaches it
 )
@@ -83,13 +87,18 @@ var recognisers = []func(message) []Request{
 	recogniseIntroduction,
 	recogniseFollowUp,
 	recogniseWordClass,
+	recogniseNumber,
+	recognisePreposition,
+	recogniseExpression,
 	recogniseSpelling,
 	recogniseCheck,
+	recogniseBanglaSentence,
 	recognisePlan,
 	recogniseWriting,
 	recogniseGrammarTerm,
 	recogniseLookup,
 	recogniseEmbeddedLookup,
+	recogniseEnglishToBangla,
 	recogniseLiterature,
 	recogniseBareSentence,
 	recogniseExplanation,
@@ -127,6 +136,14 @@ func recogniseExplanation(msg message) []Request {
 	// "What is the weather?" is off topic, but "weather or climate" names a written answer.
 	case offTopicPattern.MatchString(msg.key) && !msg.isAboutLearning() && !isChoice:
 		return []Request{explain(retrieval.ExactScore)}
+	// "dherosh er english ki" wants one word, and an unknown word can sound like any topic.
+	case msg.isTranslationRequest() && msg.end-msg.start == 1 && !msg.isEnglish && toEnglishPattern.MatchString(msg.key) && !situationPattern.MatchString(msg.key):
+		return nil
+	// In "modifier ki? hsc er jonno", the examination is not the topic.
+	case grammarTermPattern.MatchString(msg.key) && examinationRegexp.MatchString(msg.key):
+		return []Request{explain(retrieval.ExactScore), {Kind: Explanation, Text: examinationRegexp.ReplaceAllString(msg.key, ""), MinScore: retrieval.AcceptedScore}, explain(msg.getMinScore())}
+	case msg.isTranslationRequest() && !situationPattern.MatchString(msg.key) && subjectPattern.MatchString(bangla.BuildKey(msg.extractSentenceToTranslate())):
+		return nil
 	case msg.isTranslationRequest() && !situationPattern.MatchString(msg.key):
 		return []Request{explain(retrieval.StrongScore)}
 	// "আমার মাথা ব্যথা করছে" is a sentence to translate before it is a topic.

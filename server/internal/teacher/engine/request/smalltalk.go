@@ -17,6 +17,7 @@ const (
 	SmallTalkThanks    = "thanks"
 	SmallTalkStop      = "stop"
 	SmallTalkFarewell  = "farewell"
+	SmallTalkComplaint = "complaint"
 )
 
 const (
@@ -35,10 +36,14 @@ var smallTalkPatterns = []struct {
 	{SmallTalkWellBeing, bangla.CompilePattern(openingWords +
 		`(ki (khobor|obostha)|(কী|কি) (খবর|অবস্থা)|how (are|r) (you|u)( doing)?|(আপনি |তুমি )?কেমন আছ\S*|(apni |tumi )?ke?mo?n a(ch?|s)h?(o|en))` + addressWords + `$`)},
 	{SmallTalkIdentity, bangla.CompilePattern(openingWords + `(who are you|what( is|'s) your name|what can you do( for me)?|(can you )?help( me)?|` +
-		`who (made|created) you|(tumi|tomake|toke|apnake) ke bana\w+|(tomar|apnar|তোমার|আপনার) (naa?m|নাম) (ki|কী|কি)|(can you |please )?teach me( english)?|(do|can) you (speak|know|understand) (bangla|bengali)|(tumi|apni|তুমি|আপনি) (ki|কি) (bangla|বাংলা) \S+|` +
-		`are you (a |an )?(real|human|robot|ai|bot)( \w+)*|(তুমি|আপনি) (কে|(কী|কি) (\S+ )?করতে পার\S*|কি (মানুষ|রোবট)( \S+)*)|(tumi|apni) (ke|ki (ki )?korte par\w+|ki (manush|robot)( \w+)*))` + addressWords + `$`)},
+		`who (made|created) you|(tumi|tomake|toke|apnake) ke bana\w+|(tomar|apnar) boyosh? koto|how old are you|(tomar|apnar|তোমার|আপনার) (naa?m|নাম) (ki|কী|কি)|(can you |please )?teach me( english)?|(do|can) you (speak|know|understand) (bangla|bengali)|(tumi|apni|তুমি|আপনি) (ki|কি) (bangla|বাংলা) \S+|` +
+		`are you (a |an )?(real|human|robot|ai|bot)( \w+)*|(তুমি|আপনি) (কে|(কী|কি) (\S+ )?করতে পার\S*|কি (মানুষ|রোবট)( \S+)*)|(tumi|apni) (ke|ki (ki )?korte par\w+|ki (manush|robot|ai|bot)( \w+)*))` + addressWords + `$`)},
 	{SmallTalkThanks, bangla.CompilePattern(`^((ok|okay|apnake|tomake|আপনাকে|তোমাকে|অনেক|onek|আচ্ছা|accha|ekhon|এখন|এবার|now) )*((thanks?|thank (you|u)|thnx|tnx|ok|okay|h+m+|hu+m*|oh+|ji|জি|হুম|got it|i understand|ধন্যবাদ|আচ্ছা|ঠিক আছে|বুঝেছি|বুঝতে পেরেছি|` +
-		`dh?onn[oy]+bad|accha|thik a(ch|s)e|bujh?e?(ch|s)i)` + addressWords + ` ?)+$`)},
+		`dh?onn[oy]+bad|accha|thik a(ch|s)e|bujh?e?(ch|s)i|bujh?te pere?(ch|s)h?i|` +
+		`(onek |khub |অনেক |খুব )?(upokar (holo|hoise|hoyeche)|[vb]h?alo (laglo|lagse|legeche)|উপকার (হলো|হল|হয়েছে)|ভালো? (লাগলো?|লেগেছে))|` +
+		`for (your|the) (help|answer)|(it (is|was) )?(very )?helpful|nice|great)` + addressWords + ` ?)+$`)},
+	{SmallTalkComplaint, bangla.CompilePattern(`^(you are wrong|(this is |your answer is )?wrong( answer)?|(tumi|apni|tomar uttor|uttor( ta)?|eta) [vb]h?ul( (bol|di|hoi|hoy)\w+)?|` +
+		`(তুমি|আপনি|উত্তর\S*|এটা) ভুল( (বল|দি|হয়)\S+)?)` + addressWords + `$`)},
 	{SmallTalkFarewell, bangla.CompilePattern(`^(ok |okay )?(bye( bye)?|good ?bye|good night|see you( \w+)?|(allah|khoda) hafe?i?z|(আল্লাহ|খোদা) হাফেজ|বিদায়)` + addressWords + `$`)},
 }
 

@@ -71,7 +71,7 @@ func recogniseSpelling(msg message) []Request {
 		return slices.Contains(frameWords, word) || slices.Contains(spellingWords, word)
 	})
 	const maxOptionCount = 4
-	if len(terms) == 0 || len(terms) > maxOptionCount || bangla.HasLetter(strings.Join(terms, "")) {
+	if len(terms) == 0 || len(terms) > maxOptionCount || bangla.HasLetter(strings.Join(terms, "")) || slices.ContainsFunc(terms, romanisedPattern.MatchString) {
 		return nil
 	}
 	if len(terms) == 1 && len(msg.words) > len(terms) && (spellingPattern.MatchString(msg.key) || listQuotations(msg.text) != nil && !strings.Contains(listQuotations(msg.text)[0], " ")) {

@@ -1,6 +1,7 @@
 package request
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
@@ -17,6 +18,8 @@ var grammarTermPattern = bangla.CompilePattern(
 var definitionRequestPattern = bangla.CompilePattern(`কাকে বলে|kake bole|(কত|কয়) প্রকার|koto prokar|^parts of speech`)
 
 var howPattern = bangla.CompilePattern(`কীভাবে|কিভাবে|ki[vb]h?abe|^how (to|(do|can|should) i)`)
+
+var examinationRegexp = regexp.MustCompile(`\b(ssc|hsc|jsc|bcs|admission|exam)\b`)
 
 var tenseWords = []string{"perfect", "continuous", "indefinite", "future"}
 

@@ -44,6 +44,31 @@ func compileFrame(expression string) *regexp.Regexp {
 	return regexp.MustCompile(`(?i)` + bangla.Normalize(expression))
 }
 
+// toBanglaRegexps capture the English of a request for its Bangla.
+var toBanglaRegexps = []*regexp.Regexp{
+	compileFrame(addressPrefix + `(?:translate(?: this| it)?(?: sentence)?(?: (?:in|into|to) (?:bangla|bengali))?|(?:what is |tell me )?(?:the )?(?:bangla|bengali) (?:meaning|translation)(?: of)?)[\s:,\-–]+` +
+		`(.+?)(?: (?:in|into|to) (?:bangla|bengali))?[\s?]*$`),
+	compileFrame(`^(.+?)[\s,\-–]+(?:translate(?: it| this)? (?:in|into|to) (?:bangla|bengali)|(?:idiom |phrase |bangla )?meaning(?: in bangla)?|idiom|bangla)[\s?.]*$`),
+}
+
+// languageObjectPattern ends a sentence that is about the language: "I speak Bangla".
+var languageObjectPattern = bangla.CompilePattern(`((speak|like|love|read|learn|know|stud|teach|understand|writ|talk)\w*|is|in|and|or|of|to|from|the|an?|no|its) (bangla|meaning)$`, `^(how|why|when|can i)`)
+
+// recogniseEnglishToBangla reads "translate into Bangla: …", which must not be corrected as a sentence.
+func recogniseEnglishToBangla(msg message) []Request {
+	isOwnSentence := languageObjectPattern.MatchString(msg.key) && !translationRequestPattern.MatchString(strings.TrimSuffix(msg.key, "in bangla"))
+	if !msg.isEnglish || isOwnSentence || howPattern.MatchString(msg.key) {
+		return nil
+	}
+	for _, frame := range toBanglaRegexps {
+		sentence := strings.Trim(findSubmatch(frame, msg.text), ` "“”'`)
+		if strings.Contains(sentence, " ") && !toEnglishPattern.MatchString(bangla.BuildKey(sentence)) && !grammarTermPattern.MatchString(bangla.BuildKey(sentence)) {
+			return []Request{{Kind: Lookup, Text: sentence, Aspect: AspectMeaning}, {Kind: Translation, Text: sentence}, {Kind: Gloss, Text: sentence}, {Kind: Untranslated}}
+		}
+	}
+	return nil
+}
+
 // isTranslationRequest is false for other questions that mention English: "how can I learn English?".
 func (msg message) isTranslationRequest() bool {
 	key := msg.key

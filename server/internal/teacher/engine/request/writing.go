@@ -14,21 +14,27 @@ var (
 		"paragraph":   bangla.CompilePattern(`paragraphs?|অনুচ্ছেদ\S*|প্যারাগ্রাফ\S*|onuc+h+ed`),
 		"composition": bangla.CompilePattern(`compositions?|essays?|রচনা\S*|কম্পোজিশন|rochona`),
 		"dialogue":    bangla.CompilePattern(`dialog(ue)?s?|conversation|সংলাপ\S*|ডায়া?লগ\S*|কথোপকথন`),
-		"application": bangla.CompilePattern(`applications?|cv|দরখাস্ত\S*|আবেদন\S*|অ্যাপ্লিকেশন|dorkhasto`),
+		"application": bangla.CompilePattern(`applications?|cv|cover letter|দরখাস্ত\S*|আবেদন\S*|অ্যাপ্লিকেশন|dorkhasto`),
 		"letter":      bangla.CompilePattern(`letters?|e ?mail|চিঠি\S*|পত্র|লেটার|chithi`),
 		"report":      bangla.CompilePattern(`reports?|প্রতিবেদন\S*|রিপোর্ট\S*`),
 		"story":       bangla.CompilePattern(`story|stories|গল্প\S*|স্টোরি|golpo\w*`),
 	}
 	writingFrameWords = bangla.SplitWords(`write writing need want give show me i a an the on about for to of my your completing complete model sample kache kase jonno diye ke er চেয়ে কাছে জন্য
 		dao den din daw ekta ta ইংরেজিতে ইংরেজি english words word sir please plz দিন দেন দাও একটি একটা
-		short class e mail লিখে লিখুন লেখো লেখ লিখব লিখতে লেখা লেখার চাই লাগবে দরকার দেখান দেখাও উপর ওপর বিষয়ে likhe lekho likhbo lagbe dorkar upor ssc hsc`)
+		headmaster headmistress principal between two friends cover niye নিয়ে please short class e mail লিখে লিখুন লেখো লেখ লিখব লিখতে লেখা লেখার চাই লাগবে দরকার দেখান দেখাও উপর ওপর বিষয়ে likhe lekho likhbo lagbe dorkar upor ssc hsc`)
 )
 
 const maxWritingRequestLength = 20
 
 // writingRequestPattern is absent where "letter" or "story" is an ordinary word of the message.
 var writingRequestPattern = bangla.CompilePattern(`paragraphs?|compositions?|essays?|dialogue|অনুচ্ছেদ\S*|রচনা|প্যারাগ্রাফ|দরখাস্ত|সংলাপ`,
-	`(application|letter|e ?mail|report|story) (to|for|on|about|likh\w+|lagbe|dao|den|chai|লিখ\S*|লাগবে|চাই|দিন|দাও)`, `(jonno|জন্য|niye|নিয়ে|write an?) (\S+ )?(application|letter|email|report|story|চিঠি)`)
+	`dorkhasto|^story`, `(application|letter|e ?mail|report|story) (to|for|on|about|likh\w+|lagbe|dao|den|chai|লিখ\S*|লাগবে|চাই|দিন|দাও)`, `(jonno|জন্য|niye|নিয়ে|write an?) (\S+ )?(application|letter|email|report|story|চিঠি)`)
+
+// ownGuideRegexp matches the forms that have a guide apart from their category's.
+var ownGuideRegexp = regexp.MustCompile(`cover letter|email|\bcv\b`)
+
+// topicRequestPattern asks for writing without naming its form.
+var topicRequestPattern = bangla.CompilePattern(`(niye|somporke|নিয়ে|সম্পর্কে) (\S+ ){0,2}(likh|lekh|লিখ|লেখ)\S*`, `^write (\w+ ){0,3}(about|on)`)
 
 var personalSubjectPattern = bangla.CompilePattern(`^(he|she|they|we|my \w+|i (am|have|was|did|wrote|read|got))`)
 
@@ -53,6 +59,9 @@ func RemoveWritingFrame(text string) string {
 func recogniseWriting(msg message) []Request {
 	category := findCategory(msg.key)
 	isSentence := msg.isEnglish && strings.HasSuffix(msg.text, ".") && personalSubjectPattern.MatchString(msg.key)
+	if category == "" && topicRequestPattern.MatchString(msg.key) {
+		return []Request{{Kind: ModelAnswer, Text: RemoveWritingFrame(msg.text), Category: "paragraph", MinScore: retrieval.StrongScore}}
+	}
 	if category == "" || isSentence || msg.isTranslationRequest() {
 		return nil
 	}
@@ -65,5 +74,9 @@ func recogniseWriting(msg message) []Request {
 	if topic == "" || !writingRequestPattern.MatchString(msg.key) || len(msg.words) > maxWritingRequestLength {
 		return requests
 	}
-	return append(requests, Request{Kind: WritingGuide, Category: category})
+	form := category
+	if ownForm := ownGuideRegexp.FindString(msg.key); ownForm != "" {
+		form = ownForm
+	}
+	return append(requests, Request{Kind: WritingGuide, Text: form, Category: category})
 }

@@ -31,6 +31,9 @@ var phraseSynonyms = []struct {
 	{bangla.CompilePattern(`(bose|bosbe|বসে|বসবে) (na|না)`), " omission "},
 	{bangla.CompilePattern(`^used to|be used to`), " accustomed "},
 	{bangla.CompilePattern(`news paper`), " newspaper "},
+	{bangla.CompilePattern(`sick leave|leave (of )?(illness|sickness)|(অসুস্থতার|জ্বরের|osusthotar|jorer) (ছুটি|chuti)\S*`), " leave absence "},
+	{bangla.CompilePattern(`(liar|lier|mitth?y?abadi) (cow ?boy|rakhal)`), " shepherd who lied "},
+	{bangla.CompilePattern(`(bad|harmful) effects?`), " dangers "},
 }
 
 var functionWords = buildSet(`a an the i me my you your we it is am are was were be been being do does did have has had
@@ -135,9 +138,9 @@ const synonyms = `tense কাল টেন্স
 	third 3rd
 	comma কমা
 	salary beton betan বেতন wages
-	leave chuti suti ছুটি
+	leave chuti chutir suti ছুটি
 	boss malik মালিক বস supervisor foreman kofil manager
-	abroad bidesh bideshe বিদেশ probash probashi প্রবাস প্রবাসী saudi dubai malaysia qatar oman kuwait singapore সৌদি দুবাই মালয়েশিয়া
+	abroad bidesh bideshe বিদেশ probash probashi প্রবাস প্রবাসী saudi italy dubai malaysia qatar oman kuwait singapore সৌদি দুবাই মালয়েশিয়া
 	doctor ডাক্তার daktar
 	pain betha batha ব্যথা
 	ask jiggesh jigges jiggasa জিজ্ঞেস জিজ্ঞাসা

@@ -47,7 +47,7 @@ func (solver *Solver) selectArticleForGap(blank gap) filling {
 	}
 	isAbbreviation := len(phrase.Words) == 1 && next.IsName() && verb == "be" && (next.Text[1:] != next.Key[1:] || next.CanBe("adjective") && !languages[next.Key])
 	isIndefinite := introducingVerbs[verb] && !uniquePosts[phrase.Head.Key] && !remainder.At(0).Is("of", "that", "which", "you", "i", "he", "she") ||
-		fixedARegexp.MatchString(blank.before.GetKey()) || timeUnits[phrase.Head.Key] && len(phrase.Words) == 1 && (previous.Is("for", "in", "within") || remainder.At(0).Is("ago")) ||
+		fixedARegexp.MatchString(blank.before.GetKey()) || timeUnits[phrase.Head.Key] && len(phrase.Words) == 1 && (previous.Is("for", "in", "within") || blank.before.Has("take", "takes", "took") || remainder.At(0).Is("ago")) ||
 		syntax.ObjectPronouns[previous.Key] && twoObjectVerbs[blank.before.At(len(blank.before)-2).GetVerb().Base] && len(remainder) == 0
 	article := solver.selectArticle(next.Text)
 	isCountable := phrase.Head.IsCountableNoun() || len(phrase.Words) > 1 && phrase.Head.Is("man")

@@ -20,6 +20,7 @@ var (
 	nounLinks = syntax.NewSet(`plan_to decision_to chance_to right_to way_to attempt_to answer_to solution_to key_to reason_for essay_on book_on
 		paragraph_on composition_on report_on lecture_on difference_between`)
 	nonObjects      = syntax.NewSet(`home myself yourself himself herself itself ourselves themselves anything anybody anyone today white black red green yellow pale`)
+	linkingVerbs    = syntax.NewSet(`taste smell feel sound grow turn keep prove run`)
 	trailingAdverbs = syntax.NewSet(`well hard fast here there home again soon early late together very yet too alone everywhere abroad outside all`)
 )
 
@@ -52,7 +53,9 @@ func splitObject(verb syntax.Verb, words syntax.Words) (predicate, bool) {
 		result.object.Words, result.remainder = words[:end], words[end:]
 	}
 	isActivity := words.At(0).IsGerund() && !words.At(0).CanBe("noun")
-	return result, isParsed && !nonObjects[object.Head.Key] && !isActivity && !words.At(0).Is("any") && !words.StartsWith("each other")
+	// In "Honey tastes sweet" and "He grew old", the word after the verb describes the subject.
+	isComplement := linkingVerbs[verb.Base] && end == 1 && words.At(0).CanBe("adjective")
+	return result, isParsed && !isComplement && !nonObjects[object.Head.Key] && !isActivity && !words.At(0).Is("any") && !words.StartsWith("each other")
 }
 
 // measureObject returns the length of the first object, or 0 if its end is not certain.

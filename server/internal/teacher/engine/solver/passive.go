@@ -14,6 +14,7 @@ var (
 	unnamedAgents     = syntax.NewSet(`someone somebody one`)
 	negativeAgents    = syntax.NewMap(`nobody:anybody no_one:anyone none:anyone nothing:anything`)
 	infinitiveVerbs   = syntax.NewSet(`make see hear`)
+	senseVerbs        = syntax.NewSet(`taste smell feel`)
 	beliefVerbs       = syntax.NewSet(`say believe think hope expect know`)
 	// "He wants me to go" and "I like reading" have no passive of the usual form.
 	wishVerbs = syntax.NewSet(`want like love hate wish prefer`)
@@ -36,11 +37,26 @@ func (solver *Solver) makePassive(input sentence) Solution {
 		return createSolution(syntax.BuildSentence(".", clause.RenderStatement()),
 			"Object একটি পুরো that-clause, তাই passive শুরু হয় **It** দিয়ে; clause-টি বদলায় না।", "অনির্দিষ্ট কর্তা (people, they) বাদ যায়।")
 	}
+	if senseVerbs[clause.Verb.Base] && len(clause.Rest) == 1 && clause.Rest[0].CanBe("adjective") {
+		return makeQuasiPassive(clause)
+	}
 	passive, steps, isConverted := convertToPassive(clause)
 	if !isConverted {
 		return Solution{}
 	}
 	return createSolution(syntax.BuildSentence(".", passive.RenderStatement()), steps...)
+}
+
+// makeQuasiPassive converts "Honey tastes sweet". "He feels ill" has no passive.
+func makeQuasiPassive(clause syntax.Clause) Solution {
+	if clause.Subject.IsAnimate() || len(clause.ListVerbs()) > 1 {
+		return Solution{}
+	}
+	participle := clause.Verb.Participle
+	clause.Verb = syntax.Be
+	return createSolution(syntax.BuildSentence(".", clause.RenderStatement(), "when", participle),
+		"এটি quasi-passive: verb-এর পরের শব্দটি object নয়, adjective।",
+		fmt.Sprintf("গঠন: subject + be-verb + adjective + **when %s**।", participle))
 }
 
 func convertToPassive(active syntax.Clause) (syntax.Clause, []string, bool) {

@@ -1,6 +1,7 @@
 package solver
 
 import (
+	"cmp"
 	"fmt"
 	"regexp"
 
@@ -92,6 +93,13 @@ func selectDependentPreposition(before syntax.Words) filling {
 		}
 	}
 	return filling{}
+}
+
+// FindPreposition returns the preposition that word usually takes, or "" for a verb that takes none.
+func (solver *Solver) FindPreposition(word string) (preposition string, isKnown bool) {
+	verb := solver.parser.Split(word).At(0).GetVerb().Base
+	preposition = cmp.Or(adjectivePrepositions[word], verbPrepositions[verb], objectPrepositions[verb])
+	return preposition, preposition != "" || verbsWithoutPreposition[verb]
 }
 
 func selectPrepositionByNoun(blank gap) filling {

@@ -1,0 +1,45 @@
+package request
+
+import (
+	"moyna/server/internal/teacher/engine/bangla"
+	"moyna/server/internal/teacher/engine/retrieval"
+)
+
+var (
+	// subjectPattern and finiteVerbPattern show that Bangla text is a sentence, and not the name of a topic.
+	subjectPattern = bangla.CompilePattern(
+		`^(আমি|আমরা|আমার|আমাদের|আমাকে|তুমি|তোমরা|তোমার|তোমাকে|আপনি|আপনার|আপনাকে|তাকে|সে|তিনি|তারা|তার|তাঁর|ওরা|\S+(টি|টা|রা))`, `^(ami|amra|amar|amader|tumi|tomra|tomar|tomake|apni|apnar|se|she|tini|tara|tar|ora)`,
+	)
+	finiteVerbPattern = bangla.CompilePattern(`\S+(ছি|ছে|ছ|ছেন|ছিল|ছিলাম|ছিলেন|লাম|লেন|বে|বেন)( না)?$`)
+	// askingPattern shows that the learner wants help, and not the English of the message.
+	askingPattern = bangla.CompilePattern(
+		`ki[vb]h?abe|kemne|কীভাবে|কিভাবে|upay|উপায়|tips?|niy?om|নিয়ম\S*|routine|রুটিন\S*|parth?okk?y?o|পার্থক্য\S*|কাকে বলে|kake bole|ব্যবহার|b[ae]bohar`,
+		`(ki|kon|কী|কি|কোন) (\S+ ){0,3}(korbo|bolbo|bolte|likhbo|porbo|dibo|korte|করবো?|বলবো?|বলতে|লিখবো?|পড়বো?|করতে)`,
+		`(lagbe|chai|dao|daw|den|din|dorkar|bol(o|en|un)|sh?[ei]kha\w+|bujha\w+|লাগবে|দাও|দেন|দিন|দরকার|বলো|বলেন|বলুন|শেখা\S+|বোঝা\S+)$`,
+	)
+	ownLearningPattern = bangla.CompilePattern(`ami|amar|amake|আমি|আমার|আমাকে`)
+)
+
+// recogniseBanglaSentence reads a bare Bangla or romanised sentence as one to translate. Its words may
+// resemble a written answer's, as "আমি চিঠি লিখছি" does, so only an exact match outranks a failed translation.
+func recogniseBanglaSentence(msg message) []Request {
+	isSentence := subjectPattern.MatchString(msg.key) || finiteVerbPattern.MatchString(msg.key)
+	isAboutOwnStudy := (msg.isAboutLearning() || studyPattern.MatchString(msg.key) && msg.englishRuns != nil) &&
+		(ownLearningPattern.MatchString(msg.key) || msg.isInterrogative() || msg.englishRuns != nil)
+	isRequest := msg.aspect != AspectNone && msg.extractSentenceToTranslate() != "" || msg.isTranslationRequest() || askingPattern.MatchString(msg.key) ||
+		grammarTermPattern.MatchString(msg.key) || writingRequestPattern.MatchString(msg.key) ||
+		len(msg.words) > 0 && findCategory(msg.words[len(msg.words)-1]) != "" || literaturePattern.MatchString(msg.key) && msg.isInterrogative()
+	isOffTopic := msg.isInterrogative() && offTopicPattern.MatchString(msg.key) && !personalPattern.MatchString(msg.key)
+	if msg.isEnglish || isOffTopic || !isSentence || isRequest || isAboutOwnStudy || len(msg.words) < minSentenceWordCount {
+		return nil
+	}
+	translation := Request{Kind: Translation, Text: msg.text}
+	switch {
+	case msg.isInterrogative():
+		return []Request{translation}
+	case msg.englishRuns != nil:
+		return []Request{translation, explain(retrieval.TitledScore), {Kind: Gloss, Text: msg.text}}
+	default:
+		return []Request{translation, explain(retrieval.ExactScore), {Kind: Gloss, Text: msg.text}, {Kind: Untranslated}}
+	}
+}

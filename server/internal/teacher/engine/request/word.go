@@ -1,0 +1,93 @@
+package request
+
+import (
+	"regexp"
+	"slices"
+	"strconv"
+	"strings"
+
+	"moyna/server/internal/teacher/engine/bangla"
+	"moyna/server/internal/teacher/engine/retrieval"
+)
+
+var (
+	numberWords    = bangla.SplitWords(`number songkha sonkha সংখ্যা সংখ্যাটি সংখ্যাটা kothay কথায় read taka টাকা`)
+	numberRegexp   = regexp.MustCompile(`^\d{1,9}$`)
+	digitReplacer  = strings.NewReplacer("০", "0", "১", "1", "২", "2", "৩", "3", "৪", "4", "৫", "5", "৬", "6", "৭", "7", "৮", "8", "৯", "9", ",", "")
+	inWordsPattern = bangla.CompilePattern(`in words?|kothay|কথায়`)
+
+	prepositions               = bangla.SplitWords(`about after at by for from in into of on to with`)
+	prepositionQuestionWords   = bangla.SplitWords(`preposition appropriate which comes used or naki na por pore পর পরে sathe সাথে সঙ্গে bose bosbe boshe বসে বসবে নাকি না thik ঠিক sothik konta right keno কেন`)
+	followingWordPattern       = bangla.CompilePattern(`(er|এর) (pore?|পরে?)`)
+	prepositionQuestionPattern = bangla.CompilePattern(`preposition|pore?|পরে?|sathe|naki|নাকি|or|thik|ঠিক`)
+)
+
+// recogniseNumber reads "1250 english e kivabe bole".
+func recogniseNumber(msg message) []Request {
+	terms := slices.DeleteFunc(bangla.SplitWords(digitReplacer.Replace(msg.text)), func(word string) bool {
+		return !numberRegexp.MatchString(word) && (slices.Contains(frameWords, word) || slices.Contains(numberWords, word))
+	})
+	isAsked := toEnglishPattern.MatchString(msg.key) || spellingPattern.MatchString(msg.key) || inWordsPattern.MatchString(msg.key)
+	// "3 ta english sentence dao" counts sentences.
+	if !isAsked || len(terms) != 1 || !numberRegexp.MatchString(terms[0]) || countedPattern.MatchString(msg.key) {
+		return nil
+	}
+	number, err := strconv.Atoi(terms[0])
+	if err != nil {
+		return nil
+	}
+	return []Request{{Kind: Number, Count: number}}
+}
+
+var countedPattern = bangla.CompilePattern(`\S*\d ?t[ai]|\S*[০-৯] ?ট[াি]`, `[\d০-৯]+ (english |ইংরেজি )?(words?|sentences?|examples?|idioms?|verbs?|শব্দ|বাক্য)`)
+
+// recognisePreposition reads "afraid er pore kon preposition bose" and "married to naki married with".
+func recognisePreposition(msg message) []Request {
+	terms := slices.Compact(slices.DeleteFunc(slices.Clone(msg.words), func(word string) bool {
+		return slices.Contains(frameWords, word) || slices.Contains(prepositions, word) || slices.Contains(prepositionQuestionWords, word)
+	}))
+	if len(terms) != 1 || !prepositionQuestionPattern.MatchString(msg.key) || msg.aspect == AspectMeaning {
+		return nil
+	}
+	requests := []Request{{Kind: Preposition, Text: terms[0]}}
+	if followingWordPattern.MatchString(msg.key) && !grammarTermPattern.MatchString(terms[0]) {
+		// The entry's examples show what follows the word, and a nearby answer would not.
+		requests = append(requests, explain(retrieval.StrongScore), Request{Kind: Lookup, Text: terms[0], Aspect: AspectExamples})
+	}
+	return requests
+}
+
+var (
+	expressionPattern = bangla.CompilePattern(`full (form|meaning)|stands? for|purno ?rup|পূর্ণ ?রূপ|ফুল ফর্ম|proverb|probad\w*|প্রবাদ\S*`)
+	expressionWords   = bangla.SplitWords(`full stand stands purno rup purnorup পূর্ণ পূর্ণরূপ ফুল proverb probad probader প্রবাদের`)
+)
+
+// recogniseExpression reads "full form of CV" and "অভাবে স্বভাব নষ্ট english proverb".
+func recogniseExpression(msg message) []Request {
+	if !expressionPattern.MatchString(msg.key) {
+		return nil
+	}
+	isTerm := func(word string) bool {
+		return !slices.Contains(frameWords, word) && !slices.Contains(expressionWords, word)
+	}
+	start, end := slices.IndexFunc(msg.words, isTerm), len(msg.words)
+	if start < 0 {
+		return nil
+	}
+	for !isTerm(msg.words[end-1]) {
+		end--
+	}
+	return []Request{{Kind: Expression, Text: strings.Join(msg.words[start:end], " ")}}
+}
+
+var usagePattern = bangla.CompilePattern(
+	`differ\w+|vs|versus|or|use[sd]?|using|usage|when|where|which|why|rules?|mean\w*|same|confus\w+|correct|right|wrong|examples?|explain|what is|say`,
+	`naki|na|kokhon|kothay|keno|kon(ta)?|bos\w+|hobe|hoy|b[ae]bohar|niy?om|parth?okk?y?o|mane|ortho|thik|sothik|bujh?\w+|gul[ai]\w+|udah[oa]ron|diye|ki$`,
+	`নাকি|না|কখন|কোথায়|কেন|কোন\S*|বস\S+|হবে|হয়|(ব্যবহার|নিয়ম|পার্থক্য|তফা|মানে|অর্থ|উদাহরণ|বুঝ|বোঝ|গুলি)\S*|ঠিক|সঠিক|দিয়ে|(কী|কি)$`,
+)
+
+// AsksAboutUsage reports whether text may ask how a word is used, rather than merely contain it.
+func AsksAboutUsage(text string) bool {
+	const maxTopicWordCount = 4
+	return len(bangla.SplitWords(text)) <= maxTopicWordCount || usagePattern.MatchString(bangla.BuildKey(text))
+}
