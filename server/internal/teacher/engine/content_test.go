@@ -49,6 +49,7 @@ func TestShippedContentAnswersWhatLearnersAsk(t *testing.T) {
 		{"application to headmaster for sick leave", engine.TypeModelAnswer, "For Leave of Absence"},
 		{"amar priyo shikkhok rochona", engine.TypeModelAnswer, "My Favourite Teacher"},
 		{"a dialogue between two friends about mobile phone", engine.TypeModelAnswer, "model dialogue"},
+		{"protidin koto ghonta porbo", engine.TypeGrammar, "minutes"},
 		{"paragraph on language", engine.TypeGrammar, "I have no model paragraph"},
 		{"make passive: Honey tastes sweet.", engine.TypeSolution, "> Honey is sweet when tasted."},
 		{"make passive: He grew old.", engine.TypeUnknown, "cannot solve"},

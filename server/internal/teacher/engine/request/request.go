@@ -147,7 +147,7 @@ func recogniseExplanation(msg message) []Request {
 	case msg.isTranslationRequest() && !situationPattern.MatchString(msg.key):
 		return []Request{explain(retrieval.StrongScore)}
 	// "আমার মাথা ব্যথা করছে" is a sentence to translate before it is a topic.
-	case !msg.isEnglish && !msg.isAboutLearning():
+	case !msg.isEnglish && !msg.isAboutLearning() && !studyQuestionPattern.MatchString(msg.key):
 		return []Request{explain(retrieval.ExactScore), {Kind: Translation, Text: msg.text}, explain(msg.getMinScore())}
 	default:
 		return []Request{explain(msg.getMinScore())}
