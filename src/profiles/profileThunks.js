@@ -86,11 +86,9 @@ export const eraseProfile =
     const [nextProfile] = selectOtherProfiles(getState());
     const nextState = nextProfile && (await dispatch(readProfileState(nextProfile)));
     if (selectOwnerId(getState()) !== ownerId) return;
-    // The next profile schedules its own reminder as it opens.
-    const pendingCancellation = Promise.all([notifier.cancel(), notifier.cancelStreakReminder()]);
+    const id = selectProfileId(getState());
     await persistence.runTransaction((transaction) => {
       const state = getState();
-      const id = selectProfileId(state);
       state.progress.segmentNames.forEach(transaction.removeDocument);
       transaction.removeOwner(ownerId);
       if (nextProfile) {
@@ -103,5 +101,5 @@ export const eraseProfile =
       }
     });
     await tokenStore.deleteToken(ownerId);
-    await pendingCancellation;
+    await Promise.all([notifier.cancel(id), notifier.cancelStreakReminder(id)]);
   };

@@ -5,7 +5,9 @@ import { useSelector } from 'react-redux';
 import { addDays, getDayStartMs, HOUR_MS } from '../../utils/dhakaTime';
 import { useDependency } from '../dependencies/useDependency';
 import { selectNowMs, selectToday } from '../environment/environmentSlice';
+import { selectProfileId } from '../owner/ownerSlice';
 import { selectIsGoalMet, selectStreak } from '../progress/progressSelectors';
+import { useReminderTitle } from './useReminderTitle';
 
 const EVENING_MS = 20.5 * HOUR_MS;
 
@@ -24,16 +26,19 @@ export const useStreakReminder = () => {
   const reportError = useDependency('reportError');
   const timeMs = useSelector(selectReminderMs);
   const streakDays = useSelector((state) => selectStreak(state).streakDays);
+  const profileId = useSelector(selectProfileId);
+  const title = useReminderTitle(t('reminder.streak.title', { count: streakDays }));
 
   useEffect(() => {
-    const texts = {
+    const reminder = {
+      profileId,
       channelName: t('reminder.streak.setting'),
-      title: t('reminder.streak.title', { count: streakDays }),
+      title,
       body: t('reminder.streak.body'),
     };
     (timeMs
-      ? notifier.scheduleStreakReminder(timeMs, texts)
-      : notifier.cancelStreakReminder()
+      ? notifier.scheduleStreakReminder(timeMs, reminder)
+      : notifier.cancelStreakReminder(profileId)
     ).catch(reportError);
-  }, [notifier, timeMs, streakDays, t, reportError]);
+  }, [notifier, timeMs, profileId, title, t, reportError]);
 };

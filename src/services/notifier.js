@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 
 const REMINDER_ID = 'daily-word';
 const STREAK_REMINDER_ID = 'streak';
+const FIRST_PROFILE_ID = 'guest';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -11,6 +12,10 @@ Notifications.setNotificationHandler({
     shouldSetBadge: false,
   }),
 });
+
+// Each profile has its own notifications. The first profile's keep the ids that release 1.0 scheduled.
+const buildIdentifier = (reminderId, profileId) =>
+  profileId === FIRST_PROFILE_ID ? reminderId : `${reminderId}/${profileId}`;
 
 // Android 13 shows its permission prompt only after a channel exists. iOS ignores channels.
 const createChannel = (name, channelId = REMINDER_ID) =>
@@ -31,12 +36,12 @@ export const notifier = {
     return (await Notifications.requestPermissionsAsync()).status;
   },
 
-  /** Replaces the daily reminder. `time` is "HH:mm" in the phone's time zone. */
-  schedule: async (time, { title, body }) => {
+  /** Replaces the daily reminder of `profileId`. `time` is "HH:mm" in the phone's time zone. */
+  schedule: async (time, { profileId, channelName, title, body }) => {
     const [hour, minute] = time.split(':').map(Number);
-    await createChannel(title);
+    await createChannel(channelName);
     await Notifications.scheduleNotificationAsync({
-      identifier: REMINDER_ID,
+      identifier: buildIdentifier(REMINDER_ID, profileId),
       content: { title, body, sound: 'default' },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DAILY,
@@ -47,13 +52,14 @@ export const notifier = {
     });
   },
 
-  cancel: () => Notifications.cancelScheduledNotificationAsync(REMINDER_ID),
+  cancel: (profileId) =>
+    Notifications.cancelScheduledNotificationAsync(buildIdentifier(REMINDER_ID, profileId)),
 
-  /** Replaces the streak reminder, which shows once, at `timeMs`. */
-  scheduleStreakReminder: async (timeMs, { channelName, title, body }) => {
+  /** Replaces the streak reminder of `profileId`, which shows once, at `timeMs`. */
+  scheduleStreakReminder: async (timeMs, { profileId, channelName, title, body }) => {
     await createChannel(channelName, STREAK_REMINDER_ID);
     await Notifications.scheduleNotificationAsync({
-      identifier: STREAK_REMINDER_ID,
+      identifier: buildIdentifier(STREAK_REMINDER_ID, profileId),
       content: { title, body, sound: 'default' },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
@@ -63,13 +69,14 @@ export const notifier = {
     });
   },
 
-  cancelStreakReminder: () => Notifications.cancelScheduledNotificationAsync(STREAK_REMINDER_ID),
+  cancelStreakReminder: (profileId) =>
+    Notifications.cancelScheduledNotificationAsync(buildIdentifier(STREAK_REMINDER_ID, profileId)),
 
   /** Calls `listener` for each tap on the daily reminder, including the one that launched the app. */
   subscribeToTaps: (listener) => {
     const handleResponse = ({ notification }) => {
       Notifications.clearLastNotificationResponse();
-      if (notification.request.identifier === REMINDER_ID) listener();
+      if (notification.request.identifier.startsWith(REMINDER_ID)) listener();
     };
     const launchResponse = Notifications.getLastNotificationResponse();
     if (launchResponse) handleResponse(launchResponse);

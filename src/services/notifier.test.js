@@ -12,7 +12,7 @@ jest.mock('expo-notifications', () => ({
 }));
 
 test('the reminder is a daily trigger with the default sound', async () => {
-  await notifier.schedule('07:30', { title: 'Title', body: 'Body' });
+  await notifier.schedule('07:30', { profileId: 'guest', title: 'Title', body: 'Body' });
 
   expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
     content: { sound: 'default' },
@@ -27,5 +27,16 @@ test('the channel is created before the permission prompt', async () => {
 
   expect(Notifications.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
     Notifications.requestPermissionsAsync.mock.invocationCallOrder[0],
+  );
+});
+
+test.each([
+  ['guest', 'daily-word'],
+  ['guest-2', 'daily-word/guest-2'],
+])('the reminder of profileId=%s has identifier=%s', async (profileId, expectedIdentifier) => {
+  await notifier.schedule('07:30', { profileId, title: 'Title', body: 'Body' });
+
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].identifier).toBe(
+    expectedIdentifier,
   );
 });

@@ -182,3 +182,36 @@ test("deleting one learner's account opens the other learner, whole", async () =
 
   expect(screen.getByLabelText('2 hearts')).toBeOnTheScreen();
 });
+
+const renderWithReminder = () =>
+  renderApp({ slices: { settings: { uiLanguage: 'en', reminderTime: '07:30' } } });
+
+test("opening a profile without a reminder keeps another profile's reminder", async () => {
+  const { services } = await renderWithReminder();
+
+  await addLearner('Rafiq');
+
+  expect(services.notifier.cancel.mock.calls).toEqual([[expect.stringMatching(/^guest-/)]]);
+});
+
+test('removing a profile cancels its reminder', async () => {
+  const { services } = await renderWithReminder();
+  await addLearner('Rafiq');
+  await switchTo('First learner');
+
+  await openRemovalDialog();
+  await press('Yes, remove');
+
+  expect(services.notifier.cancel).toHaveBeenCalledWith('guest');
+});
+
+test('on a shared phone, the reminder names its learner', async () => {
+  const { services } = await renderWithReminder();
+  await signInFromLeague();
+  await press('Home');
+  await addLearner('Rafiq');
+
+  await switchTo('Rina');
+
+  expect(services.notifier.schedule.mock.lastCall[1].title).toBe('Rina: Word of the Day');
+});
