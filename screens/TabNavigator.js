@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectIsSessionExpired, selectOwnerSwitchCount } from '../src/owner/ownerSlice';
+import { selectIsGoalCelebrationDue } from '../src/progress/goalCelebrationSlice';
 import { useReminder } from '../src/reminder/useReminder';
 import { useStreakReminder } from '../src/reminder/useStreakReminder';
 import UnitMapScreen from './course/UnitMapScreen';
@@ -31,11 +32,21 @@ const useSessionExpiryPrompt = (navigation, isFocused) => {
   }, [isSessionExpired, isFocused, navigation]);
 };
 
+/** Celebrates, on return to a tab, a daily goal that was met by study without a Results screen. */
+const useGoalCelebration = (navigation, isFocused) => {
+  const isDue = useSelector(selectIsGoalCelebrationDue);
+
+  useEffect(() => {
+    if (isDue && isFocused) navigation.navigate('StreakCelebration');
+  }, [isDue, isFocused, navigation]);
+};
+
 const TabNavigator = ({ navigation }) => {
   const isFocused = useIsFocused();
   // A tab keeps what was typed in it, which the next learner must not see.
   const ownerKey = String(useSelector(selectOwnerSwitchCount));
   useSessionExpiryPrompt(navigation, isFocused);
+  useGoalCelebration(navigation, isFocused);
   useReminder(navigation);
   useStreakReminder();
 

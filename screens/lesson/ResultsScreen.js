@@ -51,7 +51,7 @@ const ResultsScreen = ({ navigation, route }) => {
   return (
     <Screen
       hasTopInset={false}
-      footer={<LeaveResultsButton isGoalNewlyMet={result.isGoalNewlyMet} />}
+      footer={<LeaveResultsButton />}
       overlay={hasConfetti && <Confetti />}
     >
       <CelebrationHero

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { markBadgesCelebrated, selectEarnedBadges } from '../../src/badges/badgesSlice';
 import { useBadges } from '../../src/badges/useBadges';
 import { useLocale } from '../../src/i18n/useLocale';
+import { setIsGoalCelebrationDue } from '../../src/progress/goalCelebrationSlice';
 import { selectStreak } from '../../src/progress/progressSelectors';
 import { useSoundEffect } from '../../src/settings/useSoundEffect';
 import AppText from '../../src/ui/AppText';
@@ -24,7 +25,7 @@ const MILESTONE_DAYS = [3, 7, 14, 30, 50, 365];
 
 const isMilestone = (streakDays) => MILESTONE_DAYS.includes(streakDays) || streakDays % 100 === 0;
 
-/** Follows Results when the daily goal was met. It shows the new badges too, so that no third celebration follows. */
+/** Follows the study that met the daily goal. It shows the new badges too, so that no third celebration follows. */
 const StreakCelebrationScreen = () => {
   const { t, formatNumber } = useLocale();
   const dispatch = useDispatch();
@@ -35,6 +36,7 @@ const StreakCelebrationScreen = () => {
   const [newBadges] = useState(() => badges.filter(({ id }) => earnedBadges[id]?.isNew));
   const hasMilestone = isMilestone(streakDays);
 
+  useEffect(() => void dispatch(setIsGoalCelebrationDue(false)), [dispatch]);
   useEffect(() => void dispatch(markBadgesCelebrated()), [dispatch]);
   useEffect(() => playEffect(hasMilestone ? 'streak' : 'goal'), [hasMilestone, playEffect]);
 

@@ -23,7 +23,7 @@ import AnswerReviewCard from './AnswerReviewCard';
 const ExamResultScreen = ({ navigation, route }) => {
   const { t, getLocalisedField } = useLocale();
   // Only a test that has just ended has more than its id here.
-  const { id: resultId, xp, isTimeUp, isGoalNewlyMet } = route.params.result;
+  const { id: resultId, xp, isTimeUp } = route.params.result;
   const result = useSelector((state) => selectExamResults(state).find(({ id }) => id === resultId));
   const score = calculateExamScore(result);
   const topicScores = calculateTopicScores(result);
@@ -84,7 +84,7 @@ const ExamResultScreen = ({ navigation, route }) => {
   return (
     <Screen
       isScrollable={false}
-      footer={xp !== undefined && <LeaveResultsButton isGoalNewlyMet={isGoalNewlyMet} />}
+      footer={xp !== undefined && <LeaveResultsButton />}
       header={<Header title={t(`exams.titles.${getExamName(result.sourceId)}`)} />}
     >
       <ItemList

@@ -2,7 +2,6 @@ import { advanceClock } from '../environment/environmentSlice';
 import { gradeResponse } from '../exercises/exerciseTypes';
 import { loseHeart } from '../hearts/heartsSlice';
 import { queueAttempt } from '../progress/earnXp';
-import { selectIsGoalMet } from '../progress/progressSelectors';
 import { selectIsSubscriber } from '../subscription/subscriptionSlice';
 import { getQuizKind, hasXpPerAnswer } from './defineQuizKind';
 import {
@@ -117,7 +116,6 @@ export const finishQuiz =
 
     const kind = getQuizKind(features, quiz.kind);
     const score = calculateScore(quiz);
-    const wasGoalMet = selectIsGoalMet(getState());
     let xp = null;
     await persistence.runTransaction(() => {
       if (kind.attemptType) xp = dispatch(queueQuizAttempt(kind, quiz, score));
@@ -135,7 +133,6 @@ export const finishQuiz =
       answeredCount: listFirstAnswers(quiz).length,
       xp,
       durationMs: calculateElapsedMs(quiz),
-      isGoalNewlyMet: !wasGoalMet && selectIsGoalMet(getState()),
       newWords: quiz.newWords,
       context: quiz.context,
       ...kind.describeResult?.(quiz, score),

@@ -1,5 +1,7 @@
 import { formatTimestamp } from '../../utils/dhakaTime';
 import { advanceClock } from '../environment/environmentSlice';
+import { setIsGoalCelebrationDue } from './goalCelebrationSlice';
+import { selectIsGoalMet } from './progressSelectors';
 import { enqueueAttempt } from './progressSlice';
 import { calculateAttemptXp } from './xp';
 
@@ -8,7 +10,9 @@ export const queueAttempt = (attempt) => (dispatch, getState) => {
   const nowMs = Date.now();
   const { dailyGoalXp } = getState().settings;
   dispatch(advanceClock(nowMs));
+  const wasGoalMet = selectIsGoalMet(getState());
   dispatch(enqueueAttempt({ ...attempt, dailyGoalXp, completedAt: formatTimestamp(nowMs) }));
+  if (!wasGoalMet && selectIsGoalMet(getState())) dispatch(setIsGoalCelebrationDue(true));
   return calculateAttemptXp(attempt);
 };
 

@@ -1,4 +1,5 @@
 import { storeFullSegments, uploadAttempts } from './attemptQueue';
+import { goalCelebrationSlice } from './goalCelebrationSlice';
 import { progressSlice } from './progressSlice';
 import { recordLoweredGoal } from './recordLoweredGoal';
 import { sentAttemptsSlice } from './sentAttemptsSlice';
@@ -6,7 +7,7 @@ import translations from './translations.json';
 
 export const progressFeature = {
   translations,
-  slices: [progressSlice, sentAttemptsSlice],
+  slices: [progressSlice, sentAttemptsSlice, goalCelebrationSlice],
   listeners: [recordLoweredGoal],
   prepareSync: storeFullSegments,
   syncAccount: uploadAttempts,

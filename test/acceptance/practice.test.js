@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildAttempt } from '../../dev/fakes/storedState';
 import { DAY_MS, EPOCH_TIMESTAMP } from '../../utils/dhakaTime';
 import { buildContent } from '../fakes/content';
 import {
@@ -34,8 +35,8 @@ const renderFeature = async (name, options) => {
   return app;
 };
 
-const startTwister = async () => {
-  await renderFeature('Twisters');
+const startTwister = async (options) => {
+  await renderFeature('Twisters', options);
   await press(/^Line one/);
   fireEvent.press(findControl('Start'));
 };
@@ -268,4 +269,23 @@ test('a drill with none of its mistakes on the phone says so and keeps them', as
 
   expect(screen.getByText(/^1 mistake isn't on this phone/)).toBeOnTheScreen();
   expect(Object.keys((await readStoredState()).mistakes)).toEqual(['connectors-1']);
+});
+
+describe('a daily goal that is met by practice without a Results screen', () => {
+  beforeEach(async () => {
+    const attempt = buildAttempt({ type: 'practice', lessonId: 'review', correct: 19, total: 19 });
+    await startTwister({ slices: { progress: { openAttempts: [attempt] } } });
+    await advanceTime(10_000);
+    await pressAll(['Back', 'Back']);
+  });
+
+  test('is celebrated on return to Home', () => {
+    expect(screen.getByText("You've met today's goal. See you tomorrow!")).toBeOnTheScreen();
+  });
+
+  test('is celebrated once', async () => {
+    await press('Continue');
+
+    expect(screen.queryByText("You've met today's goal. See you tomorrow!")).toBeNull();
+  });
 });
