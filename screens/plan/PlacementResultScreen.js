@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { getSectionNumber } from '../../src/course/courseRules';
 import { selectCurrentUnitId } from '../../src/course/courseSelectors';
 import { getUnitPicture } from '../../src/pictures/topicPictures';
+import { updateStudyGoal } from '../../src/plan/studyGoalSlice';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
@@ -17,10 +19,12 @@ import LeaveResultsButton from '../lesson/results/LeaveResultsButton';
 
 const PlacementResultScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { passedSection, likelySection, isGoalNewlyMet } = route.params.result;
+  const dispatch = useDispatch();
+  const { passedSection, likelySection } = route.params.result;
   const unitId = useSelector(selectCurrentUnitId);
-  const sectionNumber = getSectionNumber(unitId);
   const getSectionName = (number) => t(`course.sections.${number}`);
+
+  useEffect(() => void dispatch(updateStudyGoal({ hasTakenPlacement: true })), [dispatch]);
 
   const footer = (
     <>
@@ -32,7 +36,7 @@ const PlacementResultScreen = ({ navigation, route }) => {
           onStart={() => navigation.popTo('Tabs')}
         />
       )}
-      <LeaveResultsButton isGoalNewlyMet={isGoalNewlyMet} />
+      <LeaveResultsButton />
     </>
   );
 
@@ -47,7 +51,7 @@ const PlacementResultScreen = ({ navigation, route }) => {
         }
         tint={passedSection ? 'violet' : 'teal'}
         pose={passedSection ? 'cheer' : 'wave'}
-        sectionNumber={sectionNumber}
+        sectionNumber={passedSection && getSectionNumber(unitId)}
         cast={['teacher', 'student']}
       />
       <Card>

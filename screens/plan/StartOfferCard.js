@@ -16,9 +16,10 @@ const StartOfferCard = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const { purpose, isOfferDismissed } = useSelector(selectStudyGoal);
+  const { purpose, hasTakenPlacement, isOfferDismissed } = useSelector(selectStudyGoal);
   const isInFirstSection = useSelector(selectCurrentSectionNumber) === 1;
-  if (isOfferDismissed || (purpose && !isInFirstSection)) return null;
+  const isPlacementOffered = isInFirstSection && !hasTakenPlacement;
+  if (isOfferDismissed || (purpose && !isPlacementOffered)) return null;
 
   return (
     <RowGroup>
@@ -43,7 +44,7 @@ const StartOfferCard = () => {
           onPress={() => navigation.navigate('Goal')}
         />
       )}
-      {isInFirstSection && (
+      {isPlacementOffered && (
         <ListRow
           isFlat
           picture="compass"

@@ -24,12 +24,17 @@ const listWeakestFirst = (topics) =>
         second.mistakeCount - first.mistakeCount,
     );
 
-/** Returns the exam's question types that were never practised, with writing spread among the topics. */
+/** A topic that was practised today stays the day's topic, whatever its new score. */
+const chooseTopicToRepeat = (topics) =>
+  topics.find(({ isPractisedToday }) => isPractisedToday) ?? listWeakestFirst(topics)[0];
+
+/** Returns the exam's question types that were not practised before today, with writing spread among the topics. */
 const listUncoveredSteps = ({ purpose, topics, writtenCategories, hasTakenMockTest }) => {
   const spreadEvenly = (steps) =>
     steps.map((step, index) => ({ step, position: (index + 0.5) / steps.length }));
   const topicSteps = topics
-    .filter(({ exams, averagePercent }) => exams.includes(purpose) && averagePercent === null)
+    .filter(({ exams }) => exams.includes(purpose))
+    .filter(({ averagePercent, isPractisedToday }) => averagePercent === null || isPractisedToday)
     .map(buildTopicStep);
   const writingSteps = WRITING_CATEGORIES_BY_EXAM[purpose]
     .filter((category) => !writtenCategories.includes(category))
@@ -44,19 +49,19 @@ const listUncoveredSteps = ({ purpose, topics, writtenCategories, hasTakenMockTe
 const chooseExamSteps = (facts) => {
   const { purpose, topics, daysUntilExam, dayNumber } = facts;
   const uncoveredSteps = listUncoveredSteps(facts);
-  const [weakestTopic] = listWeakestFirst(topics.filter(({ exams }) => exams.includes(purpose)));
+  const repeatedTopic = chooseTopicToRepeat(topics.filter(({ exams }) => exams.includes(purpose)));
   const dailyShare = daysUntilExam > 0 ? uncoveredSteps.length / daysUntilExam : 0;
   const hasSpareDay = dailyShare <= 0.5 && dayNumber % 2 === 0;
-  if (weakestTopic && (uncoveredSteps.length === 0 || hasSpareDay))
-    return [buildTopicStep(weakestTopic)];
+  if (repeatedTopic && (uncoveredSteps.length === 0 || hasSpareDay))
+    return [buildTopicStep(repeatedTopic)];
   if (uncoveredSteps.length === 0) return [{ type: 'exam', count: 1 }];
   return uncoveredSteps.slice(0, Math.max(1, Math.ceil(dailyShare)));
 };
 
 const chooseGoalSteps = (facts) => {
   if (EXAM_PURPOSES.includes(facts.purpose)) return chooseExamSteps(facts);
-  const [weakestTopic] = listWeakestFirst(facts.topics);
-  if (!facts.purpose && weakestTopic) return [buildTopicStep(weakestTopic)];
+  const repeatedTopic = chooseTopicToRepeat(facts.topics);
+  if (!facts.purpose && repeatedTopic) return [buildTopicStep(repeatedTopic)];
   return [SPEAKING_STEP];
 };
 
@@ -70,7 +75,7 @@ const chooseDueSteps = ({ dueCardCount, dueMistakeCount }) => {
 
 /**
  * Returns the day's three tasks, each a list of steps {type, id, count}: the next lesson, what is
- * due, and the goal. `facts.topics` are {id, exams, averagePercent, mistakeCount}.
+ * due, and the goal. `facts.topics` are {id, exams, averagePercent, mistakeCount, isPractisedToday}.
  */
 export const chooseTasks = (facts) => {
   const courseSteps = [{ type: facts.isCourseComplete ? 'listening' : 'lesson', count: 1 }];

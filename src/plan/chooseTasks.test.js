@@ -72,3 +72,19 @@ test('every question type is covered before the exam, even with missed days', ()
     PROPERTY_OPTIONS,
   );
 });
+
+test.each([
+  [null, 0],
+  ['ssc', 0],
+  ['ssc', 1],
+])(
+  'with purpose=%s on dayNumber=%i, a topic that was practised today stays the task',
+  (purpose, dayNumber) => {
+    const topics = buildTopics(30);
+    Object.assign(topics[0], { averagePercent: 100, isPractisedToday: true });
+
+    expect(chooseTasks({ ...FACTS, purpose, dayNumber, topics })[2]).toEqual([
+      { type: 'grammar', id: 'topic-0', count: 10 },
+    ]);
+  },
+);

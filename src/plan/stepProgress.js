@@ -3,12 +3,14 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectDueMistakes } from '../mistakes/mistakesSlice';
 import { buildGrammarSourceId } from '../practice/practicePlans';
 import { selectStudyDate } from '../progress/progressSelectors';
+import { isTestPassed } from '../progress/xp';
 import { selectDueCardCount, selectReviewedCardCount } from '../review/reviewSelectors';
 import { selectTodayLineCount } from '../speaking/speakingSlices';
 import { selectDrafts } from '../writing/draftsSlice';
 
 /** Returns a grammar topic's sourceId, or else the first part of the attempt's source, such as `exam`. */
-export const getActivityId = ({ type, lessonId }) => {
+export const getActivityId = ({ type, lessonId, correct, total }) => {
+  if (type === 'unit_test' && !isTestPassed({ correct, total })) return 'failedTest';
   if (type === 'mistakes_drill') return 'mistakes';
   if (type !== 'practice') return 'lesson';
   return lessonId?.startsWith(buildGrammarSourceId('')) ? lessonId : lessonId?.split('/')[0];
@@ -26,7 +28,7 @@ export const selectFinishedWritings = createSelector(
       })),
 );
 
-const selectActivityCount = (state, activityId) =>
+export const selectActivityCount = (state, activityId) =>
   state.activity.date === selectStudyDate(state)
     ? (state.activity.questionCounts[activityId] ?? 0)
     : 0;
@@ -34,7 +36,7 @@ const selectActivityCount = (state, activityId) =>
 const selectDoneCount = (state, { type, id, count }) => {
   switch (type) {
     case 'review':
-      return selectDueCardCount(state) === 0 ? count : selectReviewedCardCount(state);
+      return selectDueCardCount(state) === 0 ? count : 0;
     case 'mistakes':
       return selectDueMistakes(state).length === 0 ? count : selectActivityCount(state, type);
     case 'newWords':

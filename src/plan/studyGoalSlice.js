@@ -14,6 +14,7 @@ export const studyGoalSlice = defineSyncedSlice({
     purpose: null,
     examDate: null,
     areLettersHard: false,
+    hasTakenPlacement: false,
     isOfferDismissed: false,
     updatedAt: EPOCH_TIMESTAMP,
   },

@@ -16,7 +16,7 @@ import { selectDueCardCount } from '../review/reviewSelectors';
 import { selectDoneLetterLessonIds } from '../speaking/speakingSlices';
 import { chooseTasks } from './chooseTasks';
 import { setTasks } from './planSlices';
-import { selectFinishedWritings, selectNextStepIndex } from './stepProgress';
+import { selectActivityCount, selectFinishedWritings, selectNextStepIndex } from './stepProgress';
 import { EXAM_PURPOSES, selectDaysUntilExam, selectStudyGoal } from './studyGoalSlice';
 
 const LETTER_LESSON_COUNT = 12;
@@ -27,6 +27,7 @@ const selectNeedsLetters = (state) =>
   selectCurrentUnitId(state) === 1 &&
   selectDoneLetterLessonIds(state).length < LETTER_LESSON_COUNT;
 
+// Today's own work covers nothing yet, so a plan that is chosen after it, as on a second phone, ticks it off.
 const collectFacts = (state, topics) => {
   const { purpose } = selectStudyGoal(state);
   const openMistakes = selectOpenMistakes(state).filter(({ chunkId }) =>
@@ -40,12 +41,17 @@ const collectFacts = (state, topics) => {
     dueMistakeCount: selectDueMistakes(state).length,
     needsLetters: selectNeedsLetters(state),
     isCourseComplete: selectCurrentUnitId(state) > UNIT_COUNT,
-    writtenCategories: selectFinishedWritings(state).map(({ category }) => category),
-    hasTakenMockTest: selectPracticeCount(state, buildExamSourceId(purpose)) > 0,
+    writtenCategories: selectFinishedWritings(state)
+      .filter(({ date }) => date !== selectStudyDate(state))
+      .map(({ category }) => category),
+    hasTakenMockTest:
+      selectPracticeCount(state, buildExamSourceId(purpose)) > 0 &&
+      selectActivityCount(state, 'exam') === 0,
     topics: topics.map(({ id, exams }) => ({
       id,
       exams,
       averagePercent: selectAveragePercent(state, buildGrammarSourceId(id)),
+      isPractisedToday: selectActivityCount(state, buildGrammarSourceId(id)) > 0,
       mistakeCount: openMistakes.filter(({ chunkId }) => chunkId === buildGrammarChunkId(id))
         .length,
     })),

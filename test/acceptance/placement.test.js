@@ -78,6 +78,16 @@ test('placement says so when its tests cannot be downloaded', async () => {
   expect(screen.getByText(/^We can't reach Moyna/)).toBeOnTheScreen();
 });
 
+test('Home stops offering a placement that has been taken', async () => {
+  await renderCourse();
+  await startPlacement();
+  await answerUntilResult('Good night');
+
+  await leaveResults();
+
+  expect(screen.queryByText('Find my level')).toBeNull();
+});
+
 test('a dismissed offer does not return', async () => {
   const { restartApp } = await renderCourse();
 
