@@ -123,8 +123,12 @@ func (answer ModelAnswer) Validate() []Problem {
 		c.checkEnglish("envelope.from", answer.Envelope.From)
 		c.checkEnglish("envelope.to", answer.Envelope.To)
 	}
-	c.checkAnswerTranslation(answer)
-	c.checkAnswerTask(answer)
+	if answer.BodyBn != "" {
+		c.checkAnswerTranslation(answer)
+	}
+	if answer.Task != nil {
+		c.checkAnswerTask(answer)
+	}
 	return *c.problems
 }
 
@@ -153,9 +157,6 @@ func (c checker) checkAnswerForm(answer ModelAnswer) {
 // The app shows each line of bodyBn under the line of bodyEn at the same position.
 func (c checker) checkAnswerTranslation(answer ModelAnswer) {
 	c.checkBangla("bodyBn", answer.BodyBn)
-	if answer.BodyBn == "" {
-		return
-	}
 	englishBlocks, banglaBlocks := splitBlocks(answer.BodyEn), splitBlocks(answer.BodyBn)
 	if len(banglaBlocks) != len(englishBlocks) {
 		c.addProblem("bodyBn", "block count is %d, expected %d as in bodyEn", len(banglaBlocks), len(englishBlocks))
@@ -170,10 +171,6 @@ func (c checker) checkAnswerTranslation(answer ModelAnswer) {
 }
 
 func (c checker) checkAnswerTask(answer ModelAnswer) {
-	if answer.Task == nil {
-		c.addProblem("task.promptEn", "is empty, but a model answer needs a task")
-		return
-	}
 	task := *answer.Task
 	c.checkWritingTask("task", task)
 	wordCount := countWords(answer.BodyEn)

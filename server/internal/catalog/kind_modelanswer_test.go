@@ -11,8 +11,21 @@ import (
 	"moyna/server/internal/catalog/catalogtest"
 )
 
+func buildAnswerWithTask() catalog.ModelAnswer {
+	hints := []catalog.WritingHint{
+		{TextEn: "rain", MeaningBn: "বৃষ্টি"}, {TextEn: "cloud", MeaningBn: "মেঘ"},
+		{TextEn: "mud", MeaningBn: "কাদা"}, {TextEn: "wind", MeaningBn: "বাতাস"},
+	}
+	answer := catalogtest.BuildModelAnswer()
+	answer.BodyBn = "বৃষ্টি"
+	answer.Task = &catalog.WritingTask{
+		PromptEn: "Write.", PromptBn: "লিখুন।", TargetWordCount: 150, Questions: hints, Phrases: hints,
+	}
+	return answer
+}
+
 func TestModelAnswerWithTaskIsValid(t *testing.T) {
-	assert.Empty(t, catalogtest.BuildModelAnswer().Validate())
+	assert.Empty(t, buildAnswerWithTask().Validate())
 }
 
 func TestModelAnswerProblems(t *testing.T) {
@@ -20,8 +33,6 @@ func TestModelAnswerProblems(t *testing.T) {
 		{Label: "Food", Value: 50}, {Label: "Rent", Value: 30}, {Label: "Other", Value: 10},
 	}}
 	changesByProblem := map[string]func(*catalog.ModelAnswer){
-		"bodyBn: is empty":                      func(answer *catalog.ModelAnswer) { answer.BodyBn = "" },
-		"a model answer needs a task":           func(answer *catalog.ModelAnswer) { answer.Task = nil },
 		"block count is 2, expected 1":          func(answer *catalog.ModelAnswer) { answer.BodyBn = "এক\n\nদুই" },
 		"line count of block 1 is 2":            func(answer *catalog.ModelAnswer) { answer.BodyBn = "এক\nদুই" },
 		`belongs to the category "letter"`:      func(answer *catalog.ModelAnswer) { answer.Form = "email" },
@@ -33,7 +44,7 @@ func TestModelAnswerProblems(t *testing.T) {
 	}
 	for expectedProblem, changeAnswer := range changesByProblem {
 		t.Run(expectedProblem, func(t *testing.T) {
-			answer := catalogtest.BuildModelAnswer()
+			answer := buildAnswerWithTask()
 			changeAnswer(&answer)
 
 			assert.Contains(t, fmt.Sprint(answer.Validate()), expectedProblem)

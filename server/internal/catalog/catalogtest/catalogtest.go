@@ -57,16 +57,9 @@ func BuildDictionary(rows ...string) *fstest.MapFile {
 
 // BuildModelAnswer returns a paragraph.
 func BuildModelAnswer() catalog.ModelAnswer {
-	hints := []catalog.WritingHint{
-		{TextEn: "rain", MeaningBn: "বৃষ্টি"}, {TextEn: "cloud", MeaningBn: "মেঘ"},
-		{TextEn: "mud", MeaningBn: "কাদা"}, {TextEn: "wind", MeaningBn: "বাতাস"},
-	}
 	return catalog.ModelAnswer{
 		ID: "paragraph-rain", Category: "paragraph", Title: "A Rainy Day", TitleBn: "বৃষ্টির দিন", Exams: []string{"ssc"},
-		BodyEn: strings.Repeat("rain ", 149) + "rain", BodyBn: "বৃষ্টি", NoteBn: "টীকা",
-		Task: &catalog.WritingTask{
-			PromptEn: "Write.", PromptBn: "লিখুন।", TargetWordCount: 150, Questions: hints, Phrases: hints,
-		},
+		BodyEn: strings.Repeat("rain ", 149) + "rain", NoteBn: "টীকা",
 	}
 }
 
