@@ -66,7 +66,7 @@ func TestDictionaryProblemsNameTheRow(t *testing.T) {
 		"row 2: column count is 2, expected 11":               {"pen\tnoun"},
 		"row 2: meaningBn: is empty":                          {strings.Replace(row, "জিনিস", "", 1)},
 		`lacks "pen" and its inflected forms`:                 {strings.Replace(row, "The pen", "The cup", 1)},
-		"row 2: examples: example count is 1":                 {strings.Replace(row, "B2", "A1", 1)},
+		"row 2: examples: example count is 1":                 {strings.Replace(row, "A pen is on shelfpen.\tএটি তাকে আছে।", "\t", 1)},
 		`row 3: word id "pen:noun" exceeds`:                   {row, row},
 		`row 3: examples: example "the pen is in roompen"`:    {row, strings.Replace(row, "noun", "verb", 1)},
 		`row 12: examples: sentence frame "the _ is in here"`: sameFrameRows,

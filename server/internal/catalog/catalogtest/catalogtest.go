@@ -44,10 +44,13 @@ func BuildUnit(id int) catalog.Unit {
 	}
 }
 
-// BuildWordRow returns the dictionary row of a B2 noun.
+// BuildWordRow returns the dictionary row of a B1 noun, which can be a Word of the Day.
 func BuildWordRow(headword, americanSpelling string) string {
 	example := fmt.Sprintf("The %s is in room%s.", headword, headword)
-	return strings.Join([]string{headword, "noun", "B2", "/x/", "জিনিস", example, "এটি ঘরে আছে।", "", "", "", americanSpelling}, "\t")
+	secondExample := fmt.Sprintf("A %s is on shelf%s.", headword, headword)
+	return strings.Join([]string{
+		headword, "noun", "B1", "/x/", "জিনিস", example, "এটি ঘরে আছে।", secondExample, "এটি তাকে আছে।", "", americanSpelling,
+	}, "\t")
 }
 
 // BuildDictionary returns a dictionary file with the given rows.
