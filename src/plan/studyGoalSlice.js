@@ -1,7 +1,7 @@
 import { countDaysBetween, EPOCH_TIMESTAMP } from '../../utils/dhakaTime';
 import { selectStudyDate } from '../progress/progressSelectors';
 import { defineSyncedSlice } from '../sync/defineSyncedSlice';
-import { markChanged } from '../sync/syncedRecord';
+import { mergeFields, updateFieldsReducer } from '../sync/fieldMerge';
 
 export const SCHOOL_EXAMS = ['ssc', 'hsc'];
 export const EXAM_PURPOSES = [...SCHOOL_EXAMS, 'job'];
@@ -17,14 +17,10 @@ export const studyGoalSlice = defineSyncedSlice({
     hasTakenPlacement: false,
     isOfferDismissed: false,
     updatedAt: EPOCH_TIMESTAMP,
+    changedMsByField: {},
   },
-  reducers: {
-    updateStudyGoal: {
-      prepare: (changes) => ({ payload: { changes, nowMs: Date.now() } }),
-      reducer: (state, { payload: { changes, nowMs } }) =>
-        markChanged({ ...state, ...changes }, state, nowMs),
-    },
-  },
+  merge: mergeFields,
+  reducers: { updateStudyGoal: updateFieldsReducer },
 });
 
 export const selectStudyGoal = (state) => state.studyGoal;

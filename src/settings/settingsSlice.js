@@ -1,7 +1,6 @@
 import { EPOCH_TIMESTAMP } from '../../utils/dhakaTime';
 import { defineSyncedSlice } from '../sync/defineSyncedSlice';
-import { markChanged } from '../sync/syncedRecord';
-import { mergeSettings, stampAllSettings } from './mergeSettings';
+import { mergeFields, stampAllFields, updateFieldsReducer } from '../sync/fieldMerge';
 
 export const settingsSlice = defineSyncedSlice({
   name: 'settings',
@@ -20,25 +19,14 @@ export const settingsSlice = defineSyncedSlice({
   migrations: [
     (settings) => ({
       ...settings,
-      changedMsByField: stampAllSettings(settings, Date.parse(settings.updatedAt)),
+      changedMsByField: stampAllFields(settings, Date.parse(settings.updatedAt)),
     }),
   ],
   isSingleRecord: true,
-  merge: mergeSettings,
+  merge: mergeFields,
   // A negative time loses to each of the account's own choices, and to a guest that signed in earlier.
-  prepareGuest: (guest) => ({ ...guest, changedMsByField: stampAllSettings(guest, -Date.now()) }),
-  reducers: {
-    updateSettings: {
-      prepare: (changes) => ({ payload: { changes, nowMs: Date.now() } }),
-      reducer: (state, { payload: { changes, nowMs } }) => {
-        Object.assign(state, markChanged(changes, state, nowMs));
-        Object.assign(
-          state.changedMsByField,
-          stampAllSettings(changes, Date.parse(state.updatedAt)),
-        );
-      },
-    },
-  },
+  prepareGuest: (guest) => ({ ...guest, changedMsByField: stampAllFields(guest, -Date.now()) }),
+  reducers: { updateSettings: updateFieldsReducer },
 });
 
 export const selectSettings = (state) => state.settings;
