@@ -1,4 +1,5 @@
 import { buildUnitChunkId } from '../course/courseChunks';
+import { getWordLevel } from './wordLists';
 
 // A source is {cardId, chunkId, level}. A card holds no text: it is read from `chunkId` when it is
 // due, or from the dictionary where there is none. A word's card has its dictionary id.
@@ -29,5 +30,5 @@ export const buildCourseCardId = (word) =>
 export const buildCourseSource = (unit, word) => ({
   cardId: buildCourseCardId(word),
   chunkId: buildUnitChunkId(unit.id),
-  level: unit.cefr,
+  level: getWordLevel(unit),
 });

@@ -14,6 +14,7 @@ import { postponeCards } from './reviewSlices';
 import {
   BOOKMARKS_LIST_NAME,
   buildListSourceId,
+  getWordLevel,
   LEVELS,
   listPartChunkIds,
   orderListNames,
@@ -103,7 +104,8 @@ const createCollector = (dependencies) => {
 const readLevel = async ({ store, content }) => {
   const units = content.isCached(OUTLINE_CHUNK_ID) ? await content.readChunk(OUTLINE_CHUNK_ID) : [];
   const unitId = selectCurrentUnitId(store.getState());
-  return (units.find(({ id }) => id === unitId) ?? units.at(-1))?.cefr ?? LEVELS[0];
+  const unit = units.find(({ id }) => id === unitId) ?? units.at(-1);
+  return unit ? getWordLevel(unit) : LEVELS[0];
 };
 
 /** A card whose text is absent gives its place to the next due one. */

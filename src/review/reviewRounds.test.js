@@ -116,6 +116,30 @@ describe('enrolment', () => {
   });
 });
 
+describe('in a pre-A1 unit', () => {
+  beforeEach(() => {
+    const content = buildReviewContent();
+    content.units[0].cefr = 'pre-A1';
+    content.wordLists.push({ id: 'c2-1', wordIds: ['courage:noun'] });
+    connectFixtureBackend(content);
+  });
+
+  test('new words come from the A1 list', async () => {
+    const { plan } = await loadDailyRound(await launchWith({}, 'wordlist-a1-1', 'wordlist-c2-1'));
+
+    expect(plan.newWords[0].textEn).toBe('umbrella');
+  });
+
+  test("a lesson's words count as A1", async () => {
+    const runtime = await launchWith({});
+
+    await playLesson(runtime);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getCards(runtime)['morning:noun'].level).toBe('A1');
+  });
+});
+
 describe('a round', () => {
   test("introduces the first unlearned words of the learner's level", async () => {
     const cards = { 'umbrella:noun': buildDueCard(1, { dueDay: TODAY + 9 }) };

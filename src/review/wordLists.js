@@ -2,6 +2,9 @@ export const LEVELS = ['A1', 'A2', 'B1', 'B2', 'C1', 'C2'];
 export const EXAM_LIST_NAMES = ['ssc', 'hsc', 'job'];
 export const BOOKMARKS_LIST_NAME = 'bookmarks';
 
+/** The first units are pre-A1, a level that no word has, so they count as A1. */
+export const getWordLevel = ({ cefr }) => (LEVELS.includes(cefr) ? cefr : LEVELS[0]);
+
 /** The key of a list's practice scores. */
 export const buildListSourceId = (listName) => `words/${listName}`;
 
