@@ -3,7 +3,7 @@ import { selectStudyDate } from '../progress/progressSelectors';
 import { enqueueAttempt } from '../progress/progressSlice';
 import { activitySlice, recordActivity, tasksSlice } from './planSlices';
 import { getActivityId } from './stepProgress';
-import { EXAM_PURPOSES, studyGoalSlice, updateStudyGoal } from './studyGoalSlice';
+import { EXAM_PURPOSES, studyGoalSlice } from './studyGoalSlice';
 import translations from './translations.json';
 
 export const planFeature = {
@@ -26,7 +26,9 @@ export const planFeature = {
       },
     },
     {
-      actionCreator: updateStudyGoal,
+      // A goal also arrives by sync, from another phone.
+      predicate: (action, state, previousState) =>
+        state.studyGoal.purpose !== previousState.studyGoal.purpose,
       effect: (action, { extra: { contentTask } }) => void contentTask.run(),
     },
   ],
