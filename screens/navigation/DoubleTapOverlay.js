@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { DOUBLE_TAP_MS } from '../../src/ui/DoubleTapGuard';
 
-/** Absorbs touches just after `routeKey` changes: they are the second tap of the one that navigated. */
+/** Absorbs touches just after it mounts or `routeKey` changes: they are the second tap of the one that switched profile or navigated. */
 const DoubleTapOverlay = ({ routeKey }) => {
-  const [readyRouteKey, setReadyRouteKey] = useState(routeKey);
+  const [readyRouteKey, setReadyRouteKey] = useState();
 
   useEffect(() => {
     const timer = setTimeout(setReadyRouteKey, DOUBLE_TAP_MS, routeKey);
