@@ -3,6 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 
+// The cache entries that hold speech: our directory, expo-audio's on Android and on iOS, and
+// expo-speech-recognition's files. Neither library deletes the file of an unfinished recording.
+const RECORDING_ENTRY_PATTERN = /^(recordings|Audio|ExpoAudio|recording_.+|temp_.+\.pcm)$/;
+
 const getDirectory = () => new Directory(Paths.cache, 'recordings');
 
 const convertPermission = ({ granted, canAskAgain }) => {
@@ -22,7 +26,10 @@ export const storeRecording = async (uri) => {
 /** The permission, and the files that the recorder and the recogniser write. */
 export const createMicrophone = () => {
   // An app that was killed could not delete its last recording.
-  if (getDirectory().exists) getDirectory().delete();
+  Paths.cache
+    .list()
+    .filter(({ name }) => RECORDING_ENTRY_PATTERN.test(name))
+    .forEach((entry) => entry.delete());
   return {
     getPermission: async () => convertPermission(await getRecordingPermissionsAsync()),
     requestPermission: async () => convertPermission(await requestRecordingPermissionsAsync()),

@@ -13,7 +13,6 @@ const MIN_VOLUME = -2;
 const MAX_VOLUME = 10;
 const END_TIMEOUT_MS = 5_000;
 const SILENCE_ERROR_CODES = ['no-speech', 'speech-timeout'];
-const INTERRUPTION_ERROR_CODES = ['interrupted', 'audio-capture'];
 
 // iOS uploads the audio of a locale that it cannot recognise by itself, and reports that ability
 // for the device's locale only. So no other locale is ever requested there.
@@ -59,7 +58,8 @@ const startCapture = async ({ onInterruption, onEnd }) => {
     result: ({ isFinal, results }) => isFinal && segments.push(results[0]?.transcript ?? ''),
     audioend: (event) => (uri = event.uri),
     error: ({ error }) => {
-      if (INTERRUPTION_ERROR_CODES.includes(error)) onInterruption();
+      // `audio-capture` is no interruption: the library also gives that code to unknown failures.
+      if (error === 'interrupted') onInterruption();
       else if (!SILENCE_ERROR_CODES.includes(error)) hasFailed = true;
     },
     end: () => {
@@ -76,8 +76,12 @@ const startCapture = async ({ onInterruption, onEnd }) => {
       if (!hasEnded) ExpoSpeechRecognitionModule.stop();
       await resolveWithin(end, END_TIMEOUT_MS);
       const isComplete = hasEnded && !hasFailed;
+      if (!hasEnded) {
+        // An abort also writes the audio file, and reports its URI before `end`.
+        ExpoSpeechRecognitionModule.abort();
+        await resolveWithin(end, END_TIMEOUT_MS);
+      }
       subscriptions.forEach((subscription) => subscription.remove());
-      if (!hasEnded) ExpoSpeechRecognitionModule.abort();
       await setAudioMode({ allowsRecording: false });
       return {
         uri: uri && (await storeRecording(uri)),

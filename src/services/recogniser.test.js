@@ -81,6 +81,7 @@ test('the segments around a pause make one transcript', async () => {
 test.each([
   ['no-speech', ''],
   ['language-not-supported', null],
+  ['audio-capture', null],
 ])('the error %s gives the transcript %j', async (error, expected) => {
   const capture = await startCapture();
   listeners.error({ error });
@@ -95,4 +96,15 @@ test('a call is reported as an interruption', async () => {
   listeners.error({ error: 'interrupted' });
 
   expect(onInterruption).toHaveBeenCalledTimes(1);
+});
+
+test('an engine that ignores stop still returns its audio file', async () => {
+  jest.useFakeTimers();
+  const capture = await startCapture();
+  Object.assign(nativeModule, { abort: nativeModule.stop, stop: () => {} });
+
+  const result = capture.stop();
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(await result).toEqual({ uri: 'file:///speech.wav', transcript: null });
 });

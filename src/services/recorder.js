@@ -35,7 +35,8 @@ const startCapture = async ({ onInterruption }) => {
   return {
     readLevel: () => {
       const { isRecording, metering = SILENCE_DECIBELS } = nativeRecorder.getStatus();
-      // expo-audio pauses a recorder when a call takes the audio session, and sends no event.
+      // expo-audio pauses a recorder without an event: on iOS for a call, and on Android when
+      // another screen, such as a call's, covers the app.
       if (!isRecording) onInterruption();
       return 1 - metering / SILENCE_DECIBELS;
     },
