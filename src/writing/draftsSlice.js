@@ -7,12 +7,13 @@ import { markChanged, pickGreater } from '../sync/syncedRecord';
  * Maps a draft's id to {text, assignment, answerId, originId, replicaId, revision}. Only the phone
  * with `replicaId` raises `revision`. Another phone continues in a copy with the same `originId`,
  * and deletes the revision that it copied. A later revision outranks that deletion, so text that
- * was typed on two phones at once survives as two drafts.
+ * was typed on two phones at once survives as two drafts. `check` is the {revision, findings} that
+ * the editor last showed on this phone.
  */
 export const draftsSlice = defineSyncedSlice({
   name: 'writingDrafts',
   recordsPerSegment: 3,
-  localFields: ['isCheckWaiting'],
+  localFields: ['isCheckWaiting', 'check'],
   merge: (first, second) =>
     pickGreater(first, second, ({ revision, isDeleted }) => [revision, isDeleted ? 1 : 0]),
   reducers: {
@@ -24,6 +25,9 @@ export const draftsSlice = defineSyncedSlice({
       if (state[id]?.revision !== revision) return;
       state[id] = markChanged({ revision, isDeleted: true }, state[id], nowMs);
     },
+    storeFindings: (state, { payload: { id, revision, findings } }) => {
+      if (state[id]?.text) state[id].check = { revision, findings };
+    },
     setCheckWaiting: (state, { payload: { id, isCheckWaiting } }) => {
       if (state[id] && Boolean(state[id].isCheckWaiting) !== isCheckWaiting)
         state[id].isCheckWaiting = isCheckWaiting;
@@ -31,7 +35,11 @@ export const draftsSlice = defineSyncedSlice({
   },
 });
 
-export const { storeDraft, deleteDraft, setCheckWaiting } = draftsSlice.actions;
+export const { storeDraft, deleteDraft, storeFindings, setCheckWaiting } = draftsSlice.actions;
+
+/** Returns null if `draft` was never checked on this phone, or another phone has changed it since. */
+export const getStoredFindings = (draft) =>
+  draft?.check && draft.check.revision === draft.revision ? draft.check.findings : null;
 
 /** Every draft that has text, with its `id`, the latest first. */
 export const selectDrafts = createSelector([(state) => state.writingDrafts], (drafts) =>

@@ -1,14 +1,16 @@
+import { getStoredFindings } from './draftsSlice';
 import { listOpenFindings, locateFindings, replaceSpan, trackEdit } from './findings';
 
 /**
  * - `findings`: null until a check has answered.
+ * - `quota`: null until a check has answered since the editor opened.
  * - `isReviewing`: the text is shown with its findings, in place of the input.
  * - `requestedText`: the text when Check was pressed, until that check ends.
  * - `textsSinceSent`: each version of the text since it was sent, for moving the findings to the last.
  */
 export const createEditorState = (draft) => ({
   text: draft?.text ?? '',
-  findings: null,
+  findings: getStoredFindings(draft),
   selectedId: null,
   isReviewing: false,
   requestedText: draft?.isCheckWaiting ? draft.text : null,

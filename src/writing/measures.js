@@ -1,5 +1,7 @@
 /** The API's limit, in code points. */
 export const MAX_CHECKED_LENGTH = 4000;
+/** The server's limit per Dhaka day, for the time before a response has stated it. */
+export const DAILY_CHECK_LIMIT = 200;
 
 const MIN_FINISHED_FRACTION = 0.8;
 const MIN_REPEAT_COUNT = 4;

@@ -24,6 +24,7 @@ export const useWritingEditor = ({ initialDraft, assignment, answerId }) => {
   const { savedDraft, hasUnsavedText, saveNow } = useDraftAutosave({
     initialDraft,
     text,
+    findings,
     assignment,
     answerId,
   });

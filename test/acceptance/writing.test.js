@@ -242,6 +242,23 @@ describe('a check', () => {
     expect(screen.getByText('199 of 200 checks left today.')).toBeOnTheScreen();
   });
 
+  test('has its daily limit stated before the first one', async () => {
+    await renderEditor();
+
+    expect(screen.getByText('You can check 200 times a day.')).toBeOnTheScreen();
+  });
+
+  test('keeps its findings after the editor closes', async () => {
+    const app = await renderChecked();
+    await press('Back');
+    await app.setOnline(false);
+    await reopenDraft(app);
+
+    await press('2 mistakes');
+
+    expect(listMarkedTexts()).toEqual(['are', 'farmar']);
+  });
+
   test('past the daily limit says so', async () => {
     const { backend } = await renderEditor();
     const text = JSON.stringify({ error: { code: 'quota_exceeded', message: 'limit' } });

@@ -7,11 +7,31 @@ import Column from '../../../src/ui/Column';
 import Mascot from '../../../src/ui/Mascot';
 import Notice from '../../../src/ui/Notice';
 import Row from '../../../src/ui/Row';
-import { MAX_CHECKED_LENGTH } from '../../../src/writing/measures';
+import { DAILY_CHECK_LIMIT, MAX_CHECKED_LENGTH } from '../../../src/writing/measures';
 import ButtonPair from './ButtonPair';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
-const CheckNotice = ({ editor: { excessLength, isCheckWaiting, checkError } }) => {
+const QuotaText = ({ quota, isCentered }) => {
+  const { t } = useTranslation();
+  return (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      isCentered={isCentered}
+      maxFontSizeMultiplier={1.3}
+    >
+      {quota
+        ? t('writing.remainingChecks', {
+            remaining: quota.remainingCheckCount,
+            limit: quota.dailyCheckLimit,
+          })
+        : t('writing.dailyChecks', { limit: DAILY_CHECK_LIMIT })}
+    </AppText>
+  );
+};
+
+const CheckNotice = ({ editor }) => {
+  const { excessLength, isCheckWaiting, checkError, isReviewing, quota } = editor;
   const { t, describeError } = useLocale();
   const isKeyboardVisible = useIsKeyboardVisible();
   if (excessLength > 0) {
@@ -23,7 +43,8 @@ const CheckNotice = ({ editor: { excessLength, isCheckWaiting, checkError } }) =
   if (isCheckWaiting) return <Notice icon="cloud-offline" message={t('writing.checkWaiting')} />;
   if (checkError?.code === 'quota_exceeded')
     return <Notice icon="hourglass" message={t('writing.checkLimit')} />;
-  return checkError && <Notice isError icon="alert-circle" message={describeError(checkError)} />;
+  if (checkError) return <Notice isError icon="alert-circle" message={describeError(checkError)} />;
+  return !isReviewing && <QuotaText quota={quota} isCentered />;
 };
 
 const CheckSummary = ({ editor: { findings, openFindings, quota } }) => {
@@ -37,12 +58,7 @@ const CheckSummary = ({ editor: { findings, openFindings, quota } }) => {
         <AppText variant="captionBold" aria-live="polite" maxFontSizeMultiplier={1.3}>
           {t(`writing.summaries.${key}`)}
         </AppText>
-        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {t('writing.remainingChecks', {
-            remaining: quota.remainingCheckCount,
-            limit: quota.dailyCheckLimit,
-          })}
-        </AppText>
+        <QuotaText quota={quota} />
       </Column>
     </Row>
   );
@@ -62,7 +78,6 @@ const EditorFooter = ({ editor, onOpenHints, onFinish }) => {
 
   const editButton = {
     label: t('writing.edit'),
-
     onPress: () => editor.startEditing(),
   };
   const hintsButton = {
