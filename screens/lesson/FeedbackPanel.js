@@ -18,6 +18,10 @@ import Correction from './Correction';
 
 const PRAISE_COUNT = 7;
 
+/** Adds to `textEn` what `exercise` holds about that very text: its clip, or a review card's fields. */
+const buildSpokenLine = (textEn, { card, promptEn, audioUrl }) =>
+  textEn === card?.textEn ? card : { textEn, audioUrl: textEn === promptEn ? audioUrl : undefined };
+
 const FeedbackPanel = ({ exercise, answer, position, onContinue }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -30,6 +34,7 @@ const FeedbackPanel = ({ exercise, answer, position, onContinue }) => {
   } = describeFeedback(exercise, answer);
   const { chunkId, reportTarget = chunkId && { targetType: 'exercise', targetId: exercise.id } } =
     exercise;
+  const spokenLine = spokenText ? buildSpokenLine(spokenText, exercise) : null;
   const color = isCorrect ? 'success' : 'error';
   const title = isCorrect ? t(`player.praise.${position % PRAISE_COUNT}`) : t(...wrongTitle);
 
@@ -51,15 +56,15 @@ const FeedbackPanel = ({ exercise, answer, position, onContinue }) => {
         <AppText variant="heading" color={color} style={styles.title}>
           {title}
         </AppText>
-        {Boolean(spokenText) && <SpeakerButton text={spokenText} color={color} fill={null} />}
-        {Boolean(spokenText) && (
-          <SayItButton
+        {spokenLine && (
+          <SpeakerButton
             text={spokenText}
-            audioUrl={spokenText === exercise.promptEn ? exercise.audioUrl : undefined}
+            audioUrl={spokenLine.audioUrl}
             color={color}
             fill={null}
           />
         )}
+        {spokenLine && <SayItButton lines={[spokenLine]} color={color} fill={null} />}
         {reportTarget && (
           <ReportButton
             {...reportTarget}

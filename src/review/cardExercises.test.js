@@ -2,7 +2,7 @@ import { buildContent } from '../../test/fakes/content';
 import { buildCard, LISTED_ENTRIES, TODAY } from '../../test/fakes/reviewContent';
 import { attachInputMode, gradeResponse } from '../exercises/exerciseTypes';
 import { buildCardExercise } from './cardExercises';
-import { buildEntryText, listUnitTexts } from './cardTexts';
+import { buildEntryText, listPackTexts, listUnitTexts } from './cardTexts';
 import { pickDistractors } from './distractors';
 import { gradeAnswer } from './reviewKinds';
 
@@ -87,4 +87,14 @@ test.each([
   [{ isCorrect: false }, 1],
 ])('the answer %j has FSRS rating %i', (answer, rating) => {
   expect(gradeAnswer(answer)).toBe(rating);
+});
+
+test("a phrase's card has the clip from its pack", () => {
+  const [text] = listPackTexts({
+    id: 'clinic',
+    phrases: [{ id: 'clinic-02', textEn: 'It hurts here.', meaningBn: 'এখানে ব্যথা করছে।' }],
+    clips: [{ text: 'It hurts here.', audioUrl: '/audio/hurts.mp3' }],
+  });
+
+  expect(buildExercise(text, 0).card.audioUrl).toBe('/audio/hurts.mp3');
 });

@@ -1,4 +1,5 @@
 import { formatSentence } from '../exercises/exerciseTypes';
+import { findClipUrl } from '../speaking/speakingChunks';
 import {
   buildCourseSource,
   buildEntrySource,
@@ -93,6 +94,7 @@ export const listPackTexts = (pack) =>
     allMeaningsBn: phrase.meaningBn,
     isSentence: true,
     pronunciationBn: phrase.pronunciationBn,
+    audioUrl: findClipUrl(pack, phrase.textEn),
     forms: [],
     sentences: [],
     reportTarget: { targetType: 'phrase_pack', targetId: `${pack.id}#${phrase.id}` },

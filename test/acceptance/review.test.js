@@ -111,6 +111,16 @@ test('the hearing step hides the word', async () => {
   expect(screen.queryByText('shop')).toBeNull();
 });
 
+test('Say it on an answered card shows its meaning', async () => {
+  await startRound({ 'river:noun': buildDueCard(2) });
+  await submitText('river');
+
+  await press('Say it');
+
+  expect(screen.getByText('Listen, then say it')).toBeOnTheScreen();
+  expect(screen.getByText('নদী')).toBeOnTheScreen();
+});
+
 test('a synonym brings the first letter', async () => {
   await startRound({ 'shop:noun': buildDueCard(2) });
 
