@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -20,7 +20,7 @@ import QuestionComposer from './QuestionComposer';
 import ReplyBubble from './ReplyBubble';
 import TeacherWelcome from './TeacherWelcome';
 
-const CHAT_SCROLL_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 1 };
+const CHAT_SCROLL_OPTIONS = { startRenderingFromBottom: true };
 
 const TeacherScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -29,6 +29,7 @@ const TeacherScreen = ({ navigation }) => {
   const remainingCount = useSelector(selectRemainingMessageCount);
   const isOnline = useSelector(selectIsOnline);
   const { sendingQuestionId, sendQuestion, retryQuestion } = useAskTeacher();
+  const list = useRef(null);
   // A recycling list must not shrink, so each dismissal starts a new one.
   const [dismissedCount, setDismissedCount] = useState(0);
   // The history costs data, so it is fetched only while today's count is unknown.
@@ -45,6 +46,14 @@ const TeacherScreen = ({ navigation }) => {
     ...messages,
     ...pendingQuestions.map((question) => ({ ...question, role: 'pending' })),
   ];
+
+  const lastRowId = rows.at(-1)?.id;
+  const lastIndex = rows.length - 1;
+
+  // A reply begins with its answer, so one that is taller than the list is shown from its top.
+  useEffect(() => {
+    list.current?.scrollToIndex({ index: lastIndex });
+  }, [lastRowId, lastIndex]);
 
   const handleDismiss = (questionId) => {
     dispatch(dismissQuestion(questionId));
@@ -109,6 +118,7 @@ const TeacherScreen = ({ navigation }) => {
       ) : (
         <ItemList
           key={dismissedCount}
+          ref={list}
           isRecycling
           data={rows}
           renderItem={renderItem}
