@@ -36,7 +36,7 @@ const PhraseSearchResults = ({ summaries, query }) => {
           <MessageView
             pose="search"
             title={t(isPartial ? 'phrasebook.noDownloadedResults' : 'phrasebook.noResults')}
-            message={t('phrasebook.searchHint')}
+            message={t(isPartial ? 'phrasebook.downloadFirst' : 'phrasebook.searchHint')}
           />
         )
       }

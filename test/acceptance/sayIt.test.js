@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { EXERCISES } from '../fakes/content';
-import { advanceTime, press, setAppState, typeText } from '../renderApp';
+import { advanceTime, press, renderApp, setAppState, typeText } from '../renderApp';
 import { doubleTap, pressAll, renderExercise } from '../renderQuiz';
 import { listQueuedAttempts, recordLine, renderSpeak } from '../renderSpeaking';
 
@@ -196,6 +196,18 @@ test('a line said twice earns 1 XP, also when left early', async () => {
   await press('Close');
 
   expect(await listQueuedAttempts(app)).toMatchObject([{ type: 'practice', correct: 1 }]);
+});
+
+test('a line keeps its XP when the app crashes before the screen closes', async () => {
+  const sayIt = await renderSayIt();
+  await recordLine();
+  await advanceTime(2_000);
+  const slices = await sayIt.readStoredState();
+  screen.unmount();
+
+  const app = await renderApp({ slices });
+
+  expect(await listQueuedAttempts(app)).toMatchObject([{ lessonId: 'speaking', correct: 1 }]);
 });
 
 test("a learner who can't speak now still finishes the pack", async () => {

@@ -43,6 +43,7 @@ test('a search says when some packs are not on the phone', async () => {
   await typeText('What do you want to say?', 'beton');
 
   expect(screen.getByText('Not among the phrases on this phone')).toBeOnTheScreen();
+  expect(screen.getByText(/^To search the other packs/)).toBeOnTheScreen();
 });
 
 test('a phrase is found in romanised Bangla once the packs are downloaded', async () => {
