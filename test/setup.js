@@ -28,3 +28,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // Hermes has neither, so no code may depend on them.
 delete Intl.PluralRules;
 delete Intl.Segmenter;
+
+// A drawing has hundreds of nodes, which no query needs and every query would walk.
+// src/ui/artwork/Artwork.test.js renders each drawing in the real library.
+jest.mock('react-native-svg', () => ({
+  ...jest.requireActual('react-native-svg'),
+  __esModule: true,
+  SvgAst: () => null,
+}));

@@ -103,10 +103,10 @@ export const openContentLibrary = async ({ store, database, crypto, publicClient
     };
   };
 
-  /** Returns the download sizes of the chunks whose id satisfies `isIncluded`, and the absent ones' ids. */
+  /** Returns the download sizes of the chunks whose id satisfies `isIncluded`, and the ids of those that are absent or outdated. */
   const measureChunks = (isIncluded) => {
     const includedChunks = chunks.filter(({ id }) => isIncluded(id));
-    const missingChunks = includedChunks.filter(({ id }) => !isCached(id));
+    const missingChunks = includedChunks.filter((chunk) => !isCurrent(chunk));
     return {
       totalByteCount: sumByteCounts(includedChunks),
       missingByteCount: sumByteCounts(missingChunks),

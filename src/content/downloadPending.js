@@ -1,4 +1,5 @@
 import ApiError from '../../api/ApiError';
+import { sumValues } from '../../utils/arrays';
 import { retryImmediately } from '../../utils/retry';
 import { removeRequestedIds, reportMediaChange, selectRequestedIds } from './contentSlices';
 
@@ -6,23 +7,35 @@ import { removeRequestedIds, reportMediaChange, selectRequestedIds } from './con
 const CONCURRENT_DOWNLOAD_COUNT = 2;
 // This many failures in a row mean that the server is out of reach.
 const MAX_CONSECUTIVE_FAILURE_COUNT = 2;
+const MAX_METERED_UPDATE_BYTE_COUNT = 300 * 1024;
 
 const isMediaPath = (id) => id.startsWith('/');
+
+const getCollectionPath = ({ url }) => url.split('?')[0];
+
+/** A collection's larger update waits for an unmetered connection, or for the learner to ask. */
+const listSmallUpdates = (updates) =>
+  updates.filter((chunk) => {
+    const collectionUpdates = updates.filter(
+      (other) => getCollectionPath(other) === getCollectionPath(chunk),
+    );
+    return (
+      sumValues(collectionUpdates.map(({ byteCount }) => byteCount)) <=
+      MAX_METERED_UPDATE_BYTE_COUNT
+    );
+  });
 
 /** Returns what to download next, most urgent first. */
 const listPendingIds = ({ store, content, features }, isRequiredOnly) => {
   const state = store.getState();
-  const outdatedIds = content
-    .listChunks()
-    .filter((chunk) => !content.isCurrent(chunk))
-    .map(({ id }) => id);
+  const outdatedChunks = content.listChunks().filter((chunk) => !content.isCurrent(chunk));
   const requiredIds = features.flatMap((feature) => feature.selectRequiredChunkIds?.(state) ?? []);
-  const urgentIds = outdatedIds.filter((id) => requiredIds.includes(id));
+  const urgentIds = outdatedChunks.map(({ id }) => id).filter((id) => requiredIds.includes(id));
   if (isRequiredOnly) return urgentIds;
-  const unaskedIds = outdatedIds.filter(
-    (id) => content.isCached(id) || !state.environment.isMetered,
-  );
-  return [...urgentIds, ...selectRequestedIds(state), ...unaskedIds];
+  const unaskedChunks = state.environment.isMetered
+    ? listSmallUpdates(outdatedChunks.filter(({ id }) => content.isCached(id)))
+    : outdatedChunks;
+  return [...urgentIds, ...selectRequestedIds(state), ...unaskedChunks.map(({ id }) => id)];
 };
 
 const downloadItem = async ({ store, content, apiUrl, mediaCache }, id) => {

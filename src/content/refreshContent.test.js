@@ -136,3 +136,30 @@ test('one broken chunk does not hold up the others', async () => {
 
   expect(runtime.content.measureChunks(() => true).missingChunkIds).toEqual(['listening']);
 });
+
+describe('a large update on mobile data', () => {
+  const launchWithLargeUpdate = async () => {
+    const runtime = await launchRefreshed();
+    await runtime.content.readChunk('twisters');
+    const content = buildContent();
+    content.twisters[0].tipBn = 'নতুন পরামর্শ।';
+    backend.publishContent(content);
+    backend.database.chunks.find(({ id }) => id === 'twisters').byteCount = 400_000;
+    takeDownloadedChunkIds();
+    jest.advanceTimersByTime(DAY_MS);
+    await refreshContent(runtime);
+    return runtime;
+  };
+
+  test('is not downloaded unasked', async () => {
+    await launchWithLargeUpdate();
+
+    expect(takeDownloadedChunkIds()).toEqual([]);
+  });
+
+  test('is offered with its size', async () => {
+    const { content } = await launchWithLargeUpdate();
+
+    expect(content.measureChunks((id) => id === 'twisters').missingByteCount).toBe(400_000);
+  });
+});

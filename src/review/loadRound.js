@@ -36,11 +36,11 @@ const createCollector = (dependencies) => {
 
   const findText = async (cardId) => {
     const { chunkId } = state.cards[cardId];
-    const found = await reader.findText(cardId, chunkId);
-    found.missingChunkIds?.forEach((id) => missingChunkIds.add(id));
-    if (found.missingChunkIds?.length > 0) absentSourceIds.add(chunkId);
-    if (found.missingChunkIds?.length === 0) unpublishedIds.push(cardId);
-    return found.text;
+    const lookup = await reader.findText(cardId, chunkId);
+    lookup.missingChunkIds?.forEach((id) => missingChunkIds.add(id));
+    if (lookup.missingChunkIds?.length > 0) absentSourceIds.add(chunkId);
+    if (lookup.missingChunkIds?.length === 0) unpublishedIds.push(cardId);
+    return lookup.text;
   };
 
   /** Resolves to the first `count` texts of `cardIds` that are on the phone. */
