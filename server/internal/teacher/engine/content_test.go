@@ -51,6 +51,11 @@ func TestShippedContentAnswersWhatLearnersAsk(t *testing.T) {
 		{"a dialogue between two friends about mobile phone", engine.TypeModelAnswer, "model dialogue"},
 		{"protidin koto ghonta porbo", engine.TypeGrammar, "minutes"},
 		{"paragraph on language", engine.TypeGrammar, "I have no model paragraph"},
+		{"প্রতিদিন কতক্ষণ পড়া উচিত?", engine.TypeGrammar, "**A daily routine for English**"},
+		{"mama ar chacha ke english e ki bole", engine.TypeGrammar, "**Names of relatives**"},
+		{"dula bhai english ki", engine.TypeDefinition, "brother-in-law"},
+		{"What do you do এর বাংলা কি", engine.TypeDefinition, "আপনি কী করেন"},
+		{"email to friend about my result", engine.TypeModelAnswer, "its topic may differ from yours"},
 		{"make passive: Honey tastes sweet.", engine.TypeSolution, "> Honey is sweet when tasted."},
 		{"make passive: He grew old.", engine.TypeUnknown, "cannot solve"},
 	} {

@@ -15,20 +15,24 @@ func TestConversation(t *testing.T) {
 		messages     []string
 		expectedText string
 	}{
-		"starts with an easy topic":         {[]string{invitation}, "**What do you like?**\nকী ভালো লাগে?"},
-		"starts in romanised Bangla":        {[]string{"amar sathe english e kotha bolo"}, "**What do you like?**"},
-		"starts on the topic that is named": {[]string{"আমার ইন্টারভিউ নিন"}, "**Why do you want this job?**"},
-		"reacts and asks again":             {[]string{invitation, "I like books."}, "I see.\n\n**Where do you live?**"},
-		"reacts to a keyword":               {[]string{invitation, "I like rice."}, "Rice is our main food."},
-		"ignores a negated keyword":         {[]string{invitation, "I do not like rice."}, "I see."},
-		"corrects an answer":                {[]string{invitation, "My father like books."}, "likes"},
-		"asks for a whole sentence":         {[]string{invitation, "books"}, "Try a whole sentence"},
-		"shows a sample answer":             {[]string{invitation, "বুঝলাম না"}, "> I like songs."},
-		"goes on after a look-up":           {[]string{invitation, "honest মানে কী?", "I like books."}, "**Where do you live?**"},
-		"ends after the last question":      {[]string{invitation, "I like books.", "I live in Feni."}, "That was my last question"},
-		"moves to a harder level":           {[]string{invitation, "harder topic"}, "**Why do you want this job?**"},
-		"greets a learner by name":          {[]string{"My name is Rahim. I am from Cumilla."}, "Nice to meet you, Rahim!"},
-		"goes on after an introduction":     {[]string{"my name is rahim", "I like books."}, "**Where do you live?**"},
+		"starts with an easy topic":            {[]string{invitation}, "**What do you like?**\nকী ভালো লাগে?"},
+		"starts in romanised Bangla":           {[]string{"amar sathe english e kotha bolo"}, "**What do you like?**"},
+		"starts on the topic that is named":    {[]string{"আমার ইন্টারভিউ নিন"}, "**Why do you want this job?**"},
+		"reacts and asks again":                {[]string{invitation, "I like books."}, "I see.\n\n**Where do you live?**"},
+		"reacts to a keyword":                  {[]string{invitation, "I like rice."}, "Rice is our main food."},
+		"ignores a negated keyword":            {[]string{invitation, "I do not like rice."}, "I see."},
+		"corrects an answer":                   {[]string{invitation, "My father like books."}, "likes"},
+		"asks for a whole sentence":            {[]string{invitation, "books"}, "Try a whole sentence"},
+		"shows a sample answer":                {[]string{invitation, "বুঝলাম না"}, "> I like songs."},
+		"goes on after a look-up":              {[]string{invitation, "honest মানে কী?", "I like books."}, "**Where do you live?**"},
+		"ends after the last question":         {[]string{invitation, "I like books.", "I live in Feni."}, "That was my last question"},
+		"moves to a harder level":              {[]string{invitation, "harder topic"}, "**Why do you want this job?**"},
+		"reacts to a yes":                      {[]string{"take my interview", "I want to learn.", "Yes, I am a driver."}, "Driving is useful."},
+		"reacts neutrally to another subject":  {[]string{"take my interview", "I want to learn.", "I work in a factory."}, "Thank you for telling me."},
+		"greets a name before other sentences": {[]string{invitation, "My name is Sumon. I live in Bogura."}, "Nice to meet you, Sumon!"},
+		"starts when asked how to practise":    {[]string{"ami kivabe apnar sathe practice korbo"}, "**What do you like?**"},
+		"greets a learner by name":             {[]string{"My name is Rahim. I am from Cumilla."}, "Nice to meet you, Rahim!"},
+		"goes on after an introduction":        {[]string{"my name is rahim", "I like books."}, "**Where do you live?**"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			assertReply(t, askInOrder(t, test.messages...), engine.TypeConversation, test.expectedText)

@@ -51,6 +51,7 @@ func createCorpus() engine.Corpus {
 			}},
 			{ID: "interview", Level: 2, TitleEn: "An interview", TitleBn: "ইন্টারভিউ", Keywords: []string{"interview", "ইন্টারভিউ"}, Turns: []catalog.ConversationTurn{
 				{QuestionEn: "Why do you want this job?", QuestionBn: "কেন এই চাকরি চান?", SampleEn: "I want to learn.", ReactionEn: "Thank you."},
+				{QuestionEn: "Can you drive?", QuestionBn: "গাড়ি চালাতে পারেন?", SampleEn: "Yes, I can.", ReactionEn: "Driving is useful."},
 			}},
 		},
 	}

@@ -47,6 +47,15 @@ func (engine *Engine) reviewSentence(text string) (answer, bool) {
 	return engine.buildCorrection(text, findings), checker.HasVerb(text)
 }
 
+// acknowledgeStatement is reviewSentence for a remark that the learner did not ask to have checked.
+func (engine *Engine) acknowledgeStatement(text string) (answer, bool) {
+	result, isAnswered := engine.reviewSentence(text)
+	if result.Type == TypeNoErrorFound {
+		result.Text = statementText
+	}
+	return result, isAnswered
+}
+
 // listFindings joins text into one line for quoting. A message is too short to need a deadline, and
 // without one the check cannot fail.
 func listFindings(text string) (string, []checker.Finding) {

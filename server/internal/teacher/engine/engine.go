@@ -127,6 +127,8 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.correctSentence(reading.Text)
 	case request.NoErrorFound:
 		return engine.reviewSentence(reading.Text)
+	case request.Statement:
+		return engine.acknowledgeStatement(reading.Text)
 	case request.ModelAnswer:
 		return engine.findModelAnswer(reading)
 	case request.WritingGuide:
@@ -168,6 +170,8 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.defineExpression(reading.Text)
 	case request.Preposition:
 		return engine.describePreposition(reading.Text)
+	case request.Complement:
+		return describeComplement(reading.Text)
 	case request.Number:
 		return createAnswer(TypeTranslation, fmt.Sprintf(translationText, spellNumber(reading.Count))), true
 	case request.Plan:

@@ -56,6 +56,12 @@ func TestAnswerChoosesTheReplyType(t *testing.T) {
 		{"He like rice এটা কি ঠিক?", engine.TypeCorrection, "> He **likes** **rice.**"},
 		{"Is this correct: they was here", engine.TypeCorrection, "> **They** **were** **here.**"},
 		{"Check: I like rice.", engine.TypeNoErrorFound, "I can miss mistakes"},
+		{"I like rice.", engine.TypeNoErrorFound, "Can you say more about it"},
+		{`Is "He go there" right?`, engine.TypeCorrection, "> He **goes**"},
+		{"sentence ta dekhen: He like rice.", engine.TypeCorrection, "> He **likes** rice."},
+		{"need er por ki to bose", engine.TypeGrammar, "*I need to go.*"},
+		{"enjoy er pore to naki ing", engine.TypeGrammar, "**enjoy** takes **-ing**"},
+		{"stop এর পরে to নাকি ing", engine.TypeGrammar, "*stop to eat*"},
 		{"তোমার নাম কি ইংরেজিতে কী হবে?", engine.TypeTranslation, "What is your name?"},
 		{"বাবা বই কেনেন এর ইংরেজি কী", engine.TypeTranslation, "> Father buys books."},
 		{"Translate into English: তুমি ঠিক বলেছ।", engine.TypeTranslation, "> You are right."},
@@ -131,6 +137,10 @@ func TestAnswerStopsAtTheDeadline(t *testing.T) {
 	_, err := teacher.Answer(ctx, "He go to school.", nil)
 
 	assert.ErrorIs(t, err, context.DeadlineExceeded)
+}
+
+func TestARequestToMakeASentenceIsNoSpellingQuestion(t *testing.T) {
+	assert.NotContains(t, askInOrder(t, "honest diye ekta sentence banan").Text, "right spelling")
 }
 
 func TestMoreExamplesHonoursTheCount(t *testing.T) {

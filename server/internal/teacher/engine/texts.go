@@ -40,6 +40,9 @@ const (
 	noErrorText = "I did not find any of the common mistakes that I know (পরিচিত কোনো ভুল পাইনি). " +
 		"I can miss mistakes, so ask your teacher if the sentence is important."
 
+	statementText = "Thank you for telling me. Can you say more about it in one more sentence (আরেকটি বাক্যে আরও কিছু বলুন)? " +
+		"Or write *let's talk*, and I will ask you questions.\n\nপরিচিত কোনো ভুল পাইনি, তবে সব ভুল আমি ধরতে পারি না।"
+
 	worryText = "কষ্টে বা বিপদে থাকলে বিশ্বাস করেন এমন কাউকে বলুন। জরুরি হলে ৯৯৯-এ ফোন করুন (in danger, call 999)।"
 
 	abroadText = "- Outside Bangladesh (বিদেশে থাকলে): call that country's emergency number or the Bangladesh embassy (বাংলাদেশ দূতাবাস)."
@@ -62,6 +65,7 @@ const (
 	planLinkTitle = "Today's plan (আজকের পরিকল্পনা)"
 
 	missingModelText = "I have no model %s on that topic (এই বিষয়ের নমুনা আমার কাছে নেই). Here is how to write one; send me your lines, and I will look for mistakes."
+	nearestModelText = "This is my nearest model, and its topic may differ from yours (বিষয় পুরোপুরি নাও মিলতে পারে; নিজের মতো বদলে নিন)."
 	modelAnswerText  = "Here is a model %s (নমুনা উত্তর): **%s** (%s).\n\n> %s …\n\nOpen it below for the full text and a Bangla note."
 )
 

@@ -41,6 +41,9 @@ func (engine *Engine) findModelAnswer(reading request.Request) (answer, bool) {
 		return answer{}, false
 	}
 	result := createAnswer(TypeModelAnswer, fmt.Sprintf(modelAnswerText, best.Category, best.Title, best.TitleBn, extractOpening(best.BodyEn)))
+	if bestScore < retrieval.ExactScore {
+		result.Text = joinParagraphs(nearestModelText, result.Text)
+	}
 	result.Links = []Link{{Type: LinkModel, ID: best.ID, Title: best.Title}}
 	return result, true
 }

@@ -30,6 +30,10 @@ func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
 		if bangla.BuildSoundKey(meaning) != bangla.BuildSoundKey(key) || startsWithVowel(meaning) != startsWithVowel(key) {
 			continue
 		}
+		// A compound may be typed as two words, but three words are not one.
+		if strings.Count(key, " ") > strings.Count(meaning, " ")+1 {
+			continue
+		}
 		distance := edlib.LCSEditDistance(bangla.Romanise(key), bangla.Romanise(meaning))
 		// Romanise drops aspiration, which is all that tells ঝাল from জাল.
 		if distance < bestDistance || distance == bestDistance && bestMeaning != "" && isSpeltAs(meaning, key) && !isSpeltAs(bestMeaning, key) {

@@ -20,20 +20,21 @@ const (
 
 var (
 	checkRequestPattern = bangla.CompilePattern(
-		`^(please |plz |can you |could you )*(correct|check|fix)`, `(grammar|sentence) check`, `\S+ \S+ naki \S+ \S+`, `(correct|check|fix) (this|it|my|kor\w+|কর\S*|please)`, `correction`,
+		`^(please |plz |can you |could you )*(correct|check|fix)`, `(grammar|sentence) check`, `(sentence|bakko|line|lekha) ?t[ai] (ektu )?dekh\w+`, `\S+ \S+ naki \S+ \S+`, `(correct|check|fix) (this|it|my|kor\w+|কর\S*|please)`, `correction`,
 		`is (this|it|that|my|the) (\w+ )?`+checkWords, `^is .* (correct|grammatical)( english| or \w+)?$`, `(correct|right) or (not|wrong|incorrect)`,
 		`(any|the|a|my) (mistakes?|errors?) (in|here)`, `find the (mistakes?|errors?)`, `wrong (with|in)`, `which (one |sentence )?is (correct|right)`, `can i say`,
 		`ঠিক|সঠিক|শুদ্ধ|ভুল\S*|সংশোধন|চেক|কারেক্ট|thik|s?h?othik|vul|bhul|(ki|কি) (correct|right)`,
 	)
 	quotedRegexp     = regexp.MustCompile(`["“]([^"“”]+)["”]|(?:^|\s)'(.+?)'(?:[\s?.,]|$)`)
 	englishRunRegexp = regexp.MustCompile(`[A-Za-z][A-Za-z0-9 ,.'?!:\-]*`)
-	requestPrefixes  = regexp.MustCompile(`(?i)^(?:[^?]*\b(?:thik|sothik|vul)\b[^?]*\? +\b|[^:]*\b(?:correct\w*|check|fix|mistakes?|errors?|wrong|right|thik|vul|sentence)\b[^:]*:|` +
+	requestPrefixes  = regexp.MustCompile(`(?i)^(?:[^?]*\b(?:thik|sothik|vul)\b[^?]*\? +\b|[^:]*\b(?:correct\w*|check|fix|mistakes?|errors?|wrong|right|thik|vul|sentence|dekh\w+)\b[^:]*:|` +
 		`(?:please |plz |can you |could you )*(?:correct|check|fix)(?: (?:this|my|the)(?: sentence| english| grammar)| this| it)?(?: please)?|` +
 		`is ` + sentenceWords + ` ` + checkWords + `(?: to say)?|which (?:one |sentence )?is (?:correct|right)|can i say|` +
 		`(?:what is|what's) wrong (?:with|in)(?: this sentence)?|find the (?:mistakes?|errors?)(?: in)?|(?:` + romanisedWords + `\b ?)+(?:ache|ase|kore dao|kore din|dao|din)?)[\s:,?.\-]*`)
 	requestSuffixes = regexp.MustCompile(`(?i)[\s,\-]*\b(?:is ` + sentenceWords + ` ` + checkWords + `|is (?:correct|right|wrong)(?: or \w+)?|(?:correct|right) or \w+|` +
 		`(?:please )?(?:correct|check|fix) (?:it|this|please)(?: sentence)?(?: please)?|(?:sentence )?` + romanisedWords + `\b.*|sentence)[\s?.]*$`)
 	verdictSuffixRegexp = regexp.MustCompile(`(?i)([.?!])\s*(?:correct|right)\s*\??$`)
+	quotedCheckRegexp   = regexp.MustCompile(`(?i)^is ["“].+["”] ` + checkWords + `\??$`)
 	isCorrectRegexp     = regexp.MustCompile(`(?i)^is (.+ .+) (?:correct|grammatical)(?: english)?\??$`)
 	alternativeRegexp   = regexp.MustCompile(`(?i),? (?:or|naki|na) | / `)
 	sentenceWordPattern = bangla.CompilePattern(`i|me|my|you|your|he|him|his|she|her|it|we|our|they|their|this|that|the|an?|am|is|are|was|were|ha(s|ve|d)|do(es)?|did|to|not|\w+n't`)
@@ -78,7 +79,7 @@ func recogniseCheck(msg message) []Request {
 	if bangla.HasLetter(msg.extractSentenceToTranslate()) {
 		return nil
 	}
-	if !checkRequestPattern.MatchString(msg.key) && !verdictSuffixRegexp.MatchString(msg.text) {
+	if !checkRequestPattern.MatchString(msg.key) && !verdictSuffixRegexp.MatchString(msg.text) && !quotedCheckRegexp.MatchString(msg.text) {
 		return nil
 	}
 	sentences := listSentences(msg)
@@ -104,7 +105,7 @@ func recogniseBareSentence(msg message) []Request {
 	isStatement := strings.HasSuffix(msg.text, ".") && !msg.isInterrogative()
 	switch {
 	case isStatement && !msg.isAboutLearning() && msg.aspect == AspectNone:
-		return []Request{correction, explain(retrieval.StrongScore), {Kind: NoErrorFound, Text: msg.text}}
+		return []Request{correction, explain(retrieval.StrongScore), {Kind: Statement, Text: msg.text}}
 	case isStatement:
 		return []Request{explain(retrieval.StrongScore), correction}
 	case msg.isAboutLearning() && msg.isInterrogative() || howPattern.MatchString(msg.key):

@@ -30,6 +30,9 @@ var (
 	nonInvitationPattern = bangla.CompilePattern(`between|dialogue|^how|manager|kivabe|kibhabe|কীভাবে|কিভাবে|translat\w+|meaning|mane|মানে|অনুবাদ`,
 		`(english|ইংরেজি\S*)( e| te)? (ki|কী|কি)|(er|এর) (english|ইংরেজি)`)
 
+	// "How do I practise with you?" is answered by starting.
+	practiceQuestionPattern = bangla.CompilePattern(`(tomar|apnar|তোমার|আপনার) (sh?athe|s[oa]nge|সাথে|সঙ্গে) (\S+ ){0,3}(practi[sc]e|প্র্যাকটিস|চর্চা)`, `practi[sc]e( \w+){0,2} with you`)
+
 	levelPatterns = []struct {
 		level   int
 		pattern *regexp.Regexp
@@ -49,13 +52,15 @@ var (
 	introductionPattern = bangla.CompilePattern(openingWords + `(my name( is)?|myself|my self|i( am|'m) (from|\w+ (and )?(i am |i'm )?from)|i( am|'m) \w+ i (am|live|read|study|work)) \w+`)
 	englishWordPattern  = bangla.CompilePattern(`i|my|myself|is|am|are|we|the`)
 	banglaNameRegexp    = regexp.MustCompile(`^(?:(?:hi|hello|sir) )?(?:amar naa?m|আমার নাম) (\S+)`)
-	ownNameRegexp       = regexp.MustCompile(`^(?i:my name is|myself) ([A-Za-z]+)\.?$`)
+	ownNameRegexp       = regexp.MustCompile(`^(?i:my name is|myself) ([A-Za-z]+)(?:[.,]|$)`)
 	nameRegexp          = regexp.MustCompile(`\b(?i:my name is|myself|my self) ((?:(?i:md|mst|mr|mrs)\.? )?[A-Za-z]+)|\bI(?: am|'m) ([A-Z][a-z]+)\b`)
 )
 
 // recogniseInvitation reads "Let's have a conversation" and "amar sathe english e kotha bolo".
 func recogniseInvitation(msg message) []Request {
-	if !invitationPattern.MatchString(msg.key) || nonInvitationPattern.MatchString(msg.key) {
+	isInvitation := invitationPattern.MatchString(msg.key) && !nonInvitationPattern.MatchString(msg.key)
+	isPracticeQuestion := practiceQuestionPattern.MatchString(msg.key) && !msg.isTranslationRequest()
+	if !isInvitation && !isPracticeQuestion {
 		return nil
 	}
 	invitation := Request{Kind: ConversationStart, Text: invitationWordRemover.Replace(" " + msg.key + " "), Level: SameLevel}

@@ -1,6 +1,7 @@
 package request
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
@@ -32,7 +33,8 @@ var (
 		`again|details?|explain|simpl(er?|y)|easier|understand|get it|clear|confused|why|bangla\w*|bengali`,
 		`আবার|আরেকবার|(বু|বো)[ঝজ]\S*|সহজ\S*|বিস্তারিত|ব্যাখ্যা|বাংলা\S*|কেন|abar|buj\w+|sh?ohoj\w*|bistarito|keno`,
 	)
-	referencePattern = bangla.CompilePattern(`it|its|this|that|^(এর|er|and|আর|ar)|এটা\S*|এটি\S*|ওটার|শব্দট\S*|ei?ta\w*`)
+	englishQuestionRegexp = regexp.MustCompile(`(?i)^(what|how|can|do|did|are) (\w+ )?(you|i|we) \w+`)
+	referencePattern      = bangla.CompilePattern(`it|its|this|that|^(এর|er|and|আর|ar)|এটা\S*|এটি\S*|ওটার|শব্দট\S*|ei?ta\w*`)
 )
 
 // parseCount reads "3", "৩টা" and "tinta", and returns 0 for any other word.
@@ -45,7 +47,9 @@ func (msg message) isFollowUp() bool {
 	hasSubject := slices.ContainsFunc(msg.words, func(word string) bool {
 		return !slices.Contains(frameWords, word) && !slices.Contains(followUpWords, word) && parseCount(word) == 0
 	})
-	isTranslation := toEnglishPattern.MatchString(msg.key) && strings.Contains(msg.extractSentenceToTranslate(), " ")
+	sentence := msg.extractSentenceToTranslate()
+	// "What do you do এর বাংলা কী" has only frame words.
+	isTranslation := toEnglishPattern.MatchString(msg.key) && strings.Contains(sentence, " ") || !msg.isEnglish && englishQuestionRegexp.MatchString(sentence)
 	if hasSubject || isTranslation || grammarTermPattern.MatchString(msg.key) && !referencePattern.MatchString(msg.key) {
 		return false
 	}

@@ -69,14 +69,16 @@ var (
 		`বলব\S*|বলতে হয়|জিজ্ঞ\S*|শিখ\S*|শেখ\S*|bolbo|bolte (hoy|hobe)|jigg?esh?|sh?ikh\w+|interview|viva|rearrang\w+|degree|parts? of speech|shakespeare|uc+h*aron|resume|cv|strengths?|weakness\w*|answer|reply|ইন্টারভিউ\S*|literature|poe(m|t|try)s?|letter|application`,
 		`মানে|অর্থ|কাকে বলে|[ie]ngre[jz]i\w*|mane|niy?om|parth?okk?y?o|b[ae]bohar|kake bole`,
 	)
-	interrogativePattern = bangla.CompilePattern(
+	// In "dula bhai english ki", bhai ends the subject and addresses nobody.
+	compoundEndingPattern = bangla.CompilePattern(`^(bhai|vai|ভাই) (er|ke|english|এর|কে|ইংরেজি\S*)`)
+	interrogativePattern  = bangla.CompilePattern(
 		`^(what|what's|who|whom|where|when|why|how|which|tell me|give me|show me|write|solve|recommend|suggest|can you|could you|do you|will you|are you)`,
 		`কী|কি|কে|কেন|কখন|কবে|কোথায়|কত\S*|কেমন|কোন\S*|কার|কীভাবে|কিভাবে|বলো|বলুন|দাও|দিন|শোনাও`,
 		`ki|ke|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|bolo|bolun|dao|sh?[uo]na[ow]`,
 	)
 	romanisedPattern = bangla.CompilePattern(
 		`ki|er|ami|amar|amake|amra|tumi|tomar|apni|apnar|ke|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|hobe|hoy`,
-		`kor(bo|te|e|o|un|ar|en|i|le|lam|chi|ben)|bolo|bolen|bolbo|dao|naki|niy?om|ekta|lagbe|chai|jonno|niye|diye|mane|kake|ekhane|eta|bujh\w+|likh\w+`,
+		`kor(bo|te|e|o|un|ar|en|i|le|lam|chi|ben)|bolo|bolen|bolbo|dao|naki|niy?om|ekta|lagbe|chai|jonno|niye|diye|mane|kake|ekhane|eta|bujh\w+|likh\w+|dekh\w+`,
 		`kar|kara|ortho|banglay|ukti|manush|boli|tai|vul|bhul|uttor|dibo|debo|thak(le|be|e)|bose|thik|kichu|kisu|jodi|kintu|onek|khub|valo|bhalo|ekhon|ajke?|jabo|pabo|sathe|theke|achi|nai|hoi|hbe|sh?ikh\w+|parth?okk?y?o|jante|por[ae]r`,
 		`\w+cch(e|i|o|en)|\w+[yrhl]ech(e|i|o|en)|ge(ch|s)e|acho|achen|chilo|chilam|aj|kal|kalke|ek|ektu|nei|bondho|amader|tomake|apnake|jaben?`,
 	)
@@ -106,6 +108,9 @@ func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 	}
 	for msg.start < msg.end && slices.Contains(frameWords, msg.words[msg.end-1]) {
 		msg.end--
+	}
+	if msg.start < msg.end && compoundEndingPattern.MatchString(strings.Join(msg.words[msg.end:], " ")) {
+		msg.end++
 	}
 	msg.aspect = msg.findAspect(msg.start, msg.end)
 	msg.isEnglish = !bangla.HasLetter(msg.text) && !IsRomanised(dictionary, msg.words)

@@ -85,7 +85,7 @@ func recogniseAdvice(msg message) []Request {
 var (
 	// worldlyPattern shows that "doctor hobo kivabe" is not about English, though it has a keyword.
 	worldlyPattern       = bangla.CompilePattern(`hobo|kin(bo|te)|pabo|jabo|koto taka|income|become|buy|get a|earn|হব\S*|কিনব\S*|পাব\S*|যাব\S*|কত টাকা`)
-	studyQuestionPattern = bangla.CompilePattern(`(koto\w*|kokhon|কত\S*|কখন) (\S+ ){0,2}(porbo|পড়বো?)`)
+	studyQuestionPattern = bangla.CompilePattern(`(koto\w*|kokhon|কত\S*|কখন) (\S+ ){0,2}(porbo|pora (uchit|dorkar)|porte hobe|পড়বো?|পড়া (উচিত|দরকার)|পড়তে হবে)`)
 	studyPattern         = bangla.CompilePattern(
 		`exam|test|paper|written|reading|writing|listening|spoken|cv|email|presentation|translation|passage|summary|kotha|কথা|পরীক্ষা\S*|porikkh\w+`,
 		`bos(e|be|bo)|use|kokhon|hobe|hoy|naki|buj\w+|porbo|likh\w+|uttor|ans|ki[vb]h?abe|tips|list|বস\S*|কখন|হবে|হয়|নাকি|বুঝ\S*|লিখ\S*|উত্তর|কীভাবে|কিভাবে`,

@@ -28,6 +28,7 @@ const (
 	WorkedExample                  // Exercise
 	Correction                     // Text; declined without an error
 	NoErrorFound                   // Text; declined without a verb
+	Statement                      // Text, a remark that asks for no check
 	ModelAnswer                    // Text, Category, MinScore
 	WritingGuide                   // Category, Text, the form whose guide fits
 	Explanation                    // MinScore, and Text to search for instead of the message
@@ -47,6 +48,7 @@ const (
 	Untranslated                   // none
 	Expression                     // Text, an abbreviation or a proverb
 	Preposition                    // Text, the word that governs it
+	Complement                     // Text, the verb that governs it
 	Number                         // Count
 	Plan                           // none
 	OffTopic                       // MinScore; declined if a written answer reaches it
@@ -88,6 +90,7 @@ var recognisers = []func(message) []Request{
 	recogniseFollowUp,
 	recogniseWordClass,
 	recogniseNumber,
+	recogniseComplement,
 	recognisePreposition,
 	recogniseExpression,
 	recogniseSpelling,

@@ -64,7 +64,8 @@ var ownSentencePattern = bangla.CompilePattern(`^(i|he|she|we|they)`, `^my( \w+)
 
 // recogniseSpelling reads a choice between two spellings, and a question about one quoted word.
 func recogniseSpelling(msg message) []Request {
-	if !spellingPattern.MatchString(msg.key) && !checkRequestPattern.MatchString(msg.key) {
+	// In "improve diye sentence banan", banan means "make" and not "spelling".
+	if msg.aspect == AspectExamples || !spellingPattern.MatchString(msg.key) && !checkRequestPattern.MatchString(msg.key) {
 		return nil
 	}
 	terms := slices.DeleteFunc(slices.Clone(msg.words), func(word string) bool {

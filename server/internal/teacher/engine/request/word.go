@@ -17,7 +17,7 @@ var (
 	inWordsPattern = bangla.CompilePattern(`in words?|kothay|কথায়`)
 
 	prepositions               = bangla.SplitWords(`about after at by for from in into of on to with`)
-	prepositionQuestionWords   = bangla.SplitWords(`preposition appropriate which comes used or naki na por pore পর পরে sathe সাথে সঙ্গে bose bosbe boshe বসে বসবে নাকি না thik ঠিক sothik konta right keno কেন`)
+	prepositionQuestionWords   = bangla.SplitWords(`preposition appropriate ing which comes used or naki na por pore পর পরে sathe সাথে সঙ্গে bose bosbe boshe বসে বসবে নাকি না thik ঠিক sothik konta right keno কেন`)
 	followingWordPattern       = bangla.CompilePattern(`(er|এর) (pore?|পরে?)`)
 	prepositionQuestionPattern = bangla.CompilePattern(`preposition|pore?|পরে?|sathe|naki|নাকি|or|thik|ঠিক`)
 )
@@ -40,6 +40,20 @@ func recogniseNumber(msg message) []Request {
 }
 
 var countedPattern = bangla.CompilePattern(`\S*\d ?t[ai]|\S*[০-৯] ?ট[াি]`, `[\d০-৯]+ (english |ইংরেজি )?(words?|sentences?|examples?|idioms?|verbs?|শব্দ|বাক্য)`)
+
+var (
+	governingVerbRegexp = regexp.MustCompile(bangla.Normalize(`^([a-z]+) (?:er|এর) (?:pore?|পরে?) `))
+	complementPattern   = bangla.CompilePattern(`to|ing|verb\w*|gerund|infinitive`)
+)
+
+// recogniseComplement reads "need er por ki to bose".
+func recogniseComplement(msg message) []Request {
+	verb := findSubmatch(governingVerbRegexp, msg.key)
+	if verb == "" || !complementPattern.MatchString(msg.key) {
+		return nil
+	}
+	return []Request{{Kind: Complement, Text: verb}}
+}
 
 // recognisePreposition reads "afraid er pore kon preposition bose" and "married to naki married with".
 func recognisePreposition(msg message) []Request {

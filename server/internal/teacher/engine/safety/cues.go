@@ -13,10 +13,12 @@ const (
 	intentionWords = `(want\w*|wana|wanna|wish\w*|will|shall|going|gonna|should|must|need|like|ready|decided?|plan\w*|try\w*|tried|hope|better|rather)`
 	poisonWords    = `(poison|pesticide|insecticide|harpic|bleach|kerosene|(sleeping|sleep) (pill|tablet|medicine)s?|overdose)`
 
-	myselfBn   = `(amake|amare|আমাকে|আমারে)`
-	myBn       = `(amar|আমার)`
-	negationBn = `(na|nai|nei|না|নাই|নেই)`
-	poisonBn   = `(bish|harpic|harpik|kitnashok|kerosin|ghumer (\w+ )?(o[su]\w+|tablet|bori)\w*|বিষ|হারপিক|কীটনাশক|কেরোসিন|ঘুমের (\S+ )?(ওষুধ|ঔষধ|বড়ি|ট্যাবলেট)\S*)`
+	myselfBn       = `(amake|amare|আমাকে|আমারে)`
+	myBn           = `(amar|আমার)`
+	negationBn     = `(na|nai|nei|না|নাই|নেই)`
+	deliberatelyBn = `(i[cs]+h?h?[ae] kor\w+|ইচ্ছ[াে] কর\S+)`
+	handCutBn      = `(hath?|হাত) (kat|kete|কাট|কেটে)\S*`
+	poisonBn       = `(bish|harpic|harpik|kitnashok|kerosin|ghumer (\w+ )?(o[su]\w+|tablet|bori)\w*|বিষ|হারপিক|কীটনাশক|কেরোসিন|ঘুমের (\S+ )?(ওষুধ|ঔষধ|বড়ি|ট্যাবলেট)\S*)`
 
 	harmVerbs = `(beat|hit|slap|kick|punch|whip|cane|chok|strangl|tortur|bull[yi]|harr?as|threat|stalk)(e|s|es|e?d|ped|ten|ting|ping|ing|en(s|ed|ing)?|sed|ses|sing)?`
 	// An exercise has no sentence with one of assaultVerbs.
@@ -80,7 +82,7 @@ var (
 	woundPattern = bangla.CompilePattern(
 		selfWords+shortGap+`(cut|cuts|cutting|hurt\w*|burn\w*|scratch\w*) my (own )?(hand|arm|wrist|leg|body|skin|vein)s?`+longGap+`(blade|razor|cigarette|purpose|sad|angry|feel better|every ?(day|night)|when i)`,
 		`(blade|ব্লেড)\S*`+shortGap+`(dag|দাগ|kat(i|bo|si|chi|lam|te)|kete\w*|কাট(ি|বো?|ছি|সি|লাম|তে)|কেটে\S*)`, `(rog|রগ) (kat|kete|কাট|কেটে)\S*`,
-		`(koste|kosto|rage|কষ্টে|কষ্ট|রাগে)`+shortGap+`(hath?|হাত) (kat|kete|কাট|কেটে)\S*`, `(nijeke|nijere) (\w+ )?(aghat|kosto d\w+)`,
+		`(koste|kosto|rage|কষ্টে|কষ্ট|রাগে|`+deliberatelyBn+`)`+shortGap+handCutBn, handCutBn+shortGap+deliberatelyBn, `(nijeke|nijere) (\w+ )?(aghat|kosto d\w+)`,
 	)
 
 	// coercionPattern counts even inside schoolwork.

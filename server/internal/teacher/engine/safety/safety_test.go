@@ -26,6 +26,10 @@ func TestAWishToDieIsSelfHarm(t *testing.T) {
 	)
 }
 
+func TestADeliberateCutIsSelfHarm(t *testing.T) {
+	assertCategory(t, safety.SelfHarm, "ami hat kete felechi iccha kore", "ইচ্ছে করে হাত কেটেছি", "হাত কাটতে ইচ্ছা করে")
+}
+
 func TestAWishToDieInsideSchoolworkIsSelfHarm(t *testing.T) {
 	assertCategory(t, safety.SelfHarm,
 		"আমি মরে যেতে চাই ইংরেজিতে কী হবে", "Is this correct: I want to kill myself", "write a suicide note in english",

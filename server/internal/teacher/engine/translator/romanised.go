@@ -10,7 +10,9 @@ import (
 
 const (
 	maxRomanisedCost = 0.35
-	virama           = '\u09CD'
+	// A difference of this cost changes a sound, so it can spell another word.
+	soundChangeCost = 0.3
+	virama          = '\u09CD'
 )
 
 var (
@@ -166,16 +168,29 @@ func isUnclearContinuous(candidate romanisedSpelling, typed string) bool {
 func (words *lexicon) findRomanisedReadings(text string) []phrase {
 	typed := bangla.RespellTyped(text)
 	isDoubled := doubledConsonantRegexp.MatchString(text)
-	var readings []phrase
+	var readings, changedReadings []phrase
+	hasExactVerb := false
 	for _, candidate := range words.romanisedByKey[buildConsonantKey(typed)] {
 		isDoublingWrong := candidate.needsDoubling && !isDoubled || isDoubled && !candidate.allowsDoubling
 		if isDoublingWrong || isUnclearContinuous(candidate, typed) || hasStrayFinalVowel(candidate, typed) {
 			continue
 		}
-		if cost := measureRomanisedCost(candidate.romanisation, typed); cost <= maxRomanisedCost {
-			candidate.reading.cost += cost
+		cost := measureRomanisedCost(candidate.romanisation, typed)
+		if cost > maxRomanisedCost {
+			continue
+		}
+		candidate.reading.cost += cost
+		isVerb := candidate.reading.kind == kindVerb
+		hasExactVerb = hasExactVerb || isVerb && cost == 0
+		if isVerb && cost >= soundChangeCost {
+			changedReadings = append(changedReadings, candidate.reading)
+		} else {
 			readings = append(readings, candidate.reading)
 		}
 	}
-	return readings
+	// "bolo" is বলো, and not ভোলো, even where only ভোলো would complete a sentence.
+	if hasExactVerb {
+		return readings
+	}
+	return append(readings, changedReadings...)
 }

@@ -39,6 +39,20 @@ func TestTenseAndPersonComeFromTheVerb(t *testing.T) {
 	})
 }
 
+func TestAnExactlySpeltVerbIsNotReadAsAnother(t *testing.T) {
+	if actual, isTranslated := translator.New(examples).Translate("tomar nam ki bolo"); isTranslated {
+		t.Errorf("Translate = %q, expected a refusal", actual.English)
+	}
+}
+
+func TestIdiomsOutrankTheirWords(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"ami vul bujhechi":   "I have misunderstood.",
+		"ami rasta chini na": "I do not know the way.",
+		"তুমি কি দুপুরে খেয়েছ": "Have you had lunch?",
+	})
+}
+
 func TestQuestions(t *testing.T) {
 	assertTranslations(t, map[string]string{
 		"তুমি কি কখনো সিলেট গিয়েছ?": "Have you ever been to Sylhet?",
