@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { sumValues } from '../../utils/arrays';
 import { selectBookmarkedIds } from '../bookmarks/bookmarksSlice';
@@ -49,4 +49,6 @@ export const selectBadgeMetrics = createSelector(
       reviewCount,
       examCount,
     }),
+  // The default cache would keep a result for every value of these growing counts.
+  { memoize: lruMemoize },
 );

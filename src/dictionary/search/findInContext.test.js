@@ -24,6 +24,7 @@ const ROWS = [
   ['saw', 'noun'],
   ['give up', 'phrasal verb', 'gave up'],
   ['put on', 'phrasal verb'],
+  ['put out', 'phrasal verb'],
   ["take one's time", 'idiom', "took one's time"],
   ["I'll", 'modal'],
   ["don't", 'verb'],
@@ -94,6 +95,10 @@ describe('phrases', () => {
 
   test('a preposition with its own object is not a particle', () => {
     expect(listIds(tapWord('[Put] the book on the table.'))).toEqual(['put:verb']);
+  });
+
+  test('the "out" of "out of" is not a particle', () => {
+    expect(listIds(tapWord('[Put] the book out of reach.'))).toEqual(['put:verb']);
   });
 
   test('a phrase does not cross punctuation', () => {

@@ -38,8 +38,10 @@ const isObject = (keys) =>
   );
 
 // In "put the book on the table", "on" has its own object, so it is not the particle of "put on".
+// "out of" is one preposition.
 const isParticle = (key, nextKey) =>
   PARTICLES.has(key) &&
+  !(key === 'out' && nextKey === 'of') &&
   (nextKey === undefined ||
     PREPOSITIONS.has(nextKey) ||
     CONJUNCTIONS.has(nextKey) ||
