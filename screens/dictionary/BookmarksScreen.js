@@ -16,6 +16,7 @@ import MissingCategoriesNotice from '../writing/MissingCategoriesNotice';
 import ModelAnswerList from '../writing/ModelAnswerList';
 import BookmarkedWordList from './BookmarkedWordList';
 import RemovedBookmarksView from './RemovedBookmarksView';
+import { useBookmarkedWords } from './useBookmarkedWords';
 
 const BookmarkedModelAnswers = ({ ids }) => {
   const query = useAvailableChunks([...new Set(ids.flatMap(listModelChunkIds))]);
@@ -32,7 +33,8 @@ const BookmarksScreen = ({ navigation }) => {
   const [targetType, setTargetType] = useState('word');
   const ids = useSelector((state) => selectBookmarkedIds(state, targetType));
   const BookmarkList = targetType === 'word' ? BookmarkedWordList : BookmarkedModelAnswers;
-  const footer = targetType === 'word' && ids.length > 0 && (
+  const { words } = useBookmarkedWords(targetType === 'word' ? ids : []);
+  const footer = words.length > 0 && (
     <Button
       label={t('review.list.status.ready')}
       onPress={() => navigation.navigate('WordList', { listName: BOOKMARKS_LIST_NAME })}

@@ -150,3 +150,15 @@ test('Bookmarks says so when its only word is unpublished', async () => {
 
   expect(screen.getByText('These are no longer available')).toBeOnTheScreen();
 });
+
+test('Bookmarks offers no practice when its only word is unpublished', async () => {
+  await renderApp({
+    isMetered: false,
+    slices: { bookmarks: buildBookmarks('word', ['gone:noun']) },
+  });
+  await press('Dictionary');
+
+  await press('Bookmarks');
+
+  expect(screen.queryByText('Practise these words')).not.toBeOnTheScreen();
+});
