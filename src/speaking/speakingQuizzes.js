@@ -34,12 +34,13 @@ const buildChoices = (answer, candidates) => {
   return { options: shuffleArray([answer, ...wrongOptions]), answer: [answer] };
 };
 
-// The clips of a question's wordings alternate between a man's voice and a woman's.
+// The clips of a question's wordings alternate between a man's voice and a woman's. The
+// substitutes wear no uniform, so they fit any pack.
 const getWordingCast = ({ dialogue }, wordingIndex) => {
   const isFemaleVoice = wordingIndex % 2 === 1;
   const { cast } = dialogue.roles[1];
   if (FEMALE_CASTS.includes(cast) === isFemaleVoice) return cast;
-  return isFemaleVoice ? 'office-worker' : 'officer';
+  return isFemaleVoice ? 'office-worker' : 'shopkeeper';
 };
 
 /** Hears two wordings of each thing that the other person says. Every option is in Bangla. */
