@@ -30,6 +30,7 @@ export const accountFlows = {
     await enterCode(preview, '000000');
     await capture('sign-in-wrong-code');
     await enterCode(preview, FIXTURE_CODE);
+    await preview.page.getByRole('textbox', { name: preview.t('account.name') }).waitFor();
     await capture('sign-in-name');
     await preview.type('account.name', 'মোছাম্মৎ ফারজানা আক্তার মিতু চৌধুরী');
     await capture('sign-in-long-name');
