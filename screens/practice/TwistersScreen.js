@@ -2,24 +2,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChunk } from '../../src/content/contentQueries';
+import { getTwisterPicture } from '../../src/pictures/topicPictures';
 import { TWISTERS_CHUNK_ID } from '../../src/practice/practiceChunks';
+import { getRowTint } from '../../src/ui/colors';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import ItemList from '../../src/ui/ItemList';
 import ListRow from '../../src/ui/ListRow';
 import Screen from '../../src/ui/Screen';
-import Tag from '../../src/ui/Tag';
 import LevelFilter from './LevelFilter';
 
 const TwistersScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const [level, setLevel] = useState(1);
 
-  const renderItem = ({ item: twister }) => (
+  const renderItem = ({ item: twister, index }) => (
     <ListRow
+      picture={getTwisterPicture(twister.id)}
+      tint={getRowTint(index)}
       title={twister.lines[0].replace(/[,.;:]$/, '')}
-      subtitle={t('twisters.lineCount', { count: twister.lines.length })}
-      trailing={<Tag label={twister.sound} />}
+      subtitle={`${twister.sound} · ${t('twisters.lineCount', { count: twister.lines.length })}`}
       onPress={() => navigation.navigate('TwisterPractice', { twister })}
     />
   );

@@ -3,9 +3,11 @@ import { readdirSync } from 'node:fs';
 import artwork from '../../assets/artwork.json';
 import bundledPictures from '../../assets/pictures.json';
 import listeningItems from '../../content/listening.json';
+import twisters from '../../content/tongue-twisters.json';
 import {
   getGrammarPicture,
   getListeningPicture,
+  getTwisterPicture,
   getUnitPicture,
   getWritingPicture,
 } from './topicPictures';
@@ -17,6 +19,7 @@ describe.each([
   ['grammar topic', getGrammarPicture, listIds('content/grammar')],
   ['writing category', getWritingPicture, listIds('content/model-answers')],
   ['listening set', getListeningPicture, [...new Set(listeningItems.map((item) => item.contrast))]],
+  ['tongue twister', getTwisterPicture, twisters.map(({ id }) => id)],
 ])('every %s', (_, getPicture, ids) => {
   const pictures = [...ids, 'unknown'].map(getPicture);
 
