@@ -7,18 +7,19 @@ import { getGrammarPicture } from '../../src/pictures/topicPictures';
 import { isTestPassed } from '../../src/progress/xp';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
+import { getRowTint } from '../../src/ui/colors';
 import Column from '../../src/ui/Column';
 import Header from '../../src/ui/Header';
 import ItemList from '../../src/ui/ItemList';
 import ListRow from '../../src/ui/ListRow';
 import Mascot from '../../src/ui/Mascot';
 import Notice from '../../src/ui/Notice';
-import ProgressBar from '../../src/ui/ProgressBar';
 import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';
 import LeaveResultsButton from '../lesson/results/LeaveResultsButton';
 import AnswerReviewCard from './AnswerReviewCard';
+import TopicScoreRow from './TopicScoreRow';
 
 const ExamResultScreen = ({ navigation, route }) => {
   const { t, getLocalisedField } = useLocale();
@@ -61,20 +62,8 @@ const ExamResultScreen = ({ navigation, route }) => {
       )}
       <SectionTitle title={t('exams.byTopic')} />
       <Card>
-        {topicScores.map(({ topic, correct, total }) => (
-          <Column key={topic.id} gap={2}>
-            <Row isSpread>
-              <AppText variant="captionBold">{getLocalisedField(topic, 'title')}</AppText>
-              <AppText variant="caption" color="textSecondary" style={{ flexShrink: 0 }}>
-                {t('exams.score', { correct, total })}
-              </AppText>
-            </Row>
-            <ProgressBar
-              progress={correct / total}
-              label={getLocalisedField(topic, 'title')}
-              height={8}
-            />
-          </Column>
+        {topicScores.map((topicScore, index) => (
+          <TopicScoreRow key={topicScore.topic.id} score={topicScore} tint={getRowTint(index)} />
         ))}
       </Card>
       <SectionTitle title={t('exams.review')} />

@@ -16,7 +16,6 @@ import Dialog from '../../src/ui/Dialog';
 import ErrorView from '../../src/ui/ErrorView';
 import Header from '../../src/ui/Header';
 import ListRow from '../../src/ui/ListRow';
-import Notice from '../../src/ui/Notice';
 import Screen from '../../src/ui/Screen';
 import SectionTitle from '../../src/ui/SectionTitle';
 import Tag from '../../src/ui/Tag';
@@ -24,6 +23,7 @@ import TextButton from '../../src/ui/TextButton';
 import { useToast } from '../../src/ui/ToastProvider';
 import { useExclusiveMutation } from '../../src/ui/useExclusiveMutation';
 import { getDhakaDate } from '../../utils/dhakaTime';
+import ExamsBanner from './ExamsBanner';
 import PracticeRow from './PracticeRow';
 import ShortExamDialog from './ShortExamDialog';
 
@@ -66,7 +66,7 @@ const ExamsScreen = ({ navigation }) => {
 
   return (
     <Screen gap={8} header={<Header title={t('features.exams')} />}>
-      <Notice message={t('exams.disclaimer')} />
+      <ExamsBanner />
       {Object.entries(EXAMS).map(([name, { minuteCount }]) => (
         <PracticeRow
           key={name}

@@ -18,6 +18,14 @@ const startExamWithoutServer = async () => {
   await press(/^SSC mock test/);
 };
 
+test('the exams area counts the days to the exam', async () => {
+  await renderApp({ slices: { studyGoal: { purpose: 'ssc', examDate: '2027-02-27' } } });
+
+  await press('Exam practice');
+
+  expect(screen.getByText('45 days to your exam')).toBeOnTheScreen();
+});
+
 test('a mock test gives its score and weakest topic only at the end', async () => {
   await startExam();
 
