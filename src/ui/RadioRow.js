@@ -10,7 +10,7 @@ const RadioRow = ({ isSelected, ...props }) => (
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
         size={26}
-        color={isSelected ? 'primary' : 'disabledBorder'}
+        color={isSelected ? 'primary' : 'textSecondary'}
       />
     }
     {...props}
