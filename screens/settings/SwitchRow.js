@@ -14,7 +14,7 @@ const SwitchRow = ({ label, isOn, onChange }) => {
       <Switch
         aria-label={label}
         value={isOn}
-        trackColor={{ true: colors.lessonProgress, false: colors.disabledBorder }}
+        trackColor={{ true: colors.lessonProgress, false: colors.switchTrack }}
         thumbColor={colors.onFeature}
         onValueChange={onChange}
       />

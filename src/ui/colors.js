@@ -38,6 +38,7 @@ const sharedColors = {
   bannerRaised: '#45628B',
   highlight: '#FBDC6A',
   highlightBorder: '#D9AE2B',
+  switchTrack: '#7C89A3',
   onHighlight: '#152039',
   mascotDisc: '#D1E3F1',
   steel: '#83A3CD',
