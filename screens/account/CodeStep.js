@@ -51,8 +51,11 @@ const CodeStep = ({ email, verification, onSubmit, onBack }) => {
       }
     >
       <MascotBubble pose="mail">
-        <AppText>{t('account.codePrompt', { email })}</AppText>
+        <AppText>{t('account.codePrompt')}</AppText>
       </MascotBubble>
+      <AppText variant="label" isCentered>
+        {email}
+      </AppText>
       <TextField
         label={t('account.code')}
         value={code}
