@@ -12,11 +12,14 @@ import Header from '../../src/ui/Header';
 import MessageView from '../../src/ui/MessageView';
 import Screen from '../../src/ui/Screen';
 import { listModelChunkIds } from '../../src/writing/writingChunks';
+import { buildDestinationRoute } from '../navigation/destinations';
 import MissingCategoriesNotice from '../writing/MissingCategoriesNotice';
 import ModelAnswerList from '../writing/ModelAnswerList';
 import BookmarkedWordList from './BookmarkedWordList';
 import RemovedBookmarksView from './RemovedBookmarksView';
 import { useBookmarkedWords } from './useBookmarkedWords';
+
+const SOURCE_DESTINATIONS = { word: 'dictionary', model: 'writing' };
 
 const BookmarkedModelAnswers = ({ ids }) => {
   const query = useAvailableChunks([...new Set(ids.flatMap(listModelChunkIds))]);
@@ -56,7 +59,14 @@ const BookmarksScreen = ({ navigation }) => {
           pose="empty"
           title={t('bookmarks.emptyTitle')}
           message={t(`bookmarks.empty.${targetType}`)}
-        />
+        >
+          <Button
+            label={t(`bookmarks.browse.${targetType}`)}
+            onPress={() =>
+              navigation.navigate(...buildDestinationRoute(SOURCE_DESTINATIONS[targetType]))
+            }
+          />
+        </MessageView>
       )}
     </Screen>
   );

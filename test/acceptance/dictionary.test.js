@@ -132,6 +132,16 @@ test('a bookmarked word is listed in Bookmarks', async () => {
   expect(listWordRows()).toEqual(['courage, noun, সাহস']);
 });
 
+test('an empty list of bookmarked words leads to the dictionary', async () => {
+  await renderDictionary();
+  await press('Bookmarks');
+
+  await press('Open the dictionary');
+
+  expect(screen.queryByText('Nothing saved yet')).not.toBeOnTheScreen();
+  expect(findControl('Bookmarks')).toBeOnTheScreen();
+});
+
 test('tapping a word in an example shows its meaning', async () => {
   await renderDictionary();
   await openEntry('courage');
