@@ -56,7 +56,7 @@ const WordRow = ({
               {pos}
             </AppText>
           </Row>
-          <AppText numberOfLines={2}>{renderMeaning(meaningBn, highlight)}</AppText>
+          <AppText>{renderMeaning(meaningBn, highlight)}</AppText>
           {Boolean(note) && (
             <AppText variant="caption" color="accent">
               {note}
