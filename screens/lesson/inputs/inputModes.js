@@ -12,7 +12,7 @@ const TEXT_MODE = { emptyResponse: '', isComplete: (response) => response.trim()
  * short screen, the scene shrinks so that the response stays in view.
  */
 export const INPUT_MODES = {
-  choice: { ...TEXT_MODE, Input: ChoiceInput, keepsHeight: true },
+  choice: { ...TEXT_MODE, Input: ChoiceInput },
   tiles: { ...TEXT_MODE, Input: TileInput, keepsHeight: true },
   typing: { ...TEXT_MODE, Input: TypingInput },
   pairs: {
