@@ -11,13 +11,18 @@ const selectCards = (state) => state.cards;
 /** Returns [cardId, card] for each card that is due today or was reviewed today. */
 export const selectTodayEntries = createSelector(
   [selectCards, (state) => state.postponedCards, selectStudyDay],
-  (cards, postponedCards, day) =>
-    Object.keys(cards)
-      .map((cardId) => [cardId, ignoreFutureReviews(cards[cardId], day)])
-      .filter(([cardId, card]) => {
-        if (card.dueDay > day) return getLastReviewDay(card) === day;
-        return isCardActive(card) && (postponedCards[cardId] ?? day) <= day;
-      }),
+  (cards, postponedCards, day) => {
+    const entries = [];
+    for (const cardId of Object.keys(cards)) {
+      const card = ignoreFutureReviews(cards[cardId], day);
+      const isForToday =
+        card.dueDay > day
+          ? getLastReviewDay(card) === day
+          : isCardActive(card) && (postponedCards[cardId] ?? day) <= day;
+      if (isForToday) entries.push([cardId, card]);
+    }
+    return entries;
+  },
 );
 
 export const selectDailyQueue = createSelector(
