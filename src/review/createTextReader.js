@@ -27,6 +27,7 @@ export const createTextReader = (dependencies) => {
   const missingWordChunkIds = listWordChunks(content)
     .map(({ id }) => id)
     .filter((id) => !content.isCached(id));
+  const hasDictionary = listWordChunks(content).length > 0 && missingWordChunkIds.length === 0;
 
   const readTexts = async (chunkId) => {
     if (!content.isCached(chunkId)) return [];
@@ -36,7 +37,8 @@ export const createTextReader = (dependencies) => {
   };
 
   const findInDictionary = async (cardId) => {
-    if (missingWordChunkIds.length > 0) return undefined;
+    // A past Word of the Day is never refreshed, so it stands in only for a missing dictionary.
+    if (!hasDictionary) return findIn(dailyTexts, cardId);
     const index = await queryClient.fetchQuery({
       ...CONTENT_QUERY_OPTIONS,
       queryKey: DICTIONARY_QUERY_KEY,
@@ -63,7 +65,6 @@ export const createTextReader = (dependencies) => {
     const isAbsent = publishedChunkIds.includes(chunkId) && !content.isCached(chunkId);
     const text =
       findIn(await readTexts(chunkId), cardId) ??
-      findIn(dailyTexts, cardId) ??
       (await findInDictionary(cardId)) ??
       (isAbsent ? undefined : await findInLists(cardId));
     if (text) return { text: { ...text, source: { ...text.source, cardId } } };

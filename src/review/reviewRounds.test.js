@@ -7,6 +7,7 @@ import { answerQuestion, playLesson } from '../../test/runtimeActions';
 import { DAY_MS } from '../../utils/dhakaTime';
 import { signOut } from '../account/accountThunks';
 import { toggleBookmark } from '../bookmarks/bookmarksSlice';
+import { listWordChunks } from '../dictionary/dictionaryChunks';
 import { advanceClock } from '../environment/environmentSlice';
 import { startQuiz } from '../player/quizThunks';
 import { updateSettings } from '../settings/settingsSlice';
@@ -193,6 +194,21 @@ describe('a round', () => {
     const { plan } = await loadDailyRound(await launchWith({ cards }, 'unit-1'));
 
     expect(plan.exercises[0].answer).toEqual(['ভোর']);
+  });
+
+  test("shows the dictionary's meaning of a past Word of the Day", async () => {
+    const entry = buildReviewContent().words.find(({ id }) => id === 'courage:noun');
+    const days = [{ date: '2026-01-01', word: { ...entry, meaningBn: 'পুরোনো অর্থ' } }];
+    const runtime = await launchWith({
+      cards: { [entry.id]: buildDueCard(0, { chunkId: undefined }) },
+      dailyWords: { days },
+    });
+    await download(runtime, ...listWordChunks(runtime.content).map(({ id }) => id));
+
+    const round = loadDailyRound(runtime);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect((await round).plan.exercises[0].answer).toEqual([entry.meaningBn]);
   });
 
   test('no longer counts an unpublished word as due', async () => {
