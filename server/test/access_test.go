@@ -69,7 +69,7 @@ func TestUserCannotReadAnotherUsersData(t *testing.T) {
 	assert.Equal(t, api.SubscriptionStatusNone, servertest.Fetch[api.Subscription](karim, "/subscription").Status)
 	assert.Equal(t, api.Progress{DailyTotals: []api.DailyTotal{}, BestResults: []api.BestResult{}}, karim.SubmitAttempts().Progress)
 	assert.Equal(t, api.SyncResponse{Mistakes: []api.Mistake{}, Bookmarks: []api.Bookmark{}, Badges: []api.UserBadge{}},
-		sync(karim, api.SyncRequest{}))
+		servertest.SyncRecords(karim, api.SyncRequest{}))
 	assert.NotContains(t, string(karim.Send("GET", "/league/week", nil).RequireStatus(200).Body), "@")
 }
 
@@ -78,7 +78,7 @@ func TestUserCannotChangeAnotherUsersData(t *testing.T) {
 	rina, karim := server.SignIn(servertest.RinaEmail), server.SignIn(servertest.KarimEmail)
 	createAccountRecords(rina)
 	readState := func() []any {
-		synced := sync(rina, api.SyncRequest{})
+		synced := servertest.SyncRecords(rina, api.SyncRequest{})
 		return []any{
 			servertest.Fetch[api.User](rina, "/account"), servertest.Fetch[api.WordRequestList](rina, "/word-requests"), servertest.Fetch[api.ChatHistory](rina, "/chat"),
 			servertest.Fetch[api.Subscription](rina, "/subscription"), rina.SubmitAttempts(), synced.Mistakes, synced.Bookmarks, synced.Hearts,
@@ -88,9 +88,9 @@ func TestUserCannotChangeAnotherUsersData(t *testing.T) {
 	server.Clock.Advance(time.Minute)
 
 	createAccountRecords(karim)
-	sync(karim, api.SyncRequest{
-		Mistakes:  []api.Mistake{buildMistake("e1", 9, server.Clock.Now())},
-		Bookmarks: []api.Bookmark{buildBookmark(true, server.Clock.Now())},
+	servertest.SyncRecords(karim, api.SyncRequest{
+		Mistakes:  []api.Mistake{servertest.BuildMistake("e1", 9, server.Clock.Now())},
+		Bookmarks: []api.Bookmark{servertest.BuildBookmark(true, server.Clock.Now())},
 	})
 	karim.Send("PATCH", "/account", servertest.Object{"displayName": "Karim", "id": rina.User.ID}).RequireStatus(200)
 	karim.Send("DELETE", "/account", nil).RequireStatus(204)

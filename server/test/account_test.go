@@ -29,8 +29,8 @@ func createAccountRecords(c servertest.Client) {
 	c.Send("PATCH", "/account", servertest.Object{"displayName": "Rude Name"}).RequireStatus(200)
 	require.NoError(c.Server.T, c.Server.Accounts.ResetDisplayName(c.Server.T.Context(), c.User.ID, "Rude Name"))
 	require.NoError(c.Server.T, c.Server.League.ExcludeUser(c.Server.T.Context(), c.User.ID))
-	sync(c, api.SyncRequest{
-		Mistakes: []api.Mistake{buildMistake("e1", 1, servertest.StartInstant)}, Bookmarks: []api.Bookmark{buildBookmark(false, servertest.StartInstant)},
+	servertest.SyncRecords(c, api.SyncRequest{
+		Mistakes: []api.Mistake{servertest.BuildMistake("e1", 1, servertest.StartInstant)}, Bookmarks: []api.Bookmark{servertest.BuildBookmark(false, servertest.StartInstant)},
 		Badges: []api.UserBadge{{BadgeID: "first-lesson", EarnedAt: servertest.StartInstant}}, Hearts: &api.Hearts{Count: 3, UpdatedAt: servertest.StartInstant},
 	})
 }

@@ -82,9 +82,9 @@ func TestMigratedDatabaseKeepsAttempts(t *testing.T) {
 
 func TestMigratedDatabaseKeepsSyncedRecords(t *testing.T) {
 	forEachFixture(t, func(t *testing.T, server *servertest.Server) {
-		restored := sync(server.SignIn(servertest.RinaEmail), api.SyncRequest{})
+		restored := servertest.SyncRecords(server.SignIn(servertest.RinaEmail), api.SyncRequest{})
 
-		state := buildDeviceState(2, earlierInstant)
+		state := servertest.BuildDeviceState(2, earlierInstant)
 		assert.Equal(t, api.SyncResponse{
 			Cursor: 7, Mistakes: state.Mistakes, Bookmarks: state.Bookmarks, Hearts: state.Hearts, Settings: state.Settings,
 			Badges: []api.UserBadge{{BadgeID: "first-lesson", EarnedAt: earlierInstant}},

@@ -28,7 +28,7 @@ func TestBookmarksOfLaterTypesAreLeftOut(t *testing.T) {
 		buildRecord("bookmarks", "word/book:noun", `{"targetType": "word", "targetId": "book:noun", "isDeleted": false, "updatedAt": "2026-09-02T05:00:00.000Z"}`),
 	)
 
-	assert.Equal(t, []api.Bookmark{buildBookmark(false, laterInstant)}, syncRecords(rina, api.SyncRequest{}).Bookmarks)
+	assert.Equal(t, []api.Bookmark{servertest.BuildBookmark(false, laterInstant)}, servertest.SyncRecords(rina, api.SyncRequest{}).Bookmarks)
 }
 
 func TestChangedSettingKeepsTheFieldsAndTimesOfACurrentApp(t *testing.T) {
@@ -37,7 +37,7 @@ func TestChangedSettingKeepsTheFieldsAndTimesOfACurrentApp(t *testing.T) {
 		"uiLanguage": "bn", "theme": "light", "dailyGoalXp": 20, "reminderTime": null, "isSoundOn": false, "laterField": 1,
 		"updatedAt": "2026-09-02T04:00:00Z", "changedMsByField": {"dailyGoalXp": 5}}`))
 
-	syncRecords(rina, api.SyncRequest{Settings: buildDeviceState(2, laterInstant).Settings})
+	servertest.SyncRecords(rina, api.SyncRequest{Settings: servertest.BuildDeviceState(2, laterInstant).Settings})
 
 	assert.JSONEq(t, `{
 		"uiLanguage": "bn", "theme": "dark", "dailyGoalXp": 20, "reminderTime": null, "isSoundOn": false, "laterField": 1,
@@ -49,7 +49,7 @@ func TestUnchangedStreakMakesNoChange(t *testing.T) {
 	rina := servertest.Start(t).SignIn(servertest.RinaEmail)
 	request := api.SyncRequest{Streak: &api.Streak{StreakDays: 1, LongestStreak: 1}}
 
-	assert.Equal(t, syncRecords(rina, request).Cursor, syncRecords(rina, request).Cursor)
+	assert.Equal(t, servertest.SyncRecords(rina, request).Cursor, servertest.SyncRecords(rina, request).Cursor)
 }
 
 func TestRestoreArrivesInPagesOf1000(t *testing.T) {
@@ -57,13 +57,13 @@ func TestRestoreArrivesInPagesOf1000(t *testing.T) {
 	for batchIndex := range 3 {
 		var request api.SyncRequest
 		for index := range 400 {
-			request.Mistakes = append(request.Mistakes, buildMistake(fmt.Sprint(batchIndex, "-", index), 1, laterInstant))
+			request.Mistakes = append(request.Mistakes, servertest.BuildMistake(fmt.Sprint(batchIndex, "-", index), 1, laterInstant))
 		}
-		syncRecords(rina, request)
+		servertest.SyncRecords(rina, request)
 	}
 
-	firstPage := syncRecords(rina, api.SyncRequest{})
-	secondPage := syncRecords(rina, api.SyncRequest{Cursor: firstPage.Cursor})
+	firstPage := servertest.SyncRecords(rina, api.SyncRequest{})
+	secondPage := servertest.SyncRecords(rina, api.SyncRequest{Cursor: firstPage.Cursor})
 
 	assert.Len(t, firstPage.Mistakes, 1000)
 	assert.Len(t, secondPage.Mistakes, 200)
