@@ -24,8 +24,8 @@ import { useToast } from '../../src/ui/ToastProvider';
 import { useExclusiveMutation } from '../../src/ui/useExclusiveMutation';
 import { getDhakaDate } from '../../utils/dhakaTime';
 import ExamsBanner from './ExamsBanner';
-import PracticeRow from './PracticeRow';
-import ShortExamDialog from './ShortExamDialog';
+import PracticeRow from '../practice/PracticeRow';
+import ShortExamDialog from './quick/ShortExamDialog';
 
 const EXAM_TILES = {
   ssc: { picture: 'backpack', tint: 'blue' },

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { useLocale } from '../../src/i18n/useLocale';
-import { getGrammarPicture } from '../../src/pictures/topicPictures';
-import AppText from '../../src/ui/AppText';
-import Column from '../../src/ui/Column';
-import PictureTile from '../../src/ui/PictureTile';
-import ProgressBar from '../../src/ui/ProgressBar';
-import Row from '../../src/ui/Row';
+import { useLocale } from '../../../src/i18n/useLocale';
+import { getGrammarPicture } from '../../../src/pictures/topicPictures';
+import AppText from '../../../src/ui/AppText';
+import Column from '../../../src/ui/Column';
+import PictureTile from '../../../src/ui/PictureTile';
+import ProgressBar from '../../../src/ui/ProgressBar';
+import Row from '../../../src/ui/Row';
 
 const TopicScoreRow = ({ score: { topic, correct, total }, tint }) => {
   const { t, getLocalisedField } = useLocale();

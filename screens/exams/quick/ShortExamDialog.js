@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { countExamQuestions, getExamName } from '../../src/exams/mockExam';
-import Button from '../../src/ui/Button';
-import Dialog from '../../src/ui/Dialog';
-import MessageView from '../../src/ui/MessageView';
-import { MINUTE_MS } from '../../utils/dhakaTime';
+import { countExamQuestions, getExamName } from '../../../src/exams/mockExam';
+import Button from '../../../src/ui/Button';
+import Dialog from '../../../src/ui/Dialog';
+import MessageView from '../../../src/ui/MessageView';
+import { MINUTE_MS } from '../../../utils/dhakaTime';
 
 /** Says how short the mock test of `plan` is, before it starts. */
 const ShortExamDialog = ({ plan: { sourceId, exercises, timeLimitMs }, onStart, onClose }) => {

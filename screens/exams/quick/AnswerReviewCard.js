@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { EMPTY_GAP_OPTION } from '../../src/exercises/types/fill';
-import ReportButton from '../../src/reports/ReportButton';
-import AppText from '../../src/ui/AppText';
-import Card from '../../src/ui/Card';
-import Icon from '../../src/ui/Icon';
-import Row from '../../src/ui/Row';
+import { EMPTY_GAP_OPTION } from '../../../src/exercises/types/fill';
+import ReportButton from '../../../src/reports/ReportButton';
+import AppText from '../../../src/ui/AppText';
+import Card from '../../../src/ui/Card';
+import Icon from '../../../src/ui/Icon';
+import Row from '../../../src/ui/Row';
 
 const AnswerLine = ({ isCorrect, text }) => (
   <Row>
