@@ -3,6 +3,11 @@ import { yieldToEventLoop } from '../utils/timeout';
 import { parseResponse } from './client';
 import {
   zAdChunk,
+  zBankTopicChunk,
+  zBankTopicIndexChunk,
+  zExamPaperChunk,
+  zExamPaperIndexChunk,
+  zExamPatternChunk,
   zGrammarChunk,
   zGrammarIndexChunk,
   zLetterLessonChunk,
@@ -14,6 +19,8 @@ import {
   zPhrasePackChunk,
   zPhrasePackIndexChunk,
   zPictureSetChunk,
+  zReadingChunk,
+  zReadingIndexChunk,
   zRolePlayChunk,
   zRolePlayIndexChunk,
   zSpeakingQuestionChunk,
@@ -40,6 +47,13 @@ const CHUNK_SCHEMAS = [
   [/^letters-index$/, zLetterLessonIndexChunk],
   [/^letters-/, zLetterLessonChunk],
   [/^speaking-questions$/, zSpeakingQuestionChunk],
+  [/^exam-patterns$/, zExamPatternChunk],
+  [/^paper-index$/, zExamPaperIndexChunk],
+  [/^paper-/, zExamPaperChunk],
+  [/^bank-index$/, zBankTopicIndexChunk],
+  [/^bank-/, zBankTopicChunk],
+  [/^readings-index$/, zReadingIndexChunk],
+  [/^reading-/, zReadingChunk],
   [/^ads$/, zAdChunk],
 ];
 

@@ -204,6 +204,13 @@ paths:
                   - $ref: '#/components/schemas/LetterLessonChunk'
                   - $ref: '#/components/schemas/LetterLessonIndexChunk'
                   - $ref: '#/components/schemas/SpeakingQuestionChunk'
+                  - $ref: '#/components/schemas/ExamPatternChunk'
+                  - $ref: '#/components/schemas/ExamPaperChunk'
+                  - $ref: '#/components/schemas/ExamPaperIndexChunk'
+                  - $ref: '#/components/schemas/BankTopicChunk'
+                  - $ref: '#/components/schemas/BankTopicIndexChunk'
+                  - $ref: '#/components/schemas/ReadingChunk'
+                  - $ref: '#/components/schemas/ReadingIndexChunk'
         default: { $ref: '#/components/responses/Failure' }
   /media/{name}:
     get:
@@ -1196,6 +1203,152 @@ components:
         summaryEn: { type: string }
         explanationBn: { type: string }
         exercises: { type: array, items: { $ref: '#/components/schemas/Exercise' } }
+    PatternSlot:
+      type: object
+      required: [label, skill, marks]
+      properties:
+        label: { type: string }
+        skill: { type: string }
+        marks: { type: integer }
+    ExamPattern:
+      type: object
+      required: [id, order, exam, titleEn, titleBn, year, noteBn, durationSeconds, passMark, slots, questionCount, literatureCount, wrongAnswerPenalty]
+      properties:
+        id: { type: string }
+        order: { type: integer }
+        exam: { type: string }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        year: { type: integer }
+        noteBn: { type: string }
+        durationSeconds: { type: integer }
+        passMark: { type: integer }
+        slots: { type: array, items: { $ref: '#/components/schemas/PatternSlot' } }
+        questionCount: { type: integer }
+        literatureCount: { type: integer }
+        wrongAnswerPenalty: { type: number }
+    Passage:
+      type: object
+      required: [id, titleEn, textEn]
+      properties:
+        id: { type: string }
+        titleEn: { type: string }
+        textEn: { type: string }
+    PaperItem:
+      type: object
+      required: [id]
+      properties:
+        id: { type: string }
+        promptEn: { type: string }
+        hintEn: { type: string }
+        options: { type: array, items: { type: string } }
+        answers: { type: array, items: { type: string } }
+        explanationBn: { type: string }
+        modelEn: { type: string }
+        keyPoints: { type: array, items: { type: string } }
+        grammarTopicId: { type: string }
+    PaperQuestion:
+      type: object
+      required: [id, label, skill, type, marks, instructionEn, items]
+      properties:
+        id: { type: string }
+        label: { type: string }
+        skill: { type: string }
+        type: { type: string }
+        marks: { type: integer }
+        instructionEn: { type: string }
+        passageId: { type: string }
+        textEn: { type: string }
+        wordBox: { type: array, items: { type: string } }
+        headings: { type: array, items: { type: string } }
+        rows: { type: array, items: { type: array, items: { type: string } } }
+        columns: { type: array, items: { type: array, items: { type: string } } }
+        orders: { type: array, items: { type: string } }
+        answerCount: { type: integer }
+        isOpen: { type: boolean }
+        grammarTopicId: { type: string }
+        category: { type: string }
+        form: { type: string }
+        chart: { $ref: '#/components/schemas/Chart' }
+        targetWordCount: { type: integer }
+        items: { type: array, items: { $ref: '#/components/schemas/PaperItem' } }
+    ExamPaper:
+      type: object
+      required: [id, pattern, number, passages, questions, practiceQuestions]
+      properties:
+        id: { type: string }
+        pattern: { type: string }
+        number: { type: integer }
+        passages: { type: array, items: { $ref: '#/components/schemas/Passage' } }
+        questions: { type: array, items: { $ref: '#/components/schemas/PaperQuestion' } }
+        practiceQuestions: { type: array, items: { $ref: '#/components/schemas/PaperQuestion' } }
+    PaperQuestionSummary:
+      type: object
+      required: [id, skill, marks]
+      properties:
+        id: { type: string }
+        skill: { type: string }
+        marks: { type: integer }
+    ExamPaperSummary:
+      type: object
+      required: [id, pattern, number, questions]
+      properties:
+        id: { type: string }
+        pattern: { type: string }
+        number: { type: integer }
+        questions: { type: array, items: { $ref: '#/components/schemas/PaperQuestionSummary' } }
+    RevisionNote:
+      type: object
+      required: [id, titleEn, titleBn, bodyBn]
+      properties:
+        id: { type: string }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        bodyBn: { type: string }
+    BankTopic:
+      type: object
+      required: [id, order, area, titleEn, titleBn, notes, exercises]
+      properties:
+        id: { type: string }
+        order: { type: integer }
+        area: { type: string }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        notes: { type: array, items: { $ref: '#/components/schemas/RevisionNote' } }
+        grammarTopicId: { type: string }
+        exercises: { type: array, items: { $ref: '#/components/schemas/Exercise' } }
+    BankTopicSummary:
+      type: object
+      required: [id, area, titleEn, titleBn, exerciseCount, noteCount]
+      properties:
+        id: { type: string }
+        area: { type: string }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        exerciseCount: { type: integer }
+        noteCount: { type: integer }
+    Reading:
+      type: object
+      required: [id, unitId, genre, titleEn, titleBn, bodyEn, bodyBn, exercises]
+      properties:
+        id: { type: string }
+        unitId: { type: integer }
+        genre: { type: string }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        bodyEn: { type: string }
+        bodyBn: { type: string }
+        exercises: { type: array, items: { $ref: '#/components/schemas/Exercise' } }
+    ReadingSummary:
+      type: object
+      required: [id, unitId, genre, titleEn, titleBn, wordCount]
+      properties:
+        id: { type: string }
+        unitId: { type: integer }
+        genre: { type: string }
+        titleEn: { type: string }
+        titleBn: { type: string }
+        wordCount: { type: integer }
     ListeningItem:
       type: object
       required: [id, contrast, level, audioUrl, audioByteCount, options, answerIndex, meaningBn, explanationBn]
@@ -1422,6 +1575,13 @@ components:
     LetterLessonChunk: { type: array, items: { $ref: '#/components/schemas/LetterLesson' } }
     LetterLessonIndexChunk: { type: array, items: { $ref: '#/components/schemas/LetterLessonSummary' } }
     SpeakingQuestionChunk: { type: array, items: { $ref: '#/components/schemas/SpeakingQuestion' } }
+    ExamPatternChunk: { type: array, items: { $ref: '#/components/schemas/ExamPattern' } }
+    ExamPaperChunk: { type: array, items: { $ref: '#/components/schemas/ExamPaper' } }
+    ExamPaperIndexChunk: { type: array, items: { $ref: '#/components/schemas/ExamPaperSummary' } }
+    BankTopicChunk: { type: array, items: { $ref: '#/components/schemas/BankTopic' } }
+    BankTopicIndexChunk: { type: array, items: { $ref: '#/components/schemas/BankTopicSummary' } }
+    ReadingChunk: { type: array, items: { $ref: '#/components/schemas/Reading' } }
+    ReadingIndexChunk: { type: array, items: { $ref: '#/components/schemas/ReadingSummary' } }
     AdChunk: { type: array, items: { $ref: '#/components/schemas/AdCampaign' } }
     DailyWord:
       type: object
@@ -1598,7 +1758,7 @@ components:
       required: [signedPayload]
       properties:
         signedPayload: { type: string, maxLength: 100000 }
-    ItemKind: { type: string, enum: [unit, word, model_answer, grammar_topic, listening_item, tongue_twister, teacher_answer, conversation, ad_campaign, picture_set, word_list, phrase_pack, role_play, letter_lesson, speaking_question] }
+    ItemKind: { type: string, enum: [unit, word, model_answer, grammar_topic, listening_item, tongue_twister, teacher_answer, conversation, ad_campaign, picture_set, word_list, phrase_pack, role_play, letter_lesson, speaking_question, exam_pattern, exam_paper, bank_topic, reading] }
     FieldProblem:
       type: object
       required: [field, message]

@@ -18,7 +18,7 @@ func main() {
 	}
 	content, problems := catalog.Load(os.DirFS(os.Args[1]))
 	if len(problems) == 0 {
-		problems = catalog.FindLengthBias(content)
+		problems = append(catalog.FindLengthBias(content), catalog.FindPositionBias(content)...)
 	}
 	for _, problem := range problems {
 		fmt.Println(problem)

@@ -19,6 +19,7 @@ const (
 const (
 	gapMarker           = "___"
 	maxExplanationCount = 5
+	maxOptionCount      = 5
 )
 
 // exerciseValidators holds the checks that are particular to each exercise type.
@@ -60,6 +61,13 @@ func (answer *Answer) UnmarshalJSON(data []byte) error {
 func (c checker) checkExercises(field string, exercises []Exercise) {
 	for index, exercise := range exercises {
 		c.enterElement(field, index).checkExercise(exercise)
+	}
+}
+
+func (c checker) checkMultipleChoiceExercises(field string, exercises []Exercise) {
+	c.checkExercises(field, exercises)
+	for index, exercise := range exercises {
+		c.enterElement(field, index).checkEnum("type", exercise.Type, []string{TypeMultipleChoice})
 	}
 }
 
@@ -128,7 +136,7 @@ func (c checker) checkNoEmojis(exercise Exercise) {
 }
 
 func (c checker) checkChoices(exercise Exercise) {
-	c.checkRange("options", "option count", len(exercise.Options), len(exercise.Answer)+1, 5)
+	c.checkRange("options", "option count", len(exercise.Options), len(exercise.Answer)+1, maxOptionCount)
 	c.checkDistinctTexts("options", exercise.Options)
 	for _, answer := range exercise.Answer {
 		if !slices.Contains(exercise.Options, answer) {

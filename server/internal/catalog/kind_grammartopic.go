@@ -1,6 +1,9 @@
 package catalog
 
-import "strings"
+import (
+	"fmt"
+	"strings"
+)
 
 // KindGrammarTopic names the kind of a GrammarTopic.
 const KindGrammarTopic = "grammar_topic"
@@ -75,4 +78,19 @@ func (topic GrammarTopic) Validate() []Problem {
 	c.checkRange("exercises", "exercise count", len(topic.Exercises), 25, 120)
 	c.checkExercises("exercises", topic.Exercises)
 	return *c.problems
+}
+
+// findUnknownGrammarTopics returns a problem for each of topicIDs that is set and names no topic.
+func findUnknownGrammarTopics(content Catalog, source string, topicIDs []string) []Problem {
+	isKnown := map[string]bool{"": true}
+	for _, topic := range List[GrammarTopic](content) {
+		isKnown[topic.ID] = true
+	}
+	var problems []Problem
+	for _, topicID := range topicIDs {
+		if !isKnown[topicID] {
+			problems = append(problems, Problem{Source: source, Field: "grammarTopicId", Message: fmt.Sprintf("%q is not a grammar topic", topicID)})
+		}
+	}
+	return problems
 }

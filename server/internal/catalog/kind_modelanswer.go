@@ -124,7 +124,7 @@ func (answer ModelAnswer) Validate() []Problem {
 		c.checkEnglish("envelope.to", answer.Envelope.To)
 	}
 	if answer.BodyBn != "" {
-		c.checkAnswerTranslation(answer)
+		c.checkTranslation(answer.BodyEn, answer.BodyBn)
 	}
 	if answer.Task != nil {
 		c.checkAnswerTask(answer)
@@ -155,9 +155,9 @@ func (c checker) checkAnswerForm(answer ModelAnswer) {
 }
 
 // The app shows each line of bodyBn under the line of bodyEn at the same position.
-func (c checker) checkAnswerTranslation(answer ModelAnswer) {
-	c.checkBangla("bodyBn", answer.BodyBn)
-	englishBlocks, banglaBlocks := splitBlocks(answer.BodyEn), splitBlocks(answer.BodyBn)
+func (c checker) checkTranslation(bodyEn, bodyBn string) {
+	c.checkBangla("bodyBn", bodyBn)
+	englishBlocks, banglaBlocks := splitBlocks(bodyEn), splitBlocks(bodyBn)
 	if len(banglaBlocks) != len(englishBlocks) {
 		c.addProblem("bodyBn", "block count is %d, expected %d as in bodyEn", len(banglaBlocks), len(englishBlocks))
 		return

@@ -10,8 +10,8 @@ import (
 )
 
 const (
-	// maxLengthBiasZScore is exceeded by about 1 in 370 comparisons when lengths are unbiased.
-	maxLengthBiasZScore = 3
+	// maxBiasZScore is exceeded by about 1 in 370 comparisons when options are unbiased.
+	maxBiasZScore = 3
 	// Units are measured in groups, so that biased units are not averaged away by the whole course.
 	lengthBiasUnitCount = 16
 )
@@ -41,7 +41,7 @@ func FindLengthBias(content Catalog) []Problem {
 		chanceScore, standardError := computeChanceScore(questions)
 		for _, strategy := range lengthStrategies {
 			score := computeStrategyScore(questions, strategy.selectLength)
-			if margin := maxLengthBiasZScore * standardError; math.Abs(score-chanceScore) > margin {
+			if margin := maxBiasZScore * standardError; math.Abs(score-chanceScore) > margin {
 				problems = append(problems, Problem{Source: groupName, Message: fmt.Sprintf(
 					"picking the %s option scores %.0f%% on %d questions, expected %.0f%% ± %.0f",
 					strategy.name, 100*score, len(questions), 100*chanceScore, 100*margin)})
@@ -78,6 +78,11 @@ func groupChoiceQuestions(content Catalog) map[string][]choiceQuestion {
 	}
 	for _, item := range List[ListeningItem](content) {
 		addQuestion("listening", choiceQuestion{item.Options, []string{item.Options[item.AnswerIndex]}})
+	}
+	for partName, questions := range groupExamQuestions(content) {
+		for _, question := range questions {
+			addQuestion(partName, question)
+		}
 	}
 	return groups
 }

@@ -36,12 +36,16 @@ type ChartPoint struct {
 	Value float64 `json:"value"`
 }
 
+func (chart *Chart) isBlank() bool {
+	return chart == nil || chart.Title == "" && len(chart.Points) == 0
+}
+
 // removeBlankTaskParts drops the empty objects that the console's form sends for untouched inputs.
 func removeBlankTaskParts(task *WritingTask) *WritingTask {
 	if task == nil {
 		return nil
 	}
-	if task.Chart != nil && task.Chart.Title == "" && len(task.Chart.Points) == 0 {
+	if task.Chart.isBlank() {
 		task.Chart = nil
 	}
 	hasText := task.PromptEn+task.PromptBn+task.SourceEn != ""
