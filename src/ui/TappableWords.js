@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Text } from 'react-native';
 
+import { ENGLISH_WORD_PATTERN } from '../../utils/englishWords';
 import { FONTS } from './typography';
 
-const ENGLISH_WORD_PATTERN = /([A-Za-z]+(?:['’-][A-Za-z]+)*)/;
 // Seven words on each side, with their separators, cover the longest phrase that a tap looks for.
 const CONTEXT_PART_COUNT = 14;
 
