@@ -1125,6 +1125,9 @@ components:
         examples: { type: array, items: { $ref: '#/components/schemas/Example' } }
         inflectedForms: { type: array, items: { type: string } }
         americanSpelling: { type: string }
+        synonyms: { type: array, items: { type: string }, description: Headwords. }
+        antonyms: { type: array, items: { type: string }, description: Headwords. }
+        relatedWords: { type: array, items: { type: string }, description: The headwords of the word's family. }
         frequencyBand: { type: integer, description: Lower is more common. }
         audioUrl: { type: string, nullable: true }
     Envelope:

@@ -5,9 +5,16 @@ import { fileURLToPath } from 'node:url';
 const getDefaultDirectory = () =>
   fileURLToPath(new URL('../../content/dictionary', import.meta.url));
 
+const splitList = (cell = '') =>
+  cell
+    .split(',')
+    .map((text) => text.trim())
+    .filter(Boolean);
+
 const parseRow = (row, frequencyBand) => {
   const [headword, pos, cefr, ipa, meaningBn, ...cells] = row.split('\t');
-  const [firstEn, firstBn, secondEn, secondBn, forms, americanSpelling] = cells;
+  const [firstEn, firstBn, secondEn, secondBn, forms, americanSpelling, ...linkCells] = cells;
+  const [synonyms, antonyms, relatedWords] = linkCells;
   return {
     id: `${headword}:${pos}`,
     headword,
@@ -19,11 +26,11 @@ const parseRow = (row, frequencyBand) => {
       { textEn: firstEn, textBn: firstBn },
       { textEn: secondEn, textBn: secondBn },
     ].filter(({ textEn }) => textEn),
-    inflectedForms: forms
-      .split(',')
-      .map((form) => form.trim())
-      .filter(Boolean),
+    inflectedForms: splitList(forms),
     ...(americanSpelling && { americanSpelling }),
+    ...(synonyms && { synonyms: splitList(synonyms) }),
+    ...(antonyms && { antonyms: splitList(antonyms) }),
+    ...(relatedWords && { relatedWords: splitList(relatedWords) }),
     frequencyBand,
     audioUrl: null,
   };

@@ -30,17 +30,19 @@ var placeholderRemover = strings.NewReplacer(
 
 func init() {
 	register(Kind{
-		Name:        KindWord,
-		NewItem:     func() Item { return &Word{} },
-		FilePattern: "dictionary/*.tsv",
-		ParseFile:   parseDictionary,
-		Collection:  "words",
-		IDField:     "headword",
-		Choices:     map[string][]string{"pos": PartsOfSpeech, "cefr": cefrLevels},
+		Name:         KindWord,
+		NewItem:      func() Item { return &Word{} },
+		FilePattern:  "dictionary/*.tsv",
+		ParseFile:    parseDictionary,
+		Collection:   "words",
+		IDField:      "headword",
+		Choices:      map[string][]string{"pos": PartsOfSpeech, "cefr": cefrLevels},
+		CheckCatalog: findUnknownHeadwords,
 	})
 }
 
-// Word is one dictionary row: a headword in one part of speech.
+// Word is one dictionary row: a headword in one part of speech. Synonyms, Antonyms and RelatedWords,
+// its family, hold headwords.
 type Word struct {
 	ID               string    `json:"id"`
 	Headword         string    `json:"headword"`
@@ -51,6 +53,9 @@ type Word struct {
 	Examples         []Example `json:"examples"`
 	InflectedForms   []string  `json:"inflectedForms"`
 	AmericanSpelling string    `json:"americanSpelling,omitempty"`
+	Synonyms         []string  `json:"synonyms,omitempty"`
+	Antonyms         []string  `json:"antonyms,omitempty"`
+	RelatedWords     []string  `json:"relatedWords,omitempty"`
 	FrequencyBand    int       `json:"frequencyBand"`
 	AudioURL         *string   `json:"audioUrl" media:"audio"`
 }
@@ -110,6 +115,7 @@ func (word Word) Validate() []Problem {
 		c.checkEnglish("inflectedForms", form)
 	}
 	c.checkOptionalText("americanSpelling", word.AmericanSpelling)
+	c.checkLinks(word)
 
 	for index, cell := range FormatWordCells(word) {
 		if strings.ContainsFunc(cell, unicode.IsControl) {

@@ -40,7 +40,15 @@ func findConflicts(db *gorm.DB, kind *catalog.Kind, candidates []catalog.Item) (
 	if kind.Name != catalog.KindWord {
 		return problemsByID, nil
 	}
-	caseProblemsByID, err := findLetterCaseProblems(db, catalog.List[catalog.Word](candidateEntries))
+	words := catalog.List[catalog.Word](candidateEntries)
+	isHeadword, err := readLinkTargets(db, words)
+	if err != nil {
+		return nil, err
+	}
+	for _, word := range words {
+		addProblems(word.ID, word.FindUnknownLinks(isHeadword)...)
+	}
+	caseProblemsByID, err := findLetterCaseProblems(db, words)
 	for id, problem := range caseProblemsByID {
 		addProblems(id, problem)
 	}

@@ -16,8 +16,10 @@ var apostropheReplacer = strings.NewReplacer("’", "'", "‘", "'")
 
 func straightenApostrophes(word *catalog.Word) {
 	word.Headword, word.AmericanSpelling = apostropheReplacer.Replace(word.Headword), apostropheReplacer.Replace(word.AmericanSpelling)
-	for index, form := range word.InflectedForms {
-		word.InflectedForms[index] = apostropheReplacer.Replace(form)
+	for _, texts := range [][]string{word.InflectedForms, word.Synonyms, word.Antonyms, word.RelatedWords} {
+		for index, text := range texts {
+			texts[index] = apostropheReplacer.Replace(text)
+		}
 	}
 }
 
@@ -44,6 +46,26 @@ func readRarestBand(db *gorm.DB) (band int, err error) {
 func selectSimilarWords(query *gorm.DB, word *catalog.Word) *gorm.DB {
 	// The C collation lower-cases only ASCII, which is faster.
 	return query.Where(`lower(body::text COLLATE "C") ~ ?`, strings.Join(word.ListRepetitionTokens(), "|"))
+}
+
+// readLinkTargets returns the headwords that words may link to: the published ones and their own.
+func readLinkTargets(db *gorm.DB, words []catalog.Word) (map[string]bool, error) {
+	query := content.SelectPublished(db, catalog.KindWord)
+	if len(words) == 1 {
+		query = query.Where("title IN ?", words[0].ListLinkedHeadwords())
+	}
+	var headwords []string
+	if err := query.Pluck("title", &headwords).Error; err != nil {
+		return nil, fmt.Errorf("read headwords: %w", err)
+	}
+	isHeadword := map[string]bool{}
+	for _, headword := range headwords {
+		isHeadword[headword] = true
+	}
+	for _, word := range words {
+		isHeadword[word.Headword] = true
+	}
+	return isHeadword, nil
 }
 
 // findLetterCaseProblems finds the new entries that repeat another in all but letter case, as

@@ -5,6 +5,7 @@ import ListInput from '../../inputs/ListInput';
 import MediaInput from '../../inputs/MediaInput';
 import TextInput from '../../inputs/TextInput';
 import Section from '../../ui/Section';
+import { LINK_FIELDS } from './linkFields';
 
 const WordForm = ({ wasPublished }) => (
   <>
@@ -16,12 +17,7 @@ const WordForm = ({ wasPublished }) => (
           disabled={wasPublished}
           hint={wasPublished && 'Fixed once published'}
         />
-        <ChoiceInput
-          source="pos"
-          label="Part of speech"
-
-          disabled={wasPublished}
-        />
+        <ChoiceInput source="pos" label="Part of speech" disabled={wasPublished} />
         <ChoiceInput source="cefr" label="Level" />
       </InputRow>
       <TextInput
@@ -44,6 +40,13 @@ const WordForm = ({ wasPublished }) => (
         type="audio"
         hint="Without one, the phone reads the word aloud."
       />
+    </Section>
+    <Section title="Linked words">
+      <InputRow>
+        {LINK_FIELDS.map(({ source, label }) => (
+          <LinesInput key={source} source={source} label={label} hint="One headword on each line" />
+        ))}
+      </InputRow>
     </Section>
     <Section title="Examples">
       <ListInput source="examples" noun="example" maxCount={2}>

@@ -4,6 +4,7 @@ import Tag from '../../ui/Tag';
 import BilingualText from '../../previews/BilingualText';
 import MediaPlayer from '../../previews/MediaPlayer';
 import PreviewCard from '../../previews/PreviewCard';
+import { LINK_FIELDS } from './linkFields';
 
 const WordPreview = ({ body }) => (
   <PreviewCard>
@@ -26,6 +27,16 @@ const WordPreview = ({ body }) => (
     <Typography variant="body2" color="text.secondary">
       {body.inflectedForms?.join(', ')}
     </Typography>
+    {LINK_FIELDS.filter(({ source }) => body[source]?.length > 0).map(({ source, label }) => (
+      <Stack key={source} direction="row" alignItems="center" flexWrap="wrap" gap={1}>
+        <Typography variant="body2" color="text.secondary">
+          {label}
+        </Typography>
+        {body[source].map((headword, index) => (
+          <Tag key={index} label={headword} />
+        ))}
+      </Stack>
+    ))}
   </PreviewCard>
 );
 

@@ -53,9 +53,23 @@ func BuildWordRow(headword, americanSpelling string) string {
 	}, "\t")
 }
 
-// BuildDictionary returns a dictionary file with the given rows.
+// BuildDictionary returns a dictionary file with the given rows, which have only the required columns.
 func BuildDictionary(rows ...string) *fstest.MapFile {
-	return &fstest.MapFile{Data: []byte(strings.Join(catalog.DictionaryColumns, "\t") + "\n" + strings.Join(rows, "\n"))}
+	return buildTable(catalog.DictionaryColumns[:catalog.RequiredDictionaryColumnCount], rows)
+}
+
+// BuildLinkedWordRow returns BuildWordRow with every column.
+func BuildLinkedWordRow(headword, synonyms, antonyms, relatedWords string) string {
+	return strings.Join([]string{BuildWordRow(headword, ""), synonyms, antonyms, relatedWords}, "\t")
+}
+
+// BuildLinkedDictionary returns a dictionary file with the given rows, which have every column.
+func BuildLinkedDictionary(rows ...string) *fstest.MapFile {
+	return buildTable(catalog.DictionaryColumns, rows)
+}
+
+func buildTable(columns, rows []string) *fstest.MapFile {
+	return &fstest.MapFile{Data: []byte(strings.Join(columns, "\t") + "\n" + strings.Join(rows, "\n"))}
 }
 
 // BuildModelAnswer returns a paragraph.
