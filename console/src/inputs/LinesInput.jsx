@@ -1,4 +1,4 @@
-import { isEqual } from 'lodash-es';
+import { identity, isEqual } from 'lodash-es';
 import { useState } from 'react';
 
 import TextInput from './TextInput';
@@ -9,16 +9,23 @@ const splitLines = (text) =>
     .map((line) => line.trim())
     .filter(Boolean);
 
-/** Edits a list of texts, one on each line. Empty lines stay in the input and out of the list. */
-const LinesInput = (props) => {
+/**
+ * Edits a list, one entry on each line. Empty lines stay in the input and out of the list. An entry
+ * is a text, unless `formatLine` and `parseLine` convert it.
+ */
+const LinesInput = ({ formatLine = identity, parseLine = identity, ...props }) => {
   const [typedText, setTypedText] = useState('');
 
-  const formatLines = (lines) =>
-    isEqual(lines ?? [], splitLines(typedText)) ? typedText : (lines ?? []).join('\n');
+  const parseLines = (text) => splitLines(text).map(parseLine);
+
+  const formatLines = (entries) =>
+    isEqual(entries ?? [], parseLines(typedText))
+      ? typedText
+      : (entries ?? []).map(formatLine).join('\n');
 
   const parseText = (text) => {
     setTypedText(text);
-    return splitLines(text);
+    return parseLines(text);
   };
 
   return <TextInput multiline minRows={2} format={formatLines} parse={parseText} {...props} />;

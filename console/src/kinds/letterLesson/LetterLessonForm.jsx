@@ -6,9 +6,9 @@ import InputRow from '../../inputs/InputRow';
 import ListInput from '../../inputs/ListInput';
 import NumberInput from '../../inputs/NumberInput';
 import TextInput from '../../inputs/TextInput';
+import TitleInputs from '../../inputs/TitleInputs';
 import ClipsSection from '../../speaking/ClipsSection';
 import PronunciationInput from '../../speaking/PronunciationInput';
-import TitleInputs from '../../speaking/TitleInputs';
 import Section from '../../ui/Section';
 import SvgInput from '../pictureSet/SvgInput';
 

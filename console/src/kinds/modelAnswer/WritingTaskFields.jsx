@@ -1,12 +1,10 @@
 import { Typography } from '@mui/material';
 
-import ChoiceInput from '../../inputs/ChoiceInput';
+import ChartFields from '../../inputs/ChartFields';
 import InputRow from '../../inputs/InputRow';
 import ListInput from '../../inputs/ListInput';
 import NumberInput from '../../inputs/NumberInput';
 import TextInput from '../../inputs/TextInput';
-
-const parseDecimal = (text) => (text === '' ? null : Number(text));
 
 const HintsInput = ({ source, noun }) => (
   <ListInput source={source} noun={noun} summarize={({ textEn }) => textEn}>
@@ -17,24 +15,6 @@ const HintsInput = ({ source, noun }) => (
       </InputRow>
     )}
   </ListInput>
-);
-
-const ChartFields = ({ source }) => (
-  <>
-    <InputRow>
-      <ChoiceInput source={`${source}.chartType`} label="Chart type" />
-      <TextInput source={`${source}.title`} label="Chart title" />
-      <TextInput source={`${source}.unit`} label="Unit" hint="Such as % or thousands" />
-    </InputRow>
-    <ListInput source={`${source}.points`} noun="point" summarize={({ label }) => label}>
-      {(pointSource) => (
-        <InputRow>
-          <TextInput source={`${pointSource}.label`} label="Label" />
-          <NumberInput source={`${pointSource}.value`} label="Value" parse={parseDecimal} />
-        </InputRow>
-      )}
-    </ListInput>
-  </>
 );
 
 const WritingTaskFields = ({ source, hasChart }) => (

@@ -1,14 +1,10 @@
 import BilingualText from '../../previews/BilingualText';
+import { formatChart } from '../../previews/formatChart';
 import MarkdownText from '../../previews/MarkdownText';
 import PreviewCard from '../../previews/PreviewCard';
 
 const formatHints = (title, hints = []) =>
   [`**${title}**`, ...hints.map((hint) => `- ${hint.textEn} · ${hint.meaningBn}`)].join('\n');
-
-const formatChart = ({ title, unit, points = [] }) =>
-  [`**${title} (${unit})**`, ...points.map(({ label, value }) => `- ${label}: ${value}`)].join(
-    '\n',
-  );
 
 const WritingTaskPreview = ({ task }) => {
   const blocks = [

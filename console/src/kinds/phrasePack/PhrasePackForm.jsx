@@ -7,10 +7,10 @@ import LinesInput from '../../inputs/LinesInput';
 import ListInput from '../../inputs/ListInput';
 import NumberInput from '../../inputs/NumberInput';
 import TextInput from '../../inputs/TextInput';
+import TitleInputs from '../../inputs/TitleInputs';
 import ClipsSection from '../../speaking/ClipsSection';
 import DialogueSection from '../../speaking/DialogueSection';
 import PronunciationInput from '../../speaking/PronunciationInput';
-import TitleInputs from '../../speaking/TitleInputs';
 import Section from '../../ui/Section';
 import SvgInput from '../pictureSet/SvgInput';
 

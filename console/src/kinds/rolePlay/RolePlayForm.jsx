@@ -1,7 +1,7 @@
 import NumberInput from '../../inputs/NumberInput';
+import TitleInputs from '../../inputs/TitleInputs';
 import ClipsSection from '../../speaking/ClipsSection';
 import DialogueSection from '../../speaking/DialogueSection';
-import TitleInputs from '../../speaking/TitleInputs';
 import Section from '../../ui/Section';
 
 const RolePlayForm = () => (

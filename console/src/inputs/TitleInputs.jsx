@@ -1,5 +1,5 @@
-import InputRow from '../inputs/InputRow';
-import TextInput from '../inputs/TextInput';
+import InputRow from './InputRow';
+import TextInput from './TextInput';
 
 const TitleInputs = () => (
   <InputRow>
