@@ -74,6 +74,7 @@ module.exports = {
         androidSpeechServicePackages: ['com.google.android.as'],
       },
     ],
+    ['expo-share-intent', { disableIOS: true, androidIntentFilters: ['text/*'] }],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#2D4769' }],
     [
       'expo-splash-screen',

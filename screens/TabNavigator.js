@@ -14,6 +14,7 @@ import LeagueScreen from './league/LeagueScreen';
 import TabBar from './navigation/TabBar';
 import NewBadgeModal from './profile/NewBadgeModal';
 import ProfileScreen from './profile/ProfileScreen';
+import SharedTextListener from './reading/SharedTextListener';
 
 const Tab = createBottomTabNavigator();
 
@@ -59,6 +60,7 @@ const TabNavigator = ({ navigation }) => {
         <Tab.Screen name="League" component={LeagueScreen} />
         <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>
+      <SharedTextListener />
       {isFocused && <NewBadgeModal />}
     </>
   );

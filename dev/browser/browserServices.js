@@ -109,6 +109,7 @@ export const createBrowserServices = () => {
     network,
     crypto,
     DatePicker,
+    SharedTextReceiver: () => null,
     TimePicker,
     audio: createAudio(),
     speech: createSpeech(),

@@ -18,6 +18,8 @@ const LARGE_TILES = [
   { name: 'exams', castName: 'schoolgirl' },
   { name: 'grammar' },
   { name: 'review' },
+  { name: 'reading' },
+  { name: 'ownText' },
 ];
 const SMALL_TILE_NAMES = ['dictionary', 'writing', 'listening', 'twisters', 'mistakes', 'teacher'];
 

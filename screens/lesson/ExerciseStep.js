@@ -6,15 +6,17 @@ import { useDispatch } from 'react-redux';
 import { countRun, isRepeat, isRunMilestone } from '../../src/player/quiz';
 import { updateQuiz } from '../../src/player/quizzesSlice';
 import { useSoundEffect } from '../../src/settings/useSoundEffect';
+import AppText from '../../src/ui/AppText';
 import Column from '../../src/ui/Column';
 import Notice from '../../src/ui/Notice';
 import Screen from '../../src/ui/Screen';
 import TextButton from '../../src/ui/TextButton';
-import DialogueButton from './DialogueButton';
+import DialogueLines from './DialogueLines';
 import ExamTimer from './ExamTimer';
 import ExerciseFooter from './ExerciseFooter';
 import ExercisePrompt from './ExercisePrompt';
 import FeedbackPanel from './FeedbackPanel';
+import SourceButton from './SourceButton';
 import { useIsCompact } from './useIsCompact';
 import { useQuestion } from './useQuestion';
 
@@ -115,7 +117,23 @@ const ExerciseStep = ({ kind, quiz, position, speaker, onSubmit, onContinue, onT
             onPress={() => setIsListeningOff(!isTextForm)}
           />
         )}
-        {dialogue.length > 0 && <DialogueButton lines={dialogue} style={styles.link} />}
+        {dialogue.length > 0 && (
+          <SourceButton
+            icon="chatbubbles-outline"
+            label={t('player.showDialogue')}
+            style={styles.link}
+          >
+            <DialogueLines lines={dialogue} />
+          </SourceButton>
+        )}
+        {quiz.passage && (
+          <SourceButton icon="book-outline" label={t('player.showPassage')} style={styles.link}>
+            <AppText role="heading" variant="headword">
+              {quiz.passage.titleEn}
+            </AppText>
+            <AppText>{quiz.passage.bodyEn}</AppText>
+          </SourceButton>
+        )}
       </Column>
     </Screen>
   );

@@ -10,6 +10,8 @@ export const DESTINATIONS = {
   speak: { picture: 'speaking-head', tint: 'yellow', screen: 'Speak' },
   review: { picture: 'brain', tint: 'rose', screen: 'Review' },
   exams: { picture: 'graduation-cap', tint: 'violet', screen: 'Exams' },
+  reading: { picture: 'open-book', tint: 'green', screen: 'Readings' },
+  ownText: { picture: 'newspaper', tint: 'orange', screen: 'OwnText' },
 };
 
 /**

@@ -9,6 +9,7 @@ import { buildListeningPlan, buildListeningSourceId } from '../../src/practice/p
 import { getRowTint } from '../../src/ui/colors';
 import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
+import ListRow from '../../src/ui/ListRow';
 import Screen from '../../src/ui/Screen';
 import ClipDownloadRow from './ClipDownloadRow';
 import LevelFilter from './LevelFilter';
@@ -26,7 +27,7 @@ const CONTRAST_EXAMPLES = {
 };
 
 /** With the `contrast` param, it lists that set alone. */
-const ListeningScreen = ({ route }) => {
+const ListeningScreen = ({ navigation, route }) => {
   const onlyContrast = route.params?.contrast;
   const { t } = useTranslation();
   const startQuiz = useStartQuiz();
@@ -67,6 +68,14 @@ const ListeningScreen = ({ route }) => {
       >
         {renderSets}
       </ContentGate>
+      {!onlyContrast && (
+        <ListRow
+          picture="headphone"
+          tint="green"
+          title={t('reading.longListening')}
+          onPress={() => navigation.navigate('Readings', { mode: 'listen' })}
+        />
+      )}
     </Screen>
   );
 };

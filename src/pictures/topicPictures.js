@@ -120,6 +120,30 @@ const GRAMMAR_PICTURES = {
   'voice-statements': 'counterclockwise-arrows-button',
 };
 
+const BANK_PICTURES = {
+  synonyms: 'handshake',
+  antonyms: 'balance-scale',
+  idioms: 'light-bulb',
+  'phrasal-verbs': 'link',
+  prepositions: 'key',
+  'one-word-substitution': 'bullseye',
+  spelling: 'honeybee',
+  'parts-of-speech': 'toolbox',
+  clauses: 'thread',
+  'sentence-correction': 'adhesive-bandage',
+  voice: 'counterclockwise-arrows-button',
+  narration: 'speech-balloon',
+  transformation: 'shuffle-tracks-button',
+  proverbs: 'scroll',
+  analogies: 'puzzle-piece',
+  'literary-periods': 'hourglass-done',
+  'authors-and-works': 'books',
+  'characters-and-quotations': 'performing-arts',
+  'literary-terms': 'pen',
+};
+
+const JOB_EXAM_PICTURES = { bcs: 'necktie', primary: 'school', bank: 'bank' };
+
 const WRITING_PICTURES = {
   paragraph: 'memo',
   composition: 'scroll',
@@ -213,6 +237,10 @@ const TWISTER_PICTURES = {
 export const getUnitPicture = (unitId) => UNIT_PICTURES[unitId - 1] ?? 'open-book';
 
 export const getGrammarPicture = (topicId) => GRAMMAR_PICTURES[topicId] ?? 'closed-book';
+
+export const getBankPicture = (topicId) => BANK_PICTURES[topicId] ?? 'closed-book';
+
+export const getJobExamPicture = (patternId) => JOB_EXAM_PICTURES[patternId] ?? 'briefcase';
 
 export const getWritingPicture = (category) => WRITING_PICTURES[category] ?? 'pen';
 

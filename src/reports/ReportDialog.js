@@ -15,6 +15,8 @@ const REASONS_BY_TARGET_TYPE = {
   role_play: ['wrong_meaning', 'audio_problem'],
   letter_lesson: ['wrong_meaning', 'audio_problem'],
   speaking_question: ['wrong_meaning', 'audio_problem'],
+  reading: ['wrong_meaning'],
+  bank_topic: ['incorrect'],
   teacher_reply: ['incorrect', 'offensive'],
   ad: ['unsuitable_ad', 'misleading_ad'],
   display_name: ['offensive_name', 'impersonation'],

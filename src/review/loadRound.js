@@ -14,8 +14,7 @@ import { postponeCards } from './reviewSlices';
 import {
   BOOKMARKS_LIST_NAME,
   buildListSourceId,
-  getWordLevel,
-  LEVELS,
+  getUnitLevel,
   listPartChunkIds,
   orderListNames,
 } from './wordLists';
@@ -103,9 +102,7 @@ const createCollector = (dependencies) => {
 
 const readLevel = async ({ store, content }) => {
   const units = content.isCached(OUTLINE_CHUNK_ID) ? await content.readChunk(OUTLINE_CHUNK_ID) : [];
-  const unitId = selectCurrentUnitId(store.getState());
-  const unit = units.find(({ id }) => id === unitId) ?? units.at(-1);
-  return unit ? getWordLevel(unit) : LEVELS[0];
+  return getUnitLevel(units, selectCurrentUnitId(store.getState()));
 };
 
 /** A card whose text is absent gives its place to the next due one. */

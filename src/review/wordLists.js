@@ -6,6 +6,12 @@ export const BOOKMARKS_LIST_NAME = 'bookmarks';
 export const getWordLevel = ({ cefr }) => (LEVELS.includes(cefr) ? cefr : LEVELS[0]);
 
 /** The key of a list's practice scores. */
+/** Returns the word level of `unitId` in the outline's `units`; past the course's end, that of its last unit. */
+export const getUnitLevel = (units, unitId) => {
+  const unit = units.find(({ id }) => id === unitId) ?? units.at(-1);
+  return unit ? getWordLevel(unit) : LEVELS[0];
+};
+
 export const buildListSourceId = (listName) => `words/${listName}`;
 
 export const isWordListChunkId = (chunkId) => chunkId.startsWith('wordlist-');

@@ -1,6 +1,7 @@
 import { accountFeature } from '../account/feature';
 import { adsFeature } from '../ads/feature';
 import { badgesFeature } from '../badges/feature';
+import { bankFeature } from '../bank/feature';
 import { bookmarksFeature } from '../bookmarks/feature';
 import { contentFeature } from '../content/feature';
 import { courseFeature } from '../course/feature';
@@ -18,6 +19,7 @@ import { playerFeature } from '../player/feature';
 import { practiceFeature } from '../practice/feature';
 import { profilesFeature } from '../profiles/feature';
 import { progressFeature } from '../progress/feature';
+import { readingFeature } from '../reading/feature';
 import { reminderFeature } from '../reminder/feature';
 import { reportsFeature } from '../reports/feature';
 import { reviewFeature } from '../review/feature';
@@ -62,7 +64,9 @@ export const FEATURES = [
   practiceFeature,
   speakingFeature,
   reviewFeature,
+  readingFeature,
   examsFeature,
+  bankFeature,
   writingFeature,
   placementFeature,
   planFeature,

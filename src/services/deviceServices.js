@@ -10,6 +10,7 @@ import { network } from './network';
 import { notifier } from './notifier';
 import { recogniser } from './recogniser';
 import { recorder } from './recorder';
+import SharedTextReceiver from './SharedTextReceiver';
 import { sharing } from './sharing';
 import { speech } from './speech';
 import TimePicker from './TimePicker';
@@ -30,6 +31,7 @@ export const createDeviceServices = () => ({
   sharing,
   speech,
   DatePicker,
+  SharedTextReceiver,
   TimePicker,
   tokenStore,
 });

@@ -83,6 +83,7 @@ export const createServices = ({
     sharing: { shareText: jest.fn(), shareView: jest.fn() },
     crashReporter: { recordError: jest.fn(), logScreen: jest.fn() },
     DatePicker: jest.fn(() => null),
+    SharedTextReceiver: jest.fn(() => null),
     TimePicker: () => null,
   };
 };

@@ -1,19 +1,18 @@
 import { StyleSheet } from 'react-native';
 
 import { useLocale } from '../../../src/i18n/useLocale';
-import { getGrammarPicture } from '../../../src/pictures/topicPictures';
 import AppText from '../../../src/ui/AppText';
 import Column from '../../../src/ui/Column';
 import PictureTile from '../../../src/ui/PictureTile';
 import ProgressBar from '../../../src/ui/ProgressBar';
 import Row from '../../../src/ui/Row';
 
-const TopicScoreRow = ({ score: { topic, correct, total }, tint }) => {
+const TopicScoreRow = ({ score: { topic, correct, total }, picture, tint }) => {
   const { t, getLocalisedField } = useLocale();
   const title = getLocalisedField(topic, 'title');
   return (
     <Row gap={10}>
-      <PictureTile picture={getGrammarPicture(topic.id)} tint={tint} size={36} />
+      <PictureTile picture={picture} tint={tint} size={36} />
       <Column isFilling gap={2}>
         <Row isSpread>
           <AppText variant="captionBold">{title}</AppText>

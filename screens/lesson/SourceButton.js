@@ -4,22 +4,17 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../src/ui/Button';
 import Dialog from '../../src/ui/Dialog';
 import TextButton from '../../src/ui/TextButton';
-import DialogueLines from './DialogueLines';
 
-const DialogueButton = ({ lines, style }) => {
+/** Shows `children`, the text or dialogue that a question is about, in a dialog. */
+const SourceButton = ({ icon, label, style, children }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <TextButton
-        icon="chatbubbles-outline"
-        label={t('player.showDialogue')}
-        style={style}
-        onPress={() => setIsOpen(true)}
-      />
+      <TextButton icon={icon} label={label} style={style} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Dialog onClose={() => setIsOpen(false)}>
-          <DialogueLines lines={lines} />
+          {children}
           <Button label={t('common.close')} onPress={() => setIsOpen(false)} />
         </Dialog>
       )}
@@ -27,4 +22,4 @@ const DialogueButton = ({ lines, style }) => {
   );
 };
 
-export default DialogueButton;
+export default SourceButton;

@@ -1,0 +1,76 @@
+import { memo, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, Text } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import AppText from '../../src/ui/AppText';
+import Column from '../../src/ui/Column';
+import TappableWords from '../../src/ui/TappableWords';
+import { SCREEN_MARGIN, useTheme } from '../../src/ui/theme';
+
+const hasSentence = ({ sentences }, sentenceIndex) =>
+  sentences.some(({ index }) => index === sentenceIndex);
+
+const TextBlock = memo(function TextBlock({ block, playingIndex, isTranslated }) {
+  const { colors } = useTheme();
+  const textScale = useSelector((state) => state.device.readerTextPercent) / 100;
+  const playingStyle = { backgroundColor: colors.highlight, color: colors.onHighlight };
+  return (
+    <Column gap={2} style={block.isParagraphStart && styles.paragraph}>
+      <AppText style={{ fontSize: 17 * textScale, lineHeight: 30 * textScale }}>
+        {block.sentences.map(({ index, text }) => (
+          <Text key={index} style={index === playingIndex && playingStyle}>
+            <TappableWords text={text} />
+          </Text>
+        ))}
+      </AppText>
+      {isTranslated && (
+        <AppText color="textSecondary" style={[styles.translation, { borderColor: colors.steel }]}>
+          {block.translation}
+        </AppText>
+      )}
+    </Column>
+  );
+});
+
+/** Draws the blocks of `buildTextBlocks`, and keeps the sentence `playingIndex` marked and in view. */
+const TextReader = ({ blocks, playingIndex, isTranslated, header, footer }) => {
+  const listRef = useRef();
+  const playingBlockIndex = blocks.findIndex((block) => hasSentence(block, playingIndex));
+
+  useEffect(() => {
+    if (playingBlockIndex >= 0)
+      listRef.current.scrollToIndex({ index: playingBlockIndex, viewOffset: 48 });
+  }, [playingBlockIndex]);
+
+  const handleUnmeasuredBlock = ({ index, averageItemLength }) =>
+    listRef.current.scrollToOffset({ offset: index * averageItemLength });
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={blocks}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.paragraph}
+      contentContainerStyle={styles.content}
+      showsVerticalScrollIndicator={false}
+      windowSize={5}
+      onScrollToIndexFailed={handleUnmeasuredBlock}
+      renderItem={({ item, index }) => (
+        <TextBlock
+          block={item}
+          playingIndex={index === playingBlockIndex ? playingIndex : null}
+          isTranslated={isTranslated}
+        />
+      )}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SCREEN_MARGIN },
+  paragraph: { marginTop: 14 },
+  translation: { marginBottom: 4, paddingLeft: 8, borderLeftWidth: 3 },
+});
+
+export default TextReader;

@@ -1,0 +1,175 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildContent } from '../fakes/content';
+import { press, renderApp, submitChoice, typeText, waitUntilIdle } from '../renderApp';
+import { pressAll } from '../renderQuiz';
+
+const READING = {
+  id: 'reading-01',
+  unitId: 1,
+  genre: 'story',
+  titleEn: 'The Lost Book',
+  titleBn: 'হারানো বই',
+  bodyEn: 'Mitu has a book. It is red.',
+  bodyBn: 'মিতুর একটি বই আছে। সেটি লাল।',
+  exercises: [
+    {
+      id: 'reading-01-1',
+      type: 'mcq',
+      promptEn: '',
+      promptBn: 'বইটি কী রঙের?',
+      options: ['Red', 'Blue'],
+      answer: ['Red'],
+      audioUrl: null,
+      explanationBn: 'লেখায় আছে It is red।',
+    },
+  ],
+};
+
+const renderWithReading = (options) =>
+  renderApp({ content: { ...buildContent(), readings: [READING] }, ...options });
+
+const openReading = async (options) => {
+  const app = await renderWithReading(options);
+  await pressAll(['Reading', 'Start']);
+  return app;
+};
+
+const pressSwitch = async (name) => {
+  fireEvent.press(screen.getByRole('switch', { name }));
+  await waitUntilIdle();
+};
+
+const getLastUtterance = ({ speech }) => speech.speak.mock.lastCall[0];
+
+const finishSentence = (services) => act(async () => getLastUtterance(services).onDone());
+
+const shareText = async ({ SharedTextReceiver }, text) => {
+  await act(async () => SharedTextReceiver.mock.lastCall[0].onText(text));
+  await waitUntilIdle();
+};
+
+describe('a graded reading', () => {
+  test('hides its translation until it is asked for', async () => {
+    await openReading();
+    expect(screen.queryByText(READING.bodyBn)).toBeNull();
+
+    await pressSwitch('Bangla');
+
+    expect(screen.getByText(READING.bodyBn)).toBeOnTheScreen();
+  });
+
+  test('highlights the sentence that is being read', async () => {
+    const { services } = await openReading();
+    await press('Read aloud');
+
+    await finishSentence(services);
+
+    expect(screen.getByText('It is red.')).toHaveStyle({ backgroundColor: '#FBDC6A' });
+  });
+
+  test('resumes reading aloud with the interrupted sentence', async () => {
+    const { services } = await openReading();
+    await press('Read aloud');
+    await finishSentence(services);
+
+    await pressAll(['Pause', 'Read aloud']);
+
+    expect(getLastUtterance(services).text).toBe('It is red.');
+  });
+
+  test('explains a tapped word', async () => {
+    await openReading({ isMetered: false });
+
+    fireEvent.press(screen.getByText('book'));
+    await waitUntilIdle();
+
+    expect(screen.getByText('বই')).toBeOnTheScreen();
+  });
+
+  test('shows no text in the listen-first mode', async () => {
+    await renderWithReading();
+
+    await pressAll(['Listening', 'Listen to a whole story', 'Start']);
+
+    expect(screen.getByText('Sentence 1 of 2')).toBeOnTheScreen();
+    expect(screen.queryByText('It is red.')).toBeNull();
+  });
+
+  test('offers no listening without an English voice', async () => {
+    await openReading({ voices: [] });
+
+    expect(screen.queryByText('Listen first')).toBeNull();
+  });
+
+  test('can be seen again during its questions', async () => {
+    await openReading();
+
+    await pressAll(['Answer the questions', 'Show the text']);
+
+    expect(screen.getByText(READING.bodyEn)).toBeOnTheScreen();
+  });
+
+  test('gives 1 XP for a right answer', async () => {
+    await openReading();
+    await press('Answer the questions');
+
+    await submitChoice('Red');
+    await press('Continue');
+    await waitUntilIdle();
+
+    expect(screen.getByText('+1')).toBeOnTheScreen();
+  });
+});
+
+describe("the learner's own text", () => {
+  const pasteText = async (text, options) => {
+    const app = await renderApp(options);
+    await press('Read anything');
+    await typeText('English text', text);
+    return app;
+  };
+
+  test("lists the words above the learner's level", async () => {
+    await pasteText('A book about courage.', { isMetered: false });
+
+    await pressAll(['Read it', 'Hard words']);
+
+    expect(screen.getByText('সাহস')).toBeOnTheScreen();
+    expect(screen.queryByText('বই')).toBeNull();
+  });
+
+  test('is kept, with the reason, when it is too long', async () => {
+    await pasteText('a'.repeat(10_001));
+
+    await press('Read it');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/the limit is 10,?000/);
+    expect(screen.getByLabelText('English text')).toHaveDisplayValue('a'.repeat(10_001));
+  });
+
+  test('is still there after a restart', async () => {
+    const { restartApp } = await pasteText('The river rose.');
+
+    await restartApp();
+    await press('Read anything');
+
+    expect(screen.getByLabelText('English text')).toHaveDisplayValue('The river rose.');
+  });
+
+  test('opens in the reader when another app shares it', async () => {
+    const { services } = await renderApp();
+
+    await shareText(services, 'The river rose.');
+
+    expect(screen.getByText('river')).toBeOnTheScreen();
+  });
+
+  test('is refused with the reason when another app shares only a link', async () => {
+    const { services } = await renderApp();
+
+    await shareText(services, 'https://example.com/news');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/only a link/);
+  });
+});
