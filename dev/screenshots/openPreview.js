@@ -23,8 +23,11 @@ const writeRows = (rows) =>
 
 // A browser has no system font scale, so each text element is enlarged in place.
 const scaleText = (systemScale) => {
+  // A nested span either inherits its size, or is drawn by AppText with a size of its own.
   const elements = [
-    ...document.querySelectorAll('[dir=auto]:not([data-scaled]):not([aria-hidden])'),
+    ...document.querySelectorAll(
+      ':is([dir=auto], [dir=auto] span[style*=font-size]):not([data-scaled], [aria-hidden])',
+    ),
   ];
   const sizes = elements.map((element) => {
     // react-native-web drops the props that limit scaling, so they are read from React's tree.

@@ -7,8 +7,10 @@ import { QUOTA_EXHAUSTED_STATUS } from '../../api/ApiError';
 import { useDictionary } from '../../src/dictionary/useDictionary';
 import { selectIsOnline } from '../../src/environment/environmentSlice';
 import { useLocale } from '../../src/i18n/useLocale';
+import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Header from '../../src/ui/Header';
+import MascotBubble from '../../src/ui/MascotBubble';
 import MessageView from '../../src/ui/MessageView';
 import Notice from '../../src/ui/Notice';
 import Screen from '../../src/ui/Screen';
@@ -76,6 +78,9 @@ const WordRequestScreen = ({ navigation, route }) => {
         />
       }
     >
+      <MascotBubble pose="writing">
+        <AppText>{t('wordRequest.intro')}</AppText>
+      </MascotBubble>
       {!isOnline && !error && <Notice icon="cloud-offline" message={t('wordRequest.offline')} />}
       {error && (
         <Notice

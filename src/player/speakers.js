@@ -1,7 +1,7 @@
 import names from './speakerNames.json';
 
 const WOMEN = ['office-worker', 'teacher', 'student', 'doctor'];
-const MEN = ['shopkeeper', 'worker', 'officer', 'grandfather'];
+const MEN = ['shopkeeper', 'worker', 'manager', 'grandfather'];
 const PUPILS = ['schoolgirl', 'schoolboy'];
 const ANYONE = ['student', 'shopkeeper', 'schoolgirl', 'worker', 'office-worker', 'schoolboy'];
 
@@ -25,7 +25,7 @@ const SENTENCE_RULES = [
   [/\b(my|our) (homework|school|class|teacher|exam)/i, [...PUPILS, 'student']],
   [/\b(doctor|hospital|medicine|fever|patient|health)/i, ['doctor', 'grandfather']],
   [/\b(passport|visa|police|airport|ticket)/i, ['officer', 'worker']],
-  [/\b(office|meeting|manager|email|salary|interview|bank)/i, ['office-worker', 'officer']],
+  [/\b(office|meeting|manager|email|salary|interview|bank)/i, ['office-worker', 'manager']],
   [/\b(factory|helmet|machine|worker|overtime)/i, ['worker', 'office-worker']],
   [/\b(tea|shop|market|taka|kilo|price|sugar)s?\b/i, ['shopkeeper', 'office-worker']],
   [/\b(village|farm|field|harvest|paddy)/i, ['grandfather', 'schoolgirl']],
@@ -48,12 +48,13 @@ export const listSpeakers = (exercises) => {
 const ROLE_RULES = [
   [/^Doctor$/, ['doctor']],
   [/^(Teacher|Adviser)$/, ['teacher']],
-  [/^(Officer|Clerk|Caller)$/, ['officer']],
+  [/^Officer$/, ['officer']],
+  [/^(Clerk|Caller)$/, ['manager']],
   [/^(Manager|Interviewer|Reporter|Editor|Chair)$/, ['office-worker']],
   [/^(Driver|Waiter|Shopkeeper)$/, ['shopkeeper']],
   [/^(Uncle|Nana|Dada)$/, ['grandfather']],
   [/^(Mrs |Ms |Nani$|Dadi$)/, ['teacher', 'office-worker']],
-  [/^Mr /, ['officer', 'grandfather']],
+  [/^Mr /, ['manager', 'grandfather']],
 ];
 const SCHOOL_PATTERN = /\b(school|class|homework|teacher|exam|tiffin)/i;
 
@@ -62,7 +63,8 @@ const listFaces = (speaker, lines) => {
   const isCalledSir = lines.some(
     (line) => line.speaker !== speaker && /\bsir\b/i.test(line.textEn),
   );
-  if (roleNames) return isCalledSir ? ['officer', 'grandfather'] : roleNames;
+  if (roleNames)
+    return isCalledSir && speaker !== 'Officer' ? ['manager', 'grandfather'] : roleNames;
   const isAtSchool = lines.some((line) => SCHOOL_PATTERN.test(`${line.speaker} ${line.textEn}`));
   if (names.female.includes(speaker))
     return isAtSchool ? ['schoolgirl', 'student'] : ['student', 'office-worker'];

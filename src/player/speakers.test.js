@@ -24,3 +24,12 @@ test('two women in a dialogue get two different faces of women', () => {
 
   expect([...mapDialogueFaces(lines).values()]).toEqual(['student', 'office-worker']);
 });
+
+test('a manager who is called sir gets the face of a man in an office', () => {
+  const lines = [
+    { speaker: 'Manager', textEn: 'Come in.' },
+    { speaker: 'Nila', textEn: 'Thank you, sir.' },
+  ];
+
+  expect(mapDialogueFaces(lines).get('Manager')).toBe('manager');
+});

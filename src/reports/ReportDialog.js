@@ -5,6 +5,8 @@ import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Dialog from '../ui/Dialog';
 import ListRow from '../ui/ListRow';
+import Mascot from '../ui/Mascot';
+import Row from '../ui/Row';
 import { useToast } from '../ui/ToastProvider';
 import { submitReport } from './submitReport';
 
@@ -39,9 +41,12 @@ const ReportDialog = ({ title, targetType, targetId, answerText, onClose }) => {
 
   return (
     <Dialog onClose={onClose}>
-      <AppText role="heading" variant="heading">
-        {title ?? t('report.title')}
-      </AppText>
+      <Row gap={12}>
+        <Mascot pose="search" size={64} />
+        <AppText role="heading" variant="heading">
+          {title ?? t('report.title')}
+        </AppText>
+      </Row>
       {reasons.map((reason) => (
         <ListRow
           key={reason}

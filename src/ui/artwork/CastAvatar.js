@@ -10,6 +10,7 @@ const HEAD_VIEW_BOX = '8 2 104 104';
 const DISC_COLORS = {
   doctor: 'tealPastel',
   grandfather: 'greenPastel',
+  manager: 'yellowPastel',
   'office-worker': 'rosePastel',
   officer: 'violetPastel',
   schoolboy: 'orangePastel',
