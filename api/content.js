@@ -71,7 +71,11 @@ export const fetchManifest = async (client, storedManifest) => {
     url: `/content/manifest${query}`,
     schema: zManifest,
   });
-  if (query && manifest.version === storedManifest.version) return storedManifest;
+  const { version, contentVersion } = manifest;
+  if (query && version === storedManifest.version) {
+    const isUnchanged = contentVersion === storedManifest.contentVersion;
+    return isUnchanged ? storedManifest : { ...storedManifest, contentVersion };
+  }
   if (!chunkIds) return manifest;
   const chunksById = new Map(
     [...storedManifest.chunks, ...manifest.chunks].map((chunk) => [chunk.id, chunk]),

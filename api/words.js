@@ -1,10 +1,42 @@
-import { zDailyWordList, zExistingWord, zWordRequest, zWordRequestList } from './generated/schemas';
+import { parseResponse } from './client';
+import {
+  zDailyWordList,
+  zExistingWord,
+  zWord,
+  zWordLookup,
+  zWordPatch,
+  zWordRequest,
+  zWordRequestList,
+} from './generated/schemas';
 
 /** Resolves to the coming days that are not among `knownDays`, or have changed since. */
 export const fetchDailyWords = (client, knownDays = []) => {
   const versions = knownDays.flatMap(({ version }) => version ?? []);
   const query = versions.length > 0 ? `?known=${versions.join('.')}` : '';
   return client.request({ url: `/daily-words${query}`, schema: zDailyWordList });
+};
+
+export const lookUpWords = (client, spelling) =>
+  client.request({ url: `/words?spelling=${encodeURIComponent(spelling)}`, schema: zWordLookup });
+
+// The schema's own result is discarded, because a chunk's hash covers unknown fields and their order.
+const parseChange = ({ id, chunkId, body }, url) => {
+  const word = body && JSON.parse(body);
+  if (word) parseResponse(zWord, word, url);
+  return { id, chunkId, word };
+};
+
+/** Resolves to the entries changed since `contentVersion`, or to none if they are too many. An unpublished one has no `word`. */
+export const fetchWordChanges = async (client, contentVersion) => {
+  const changes = [];
+  let page;
+  do {
+    const query = page ? `&after=${encodeURIComponent(changes.at(-1).id)}` : '';
+    const url = `/word-patch?since=${contentVersion}${query}`;
+    page = await client.request({ url, schema: zWordPatch });
+    changes.push(...page.changes.map((change) => parseChange(change, url)));
+  } while (page.hasMore);
+  return changes;
 };
 
 export const fetchWordRequests = (client) =>

@@ -212,6 +212,41 @@ paths:
                   - $ref: '#/components/schemas/ReadingChunk'
                   - $ref: '#/components/schemas/ReadingIndexChunk'
         default: { $ref: '#/components/responses/Failure' }
+  /word-patch:
+    get:
+      operationId: getWordPatch
+      summary: One page of the dictionary entries that have changed. Empty if more than 1,500 have.
+      security: []
+      parameters:
+        - name: since
+          in: query
+          required: true
+          description: An earlier manifest's contentVersion.
+          schema: { type: integer, minimum: 0, maximum: 2147483647 }
+        - name: after
+          in: query
+          description: The last id of the previous page.
+          schema: { type: string, maxLength: 300, pattern: '^[^\x00]*$' }
+      responses:
+        '200':
+          description: Up to 100 changes, ordered by id.
+          content: { application/json: { schema: { $ref: '#/components/schemas/WordPatch' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /words:
+    get:
+      operationId: lookUpWords
+      summary: The entries with this headword, American spelling or inflected form, in any letter case.
+      security: []
+      parameters:
+        - name: spelling
+          in: query
+          required: true
+          schema: { type: string, minLength: 1, maxLength: 300, pattern: '^[^\x00]*$' }
+      responses:
+        '200':
+          description: The entries, ordered by id.
+          content: { application/json: { schema: { $ref: '#/components/schemas/WordLookup' } } }
+        default: { $ref: '#/components/responses/Failure' }
   /media/{name}:
     get:
       operationId: getMedia
@@ -1029,6 +1064,7 @@ components:
       properties:
         formatVersion: { type: integer }
         version: { type: string }
+        contentVersion: { type: integer, description: Rises with each publication. }
         chunkIds:
           type: array
           items: { type: string }
@@ -1130,6 +1166,26 @@ components:
         relatedWords: { type: array, items: { type: string }, description: The headwords of the word's family. }
         frequencyBand: { type: integer, description: Lower is more common. }
         audioUrl: { type: string, nullable: true }
+    WordLookup:
+      type: array
+      items:
+        allOf: [$ref: '#/components/schemas/Word']
+        x-go-type: catalog.Word
+        x-go-type-import: { path: moyna/server/internal/catalog }
+    WordChange:
+      type: object
+      required: [id]
+      description: An entry without chunkId and body is unpublished.
+      properties:
+        id: { type: string }
+        chunkId: { type: string }
+        body: { type: string, description: The Word exactly as its chunk has it. }
+    WordPatch:
+      type: object
+      required: [changes, hasMore]
+      properties:
+        changes: { type: array, items: { $ref: '#/components/schemas/WordChange' } }
+        hasMore: { type: boolean }
     Envelope:
       type: object
       required: [from, to]

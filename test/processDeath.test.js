@@ -1,7 +1,6 @@
 import { createMemoryStorage } from '../dev/fakes/memoryStorage';
 import { buildAttempt } from '../dev/fakes/storedState';
 import { refreshContent } from '../src/content/refreshContent';
-import { loadDictionaryIndex } from '../src/dictionary/loadDictionaryIndex';
 import { updateEnvironment } from '../src/environment/environmentSlice';
 import { createRuntime } from '../src/runtime/createRuntime';
 import { DAY_MS } from '../utils/dhakaTime';
@@ -71,7 +70,8 @@ test('a kill at any write of a content update leaves lessons and the dictionary 
   jest.useFakeTimers({ doNotFake: ['setTimeout', 'clearTimeout'] });
   const backend = connectFixtureBackend();
   const runtime = await launchPhone();
-  const updateContent = () => refreshContent(runtime).then(() => loadDictionaryIndex(runtime));
+  const updateContent = () =>
+    refreshContent(runtime).then(() => runtime.dictionary.loadCurrentIndex());
   runtime.store.dispatch(updateEnvironment({ isMetered: false }));
   await updateContent();
   const content = buildContent();
@@ -86,6 +86,8 @@ test('a kill at any write of a content update leaves lessons and the dictionary 
   for (const rows of states) {
     const relaunched = await relaunch(runtime, rows);
     expect((await playLesson(relaunched)).xp).toBe(23);
-    expect((await loadDictionaryIndex(relaunched)).search('book').entries[0].id).toBe('book:noun');
+    expect((await relaunched.dictionary.loadCurrentIndex()).search('book').entries[0].id).toBe(
+      'book:noun',
+    );
   }
 });

@@ -7,6 +7,8 @@ const QUERIES_BY_NAME = {
   parts: 'red umbrella',
 };
 
+const ENTRY_HEADWORDS = ['brave', 'take', 'responsibility'];
+
 export const lookupFlows = {
   lookup: async ({ launch, press, pressKey, capture, type, page, t, waitForText }) => {
     await launch(ONBOARDED);
@@ -27,5 +29,35 @@ export const lookupFlows = {
       .first()
       .click();
     await capture('tap-phrase');
+  },
+  entry: async ({ launch, press, pressKey, capture, type, page, t, waitForText }) => {
+    await launch(ONBOARDED);
+    await pressKey('tabs.Dictionary');
+    await page
+      .getByRole('button', { name: t('content.download') })
+      .last()
+      .click();
+    await waitForText(t('dictionary.randomWords'));
+    for (const headword of ENTRY_HEADWORDS) {
+      await type('dictionary.search', headword);
+      await press(headword);
+      await capture(`entry-${headword}`);
+      await page.getByText(t('dictionary.forms')).last().scrollIntoViewIfNeeded();
+      await capture(`entry-${headword}-end`);
+      await pressKey('common.back');
+    }
+  },
+  'online-lookup': async ({ launch, capture, page, api, setNetwork, press }) => {
+    await launch(ONBOARDED);
+    const [{ word }] = JSON.parse(api.handleRequest({ method: 'get', url: '/daily-words' }).text);
+    await press(word.headword);
+    const tapWord = (index) =>
+      page.getByText(word.examples[0].textEn).last().locator('span').nth(index).click();
+    await tapWord(1);
+    await capture('tap-online');
+    await page.mouse.click(10, 10);
+    await setNetwork('offline');
+    await tapWord(2);
+    await capture('tap-offline');
   },
 };

@@ -8,11 +8,11 @@ import MessageView from '../../src/ui/MessageView';
 import Skeleton from '../../src/ui/Skeleton';
 
 /** The server can name a word that is newer than the phone's dictionary, so this looks for an update first. */
-const MissingWordView = ({ wordId }) => {
+const MissingWordView = ({ params }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { error, isPending, refetch } = useQuery({
-    queryKey: ['dictionaryUpdate', wordId],
+    queryKey: ['dictionaryUpdate', params],
     queryFn: () => dispatch(updateDictionary()).then(() => null),
     networkMode: 'always',
   });

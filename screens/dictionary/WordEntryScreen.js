@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import BookmarkButton from '../../src/bookmarks/BookmarkButton';
-import { useChunks } from '../../src/content/contentQueries';
-import { selectDailyWordById } from '../../src/dailyWord/dailyWordsSlice';
-import { useDictionary } from '../../src/dictionary/useDictionary';
 import ReportButton from '../../src/reports/ReportButton';
 import AddToReviewButton from '../../src/review/AddToReviewButton';
 import { buildEntrySource } from '../../src/review/cardSources';
@@ -13,61 +9,61 @@ import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import IconButton from '../../src/ui/IconButton';
 import Screen from '../../src/ui/Screen';
-import SectionTitle from '../../src/ui/SectionTitle';
 import DictionaryGate from './DictionaryGate';
+import EntryHeading from './EntryHeading';
+import LinkedWords from './LinkedWords';
+import MeaningCard from './MeaningCard';
 import MissingWordView from './MissingWordView';
-import WordDetails from './WordDetails';
+import PhraseList from './PhraseList';
+import { useWordEntry } from './useWordEntry';
+import WordBanner from './WordBanner';
+import WordForms from './WordForms';
 import WordRow from './WordRow';
 
 const formatForSharing = ({ headword, pos, meaningBn, examples: [example] }) =>
   `${headword} (${pos}): ${meaningBn}\n${example.textEn}\n${example.textBn}\n\nMoyna`;
 
+const EntryPlaceholder = ({ params, entryState: { index, isIndexed, chunkQuery, lookup } }) => {
+  if (isIndexed) return <ContentGate query={chunkQuery} select={() => null} />;
+  if (index === null && !lookup.isError) return <ContentGate query={lookup} select={() => null} />;
+  return <DictionaryGate>{() => <MissingWordView params={params} />}</DictionaryGate>;
+};
+
+/** `route.params` has a `wordId`, or a `link` of {headword, pos}. */
 const WordEntryScreen = ({ route }) => {
   const { t } = useTranslation();
-  const { wordId } = route.params;
   const sharing = useSharing();
-  const { data: index } = useDictionary();
-  const entry = index?.findById(wordId);
-  const chunkQuery = useChunks(entry ? [entry.chunkId] : []);
-  const dailyWord = useSelector((state) => selectDailyWordById(state, wordId));
-  const word = chunkQuery.data?.find(({ id }) => id === wordId) ?? dailyWord;
+  const entryState = useWordEntry(route.params);
+  const { index, word, otherEntries } = entryState;
 
   if (!word) {
     return (
       <Screen header={<Header />}>
-        <DictionaryGate>
-          {() =>
-            entry ? (
-              <ContentGate query={chunkQuery} select={() => null} />
-            ) : (
-              <MissingWordView wordId={wordId} />
-            )
-          }
-        </DictionaryGate>
+        <EntryPlaceholder params={route.params} entryState={entryState} />
       </Screen>
     );
   }
 
-  const otherEntries =
-    index
-      ?.findByHeadword(word.headword)
-      .filter(({ id, headword }) => id !== wordId && headword === word.headword) ?? [];
   const header = (
     <Header>
-      <ReportButton targetType="word" targetId={wordId} color="text" />
+      <ReportButton targetType="word" targetId={word.id} color="text" />
       <IconButton
         icon="share-social-outline"
         label={t('common.share')}
         onPress={() => sharing.shareText(formatForSharing(word))}
       />
-      <BookmarkButton targetType="word" targetId={wordId} />
+      <BookmarkButton targetType="word" targetId={word.id} />
     </Header>
   );
 
   return (
     <Screen header={header} footer={<AddToReviewButton source={buildEntrySource(word)} />}>
-      <WordDetails word={word} />
-      {otherEntries.length > 0 && <SectionTitle title={t('dictionary.otherUses')} />}
+      <WordBanner word={word} />
+      <MeaningCard word={word} />
+      <LinkedWords word={word} index={index} />
+      {index && <PhraseList word={word} index={index} />}
+      <WordForms word={word} />
+      {otherEntries.length > 0 && <EntryHeading title={t('dictionary.otherUses')} />}
       {otherEntries.map((otherEntry) => (
         <WordRow key={otherEntry.id} entry={otherEntry} />
       ))}

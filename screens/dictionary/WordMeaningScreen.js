@@ -1,19 +1,38 @@
-import { useTranslation } from 'react-i18next';
-
+import { useContentDownload } from '../../src/content/downloadQueries';
+import { isWordChunkId } from '../../src/dictionary/dictionaryChunks';
+import { useDictionary } from '../../src/dictionary/useDictionary';
+import { useWordLookup } from '../../src/dictionary/useWordLookup';
+import { useLocale } from '../../src/i18n/useLocale';
 import AddToReviewButton from '../../src/review/AddToReviewButton';
 import { buildEntrySource } from '../../src/review/cardSources';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
+import DownloadRow from '../../src/ui/DownloadRow';
 import Sheet from '../../src/ui/Sheet';
+import Skeleton from '../../src/ui/Skeleton';
 import ContractionCard from './ContractionCard';
 import DictionaryGate from './DictionaryGate';
 import WordRow from './WordRow';
 
 const NOTED_MATCH_TYPES = ['phrase', 'part', 'misspelt'];
 
+const DictionaryOffer = () => {
+  const { t, formatByteCount } = useLocale();
+  const download = useContentDownload(isWordChunkId);
+  return (
+    <DownloadRow
+      title={t('dictionary.downloadTitle')}
+      hint={t('dictionary.downloadHint', { size: formatByteCount(download.missingByteCount) })}
+      download={download}
+    />
+  );
+};
+
 /** The sheet that opens when a word in an example, explanation or model answer is tapped. */
 const WordMeaningScreen = ({ navigation, route }) => {
-  const { t } = useTranslation();
+  const { t } = useLocale();
+  const isDictionaryAbsent = useDictionary().data === null;
+  const lookup = useWordLookup(route.params.text, { isEnabled: isDictionaryAbsent });
   const word = route.params.text.replace(/['’]s$/, '');
 
   const renderEntries = (index) => {
@@ -49,11 +68,19 @@ const WordMeaningScreen = ({ navigation, route }) => {
     );
   };
 
-  return (
-    <Sheet onClose={navigation.goBack}>
-      <DictionaryGate>{renderEntries}</DictionaryGate>
-    </Sheet>
-  );
+  const renderContent = () => {
+    if (!isDictionaryAbsent || (lookup.isError && !lookup.data))
+      return <DictionaryGate>{renderEntries}</DictionaryGate>;
+    if (!lookup.data) return <Skeleton />;
+    return (
+      <>
+        {renderEntries(lookup.data.index)}
+        <DictionaryOffer />
+      </>
+    );
+  };
+
+  return <Sheet onClose={navigation.goBack}>{renderContent()}</Sheet>;
 };
 
 export default WordMeaningScreen;

@@ -54,11 +54,20 @@ export const openContentLibrary = async ({ store, database, crypto, publicClient
     return pendingRefresh;
   };
 
+  const storeChunk = async (chunk, text) => {
+    await cache.writeChunk(chunk, text);
+    store.dispatch(reportChunkChange(chunk.id));
+  };
+
   const fetchAndStoreChunk = async (chunk) => {
     const text = await fetchChunk(chunk);
     await validateChunkText(chunk, text);
-    await cache.writeChunk(chunk, text);
-    store.dispatch(reportChunkChange(chunk.id));
+    await storeChunk(chunk, text);
+  };
+
+  /** Stores a `text` that was assembled on the phone from valid items, if it has the chunk's hash. */
+  const storeIfMatching = async (chunk, text) => {
+    if ((await crypto.hashText(text)) === chunk.hash) await storeChunk(chunk, text);
   };
 
   const downloadListedVersion = async (chunkId) => {
@@ -116,11 +125,13 @@ export const openContentLibrary = async ({ store, database, crypto, publicClient
 
   return {
     listChunks: () => chunks,
+    getContentVersion: () => manifest?.contentVersion,
     isCached,
     isCurrent,
     getCachedHash: cache.getHash,
     refreshManifest,
     downloadChunk,
+    storeIfMatching,
     readChunk,
     readAvailableChunks,
     measureChunks,

@@ -13,6 +13,9 @@ const isMediaPath = (id) => id.startsWith('/');
 
 const getCollectionPath = ({ url }) => url.split('?')[0];
 
+// The server splits a dictionary chunk that has grown too large: words-5 gives up half its items to words-5-1.
+const findOriginalId = (chunkId) => chunkId.match(/^(words-\d+)-\d+$/)?.[1];
+
 /** A collection's larger update waits for an unmetered connection, or for the learner to ask. */
 const listSmallUpdates = (updates) =>
   updates.filter((chunk) => {
@@ -33,7 +36,9 @@ const listPendingIds = ({ store, content, features }, isRequiredOnly) => {
   const urgentIds = outdatedChunks.map(({ id }) => id).filter((id) => requiredIds.includes(id));
   if (isRequiredOnly) return urgentIds;
   const unaskedChunks = state.environment.isMetered
-    ? listSmallUpdates(outdatedChunks.filter(({ id }) => content.isCached(id)))
+    ? listSmallUpdates(
+        outdatedChunks.filter(({ id }) => [id, findOriginalId(id)].some(content.isCached)),
+      )
     : outdatedChunks;
   return [...urgentIds, ...selectRequestedIds(state), ...unaskedChunks.map(({ id }) => id)];
 };

@@ -1,10 +1,7 @@
-import { CONTENT_QUERY_OPTIONS } from '../content/contentQueries';
 import { parseUnitId } from '../course/courseChunks';
 import { selectDailyWordDays } from '../dailyWord/dailyWordsSlice';
-import { listWordChunks } from '../dictionary/dictionaryChunks';
-import { DICTIONARY_QUERY_KEY, loadDictionaryIndex } from '../dictionary/loadDictionaryIndex';
+import { isWordListChunkId, listWordChunks } from '../dictionary/dictionaryChunks';
 import { buildEntryText, listPackTexts, listUnitTexts } from './cardTexts';
-import { isWordListChunkId } from './wordLists';
 
 const listChunkTexts = (chunkId, items) => {
   if (parseUnitId(chunkId)) return items.flatMap(listUnitTexts);
@@ -19,8 +16,7 @@ const findIn = (texts, cardId) =>
   texts.find(({ source, aliasId }) => source.cardId === cardId || aliasId === cardId);
 
 /** Reads the texts of cards for one round, from what is on the phone. It downloads nothing. */
-export const createTextReader = (dependencies) => {
-  const { store, content, queryClient } = dependencies;
+export const createTextReader = ({ store, content, dictionary }) => {
   const textsByChunkId = new Map();
   const dailyTexts = selectDailyWordDays(store.getState()).map(({ word }) => buildEntryText(word));
   const publishedChunkIds = content.listChunks().map(({ id }) => id);
@@ -39,12 +35,7 @@ export const createTextReader = (dependencies) => {
   const findInDictionary = async (cardId) => {
     // A past Word of the Day is never refreshed, so it stands in only for a missing dictionary.
     if (!hasDictionary) return findIn(dailyTexts, cardId);
-    const index = await queryClient.fetchQuery({
-      ...CONTENT_QUERY_OPTIONS,
-      queryKey: DICTIONARY_QUERY_KEY,
-      queryFn: () => loadDictionaryIndex(dependencies),
-      gcTime: Infinity,
-    });
+    const index = await dictionary.loadCurrentIndex();
     const entry = index?.findById(cardId);
     return entry ? findIn(await readTexts(entry.chunkId), cardId) : undefined;
   };

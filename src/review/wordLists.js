@@ -14,8 +14,6 @@ export const getUnitLevel = (units, unitId) => {
 
 export const buildListSourceId = (listName) => `words/${listName}`;
 
-export const isWordListChunkId = (chunkId) => chunkId.startsWith('wordlist-');
-
 const parsePartNumber = (chunkId) => Number(chunkId.split('-').at(-1));
 
 /** Returns the ids of a list's published parts, most useful first. */

@@ -5,6 +5,7 @@ import { createApiClient } from '../../api/client';
 import { createRetryingTask } from '../../utils/createRetryingTask';
 import { openContentLibrary } from '../content/contentLibrary';
 import { refreshContent } from '../content/refreshContent';
+import { createDictionary } from '../dictionary/createDictionary';
 import { advanceClock, updateEnvironment } from '../environment/environmentSlice';
 import { createOwnerClientFactory } from '../owner/ownerClient';
 import { selectOwnerId } from '../owner/ownerSlice';
@@ -42,6 +43,7 @@ export const createRuntime = async (services) => {
     defaultOptions: { queries: { retry: false }, mutations: { networkMode: 'always' } },
   });
   const content = await openContentLibrary({ store, database, crypto, publicClient });
+  const dictionary = createDictionary({ content, database, queryClient, reportError });
   const readAloud = createReadAloud({ store, apiUrl, speech, audio, mediaCache });
   const billing = createBilling({ store, billingStore, tokenStore, createOwnerClient });
   const ads = services.createAds({ store, content, apiUrl, mediaCache });
@@ -58,6 +60,7 @@ export const createRuntime = async (services) => {
     createOwnerClient,
     queryClient,
     content,
+    dictionary,
     readAloud,
     billing,
     ads,

@@ -66,7 +66,7 @@ const buildUnit = (id, lessons) => ({
   testExercises: buildChoices(`u${id}-test`, 20),
 });
 
-const buildWord = (headword, meaningBn, fields) => ({
+export const buildWord = (headword, meaningBn, fields) => ({
   id: `${headword}:noun`,
   headword,
   pos: 'noun',

@@ -4,7 +4,6 @@ import { fetchLeagueWeek } from '../../api/league';
 import { saveDisplayName } from '../../src/account/accountThunks';
 import { toggleBookmark } from '../../src/bookmarks/bookmarksSlice';
 import { refreshContent } from '../../src/content/refreshContent';
-import { loadDictionaryIndex } from '../../src/dictionary/loadDictionaryIndex';
 import { updateEnvironment } from '../../src/environment/environmentSlice';
 import { loseHeart } from '../../src/hearts/heartsSlice';
 import { recordWrongAnswer } from '../../src/mistakes/mistakesSlice';
@@ -75,7 +74,9 @@ test('all published content passes the schemas, fits the row limit and is search
   runtime.store.dispatch(updateEnvironment({ isMetered: false }));
   await refreshContent(runtime);
 
-  expect((await loadDictionaryIndex(runtime)).search(' Went ').entries[0].headword).toBe('go');
+  expect((await runtime.dictionary.loadCurrentIndex()).search(' Went ').entries[0].headword).toBe(
+    'go',
+  );
 });
 
 test('a clip travels from the import through S3 to playback', async () => {

@@ -42,7 +42,8 @@ func findChunkProblems(content Catalog) []Problem {
 			problems = append(problems, Problem{Source: entry.Source, Row: entry.Row, Message: fmt.Sprintf(format, arguments...)})
 		}
 		kind, chunkID := GetKind(entry.Item), entry.Item.Locate().ChunkID
-		if chunkID == "" {
+		// The server splits an oversized bucket of words into several chunks.
+		if chunkID == "" || kind.Name == KindWord {
 			continue
 		}
 		if otherKind := chunkKinds[chunkID]; otherKind != nil && otherKind != kind {

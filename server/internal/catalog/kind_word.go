@@ -13,7 +13,7 @@ const (
 	// KindWord names the kind of a Word.
 	KindWord = "word"
 
-	wordChunkCount        = 64
+	wordBucketCount       = 64
 	maxSentenceFrameCount = 10
 )
 
@@ -71,10 +71,10 @@ func BuildWordID(headword, pos string) string {
 	return headword + ":" + pos
 }
 
-// Locate implements Item.
+// Locate implements Item. Its ChunkID names a bucket, which is served as one or more chunks.
 func (word Word) Locate() Location {
-	chunkIndex := crc32.ChecksumIEEE([]byte(strings.ToLower(word.Headword))) % wordChunkCount
-	return Location{ID: word.ID, ChunkID: fmt.Sprintf("words-%d", chunkIndex)}
+	bucketIndex := crc32.ChecksumIEEE([]byte(strings.ToLower(word.Headword))) % wordBucketCount
+	return Location{ID: word.ID, ChunkID: fmt.Sprintf("words-%d", bucketIndex)}
 }
 
 // Summarize implements Item. The examples would match most searches, so they are not searched.

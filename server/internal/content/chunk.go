@@ -28,6 +28,9 @@ func (chunk) TableName() string {
 }
 
 func rebuildItemChunk(tx *gorm.DB, kind *catalog.Kind, chunkID string, now time.Time) error {
+	if kind.Name == catalog.KindWord {
+		return rebuildWordBucket(tx, kind, chunkID, now)
+	}
 	bodies, err := readBodies(SelectPublished(tx, kind.Name).Where("chunk_id = ?", chunkID))
 	if err == nil && kind.Name == catalog.KindWordList {
 		bodies, err = readListedWords(tx, bodies)
@@ -35,7 +38,11 @@ func rebuildItemChunk(tx *gorm.DB, kind *catalog.Kind, chunkID string, now time.
 	if err != nil {
 		return fmt.Errorf("read items of chunk_id=%s: %w", chunkID, err)
 	}
-	return replaceChunk(tx, kind.Collection, chunkID, []byte("["+strings.Join(bodies, ",")+"]"), now)
+	return replaceChunk(tx, kind.Collection, chunkID, joinBodies(bodies), now)
+}
+
+func joinBodies(bodies []string) []byte {
+	return []byte("[" + strings.Join(bodies, ",") + "]")
 }
 
 // rebuildIndexChunk writes the kind's index, which is alone in a collection of the same name.

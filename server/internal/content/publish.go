@@ -36,9 +36,13 @@ func (service *Service) WriteItemsWithProgress(tx *gorm.DB, items []Item, onProg
 	if err := Lock(tx); err != nil {
 		return err
 	}
+	var version int
+	if err := tx.Raw("UPDATE content_version SET version = version + 1 RETURNING version").Scan(&version).Error; err != nil {
+		return fmt.Errorf("raise content version: %w", err)
+	}
 	chunkKinds, writtenCount := map[string]string{}, 0
 	for batch := range slices.Chunk(items, writeBatchSize) {
-		if err := writeBatch(tx, batch, chunkKinds); err != nil {
+		if err := writeBatch(tx, batch, version, chunkKinds); err != nil {
 			return err
 		}
 		if writtenCount += len(batch); onProgress != nil {
@@ -48,17 +52,20 @@ func (service *Service) WriteItemsWithProgress(tx *gorm.DB, items []Item, onProg
 	if err := addWordListChunks(tx, items, chunkKinds); err != nil {
 		return err
 	}
-	if err := service.rebuildChunks(tx, chunkKinds); err != nil {
-		return err
-	}
-	return tx.Exec("UPDATE content_version SET version = version + 1").Error
+	return service.rebuildChunks(tx, chunkKinds)
+}
+
+// versionedItem is an Item with the content version that wrote it.
+type versionedItem struct {
+	Item
+	ChangedVersion int
 }
 
 // writeBatch adds to chunkKinds the kind of each chunk that items enter or leave, by chunk id.
-func writeBatch(tx *gorm.DB, items []Item, chunkKinds map[string]string) error {
-	ids := make([]string, len(items))
+func writeBatch(tx *gorm.DB, items []Item, version int, chunkKinds map[string]string) error {
+	ids, rows := make([]string, len(items)), make([]versionedItem, len(items))
 	for index, item := range items {
-		ids[index] = item.ID
+		ids[index], rows[index] = item.ID, versionedItem{item, version}
 	}
 	storedItems, err := loadItems(tx.Where("id IN ?", ids))
 	if err != nil {
@@ -74,7 +81,7 @@ func writeBatch(tx *gorm.DB, items []Item, chunkKinds map[string]string) error {
 	}
 	delete(chunkKinds, "")
 	upsert := tx.Clauses(clause.OnConflict{UpdateAll: true}).Session(&gorm.Session{})
-	if err := upsert.Create(items).Error; err != nil {
+	if err := upsert.Create(rows).Error; err != nil {
 		return fmt.Errorf("write content items: %w", err)
 	}
 	if len(sources) == 0 {

@@ -6,7 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"slices"
-	"strings"
 	"sync"
 
 	"gorm.io/gorm"
@@ -38,10 +37,11 @@ type cachedCollection struct {
 	gzipBody       []byte
 }
 
-// Manifest lists the current chunks.
+// Manifest lists the current chunks, which have at least every change up to ContentVersion.
 type Manifest struct {
-	FormatVersion int
-	Chunks        []ManifestChunk
+	FormatVersion  int
+	ContentVersion int
+	Chunks         []ManifestChunk
 }
 
 // ManifestChunk describes one chunk. ByteCount is its gzipped size.
@@ -60,6 +60,9 @@ func (entry ManifestChunk) BuildURL() string {
 // GetManifest returns the current chunks and a hash that identifies them.
 func (service *Service) GetManifest(ctx context.Context) (manifest Manifest, hash string, err error) {
 	manifest.FormatVersion = formatVersion
+	if manifest.ContentVersion, err = ReadVersion(service.DB.WithContext(ctx)); err != nil {
+		return Manifest{}, "", err
+	}
 	err = service.DB.WithContext(ctx).Model(&chunk{}).Select("id, hash, collection, length(gzip_body) AS byte_count").
 		Where("replaced_at IS NULL").Order("id").Scan(&manifest.Chunks).Error
 	if err != nil {
@@ -116,7 +119,7 @@ func (service *Service) GetCollection(ctx context.Context, collection string) ([
 		}
 		elementLists[index] = string(body[1 : len(body)-1])
 	}
-	gzipBody, err := compress([]byte("[" + strings.Join(elementLists, ",") + "]"))
+	gzipBody, err := compress(joinBodies(elementLists))
 	if err != nil {
 		return nil, err
 	}

@@ -13,7 +13,9 @@ const (
 	partByteCount = 40 * 1024
 
 	manifestBucketCount = 32
-	bucketDigestLength  = 8
+	// A few edited words change many chunks, so the dictionary shares no bucket with other content.
+	wordManifestBucketCount = 8
+	bucketDigestLength      = 8
 )
 
 // GetChunkPart returns, gzipped, one of the parts that join to a chunk's body. Each is valid
@@ -39,7 +41,11 @@ func findPartStart(body []byte, partIndex int) int {
 }
 
 func findBucketIndex(entry ManifestChunk) int {
-	return int(crc32.ChecksumIEEE([]byte(entry.ID)) % manifestBucketCount)
+	checksum := crc32.ChecksumIEEE([]byte(entry.ID))
+	if entry.Collection == "words" || entry.Collection == "word-lists" {
+		return int(checksum % wordManifestBucketCount)
+	}
+	return int(wordManifestBucketCount + checksum%(manifestBucketCount-wordManifestBucketCount))
 }
 
 // BuildVersion joins one digest per bucket of chunks. Comparing two versions therefore shows

@@ -24,7 +24,9 @@ func TestManifestSinceTheCurrentVersionListsNoChunk(t *testing.T) {
 
 	update := servertest.Fetch[api.Manifest](client, "/content/manifest?since="+*manifest.Version)
 
-	assert.Equal(t, api.Manifest{FormatVersion: 1, Version: manifest.Version, Chunks: []api.ManifestChunk{}}, update)
+	assert.Equal(t, api.Manifest{
+		FormatVersion: 1, ContentVersion: manifest.ContentVersion, Version: manifest.Version, Chunks: []api.ManifestChunk{},
+	}, update)
 }
 
 func TestManifestSinceAnEarlierVersionNamesEveryChunk(t *testing.T) {

@@ -34,7 +34,7 @@ func (h handlers) GetManifest(ctx context.Context, request api.GetManifestReques
 	// The ETag is weak, so that compression leaves it alone.
 	headers := api.GetManifest200ResponseHeaders{ETag: `W/"` + hash + `"`, CacheControl: revalidateCacheControl}
 	version := manifest.BuildVersion()
-	body := api.Manifest{FormatVersion: manifest.FormatVersion, Version: &version}
+	body := api.Manifest{FormatVersion: manifest.FormatVersion, Version: &version, ContentVersion: &manifest.ContentVersion}
 	chunks := manifest.Chunks
 	if since := request.Params.Since; since != nil {
 		chunks = manifest.ListChunksSince(*since)

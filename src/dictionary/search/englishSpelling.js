@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 
 import { createSubstitutionCosts, measureEditDistance } from './editDistance';
 import { applyReplacements } from './normalizeText';
-import { findValues, getValuesAt } from './sortedTable';
+import { findValues, getValuesAt, removeStaleValues } from './sortedTable';
 
 const MIN_QUERY_LENGTH = 3;
 const MAX_RANKED_CANDIDATE_COUNT = 60;
@@ -113,9 +113,7 @@ const listNearKeyIndexes = ({ keys, signatures }, query) => {
     .slice(0, MAX_RANKED_CANDIDATE_COUNT);
 };
 
-/** Returns `{ cost, values }` for each key of the `spellings` table that `query` may misspell. */
-export const findSpellingCandidates = ({ spellings, sounds }, query) => {
-  if (query.length < MIN_QUERY_LENGTH) return [];
+const findTableCandidates = (spellings, sounds, query) => {
   const soundKeyIndexes = findValues(sounds, buildSoundKey(query));
   const keyIndexes = new Set(
     listNearKeyIndexes(spellings, query).concat(
@@ -133,7 +131,16 @@ export const findSpellingCandidates = ({ spellings, sounds }, query) => {
       const cost = soundKeyIndexes.includes(keyIndex)
         ? Math.min(editCost, SOUND_MATCH_FACTOR * Math.sqrt(editCost) + 0.1)
         : editCost;
-      return { cost, values: getValuesAt(spellings, keyIndex) };
+      return { cost, values: removeStaleValues(spellings, getValuesAt(spellings, keyIndex)) };
     })
     .filter(({ cost }) => cost <= maxCost);
+};
+
+/** Returns `{ cost, values }` for each key of the `spellings` table that `query` may misspell. */
+export const findSpellingCandidates = ({ spellings, sounds, patchSounds }, query) => {
+  if (query.length < MIN_QUERY_LENGTH) return [];
+  return [
+    ...findTableCandidates(spellings, sounds, query),
+    ...(spellings.patch ? findTableCandidates(spellings.patch, patchSounds, query) : []),
+  ];
 };

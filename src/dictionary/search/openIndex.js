@@ -1,11 +1,15 @@
+import { isAdultEntry } from './adultWords';
 import { forEachInBatches } from './batches';
+import { buildTables } from './buildIndexParts';
 import { listExpansions } from './contractions';
+import { findPosition, hasCurrentEntry } from './entryTable';
 import { parsePart } from './indexParts';
 import { matchInContext } from './matchInContext';
+import { matchPhrasesWith } from './matchPhrasesWith';
 import { matchQuery, trimPunctuation } from './matchQuery';
 import { matchWrittenWord } from './matchSpelling';
 import { normalizeApostrophes } from './normalizeText';
-import { findLowerBound } from './sortedTable';
+import { patchTables } from './patchTables';
 
 const DEFAULT_LIMIT = 30;
 const PART_BATCH_SIZE = 5;
@@ -28,7 +32,7 @@ const describeContraction = (text) => {
   return expansions.length > 0 ? { text, expansions: spellings } : null;
 };
 
-const createIndex = (tables) => {
+const createIndex = (tables, baseTables = tables) => {
   const { id: ids, headword, pos, cefr, meaningBn, chunkId, positionsById } = tables.entries;
 
   /** Returns the entry at `position`, from 0, the most common word, to `entryCount - 1`. */
@@ -49,10 +53,19 @@ const createIndex = (tables) => {
   };
 
   const findById = (id) => {
-    const position =
-      positionsById[findLowerBound(ids.length, (index) => ids[positionsById[index]] < id)];
-    return ids[position] === id ? getEntry(position) : null;
+    const position = findPosition(tables.entries, id);
+    return position === undefined ? null : getEntry(position);
   };
+
+  const findPhrases = (word) =>
+    matchPhrasesWith(tables, word)
+      .map(getEntry)
+      .filter((entry) => !isAdultEntry(entry));
+
+  const listIds = (chunkIds) =>
+    positionsById
+      .filter((position) => chunkIds.has(chunkId[position]))
+      .map((position) => ids[position]);
 
   const findByHeadword = (text) => {
     const word = trimPunctuation(normalizeApostrophes(text));
@@ -97,8 +110,24 @@ const createIndex = (tables) => {
     };
   };
 
-  return { entryCount: ids.length, getEntry, findById, findByHeadword, findInContext, search };
+  return {
+    entryCount: ids.length,
+    getEntry,
+    findById,
+    findByHeadword,
+    findInContext,
+    findPhrases,
+    search,
+    listIds,
+    hasCurrentEntry: (word) => hasCurrentEntry(tables.entries, word),
+    applyPatch: async (wordsById, { yieldToEventLoop = () => {} } = {}) =>
+      createIndex(await patchTables(baseTables, wordsById, yieldToEventLoop), baseTables),
+  };
 };
+
+/** Builds an index of a few `words` in memory. */
+export const buildSmallIndex = async (words) =>
+  createIndex(await buildTables(words, { yieldToEventLoop: () => {} }));
 
 /** Opens the strings that `buildIndexParts` returned. Throws if one is corrupt or outdated. */
 export const openIndex = (parts) => {

@@ -21,7 +21,8 @@ export const sampleEntries = (index, { count, excludedIds = [], cefr, random = M
     const entry = index.getEntry(getPosition(slot));
     swappedPositions.set(slot, getPosition(lastSlot));
     const hasLevel = !levels || levels.includes(entry.cefr);
-    if (hasLevel && !usedHeadwords.has(entry.headword) && !isAdultEntry(entry)) {
+    const isRemoved = !index.findById(entry.id);
+    if (hasLevel && !isRemoved && !usedHeadwords.has(entry.headword) && !isAdultEntry(entry)) {
       usedHeadwords.add(entry.headword);
       entries.push(entry);
     }

@@ -1,7 +1,9 @@
 import { CHEAP_BATCH_SIZE, forEachInBatches, sortInBatches } from './batches';
+import { getPosition } from './rankedValue';
 
 // A table maps sorted string keys to lists of values. It is three flat arrays, so JSON.parse
 // restores it with no further work: the values of keys[i] lie from offsets[i] to offsets[i + 1].
+// A table may have a `patch`: a small table that adds values, and whose `stalePositions` hide some.
 
 const MAX_CODE_UNIT = '\uFFFF';
 const SHORTLIST_LENGTH = 30;
@@ -45,16 +47,28 @@ const findKeyIndex = ({ keys }, key) => findLowerBound(keys.length, (index) => k
 export const getValuesAt = ({ offsets, values }, keyIndex) =>
   values.slice(offsets[keyIndex], offsets[keyIndex + 1]);
 
+/** Returns those of the table's own `values` that its patch has not replaced. */
+export const removeStaleValues = ({ patch }, values) =>
+  patch?.stalePositions
+    ? values.filter((value) => !patch.stalePositions.has(getPosition(value)))
+    : values;
+
+const applyPatch = (table, values, findInPatch, key) =>
+  table.patch ? removeStaleValues(table, values).concat(findInPatch(table.patch, key)) : values;
+
 export const findValues = (table, key) => {
   const keyIndex = findKeyIndex(table, key);
-  return table.keys[keyIndex] === key ? getValuesAt(table, keyIndex) : [];
+  const values = table.keys[keyIndex] === key ? getValuesAt(table, keyIndex) : [];
+  return applyPatch(table, values, findValues, key);
 };
 
-export const findValuesByPrefix = (table, prefix) =>
-  table.values.slice(
+export const findValuesByPrefix = (table, prefix) => {
+  const values = table.values.slice(
     table.offsets[findKeyIndex(table, prefix)],
     table.offsets[findKeyIndex(table, prefix + MAX_CODE_UNIT)],
   );
+  return applyPatch(table, values, findValuesByPrefix, prefix);
+};
 
 /** Returns the `count` smallest distinct `numbers` in ascending order, without a full sort. */
 export const selectSmallest = (numbers, count) => {
@@ -75,9 +89,10 @@ export const selectSmallest = (numbers, count) => {
 /** Returns the `count` smallest values of the keys that begin with `prefix`. */
 export const findSmallestByPrefix = (table, shortlists, prefix, count) => {
   const shortlist = count <= SHORTLIST_LENGTH ? findValues(shortlists, prefix) : [];
-  return shortlist.length > 0
-    ? shortlist.slice(0, count)
-    : selectSmallest(findValuesByPrefix(table, prefix), count);
+  if (shortlist.length === 0) return selectSmallest(findValuesByPrefix(table, prefix), count);
+  return table.patch
+    ? selectSmallest(applyPatch(table, shortlist, findValuesByPrefix, prefix), count)
+    : shortlist.slice(0, count);
 };
 
 /** Builds the table of answers to the short prefixes, which begin too many keys to rank each time. */

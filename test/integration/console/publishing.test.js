@@ -4,7 +4,6 @@ import { gzipSync } from 'node:zlib';
 import { fetchDailyWords, fetchWordRequests, postWordRequest } from '../../../api/words';
 import { markContentRefreshed } from '../../../src/content/contentSlices';
 import { refreshContent } from '../../../src/content/refreshContent';
-import { loadDictionaryIndex } from '../../../src/dictionary/loadDictionaryIndex';
 import { updateEnvironment } from '../../../src/environment/environmentSlice';
 import {
   CLIP_PATH,
@@ -51,7 +50,7 @@ test('a requested word reaches the app with its clip in one small refresh', asyn
   const byteCount = await measureRefresh(learner);
 
   expect(byteCount).toBeLessThanOrEqual(150_000);
-  const [entry] = (await loadDictionaryIndex(learner)).search('zzyzx').entries;
+  const [entry] = (await learner.dictionary.loadCurrentIndex()).search('zzyzx').entries;
   expect(entry).toMatchObject({ id: 'zzyzx:noun', meaningBn: 'মরুভূমির একটি গ্রাম' });
   const { audioUrl } = (await learner.content.readChunk(entry.chunkId)).find(
     ({ id }) => id === entry.id,
@@ -68,7 +67,7 @@ test('a draft never reaches the app', async () => {
   await fillEntry(page, 'qwyjibo');
   await saveDraft(page);
 
-  const index = await loadDictionaryIndex(await launchLearnerWithAllContent());
+  const index = await (await launchLearnerWithAllContent()).dictionary.loadCurrentIndex();
 
   expect(index.findByHeadword('qwyjibo')).toEqual([]);
 });

@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"moyna/server/internal/catalog"
+	"moyna/server/internal/teacher/engine/bangla"
 	"moyna/server/internal/teacher/engine/lexicon"
 	"moyna/server/internal/teacher/engine/request"
 )
@@ -122,6 +123,8 @@ func (engine *Engine) describeWords(term string, words []*catalog.Word, aspect r
 	case request.AspectPronunciation:
 		introduction = fmt.Sprintf(pronunciationText, headword, words[0].IPA)
 		if sound := engine.pronunciationsByWord[headword]; sound != "" {
+			introduction += fmt.Sprintf(banglaSoundText, "**"+sound+"**")
+		} else if sound := bangla.Respell(words[0].Headword, words[0].IPA); sound != "" {
 			introduction += fmt.Sprintf(banglaSoundText, sound)
 		}
 	default:

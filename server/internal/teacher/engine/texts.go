@@ -32,7 +32,7 @@ const (
 		"You can ask me about the literary periods, the major writers and their works, or the figures of speech."
 	assumedWordText   = "I read “%s” as **%s** (ধরে নিচ্ছি).\n\n"
 	pronunciationText = "**%s** is pronounced (উচ্চারণ) /%s/. Open the entry below to hear it."
-	banglaSoundText   = " বাংলা অক্ষরে কাছাকাছি উচ্চারণ: **%s**।"
+	banglaSoundText   = " বাংলা অক্ষরে কাছাকাছি উচ্চারণ: %s।"
 	prepositionText   = "The usual preposition after **%s** is **%s** (সাধারণত এই preposition বসে)."
 	noPrepositionText = "**%s** takes its object directly, with no preposition (এর পরে কোনো preposition বসে না)."
 	comparisonText    = "Compare their meanings and examples (অর্থ ও উদাহরণ মিলিয়ে দেখুন):"

@@ -8,7 +8,7 @@ import (
 
 // The app's dictionary search imports the same files, and both test against data/vectors.json.
 //
-//go:embed data/endings.json data/romanisation.json data/verbs.json
+//go:embed data/endings.json data/pronunciation.json data/romanisation.json data/verbs.json
 var dataFiles embed.FS
 
 // mustDecodeData panics on a malformed file, which is a build error that every test reveals.

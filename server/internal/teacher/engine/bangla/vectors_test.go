@@ -17,6 +17,7 @@ type testVectors struct {
 	VerbForms       [][4]string
 	NonVerbs        []string
 	Stems, NonStems [][2]string
+	Respellings     [][3]string
 	Romanisations   map[string][]string
 }
 
@@ -34,6 +35,14 @@ func TestListVerbFormsGivesTenseAndPerson(t *testing.T) {
 		expected := bangla.VerbForm{Text: vector[0], Lemma: vector[1], Tense: vector[2], Person: vector[3]}
 		if !slices.Contains(bangla.ListVerbForms(expected.Lemma), expected) {
 			t.Errorf("ListVerbForms(%q) lacks %v", expected.Lemma, expected)
+		}
+	}
+}
+
+func TestRespellGivesBanglaScriptWithStress(t *testing.T) {
+	for _, vector := range readVectors(t).Respellings {
+		if actual := bangla.Respell(vector[0], vector[1]); actual != vector[2] {
+			t.Errorf("Respell(%q, %q) = %q, expected %q", vector[0], vector[1], actual, vector[2])
 		}
 	}
 }

@@ -1,0 +1,38 @@
+import { useSelector } from 'react-redux';
+
+import { useChunks } from '../../src/content/contentQueries';
+import { selectDailyWordById } from '../../src/dailyWord/dailyWordsSlice';
+import { findLinkedEntry } from '../../src/dictionary/findLinkedEntry';
+import { useDictionary } from '../../src/dictionary/useDictionary';
+import { useWordLookup } from '../../src/dictionary/useWordLookup';
+import { parseHeadword } from '../../src/review/cardSources';
+
+/**
+ * Finds the entry with `wordId`, or the one that a `link` of {headword, pos} leads to: in the
+ * dictionary, among the Words of the Day, or else on the server.
+ */
+export const useWordEntry = ({ wordId, link }) => {
+  const { data: index } = useDictionary();
+  const dailyWord = useSelector((state) => selectDailyWordById(state, wordId));
+  const lookup = useWordLookup(link?.headword ?? parseHeadword(wordId), {
+    isEnabled: index === null && !dailyWord,
+  });
+  const sourceIndex = index ?? lookup.data?.index;
+  const entry =
+    sourceIndex && (link ? findLinkedEntry(sourceIndex, link) : sourceIndex.findById(wordId));
+  const chunkQuery = useChunks(index && entry ? [entry.chunkId] : []);
+  const words = index ? chunkQuery.data : lookup.data?.words;
+  const word = words?.find(({ id }) => id === entry?.id) ?? dailyWord;
+  const otherEntries = (word && sourceIndex?.findByHeadword(word.headword)) ?? [];
+
+  return {
+    index,
+    word,
+    otherEntries: otherEntries.filter(
+      ({ id, headword }) => id !== word.id && headword === word.headword,
+    ),
+    isIndexed: Boolean(index && entry),
+    chunkQuery,
+    lookup,
+  };
+};

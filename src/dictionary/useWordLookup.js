@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { lookUpWords } from '../../api/words';
+import { HOUR_MS } from '../../utils/dhakaTime';
+import { CONTENT_QUERY_OPTIONS } from '../content/contentQueries';
+import { useDependency } from '../dependencies/useDependency';
+import { buildSmallIndex } from './search';
+import { listExpansions } from './search/contractions';
+import { normalizeApostrophes } from './search/normalizeText';
+
+const MAX_SPELLING_COUNT = 6;
+
+/** Returns the spellings whose entries can explain `text`: itself, its owner or host, and its parts. */
+const listSpellings = (text) => {
+  const word = normalizeApostrophes(text).toLowerCase();
+  const stem = word.replace(/'s$/, '');
+  const expansionWords = listExpansions(word).flatMap((expansion) =>
+    expansion.toLowerCase().split(' '),
+  );
+  const spellings = [word, stem, ...expansionWords, stem.replaceAll('-', ''), ...stem.split('-')];
+  return [...new Set(spellings)].filter(Boolean).slice(0, MAX_SPELLING_COUNT);
+};
+
+const fetchEntries = async (publicClient, text) => {
+  const results = await Promise.all(
+    listSpellings(text).map((spelling) => lookUpWords(publicClient, spelling)),
+  );
+  const words = [...new Map(results.flat().map((word) => [word.id, word])).values()];
+  return { words, index: await buildSmallIndex(words) };
+};
+
+/** Fetches the entries of one word, for a phone without the dictionary. `data` is {words, index}. */
+export const useWordLookup = (text, { isEnabled }) => {
+  const publicClient = useDependency('publicClient');
+  return useQuery({
+    ...CONTENT_QUERY_OPTIONS,
+    queryKey: ['wordLookup', text.toLowerCase()],
+    queryFn: () => fetchEntries(publicClient, text),
+    staleTime: HOUR_MS,
+    enabled: isEnabled,
+  });
+};

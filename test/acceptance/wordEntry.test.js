@@ -1,0 +1,124 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildContent, buildWord } from '../fakes/content';
+import { findControl, press, renderApp, typeText, waitUntilIdle } from '../renderApp';
+
+const buildEntry = (headword, pos, meaningBn, fields) =>
+  buildWord(headword, meaningBn, { id: `${headword}:${pos}`, pos, ...fields });
+
+const buildStudyContent = () => {
+  const content = buildContent();
+  Object.assign(
+    content.words.find(({ headword }) => headword === 'courage'),
+    {
+      ipa: 'ˈkɜrɪdʒ',
+      synonyms: ['nerve', 'pluck'],
+      antonyms: ['fear'],
+      relatedWords: ['courageous'],
+    },
+  );
+  content.words.push(
+    buildEntry('fear', 'verb', 'ভয় পাওয়া'),
+    buildEntry('fear', 'noun', 'ভয়', { frequencyBand: 2 }),
+    buildEntry('nerve', 'noun', 'মনের জোর'),
+    buildEntry('courageous', 'adjective', 'সাহসী, নির্ভীক'),
+    buildEntry('take courage', 'idiom', 'বুকে বল আনা'),
+    buildEntry('see', 'verb', 'দেখা', { inflectedForms: ['sees', 'saw'] }),
+  );
+  return content;
+};
+
+const openFromDictionary = async () => {
+  await renderApp({ content: buildStudyContent(), isMetered: false });
+  await press('Dictionary');
+  await typeText('Search in Bangla or English', 'courage');
+  await press(/^courage, noun/);
+};
+
+/** "courage" is the Word of the Day, which needs no dictionary. */
+const openWithoutDictionary = async () => {
+  const app = await renderApp({ content: buildStudyContent() });
+  await press(/courage/);
+  return app;
+};
+
+const tapWord = async (text) => {
+  fireEvent.press(screen.getAllByText(text).at(-1));
+  await waitUntilIdle();
+};
+
+describe('with the dictionary', () => {
+  beforeEach(openFromDictionary);
+
+  test('the sound is written in Bangla, with its stressed syllable apart', () => {
+    expect(screen.getByText('কারিজ')).toBeOnTheScreen();
+    expect(screen.getByText('কা')).toBeOnTheScreen();
+  });
+
+  test('an antonym opens its entry in the same part of speech', async () => {
+    await press('fear');
+
+    expect(screen.getByRole('heading', { name: 'fear' })).toBeOnTheScreen();
+    expect(findControl('fear, verb, ভয় পাওয়া')).toBeOnTheScreen();
+  });
+
+  test('a synonym that is no longer published is not offered', () => {
+    expect(findControl('nerve')).toBeOnTheScreen();
+    expect(screen.queryByText('pluck')).not.toBeOnTheScreen();
+  });
+
+  test('a word of the family shows its part of speech and first meaning', () => {
+    expect(screen.getByText('adjective · সাহসী')).toBeOnTheScreen();
+  });
+
+  test('a phrase that contains the word opens its entry', async () => {
+    await press(/^take courage/);
+
+    expect(screen.getByRole('heading', { name: 'take courage' })).toBeOnTheScreen();
+  });
+});
+
+describe('without the dictionary', () => {
+  test('an antonym opens its entry in the same part of speech', async () => {
+    await openWithoutDictionary();
+
+    await press('fear');
+
+    expect(findControl('fear, verb, ভয় পাওয়া')).toBeOnTheScreen();
+  });
+
+  test('a tapped form is explained without downloading a chunk', async () => {
+    const { backend } = await openWithoutDictionary();
+
+    await tapWord('saw');
+
+    expect(findControl('see, verb, দেখা')).toBeOnTheScreen();
+    expect(backend.requests.filter(({ url }) => url.includes('chunk=words-'))).toEqual([]);
+  });
+
+  test("a tapped word's row opens its entry", async () => {
+    await openWithoutDictionary();
+    await tapWord('saw');
+
+    await press('see, verb, দেখা');
+
+    expect(screen.getByRole('heading', { name: 'see' })).toBeOnTheScreen();
+  });
+
+  test('a tapped word that has no entry can be requested', async () => {
+    await openWithoutDictionary();
+
+    await tapWord('the');
+
+    expect(findControl('Ask us to add this word')).toBeOnTheScreen();
+  });
+
+  test('a tap offers the download when the server is unreachable', async () => {
+    const { backend } = await openWithoutDictionary();
+    backend.isReachable = false;
+
+    await tapWord('saw');
+
+    expect(screen.getByText('The whole dictionary, offline')).toBeOnTheScreen();
+  });
+});
