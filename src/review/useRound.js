@@ -15,10 +15,7 @@ export const useRound = (listName) => {
   const dependencies = {
     store: useStore(),
     content: useDependency('content'),
-    database: useDependency('database'),
-    crypto: useDependency('crypto'),
-    queryClient: useDependency('queryClient'),
-    reportError: useDependency('reportError'),
+    dictionary: useDependency('dictionary'),
   };
   const isFocused = useIsFocused();
   const queue = useSelector(selectDailyQueue);
