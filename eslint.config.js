@@ -47,6 +47,7 @@ const FEATURES = [
   'exams',
   'bank',
   'writing',
+  'papers',
   'placement',
   'plan',
   'badges',

@@ -1,42 +1,90 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { selectDaysUntilExam } from '../../src/plan/studyGoalSlice';
+import { useLocale } from '../../src/i18n/useLocale';
+import {
+  selectDaysUntilExam,
+  selectStudyGoal,
+  updateStudyGoal,
+} from '../../src/plan/studyGoalSlice';
+import { useDatePicker } from '../../src/plan/useDatePicker';
+import { selectStudyDate } from '../../src/progress/progressSelectors';
 import AppText from '../../src/ui/AppText';
-import CastFigure from '../../src/ui/artwork/CastFigure';
-import Card from '../../src/ui/Card';
-import Column from '../../src/ui/Column';
+import FlatPressable from '../../src/ui/FlatPressable';
+import Icon from '../../src/ui/Icon';
+import BannerCard from './BannerCard';
 
-/** The headline of the exams area. It counts the days to the learner's exam if one has a date. */
-const ExamsBanner = () => {
-  const { t } = useTranslation();
+const CAST_NAMES = { ssc: 'schoolgirl', hsc: 'student', job: 'office-worker' };
+
+const Headline = ({ dayCount }) => {
+  const { t } = useLocale();
+  if (!dayCount)
+    return (
+      <AppText variant="heading" color="highlight">
+        {t(dayCount === 0 ? 'plan.examToday' : 'exams.bannerTitle')}
+      </AppText>
+    );
+  return (
+    <View accessible aria-label={t('plan.examIn', { count: dayCount })}>
+      <AppText color="onBannerSecondary">{t('papers.countdown')}</AppText>
+      <AppText variant="title" color="highlight" maxFontSizeMultiplier={1.2} style={styles.days}>
+        {t('papers.dayCount', { count: dayCount })}
+      </AppText>
+    </View>
+  );
+};
+
+/** The headline of the tab of `exam`. If that is the learner's goal and has a date, it counts the days. */
+const ExamsBanner = ({ exam }) => {
+  const { t, formatDate } = useLocale();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { DatePicker } = useDatePicker();
+  const { purpose, examDate } = useSelector(selectStudyGoal);
+  const today = useSelector(selectStudyDate);
   const daysUntilExam = useSelector(selectDaysUntilExam);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const dayCount = purpose === exam ? daysUntilExam : null;
+  const hasDate = dayCount !== null;
 
-  const getTitle = () => {
-    if (daysUntilExam === null) return t('exams.bannerTitle');
-    return daysUntilExam === 0 ? t('plan.examToday') : t('plan.examIn', { count: daysUntilExam });
-  };
+  // A learner has one goal, so the date of another exam would replace it.
+  const handleEdit = () =>
+    purpose && purpose !== exam ? navigation.navigate('Goal') : setIsPickerOpen(!isPickerOpen);
 
   return (
-    <Card color="banner" style={styles.card}>
-      <Column isFilling gap={4} style={styles.text}>
-        <AppText variant="heading" color="highlight">
-          {getTitle()}
-        </AppText>
-        <AppText variant="caption" color="onBannerSecondary">
-          {t('exams.disclaimer')}
-        </AppText>
-      </Column>
-      <CastFigure name="schoolgirl" expression="happy" height={112} style={styles.figure} />
-    </Card>
+    <>
+      <BannerCard castName={CAST_NAMES[exam]} minTextWidth={115}>
+        <Headline dayCount={dayCount} />
+        <FlatPressable onPress={handleEdit} style={styles.date}>
+          <AppText variant="caption" color="onBanner">
+            {hasDate ? formatDate(examDate) : t('papers.setExamDate')}
+          </AppText>
+          <Icon name="create-outline" size={18} color="onBanner" />
+        </FlatPressable>
+      </BannerCard>
+      {isPickerOpen && (
+        <DatePicker
+          date={hasDate ? examDate : today}
+          minimumDate={today}
+          onChange={(date) => dispatch(updateStudyGoal({ purpose: exam, examDate: date }))}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingVertical: 0, borderWidth: 0, overflow: 'hidden' },
-  text: { justifyContent: 'center', paddingVertical: 14 },
-  figure: { alignSelf: 'flex-end', marginTop: 12 },
+  days: { fontSize: 32, lineHeight: 44 },
+  date: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 6,
+    marginVertical: -8,
+  },
 });
 
 export default ExamsBanner;

@@ -3,6 +3,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { sumValues } from '../../utils/arrays';
 import { selectBookmarkedIds } from '../bookmarks/bookmarksSlice';
 import { buildExamSourceId, EXAMS } from '../exams/mockExam';
+import { selectAttemptedPaperCount } from '../papers/resultSlices';
 import { selectPracticeCount } from '../practice/practiceScoresSlice';
 import { selectStreak, selectTotals } from '../progress/progressSelectors';
 import { selectReviewCount } from '../review/reviewSelectors';
@@ -16,6 +17,7 @@ const selectResolvedMistakeCount = createSelector(
 );
 
 const selectExamCount = (state) =>
+  selectAttemptedPaperCount(state) +
   sumValues(Object.keys(EXAMS).map((name) => selectPracticeCount(state, buildExamSourceId(name))));
 
 export const selectBadgeMetrics = createSelector(

@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { toggleBookmark } from '../bookmarks/bookmarksSlice';
+import { recordPaperResult } from '../papers/resultSlices';
 import { practiceScoresSlice } from '../practice/practiceScoresSlice';
 import { enqueueAttempt } from '../progress/progressSlice';
 import { recordFinishedWriting } from '../writing/finishedWritingsSlice';
@@ -17,6 +18,7 @@ export const badgesFeature = {
         enqueueAttempt,
         toggleBookmark,
         recordFinishedWriting,
+        recordPaperResult,
         practiceScoresSlice.actions.addScore,
       ),
       effect: (action, { dispatch }) => dispatch(awardAchievedBadges()),

@@ -6,11 +6,15 @@ import { removeMistakes, selectOpenMistakes } from './mistakesSlice';
 const listLessonExercises = ({ exercises, dialogue }) =>
   exercises.map((exercise) => ({ ...exercise, dialogue }));
 
-const listItemExercises = ({ lessons = [], testExercises = [], exercises = [] }) => [
-  ...lessons.flatMap(listLessonExercises),
-  ...testExercises,
-  ...exercises,
-];
+const listItemExercises = (item, features) => {
+  const { lessons = [], testExercises = [], exercises = [] } = item;
+  return [
+    ...lessons.flatMap(listLessonExercises),
+    ...testExercises,
+    ...exercises,
+    ...features.flatMap((feature) => feature.listDerivedExercises?.(item) ?? []),
+  ];
+};
 
 /**
  * Resolves to the exercises of those `mistakes` whose chunks are on the phone or reachable, and the
@@ -18,13 +22,14 @@ const listItemExercises = ({ lessons = [], testExercises = [], exercises = [] })
  */
 const loadMistakeExercises =
   (mistakes) =>
-  async (dispatch, getState, { content }) => {
+  async (dispatch, getState, { content, features }) => {
     const { itemsByChunkId } = await content.readAvailableChunks([
       ...new Set(mistakes.map(({ chunkId }) => chunkId)),
     ]);
     const exercisesById = new Map();
     for (const [chunkId, items] of itemsByChunkId) {
-      for (const exercise of attachChunkId(items.flatMap(listItemExercises), chunkId))
+      const exercises = items.flatMap((item) => listItemExercises(item, features));
+      for (const exercise of attachChunkId(exercises, chunkId))
         exercisesById.set(exercise.id, exercise);
     }
     const exerciseIds = mistakes

@@ -12,6 +12,7 @@ import { submitReport } from './submitReport';
 
 const REASONS_BY_TARGET_TYPE = {
   exercise: ['answer_was_right', 'wrong_meaning', 'audio_problem'],
+  exam_paper: ['answer_was_right', 'incorrect'],
   word: ['wrong_meaning', 'audio_problem'],
   phrase_pack: ['wrong_meaning', 'audio_problem'],
   role_play: ['wrong_meaning', 'audio_problem'],

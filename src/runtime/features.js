@@ -13,6 +13,7 @@ import { heartsFeature } from '../hearts/feature';
 import { leagueFeature } from '../league/feature';
 import { mistakesFeature } from '../mistakes/feature';
 import { ownerSlice } from '../owner/ownerSlice';
+import { papersFeature } from '../papers/feature';
 import { placementFeature } from '../placement/feature';
 import { planFeature } from '../plan/feature';
 import { playerFeature } from '../player/feature';
@@ -37,6 +38,7 @@ import { writingFeature } from '../writing/feature';
  *
  * - `slices`, `translations` ({bn, en}) and `listeners` (for Redux Toolkit's listener middleware);
  * - `quizKinds`: what the player can run for it, each from `defineQuizKind`;
+ * - `listDerivedExercises(item)`: the exercises that it makes from a content item, for Mistakes;
  * - `selectRequiredChunkIds(state)`: the chunks that download unasked, on mobile data too;
  * - `refreshContent(dependencies)`: runs after each check of the manifest;
  * - `syncOptional(dependencies, client)`: an upload that retries on its own after each sync;
@@ -68,6 +70,7 @@ export const FEATURES = [
   examsFeature,
   bankFeature,
   writingFeature,
+  papersFeature,
   placementFeature,
   planFeature,
   badgesFeature,

@@ -4,7 +4,8 @@ const pickRecords = (records, keys) => Object.fromEntries(keys.map((key) => [key
 
 /**
  * Returns the segments that hold `records`. A record stays in its segment, and new ones join the
- * last. A segment of `previousSegments` whose records are unchanged keeps its identity.
+ * last. A segment of `previousSegments` whose records are unchanged keeps its identity. Empty
+ * segments at the end are dropped.
  */
 export const updateSegments = (previousSegments, records, recordsPerSegment) => {
   const newKeys = new Set(Object.keys(records));
@@ -14,6 +15,7 @@ export const updateSegments = (previousSegments, records, recordsPerSegment) => 
     const isUnchanged = keys.every((key) => segment[key] === records[key]);
     return isUnchanged ? segment : pickRecords(records, remainingKeys);
   });
+  while (segments.length > 0 && Object.keys(segments.at(-1)).length === 0) segments.pop();
   if (newKeys.size === 0) return segments;
 
   const lastKeys = Object.keys(segments.at(-1) ?? {});

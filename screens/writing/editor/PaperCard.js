@@ -69,7 +69,14 @@ const PromptRow = ({ task, onPress }) => {
 };
 
 /** The sheet of paper: an input, or the checked text. With the keyboard open, its heading gives way. */
-const PaperCard = ({ editor, assignment, onOpenTask, onMoveCursor }) => {
+const PaperCard = ({
+  editor,
+  assignment,
+  hasTitle = true,
+  maxLength,
+  onOpenTask,
+  onMoveCursor,
+}) => {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -78,7 +85,7 @@ const PaperCard = ({ editor, assignment, onOpenTask, onMoveCursor }) => {
     <Card color="card" style={styles.paper}>
       {!isKeyboardVisible && (
         <Column style={[styles.heading, borderStyle]}>
-          <TitleRow assignment={assignment} editor={editor} />
+          {hasTitle && <TitleRow assignment={assignment} editor={editor} />}
           {assignment.task && !editor.isReviewing && (
             <PromptRow task={assignment.task} onPress={onOpenTask} />
           )}
@@ -94,6 +101,7 @@ const PaperCard = ({ editor, assignment, onOpenTask, onMoveCursor }) => {
           placeholder={t('writing.placeholder')}
           placeholderTextColor={colors.textSecondary}
           value={editor.text}
+          maxLength={maxLength}
           autoCorrect={false}
           spellCheck={false}
           autoCapitalize="none"
@@ -101,7 +109,7 @@ const PaperCard = ({ editor, assignment, onOpenTask, onMoveCursor }) => {
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           onChangeText={editor.typeText}
-          onSelectionChange={({ nativeEvent }) => onMoveCursor(nativeEvent.selection.end)}
+          onSelectionChange={({ nativeEvent }) => onMoveCursor?.(nativeEvent.selection.end)}
           style={[styles.text, styles.input, { color: colors.text }]}
         />
       )}

@@ -1,0 +1,74 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import AppText from '../../../src/ui/AppText';
+import Card from '../../../src/ui/Card';
+import FlatPressable from '../../../src/ui/FlatPressable';
+import Icon from '../../../src/ui/Icon';
+import IconButton from '../../../src/ui/IconButton';
+import Row from '../../../src/ui/Row';
+import { useIsKeyboardVisible } from '../../writing/editor/useIsKeyboardVisible';
+import PassageText from '../PassageText';
+
+/** The passage above its questions. It scrolls by itself, and can be enlarged or folded away. */
+const PassagePane = ({ passage: { titleEn, textEn }, isTappable }) => {
+  const { t } = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [isOpen, setIsOpen] = useState(true);
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  if (isKeyboardVisible && !isOpen) return null;
+
+  return (
+    <Card color="card" style={[styles.pane, isEnlarged && !isKeyboardVisible && styles.enlarged]}>
+      {!isKeyboardVisible && (
+        <Row gap={0}>
+          <FlatPressable
+            aria-label={t(isOpen ? 'papers.hidePassage' : 'papers.showPassage')}
+            aria-expanded={isOpen}
+            onPress={() => setIsOpen(!isOpen)}
+            style={styles.title}
+          >
+            <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="primary" />
+            <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {titleEn || t('papers.passage')}
+            </AppText>
+          </FlatPressable>
+          {isOpen && (
+            <IconButton
+              icon={isEnlarged ? 'contract' : 'expand'}
+              color="primary"
+              label={t(isEnlarged ? 'papers.shrinkPassage' : 'papers.enlargePassage')}
+              onPress={() => setIsEnlarged(!isEnlarged)}
+            />
+          )}
+        </Row>
+      )}
+      {isOpen && (
+        <ScrollView
+          persistentScrollbar
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.text}
+        >
+          <PassageText text={textEn} isTappable={isTappable} />
+        </ScrollView>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  pane: { maxHeight: '44%', gap: 0, padding: 0, marginTop: 4, overflow: 'hidden' },
+  enlarged: { maxHeight: '96%' },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 6,
+    paddingHorizontal: 12,
+  },
+  text: { paddingHorizontal: 14, paddingBottom: 10 },
+});
+
+export default memo(PassagePane);
