@@ -134,7 +134,7 @@ export const studyFlows = {
         await pressKey('common.back');
       }
       await pressKey('features.exams');
-      await pressKey('exams.titles.hsc');
+      await pressKey('exams.titles.ssc');
       await capture(`exams-${stateName}`);
       if (stateName !== 'loading') await pressKey('common.close');
       await pressKey('common.back');

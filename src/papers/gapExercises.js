@@ -30,8 +30,9 @@ const buildExercise = (paper, question, item) => {
   const isGap = question.type === 'gaps';
   const sentence = isGap ? buildGapSentence(question, item) : item.promptEn;
   const cue = isGap || question.wordBox?.length > 0 ? buildCue(question, item) : item.hintEn;
+  const id = buildItemId(paper.id, item);
   return {
-    id: buildItemId(paper.id, item),
+    id,
     type: 'fill',
     promptEn: cue ? `${sentence} (${cue.replace(/[()]/g, '')})` : sentence,
     promptBn: '',
@@ -39,6 +40,7 @@ const buildExercise = (paper, question, item) => {
     answer: item.answers,
     audioUrl: null,
     explanationBn: item.explanationBn,
+    reportTarget: { targetType: 'exam_paper', targetId: id },
   };
 };
 

@@ -3,7 +3,7 @@ import { useId, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { CONTENT_QUERY_OPTIONS, useChunk } from '../content/contentQueries';
-import { selectContentRevision } from '../content/contentSlices';
+import { useMissingByteCount } from '../content/useMissingByteCount';
 import { useDependency } from '../dependencies/useDependency';
 import { buildPaperChunkId, PAPER_INDEX_CHUNK_ID, PATTERNS_CHUNK_ID } from './paperChunks';
 import { selectAttempts } from './resultSlices';
@@ -36,13 +36,8 @@ export const usePatterns = () => {
 
 /** Returns a function that gives a paper's download size, or 0 if it is on the phone. */
 export const usePaperByteCounts = () => {
-  const content = useDependency('content');
-  useSelector(selectContentRevision);
-  return (paperId) => {
-    const chunkId = buildPaperChunkId(paperId);
-    if (content.isCached(chunkId)) return 0;
-    return content.measureChunks((id) => id === chunkId).missingByteCount;
-  };
+  const getMissingByteCount = useMissingByteCount();
+  return (paperId) => getMissingByteCount(buildPaperChunkId(paperId));
 };
 
 /** The content query of the paper of `result`. `hasChanged` says that it was edited since the sitting began. */

@@ -23,7 +23,7 @@ test('the exams area counts the days to the exam', async () => {
 
   await press('Exam practice');
 
-  expect(screen.getByText('45 days to your exam')).toBeOnTheScreen();
+  expect(screen.getByLabelText('45 days to your exam')).toBeOnTheScreen();
 });
 
 test('a mock test gives its score and weakest topic only at the end', async () => {

@@ -1,0 +1,201 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { DAY_MS } from '../../utils/dhakaTime';
+import { buildPaperContent } from '../fakes/paperContent';
+import { findControl, press, returnAfter, typeText, waitUntilIdle } from '../renderApp';
+import {
+  finishPaper,
+  handInPaper,
+  openQuestion,
+  renderHub,
+  startPaper,
+  tickKeyPoint,
+} from '../renderPaper';
+import { pressAll } from '../renderQuiz';
+
+/** Ends with gaps (a) and (c) right and gap (b) wrong. */
+const finishWithWrongGap = async () => {
+  const app = await startPaper(2);
+  await pressAll(['of', 'catch', 'of, already used']);
+  await finishPaper();
+  return app;
+};
+
+const handInWriting = async () => {
+  await startPaper(11);
+  await press('Write your answer');
+  await typeText('Your writing', 'Our rivers give us fish.');
+  await handInPaper();
+};
+
+const startPractice = async () => {
+  const app = await renderHub();
+  await pressAll(['Gaps with clues', 'Start practising']);
+  return app;
+};
+
+describe('self-marking', () => {
+  test("the result keeps the learner's marks apart from the app's", async () => {
+    await startPaper(3);
+    await typeText('Answer (a)', 'deep');
+    await press('Next gap');
+    await typeText('Answer (b)', 'small');
+    await handInPaper();
+
+    await pressAll(["It's right", 'See the result']);
+
+    expect(screen.getByText('App 1')).toBeOnTheScreen();
+    expect(screen.getByText('You 1')).toBeOnTheScreen();
+  });
+
+  test('ticked key points suggest marks, which the learner can change', async () => {
+    await handInWriting();
+
+    await tickKeyPoint('শুরুর বাক্য');
+    await pressAll(['Increase: marks', 'See the result']);
+
+    expect(findControl('Paragraph, 6 / 10')).toBeOnTheScreen();
+  });
+
+  test('finishing with an unmarked answer asks first', async () => {
+    await handInWriting();
+
+    await press('See the result');
+
+    expect(screen.getByText('1 answer has no marks yet')).toBeOnTheScreen();
+  });
+
+  test('a written answer opens in the editor for a check', async () => {
+    await handInWriting();
+
+    await press('Check it in the editor');
+
+    expect(screen.getByDisplayValue('Our rivers give us fish.')).toBeOnTheScreen();
+  });
+
+  test('a finished writing task earns 10 XP', async () => {
+    await handInWriting();
+
+    await pressAll(['None', 'See the result']);
+
+    expect(screen.getByText('10 XP')).toBeOnTheScreen();
+  });
+});
+
+describe('the result', () => {
+  test('gives 1 XP for each right answer', async () => {
+    await finishWithWrongGap();
+
+    expect(screen.getByText('2 XP')).toBeOnTheScreen();
+  });
+
+  test('earns the exam badge', async () => {
+    const { readStoredState } = await finishWithWrongGap();
+
+    expect((await readStoredState()).badges).toHaveProperty('exam-1');
+  });
+
+  test('filters to the wrong answers', async () => {
+    await finishWithWrongGap();
+
+    await pressAll([/^Gaps with clues/, 'Wrong only']);
+
+    expect(screen.getByText('(b) Wrong')).toBeOnTheScreen();
+    expect(screen.queryByText('(a) Right')).toBeNull();
+  });
+
+  test('links a loss to its grammar topic', async () => {
+    await finishWithWrongGap();
+
+    await pressAll([/^Gaps with clues/, 'Revise the rule']);
+
+    expect(screen.getByText('একটি নিয়ম।')).toBeOnTheScreen();
+  });
+
+  test('reports an item by its paper and id', async () => {
+    const { backend } = await finishWithWrongGap();
+
+    await pressAll([/^Gaps with clues/, 'Wrong only', 'Report a problem', 'My answer was right']);
+
+    expect(JSON.stringify(backend.requests)).toContain(
+      '"targetType":"exam_paper","targetId":"ssc-1-01#q2-b","reason":"answer_was_right","answerText":"catch"',
+    );
+  });
+
+  test('can be shared', async () => {
+    const { services } = await finishWithWrongGap();
+
+    await press('Share');
+
+    expect(services.sharing.shareView).toHaveBeenCalledTimes(1);
+  });
+
+  test('compares each type with the previous attempt', async () => {
+    await finishWithWrongGap();
+
+    await pressAll(['Sit this paper again', 'Start the paper']);
+    await openQuestion(2);
+    await press('of');
+    await finishPaper();
+
+    expect(findControl('Gaps with clues, 1 / 3, lower than last time')).toBeOnTheScreen();
+  });
+
+  test('says when its paper has been corrected since', async () => {
+    const { backend } = await finishWithWrongGap();
+    const content = buildPaperContent();
+    content.examPapers[0].questions[1].items[1].answers.push('caught');
+    backend.publishContent(content);
+    await returnAfter(2 * DAY_MS);
+
+    await press('See answers');
+
+    expect(screen.getByText(/^This paper has been corrected/)).toBeOnTheScreen();
+  });
+
+  test('puts a wrong gap into Mistakes with its sentence', async () => {
+    const { restartApp } = await finishWithWrongGap();
+    await returnAfter(DAY_MS);
+    await restartApp();
+
+    await pressAll(['Great!', /^Mistakes/, /^Start|^Practi/]);
+
+    expect(screen.getByText('Mr Ali ______ fish in one of them. (c······)')).toBeOnTheScreen();
+  });
+});
+
+describe('practice by type', () => {
+  test('gives feedback at once', async () => {
+    await startPractice();
+
+    await pressAll(['under', 'Check']);
+
+    expect(screen.getByText('(a) Wrong')).toBeOnTheScreen();
+  });
+
+  test("goes on to the next paper's question", async () => {
+    await startPractice();
+
+    await pressAll(['of', 'Check', 'Next']);
+
+    expect(screen.getByRole('heading', { name: 'Model test 2' })).toBeOnTheScreen();
+  });
+
+  test('marks the weak type in the hub, also when left by Back', async () => {
+    await startPractice();
+
+    await pressAll(['under', 'Check', 'Back', 'Back']);
+
+    expect(findControl('Gaps with clues')).toHaveTextContent(/Weak0 \/ 3/);
+  });
+
+  test('explains a tapped word', async () => {
+    await startPractice();
+
+    fireEvent.press(screen.getByText('land'));
+    await waitUntilIdle();
+
+    expect(screen.getAllByRole('button', { name: 'Close' }).length).toBeGreaterThan(0);
+    expect(screen.queryByText('Instruction q2')).toBeNull();
+  });
+});
