@@ -46,7 +46,10 @@ export const buildKeyAnswer = (question, keyIndex = 0) => ({
 
 const findWrongOrder = ({ orders }) => {
   const keys = orders.map((order) => order.split(' '));
-  const rotations = keys[0].map((_, shift) => [...keys[0].slice(shift), ...keys[0].slice(0, shift)]);
+  const rotations = keys[0].map((_, shift) => [
+    ...keys[0].slice(shift),
+    ...keys[0].slice(0, shift),
+  ]);
   return rotations.find((letters) =>
     keys.every((key) => key.every((letter, index) => letter !== letters[index])),
   );
@@ -59,11 +62,14 @@ const buildWrongResponses = (question) => {
     case 'punctuation':
       return mapItemWords(question, ({ text }) => `${text}!!`);
     case 'columns':
-      return mapItems(question, (_, index) => question.columns.map((parts) => parts.at(index)).reverse());
+      return mapItems(question, (_, index) =>
+        question.columns.map((parts) => parts.at(index)).reverse(),
+      );
     default:
       return mapItems(
         question,
-        ({ options, answers }) => options?.find((option) => !answers.includes(option)) ?? WRONG_TEXT,
+        ({ options, answers }) =>
+          options?.find((option) => !answers.includes(option)) ?? WRONG_TEXT,
       );
   }
 };

@@ -21,11 +21,13 @@ const buildMixedAnswer = (question, interval) => {
   };
 };
 
-const buildResult = (paper, { interval, dayCount }) => {
+const buildResult = (api, paperId, { interval, dayCount }) => {
+  const paper = readPaper(api, paperId);
   const answers = paper.questions.map((question) => buildMixedAnswer(question, interval));
   return {
     id: paper.id,
     paperId: paper.id,
+    paperHash: api.database.chunks.find(({ id }) => id === `paper-${paperId}`).hash,
     pattern: paper.pattern,
     number: paper.number,
     completedAt: formatTimestamp(Date.now() - dayCount * DAY_MS),
@@ -43,11 +45,16 @@ const scrollDown = async (page, distance) => {
 const startPaper = async ({ launch, pressKey, page, t }, exam, patternIndex) => {
   await launch({ ...ONBOARDED, studyGoal: { purpose: exam } });
   await pressKey('features.exams');
-  await page.getByText(t('papers.paperTitle', { number: 1 }), { exact: true }).nth(patternIndex).click();
+  await page
+    .getByText(t('papers.paperTitle', { number: 1 }), { exact: true })
+    .nth(patternIndex)
+    .click();
 };
 
 const pressStart = ({ page, t }) =>
-  page.getByRole('button', { name: t('papers.downloadAndStart', { size: '' }).split('(')[0] }).click();
+  page
+    .getByRole('button', { name: t('papers.downloadAndStart', { size: '' }).split('(')[0] })
+    .click();
 
 /** Captures each question of `paperId` whose skill is in `actionsBySkill`, after that action. */
 const captureQuestions = async (preview, paperId, actionsBySkill) => {
@@ -62,8 +69,8 @@ const captureQuestions = async (preview, paperId, actionsBySkill) => {
 export const paperFlows = {
   paperHub: async ({ launch, pressKey, press, capture, page, api, t }) => {
     const results = [
-      buildResult(readPaper(api, 'ssc-1-01'), { interval: 2, dayCount: 9 }),
-      buildResult(readPaper(api, 'ssc-1-02'), { interval: 4, dayCount: 2 }),
+      buildResult(api, 'ssc-1-01', { interval: 2, dayCount: 9 }),
+      buildResult(api, 'ssc-1-02', { interval: 4, dayCount: 2 }),
     ];
     await launch({
       ...ONBOARDED,
@@ -76,7 +83,10 @@ export const paperFlows = {
     await capture('papers-hub-papers');
     await scrollDown(page, 3000);
     await capture('papers-hub-end');
-    await page.getByText(t('papers.paperTitle', { number: 2 }), { exact: true }).first().click();
+    await page
+      .getByText(t('papers.paperTitle', { number: 2 }), { exact: true })
+      .first()
+      .click();
     await capture('papers-result');
     await scrollDown(page, 3000);
     await capture('papers-result-end');
@@ -92,7 +102,8 @@ export const paperFlows = {
     await capture('papers-skills');
     await press(t('papers.skills.gaps-with-clues'));
     await pressKey('papers.startPractice');
-    for (const word of readPaper(api, 'ssc-2-01').questions[0].wordBox.slice(0, 3)) await press(word);
+    for (const word of readPaper(api, 'ssc-2-01').questions[0].wordBox.slice(0, 3))
+      await press(word);
     await capture('papers-practice');
     await pressKey('player.check');
     await capture('papers-feedback');

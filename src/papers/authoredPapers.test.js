@@ -63,7 +63,9 @@ describe.each(papers)('$id', (paper) => {
     const creditedIds = questions
       .filter(({ type }) => type === 'sentences')
       .flatMap((question) => {
-        const responses = Object.fromEntries(question.items.map((item) => [item.id, item.promptEn]));
+        const responses = Object.fromEntries(
+          question.items.map((item) => [item.id, item.promptEn]),
+        );
         return markQuestion(question, { responses, selfMarks: {} });
       })
       .filter(({ marks }) => marks > 0)

@@ -10,6 +10,7 @@ import { awardBadges } from '../badges/badgesSlice';
 import { toggleBookmark } from '../bookmarks/bookmarksSlice';
 import { loseHeart } from '../hearts/heartsSlice';
 import { recordCorrectAnswer, recordWrongAnswer } from '../mistakes/mistakesSlice';
+import { recordPaperResult, recordQuestionScore } from '../papers/resultSlices';
 import { recordPracticeScore } from '../practice/practiceScoresSlice';
 import { addReview, setInReview } from '../review/cardsSlice';
 import { updateSettings } from '../settings/settingsSlice';
@@ -36,6 +37,20 @@ const CHANGES = {
   score: (choice) => recordPracticeScore({ sourceId: 'listening', percent: choice * 50 }),
   review: (choice) =>
     addReview({ source: { cardId: 'book:noun' }, day: 377 + (choice % 2), grade: choice + 1 }),
+  paper: (choice) =>
+    recordPaperResult({
+      id: `sitting-${choice}`,
+      completedAt: formatTimestamp(choice),
+      scores: [],
+      answers: {},
+    }),
+  question: (choice) =>
+    recordQuestionScore({
+      paperId: 'ssc-1-01',
+      questionId: 'q1',
+      score: { appMarks: choice },
+      nowMs: Date.now(),
+    }),
   card: (choice) => setInReview({ cardId: 'book:noun', level: 'A1' }, choice > 0),
 };
 

@@ -83,7 +83,11 @@ export const QUESTIONS = {
     passageId: 'p1',
     answerCount: 1,
     items: [
-      { promptEn: 'Where does he live?', modelEn: 'In Barishal.', keyPoints: ['বরিশাল', 'পূর্ণ বাক্য'] },
+      {
+        promptEn: 'Where does he live?',
+        modelEn: 'In Barishal.',
+        keyPoints: ['বরিশাল', 'পূর্ণ বাক্য'],
+      },
       { promptEn: 'What does he row?', modelEn: 'A boat.', keyPoints: ['নৌকা'] },
     ],
   }),

@@ -10,6 +10,9 @@ import FlatPressable from '../../../src/ui/FlatPressable';
 import { useTheme } from '../../../src/ui/theme';
 import { useReveal } from './useScrollArea';
 
+// A root word fits in its gap. A direction shows only in the panel.
+const MAX_INLINE_HINT_LENGTH = 18;
+
 const APPEARANCES = {
   empty: { fill: 'surface', border: 'switchTrack', content: 'textSecondary', line: 'dashed' },
   filled: { fill: 'primaryContainer', border: 'primaryContainer', content: 'text', line: 'solid' },
@@ -25,7 +28,8 @@ const GapChip = ({ question, item, isSelected, shouldReveal, onSelect }) => {
   const letter = getItemLetter(item);
   const restingAppearance = response ? APPEARANCES.filled : APPEARANCES.empty;
   const { fill, border, content, line } = isSelected ? APPEARANCES.selected : restingAppearance;
-  const hint = item.hintEn && `(${item.hintEn})`;
+  const { hintEn = '' } = item;
+  const hint = hintEn && hintEn.length <= MAX_INLINE_HINT_LENGTH ? `(${hintEn})` : '';
   return (
     <FlatPressable
       ref={viewRef}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { findItem, getGapText, splitAtItems } from '../../../src/papers/paperParts';
 import AppText from '../../../src/ui/AppText';
@@ -59,9 +59,9 @@ const GapText = ({ question, selectedItem, shouldReveal, isTappable, onSelect })
       {getGapText(question)
         .split(/\n+/)
         .map((line, index) => (
-          <Row key={index} isWrapping style={styles.line}>
+          <View key={index} style={styles.line}>
             {line.split(GAP_WORD_PATTERN).map(renderPart)}
-          </Row>
+          </View>
         ))}
     </Card>
   );
@@ -69,7 +69,7 @@ const GapText = ({ question, selectedItem, shouldReveal, isTappable, onSelect })
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 12, paddingVertical: 8, gap: 12 },
-  line: { rowGap: 0, columnGap: 4.5 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4.5 },
   word: { fontSize: 16, paddingTop: 9, paddingBottom: 7 },
   gap: { maxWidth: '100%' },
 });

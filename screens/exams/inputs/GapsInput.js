@@ -48,6 +48,11 @@ const GapPanel = ({ question, item, onSelect }) => {
 
   return (
     <>
+      {Boolean(item.hintEn) && (
+        <AppText variant="captionBold" color="accent" maxFontSizeMultiplier={1.3}>
+          {`(${item.hintEn})`}
+        </AppText>
+      )}
       <ResponseField
         ref={inputRef}
         question={question}
@@ -56,7 +61,6 @@ const GapPanel = ({ question, item, onSelect }) => {
         placeholder={t(
           question.wordBox?.length > 0 ? 'papers.boxPlaceholder' : 'papers.gapPlaceholder',
         )}
-        hint={item.hintEn && `(${item.hintEn})`}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={handleNext}

@@ -8,11 +8,12 @@ import FlatPressable from '../../../src/ui/FlatPressable';
 import Icon from '../../../src/ui/Icon';
 import IconButton from '../../../src/ui/IconButton';
 import Row from '../../../src/ui/Row';
+import TaskChart from '../../../src/writing/TaskChart';
 import { useIsKeyboardVisible } from '../../writing/editor/useIsKeyboardVisible';
 import PassageText from '../PassageText';
 
 /** The passage above its questions. It scrolls by itself, and can be enlarged or folded away. */
-const PassagePane = ({ passage: { titleEn, textEn }, isTappable }) => {
+const PassagePane = ({ passage: { titleEn, textEn, chart }, isTappable }) => {
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isOpen, setIsOpen] = useState(true);
@@ -31,7 +32,7 @@ const PassagePane = ({ passage: { titleEn, textEn }, isTappable }) => {
           >
             <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="primary" />
             <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {titleEn || t('papers.passage')}
+              {titleEn || t(chart ? 'papers.skills.graph' : 'papers.passage')}
             </AppText>
           </FlatPressable>
           {isOpen && (
@@ -48,9 +49,13 @@ const PassagePane = ({ passage: { titleEn, textEn }, isTappable }) => {
         <ScrollView
           persistentScrollbar
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.text}
+          contentContainerStyle={[styles.text, isKeyboardVisible && styles.untitledText]}
         >
-          <PassageText text={textEn} isTappable={isTappable} />
+          {chart ? (
+            <TaskChart chart={chart} />
+          ) : (
+            <PassageText text={textEn} isTappable={isTappable} />
+          )}
         </ScrollView>
       )}
     </Card>
@@ -68,6 +73,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 12,
   },
+  untitledText: { paddingTop: 6 },
   text: { paddingHorizontal: 14, paddingBottom: 10 },
 });
 

@@ -38,6 +38,7 @@ const BottomPanel = ({ panel, footer }) => {
 const QuestionFrame = ({
   paper,
   question,
+  passage = findPassage(paper, question),
   isPractice,
   footer,
   panel,
@@ -47,7 +48,6 @@ const QuestionFrame = ({
   children,
 }) => {
   const { scrollArea, scrollProps, contentRef } = useScrollArea();
-  const passage = findPassage(paper, question);
   return (
     <Screen
       hasTopInset={false}

@@ -37,7 +37,7 @@ const WritingPage = ({ paper, question, onOpenTask }) => {
   );
 };
 
-/** Shows the task, with its given text or chart, and then the page to write on. */
+/** Shows the task, with its given text or chart, and then the page to write on, below that material. */
 const WritingInput = (props) => {
   const { t } = useTranslation();
   const { paper, question, isPractice } = props;
@@ -52,7 +52,7 @@ const WritingInput = (props) => {
 
   if (isWriting)
     return (
-      <QuestionFrame {...props} isFilling>
+      <QuestionFrame {...props} isFilling passage={textEn || chart ? question : undefined}>
         <WritingPage paper={paper} question={question} onOpenTask={handleOpenTask} />
       </QuestionFrame>
     );

@@ -67,6 +67,8 @@ const MarksCard = ({ marker, total, rows, weakSkill, onOpenSkill }) => {
   const { colors } = useTheme();
   const { icon, tint, barColor } = MARKERS[marker];
   const pickScore = (sum) => ({ marks: sum[`${marker}Marks`], maximum: sum[`${marker}Maximum`] });
+  // A trend is that of the whole question type, so it goes beside the larger share of its marks.
+  const isMainMarker = (row) => marker === (row.appMaximum >= row.selfMaximum ? 'app' : 'self');
   if (pickScore(total).maximum === 0) return null;
   return (
     <Card style={styles.card}>
@@ -86,7 +88,7 @@ const MarksCard = ({ marker, total, rows, weakSkill, onOpenSkill }) => {
             key={row.skill}
             skill={row.skill}
             score={pickScore(row)}
-            trend={row.trend}
+            trend={isMainMarker(row) ? row.trend : undefined}
             isWeak={row.skill === weakSkill}
             barColor={barColor}
             onPress={onOpenSkill && (() => onOpenSkill(row.skill))}

@@ -1,9 +1,11 @@
 import { useSelector } from 'react-redux';
 
 import { usePaperLabels } from '../../../src/papers/usePaperLabels';
+import AppText from '../../../src/ui/AppText';
 import Button from '../../../src/ui/Button';
+import Column from '../../../src/ui/Column';
 import Dialog from '../../../src/ui/Dialog';
-import MessageView from '../../../src/ui/MessageView';
+import Mascot from '../../../src/ui/Mascot';
 import Notice from '../../../src/ui/Notice';
 import { selectQuestionStatus } from './useQuestionStatus';
 
@@ -18,11 +20,15 @@ const HandInDialog = ({ sittingId, questions, onConfirm, onClose }) => {
   const flaggedLabels = useSelector((state) => selectLabels(state, ({ isFlagged }) => isFlagged));
   return (
     <Dialog onClose={onClose}>
-      <MessageView
-        pose="idle"
-        title={t('papers.handInTitle')}
-        message={t('papers.handInMessage')}
-      />
+      <Column gap={4} isCentered>
+        <Mascot pose="idle" size={80} hasDisc />
+        <AppText role="heading" variant="heading" isCentered>
+          {t('papers.handInTitle')}
+        </AppText>
+        <AppText color="textSecondary" isCentered>
+          {t('papers.handInMessage')}
+        </AppText>
+      </Column>
       {Boolean(unfinishedLabels) && (
         <Notice icon="create" message={t('papers.unfinishedList', { labels: unfinishedLabels })} />
       )}
