@@ -118,6 +118,8 @@ export const paperFlows = {
     await setNetwork('online');
     await waitForText(t('papers.practiseByType'));
     await capture('papers-first-visit');
+    await pressKey('exams.names.job');
+    await capture('papers-job-tab');
   },
 
   paperFirst: async (preview) => {

@@ -127,6 +127,15 @@ describe('a slice in segments', () => {
     expect(multiSet.mock.calls.flat(2)).toHaveLength(1);
   });
 
+  test('leaves no document behind for its last records once they are removed', async () => {
+    const { storage, save } = await launchWithRecords();
+    const rowCount = storage.rows.size;
+
+    for (let index = 90; index < 95; index += 1) await save(removeField(`key-${index}`));
+
+    expect(storage.rows.size).toBe(rowCount - 1);
+  });
+
   test('reopens with its changed, added and removed records', async () => {
     const { storage, save } = await launchWithRecords();
     await save(setFields({ 'key-42': { index: -1 }, 'new-key': { index: -2 } }));
