@@ -8,7 +8,7 @@ import { useTheme } from '../../src/ui/theme';
 const APPEARANCES = {
   empty: { fill: 'surface', border: 'border', content: 'textSecondary' },
   started: { fill: 'surface', border: 'selectedBorder', content: 'primary' },
-  done: { fill: 'primaryContainer', border: 'primaryContainer', content: 'primary' },
+  done: { fill: 'blueTintBorder', border: 'blueTintBorder', content: 'text' },
   selected: { fill: 'primary', border: 'primary', content: 'onPrimary' },
 };
 

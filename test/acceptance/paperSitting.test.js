@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import GapChip from '../../screens/exams/inputs/GapChip';
@@ -45,6 +47,33 @@ describe('the hub', () => {
     expect(screen.getByText(/^This isn't on your phone yet/)).toBeOnTheScreen();
   });
 });
+
+test.each(['ssc-1-01', 'ssc-2-01', 'hsc-1-01', 'hsc-2-01'])(
+  'the published paper %s can be sat offline from start to result',
+  async (paperId) => {
+    const readJson = (name) => JSON.parse(readFileSync(`content/${name}.json`, 'utf8'));
+    const paper = readJson(`exam-papers/${paperId}`);
+    const { setOnline } = await renderHub({
+      content: {
+        ...buildPaperContent(),
+        examPatterns: readJson('exam-patterns'),
+        examPapers: [paper],
+      },
+      slices: { studyGoal: { purpose: paperId.slice(0, 3) } },
+    });
+    await press('Download 1 paper');
+    await setOnline(false);
+
+    await pressAll([
+      'Model test 1',
+      'Start the paper',
+      ...paper.questions.slice(1).map(() => 'Next'),
+    ]);
+    await pressAll(['Hand in', 'Yes, hand in', 'See the result']);
+
+    expect(screen.getByLabelText('Total: 0 / 100')).toBeOnTheScreen();
+  },
+);
 
 describe('gaps', () => {
   test('a word from the box fills the gap and selects the next', async () => {

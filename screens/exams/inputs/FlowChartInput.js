@@ -5,6 +5,7 @@ import AppText from '../../../src/ui/AppText';
 import Card from '../../../src/ui/Card';
 import Column from '../../../src/ui/Column';
 import Icon from '../../../src/ui/Icon';
+import FieldGroup from './FieldGroup';
 import QuestionFrame from './QuestionFrame';
 import ResponseField from './ResponseField';
 
@@ -20,7 +21,7 @@ const FlowChartInput = (props) => {
           </AppText>
         </Card>
         {question.items.map((item) => (
-          <Column key={item.id} gap={2}>
+          <FieldGroup key={item.id}>
             <Column isCentered>
               <Icon name="arrow-down" size={20} color="primary" />
             </Column>
@@ -31,7 +32,7 @@ const FlowChartInput = (props) => {
               label={t('papers.answerLabel', { letter: getItemLetter(item) })}
               placeholder={t('papers.answerPlaceholder')}
             />
-          </Column>
+          </FieldGroup>
         ))}
       </Column>
     </QuestionFrame>

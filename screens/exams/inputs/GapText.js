@@ -1,13 +1,15 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { findItem, getGapText, splitAtItems } from '../../../src/papers/paperParts';
 import AppText from '../../../src/ui/AppText';
 import Card from '../../../src/ui/Card';
 import Row from '../../../src/ui/Row';
 import TappableWords from '../../../src/ui/TappableWords';
+import { MAX_FONT_SCALE } from '../../../src/ui/typography';
 import GapChip from './GapChip';
 
+const SPACE_WIDTH = 4.5;
 // Splitting on this puts each gap, with the punctuation that touches it, at an odd index.
 const GAP_WORD_PATTERN = /(\S*\{[a-z]\}\S*)/;
 
@@ -30,6 +32,8 @@ const Words = memo(function Words({ text, isTappable }) {
 });
 
 const GapText = ({ question, selectedItem, shouldReveal, isTappable, onSelect }) => {
+  const spaceWidth = SPACE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+
   const renderGapPart = (part, index) => {
     if (index % 2 === 0) return <Words key={index} text={part} />;
     const item = findItem(question, part);
@@ -59,7 +63,7 @@ const GapText = ({ question, selectedItem, shouldReveal, isTappable, onSelect })
       {getGapText(question)
         .split(/\n+/)
         .map((line, index) => (
-          <View key={index} style={styles.line}>
+          <View key={index} style={[styles.line, { columnGap: spaceWidth }]}>
             {line.split(GAP_WORD_PATTERN).map(renderPart)}
           </View>
         ))}
@@ -69,7 +73,7 @@ const GapText = ({ question, selectedItem, shouldReveal, isTappable, onSelect })
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 12, paddingVertical: 8, gap: 12 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4.5 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   word: { fontSize: 16, paddingTop: 9, paddingBottom: 7 },
   gap: { maxWidth: '100%' },
 });

@@ -21,7 +21,10 @@ const PassagePane = ({ passage: { titleEn, textEn, chart }, isTappable }) => {
   if (isKeyboardVisible && !isOpen) return null;
 
   return (
-    <Card color="card" style={[styles.pane, isEnlarged && !isKeyboardVisible && styles.enlarged]}>
+    <Card
+      color="card"
+      style={[styles.pane, isKeyboardVisible ? styles.reduced : isEnlarged && styles.enlarged]}
+    >
       {!isKeyboardVisible && (
         <Row gap={0}>
           <FlatPressable
@@ -64,6 +67,7 @@ const PassagePane = ({ passage: { titleEn, textEn, chart }, isTappable }) => {
 
 const styles = StyleSheet.create({
   pane: { maxHeight: '44%', gap: 0, padding: 0, marginTop: 4, overflow: 'hidden' },
+  reduced: { maxHeight: '36%' },
   enlarged: { maxHeight: '96%' },
   title: {
     flex: 1,

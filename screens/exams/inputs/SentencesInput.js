@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { getItemLetter, hasOneGap } from '../../../src/papers/paperParts';
 import AppText from '../../../src/ui/AppText';
 import Card from '../../../src/ui/Card';
-import Column from '../../../src/ui/Column';
 import PassageText from '../PassageText';
+import FieldGroup from './FieldGroup';
 import ItemPrompt from './ItemPrompt';
 import QuestionFrame from './QuestionFrame';
 import ResponseField from './ResponseField';
@@ -29,7 +29,7 @@ const SentencesInput = (props) => {
         </Card>
       )}
       {items.map((item) => (
-        <Column key={item.id} gap={4}>
+        <FieldGroup key={item.id}>
           <ItemPrompt item={item} />
           <ResponseField
             question={question}
@@ -38,7 +38,7 @@ const SentencesInput = (props) => {
             placeholder={t(hasOneGap(item) ? 'papers.gapPlaceholder' : 'papers.answerPlaceholder')}
             multiline={!isSingleWord(item) && (question.isOpen || !hasOneGap(item))}
           />
-        </Column>
+        </FieldGroup>
       ))}
     </QuestionFrame>
   );

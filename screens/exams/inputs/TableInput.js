@@ -7,6 +7,7 @@ import AppText from '../../../src/ui/AppText';
 import Card from '../../../src/ui/Card';
 import Column from '../../../src/ui/Column';
 import Row from '../../../src/ui/Row';
+import FieldGroup from './FieldGroup';
 import QuestionFrame from './QuestionFrame';
 import ResponseField from './ResponseField';
 
@@ -23,13 +24,14 @@ const Cell = ({ question, heading, text }) => {
       <Column isFilling gap={4}>
         {hasGivenText && <AppText>{replaceItems(question, text, () => GAP_MARKER)}</AppText>}
         {letters.map((letter) => (
-          <ResponseField
-            key={letter}
-            question={question}
-            responseKey={findItem(question, letter).id}
-            label={t('papers.answerLabel', { letter })}
-            leading={<AppText variant="label" color="primary">{`(${letter})`}</AppText>}
-          />
+          <FieldGroup key={letter}>
+            <ResponseField
+              question={question}
+              responseKey={findItem(question, letter).id}
+              label={t('papers.answerLabel', { letter })}
+              leading={<AppText variant="label" color="primary">{`(${letter})`}</AppText>}
+            />
+          </FieldGroup>
         ))}
       </Column>
     </Row>

@@ -1,6 +1,15 @@
 import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 
-const REVEAL_MARGIN = 12;
+// One line of a gap text, so that the words around a gap are in sight too.
+const MAX_REVEAL_MARGIN = 52;
+
+/** Returns the scroll offset nearest to `offset` that shows a view, or its `keptEdge` if it is too tall. */
+const calculateOffset = (offset, { top, height, viewportHeight, keptEdge }) => {
+  const spareHeight = viewportHeight - height;
+  if (spareHeight < 0) return keptEdge === 'top' ? top : top - spareHeight;
+  const margin = Math.min(MAX_REVEAL_MARGIN, spareHeight / 2);
+  return Math.min(Math.max(offset, top - spareHeight + margin), top - margin);
+};
 
 export const ScrollContext = createContext(null);
 
@@ -14,11 +23,11 @@ export const useScrollArea = () => {
   // A new height, as when the keyboard opens, gives a new value, so the selected control is revealed again.
   const scrollArea = useMemo(
     () => ({
-      reveal: (view) =>
+      reveal: (view, keptEdge) =>
         view?.measureLayout(contentRef.current, (left, top, width, height) => {
-          const lowestOffset = top + height + REVEAL_MARGIN - viewportHeight;
-          const y = Math.min(Math.max(offsetY.current, lowestOffset), top - REVEAL_MARGIN);
-          if (viewportHeight > 0) scrollRef.current?.scrollTo({ y: Math.max(0, y) });
+          if (viewportHeight === 0) return;
+          const y = calculateOffset(offsetY.current, { top, height, viewportHeight, keptEdge });
+          scrollRef.current?.scrollTo({ y: Math.max(0, y) });
         }),
     }),
     [viewportHeight],
@@ -34,13 +43,13 @@ export const useScrollArea = () => {
 };
 
 /** Returns a ref for a view that is scrolled into sight when it becomes `isSelected`. */
-export const useReveal = (isSelected) => {
+export const useReveal = (isSelected, keptEdge = 'top') => {
   const scrollArea = useContext(ScrollContext);
   const viewRef = useRef(null);
 
   useEffect(() => {
-    if (isSelected) scrollArea.reveal(viewRef.current);
-  }, [isSelected, scrollArea]);
+    if (isSelected) scrollArea.reveal(viewRef.current, keptEdge);
+  }, [isSelected, keptEdge, scrollArea]);
 
   return viewRef;
 };
