@@ -12,6 +12,10 @@ import TaskChart from '../../../src/writing/TaskChart';
 import { useIsKeyboardVisible } from '../../writing/editor/useIsKeyboardVisible';
 import PassageText from '../PassageText';
 
+/** Above the keyboard there is room for a chart's figures, but not for its drawing. */
+const describeChart = ({ title, unit, points }) =>
+  `${points.map(({ label, value }) => `${label}: ${value}`).join(' · ')}\n${title} (${unit})`;
+
 /** The passage above its questions. It scrolls by itself, and can be enlarged or folded away. */
 const PassagePane = ({ passage: { titleEn, textEn, chart }, isTappable }) => {
   const { t } = useTranslation();
@@ -54,10 +58,10 @@ const PassagePane = ({ passage: { titleEn, textEn, chart }, isTappable }) => {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.text, isKeyboardVisible && styles.untitledText]}
         >
-          {chart ? (
+          {chart && !isKeyboardVisible ? (
             <TaskChart chart={chart} />
           ) : (
-            <PassageText text={textEn} isTappable={isTappable} />
+            <PassageText text={chart ? describeChart(chart) : textEn} isTappable={isTappable} />
           )}
         </ScrollView>
       )}
