@@ -16,8 +16,11 @@ export const fetchDailyWords = (client, knownDays = []) => {
   return client.request({ url: `/daily-words${query}`, schema: zDailyWordList });
 };
 
-export const lookUpWords = (client, spelling) =>
-  client.request({ url: `/words?spelling=${encodeURIComponent(spelling)}`, schema: zWordLookup });
+export const lookUpWords = (client, spelling, { includesPhrases = false } = {}) =>
+  client.request({
+    url: `/words?spelling=${encodeURIComponent(spelling)}&phrases=${includesPhrases}`,
+    schema: zWordLookup,
+  });
 
 // The schema's own result is discarded, because a chunk's hash covers unknown fields and their order.
 const parseChange = ({ id, chunkId, body }, url) => {

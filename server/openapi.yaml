@@ -242,9 +242,13 @@ paths:
           in: query
           required: true
           schema: { type: string, minLength: 1, maxLength: 300, pattern: '^[^\x00]*$' }
+        - name: phrases
+          in: query
+          description: Adds the phrases that begin with a verb among those entries.
+          schema: { type: boolean }
       responses:
         '200':
-          description: The entries, ordered by id.
+          description: The entries.
           content: { application/json: { schema: { $ref: '#/components/schemas/WordLookup' } } }
         default: { $ref: '#/components/responses/Failure' }
   /media/{name}:

@@ -32,7 +32,10 @@ const DictionaryOffer = () => {
 const WordMeaningScreen = ({ navigation, route }) => {
   const { t } = useLocale();
   const isDictionaryAbsent = useDictionary().data === null;
-  const lookup = useWordLookup(route.params.text, { isEnabled: isDictionaryAbsent });
+  const lookup = useWordLookup(route.params.text, {
+    isEnabled: isDictionaryAbsent,
+    includesPhrases: /^ [A-Za-z]/.test(route.params.after),
+  });
   const word = route.params.text.replace(/['’]s$/, '');
 
   const renderEntries = (index) => {

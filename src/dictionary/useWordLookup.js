@@ -21,21 +21,26 @@ const listSpellings = (text) => {
   return [...new Set(spellings)].filter(Boolean).slice(0, MAX_SPELLING_COUNT);
 };
 
-const fetchEntries = async (publicClient, text) => {
+const fetchEntries = async (publicClient, text, includesPhrases) => {
   const results = await Promise.all(
-    listSpellings(text).map((spelling) => lookUpWords(publicClient, spelling)),
+    listSpellings(text).map((spelling, index) =>
+      lookUpWords(publicClient, spelling, { includesPhrases: includesPhrases && index === 0 }),
+    ),
   );
   const words = [...new Map(results.flat().map((word) => [word.id, word])).values()];
   return { words, index: await buildSmallIndex(words) };
 };
 
-/** Fetches the entries of one word, for a phone without the dictionary. `data` is {words, index}. */
-export const useWordLookup = (text, { isEnabled }) => {
+/**
+ * Fetches the entries of one word, for a phone without the dictionary. `data` is {words, index}.
+ * The words around it are never sent: `includesPhrases` fetches every phrase that a verb begins.
+ */
+export const useWordLookup = (text, { isEnabled, includesPhrases = false }) => {
   const publicClient = useDependency('publicClient');
   return useQuery({
     ...CONTENT_QUERY_OPTIONS,
-    queryKey: ['wordLookup', text.toLowerCase()],
-    queryFn: () => fetchEntries(publicClient, text),
+    queryKey: ['wordLookup', text.toLowerCase(), includesPhrases],
+    queryFn: () => fetchEntries(publicClient, text, includesPhrases),
     staleTime: HOUR_MS,
     enabled: isEnabled,
   });

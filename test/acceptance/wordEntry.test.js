@@ -12,6 +12,9 @@ const buildStudyContent = () => {
     content.words.find(({ headword }) => headword === 'courage'),
     {
       ipa: 'ˈkɜrɪdʒ',
+      examples: [
+        { textEn: 'Later I saw him off with the same courage.', textBn: 'আমি বিদায় দিলাম।' },
+      ],
       synonyms: ['nerve', 'pluck'],
       antonyms: ['fear'],
       relatedWords: ['courageous'],
@@ -24,6 +27,7 @@ const buildStudyContent = () => {
     buildEntry('courageous', 'adjective', 'সাহসী, নির্ভীক'),
     buildEntry('take courage', 'idiom', 'বুকে বল আনা'),
     buildEntry('see', 'verb', 'দেখা', { inflectedForms: ['sees', 'saw'] }),
+    buildEntry('see off', 'phrasal verb', 'বিদায় জানানো', { inflectedForms: ['saw off'] }),
   );
   return content;
 };
@@ -94,6 +98,14 @@ describe('without the dictionary', () => {
 
     expect(findControl('see, verb, দেখা')).toBeOnTheScreen();
     expect(backend.requests.filter(({ url }) => url.includes('chunk=words-'))).toEqual([]);
+  });
+
+  test('a tapped verb offers its phrasal verb first', async () => {
+    await openWithoutDictionary();
+
+    await tapWord('saw');
+
+    expect(screen.getAllByTestId('word-row')[0]).toHaveAccessibleName(/^see off/);
   });
 
   test("a tapped word's row opens its entry", async () => {

@@ -13,6 +13,7 @@ import {
 } from '../../api/account';
 import { createApiClient } from '../../api/client';
 import { postAttempts, postRecords } from '../../api/progress';
+import { lookUpWords } from '../../api/words';
 import { buildAttempt } from '../../dev/fakes/storedState';
 import { FIXTURE_CODE } from '../../dev/fixtures/accountRoutes';
 import { DAY_MS, formatTimestamp } from '../../utils/dhakaTime';
@@ -93,6 +94,18 @@ describe.each([
       const guest = bindToken((await createGuestSession(publicClient)).token);
 
       await expect(send(guest)).rejects.toMatchObject({ status: 403, code: 'account_required' });
+    });
+  });
+
+  describe('GET /words', () => {
+    test('an inflected form in capitals finds its entry', async () => {
+      expect(await lookUpWords(publicClient, 'Books')).toContainEqual(
+        expect.objectContaining({ id: 'book:noun' }),
+      );
+    });
+
+    test('an unknown spelling finds nothing', async () => {
+      expect(await lookUpWords(publicClient, 'zzyzx & co', { includesPhrases: true })).toEqual([]);
     });
   });
 

@@ -1,16 +1,11 @@
 package content
 
 import (
-	"context"
-	"database/sql"
 	"encoding/json"
 	"fmt"
-	"strings"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-
-	"moyna/server/internal/catalog"
 )
 
 // SelectPublished starts a query over the published items of kind.
@@ -52,17 +47,6 @@ func FindWordID(db *gorm.DB, spelling string) (string, error) {
 		return "", fmt.Errorf("find word by spelling: %w", err)
 	}
 	return wordID, nil
-}
-
-// LookUpWords returns the published entries that have spelling as their headword, American spelling
-// or inflected form, in any letter case.
-func (service *Service) LookUpWords(ctx context.Context, spelling string) ([]catalog.Word, error) {
-	// The literal kind lets PostgreSQL use the partial indexes.
-	query := service.DB.WithContext(ctx).Where(`kind = 'word' AND (lower(body ->> 'headword') = @spelling
-		OR lower(body ->> 'americanSpelling') = @spelling
-		OR lower(body ->> 'inflectedForms')::jsonb @> jsonb_build_array(CAST(@spelling AS text)))`,
-		sql.Named("spelling", strings.ToLower(spelling)))
-	return ListPublished[catalog.Word](query, catalog.KindWord)
 }
 
 // ReadVersion returns a number that rises with every change to the published content.

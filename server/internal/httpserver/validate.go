@@ -67,7 +67,7 @@ func inflateBody(c fiber.Ctx, operation *openapi3.Operation) error {
 	return nil
 }
 
-// validateParameter checks a path or query parameter. The contract's are strings or integers.
+// validateParameter checks a path or query parameter. The contract's are strings, integers or booleans.
 func validateParameter(c fiber.Ctx, parameter *openapi3.Parameter) error {
 	switch {
 	case parameter.In == openapi3.ParameterInPath:
@@ -78,6 +78,9 @@ func validateParameter(c fiber.Ctx, parameter *openapi3.Parameter) error {
 		text := c.Query(parameter.Name)
 		if number, err := strconv.Atoi(text); err == nil && parameter.Schema.Value.Type.Is(openapi3.TypeInteger) {
 			return validateValue(parameter.Name, parameter.Schema.Value, number)
+		}
+		if _, err := strconv.ParseBool(text); err == nil && parameter.Schema.Value.Type.Is(openapi3.TypeBoolean) {
+			return nil
 		}
 		return validateValue(parameter.Name, parameter.Schema.Value, text)
 	}

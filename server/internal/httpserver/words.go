@@ -8,7 +8,8 @@ import (
 )
 
 func (h handlers) LookUpWords(ctx context.Context, request api.LookUpWordsRequestObject) (api.LookUpWordsResponseObject, error) {
-	words, err := h.Content.LookUpWords(ctx, request.Params.Spelling)
+	includesPhrases := request.Params.Phrases != nil && *request.Params.Phrases
+	words, err := h.Content.LookUpWords(ctx, request.Params.Spelling, includesPhrases)
 	return api.LookUpWords200JSONResponse(words), err
 }
 

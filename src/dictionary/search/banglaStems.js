@@ -8,14 +8,17 @@ const removeEndings = (word, endings) =>
     .filter((ending) => word.endsWith(ending) && word.length - ending.length > 1)
     .map((ending) => word.slice(0, -ending.length));
 
-const appendStems = (words, { afterConsonant, afterVowel, afterAny }) =>
-  words.concat(
-    ...words.map((word) => [
-      ...removeEndings(word, afterConsonant).filter((stem) => !FINAL_VOWEL_PATTERN.test(stem)),
-      ...removeEndings(word, afterVowel).filter((stem) => FINAL_VOWEL_PATTERN.test(stem)),
-      ...removeEndings(word, afterAny),
-    ]),
-  );
+const appendStems = (words, { afterConsonant, afterVowel, afterAny }) => {
+  const stems = words.slice();
+  for (const word of words) {
+    for (const stem of removeEndings(word, afterConsonant))
+      if (!FINAL_VOWEL_PATTERN.test(stem)) stems.push(stem);
+    for (const stem of removeEndings(word, afterVowel))
+      if (FINAL_VOWEL_PATTERN.test(stem)) stems.push(stem);
+    stems.push(...removeEndings(word, afterAny));
+  }
+  return stems;
+};
 
 /**
  * Returns the verbs that normalized `text` is a form of. "গ্রহণ করেছি" gives "গ্রহণ করা". A participle

@@ -1,4 +1,10 @@
 const ASCII_SIZE = 128;
+const MAX_TARGET_LENGTH = 127;
+
+// A search measures many distances, so they share these buffers.
+const createRow = () => new Float64Array(MAX_TARGET_LENGTH + 1);
+const ROWS = [createRow(), createRow(), createRow()];
+const missingCosts = createRow();
 
 /**
  * Returns the cheapest way to turn `typed` into `target`, counting adjacent transpositions.
@@ -8,38 +14,41 @@ const ASCII_SIZE = 128;
  * above `maxCost` may be returned as Infinity.
  */
 export const measureEditDistance = (typed, target, costs, maxCost = Infinity) => {
-  const missingCosts = [];
-  let previousRow = [0];
+  if (target.length > MAX_TARGET_LENGTH) return Infinity;
+  let earlierRow = ROWS[0];
+  let previousRow = ROWS[1];
+  let currentRow = ROWS[2];
+  previousRow[0] = 0;
   for (let column = 0; column < target.length; column += 1) {
-    missingCosts.push(costs.getMissingCost(target, column));
-    previousRow.push(previousRow[column] + missingCosts[column]);
+    missingCosts[column] = costs.getMissingCost(target, column);
+    previousRow[column + 1] = previousRow[column] + missingCosts[column];
   }
 
-  let earlierRow = previousRow;
   for (let row = 0; row < typed.length; row += 1) {
     const letter = typed[row];
     const extraCost = costs.getExtraCost(typed, row);
-    const currentRow = [previousRow[0] + extraCost];
+    currentRow[0] = previousRow[0] + extraCost;
     let minCost = currentRow[0];
     for (let column = 0; column < target.length; column += 1) {
       const targetLetter = target[column];
       const substitutionCost =
         letter === targetLetter ? 0 : costs.getSubstitutionCost(letter, targetLetter);
-      const isTransposed = letter === target[column - 1] && typed[row - 1] === targetLetter;
-      currentRow.push(
-        Math.min(
-          previousRow[column] + substitutionCost,
-          previousRow[column + 1] + extraCost,
-          currentRow[column] + missingCosts[column],
-          isTransposed ? earlierRow[column - 1] + costs.transpositionCost : Infinity,
-        ),
+      const isTransposed =
+        row > 0 && column > 0 && letter === target[column - 1] && typed[row - 1] === targetLetter;
+      currentRow[column + 1] = Math.min(
+        previousRow[column] + substitutionCost,
+        previousRow[column + 1] + extraCost,
+        currentRow[column] + missingCosts[column],
+        isTransposed ? earlierRow[column - 1] + costs.transpositionCost : Infinity,
       );
       minCost = Math.min(minCost, currentRow[column + 1]);
     }
     // A transposition reaches back two rows, so it can still undercut this row's minimum.
     if (minCost > maxCost && costs.transpositionCost > maxCost) return Infinity;
+    const reusedRow = earlierRow;
     earlierRow = previousRow;
     previousRow = currentRow;
+    currentRow = reusedRow;
   }
   return previousRow[target.length];
 };

@@ -50,6 +50,9 @@ const isSilentLetter = (word, index) => {
   return SILENT_LETTER_PATTERN.test(word);
 };
 
+const hasSameStart = (query, key) =>
+  key[0] === query[0] || (key.startsWith(`h${query[0]}`) && isSilentLetter(key, 0));
+
 const SPELLING_COSTS = {
   transpositionCost: 0.5,
   getExtraCost: (typed, index) => getLetterCost(typed, index, 0.7, 0.9),
@@ -114,7 +117,9 @@ const listNearKeyIndexes = ({ keys, signatures }, query) => {
 };
 
 const findTableCandidates = (spellings, sounds, query) => {
-  const soundKeyIndexes = findValues(sounds, buildSoundKey(query));
+  // A "z" stands for the sound of "j" in "zoin", and for that of "s" in "becoz".
+  const soundKeys = new Set([query, query.replace(/(?!^)z/g, 's')].map(buildSoundKey));
+  const soundKeyIndexes = Array.from(soundKeys).flatMap((soundKey) => findValues(sounds, soundKey));
   const keyIndexes = new Set(
     listNearKeyIndexes(spellings, query).concat(
       soundKeyIndexes.slice(0, MAX_RANKED_CANDIDATE_COUNT),
@@ -126,7 +131,7 @@ const findTableCandidates = (spellings, sounds, query) => {
       const key = spellings.keys[keyIndex];
       const editCost =
         measureEditDistance(query, key, SPELLING_COSTS) +
-        (key[0] === query[0] ? 0 : FIRST_LETTER_COST);
+        (hasSameStart(query, key) ? 0 : FIRST_LETTER_COST);
       // A long run of edits counts for little when the two spellings sound the same.
       const cost = soundKeyIndexes.includes(keyIndex)
         ? Math.min(editCost, SOUND_MATCH_FACTOR * Math.sqrt(editCost) + 0.1)

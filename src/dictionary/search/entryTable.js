@@ -1,5 +1,4 @@
 import { compareValues, forEachInBatches, sortInBatches } from './batches';
-import { findLowerBound } from './sortedTable';
 
 // Each column has one cell per entry. `positionsById` lists the current entries in the order of their ids.
 
@@ -28,8 +27,16 @@ export const buildEntryTable = async (words, yieldToEventLoop) => {
   return table;
 };
 
-const findIdIndex = ({ id: ids, positionsById }, id) =>
-  findLowerBound(positionsById.length, (index) => ids[positionsById[index]] < id);
+const findIdIndex = ({ id: ids, positionsById }, id) => {
+  let low = 0;
+  let high = positionsById.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (ids[positionsById[middle]] < id) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+};
 
 export const findPosition = (entries, id) => {
   const position = entries.positionsById[findIdIndex(entries, id)];

@@ -1,4 +1,4 @@
-import { buildIndexParts, openIndexInBatches } from './index';
+import { buildIndexParts, buildSmallIndex, openIndexInBatches } from './index';
 
 // Columns: headword, pos, inflected forms. Most common first.
 const ROWS = [
@@ -127,4 +127,14 @@ describe('single words', () => {
       { id: 'child:noun', matchType: 'misspelt' },
     ]);
   });
+});
+
+test("a small index ranks a common word's form above a rare headword", async () => {
+  const verb = { pos: 'verb', cefr: 'A1', meaningBn: 'পড়া' };
+  const smallIndex = await buildSmallIndex([
+    { ...verb, id: 'fall:verb', headword: 'fall', inflectedForms: ['fell'], frequencyBand: 2 },
+    { ...verb, id: 'fell:verb', headword: 'fell', inflectedForms: [], frequencyBand: 60 },
+  ]);
+
+  expect(smallIndex.findInContext({ text: 'fell' }).entries[0].headword).toBe('fall');
 });

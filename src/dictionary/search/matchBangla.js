@@ -15,6 +15,8 @@ const COMMONEST_VERBS = VERB_LEMMAS.slice(0, 15);
 const RANK_OFFSET = 500;
 const LATER_MEANING_FACTOR = 5;
 const VERBAL_POS = ['verb', 'phrasal verb', 'modal', 'idiom', 'phrase'];
+const ADVERBIAL_POS = ['adverb', 'idiom'];
+const COMMON_NOUN_FACTOR = 8;
 
 const isWholeMeaning = (value) => getTier(value) !== MEANING_TIERS.partOfMeaning;
 
@@ -34,8 +36,10 @@ const findWholeMeaningValues = ({ meanings }, text, limit) =>
 /** Returns the values of the entries that mean `text`, then of those whose meaning contains it. */
 export const findMeaningValues = ({ meanings }, text, limit) => {
   const values = selectSmallest(findValues(meanings, text), limit);
+  const wholeValues = selectWholeMeanings(values);
+  if (wholeValues.length === limit) return wholeValues;
   return [
-    ...selectWholeMeanings(values),
+    ...wholeValues,
     ...selectSmallest(findValuesByPrefix(meanings, `${text} `), limit),
     ...values.filter((value) => !isWholeMeaning(value)),
   ].slice(0, limit);
@@ -75,10 +79,29 @@ export const findReadings = (tables, text, limit) => {
 const createMatches = (values, matchType, assumedBangla, isExact) =>
   values.map((value) => ({ position: getPosition(value), matchType, assumedBangla, isExact }));
 
+const firstPersonFormsByLemma = new Map();
+
 // পাই is "I get" far more often than "pie". Other persons are often nouns: পান, আয়, কর.
-const isEverydayVerbForm = (word, lemma) =>
-  COMMONEST_VERBS.includes(lemma) &&
-  listVerbForms(lemma).some(({ text, person }) => text === word && person === 'first');
+const isEverydayVerbForm = (word, lemma) => {
+  if (!COMMONEST_VERBS.includes(lemma)) return false;
+  if (!firstPersonFormsByLemma.has(lemma)) {
+    const forms = listVerbForms(lemma).filter(({ person }) => person === 'first');
+    firstPersonFormsByLemma.set(lemma, new Set(forms.map(({ text }) => text)));
+  }
+  return firstPersonFormsByLemma.get(lemma).has(word);
+};
+
+// হাতে means "manually", but far more often it is হাত with its case ending.
+const matchNounOfAdverb = (tables, query, exactValues) => {
+  if (!ADVERBIAL_POS.includes(tables.entries.pos[getPosition(exactValues[0])])) return [];
+  const isCommonNoun = (value) =>
+    getTier(value) === MEANING_TIERS.firstMeaning &&
+    tables.entries.pos[getPosition(value)] === 'noun' &&
+    getMeaningRank(value) * COMMON_NOUN_FACTOR < getRank(exactValues);
+  return listNounStems(query).flatMap((stem) =>
+    createMatches(findWholeMeaningValues(tables, stem, 1).filter(isCommonNoun), 'banglaForm', stem),
+  );
+};
 
 const matchWholeMeaning = (tables, query, limit) => {
   const exactValues = findWholeMeaningValues(tables, query, limit);
@@ -88,7 +111,7 @@ const matchWholeMeaning = (tables, query, limit) => {
   );
   return isEverydayVerbForm(query, readingMatches[0]?.assumedBangla)
     ? [...readingMatches.slice(0, 1), ...exactMatches, ...readingMatches]
-    : [...exactMatches, ...readingMatches];
+    : [...matchNounOfAdverb(tables, query, exactValues), ...exactMatches, ...readingMatches];
 };
 
 // Letters that sound alike, such as ি and ী or শ, ষ and স, have the same romanisation.

@@ -58,37 +58,63 @@ const matchMisspelling = (tables, query) => [
   })),
 ];
 
-const matchRomanisedWord = (tables, { bangla, cost }, limit) => {
-  const createMatches = (values, baseCost) =>
-    values.map((value, index) => ({
-      position: getPosition(value),
-      matchType: 'romanised',
-      assumedBangla: bangla,
-      cost:
-        baseCost +
-        getRarityCost(tables, getPosition(value)) +
-        COSTS_BY_MEANING_TIER[getTier(value)] +
-        index * LATER_SYNONYM_COST,
-    }));
-  // Forms outnumber words, so only a close spelling is read as one, and only as its best entry.
-  const readings = cost <= MAX_ROMANISED_FORM_COST ? findReadings(tables, bangla, limit) : [];
-  return [
-    ...createMatches(
-      readings.map(({ values }) => values[0]),
-      cost + ROMANISED_COST + ROMANISED_FORM_COST,
-    ),
-    ...createMatches(findMeaningValues(tables, bangla, limit), cost + ROMANISED_COST),
-  ];
+const createRomanisedMatches = (tables, values, bangla, baseCost) =>
+  values.map((value, index) => ({
+    position: getPosition(value),
+    matchType: 'romanised',
+    assumedBangla: bangla,
+    cost:
+      baseCost +
+      getRarityCost(tables, getPosition(value)) +
+      COSTS_BY_MEANING_TIER[getTier(value)] +
+      index * LATER_SYNONYM_COST,
+  }));
+
+const matchRomanisedMeaning = (tables, { bangla, cost }, limit) =>
+  createRomanisedMatches(
+    tables,
+    findMeaningValues(tables, bangla, limit),
+    bangla,
+    cost + ROMANISED_COST,
+  );
+
+// Forms outnumber words, so only a close spelling is read as one, and only as its best entry.
+const matchRomanisedForm = (tables, { bangla, cost }, limit) => {
+  if (cost > MAX_ROMANISED_FORM_COST) return [];
+  const values = findReadings(tables, bangla, limit).map((reading) => reading.values[0]);
+  return createRomanisedMatches(
+    tables,
+    values,
+    bangla,
+    cost + ROMANISED_COST + ROMANISED_FORM_COST,
+  );
 };
 
 const matchRomanised = (tables, candidates, limit) => {
   const matchLists = [];
   for (const candidate of sortByCost(candidates)) {
     if (matchLists.length === Math.min(limit, MAX_BANGLA_CANDIDATE_COUNT)) break;
-    const matches = matchRomanisedWord(tables, candidate, limit);
+    const matches = [
+      ...matchRomanisedForm(tables, candidate, limit),
+      ...matchRomanisedMeaning(tables, candidate, limit),
+    ];
     if (matches.length > 0) matchLists.push(matches);
   }
   return matchLists.flat();
+};
+
+// This runs with every exact or prefix search, so it skips the words that cannot cost less than those
+// found. Reading a word as a form is slow, and is done only where that guess `canLead` the list.
+const matchCloseRomanised = (tables, query, canLead) => {
+  const candidates = sortByCost(findCloseRomanisedCandidates(tables, query));
+  const matches = [];
+  for (const candidate of candidates.slice(0, INSERTED_MATCH_COUNT)) {
+    if (matches[INSERTED_MATCH_COUNT - 1]?.cost <= candidate.cost + ROMANISED_COST) break;
+    if (canLead) matches.push(...matchRomanisedForm(tables, candidate, INSERTED_MATCH_COUNT));
+    matches.push(...matchRomanisedMeaning(tables, candidate, INSERTED_MATCH_COUNT));
+    sortByCost(matches);
+  }
+  return matches.slice(0, INSERTED_MATCH_COUNT);
 };
 
 // "gave it up", "took her time", "to eat", "a book", "some times".
@@ -168,10 +194,8 @@ export const matchLatin = (tables, query, limit) => {
   if (directMatches.length === 0) return matchWithoutDirectMatch(tables, query, limit);
   if (query.length < MIN_ROMANISED_LENGTH) return directMatches;
 
-  const candidates = findCloseRomanisedCandidates(tables, query);
-  const romanisedMatches = sortByCost(
-    matchRomanised(tables, candidates, INSERTED_MATCH_COUNT),
-  ).slice(0, INSERTED_MATCH_COUNT);
+  const canLead = exactMatches.length === 0 && query.length >= MIN_LEADING_ROMANISED_LENGTH;
+  const romanisedMatches = matchCloseRomanised(tables, query, canLead);
   const leadingCount = Math.max(LEADING_MATCH_COUNT, exactMatches.length);
   const matches = directMatches
     .slice(0, leadingCount)

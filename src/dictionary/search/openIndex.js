@@ -10,9 +10,11 @@ import { matchQuery, trimPunctuation } from './matchQuery';
 import { matchWrittenWord } from './matchSpelling';
 import { normalizeApostrophes } from './normalizeText';
 import { patchTables } from './patchTables';
+import { sortValues } from './rankedValue';
 
 const DEFAULT_LIMIT = 30;
 const PART_BATCH_SIZE = 5;
+const BAND_SIZE = 200;
 
 const removeRepeats = (matches) => {
   const positions = new Set();
@@ -20,10 +22,10 @@ const removeRepeats = (matches) => {
 };
 
 // Keys ignore capitals and punctuation, so this puts "May" before "may" for the text "May".
-const moveHeadwordFirst = (entries, text) => {
-  const isTyped = ({ headword }) => headword === text;
-  return entries.filter(isTyped).concat(entries.filter((entry) => !isTyped(entry)));
-};
+const moveHeadwordFirst = (entries, text) =>
+  entries
+    .filter(({ headword }) => headword === text)
+    .concat(entries.filter(({ headword }) => headword !== text));
 
 const describeContraction = (text) => {
   const expansions = listExpansions(text);
@@ -125,9 +127,12 @@ const createIndex = (tables, baseTables = tables) => {
   };
 };
 
-/** Builds an index of a few `words` in memory. */
-export const buildSmallIndex = async (words) =>
-  createIndex(await buildTables(words, { yieldToEventLoop: () => {} }));
+/** Builds an index of a few `words` in memory. Their positions do not show how common they are, but their bands do. */
+export const buildSmallIndex = async (words) => {
+  const tables = await buildTables(words, { yieldToEventLoop: () => {} });
+  const estimatedRanks = sortValues(words.map(({ frequencyBand }) => frequencyBand * BAND_SIZE));
+  return createIndex({ ...tables, estimatedRanks });
+};
 
 /** Opens the strings that `buildIndexParts` returned. Throws if one is corrupt or outdated. */
 export const openIndex = (parts) => {

@@ -78,7 +78,7 @@ export const sortByContext = (tables, matches, { previousKey, key, nextKey }) =>
       (nextScores[pos] ?? 0) +
       (isInflected && pos === 'verb' ? scoreParticiple(key, previousKey) : 0) +
       (!isInflected && OPEN_CLASSES.includes(pos) ? HEADWORD_SCORE : 0) -
-      1.5 * Math.log(match.position + RANK_OFFSET)
+      1.5 * Math.log((tables.estimatedRanks?.[match.position] ?? match.position) + RANK_OFFSET)
     );
   };
   return matches

@@ -9,6 +9,7 @@ import { findValues, findValuesByPrefix } from './sortedTable';
 
 const MAX_STRICT_COST = 0.45;
 const ENDING_COST = 0.55;
+const LOANWORD_COST = 0.15;
 const DOUBLED_CONSONANT_COST = 0.45;
 const MAX_LENGTH_DIFFERENCE = 4;
 const ENDING_PATTERNS = [/(gul[oia]|der|e?ra|t[aie]|ke)$/, /y?e?r$/, /(gul[oia]|t[ai])(r|te|ke)$/];
@@ -79,12 +80,13 @@ const addDoublingCost = (candidates, query) =>
 export const findRomanisedCandidates = (tables, query) => {
   const maxCost = Math.min(0.4 + query.length * 0.15, 1.9);
   const candidates = listTypedReadings(query)
-    .flatMap((reading) => {
+    .flatMap((reading, index) => {
+      const baseCost = index === 0 ? 0 : LOANWORD_COST;
       const stems = ENDING_PATTERNS.map((pattern) => reading.replace(pattern, '')).filter(
         (stem) => stem !== reading && stem.length > 1,
       );
-      return findBanglaBySound(tables, reading).concat(
-        stems.flatMap((stem) => findBanglaBySound(tables, stem, ENDING_COST)),
+      return findBanglaBySound(tables, reading, baseCost).concat(
+        stems.flatMap((stem) => findBanglaBySound(tables, stem, baseCost + ENDING_COST)),
       );
     })
     .filter(({ cost }) => cost <= maxCost);

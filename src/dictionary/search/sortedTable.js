@@ -30,19 +30,17 @@ export const buildTable = async (valuesByKey, yieldToEventLoop) => {
   return { keys, offsets, values };
 };
 
-/** Returns the first index below `length` for which `isBelow` is false, by binary search. */
-export const findLowerBound = (length, isBelow) => {
+/** Returns the index of the first of the sorted `keys` that is not below `key`, by binary search. */
+const findKeyIndex = ({ keys }, key) => {
   let low = 0;
-  let high = length;
+  let high = keys.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (isBelow(middle)) low = middle + 1;
+    if (keys[middle] < key) low = middle + 1;
     else high = middle;
   }
   return low;
 };
-
-const findKeyIndex = ({ keys }, key) => findLowerBound(keys.length, (index) => keys[index] < key);
 
 export const getValuesAt = ({ offsets, values }, keyIndex) =>
   values.slice(offsets[keyIndex], offsets[keyIndex + 1]);
@@ -63,10 +61,11 @@ export const findValues = (table, key) => {
 };
 
 export const findValuesByPrefix = (table, prefix) => {
-  const values = table.values.slice(
-    table.offsets[findKeyIndex(table, prefix)],
-    table.offsets[findKeyIndex(table, prefix + MAX_CODE_UNIT)],
-  );
+  const start = findKeyIndex(table, prefix);
+  const end = table.keys[start]?.startsWith(prefix)
+    ? findKeyIndex(table, prefix + MAX_CODE_UNIT)
+    : start;
+  const values = table.values.slice(table.offsets[start], table.offsets[end]);
   return applyPatch(table, values, findValuesByPrefix, prefix);
 };
 
