@@ -1,5 +1,6 @@
 import { setWasmUrl } from '@lottiefiles/dotlottie-react';
 import * as database from 'idb-keyval';
+import { Dimensions } from 'react-native';
 
 import { crypto } from '../../src/services/crypto';
 import { speech } from '../../src/services/speech';
@@ -103,6 +104,8 @@ const TimePicker = ({ time, onChange }) => (
 /** Stand-ins for what the browser preview lacks. */
 export const createBrowserServices = () => {
   setWasmUrl('/dotlottie-player.wasm');
+  // A browser reports no font scale, so the screenshots with enlarged text name theirs.
+  Dimensions.get('window').fontScale = globalThis.moynaFontScale ?? 1;
   return {
     storage,
     tokenStore,

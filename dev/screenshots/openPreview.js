@@ -26,7 +26,7 @@ const scaleText = (systemScale) => {
   // A nested span either inherits its size, or is drawn by AppText with a size of its own.
   const elements = [
     ...document.querySelectorAll(
-      ':is([dir=auto], [dir=auto] span[style*=font-size]):not([data-scaled], [aria-hidden])',
+      ':is([dir=auto], [dir=auto] span[style*=font-size]):not([data-scaled], [style*=ionicons])',
     ),
   ];
   const sizes = elements.map((element) => {
@@ -55,6 +55,7 @@ export const openPreview = async ({ browser, api, apiPort, variant, outputDirect
   const t = createI18n(TRANSLATIONS).getFixedT(language);
   const network = { state: 'online' };
   page.setDefaultTimeout(20_000);
+  if (textScale) await page.addInitScript(`globalThis.moynaFontScale = ${textScale}`);
   page.on('pageerror', (error) => console.error(`page error: ${error.stack}`));
 
   await page.routeWebSocket(/league/, () => {});
@@ -95,6 +96,7 @@ export const openPreview = async ({ browser, api, apiPort, variant, outputDirect
   return {
     page,
     t,
+    language,
     api,
     /** Starts the app with `slices` as its stored state. */
     launch: async (slices = {}, extraRows = []) => {

@@ -10,15 +10,17 @@ import Column from '../../src/ui/Column';
 import Icon from '../../src/ui/Icon';
 import Row from '../../src/ui/Row';
 import { SCREEN_MARGIN } from '../../src/ui/theme';
+import { useIsTextLarge } from '../../src/ui/useIsTextLarge';
 import JumpButton from './JumpButton';
 
 /** The card at which the path enters a section. */
 const SectionGate = ({ sectionNumber, isLocked }) => {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const lastUnit = sectionNumber * UNITS_PER_SECTION;
   return (
     <Card style={styles.card}>
-      <View style={styles.scene}>
+      <View style={isTextLarge ? styles.narrowScene : styles.scene}>
         <Scene sectionNumber={sectionNumber} />
       </View>
       <Column isFilling gap={2} style={styles.text}>
@@ -57,6 +59,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   jump: { minHeight: 48, marginTop: 4, paddingHorizontal: 8 },
+  narrowScene: { width: '16%' },
   scene: { width: '36%' },
   text: { justifyContent: 'center', padding: 12 },
 });

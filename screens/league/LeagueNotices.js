@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { selectToday } from '../../src/environment/environmentSlice';
 import { selectTotals } from '../../src/progress/progressSelectors';
+import AppText from '../../src/ui/AppText';
 import Notice from '../../src/ui/Notice';
 import { sumValues } from '../../utils/arrays';
 import { listWeekDates } from '../../utils/dhakaTime';
@@ -11,6 +12,12 @@ const selectWeekXp = (state) =>
   sumValues(
     listWeekDates(selectToday(state)).map((date) => selectTotals(state).days[date]?.xp ?? 0),
   );
+
+const Remark = ({ text }) => (
+  <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} isCentered>
+    {text}
+  </AppText>
+);
 
 const LeagueNotices = ({ week: { currentUser, lastWeek }, isOutdated, hasEnded }) => {
   const { t } = useTranslation();
@@ -22,8 +29,8 @@ const LeagueNotices = ({ week: { currentUser, lastWeek }, isOutdated, hasEnded }
       {currentUser.isExcluded && (
         <Notice isError icon="alert-circle" message={t('league.excluded')} />
       )}
-      {hasEarlierXp && <Notice message={t('league.earlierXp')} />}
-      {lastWeek && !hasEnded && <Notice icon="medal" message={t('league.lastWeek', lastWeek)} />}
+      {lastWeek && !hasEnded && <Remark text={t('league.lastWeek', lastWeek)} />}
+      {hasEarlierXp && <Remark text={t('league.earlierXp')} />}
     </>
   );
 };

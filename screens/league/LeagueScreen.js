@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectIsOnline } from '../../src/environment/environmentSlice';
@@ -97,10 +98,13 @@ const LeagueStandings = ({ navigation, user }) => {
           <Column gap={8}>
             <Podium entries={entries} onReport={setReportedName} />
             {notices}
-            <AppText variant="caption" color="textSecondary" isCentered>
-              {t('league.reportHint')}
-            </AppText>
           </Column>
+        }
+        ListHeaderComponentStyle={styles.listHeader}
+        ListFooterComponent={
+          <AppText variant="caption" color="textSecondary" isCentered style={styles.hint}>
+            {t('league.reportHint')}
+          </AppText>
         }
       />
       {reportedName && (
@@ -134,5 +138,7 @@ const LeagueScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ listHeader: { marginBottom: 8 }, hint: { marginTop: 8 } });
 
 export default LeagueScreen;

@@ -9,7 +9,7 @@ import IconButton from '../../src/ui/IconButton';
 import Row from '../../src/ui/Row';
 import SegmentedControl from '../../src/ui/SegmentedControl';
 import TextButton from '../../src/ui/TextButton';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from '../../src/ui/useIsCompact';
 
 const ExerciseFooter = ({ kind: { isFeedbackDeferred }, question, onSubmit }) => {
   const { t } = useTranslation();

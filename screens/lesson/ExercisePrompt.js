@@ -13,9 +13,10 @@ import AppText from '../../src/ui/AppText';
 import Column from '../../src/ui/Column';
 import Row from '../../src/ui/Row';
 import SpeakerStage from '../../src/ui/SpeakerStage';
+import { useIsCompact } from '../../src/ui/useIsCompact';
+import { useIsTextLarge } from '../../src/ui/useIsTextLarge';
 import ListeningControls from './ListeningControls';
 import RunBanner from './RunBanner';
-import { useIsCompact } from './useIsCompact';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const MAX_TITLE_LENGTH = 24;
@@ -51,6 +52,7 @@ const GapSentence = ({ parts: [textBefore, textAfter], text, isWrong, textStyle 
 const ExercisePrompt = ({ question, speaker, isRepeat, runCount, onAudioFailure }) => {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const isTextLarge = useIsTextLarge();
   const isKeyboardVisible = useIsKeyboardVisible();
   const currentSectionNumber = useSelector(selectCurrentSectionNumber);
   const { exercise, answer, response, isTextForm } = question;
@@ -63,7 +65,7 @@ const ExercisePrompt = ({ question, speaker, isRepeat, runCount, onAudioFailure 
   const maxTextHeight = isCompact ? MAX_COMPACT_SCENE_TEXT_HEIGHT : MAX_SCENE_TEXT_HEIGHT;
   const handleTextLayout = ({ nativeEvent }) =>
     nativeEvent.layout.height > maxTextHeight && setIsTextTall(true);
-  const isCollapsed = isKeyboardVisible || isTextTall;
+  const isCollapsed = isKeyboardVisible || isTextTall || (isTextLarge && !audio);
   const spacerStyle = isCollapsed && exercise.inputMode !== 'typing' && styles.spacer;
   const textStyle = isCompact && styles.compactText;
   const isTitleLong = title.length > MAX_TITLE_LENGTH;

@@ -11,13 +11,13 @@ import Column from '../../src/ui/Column';
 import Notice from '../../src/ui/Notice';
 import Screen from '../../src/ui/Screen';
 import TextButton from '../../src/ui/TextButton';
+import { useIsCompact } from '../../src/ui/useIsCompact';
 import DialogueLines from './DialogueLines';
 import ExamTimer from './ExamTimer';
 import ExerciseFooter from './ExerciseFooter';
 import ExercisePrompt from './ExercisePrompt';
 import FeedbackPanel from './FeedbackPanel';
 import SourceButton from './SourceButton';
-import { useIsCompact } from './useIsCompact';
 import { useQuestion } from './useQuestion';
 
 /** One question, from its prompt to its feedback. `onSubmit` runs on every Check, also without hearts. */

@@ -38,7 +38,10 @@ const FeedbackPanel = ({ exercise, answer, position, onContinue }) => {
   const color = isCorrect ? 'success' : 'error';
   const title = isCorrect ? t(`player.praise.${position % PRAISE_COUNT}`) : t(...wrongTitle);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  // On screen, the colour and the icon say that the answer was wrong.
+  const announcement = isCorrect ? title : `${t('player.notQuite')} ${title}`;
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
   return (
     <EntranceView
@@ -53,7 +56,7 @@ const FeedbackPanel = ({ exercise, answer, position, onContinue }) => {
     >
       <Row gap={0} style={styles.titleRow}>
         <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} size={30} color={color} />
-        <AppText variant="heading" color={color} style={styles.title}>
+        <AppText variant="heading" color={color} maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </AppText>
         {spokenLine && (

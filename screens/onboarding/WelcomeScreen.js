@@ -26,7 +26,7 @@ const WelcomeScreen = ({ navigation }) => {
     >
       {hasDeletionNotice && <Notice icon="trash" message={t('account.deleted')} />}
       <EntranceView style={styles.hero}>
-        <Mascot pose="wave" size={heightPercentageToDP(29)} hasDisc />
+        <Mascot pose="wave" size={heightPercentageToDP(hasDeletionNotice ? 14 : 29)} hasDisc />
         <AppText role="heading" variant="display" color="primary" style={styles.name}>
           Moyna
         </AppText>

@@ -38,7 +38,7 @@ const CastPicker = ({ castName, onSelect }) => {
 };
 
 const styles = StyleSheet.create({
-  grid: { justifyContent: 'center' },
+  grid: { maxWidth: 290, alignSelf: 'center', justifyContent: 'center' },
   option: { padding: 2, borderWidth: 3, borderRadius: 32 },
 });
 

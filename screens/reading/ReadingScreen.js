@@ -16,6 +16,7 @@ import ContentGate from '../../src/ui/ContentGate';
 import Header from '../../src/ui/Header';
 import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
+import { useIsCompact } from '../../src/ui/useIsCompact';
 import ListeningPanel from './ListeningPanel';
 import ModeControl from './ModeControl';
 import PlayButton from './PlayButton';
@@ -25,6 +26,7 @@ import TextReader from './TextReader';
 const ReadingView = ({ reading, initialMode }) => {
   const { t } = useTranslation();
   const startQuiz = useStartQuiz();
+  const isCompact = useIsCompact();
   const canListen = useCanReadAloud({ language: 'en' });
   const [mode, setMode] = useState(initialMode);
   const [isTranslated, setIsTranslated] = useState(false);
@@ -39,7 +41,7 @@ const ReadingView = ({ reading, initialMode }) => {
 
   const banner = (
     <Column gap={12}>
-      <ReadingBanner reading={reading} />
+      {!(isListening && isCompact) && <ReadingBanner reading={reading} />}
       {canListen && <ModeControl mode={mode} onSelect={setMode} />}
     </Column>
   );

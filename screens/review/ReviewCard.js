@@ -12,8 +12,8 @@ import Column from '../../src/ui/Column';
 import Row from '../../src/ui/Row';
 import SegmentBar from '../../src/ui/SegmentBar';
 import { useTheme } from '../../src/ui/theme';
+import { useIsCompact } from '../../src/ui/useIsCompact';
 import ListeningControls from '../lesson/ListeningControls';
-import { useIsCompact } from '../lesson/useIsCompact';
 import CardArtwork from './CardArtwork';
 
 const MAX_LARGE_TEXT_LENGTH = 14;

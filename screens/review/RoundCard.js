@@ -8,12 +8,14 @@ import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
 import Mascot from '../../src/ui/Mascot';
 import Row from '../../src/ui/Row';
+import { useIsTextLarge } from '../../src/ui/useIsTextLarge';
 
 const CARDS_PER_MINUTE = 3;
 
 /** The headline of a review screen. With exercises in its `plan`, it describes and starts that round. */
 const RoundCard = ({ plan, pose, title, message, isStale }) => {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const startQuiz = useStartQuiz();
   const { length } = plan.exercises;
   const [newCount, repeatedCount] = [plan.newWords.length, length - plan.newWords.length];
@@ -36,7 +38,7 @@ const RoundCard = ({ plan, pose, title, message, isStale }) => {
             {length > 0 ? roundText : message}
           </AppText>
         </Column>
-        <Mascot pose={pose} size={92} hasDisc />
+        <Mascot pose={pose} size={isTextLarge ? 56 : 92} hasDisc />
       </Row>
       {length > 0 && (
         <Button

@@ -30,7 +30,7 @@ const Dialog = ({ onClose, children }) => {
 };
 
 const styles = StyleSheet.create({
-  backdrop: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 20, paddingVertical: 48 },
+  backdrop: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 20, paddingVertical: 36 },
   card: { gap: 12, padding: 20, borderRadius: 28, overflow: 'hidden' },
 });
 

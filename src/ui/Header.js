@@ -24,6 +24,7 @@ const Header = ({ title, isTab, onBack, children }) => {
         role="heading"
         variant={isTab ? 'title' : 'heading'}
         numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
         style={[styles.title, isTab && styles.tabTitle]}
       >
         {title}

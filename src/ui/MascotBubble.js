@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native';
 import Mascot from './Mascot';
 import Row from './Row';
 import SpeechBubble from './SpeechBubble';
+import { useIsTextLarge } from './useIsTextLarge';
 
 const MascotBubble = ({ pose, children }) => (
   <Row gap={12}>
-    <Mascot pose={pose} size={88} />
+    <Mascot pose={pose} size={useIsTextLarge() ? 56 : 88} />
     <SpeechBubble style={styles.bubble}>{children}</SpeechBubble>
   </Row>
 );

@@ -5,12 +5,13 @@ import AppText from './AppText';
 import Column from './Column';
 import EntranceView from './EntranceView';
 import Mascot from './Mascot';
+import { useIsCompact } from './useIsCompact';
 
 /** A state of a screen: the mascot in a `pose` that fits it, a message, and the next step as `children`. */
 const MessageView = ({ pose = 'empty', title, message, children }) => (
   <EntranceView style={styles.container}>
     <Column gap={8} isCentered>
-      <Mascot pose={pose} size={heightPercentageToDP(24)} hasDisc />
+      <Mascot pose={pose} size={heightPercentageToDP(useIsCompact() ? 18 : 24)} hasDisc />
       <AppText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>

@@ -4,7 +4,7 @@ import AppText from './AppText';
 import Row from './Row';
 
 const SectionTitle = ({ title, children }) => (
-  <Row isSpread style={styles.row}>
+  <Row isSpread isWrapping style={styles.row}>
     <AppText role="heading" variant="heading">
       {title}
     </AppText>
@@ -12,6 +12,6 @@ const SectionTitle = ({ title, children }) => (
   </Row>
 );
 
-const styles = StyleSheet.create({ row: { minHeight: 36 } });
+const styles = StyleSheet.create({ row: { minHeight: 36, rowGap: 0 } });
 
 export default SectionTitle;

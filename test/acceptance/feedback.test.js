@@ -76,7 +76,7 @@ test('a double tap on Check does not skip the correction', async () => {
 
   await doubleTap('Check', 'Got it');
 
-  expect(screen.getByText('Not quite. The answer:')).toBeOnTheScreen();
+  expect(screen.getByText('Answer:')).toBeOnTheScreen();
 });
 
 test('a double tap on the last Continue does not skip Results', async () => {

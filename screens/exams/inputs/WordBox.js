@@ -8,8 +8,8 @@ import Column from '../../../src/ui/Column';
 import RaisedPressable from '../../../src/ui/RaisedPressable';
 import Row from '../../../src/ui/Row';
 import { SCREEN_MARGIN } from '../../../src/ui/theme';
+import { useIsCompact } from '../../../src/ui/useIsCompact';
 import { splitIntoGroups } from '../../../utils/arrays';
-import { useIsCompact } from '../../lesson/useIsCompact';
 import { useIsKeyboardVisible } from '../../writing/editor/useIsKeyboardVisible';
 
 const MIN_WORDS_PER_ROW = 4;

@@ -10,8 +10,8 @@ import Column from '../../../src/ui/Column';
 import Picture from '../../../src/ui/Picture';
 import RaisedPressable, { TONES } from '../../../src/ui/RaisedPressable';
 import Row from '../../../src/ui/Row';
+import { useIsCompact } from '../../../src/ui/useIsCompact';
 import { splitIntoGroups } from '../../../utils/arrays';
-import { useIsCompact } from '../useIsCompact';
 
 const MAX_GRID_OPTION_LENGTH = 12;
 

@@ -9,7 +9,7 @@ import { DOUBLE_TAP_MS } from '../../../src/ui/DoubleTapGuard';
 import RaisedPressable, { TONES } from '../../../src/ui/RaisedPressable';
 import Row from '../../../src/ui/Row';
 import { useForegroundStopwatch } from '../../../src/ui/useForegroundStopwatch';
-import { useIsCompact } from '../useIsCompact';
+import { useIsCompact } from '../../../src/ui/useIsCompact';
 
 const isSameCell = (cell, otherCell) =>
   cell.side === otherCell?.side && cell.pairIndex === otherCell.pairIndex;

@@ -6,7 +6,7 @@ import { findClosestSentence, markDifferingWords } from '../../../src/exercises/
 import { useSpeakOption } from '../../../src/player/useSpeakOption';
 import Row from '../../../src/ui/Row';
 import { useTheme } from '../../../src/ui/theme';
-import { useIsCompact } from '../useIsCompact';
+import { useIsCompact } from '../../../src/ui/useIsCompact';
 import Tile from './Tile';
 
 const MAX_LARGE_TILE_COUNT = 10;
