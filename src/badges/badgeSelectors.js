@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { sumValues } from '../../utils/arrays';
+import { selectJobMockCount } from '../bank/bankSlices';
 import { selectBookmarkedIds } from '../bookmarks/bookmarksSlice';
 import { buildExamSourceId, EXAMS } from '../exams/mockExam';
 import { selectAttemptedPaperCount } from '../papers/resultSlices';
@@ -18,6 +19,7 @@ const selectResolvedMistakeCount = createSelector(
 
 const selectExamCount = (state) =>
   selectAttemptedPaperCount(state) +
+  selectJobMockCount(state) +
   sumValues(Object.keys(EXAMS).map((name) => selectPracticeCount(state, buildExamSourceId(name))));
 
 export const selectBadgeMetrics = createSelector(

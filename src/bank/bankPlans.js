@@ -1,4 +1,5 @@
 import { shuffleArray } from '../../utils/arrays';
+import { buildExamSourceId } from '../exams/mockExam';
 import { PRACTICE_SIZE } from '../practice/practicePlans';
 import { buildBankChunkId } from './bankChunks';
 import { bankPracticeKind, jobMockKind } from './bankKinds';
@@ -59,7 +60,7 @@ export const buildJobMockPlan = (pattern, topics, answers) => {
   const exercises = shuffleArray([...languageExercises, ...literatureExercises]);
   return {
     kind: jobMockKind.name,
-    sourceId: `job-mock/${id}`,
+    sourceId: buildExamSourceId(id),
     exercises,
     timeLimitMs: Math.ceil((durationSeconds * exercises.length) / questionCount) * 1000,
     context: { titleEn, titleBn, wrongAnswerPenalty },

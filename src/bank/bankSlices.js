@@ -23,6 +23,9 @@ export const {
   selectResults: selectJobMockResults,
 } = defineResultsSlice('jobMockResults');
 
+/** The tombstones of older results count too. */
+export const selectJobMockCount = (state) => Object.keys(state.jobMockResults).length;
+
 export const selectBankAnswers = (state) => state.bankAnswers;
 
 /** Returns {seenCount, correctCount} by topic id. */

@@ -1,4 +1,4 @@
-import { readGrammarTopics, readUnits } from '../../dev/fixtures/contentFiles';
+import { readDirectory, readUnits } from '../../dev/fixtures/contentFiles';
 import { attachInputMode, convertToRecall, gradeResponse } from './exerciseTypes';
 
 const exercises = [
@@ -6,7 +6,9 @@ const exercises = [
     ...lessons.flatMap((lesson) => lesson.exercises),
     ...testExercises,
   ]),
-  ...readGrammarTopics().flatMap((topic) => topic.exercises),
+  ...['grammar', 'question-bank', 'readings']
+    .flatMap(readDirectory)
+    .flatMap((item) => item.exercises),
 ].map(attachInputMode);
 
 const removePunctuation = (word) => word.replace(/^[.,!?;:"“”]+|[.,!?;:"“”]+$/g, '').toLowerCase();

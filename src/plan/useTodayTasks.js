@@ -1,12 +1,14 @@
 import { useEffect } from 'react';
 import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 
+import { selectJobMockCount } from '../bank/bankSlices';
 import { useChunks } from '../content/contentQueries';
 import { UNIT_COUNT } from '../course/courseRules';
 import { selectCurrentUnitId } from '../course/courseSelectors';
 import { useDependency } from '../dependencies/useDependency';
 import { buildExamSourceId } from '../exams/mockExam';
 import { selectDueMistakes, selectOpenMistakes } from '../mistakes/mistakesSlice';
+import { selectPaperResults } from '../papers/resultSlices';
 import { buildGrammarChunkId, GRAMMAR_INDEX_CHUNK_ID } from '../practice/practiceChunks';
 import { buildGrammarSourceId } from '../practice/practicePlans';
 import { selectAveragePercent, selectPracticeCount } from '../practice/practiceScoresSlice';
@@ -27,6 +29,11 @@ const selectNeedsLetters = (state) =>
   selectCurrentUnitId(state) === 1 &&
   selectDoneLetterLessonIds(state).length < LETTER_LESSON_COUNT;
 
+const selectHasTakenMockTest = (state, purpose) =>
+  selectPracticeCount(state, buildExamSourceId(purpose)) > 0 ||
+  selectPaperResults(state).some(({ pattern }) => pattern.startsWith(purpose)) ||
+  (purpose === 'job' && selectJobMockCount(state) > 0);
+
 // Today's own work covers nothing yet, so a plan that is chosen after it, as on a second phone, ticks it off.
 const collectFacts = (state, topics) => {
   const { purpose } = selectStudyGoal(state);
@@ -45,8 +52,7 @@ const collectFacts = (state, topics) => {
       .filter(({ date }) => date !== selectStudyDate(state))
       .map(({ category }) => category),
     hasTakenMockTest:
-      selectPracticeCount(state, buildExamSourceId(purpose)) > 0 &&
-      selectActivityCount(state, 'exam') === 0,
+      selectHasTakenMockTest(state, purpose) && selectActivityCount(state, 'exam') === 0,
     topics: topics.map(({ id, exams }) => ({
       id,
       exams,

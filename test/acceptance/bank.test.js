@@ -84,6 +84,12 @@ test("a mock's marks are listed after a restart", async () => {
   expect(screen.getByText('0.5 / 3')).toBeOnTheScreen();
 });
 
+test("a mock ticks off the plan's mock test", async () => {
+  const { readStoredState } = await sitMock();
+
+  expect((await readStoredState()).activity.questionCounts).toEqual({ exam: 3 });
+});
+
 test('a topic counts the questions that were seen, also when practice is left early', async () => {
   await openJobTab();
   await pressAll([/^Idioms/, /^Practise/]);
