@@ -31,9 +31,9 @@ func buildWords(count int) []catalog.Word {
 	return words
 }
 
-// buildLargeWords returns entries of 30 KB that are all in the bucket words-0.
-func buildLargeWords(count int) []catalog.Word {
-	words := slices.DeleteFunc(buildWords(count*200), func(word catalog.Word) bool { return word.Locate().ChunkID != "words-0" })[:count]
+// buildLargeWords returns 30 entries of 30 KB that are all in the bucket words-0.
+func buildLargeWords() []catalog.Word {
+	words := slices.DeleteFunc(buildWords(6000), func(word catalog.Word) bool { return word.Locate().ChunkID != "words-0" })[:30]
 	for index := range words {
 		words[index].MeaningBn = strings.Repeat("ক", 10_000)
 	}
@@ -74,14 +74,14 @@ func fetchPatch(server *servertest.Server, sinceVersion int, afterID string) api
 func TestOversizedBucketIsSplitWithoutLosingAWord(t *testing.T) {
 	server := servertest.Start(t)
 
-	writeWords(server, true, buildLargeWords(30)...)
+	writeWords(server, true, buildLargeWords()...)
 
 	assert.GreaterOrEqual(t, len(server.FetchChunks()), 4)
 	assert.Len(t, fetchChunkIDsByWordID(server), 30)
 }
 
 func TestEditInASplitBucketChangesOneChunk(t *testing.T) {
-	server, words := servertest.Start(t), buildLargeWords(30)
+	server, words := servertest.Start(t), buildLargeWords()
 	writeWords(server, true, words...)
 	words[0].CEFR = "B2"
 
@@ -89,7 +89,7 @@ func TestEditInASplitBucketChangesOneChunk(t *testing.T) {
 }
 
 func TestShrunkenBucketIsOneChunkAgain(t *testing.T) {
-	server, words := servertest.Start(t), buildLargeWords(30)
+	server, words := servertest.Start(t), buildLargeWords()
 	writeWords(server, true, words...)
 
 	writeWords(server, false, words[5:]...)
@@ -99,7 +99,7 @@ func TestShrunkenBucketIsOneChunkAgain(t *testing.T) {
 
 func TestPatchNamesTheChunkOfEachWordInASplitBucket(t *testing.T) {
 	server := servertest.Start(t)
-	writeWords(server, true, buildLargeWords(30)...)
+	writeWords(server, true, buildLargeWords()...)
 
 	chunkIDs := map[string]string{}
 	for _, change := range fetchPatch(server, 0, "").Changes {

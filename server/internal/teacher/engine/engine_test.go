@@ -48,6 +48,7 @@ func TestAnswerChoosesTheReplyType(t *testing.T) {
 		{"What is the past tense of make?", engine.TypeDefinition, "past: **made**"},
 		{"honset meaning", engine.TypeDefinition, "I read “honset” as **honest**"},
 		{"opposite of big", engine.TypeDefinition, "**small**"},
+		{"How do you pronounce father?", engine.TypeDefinition, "**ফা**দার"},
 		{"difference between cook and eat", engine.TypeDefinition, "**eat**"},
 		{"since vs for", engine.TypeGrammar, "starting point"},
 		{"for ar since er parthokko ki", engine.TypeGrammar, "starting point"},
