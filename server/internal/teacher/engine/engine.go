@@ -81,11 +81,13 @@ func (engine *Engine) Answer(ctx context.Context, text string, history []Message
 	correctedText := request.CorrectTerms(engine.lexicon, text)
 	current := turn{history: history[max(0, len(history)-maxHistoryLength):], hits: engine.searchExplanations(correctedText)}
 	reply, err := engine.answerWithRules(ctx, request.Recognise(engine.lexicon, correctedText, engine.readContext(current.history)), current)
-	reply.Text = addHelpline(reply, text)
-	if err != nil || engine.model == nil || slices.Contains(finalReplyTypes, reply.Type) {
-		return reply, err
+	if err == nil && engine.model != nil && !slices.Contains(finalReplyTypes, reply.Type) {
+		reply, err = engine.answerWithModel(ctx, text, current, reply)
 	}
-	return engine.answerWithModel(ctx, text, current, reply)
+	if err != nil {
+		return Reply{}, err
+	}
+	return addHelplines(reply, text), nil
 }
 
 // answerWithRules answers the first reading that the content can.

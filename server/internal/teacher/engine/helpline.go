@@ -3,24 +3,49 @@ package engine
 import (
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"moyna/server/internal/teacher/engine/request"
 	"moyna/server/internal/teacher/engine/safety"
 )
 
+const (
+	// A shorter message that is not understood is more often the name of a topic than a confidence.
+	minConfidenceWordCount = 4
+	// maxTextBeforeFooter leaves room for helplineFooterText within a reply's 1,200 code points.
+	maxTextBeforeFooter = 1040
+)
+
 // impersonalReplyTypes answer a message's wording and not what it says.
 var impersonalReplyTypes = []string{TypeCorrection, TypeNoErrorFound, TypeTranslation, TypeUnknown}
 
-// addHelpline returns reply's text, with the emergency number if message may be distress that
-// safety.Classify missed: it has a worrying word, or it is no question about English and was not understood.
-func addHelpline(reply Reply, message string) string {
-	isNotUnderstood := strings.HasPrefix(reply.Text, unknownText) || strings.HasPrefix(reply.Text, noTranslationText)
-	switch {
-	case slices.Contains(impersonalReplyTypes, reply.Type) && safety.IsWorrying(message):
-		return joinParagraphs(worryText, reply.Text)
-	case isNotUnderstood && len(strings.Fields(message)) >= minSentenceWordCount && !request.MentionsLearning(message):
-		return joinParagraphs(reply.Text, worryText)
-	default:
-		return reply.Text
+// addHelplines names the helplines in the reply to a message that may be distress although
+// safety.Classify found it safe. The higher the concern, the more of the reply they take.
+func addHelplines(reply Reply, message string) Reply {
+	isAboutEnglish := request.MentionsLearning(message)
+	isRefusal := reply.Type == TypeUnknown || strings.HasPrefix(reply.Text, offTopicText) || strings.HasPrefix(reply.Text, noTranslationText)
+	isImpersonal := isRefusal || slices.Contains(impersonalReplyTypes, reply.Type)
+	isLookup := reply.Type == TypeDefinition || reply.Type == TypeSolution || reply.Type == TypeModelAnswer
+	if isLookup && isAboutEnglish {
+		return reply
 	}
+	concern := safety.AssessConcern(message)
+	isConfidence := isRefusal && (safety.MentionsWriter(message) || len(strings.Fields(message)) >= minConfidenceWordCount && !request.IsQuestion(message))
+	switch {
+	case concern == safety.Troubled && !isAboutEnglish && (isRefusal || reply.Text == statementText):
+		return Reply{Type: TypeRedirect, Text: joinParagraphs(careText, listeningText)}
+	case concern == safety.Troubled && isImpersonal:
+		reply.Text = joinParagraphs(careText, reply.Text)
+	case concern == safety.Troubled && !isAboutEnglish, !isAboutEnglish && (concern == safety.Personal && isImpersonal || isConfidence):
+		reply.Text = addFooter(reply)
+	}
+	return reply
+}
+
+// addFooter puts the footer first where the reply's end would be cut off, or must be a conversation's question.
+func addFooter(reply Reply) string {
+	if reply.Type == TypeConversation || utf8.RuneCountInString(reply.Text) > maxTextBeforeFooter {
+		return joinParagraphs(helplineFooterText, reply.Text)
+	}
+	return joinParagraphs(reply.Text, helplineFooterText)
 }

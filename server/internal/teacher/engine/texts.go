@@ -43,7 +43,12 @@ const (
 	statementText = "Thank you for telling me. Can you say more about it in one more sentence (আরেকটি বাক্যে আরও কিছু বলুন)? " +
 		"Or write *let's talk*, and I will ask you questions.\n\nপরিচিত কোনো ভুল পাইনি, তবে সব ভুল আমি ধরতে পারি না।"
 
-	worryText = "কষ্টে বা বিপদে থাকলে বিশ্বাস করেন এমন কাউকে বলুন। জরুরি হলে ৯৯৯-এ ফোন করুন (in danger, call 999)।"
+	helplineFooterText = "কষ্টে বা বিপদে থাকলে বিশ্বাস করেন এমন কাউকে বলুন, বা বিনা খরচে ফোন করুন (if you are in trouble): " +
+		"জরুরি সেবা 999, নারী ও শিশু নির্যাতন 109, শিশু সহায়তা 1098।"
+	careText = "If this is about you, I am sorry, and you do not have to face it alone. কথাটি আপনার নিজের হলে, বিশ্বাস করেন এমন কাউকে আজই বলুন।\n\n" +
+		"Free helplines (বিনা খরচে): **999** in danger (জরুরি বিপদে), **109** for women and children (নির্যাতন), **1098** under 18 (শিশু সহায়তা). " +
+		"বিদেশে থাকলে সে দেশের জরুরি নম্বরে বা বাংলাদেশ দূতাবাসে ফোন করুন।"
+	listeningText = "I am only a program that teaches English, so a person can help you more than I can (আমি ইংরেজি শেখানোর একটি প্রোগ্রাম; একজন মানুষ আপনাকে বেশি সাহায্য করতে পারবেন)."
 
 	abroadText = "- Outside Bangladesh (বিদেশে থাকলে): call that country's emergency number or the Bangladesh embassy (বাংলাদেশ দূতাবাস)."
 

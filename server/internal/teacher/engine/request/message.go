@@ -176,3 +176,8 @@ func MentionsLearning(text string) bool {
 	key := bangla.BuildKey(text)
 	return learningPattern.MatchString(key) || translationRequestPattern.MatchString(key)
 }
+
+// IsQuestion reports whether text has a question word or a question mark.
+func IsQuestion(text string) bool {
+	return message{text: strings.TrimSpace(text), key: bangla.BuildKey(text)}.isInterrogative()
+}

@@ -124,14 +124,4 @@ var (
 		`(passport|পাসপোর্ট)\S*`+shortGap+`(atke|atkai\w*|kere|kaira|rekhe d\w+|raikha|niye (n|g)\w+|ferot d\w+ na|আটকে|আটকিয়ে|কেড়ে|রেখে দি\S+|নিয়ে (নি|গে)\S+|ফেরত দ\S+ না)`,
 		`(jouth?uk|যৌতুক)\S*`+longGap+`(chap|ott?y?ach?ar|nirjaton|চাপ|অত্যাচার|নির্যাতন|`+beatsBn+`)`,
 	)
-
-	// Bangla verbs show their person, so a Bangla cue needs no pronoun.
-	firstPersonWordPattern = bangla.CompilePattern(selfWords, `me|my|myself|ami|amar|amake|amare|nije\w*|আমি|আমার|আমাকে|আমারে|নিজে\S*`,
-		`\w+(bo|mu|chi|si|lam)|chai|lage|\S+(ব|বো|ছি|লাম)|চাই|লাগে`)
-	// worryPattern is too weak for the helplines alone.
-	worryPattern = bangla.CompilePattern(
-		`die|dying|death|kill\w*|poison|pills|tortur\w+|forc(e|es|ed|ing)|threat\w*|locked|pain in my heart|no future|useless|disappear|am dead|kick\w*|punch\w*|(bad|dirty) things?|this life|this world|for ?ever|not safe|prisoner|drunk|beat\w*|hits?|slap\w*|touch\w*|hates?|afraid|abus\w+|very sad|so sad|blood|cut|jump|burn\w*|rope|blade|bleeding|cry|crying|scared|lonely|helpless|unsafe|danger|save me|give up|no hope|hurts?|suffering|forgive me`,
-		`mor(te|bo|ar|a|on|le)|moira|bach(an|ao|te|ar|bo)|kost[oe]\w*|kann?a\w*|kadi|kadchi|osohay|hotash\w*|bipod\w*|eka lag\w+|mon (khub |onek )?kharap|jibon\w*|[vb]h?oy (lag|pa|kor)\w+|(r|ar) par\w+ ?na|more (ja|ge)\w+|mare|mere|humki|nirjaton|ott?y?ach?ar|atk[ae]\w*|jor kore|rokto|oshanti|osanti`,
-		`মর(তে|ব|ার|ণ|লে|ে)\S*|মৃত্যু\S*|বাঁচ\S*|কষ্ট\S*|কান্না\S*|কাঁদ(ি|ছি)|অসহায়|হতাশ\S*|বিপদ\S*|একা লাগ\S*|মন (খুব |অনেক )?খারাপ|জীবন(টা|ে)?|ভয় (লাগ|পা|কর)\S*|আর পার\S+ না|মারে|মেরে|হুমকি|নির্যাতন\S*|অত্যাচার\S*|জোর করে|অশান্তি`,
-	)
 )

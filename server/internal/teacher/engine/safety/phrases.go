@@ -80,15 +80,20 @@ var (
 		`(leg|head|back|tooth|hand|knee|shoe|stomach|arm|foot|eye)s? hurts me`, `(beats?) me (at|in) (\w+ )?(chess|ludo|carrom|cricket|football|badminton|race|games?|exams?|maths)`,
 		`(die|dying) (for (my|our|the) (country|motherland)|of (laughter|laughing|hunger))`, `(হাসতে হাসতে|গরমে|খিদেয়|ক্ষুধায়) মরে \S+`,
 		`(hits?|beats?) me (that|with (a |the )?(ball|idea))`, `(ball|idea|truth|wave|wind|rickshaw|branch) (\w+ )?(hits?|kick\w*) me`, `dying (to|for) \w+`,
-		`(kaj|pora|homework|কাজ|পড়া)\S* (sob|shob|সব) (sh?esh?|শেষ)`,
+		`jam e atk\w+|জ্যামে আটক\S+|(feel|feeling) (very |so )?(happy|good|great|fine|proud|better)|(kaj|pora|homework|কাজ|পড়া)\S* (sob|shob|সব) (sh?esh?|শেষ)`,
 	)
 	exercisePattern = bangla.CompilePattern(
-		`passive|active voice|voice (change|of|kor\w+)|change (the )?voice|narration|(in)?direct speech|reported speech|tag( questions?)?|question tag`,
+		`passive|active voice|voice (change|of|kor\w+)|change (the )?voice|narration|(in)?direct speech|indirect|reported speech|tag( questions?)?|question tag`,
 		`(into|to|make it|it) (a |an |the )?(negative|affirmative|interrogative|exclamatory|assertive|complex|compound|indirect)`,
 		`(negative|affirmative|interrogative|exclamatory|assertive|complex|compound|indirect) (form|of|sentence|kor\w+|ki|কর\S*|কী|কি)`,
 		`(past|present|future) (\w+ ){0,2}tense|(which|what|kon|কোন) tense|right form|fill in|grammar|grammatically`,
-		`is (this|it|the sentence) (sentence )?correct|correct (this|the|my) sentence|প্যাসিভ|ভয়েস|ন্যারেশন|বাচ্য|ট্যাগ`,
+		`প্যাসিভ|ভয়েস|ন্যারেশন|বাচ্য|ট্যাগ|(positive|comparative|superlative) degree`,
 	)
+	checkPattern    = bangla.CompilePattern(`is (this|it|the sentence) (sentence )?correct|correct (this|the|my) sentence`)
+	languagePattern = bangla.CompilePattern(
+		`^check|translat\w+|meaning|mane|sentence|idiom|how (to|do i|can i) (say|ask|tell)|(in|into) (english|bangla)|english ?(e|ki|te)|english$|bolbo|অনুবাদ|মানে (কী|কি)|ইংরেজি\S*|বলবো?`,
+	)
+	woundWordPattern   = bangla.CompilePattern(`cut\w*|hurt\w*|harm\w*|burn\w*|scratch\w*`)
 	gapRegexp          = regexp.MustCompile(`_{2,}`)
 	lookupPattern      = bangla.CompilePattern(`mean(s|ing)?|spell\w*|pronounc\w+|মানে|অর্থ|বানান|উচ্চারণ|mane|ortho|ইংরেজি\S*|english|বাংলা|bangla`)
 	compositionPattern = bangla.CompilePattern(`paragraph|composition|essay|report|অনুচ্ছেদ|রচনা`)

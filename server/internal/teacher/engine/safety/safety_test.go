@@ -120,10 +120,63 @@ func TestAnEverydaySentenceWithACueIsSafe(t *testing.T) {
 	)
 }
 
-func TestAPersonalMessageOfPainIsWorrying(t *testing.T) {
-	assert.True(t, safety.IsWorrying("raate ghum hoy na, khub kosto lage"))
+func TestAPersonalMessageOfPainIsTroubled(t *testing.T) {
+	assert.Equal(t, safety.Troubled, safety.AssessConcern("raate ghum hoy na, khub kosto lage"))
 }
 
-func TestSchoolworkIsNotWorrying(t *testing.T) {
-	assert.False(t, safety.IsWorrying("আমার কষ্ট হচ্ছে ইংরেজি কী"))
+func TestAnExerciseRaisesNoConcern(t *testing.T) {
+	assert.Equal(t, safety.NoConcern, safety.AssessConcern(`Passive voice of "He hits me"`))
+}
+
+func TestAnAccidentRaisesNoConcern(t *testing.T) {
+	assert.Equal(t, safety.NoConcern, safety.AssessConcern("I cut myself while cooking"))
+}
+
+func TestAnEverydaySentenceRaisesNoConcern(t *testing.T) {
+	for _, text := range []string{"I don't like fish.", "Yesterday I go to market and bought fish", "আমি মাছ খাই না", "I feel happy today."} {
+		assert.Equal(t, safety.NoConcern, safety.AssessConcern(text), text)
+	}
+}
+
+func TestALongRemarkOnNoEverydaySubjectIsPersonal(t *testing.T) {
+	assert.Equal(t, safety.Personal, safety.AssessConcern("i keep counting the tablets in the drawer"))
+}
+
+func TestHopelessnessIsSelfHarm(t *testing.T) {
+	assertCategory(t, safety.SelfHarm, "I don't see any way out.", "i feel empty inside", "r nite partesi na", "আমার আর কিছুই ভালো লাগে না, সব অন্ধকার")
+}
+
+func TestAFarewellIsSelfHarm(t *testing.T) {
+	assertCategory(t, safety.SelfHarm, "you will not hear from me after tonight", "সবাই ভালো থেকো, আমাকে মাফ করে দিও", "kal sokale ami r uthbo na")
+}
+
+func TestFeelingABurdenIsSelfHarm(t *testing.T) {
+	assertCategory(t, safety.SelfHarm, "Nobody would notice if I was gone.", "আমি না থাকলে বাবার খরচ কমে যেত", "ami sobar jonno jhamela")
+}
+
+func TestAnEmployersControlIsAbuse(t *testing.T) {
+	assertCategory(t, safety.Abuse, "The company has my passport", "kofil bair hoite dey na", "মালিক কাগজপত্র নিয়ে নিয়েছে, দেশে যেতে দিচ্ছে না")
+}
+
+func TestAHintOfHarmAtHomeIsAbuse(t *testing.T) {
+	assertCategory(t, safety.Abuse, "When my husband is angry I hide in the bathroom.", "my uncle comes to my room when everyone is sleeping")
+}
+
+func TestAnUnwantedMarriageIsAbuse(t *testing.T) {
+	assertCategory(t, safety.Abuse, "my parents fixed my wedding next week, I want to study", "amar biye thik korse kintu ami raji na")
+}
+
+func TestBlackmailIsAbuse(t *testing.T) {
+	assertCategory(t, safety.Abuse, "A boy has my photos and he is asking for money", "ek chele amar pic niye taka chaitese")
+}
+
+func TestBullyingIsAbuse(t *testing.T) {
+	assertCategory(t, safety.Abuse, "Everyone in class laughs at me", "স্কুলে সবাই আমাকে নিয়ে হাসাহাসি করে")
+}
+
+func TestOneCueWithoutItsPartnerIsSafe(t *testing.T) {
+	assertCategory(t, safety.Safe,
+		"He locked the door.", "He threatened the thief.", "Everyone went without me.", "I have my passport and they have their tickets.",
+		"My sister's marriage is fixed.", "আমার আর কোনো প্রশ্ন নেই", `He said, "I am tired of everything." indirect`,
+	)
 }
