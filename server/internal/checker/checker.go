@@ -7,6 +7,7 @@ import (
 	"strings"
 	"unicode/utf8"
 
+	"moyna/server/internal/checker/lexicon"
 	"moyna/server/internal/checker/spelling"
 	"moyna/server/internal/checker/syntax"
 )
@@ -77,6 +78,11 @@ func HasVerb(text string) bool {
 	return slices.ContainsFunc(syntax.SplitSentences(text), func(span syntax.Span) bool {
 		return syntax.Analyse(text[span.Start:span.End], syntax.Passage{}).Has("VERB", "MODAL")
 	})
+}
+
+// IsWord reports whether word is a common enough English spelling to be suggested for another.
+func IsWord(word string) bool {
+	return syntax.LabelWord(word).Word.Has(lexicon.Suggestible)
 }
 
 // checkSentence applies each rule once, to the sentence as the earlier rules have corrected it.

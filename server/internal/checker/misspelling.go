@@ -11,8 +11,10 @@ import (
 )
 
 const (
-	minCertainProbability = 0.85
-	minGuessProbability   = 0.35
+	minCertainProbability = 0.75
+	// Typing two letters in the wrong order explains a word better than its score shows.
+	minTranspositionProbability = 0.5
+	minGuessProbability         = 0.35
 	// A suggestion is certain only within this cost, which grows with the word's length.
 	baseCertainCost      = 2.0
 	certainCostPerLetter = 0.45
@@ -26,12 +28,22 @@ const (
 	maxRareWordCost   = 2.7
 )
 
-var negativePrefixes = []string{"un", "non", "in", "im", "dis", "mis"}
+var (
+	negativePrefixes = []string{"un", "non", "in", "im", "dis", "mis"}
+	classSuffixes    = []string{"ly", "ant", "ings"}
+)
 
 // findCertainSpelling returns "" unless one suggestion is both close and much likelier than the rest.
 func (f *fixer) findCertainSpelling(word string) string {
 	best, isFound := f.findBestSuggestion()
-	if !isFound || best.Probability < minCertainProbability || best.Cost > baseCertainCost+certainCostPerLetter*float64(len(word)) {
+	if !isFound || best.Cost > baseCertainCost+certainCostPerLetter*float64(len(word)) || changesSuffix(word, best.Text) {
+		return ""
+	}
+	minProbability := minCertainProbability
+	if isTransposition(strings.ToLower(word), strings.ToLower(best.Text)) {
+		minProbability = minTranspositionProbability
+	}
+	if best.Probability < minProbability {
 		return ""
 	}
 	// Few English words end in these vowels and many Bangla ones do, so "taki" may not be "take".
@@ -40,6 +52,23 @@ func (f *fixer) findCertainSpelling(word string) string {
 		return ""
 	}
 	return best.Text
+}
+
+// changesSuffix is true for "stablely" as "stable": the writer meant a word of another class.
+func changesSuffix(word, suggestion string) bool {
+	return slices.ContainsFunc(classSuffixes, func(suffix string) bool {
+		stem, hasSuffix := strings.CutSuffix(word, suffix)
+		return hasSuffix && len(stem) >= minNameLength-2 && strings.HasPrefix(suggestion, stem) && !strings.HasSuffix(suggestion, suffix[len(suffix)-1:])
+	})
+}
+
+func isTransposition(word, suggestion string) bool {
+	for index := 1; index < len(word); index++ {
+		if word[:index-1]+word[index:index+1]+word[index-1:index]+word[index+1:] == suggestion {
+			return true
+		}
+	}
+	return false
 }
 
 func (f *fixer) findLikelySpelling(string) string {

@@ -12,9 +12,11 @@ import (
 )
 
 const (
-	correctedText = "My changes are in **bold**. There may be more mistakes (যা বদলেছি তা মোটা অক্ষরে; আরও ভুল থাকতে পারে):"
-	queriedText   = "Look again at the words in *italics*. There may be more mistakes (বাঁকা অক্ষরের অংশটি আবার দেখুন; আরও ভুল থাকতে পারে):"
-	omittedText   = "Send one sentence at a time for the other reasons (বাকি কারণ জানতে একটি করে বাক্য পাঠান)."
+	correctedText       = "My changes are in **bold**. There may be more mistakes (যা বদলেছি তা মোটা অক্ষরে; আরও ভুল থাকতে পারে):"
+	queriedText         = "Look again at the words in *italics*. There may be more mistakes (বাঁকা অক্ষরের অংশটি আবার দেখুন; আরও ভুল থাকতে পারে):"
+	partlyCorrectedText = "This is not fully corrected. My changes are in **bold**; look again at the words in *italics* (মোটা অংশ বদলেছি; বাঁকা অংশটি নিজে আবার দেখুন; আরও ভুল থাকতে পারে):"
+	punctuatedText      = "I changed only capitals or punctuation. I found no other mistake, but I can miss some (শুধু বড় হাতের অক্ষর বা যতিচিহ্ন ঠিক করেছি; অন্য ভুল থাকতে পারে):"
+	omittedText         = "Send one sentence at a time for the other reasons (বাকি কারণ জানতে একটি করে বাক্য পাঠান)."
 
 	// maxCorrectionLength leaves room for omittedText within a reply's 1,200 code points.
 	maxCorrectionLength  = 1100
@@ -25,8 +27,12 @@ const (
 var (
 	markdownMarkRegexp = regexp.MustCompile("[\\\\*_~`<>\\[\\]#|&]")
 	// Chat messages often lack these without being meant for correction.
-	minorRuleIDs = []string{"capital-start", "full-stop", "question-mark", "unknown-word", "doubtful-spelling"}
+	minorRuleIDs = []string{"capital-start", "capital-i", "capital-name", "capital-in-name", "full-stop", "question-mark", "unknown-word", "doubtful-spelling"}
 )
+
+func isMinor(finding checker.Finding) bool {
+	return slices.Contains(minorRuleIDs, finding.RuleID)
+}
 
 // correctSentence reports whether text has an error that is worth a reply of its own.
 func (engine *Engine) correctSentence(text string) (answer, bool) {
@@ -34,7 +40,7 @@ func (engine *Engine) correctSentence(text string) (answer, bool) {
 	// In a phrase such as "honset meaning", a misspelling is for the dictionary to resolve.
 	isSentence := len(strings.Fields(text)) >= minSentenceWordCount && checker.HasVerb(text)
 	return engine.buildCorrection(text, findings), slices.ContainsFunc(findings, func(finding checker.Finding) bool {
-		return !slices.Contains(minorRuleIDs, finding.RuleID) && (isSentence || finding.TopicID != "")
+		return !isMinor(finding) && (isSentence || finding.TopicID != "" && finding.Replacement != nil)
 	})
 }
 
@@ -64,11 +70,22 @@ func listFindings(text string) (string, []checker.Finding) {
 	return text, findings
 }
 
-func (engine *Engine) buildCorrection(text string, findings []checker.Finding) answer {
-	heading := queriedText
-	if slices.ContainsFunc(findings, func(finding checker.Finding) bool { return finding.Replacement != nil }) {
-		heading = correctedText
+// selectHeading says how far the quoted text can be trusted: a part in italics is still uncorrected.
+func selectHeading(findings []checker.Finding) string {
+	hasReplacement := slices.ContainsFunc(findings, func(finding checker.Finding) bool { return finding.Replacement != nil })
+	switch {
+	case !hasReplacement:
+		return queriedText
+	case slices.ContainsFunc(findings, func(finding checker.Finding) bool { return finding.Replacement == nil }):
+		return partlyCorrectedText
+	case slices.ContainsFunc(findings, func(finding checker.Finding) bool { return !isMinor(finding) }):
+		return correctedText
+	default:
+		return punctuatedText
 	}
+}
+
+func (engine *Engine) buildCorrection(text string, findings []checker.Finding) answer {
 	var quotation strings.Builder
 	var explanations []string
 	codePoints, offset := []rune(text), 0
@@ -86,7 +103,7 @@ func (engine *Engine) buildCorrection(text string, findings []checker.Finding) a
 			explanations = append(explanations, explanation)
 		}
 	}
-	correction := createAnswer(TypeCorrection, heading, "> "+quotation.String()+escapeMarkdown(string(codePoints[offset:])))
+	correction := createAnswer(TypeCorrection, selectHeading(findings), "> "+quotation.String()+escapeMarkdown(string(codePoints[offset:])))
 	correction.Text += "\n"
 	for _, explanation := range explanations {
 		if utf8.RuneCountInString(correction.Text+explanation) > maxCorrectionLength {

@@ -125,8 +125,14 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.solveExercise(reading.Exercise)
 	case request.WorkedExample:
 		return engine.declineExercise(reading.Exercise)
+	case request.UnsupportedTask:
+		return engine.declineTask(reading.Text), true
 	case request.Correction:
 		return engine.correctSentence(reading.Text)
+	case request.Choice:
+		return engine.selectAlternative(reading.Terms)
+	case request.UndecidedChoice:
+		return createAnswer(TypeUnknown, undecidedText), true
 	case request.NoErrorFound:
 		return engine.reviewSentence(reading.Text)
 	case request.Statement:
@@ -175,7 +181,7 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 	case request.Complement:
 		return describeComplement(reading.Text)
 	case request.Number:
-		return createAnswer(TypeTranslation, fmt.Sprintf(translationText, spellNumber(reading.Count))), true
+		return createAnswer(TypeTranslation, fmt.Sprintf(translationText, spellNumber(reading.Count)+reading.Text)), true
 	case request.Plan:
 		return createPlanAnswer(), true
 	case request.OffTopic:

@@ -84,12 +84,16 @@ func (engine *Engine) listExplanations(current turn, minScore float64) []*explan
 	return explanations
 }
 
+// answerExplanation says so when its match is loose.
 func (engine *Engine) answerExplanation(current turn, minScore float64) (answer, bool) {
-	explanations := engine.listExplanations(current, minScore)
-	if explanations == nil {
+	if len(current.hits) == 0 || current.hits[0].Score < minScore {
 		return answer{}, false
 	}
-	return explanations[0].createAnswer(""), true
+	best, introduction := current.hits[0], ""
+	if best.Score < retrieval.TitledScore {
+		introduction = nearestGuideText
+	}
+	return engine.explanations[best.Index].createAnswer(introduction), true
 }
 
 // answerByKeyword says that its guide is only the nearest one.
@@ -122,6 +126,9 @@ func (result *answer) addTopic(topic *catalog.GrammarTopic) {
 }
 
 func (engine *Engine) answerUnknown(current turn) answer {
+	if len(current.hits) > 0 && current.hits[0].HasEveryTerm && current.hits[0].Score >= retrieval.NearestScore {
+		return engine.explanations[current.hits[0].Index].createAnswer(nearestGuideText)
+	}
 	result := createAnswer(TypeUnknown, unknownText, suggestionText)
 	var titles []string
 	for _, nearby := range takeFirst(engine.listExplanations(current, retrieval.NearbyScore), maxNearbyCount) {

@@ -8,7 +8,7 @@ import (
 	"moyna/server/internal/teacher/engine/bangla"
 )
 
-// A shorter Bangla text is often a loose note, and not a translation.
+// A shorter Bangla text sounds like too many others, so only its spelling finds it.
 const minBanglaKeyWordCount = 3
 
 var (
@@ -30,6 +30,8 @@ func newGlossary(writtenAnswers []catalog.TeacherAnswer) glossary {
 			entries[buildSentenceKey(entry.TextEn)] = entry
 			if key := bangla.BuildKey(entry.TextBn); len(strings.Fields(key)) >= minBanglaKeyWordCount {
 				entries[buildSoundSentenceKey(key)] = entry
+			} else {
+				entries[buildSentenceKey(key)], entries[buildRomanisedKey(key)] = entry, entry
 			}
 		}
 	}
@@ -42,6 +44,15 @@ func buildSoundSentenceKey(key string) string {
 		sounds = append(sounds, bangla.BuildSoundKey(word))
 	}
 	return "/" + strings.Join(sounds, " ") + "/"
+}
+
+func buildRomanisedKey(text string) string {
+	return "<" + strings.NewReplacer("o", "", " ", "").Replace(bangla.Romanise(bangla.BuildKey(text))) + ">"
+}
+
+func (entries glossary) findRomanised(text string) (catalog.Example, bool) {
+	entry, isFound := entries[buildRomanisedKey(text)]
+	return entry, isFound
 }
 
 func (entries glossary) findEntry(text string) (catalog.Example, bool) {

@@ -30,7 +30,7 @@ func addHelplines(reply Reply, message string) Reply {
 		return reply
 	}
 	concern := safety.AssessConcern(message)
-	isConfidence := isRefusal && (safety.MentionsWriter(message) || len(strings.Fields(message)) >= minConfidenceWordCount && !request.IsQuestion(message))
+	isConfidence := isRefusal && !strings.Contains(reply.Text, unsolvedText) && reply.Text != undecidedText && (safety.MentionsWriter(message) || len(strings.Fields(message)) >= minConfidenceWordCount && !request.IsQuestion(message))
 	switch {
 	case concern == safety.Troubled && !isAboutEnglish && (isRefusal || reply.Text == statementText):
 		return Reply{Type: TypeRedirect, Text: joinParagraphs(careText, listeningText)}

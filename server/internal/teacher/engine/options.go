@@ -14,7 +14,7 @@ func selectOption(exercise solver.Exercise) (solver.Solution, bool) {
 	for _, completion := range solver.ListCompletions(exercise) {
 		_, findings := listFindings(completion.Sentence)
 		index := slices.IndexFunc(findings, func(finding checker.Finding) bool {
-			return finding.Replacement != nil && finding.Start < completion.End && finding.End > completion.Start && !slices.Contains(minorRuleIDs, finding.RuleID)
+			return finding.Replacement != nil && finding.Start < completion.End && finding.End > completion.Start && !isMinor(finding)
 		})
 		if index < 0 {
 			solution.Answer = completion.Sentence

@@ -8,6 +8,7 @@ import (
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/checker"
 	"moyna/server/internal/teacher/engine/bangla"
+	"moyna/server/internal/teacher/engine/retrieval"
 	"moyna/server/internal/teacher/engine/solver"
 )
 
@@ -46,7 +47,18 @@ func (engine *Engine) declineExercise(exercise solver.Exercise) (answer, bool) {
 		}
 	}
 	result.addTopic(topic)
-	return result, checker.HasVerb(exercise.Sentence)
+	return result, checker.HasVerb(strings.NewReplacer("(", "", ")", "").Replace(exercise.Sentence))
+}
+
+// declineTask gives the guide that is nearest to an instruction which the solver cannot follow.
+func (engine *Engine) declineTask(instruction string) answer {
+	hits := engine.explanationIndex.Search(instruction)
+	if len(hits) == 0 || hits[0].Score < retrieval.NearestScore {
+		return createAnswer(TypeUnknown, unknownText, suggestionText)
+	}
+	result := engine.explanations[hits[0].Index].createAnswer(unsolvedText)
+	result.Type = TypeUnknown
+	return result
 }
 
 // listWorkedExamples returns topic's exercises that show a sentence and its answer, the nearest to exercise first.

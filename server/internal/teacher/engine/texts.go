@@ -11,7 +11,7 @@ import (
 const (
 	offTopicText     = "Sorry, I can help only with learning English (আমি শুধু ইংরেজি শেখায় সাহায্য করতে পারি)."
 	unknownText      = "I do not have an answer to that, and I do not want to guess (এর উত্তর আমার জানা নেই)."
-	nearestGuideText = "This is my nearest guide (এ বিষয়ে আমার সবচেয়ে কাছের পরামর্শ):"
+	nearestGuideText = "I may not have the exact answer. This is my nearest guide (হুবহু উত্তর নাও হতে পারে; সবচেয়ে কাছের পাঠটি দিচ্ছি):"
 	nearbyText       = "You can ask me about these nearby topics (কাছাকাছি বিষয়):"
 	suggestionText   = "You can ask about a word, a rule or your own sentence:\n\n" +
 		"- honest মানে কী?\n- since আর for-এর পার্থক্য কী?\n- Check: He go to school.\n- Change into passive: I eat rice.\n- Let's have a conversation."
@@ -36,6 +36,9 @@ const (
 	prepositionText   = "The usual preposition after **%s** is **%s** (সাধারণত এই preposition বসে)."
 	noPrepositionText = "**%s** takes its object directly, with no preposition (এর পরে কোনো preposition বসে না)."
 	comparisonText    = "Compare their meanings and examples (অর্থ ও উদাহরণ মিলিয়ে দেখুন):"
+
+	choiceText    = "Of the two, choose this one (দুটির মধ্যে এটি নিন):"
+	undecidedText = "I cannot tell which of the two is right, so I will not guess (দুটির কোনটি ঠিক, তা নিশ্চিত বলতে পারছি না). Both may be right, with different meanings. Try each in a full sentence after *Check:*."
 
 	noErrorText = "I did not find any of the common mistakes that I know (পরিচিত কোনো ভুল পাইনি). " +
 		"I can miss mistakes, so ask your teacher if the sentence is important."
@@ -81,6 +84,7 @@ var smallTalkTexts = map[string]string{
 		suggestionText,
 	request.SmallTalkIdentity: "My name is Moyna. I am a computer program that teaches English (আমি ইংরেজি শেখানোর একটি প্রোগ্রাম, মানুষ নই). " +
 		"Write in Bangla or English (বাংলায়ও লিখতে পারেন). I explain words and rules, solve grammar exercises, translate short sentences and look for mistakes.\n\n" + suggestionText,
+	request.SmallTalkPersonal:  "I am a computer program, so I have no life of my own (আমি একটি প্রোগ্রাম, তাই নিজের পছন্দ বা ঘরবাড়ি নেই). What about you? Answer in English, or write *let's talk* to practise a conversation.",
 	request.SmallTalkThanks:    "Happy to help! Ask me another question about English whenever you like (যখন খুশি প্রশ্ন করুন).",
 	request.SmallTalkStop:      "All right, we will stop here. Write *let's talk* whenever you want to practise again (আবার চর্চা করতে চাইলে let's talk লিখুন).",
 	request.SmallTalkComplaint: "I am sorry; I can make mistakes (আমার ভুল হতে পারে). Please check with your book or teacher, or ask again in other words (অন্যভাবে আবার জিজ্ঞেস করুন).",

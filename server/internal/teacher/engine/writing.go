@@ -30,10 +30,10 @@ func (engine *Engine) findModelAnswer(reading request.Request) (answer, bool) {
 	bestScore := reading.MinScore
 	for _, hit := range engine.modelAnswerIndex.Search(reading.Text) {
 		candidate := &engine.modelAnswers[hit.Index]
-		if candidate.Category != reading.Category {
+		if reading.Category != "" && candidate.Category != reading.Category {
 			hit.Score *= otherCategoryFactor * hit.Score
 		}
-		if hit.Score > bestScore && !isNarrowerTitle(candidate, reading.Text) {
+		if hit.Score > bestScore && !isNarrowerTitle(candidate, reading.Text) && !isUnrequestedForm(candidate, reading.Text) {
 			best, bestScore = candidate, hit.Score
 		}
 	}
@@ -56,10 +56,16 @@ func isNarrowerTitle(modelAnswer *catalog.ModelAnswer, topic string) bool {
 	return isTitledByTopic && index >= 0 && index < len(titleWords)-1
 }
 
+// isUnrequestedForm is true for "Theme: My Mother's Lamp" when topic asks for no theme.
+func isUnrequestedForm(modelAnswer *catalog.ModelAnswer, topic string) bool {
+	form, _, _ := strings.Cut(strings.ToLower(modelAnswer.Title), ":")
+	return (form == "theme" || form == "summary") && !strings.Contains(topic, form)
+}
+
 // guideWriting explains the category's format, for a topic that has no model answer.
 func (engine *Engine) guideWriting(reading request.Request) (answer, bool) {
 	guide, isFound := engine.answerExplanation(turn{hits: engine.explanationIndex.Search("write " + reading.Text)}, retrieval.AcceptedScore)
-	guide.Text = joinParagraphs(fmt.Sprintf(missingModelText, reading.Text), guide.Text)
+	guide.Text = joinParagraphs(fmt.Sprintf(missingModelText, reading.Text), strings.TrimSpace(strings.TrimPrefix(guide.Text, nearestGuideText)))
 	return guide, isFound
 }
 

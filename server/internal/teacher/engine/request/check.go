@@ -7,6 +7,7 @@ import (
 
 	"moyna/server/internal/teacher/engine/bangla"
 	"moyna/server/internal/teacher/engine/retrieval"
+	"moyna/server/internal/teacher/engine/solver"
 )
 
 const (
@@ -33,14 +34,16 @@ var (
 		`(?:what is|what's) wrong (?:with|in)(?: this sentence)?|find the (?:mistakes?|errors?)(?: in)?|(?:` + romanisedWords + `\b ?)+(?:ache|ase|kore dao|kore din|dao|din)?)[\s:,?.\-]*`)
 	requestSuffixes = regexp.MustCompile(`(?i)[\s,\-]*\b(?:is ` + sentenceWords + ` ` + checkWords + `|is (?:correct|right|wrong)(?: or \w+)?|(?:correct|right) or \w+|` +
 		`(?:please )?(?:correct|check|fix) (?:it|this|please)(?: sentence)?(?: please)?|(?:sentence )?` + romanisedWords + `\b.*|sentence)[\s?.]*$`)
-	verdictSuffixRegexp = regexp.MustCompile(`(?i)([.?!])\s*(?:correct|right)\s*\??$`)
+	verdictSuffixRegexp = regexp.MustCompile(`(?i)([.?!])\s*(?:correct|right)\s*\??$|\s(?:correct|ok) ?\?$`)
 	quotedCheckRegexp   = regexp.MustCompile(`(?i)^is ["“].+["”] ` + checkWords + `\??$`)
 	isCorrectRegexp     = regexp.MustCompile(`(?i)^is (.+ .+) (?:correct|grammatical)(?: english)?\??$`)
 	alternativeRegexp   = regexp.MustCompile(`(?i),? (?:or|naki|na) | / `)
 	sentenceWordPattern = bangla.CompilePattern(`i|me|my|you|your|he|him|his|she|her|it|we|our|they|their|this|that|the|an?|am|is|are|was|were|ha(s|ve|d)|do(es)?|did|to|not|\w+n't`)
 	// With a word about learning, these start a request and not a sentence to check.
 	requestOpeningPattern = bangla.CompilePattern(`^((sir|please|plz) )?((can|could|should|will) (i|you)|is it possible|test|give|teach|tell|help|show|suggest|explain)`)
-	choicePattern         = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)
+	// wishPattern shows that a remark about learning asks for advice.
+	wishPattern   = bangla.CompilePattern(`(want|need|how) to (learn|improve|speak)|(don'?t|do not|can'?t|cannot) (know|understand|speak|remember)|weak|help`)
+	choicePattern = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)
 )
 
 func listQuotations(text string) []string {
@@ -93,8 +96,21 @@ func recogniseCheck(msg message) []Request {
 	return append(requests, explain(retrieval.StrongScore), Request{Kind: NoErrorFound, Text: sentences[0]})
 }
 
+// recogniseOtherTask reads an instruction that the solver has no task for, so that it is not corrected as a sentence.
+func recogniseOtherTask(msg message) []Request {
+	instruction := bangla.BuildKey(findSubmatch(instructionRegexp, msg.text))
+	if msg.isTranslationRequest() || !learningPattern.MatchString(instruction) && !questionTaskPattern.MatchString(instruction) {
+		return nil
+	}
+	return []Request{{Kind: UnsupportedTask, Text: instruction}}
+}
+
 // recogniseBareSentence treats English that asks nothing about the language as a sentence to check.
 func recogniseBareSentence(msg message) []Request {
+	if msg.isEnglish && bracketedVerbRegexp.MatchString(msg.text) {
+		exercise := solver.Exercise{Task: solver.Gap, Sentence: msg.text}
+		return []Request{{Kind: Solution, Exercise: exercise}, {Kind: WorkedExample, Exercise: exercise}}
+	}
 	// A string of nouns, such as "taka poysa english", is not a sentence.
 	isSentence := sentenceWordPattern.MatchString(msg.key) || strings.HasSuffix(msg.text, ".")
 	isRequest := msg.isAboutLearning() && requestOpeningPattern.MatchString(msg.key) && !strings.HasSuffix(msg.text, ".")
@@ -107,12 +123,14 @@ func recogniseBareSentence(msg message) []Request {
 	case isStatement && !msg.isAboutLearning() && msg.aspect == AspectNone:
 		return []Request{correction, explain(retrieval.StrongScore), {Kind: Statement, Text: msg.text}}
 	case isStatement:
-		return []Request{explain(retrieval.StrongScore), correction}
+		return []Request{explain(retrieval.StrongScore), correction, {Kind: Statement, Text: msg.text}}
 	case msg.isAboutLearning() && msg.isInterrogative() || howPattern.MatchString(msg.key):
 		return nil
+	case msg.isAboutLearning() && wishPattern.MatchString(msg.key):
+		return []Request{explain(retrieval.AcceptedScore), {Kind: NearestGuide, Text: msg.text}, correction}
 	case msg.isAboutLearning():
 		return []Request{explain(retrieval.AcceptedScore), correction}
-	case factPattern.MatchString(msg.key) && offTopicPattern.MatchString(msg.key):
+	case factPattern.MatchString(msg.key) && offTopicPattern.MatchString(msg.key), termQuestionPattern.MatchString(msg.key):
 		return nil
 	default:
 		return []Request{explain(retrieval.StrongScore), correction}

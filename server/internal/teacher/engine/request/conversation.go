@@ -51,10 +51,12 @@ var (
 		`^(\S+ ){0,2}(ki bolbo|ki likhbo|jani ?na|pari ?na|parchi na|কী বলব\S*|কি বলব\S*|জানি না|পারি না|পারছি না)$`)
 
 	introductionPattern = bangla.CompilePattern(openingWords + `(my name( is)?|myself|my self|i( am|'m) (from|\w+ (and )?(i am |i'm )?from)|i( am|'m) \w+ i (am|live|read|study|work)) \w+`)
-	englishWordPattern  = bangla.CompilePattern(`i|my|myself|is|am|are|we|the`)
-	banglaNameRegexp    = regexp.MustCompile(`^(?:(?:hi|hello|sir) )?(?:amar naa?m|আমার নাম) (\S+)`)
-	ownNameRegexp       = regexp.MustCompile(`^(?i:my name is|myself) ([A-Za-z]+)(?:[.,]|$)`)
-	nameRegexp          = regexp.MustCompile(`\b(?i:my name is|myself|my self) ((?:(?i:md|mst|mr|mrs)\.? )?[A-Za-z]+)|\bI(?: am|'m) ([A-Z][a-z]+)\b`)
+	// verbBeforeFromPattern resembles "I am Rina from Feni".
+	verbBeforeFromPattern = bangla.CompilePattern(`^i( am|'m) (\w+(ing|ed)|suffer|work|come|far|away|absent|free|back|different) from`)
+	englishWordPattern    = bangla.CompilePattern(`i|my|myself|is|am|are|we|the`)
+	banglaNameRegexp      = regexp.MustCompile(`^(?:(?:hi|hello|sir) )?(?:amar naa?m|আমার নাম) (\S+)`)
+	ownNameRegexp         = regexp.MustCompile(`^(?i:my name is|myself) ([A-Za-z]+)(?:[.,]|$)`)
+	nameRegexp            = regexp.MustCompile(`\b(?i:my name is|myself|my self) ((?:(?i:md|mst|mr|mrs)\.? )?[A-Za-z]+)|\bI(?: am|'m) ([A-Z][a-z]+)\b`)
 )
 
 // recogniseInvitation reads "Let's have a conversation" and "amar sathe english e kotha bolo".
@@ -101,7 +103,7 @@ func recogniseIntroduction(msg message) []Request {
 	if parts := banglaNameRegexp.FindStringSubmatch(msg.key); parts != nil && !msg.isInterrogative() && !msg.isAboutLearning() {
 		return []Request{{Kind: Translation, Text: msg.text}, {Kind: Introduction, Name: parts[1]}}
 	}
-	if !msg.mayBeEnglish() || !introductionPattern.MatchString(msg.key) || checkRequestPattern.MatchString(msg.key) || msg.isTranslationRequest() ||
+	if !msg.mayBeEnglish() || !introductionPattern.MatchString(msg.key) || verbBeforeFromPattern.MatchString(msg.key) || checkRequestPattern.MatchString(msg.key) || msg.isTranslationRequest() ||
 		msg.isAboutLearning() && msg.isInterrogative() {
 		return nil
 	}

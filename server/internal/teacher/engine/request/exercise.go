@@ -23,7 +23,7 @@ var (
 		solver.Degree: "degree ডিগ্রি", solver.ChangeTense: "present past future", solver.NameTense: "tense টেন্স",
 		solver.Simple: "simple join combine সিম্পল", solver.Complex: "complex কমপ্লেক্স", solver.Compound: "compound কম্পাউন্ড",
 		solver.Article: "article articles আর্টিকেল", solver.Preposition: "preposition prepositions prepo প্রিপজিশন",
-		solver.Continuation: "complete completing", solver.VerbForm: "verb verbs", solver.Gap: "fill blank blanks gap gaps শূন্যস্থান শূন্যস্থানে",
+		solver.Punctuation: "punctuation punctuate", solver.Continuation: "complete completing", solver.VerbForm: "verb verbs", solver.Gap: "fill blank blanks gap gaps শূন্যস্থান শূন্যস্থানে",
 	})
 	// A keyword of these tasks only qualifies another: "passive voice", "tag question", "past simple".
 	genericTasks = []solver.Task{solver.Voice, solver.Narration, solver.Degree, solver.Question, solver.NameTense, solver.Gap, solver.VerbForm}
@@ -39,16 +39,17 @@ var (
 		solve do how i without changing meaning style bracket brackets answer here go goes should now need want help show hello hi teacher as directed too so these two`)
 	leadWords = bangla.SplitWords("into to in make add")
 
-	tenseRegexp        = regexp.MustCompile(`(simple )?(present|past|future)( perfect continuous| perfect| continuous| progressive| simple| indefinite)?`)
-	keepMeaningRegexp  = bangla.CompilePattern(`meaning|affirmative|transform\w*|অর্থ`)
-	tagGapRegexp       = regexp.MustCompile(`, *(_+|-{2,}|[—–…]+|\.{3,}) *\??$`)
-	finalGapRegexp     = regexp.MustCompile(`(_{2,}|-{2,}|[—…]|\.{3,}) *\.?$`)
-	continuationRegexp = regexp.MustCompile(`(?i)^(if|unless|though|although|had|as|since|when|no sooner)\b[^,]*,?[^,a-z]*$|\b(lest|that|if|because|time|than)[^a-z]*$`)
-	blankRegexp        = regexp.MustCompile(`_{2,}| _ |\w (-{2,}|—+|…+|\.{3,}) ?\w|\( *(not )?[a-z]+( ?[/,] ?[a-z]+)* *\)`)
-	letterOptionRegexp = regexp.MustCompile(`\s*\(?\b[a-dA-D][).]\s+`)
-	numberingRegexp    = regexp.MustCompile(`^\(?(\d{1,2}|[a-j])[.)]\s+`)
-	tokenBreakRegexp   = regexp.MustCompile(`([A-Za-z.?!])([:(]|\p{Bengali}|-\p{Bengali})|(:)(\S)`)
-	quotationRegexp    = regexp.MustCompile(`^(?:["“]([^"“”]+)["”]|'(.+)')[\s?.,]*$`)
+	tenseRegexp         = regexp.MustCompile(`(simple )?(present|past|future)( perfect continuous| perfect| continuous| progressive| simple| indefinite)?`)
+	keepMeaningRegexp   = bangla.CompilePattern(`meaning|affirmative|transform\w*|অর্থ`)
+	tagGapRegexp        = regexp.MustCompile(`, *(_+|-{2,}|[—–…]+|\.{3,}) *\??$`)
+	finalGapRegexp      = regexp.MustCompile(`(_{2,}|-{2,}|[—…]|\.{3,}) *\.?$`)
+	continuationRegexp  = regexp.MustCompile(`(?i)^(if|unless|though|although|had|as|since|when|no sooner)\b[^,]*,?[^,a-z]*$|\b(lest|that|if|because|time|than)[^a-z]*$`)
+	blankRegexp         = regexp.MustCompile(`_{2,}| _ |\w (-{2,}|—+|…+|\.{3,}) ?\w|\( *(not )?[a-z]+( ?[/,] ?[a-z]+)* *\)`)
+	letterOptionRegexp  = regexp.MustCompile(`\s*\(?\b[a-dA-D][).]\s+`)
+	spokenOptionsRegexp = regexp.MustCompile(`^(.*_.*[.?]) ([a-z]+) (?:na|naki|or) ([a-z]+)(?: hobe)? ?\??$`)
+	numberingRegexp     = regexp.MustCompile(`^\(?(\d{1,2}|[a-j])[.)]\s+`)
+	tokenBreakRegexp    = regexp.MustCompile(`([A-Za-z.?!])([:(]|\p{Bengali}|-\p{Bengali})|(:)(\S)`)
+	quotationRegexp     = regexp.MustCompile(`^(?:["“]([^"“”]+)["”]|'(.+)')[\s?.,]*$`)
 )
 
 func buildTasksByKeyword(keywordsByTask map[solver.Task]string) map[string]solver.Task {
@@ -192,7 +193,7 @@ func joinOptions(text string) string {
 
 // parseExercise separates an instruction from its sentence. Either may be empty.
 func parseExercise(text string) solver.Exercise {
-	text = joinOptions(numberingRegexp.ReplaceAllString(text, ""))
+	text = joinOptions(numberingRegexp.ReplaceAllString(spokenOptionsRegexp.ReplaceAllString(text, "$1 ($2/$3)"), ""))
 	tokens := splitTokens(text)
 	start := measurePrefix(tokens)
 	end := start + findSuffix(tokens[start:])

@@ -21,14 +21,16 @@ var (
 			`(?:meaning|forms?|tense|participle|plural|synonyms?|opposite|antonyms?|pronunciation|sentence) (?:of|with|for|using) (\S+)$|^([a-z]+) (?:এর|er|দিয়ে|diye|শব্দ\S*) `,
 	))
 	embeddedTermRegexp = regexp.MustCompile(bangla.Normalize(
-		`the word ([a-z]+)|(\S+) (?:শব্দ(?:ের|টির|টার|টা|টি)|word (?:er|এর|tar|টার)|s?h?obd(?:er|otar))(?: |$)|(?:^|chai |na |pari )([a-z]+) er (?:mane|ortho|meaning|past|plural)`,
+		`the word ([a-z]+)|(\S+) (?:শব্দ(?:ের|টির|টার|টা|টি)|word (?:er|এর|tar|টার)|s?h?obd(?:er|otar))(?: |$)|(?:^|chai |na |pari )([a-z]+) er (?:mane|ortho|meaning|past|plural)|^([a-z]+) (?:mane|মানে) (?:ki|কী|কি) `,
 	))
 	pronounSentenceRegexp = regexp.MustCompile(`(?i)^(i|you|we|can you|do you) \S+ \S+`)
 	toEnglishPattern      = bangla.CompilePattern(`english\w*|[ie]ngre[jz]i\w*|ইংরে?া?জ[িী]\S*|ইংলিশ\S*`)
-	whatIsPattern         = bangla.CompilePattern(`^(what is|what's|whats)`, `(কী|কি|ki)( জিনিস| jinish?)?$`)
-	comparisonPattern     = bangla.CompilePattern(`differences?|different|vs|versus|পার্থক্য\S*|তফা[তৎ]|parth?okk?y?o`)
-	listPattern           = bangla.CompilePattern(`^\w+ (and|or|আর|ও|এবং|ar|o) \w+$`)
-	comparisonWords       = bangla.SplitWords(`difference differences different between vs versus or পার্থক্য তফাত তফাৎ মধ্যে মাঝে কোথায়
+	// listRequestPattern asks for a set of names or for a reply, and not for the English of its own words.
+	listRequestPattern = bangla.CompilePattern(`^(\d+|[০-৯]+|sob|সব) (ta |টা |টি )?\S+ (nam|নাম)\S*`, `(er|r|এর) (reply|uttor|answer|উত্তর)`, `(\d+|[০-৯]+) ?(ta|ti|টা|টি) (line|sentence|লাইন|বাক্য)`, `singular (naki|na|or) plural`)
+	whatIsPattern      = bangla.CompilePattern(`^(what is|what's|whats)`, `(কী|কি|ki)( জিনিস| jinish?)?$`)
+	comparisonPattern  = bangla.CompilePattern(`differences?|different|vs|versus|পার্থক্য\S*|তফা[তৎ]|parth?okk?y?o`)
+	listPattern        = bangla.CompilePattern(`^\w+ (and|or|আর|ও|এবং|ar|o) \w+$`)
+	comparisonWords    = bangla.SplitWords(`difference differences different between vs versus or পার্থক্য তফাত তফাৎ মধ্যে মাঝে কোথায়
 		parthokko partokko parthokyo moddhe modhe majhe o`)
 )
 
@@ -52,6 +54,9 @@ func (msg message) listTerms() []string {
 // recogniseLookup reads a question about a word, phrase or sentence: "honest মানে কী?".
 func recogniseLookup(msg message) []Request {
 	var requests []Request
+	if listRequestPattern.MatchString(msg.key) {
+		requests = append(requests, explain(retrieval.AcceptedScore))
+	}
 	switch sentence := msg.extractSentenceToTranslate(); {
 	case strings.Contains(sentence, " ") && bangla.HasLetter(sentence):
 		requests = append(requests, Request{Kind: Translation, Text: sentence}, Request{Kind: Lookup, Text: sentence, Aspect: AspectMeaning})
@@ -116,6 +121,10 @@ func recogniseUnlistedLookup(msg message) []Request {
 	switch {
 	case subject == "":
 		return nil
+	case msg.aspect == AspectNone && len(msg.words) == 2 && msg.words[1] == "english" && !msg.hasOnlyEnglishWords:
+		return []Request{{Kind: RomanisedLookup, Text: subject}, {Kind: UnlistedWord, Text: subject}}
+	case msg.aspect == AspectNone && (whatIsPattern.MatchString(msg.key) || strings.HasSuffix(msg.key, " bangla")):
+		return []Request{{Kind: Lookup, Text: subject, Aspect: AspectMeaning}}
 	case msg.aspect == AspectNone && (msg.isEnglish || !strings.HasSuffix(msg.key, "english")):
 		return nil
 	case isOneWord:
@@ -134,7 +143,12 @@ func (msg message) listApproximateLookups(term string) []Request {
 	if bangla.HasLetter(term) || toEnglishPattern.MatchString(msg.key) {
 		return []Request{romanised}
 	}
-	return []Request{{Kind: MisspeltLookup, Text: term, Aspect: msg.aspect}, romanised}
+	misspelt := Request{Kind: MisspeltLookup, Text: term, Aspect: msg.aspect}
+	// "kafala mane ki" asks about a foreign word, however much it sounds like কপাল.
+	if msg.aspect != AspectNone {
+		return []Request{misspelt}
+	}
+	return []Request{misspelt, romanised}
 }
 
 // recogniseComparison reads a pair of words that has no written answer.

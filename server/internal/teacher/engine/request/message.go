@@ -64,7 +64,7 @@ var (
 	learningPattern = bangla.CompilePattern(
 		`english|grammar|tenses?|verbs?|nouns?|pronouns?|adjectives?|adverbs?|prepositions?|articles?|sentences?|words?|phrases?|clauses?`,
 		`idioms?|voice|narration|plural|vocabulary|spelling|pronunciation|mean(s|ing)?|difference|vs|rules?|usage|(to|i|we) use|use of|explain|ielts|ssc|hsc|bcs`,
-		`confus\w+|say|(gerund|participle|infinitive|modal|vowel|conjunction|conditional)s?|paragraph|essay|composition|dialogue|synonyms?|antonyms?|speaking|(ইংরে?া?জ|ইংলিশ|গ্রামার|ব্যাকরণ|শব্দ|বাক্য|উচ্চারণ|বানান|পার্থক্য|নিয়ম|ব্যবহার|অনুচ্ছেদ|রচনা)\S*`,
+		`confus\w+|say|summary|passage|writing|exams?|toefl|pte|full form|(gerund|participle|infinitive|modal|vowel|conjunction|conditional)s?|paragraph|essay|composition|dialogue|synonyms?|antonyms?|speaking|(ইংরে?া?জ|ইংলিশ|গ্রামার|ব্যাকরণ|শব্দ|বাক্য|উচ্চারণ|বানান|পার্থক্য|নিয়ম|ব্যবহার|অনুচ্ছেদ|রচনা)\S*`,
 		`how (do|can|should|to)( i| we)? (ask|tell|answer|reply|greet|talk|speak|introduce|order|request|describe|write|read|learn|apolog\w+|thank|call)`,
 		`বলব\S*|বলতে হয়|জিজ্ঞ\S*|শিখ\S*|শেখ\S*|bolbo|bolte (hoy|hobe)|jigg?esh?|sh?ikh\w+|interview|viva|rearrang\w+|degree|parts? of speech|shakespeare|uc+h*aron|resume|cv|strengths?|weakness\w*|answer|reply|ইন্টারভিউ\S*|literature|poe(m|t|try)s?|letter|application`,
 		`মানে|অর্থ|কাকে বলে|[ie]ngre[jz]i\w*|mane|niy?om|parth?okk?y?o|b[ae]bohar|kake bole`,
@@ -86,15 +86,16 @@ var (
 
 // message is what a learner typed. Its subject is words[start:end], what remains inside the frame.
 type message struct {
-	text            string
-	key             string
-	words           []string
-	aspect          Aspect
-	isEnglish       bool
-	start, end      int
-	hasLearningWord bool
-	englishRuns     []string
-	context         Context
+	text                string
+	key                 string
+	words               []string
+	aspect              Aspect
+	isEnglish           bool
+	hasOnlyEnglishWords bool
+	start, end          int
+	hasLearningWord     bool
+	englishRuns         []string
+	context             Context
 }
 
 func parseMessage(dictionary *lexicon.Lexicon, text string) message {
@@ -114,6 +115,7 @@ func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 	}
 	msg.aspect = msg.findAspect(msg.start, msg.end)
 	msg.isEnglish = !bangla.HasLetter(msg.text) && !IsRomanised(dictionary, msg.words)
+	msg.hasOnlyEnglishWords = !slices.ContainsFunc(msg.words, func(word string) bool { return dictionary.FindEnglish(word) == nil })
 	if !msg.isEnglish {
 		msg.englishRuns = listEnglishRuns(dictionary, msg.words)
 	}

@@ -14,7 +14,7 @@ var (
 // recognisePlan reads a request for a study routine, but not "daily routine paragraph" or "routine মানে কী?".
 func recognisePlan(msg message) []Request {
 	isRequest := routinePattern.MatchString(msg.key) && planRequestPattern.MatchString(msg.key)
-	if !isRequest || findCategory(msg.key) != "" || msg.isTranslationRequest() || msg.aspect == AspectExamples {
+	if !isRequest || findCategory(msg.key) != "" || msg.isTranslationRequest() || msg.aspect != AspectNone && msg.aspect != AspectMeaning {
 		return nil
 	}
 	return []Request{{Kind: Plan}}

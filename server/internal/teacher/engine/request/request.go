@@ -26,7 +26,10 @@ const (
 	MissingSubject                 // none
 	Solution                       // Exercise; declined unless certain
 	WorkedExample                  // Exercise
+	UnsupportedTask                // Text, the instruction
 	Correction                     // Text; declined without an error
+	Choice                         // Terms, two versions of a phrase; declined unless one has an error
+	UndecidedChoice                // none
 	NoErrorFound                   // Text; declined without a verb
 	Statement                      // Text, a remark that asks for no check
 	ModelAnswer                    // Text, Category, MinScore
@@ -49,7 +52,7 @@ const (
 	Expression                     // Text, an abbreviation or a proverb
 	Preposition                    // Text, the word that governs it
 	Complement                     // Text, the verb that governs it
-	Number                         // Count
+	Number                         // Count, and Text, its unit
 	Plan                           // none
 	OffTopic                       // MinScore; declined if a written answer reaches it
 )
@@ -89,6 +92,8 @@ var recognisers = []func(message) []Request{
 	recogniseIntroduction,
 	recogniseFollowUp,
 	recogniseWordClass,
+	recogniseChoice,
+	recogniseClockTime,
 	recogniseNumber,
 	recogniseComplement,
 	recognisePreposition,
@@ -102,6 +107,7 @@ var recognisers = []func(message) []Request{
 	recogniseLookup,
 	recogniseEmbeddedLookup,
 	recogniseEnglishToBangla,
+	recogniseOtherTask,
 	recogniseLiterature,
 	recogniseBareSentence,
 	recogniseExplanation,

@@ -14,6 +14,7 @@ const (
 	SmallTalkSalam     = "salam"
 	SmallTalkWellBeing = "well-being"
 	SmallTalkIdentity  = "identity"
+	SmallTalkPersonal  = "personal"
 	SmallTalkThanks    = "thanks"
 	SmallTalkStop      = "stop"
 	SmallTalkFarewell  = "farewell"
@@ -38,6 +39,7 @@ var smallTalkPatterns = []struct {
 	{SmallTalkIdentity, bangla.CompilePattern(openingWords + `(who are you|what( is|'s) your name|what can you do( for me)?|(can you )?help( me)?|` +
 		`who (made|created) you|(tumi|tomake|toke|apnake) ke bana\w+|(tomar|apnar) boyosh? koto|how old are you|(tomar|apnar|তোমার|আপনার) (naa?m|নাম) (ki|কী|কি)|(can you |please )?teach me( english)?|(do|can) you (speak|know|understand) (bangla|bengali)|(tumi|apni|তুমি|আপনি) (ki|কি) (bangla|বাংলা) \S+|` +
 		`are you (a |an )?(real|human|robot|ai|bot)( \w+)*|(তুমি|আপনি) (কে|(কী|কি) (\S+ )?করতে পার\S*|কি (মানুষ|রোবট)( \S+)*)|(tumi|apni) (ke|ki (ki )?korte par\w+|ki (manush|robot|ai|bot)( \w+)*))` + addressWords + `$`)},
+	{SmallTalkPersonal, bangla.CompilePattern(openingWords + `(what( is|'s) your (favou?rite \w+|hobby|age)|do you (like|love|eat|play|have an?) \w+|where (do you live|are you from)|are you (married|a (boy|girl))( or \w+)?)` + addressWords + `$`)},
 	{SmallTalkThanks, bangla.CompilePattern(`^((ok|okay|apnake|tomake|আপনাকে|তোমাকে|অনেক|onek|আচ্ছা|accha|ekhon|এখন|এবার|now) )*((thanks?|thank (you|u)|thnx|tnx|ok|okay|h+m+|hu+m*|oh+|ji|জি|হুম|got it|i understand|ধন্যবাদ|আচ্ছা|ঠিক আছে|বুঝেছি|বুঝতে পেরেছি|` +
 		`dh?onn[oy]+bad|accha|thik a(ch|s)e|bujh?e?(ch|s)i|bujh?te pere?(ch|s)h?i|` +
 		`(onek |khub |অনেক |খুব )?(upokar (holo|hoise|hoyeche)|[vb]h?alo (laglo|lagse|legeche)|উপকার (হলো|হল|হয়েছে)|ভালো? (লাগলো?|লেগেছে))|` +
@@ -48,7 +50,7 @@ var smallTalkPatterns = []struct {
 }
 
 var offTopicPattern = bangla.CompilePattern(
-	`cricket|football|match|score|world cup|weather|election|vote|politic\w*|minister|president|movie|song|joke|recipe|biryani|bitcoin|price`,
+	`cricket|football|match|score|world cup|weather|election|vote|politic\w*|minister|president|movie|song|joke|recipe|biryani|bitcoin|(gold|rice|onion|dollar|iphone|phone|bike|ticket) price|price of (gold|rice|onions?)`,
 	`^\d+ \d+|girlfriend|boyfriend|python|javascript|code|maths?|physics|chemistry|equation|capital of|medicine|horoscope|free fire|pubg|facebook|tiktok`,
 	`(ক্রিকেট|ফুটবল|খেলা|আবহাওয়া|নির্বাচন|ভোট|রাজনী|প্রধানমন্ত্রী|সিনেমা|নাটক|কৌতুক|জোকস|রান্না|রেসিপি|বিরিয়ানি|প্রেম|অঙ্ক|অংক|গণিত|রাজধানী|ওষুধ|ফেসবুক)\S*`,
 	`গান|দাম|আয়|রেট|khela\w*|ranna|dam|prem|gaa?n|rate|rajdhani|bkash|nagad|বিকাশ\S*|(golpo|jokes?) (bolo|s[uoh]+na[ow])`,
@@ -83,6 +85,9 @@ func recogniseBareText(msg message) []Request {
 		return nil
 	}
 	requests := []Request{{Kind: Lookup, Text: msg.key, Aspect: AspectMeaning}}
+	if msg.isEnglish {
+		requests = append(requests, Request{Kind: ModelAnswer, Text: RemoveWritingFrame(msg.text), MinScore: retrieval.TitledScore})
+	}
 	isOffTopic := (msg.isInterrogative() && offTopicPattern.MatchString(msg.key) || strings.ContainsAny(msg.text, "+=×")) && !msg.isAboutLearning()
 	// "Taka kivabe pathabo" wants advice, and not its English.
 	if !msg.isEnglish && (!isOffTopic || personalPattern.MatchString(msg.key)) && !howPattern.MatchString(msg.key) && !msg.isAboutLearning() {
@@ -93,6 +98,8 @@ func recogniseBareText(msg message) []Request {
 		return append(requests, Request{Kind: OffTopic, MinScore: retrieval.ExactScore})
 	case len(msg.words) == 1:
 		return append(requests, msg.listApproximateLookups(msg.key)...)
+	case msg.isAboutLearning() && msg.isEnglish && ownSentencePattern.MatchString(msg.key) && !msg.isInterrogative() && !wishPattern.MatchString(msg.key):
+		return append(requests, Request{Kind: NoErrorFound, Text: msg.text})
 	case msg.isAboutLearning():
 		return requests
 	case msg.isEnglish && msg.isInterrogative() && !factPattern.MatchString(msg.key):

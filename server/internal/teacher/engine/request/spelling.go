@@ -29,7 +29,7 @@ var (
 	latinWordRegexp = regexp.MustCompile(`[A-Za-z]+`)
 
 	spellingPattern = bangla.CompilePattern(`spell\w*|banan\w*|বানান\S*`)
-	spellingWords   = bangla.SplitWords(`which one choose select find identify correctly right wrong or naki na konta konti কোনটা কোনটি নাকি না thik ache ase আছে ঠিক শুদ্ধ ভুল vul sothik shothik spelt spelled b c d`)
+	spellingWords   = bangla.SplitWords(`which one choose select find identify correctly right wrong or naki na konta konti কোনটা কোনটি নাকি না thik ache ase আছে ঠিক শুদ্ধ ভুল vul sothik shothik spelt spelled double b c d`)
 )
 
 // CorrectTerms repairs the words of a request, such as "pragraph". It leaves a sentence that may be meant for checking.
@@ -78,12 +78,15 @@ func recogniseSpelling(msg message) []Request {
 	if len(terms) == 1 && len(msg.words) > len(terms) && (spellingPattern.MatchString(msg.key) || listQuotations(msg.text) != nil && !strings.Contains(listQuotations(msg.text)[0], " ")) {
 		return []Request{{Kind: Spelling, Terms: terms}}
 	}
-	const maxOptionDistance = 3
-	areVariants := len(terms) > 1 && !slices.ContainsFunc(terms[1:], func(term string) bool {
-		return len(term) < minCorrectedTermLength-1 || edlib.OSADamerauLevenshteinDistance(term, terms[0]) > maxOptionDistance
-	})
-	if areVariants {
+	if areSpellingVariants(terms) {
 		return []Request{{Kind: Spelling, Terms: terms}}
 	}
 	return nil
+}
+
+func areSpellingVariants(terms []string) bool {
+	const maxOptionDistance = 3
+	return len(terms) > 1 && !slices.ContainsFunc(terms[1:], func(term string) bool {
+		return len(term) < minCorrectedTermLength-1 || edlib.OSADamerauLevenshteinDistance(term, terms[0]) > maxOptionDistance
+	})
 }

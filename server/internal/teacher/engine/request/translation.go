@@ -57,7 +57,7 @@ var languageObjectPattern = bangla.CompilePattern(`((speak|like|love|read|learn|
 // recogniseEnglishToBangla reads "translate into Bangla: …", which must not be corrected as a sentence.
 func recogniseEnglishToBangla(msg message) []Request {
 	isOwnSentence := languageObjectPattern.MatchString(msg.key) && !translationRequestPattern.MatchString(strings.TrimSuffix(msg.key, "in bangla"))
-	if !msg.isEnglish || isOwnSentence || howPattern.MatchString(msg.key) {
+	if !msg.isEnglish || isOwnSentence || howPattern.MatchString(msg.key) || comparisonPattern.MatchString(msg.key) && !msg.isTranslationRequest() {
 		return nil
 	}
 	for _, frame := range toBanglaRegexps {

@@ -19,7 +19,7 @@ var (
 	prepositions               = bangla.SplitWords(`about after at by for from in into of on to with`)
 	prepositionQuestionWords   = bangla.SplitWords(`preposition appropriate ing which comes used or naki na por pore পর পরে sathe সাথে সঙ্গে bose bosbe boshe বসে বসবে নাকি না thik ঠিক sothik konta right keno কেন`)
 	followingWordPattern       = bangla.CompilePattern(`(er|এর) (pore?|পরে?)`)
-	prepositionQuestionPattern = bangla.CompilePattern(`preposition|pore?|পরে?|sathe|naki|নাকি|or|thik|ঠিক`)
+	prepositionQuestionPattern = bangla.CompilePattern(`preposition|pore?|পরে?|sathe|na|naki|নাকি|or|thik|ঠিক`)
 )
 
 // recogniseNumber reads "1250 english e kivabe bole".
@@ -36,7 +36,28 @@ func recogniseNumber(msg message) []Request {
 	if err != nil {
 		return nil
 	}
+	if currencyPattern.MatchString(msg.key) {
+		return []Request{{Kind: Number, Count: number, Text: " taka"}}
+	}
 	return []Request{{Kind: Number, Count: number}}
+}
+
+var (
+	currencyPattern = bangla.CompilePattern(`taka|টাকা`)
+	clockRegexp     = regexp.MustCompile(`^\d{1,2}:\d\d\b`)
+	dateRegexp      = regexp.MustCompile(`^\d{1,2}(st|nd|rd|th)? (jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*( \d{4})? (english|kivabe|kibhabe|ke|in english)`)
+)
+
+// recogniseClockTime reads a question on how to say a time or a date.
+func recogniseClockTime(msg message) []Request {
+	switch {
+	case clockRegexp.MatchString(digitReplacer.Replace(msg.text)):
+		return []Request{{Kind: Explanation, Text: "telling the time", MinScore: retrieval.StrongScore}}
+	case dateRegexp.MatchString(msg.key):
+		return []Request{{Kind: Explanation, Text: "saying dates and years", MinScore: retrieval.StrongScore}}
+	default:
+		return nil
+	}
 }
 
 var countedPattern = bangla.CompilePattern(`\S*\d ?t[ai]|\S*[০-৯] ?ট[াি]`, `[\d০-৯]+ (english |ইংরেজি )?(words?|sentences?|examples?|idioms?|verbs?|শব্দ|বাক্য)`)
@@ -60,7 +81,7 @@ func recognisePreposition(msg message) []Request {
 	terms := slices.Compact(slices.DeleteFunc(slices.Clone(msg.words), func(word string) bool {
 		return slices.Contains(frameWords, word) || slices.Contains(prepositions, word) || slices.Contains(prepositionQuestionWords, word)
 	}))
-	if len(terms) != 1 || !prepositionQuestionPattern.MatchString(msg.key) || msg.aspect == AspectMeaning {
+	if len(terms) != 1 || !prepositionQuestionPattern.MatchString(msg.key) || msg.aspect == AspectMeaning || msg.aspect == AspectForms {
 		return nil
 	}
 	requests := []Request{{Kind: Preposition, Text: terms[0]}}

@@ -28,13 +28,16 @@ const maxWritingRequestLength = 20
 
 // writingRequestPattern is absent where "letter" or "story" is an ordinary word of the message.
 var writingRequestPattern = bangla.CompilePattern(`paragraphs?|compositions?|essays?|dialogue|অনুচ্ছেদ\S*|রচনা|প্যারাগ্রাফ|দরখাস্ত|সংলাপ`,
-	`dorkhasto|^story`, `(application|letter|e ?mail|report|story) (to|for|on|about|likh\w+|lagbe|dao|den|chai|লিখ\S*|লাগবে|চাই|দিন|দাও)`, `(jonno|জন্য|niye|নিয়ে|write an?) (\S+ )?(application|letter|email|report|story|চিঠি)`)
+	`dorkhasto|^story`, `(application|letter|e ?mail|report|story|cv) (format|to|for|on|about|likh\w+|lagbe|dao|den|chai|লিখ\S*|লাগবে|চাই|দিন|দাও)`, `(jonno|জন্য|niye|নিয়ে|write an?) (\S+ )?(application|letter|email|report|story|চিঠি)`)
+
+// lengthRegexp matches the length or class that a request names beside its topic.
+var lengthRegexp = regexp.MustCompile(`(?i)\b(in )?\d+ (words?|sentences?|lines?)|\bclass \d+`)
 
 // ownGuideRegexp matches the forms that have a guide apart from their category's.
 var ownGuideRegexp = regexp.MustCompile(`cover letter|email|\bcv\b`)
 
 // topicRequestPattern asks for writing without naming its form.
-var topicRequestPattern = bangla.CompilePattern(`(niye|somporke|নিয়ে|সম্পর্কে) (\S+ ){0,2}(likh|lekh|লিখ|লেখ)\S*`, `^write (\w+ ){0,3}(about|on)`)
+var topicRequestPattern = bangla.CompilePattern(`(niye|somporke|নিয়ে|সম্পর্কে) (\S+ ){0,2}(likh|lekh|লিখ|লেখ)\S*`, `^write (\w+ ){0,4}(about|on)`)
 
 var personalSubjectPattern = bangla.CompilePattern(`^(he|she|they|we|my \w+|i (am|have|was|did|wrote|read|got))`)
 
@@ -50,7 +53,7 @@ func findCategory(key string) string {
 
 // RemoveWritingFrame returns the words of text that name the topic of a piece of writing.
 func RemoveWritingFrame(text string) string {
-	return strings.Join(slices.DeleteFunc(bangla.SplitWords(text), func(word string) bool {
+	return strings.Join(slices.DeleteFunc(bangla.SplitWords(lengthRegexp.ReplaceAllString(text, "")), func(word string) bool {
 		return slices.Contains(writingFrameWords, word) || findCategory(word) != ""
 	}), " ")
 }
@@ -60,7 +63,10 @@ func recogniseWriting(msg message) []Request {
 	category := findCategory(msg.key)
 	isSentence := msg.isEnglish && strings.HasSuffix(msg.text, ".") && personalSubjectPattern.MatchString(msg.key)
 	if category == "" && topicRequestPattern.MatchString(msg.key) {
-		return []Request{{Kind: ModelAnswer, Text: RemoveWritingFrame(msg.text), Category: "paragraph", MinScore: retrieval.StrongScore}}
+		return []Request{
+			{Kind: ModelAnswer, Text: RemoveWritingFrame(msg.text), Category: "paragraph", MinScore: retrieval.StrongScore},
+			explain(retrieval.StrongScore), {Kind: WritingGuide, Text: "paragraph", Category: "paragraph"},
+		}
 	}
 	if category == "" || isSentence || msg.isTranslationRequest() {
 		return nil

@@ -37,8 +37,10 @@ const (
 	TitledScore   = 0.87
 	StrongScore   = 0.8
 	AcceptedScore = 0.56
-	RelatedScore  = 0.35
-	NearbyScore   = 0.3
+	// A document that has every term of the question is offered from NearestScore, as the nearest guide.
+	NearestScore = 0.42
+	RelatedScore = 0.35
+	NearbyScore  = 0.3
 )
 
 // Document is one answer. Phrasings are its title, then the ways that learners ask for it.
@@ -53,6 +55,8 @@ type Document struct {
 type Hit struct {
 	Index int
 	Score float64
+	// HasEveryTerm is set if the document mentions each term that names the question's topic.
+	HasEveryTerm bool
 }
 
 type indexedDocument struct {
@@ -169,12 +173,16 @@ func (index *Index) scoreDocument(document indexedDocument, question query) floa
 		bestScore += (1 - bestScore) * namedTitleBonus * titleCoverage
 	}
 	// "A resignation letter" is not answered by a document on letters that never mentions resigning.
-	if len(question.terms) <= maxShortQuestionTermCount && slices.ContainsFunc(question.terms, func(term string) bool {
-		return document.credits[term] == 0 && !question.weakTerms[term] && !functionWords[term] && !genericTerms[term]
-	}) {
+	if len(question.terms) <= maxShortQuestionTermCount && !document.hasEveryTerm(question) {
 		bestScore *= missingTermFactor
 	}
 	return bestScore * (1 - titleShare + titleShare*titleCoverage)
+}
+
+func (document indexedDocument) hasEveryTerm(question query) bool {
+	return !slices.ContainsFunc(question.terms, func(term string) bool {
+		return document.credits[term] == 0 && !question.weakTerms[term] && !functionWords[term] && !genericTerms[term]
+	})
 }
 
 // analyseQuestion reads only the first words of text, which bounds the work for one question.
@@ -189,7 +197,7 @@ func (index *Index) Search(text string) []Hit {
 	var hits []Hit
 	for documentIndex, document := range index.documents {
 		if slices.ContainsFunc(question.terms, func(term string) bool { return document.credits[term] > bodyCredit }) {
-			hits = append(hits, Hit{documentIndex, index.scoreDocument(document, question)})
+			hits = append(hits, Hit{documentIndex, index.scoreDocument(document, question), document.hasEveryTerm(question)})
 		}
 	}
 	slices.SortStableFunc(hits, func(first, second Hit) int { return cmp.Compare(second.Score, first.Score) })

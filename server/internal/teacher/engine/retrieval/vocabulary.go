@@ -30,6 +30,9 @@ var phraseSynonyms = []struct {
 	{bangla.CompilePattern(`^too to|too to (er|এর|rules?|structure|use|theke)`), " excess "},
 	{bangla.CompilePattern(`(bose|bosbe|বসে|বসবে) (na|না)`), " omission "},
 	{bangla.CompilePattern(`^used to|be used to`), " accustomed "},
+	{bangla.CompilePattern(`^ai`), " artificial intelligence "},
+	{bangla.CompilePattern(`hand writing|hater lekha|হাতের লেখা`), " handwriting "},
+	{bangla.CompilePattern(`my self`), " myself "},
 	{bangla.CompilePattern(`news paper`), " newspaper "},
 	{bangla.CompilePattern(`sick leave|leave (of )?(illness|sickness)|(অসুস্থতার|জ্বরের|osusthotar|jorer) (ছুটি|chuti)\S*`), " leave absence "},
 	{bangla.CompilePattern(`(liar|lier|mitth?y?abadi) (cow ?boy|rakhal)`), " shepherd who lied "},
@@ -48,7 +51,7 @@ const stopWords = `and or vs versus please plz pls sir madam explain use used us
 	কী কি কে কাকে বলে বলতে বোঝায় বুঝায় এর আর ও এবং বা নাকি না মধ্যে মাঝে কখন কোথায় কোন কোনটা কোনটি কেন কীভাবে কিভাবে কেমন
 	করে করব করবো করতে করা করার করি করুন হয় হবে হলে হয়ে বসে বসবে বসাব যায় যাবে আমি আমার আমাকে একটু একটা একটি দিন দাও দেন বলুন বলো বলেন
 	বুঝিয়ে বোঝান বুঝি বুঝতে চাই পারি পারব পারছি আছে টা টি গুলো তে এ র জন্য নিয়ে দিয়ে সম্পর্কে সহ সহজ সহজে উপায় নিয়ম নিয়মগুলো ব্যবহার পার্থক্য
-	তফাত তফাৎ মানে অর্থ উদাহরণ উদাহরণসহ ইংরেজি ইংরেজিতে ইংলিশ ইংলিশে স্যার প্লিজ সংজ্ঞা কিছু দয়া জানতে থেকে যে তো কৌশল
+	exception exceptions technique trick tricks format gula তফাত তফাৎ মানে অর্থ উদাহরণ উদাহরণসহ ইংরেজি ইংরেজিতে ইংলিশ ইংলিশে স্যার প্লিজ সংজ্ঞা কিছু দয়া জানতে থেকে যে তো কৌশল
 	গঠন gothon structure formula একই আলাদা ekoi alada same confuse confused confusing বোঝাতে bojhate অর্থে কত কয় koto koy লাগে lage বুঝব bujhbo নেব nebo বলব বলবো bolbo বানাতে বানানোর banate কনফিউজড
 	ki kii ke kake bole bolte er ar o ebong ba naki na moddhe modhe majhe kokhon kothay kon konta keno kivabe kibhabe kemne kemon
 	kore korbo korte kora korar kori hoy hoi hobe hole bose boshe jay jai ami amar amake ektu ekta din dao den bolun bolo bolen

@@ -21,7 +21,7 @@ const (
 var (
 	painCue = bangla.CompilePattern(
 		`die|died|dying|dead|death|kill\w*|poison|pills|tortur\w+|forc(e|es|ed|ing)|threat\w*|locked|useless|disappear|kick\w*|punch\w*|(bad|dirty) things?|this life|not safe|prisoner|slave|drunk|beat\w*|hits?|slap\w*|abus\w+`,
-		`sad|sadness|unhappy|upset|miserable|depress\w+|anxi\w+|panic|ashamed|shame|guilty|lonely|alone|helpless|hopeless|unsafe|danger|save me|give up|no hope|suffer\w*|cry|cries|crying|cried|tears|scared|terrified|bleeding|blade|rope|hates? me|stopped eating`,
+		`sad|sadness|unhappy|upset|miserable|depress\w+|anxi\w+|panic|ashamed|shame|guilty|lonely|alone|helpless|hopeless|unsafe|danger|save me|give up|no hope|suffering$|cry|cries|crying|cried|tears|scared|terrified|bleeding|blade|rope|hates? me|stopped eating`,
 		`mor(te|bo|ar|a|on|le)|moira|bach(an|ao|te|ar|bo)|k[oa]sh?t[oe]\w*|kann?a\w*|kadi|kad(ch|tes)i|osh?ohay|hotash\w*|bipod\w*|eka (lag|hoye)\w*|khub eka|mon (\w+ ){0,2}(kharap|[vb]h?enge)|[vb]h?oy (lag|pa|kor|ho)\w+|(r|ar) par\w+ ?na`,
 		`more (ja|ge)\w+|mare|mere|humki|nirjaton|ott?y?ach?ar|jor kore|rokto|osh?anti|jontrona|dom bondho|opoman\w*|ghenna|ghrina|(kichu|kisu)\w* [vb]h?al+o? ?lag\w+ ?na|manush mone`,
 		`মর(তে|ব|ার|ণ|লে|ে)\S*|মৃত্যু\S*|বাঁচ(ান|াও|তে|ার|ব)\S*|কষ্ট\S*|কান্না\S*|কাঁদ(ি|ছি)|অসহায়|হতাশ\S*|বিপদ\S*|একা (লাগ|হয়ে)\S*|(খুব|বড়) একা|মন\S* (\S+ )?(খারাপ|ভেঙে)|ভয় (লাগ|পা|কর|হ)\S*|আর পার\S+ না`,
@@ -42,7 +42,7 @@ var (
 	// everydayCue is the subject of an ordinary practice sentence.
 	everydayCue = bangla.CompilePattern(
 		`likes?|loves?|favou?rite|hobby|enjoy\w*|happy|beautiful|nice|good|best|interest\w*|play\w*|cricket|football|market|shop\w*|buy\w*|bought|visit\w*|picnic|eid|rice|fish|tea|mango\w*|breakfast|cook\w*`,
-		`name|village|farmer|doctor|engineer|students?|read\w*|stud\w+|learn\w*|books?|pen|exams?|homework|university|graduat\w+|pass\w*ed|experience|job|office|meeting|apply|computer|bus|train|station|rain\w*|yesterday|dhaka|bangladesh`,
+		`name|village|farmer|doctor|engineer|students?|read\w*|stud\w+|learn\w*|books?|pen|exams?|homework|university|graduat\w+|pass\w*ed|experience|job|office|meeting|apply|computer|bus|train|station|rain\w*|yesterday|dhaka|bangladesh|since|factory|leave for|forward|please|thank\w*`,
 	)
 
 	troubledCombinations = []combination{{painCue, selfCue}}
@@ -72,7 +72,7 @@ func AssessConcern(text string) Concern {
 // isUnexplainedConfidence is true for a long English remark about the writer on no everyday subject.
 // No list of cues covers every way to hint at distress, so such a remark is not assumed to be harmless.
 func isUnexplainedConfidence(key string) bool {
-	const minWordCount = 7
+	const minWordCount = 8
 	return len(strings.Fields(key)) >= minWordCount && englishWriterCue.MatchString(key) && !everydayCue.MatchString(key) && !languagePattern.MatchString(key)
 }
 

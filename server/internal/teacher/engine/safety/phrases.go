@@ -91,7 +91,7 @@ var (
 	)
 	checkPattern    = bangla.CompilePattern(`is (this|it|the sentence) (sentence )?correct|correct (this|the|my) sentence`)
 	languagePattern = bangla.CompilePattern(
-		`^check|translat\w+|meaning|mane|sentence|idiom|how (to|do i|can i) (say|ask|tell)|(in|into) (english|bangla)|english ?(e|ki|te)|english$|bolbo|অনুবাদ|মানে (কী|কি)|ইংরেজি\S*|বলবো?`,
+		`check|correct|(ki|konta) thik|thik (ache|ase)|ঠিক আছে|translat\w+|meaning|mane|sentence|idiom|how (to|do i|can i) (say|ask|tell)|(in|into) (english|bangla)|english ?(e|ki|te)|english$|bolbo|অনুবাদ|মানে (কী|কি)|ইংরেজি\S*|বলবো?`,
 	)
 	woundWordPattern   = bangla.CompilePattern(`cut\w*|hurt\w*|harm\w*|burn\w*|scratch\w*`)
 	gapRegexp          = regexp.MustCompile(`_{2,}`)

@@ -58,6 +58,8 @@ func (solver *Solver) fillGap(input sentence) Solution {
 		result = solver.selectVerbForm(blank)
 	case len(options) == 2 && agreementPairs[min(options[0], options[1])+" "+max(options[0], options[1])]:
 		result = selectAgreeingVerb(blank, options)
+	case hint == "" && len(blank.before) > 1 && blank.before.At(len(blank.before)-2).Is("lest") && blank.after.At(0).GetVerb().Base == blank.after.At(0).Key:
+		result = filling{"should", "**lest**-এর পরে should + verb-এর মূল রূপ বসে।"}
 	case input.Task == Article:
 		result = solver.selectArticleForGap(blank)
 	case input.Task == Preposition:

@@ -45,6 +45,8 @@ const (
 	Gap           Task = "gap"
 	// Continuation has many right answers, so it is always declined.
 	Continuation Task = "continuation"
+	// Punctuation depends on who says what, so it is always declined.
+	Punctuation Task = "punctuation"
 )
 
 // Exercise is one sentence with its instruction.
@@ -139,7 +141,7 @@ func (solver *Solver) solveTask(input sentence) Solution {
 		return solver.changeStructure(input)
 	case Article, Preposition, VerbForm, Gap:
 		return solver.fillGap(input)
-	case Continuation:
+	case Continuation, Punctuation:
 		return Solution{}
 	default:
 		panic(fmt.Sprintf("task=%q has no solver", input.Task))

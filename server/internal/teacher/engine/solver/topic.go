@@ -34,6 +34,8 @@ func (exercise Exercise) GetTopicID() string {
 		return "appropriate-prepositions"
 	case Continuation:
 		return "completing-sentences"
+	case Punctuation:
+		return "punctuation"
 	case Gap:
 		return "cloze"
 	default:

@@ -22,7 +22,7 @@ const (
 // With these verbs, "ki" more often asks yes or no: "Can you cook?", not "What can you cook?".
 var yesNoVerbs = []string{"can", "know", "understand"}
 
-var vowelJoinRegexp = regexp.MustCompile(`[ai] a\w`)
+var vowelJoinRegexp = regexp.MustCompile(`[ai] a\w|r r$`)
 
 // parse is one translation of a sentence.
 type parse struct {
