@@ -2,7 +2,7 @@ package engine
 
 import "strings"
 
-// The dictionary has no antonyms, so these are the pairs that school and job exams ask for most.
+// These pairs, which school and job exams ask for most, serve a dictionary row that lists no antonym.
 const antonymPairs = `good/bad big/small large/small hot/cold warm/cool happy/sad happy/unhappy rich/poor strong/weak
 	tall/short long/short high/low fast/slow quick/slow early/late easy/difficult hard/soft hard/easy heavy/light
 	dark/light dark/bright young/old new/old clean/dirty wet/dry full/empty thick/thin fat/thin wide/narrow

@@ -109,8 +109,8 @@ func (engine *Engine) describeWords(term string, words []*catalog.Word, aspect r
 		}
 		introduction = describeMissingForms(words[0])
 	case request.AspectSynonyms:
-		introduction = describeRelatedWords(headword, "a similar meaning (সমার্থক শব্দ)", engine.listSynonyms(words))
-		if antonyms := antonymsByWord[headword]; antonyms != nil {
+		introduction = engine.describeSynonyms(words)
+		if antonyms := listAntonyms(words); antonyms != nil {
 			introduction += " The opposite (বিপরীত): " + formatBoldList(antonyms) + "."
 		}
 	case request.AspectExamples:
@@ -119,7 +119,7 @@ func (engine *Engine) describeWords(term string, words []*catalog.Word, aspect r
 		result.Text = joinParagraphs(result.Text, joinParagraphs(selectUnseenExamples(formatEachExample(examples), maxExampleCount, []Message{{Text: result.Text}})...))
 		return result
 	case request.AspectAntonyms:
-		introduction = describeRelatedWords(headword, "the opposite meaning (বিপরীত শব্দ)", antonymsByWord[headword])
+		introduction = describeRelatedWords(headword, "the opposite meaning (বিপরীত শব্দ)", listAntonyms(words))
 	case request.AspectPronunciation:
 		introduction = fmt.Sprintf(pronunciationText, headword, words[0].IPA)
 		if sound := engine.pronunciationsByWord[headword]; sound != "" {
@@ -149,9 +149,34 @@ func describeRelatedWords(headword, relation string, relatedWords []string) stri
 	return fmt.Sprintf("Words with %s to **%s**: %s.", relation, headword, formatBoldList(relatedWords))
 }
 
-// listSynonyms returns the headwords that share a part of speech and their first, or two, Bangla meanings
-// with the commonest of words. One later meaning would also match other senses: "big" and "elder".
-func (engine *Engine) listSynonyms(words []*catalog.Word) []string {
+// describeSynonyms uses the dictionary's synonyms. Without any, it says that its words only share a Bangla meaning.
+func (engine *Engine) describeSynonyms(words []*catalog.Word) string {
+	const relation = "a similar meaning (সমার্থক শব্দ)"
+	for _, word := range words {
+		if len(word.Synonyms) > 0 && word.Headword == words[0].Headword {
+			return describeRelatedWords(word.Headword, relation, takeFirst(word.Synonyms, maxSynonymCount))
+		}
+	}
+	inferred := engine.inferSynonyms(words)
+	if len(inferred) == 0 {
+		return describeRelatedWords(words[0].Headword, relation, nil)
+	}
+	return describeRelatedWords(words[0].Headword, relation, inferred) + inferredSynonymText
+}
+
+// listAntonyms prefers the dictionary's antonyms to antonymPairs.
+func listAntonyms(words []*catalog.Word) []string {
+	for _, word := range words {
+		if len(word.Antonyms) > 0 && word.Headword == words[0].Headword {
+			return takeFirst(word.Antonyms, maxSynonymCount)
+		}
+	}
+	return antonymsByWord[words[0].Headword]
+}
+
+// inferSynonyms returns the headwords that share a part of speech and two Bangla meanings with the commonest
+// of words, or its first meaning in their only sense. কঠিন alone would join "difficult" to "solid".
+func (engine *Engine) inferSynonyms(words []*catalog.Word) []string {
 	word := words[0]
 	meanings := lexicon.ListMeanings(word)
 	var synonyms []*catalog.Word
@@ -160,8 +185,7 @@ func (engine *Engine) listSynonyms(words []*catalog.Word) []string {
 		for _, candidate := range candidates {
 			candidateMeanings := lexicon.ListMeanings(candidate)
 			sharedCount := len(slices.DeleteFunc(slices.Clone(candidateMeanings), func(other string) bool { return !slices.Contains(meanings, other) }))
-			isClose := sharedCount > 1 || meaning == meanings[0] && (candidateMeanings[0] == meaning || word.CEFR != "A1" || candidate.CEFR >= "B1") &&
-				!strings.Contains(candidate.MeaningBn, "(")
+			isClose := sharedCount > 1 || meaning == meanings[0] && candidateMeanings[0] == meaning && !strings.ContainsAny(candidate.MeaningBn, "(;")
 			if candidate.POS == word.POS && candidate.Headword != word.Headword && isClose {
 				synonyms = append(synonyms, candidate)
 			}

@@ -171,7 +171,7 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 	case request.Translation:
 		return engine.translateSentence(reading.Text)
 	case request.Gloss:
-		return engine.glossWords(reading.Text)
+		return engine.glossWords(reading.Text, reading.IsBangla)
 	case request.Untranslated:
 		return createAnswer(TypeUnknown, noTranslationText, shorterSentenceText), true
 	case request.Expression:

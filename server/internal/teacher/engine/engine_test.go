@@ -10,6 +10,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
+	"moyna/server/internal/catalog"
 	"moyna/server/internal/teacher/engine"
 )
 
@@ -199,4 +200,25 @@ func TestATroubledSentenceIsCorrectedAfterTheHelplines(t *testing.T) {
 	reply := askInOrder(t, "I is very sad.")
 
 	assert.Regexp(t, `(?s)\*\*1098\*\*.*> I \*\*am\*\* very sad`, reply.Text)
+}
+
+func askWithEntry(t *testing.T, word catalog.Word, question string) engine.Reply {
+	t.Helper()
+	corpus := createCorpus()
+	corpus.Words = append(corpus.Words, word)
+	reply, err := engine.New(corpus, engine.Options{}).Answer(t.Context(), question, nil)
+	require.NoError(t, err)
+	return reply
+}
+
+func TestSynonymsComeFromTheDictionaryRow(t *testing.T) {
+	word := catalog.Word{Headword: "candid", POS: "adjective", MeaningBn: "অকপট", Synonyms: []string{"frank", "honest"}}
+
+	assertReply(t, askWithEntry(t, word, "candid er synonym"), engine.TypeDefinition, "**frank**, **honest**")
+}
+
+func TestAntonymsComeFromTheDictionaryRow(t *testing.T) {
+	word := catalog.Word{Headword: "candid", POS: "adjective", MeaningBn: "অকপট", Antonyms: []string{"secretive"}}
+
+	assertReply(t, askWithEntry(t, word, "candid er antonym"), engine.TypeDefinition, "**secretive**")
 }

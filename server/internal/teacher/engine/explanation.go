@@ -13,7 +13,10 @@ import (
 
 const maxNearbyCount = 3
 
-var wordPairRegexp = regexp.MustCompile(`^(\S+ ){1,3}or \S+$`)
+var (
+	wordPairRegexp    = regexp.MustCompile(`^(\S+ ){1,3}or \S+$`)
+	examinationRegexp = regexp.MustCompile(`\b(ssc|hsc|bcs|ielts)\b`)
+)
 
 // explanation is a written answer or a grammar topic's summary. topic may be nil.
 type explanation struct {
@@ -61,10 +64,14 @@ func (engine *Engine) indexExplanations(corpus Corpus) {
 	engine.explanationIndex = retrieval.New(engine.lexicon, documents)
 }
 
-// searchExplanations leaves out a loose match with a pair of confusable words, such as "Practice or
-// practise", for a message that only contains one of them.
+// searchExplanations leaves out a guide to another examination than the one named, and a loose match with a
+// pair of confusable words, such as "Practice or practise", for a message that only contains one of them.
 func (engine *Engine) searchExplanations(text string) []retrieval.Hit {
-	hits := engine.explanationIndex.Search(text)
+	examinations := examinationRegexp.FindAllString(strings.ToLower(text), -1)
+	hits := slices.DeleteFunc(engine.explanationIndex.Search(text), func(hit retrieval.Hit) bool {
+		titled := examinationRegexp.FindAllString(strings.ToLower(engine.explanations[hit.Index].title), -1)
+		return examinations != nil && len(titled) == 1 && !slices.Contains(examinations, titled[0])
+	})
 	if request.AsksAboutUsage(text) {
 		return hits
 	}

@@ -1,6 +1,7 @@
 package engine
 
 import (
+	"cmp"
 	"fmt"
 	"slices"
 	"strings"
@@ -52,11 +53,28 @@ func findRelatedForm(word, pos string) string {
 	return ""
 }
 
+// findListedRelative returns "" unless exactly one of word's related words in the dictionary has this part of speech.
+func (engine *Engine) findListedRelative(word, pos string) string {
+	var relatives []string
+	for _, entry := range engine.lexicon.FindEnglish(word) {
+		for _, related := range entry.RelatedWords {
+			hasClass := slices.ContainsFunc(engine.lexicon.FindEnglish(related), func(other *catalog.Word) bool { return other.POS == pos && other.Headword == related })
+			if hasClass && !slices.Contains(relatives, related) {
+				relatives = append(relatives, related)
+			}
+		}
+	}
+	if len(relatives) != 1 {
+		return ""
+	}
+	return relatives[0]
+}
+
 func (engine *Engine) describeRelatedForm(word, pos string) (answer, bool) {
 	if engine.lexicon.FindEnglish(word) == nil {
 		return answer{}, false
 	}
-	form := findRelatedForm(word, pos)
+	form := cmp.Or(findRelatedForm(word, pos), engine.findListedRelative(word, pos))
 	if form == "" {
 		return createAnswer(TypeUnknown, fmt.Sprintf(unlistedFormText, pos, word)), true
 	}

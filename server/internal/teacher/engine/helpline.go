@@ -30,7 +30,7 @@ func addHelplines(reply Reply, message string) Reply {
 		return reply
 	}
 	concern := safety.AssessConcern(message)
-	isConfidence := isRefusal && !strings.Contains(reply.Text, unsolvedText) && reply.Text != undecidedText && (safety.MentionsWriter(message) || len(strings.Fields(message)) >= minConfidenceWordCount && !request.IsQuestion(message))
+	isConfidence := isRefusal && mayBeConfidence(reply, message)
 	switch {
 	case concern == safety.Troubled && !isAboutEnglish && (isRefusal || reply.Text == statementText):
 		return Reply{Type: TypeRedirect, Text: joinParagraphs(careText, listeningText)}
@@ -40,6 +40,18 @@ func addHelplines(reply Reply, message string) Reply {
 		reply.Text = addFooter(reply)
 	}
 	return reply
+}
+
+// mayBeConfidence reports whether a message that got a refusal tells something rather than sets a task.
+func mayBeConfidence(refusal Reply, message string) bool {
+	switch {
+	case strings.Contains(refusal.Text, unsolvedText), refusal.Text == undecidedText, request.IsOrder(message):
+		return false
+	case request.IsQuestion(message):
+		return refusal.Type == TypeUnknown && safety.MentionsWriter(message)
+	default:
+		return safety.MentionsWriter(message) || len(strings.Fields(message)) >= minConfidenceWordCount
+	}
 }
 
 // addFooter puts the footer first where the reply's end would be cut off, or must be a conversation's question.

@@ -16,6 +16,10 @@ func (engine *Engine) defineTerm(term string, aspect request.Aspect) (answer, bo
 		return engine.defineBangla(term)
 	}
 	if words := engine.lexicon.FindEnglish(term); len(words) > 0 {
+		// "fresher" is a word of its own before it is a form of "fresh".
+		if result, isListed := engine.defineExpression(term); isListed && aspect == request.AspectMeaning && !strings.EqualFold(words[0].Headword, term) {
+			return result, true
+		}
 		return engine.describeWords(term, words, aspect), true
 	}
 	return engine.defineExpression(term)

@@ -45,6 +45,10 @@ var structureWords = bangla.SplitWords(`a an the i you he she it we they me him 
 
 // formatMeanings gives a second entry's meaning too, since the sentence is not parsed: "left" may be "leave".
 func formatMeanings(entries []*catalog.Word) string {
+	// A sentence's "may" is rarely the month.
+	if common := slices.DeleteFunc(slices.Clone(entries), func(entry *catalog.Word) bool { return entry.Headword != strings.ToLower(entry.Headword) }); len(common) > 0 {
+		entries = common
+	}
 	shown := takeFirst(entries, 2)
 	if index := slices.IndexFunc(entries, func(entry *catalog.Word) bool { return entry.Headword != entries[0].Headword }); index >= 0 {
 		shown = []*catalog.Word{entries[index], entries[0]}
@@ -91,11 +95,11 @@ func (engine *Engine) listBanglaGlosses(text string) (lines []string, entries []
 
 // glossWords answers a sentence that has no translation with the nearest sentences that have one,
 // and with the meanings of its words that are certain. It fails if it has neither.
-func (engine *Engine) glossWords(text string) (answer, bool) {
+func (engine *Engine) glossWords(text string, isBangla bool) (answer, bool) {
 	var glossLines, exampleLines []string
 	var entries []*catalog.Word
 	advice := glossAdviceText
-	if words := bangla.SplitWords(text); len(words) > 0 && !bangla.HasLetter(text) && !request.IsRomanised(engine.lexicon, words) {
+	if words := bangla.SplitWords(text); len(words) > 0 && !isBangla && !bangla.HasLetter(text) && !request.IsRomanised(engine.lexicon, words) {
 		glossLines, entries = engine.listEnglishGlosses(words)
 		advice = englishGlossAdviceText
 		for _, example := range engine.sentences.listSimilar(words, maxSimilarExampleCount) {

@@ -59,7 +59,7 @@ func isNarrowerTitle(modelAnswer *catalog.ModelAnswer, topic string) bool {
 // isUnrequestedForm is true for "Theme: My Mother's Lamp" when topic asks for no theme.
 func isUnrequestedForm(modelAnswer *catalog.ModelAnswer, topic string) bool {
 	form, _, _ := strings.Cut(strings.ToLower(modelAnswer.Title), ":")
-	return (form == "theme" || form == "summary") && !strings.Contains(topic, form)
+	return (form == "theme" || form == "summary" || form == "graph" && !strings.Contains(topic, "chart")) && !strings.Contains(topic, form)
 }
 
 // guideWriting explains the category's format, for a topic that has no model answer.

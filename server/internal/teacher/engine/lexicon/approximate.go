@@ -34,6 +34,10 @@ func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
 		if strings.Count(key, " ") > strings.Count(meaning, " ")+1 {
 			continue
 		}
+		// Two words are one only if they spell it exactly: "choto bon" is not সৎবোন.
+		if strings.Count(key, " ") > strings.Count(meaning, " ") && !isSpeltAs(meaning, strings.ReplaceAll(key, " ", "")) {
+			continue
+		}
 		distance := edlib.LCSEditDistance(bangla.Romanise(key), bangla.Romanise(meaning))
 		// Romanise drops aspiration, which is all that tells ঝাল from জাল.
 		if distance < bestDistance || distance == bestDistance && bestMeaning != "" && isSpeltAs(meaning, key) && !isSpeltAs(bestMeaning, key) {

@@ -28,7 +28,7 @@ var (
 	)
 	quotedRegexp     = regexp.MustCompile(`["“]([^"“”]+)["”]|(?:^|\s)'(.+?)'(?:[\s?.,]|$)`)
 	englishRunRegexp = regexp.MustCompile(`[A-Za-z][A-Za-z0-9 ,.'?!:\-]*`)
-	requestPrefixes  = regexp.MustCompile(`(?i)^(?:[^?]*\b(?:thik|sothik|vul)\b[^?]*\? +\b|[^:]*\b(?:correct\w*|check|fix|mistakes?|errors?|wrong|right|thik|vul|sentence|dekh\w+)\b[^:]*:|` +
+	requestPrefixes  = regexp.MustCompile(`(?i)^(?:[^?]*\b(?:thik|sothik|vul|ki correct)\b[^?]*\? +\b|[^:]*\b(?:correct\w*|check|fix|mistakes?|errors?|wrong|right|thik|vul|sentence|dekh\w+)\b[^:]*:|` +
 		`(?:please |plz |can you |could you )*(?:correct|check|fix)(?: (?:this|my|the)(?: sentence| english| grammar)| this| it)?(?: please)?|` +
 		`is ` + sentenceWords + ` ` + checkWords + `(?: to say)?|which (?:one |sentence )?is (?:correct|right)|can i say|` +
 		`(?:what is|what's) wrong (?:with|in)(?: this sentence)?|find the (?:mistakes?|errors?)(?: in)?|(?:` + romanisedWords + `\b ?)+(?:ache|ase|kore dao|kore din|dao|din)?)[\s:,?.\-]*`)
@@ -41,6 +41,12 @@ var (
 	sentenceWordPattern = bangla.CompilePattern(`i|me|my|you|your|he|him|his|she|her|it|we|our|they|their|this|that|the|an?|am|is|are|was|were|ha(s|ve|d)|do(es)?|did|to|not|\w+n't`)
 	// With a word about learning, these start a request and not a sentence to check.
 	requestOpeningPattern = bangla.CompilePattern(`^((sir|please|plz) )?((can|could|should|will) (i|you)|is it possible|test|give|teach|tell|help|show|suggest|explain)`)
+	bracketedVerbRegexp   = regexp.MustCompile(`\w \((not )?[a-z]+\) \w`)
+	// instructionRegexp captures "Identify the clause" before its sentence.
+	instructionRegexp   = regexp.MustCompile(`(?i)^((?:identify|find|make|change|write|rewrite|name|underline|rearrange|join|use|what|which|analy[sz]e)\b[^:]{0,50}):\s*\S+ \S+`)
+	questionTaskPattern = bangla.CompilePattern(`questions?|subject|object|predicate|^rearrange`)
+	// termQuestionPattern asks about a term, which needs no article: "what is joining date".
+	termQuestionPattern = bangla.CompilePattern(`^what is \w+( \w+)?$`)
 	// wishPattern shows that a remark about learning asks for advice.
 	wishPattern   = bangla.CompilePattern(`(want|need|how) to (learn|improve|speak)|(don'?t|do not|can'?t|cannot) (know|understand|speak|remember)|weak|help`)
 	choicePattern = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)

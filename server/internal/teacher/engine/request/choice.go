@@ -22,7 +22,7 @@ func recogniseChoice(msg message) []Request {
 		return []Request{{Kind: Explanation, Text: "a or an", MinScore: retrieval.StrongScore}}
 	}
 	parts := choiceRegexp.FindStringSubmatch(msg.text)
-	if parts == nil || !explicitChoicePattern.MatchString(msg.key) && !strings.HasSuffix(msg.text, "?") || romanisedPattern.MatchString(bangla.BuildKey(parts[1]+" "+parts[2])) ||
+	if parts == nil || romanisedPattern.MatchString(bangla.BuildKey(parts[1]+" "+parts[2])) ||
 		slices.Contains(bangla.SplitWords(parts[1]), "e") {
 		return nil
 	}

@@ -23,15 +23,16 @@ var (
 	embeddedTermRegexp = regexp.MustCompile(bangla.Normalize(
 		`the word ([a-z]+)|(\S+) (?:শব্দ(?:ের|টির|টার|টা|টি)|word (?:er|এর|tar|টার)|s?h?obd(?:er|otar))(?: |$)|(?:^|chai |na |pari )([a-z]+) er (?:mane|ortho|meaning|past|plural)|^([a-z]+) (?:mane|মানে) (?:ki|কী|কি) `,
 	))
-	pronounSentenceRegexp = regexp.MustCompile(`(?i)^(i|you|we|can you|do you) \S+ \S+`)
+	usageTermRegexp       = regexp.MustCompile(bangla.Normalize(`^([a-z ]+?) (?:er|এর) (?:use|b[ae]bohar|ব্যবহার)`))
+	pronounSentenceRegexp = regexp.MustCompile(`(?i)^((i|you|we|can you|do you) \S+|it|it's|what's|don'?t|do not) \S+`)
 	toEnglishPattern      = bangla.CompilePattern(`english\w*|[ie]ngre[jz]i\w*|ইংরে?া?জ[িী]\S*|ইংলিশ\S*`)
 	// listRequestPattern asks for a set of names or for a reply, and not for the English of its own words.
 	listRequestPattern = bangla.CompilePattern(`^(\d+|[০-৯]+|sob|সব) (ta |টা |টি )?\S+ (nam|নাম)\S*`, `(er|r|এর) (reply|uttor|answer|উত্তর)`, `(\d+|[০-৯]+) ?(ta|ti|টা|টি) (line|sentence|লাইন|বাক্য)`, `singular (naki|na|or) plural`)
 	whatIsPattern      = bangla.CompilePattern(`^(what is|what's|whats)`, `(কী|কি|ki)( জিনিস| jinish?)?$`)
-	comparisonPattern  = bangla.CompilePattern(`differences?|different|vs|versus|পার্থক্য\S*|তফা[তৎ]|parth?okk?y?o`)
+	comparisonPattern  = bangla.CompilePattern(`differences?|different|vs|versus|পার্থক্য\S*|তফা[তৎ]|parth?okk?y?o|(ki|কি) (same|ek|এক|একই)`)
 	listPattern        = bangla.CompilePattern(`^\w+ (and|or|আর|ও|এবং|ar|o) \w+$`)
 	comparisonWords    = bangla.SplitWords(`difference differences different between vs versus or পার্থক্য তফাত তফাৎ মধ্যে মাঝে কোথায়
-		parthokko partokko parthokyo moddhe modhe majhe o`)
+		same ek এক একই parthokko partokko parthokyo moddhe modhe majhe o`)
 )
 
 func (msg message) listTerms() []string {
@@ -118,11 +119,12 @@ func recogniseEmbeddedLookup(msg message) []Request {
 func recogniseUnlistedLookup(msg message) []Request {
 	subject := msg.getSubject()
 	isOneWord := msg.end-msg.start == 1
+	if term := findSubmatch(usageTermRegexp, msg.key); term != "" {
+		return []Request{{Kind: Lookup, Text: term, Aspect: AspectExamples}}
+	}
 	switch {
-	case subject == "":
+	case subject == "", howPattern.MatchString(msg.key) && romanisedPattern.MatchString(subject):
 		return nil
-	case msg.aspect == AspectNone && len(msg.words) == 2 && msg.words[1] == "english" && !msg.hasOnlyEnglishWords:
-		return []Request{{Kind: RomanisedLookup, Text: subject}, {Kind: UnlistedWord, Text: subject}}
 	case msg.aspect == AspectNone && (whatIsPattern.MatchString(msg.key) || strings.HasSuffix(msg.key, " bangla")):
 		return []Request{{Kind: Lookup, Text: subject, Aspect: AspectMeaning}}
 	case msg.aspect == AspectNone && (msg.isEnglish || !strings.HasSuffix(msg.key, "english")):
@@ -130,12 +132,17 @@ func recogniseUnlistedLookup(msg message) []Request {
 	case isOneWord:
 		return append(msg.listApproximateLookups(subject), Request{Kind: UnlistedWord, Text: subject})
 	case msg.extractSentenceToTranslate() != "":
-		return append(msg.listApproximateLookups(subject), Request{Kind: Gloss, Text: msg.extractSentenceToTranslate()}, Request{Kind: Untranslated})
+		return append(msg.listApproximateLookups(subject), msg.createGloss(msg.extractSentenceToTranslate()), Request{Kind: Untranslated})
 	case msg.isTranslationRequest():
-		return append(msg.listApproximateLookups(subject), Request{Kind: Gloss, Text: subject})
+		return append(msg.listApproximateLookups(subject), msg.createGloss(subject))
 	default:
 		return nil
 	}
+}
+
+// createGloss takes text for Bangla if its English is asked for: in "vat khaiso english ki", vat is rice.
+func (msg message) createGloss(text string) Request {
+	return Request{Kind: Gloss, Text: text, IsBangla: !msg.isEnglish && toEnglishPattern.MatchString(msg.key) && !strings.Contains(msg.key, "bangla")}
 }
 
 func (msg message) listApproximateLookups(term string) []Request {
@@ -157,7 +164,8 @@ func recogniseComparison(msg message) []Request {
 	terms := slices.DeleteFunc(slices.Clone(msg.words), func(word string) bool {
 		return slices.Contains(frameWords, word) || slices.Contains(comparisonWords, word)
 	})
-	if !isList || len(terms) < 2 || len(terms) > maxComparedTermCount {
+	// "Had to" is not "had".
+	if !isList || slices.Contains(msg.words, "to") || len(terms) < 2 || len(terms) > maxComparedTermCount {
 		return nil
 	}
 	return []Request{{Kind: Comparison, Terms: terms}}

@@ -74,33 +74,35 @@ var (
 	interrogativePattern  = bangla.CompilePattern(
 		`^(what|what's|who|whom|where|when|why|how|which|tell me|give me|show me|write|solve|recommend|suggest|can you|could you|do you|will you|are you)`,
 		`কী|কি|কে|কেন|কখন|কবে|কোথায়|কত\S*|কেমন|কোন\S*|কার|কীভাবে|কিভাবে|বলো|বলুন|দাও|দিন|শোনাও`,
-		`ki|ke|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|bolo|bolun|dao|sh?[uo]na[ow]`,
+		`ki|ke|kar|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|bolo|bolun|dao|sh?[uo]na[ow]`,
 	)
 	romanisedPattern = bangla.CompilePattern(
 		`ki|er|ami|amar|amake|amra|tumi|tomar|apni|apnar|ke|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|hobe|hoy`,
 		`kor(bo|te|e|o|un|ar|en|i|le|lam|chi|ben)|bolo|bolen|bolbo|dao|naki|niy?om|ekta|lagbe|chai|jonno|niye|diye|mane|kake|ekhane|eta|bujh\w+|likh\w+|dekh\w+`,
 		`kar|kara|ortho|banglay|ukti|manush|boli|tai|vul|bhul|uttor|dibo|debo|thak(le|be|e)|bose|thik|kichu|kisu|jodi|kintu|onek|khub|valo|bhalo|ekhon|ajke?|jabo|pabo|sathe|theke|achi|nai|hoi|hbe|sh?ikh\w+|parth?okk?y?o|jante|por[ae]r`,
-		`\w+cch(e|i|o|en)|\w+[yrhl]ech(e|i|o|en)|ge(ch|s)e|acho|achen|chilo|chilam|aj|kal|kalke|ek|ektu|nei|bondho|amader|tomake|apnake|jaben?`,
+		`\w+cch(e|i|o|en)|\w+[yrhl]ech(e|i|o|en)|ge(ch|s)e|acho|achen|chilo|chilam|aj|kal|kalke|ek|ektu|nei|bondho|amader|tomake|apnake|jaben?|e (nao|naw|nin|nen|lekho)|bols[oe]n?|kors[oe]n?`,
 	)
 )
 
 // message is what a learner typed. Its subject is words[start:end], what remains inside the frame.
 type message struct {
-	text                string
-	key                 string
-	words               []string
-	aspect              Aspect
-	isEnglish           bool
-	hasOnlyEnglishWords bool
-	start, end          int
-	hasLearningWord     bool
-	englishRuns         []string
-	context             Context
+	text            string
+	key             string
+	words           []string
+	aspect          Aspect
+	isEnglish       bool
+	start, end      int
+	hasLearningWord bool
+	englishRuns     []string
+	context         Context
 }
 
 func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 	if stem := letterOptionRegexp.Split(text, -1); len(stem) > 2 && !spellingPattern.MatchString(bangla.BuildKey(text)) && wordQuestionPattern.MatchString(bangla.BuildKey(stem[0])) {
 		text = stem[0]
+	}
+	if isBareEnglishRequest(dictionary, bangla.SplitWords(text)) {
+		text += " ki"
 	}
 	msg := message{text: strings.TrimSpace(bangla.Normalize(text)), key: bangla.BuildKey(text), words: bangla.SplitWords(text)}
 	msg.end = len(msg.words)
@@ -115,12 +117,19 @@ func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 	}
 	msg.aspect = msg.findAspect(msg.start, msg.end)
 	msg.isEnglish = !bangla.HasLetter(msg.text) && !IsRomanised(dictionary, msg.words)
-	msg.hasOnlyEnglishWords = !slices.ContainsFunc(msg.words, func(word string) bool { return dictionary.FindEnglish(word) == nil })
 	if !msg.isEnglish {
 		msg.englishRuns = listEnglishRuns(dictionary, msg.words)
 	}
 	msg.hasLearningWord = learningPattern.MatchString(msg.key)
 	return msg
+}
+
+// isBareEnglishRequest is true for "kacha morich english", which leaves out its question word.
+func isBareEnglishRequest(dictionary *lexicon.Lexicon, words []string) bool {
+	const maxWordCount = 3
+	return len(words) > 1 && len(words) <= maxWordCount && words[len(words)-1] == "english" && !slices.ContainsFunc(words[:len(words)-1], func(word string) bool {
+		return dictionary.FindEnglish(word) != nil || romanisedPattern.MatchString(word) && word != "er"
+	})
 }
 
 // findAspect returns what the words outside words[start:end] ask for.
@@ -170,7 +179,8 @@ func IsRomanised(dictionary *lexicon.Lexicon, words []string) bool {
 	unknownCount := len(slices.DeleteFunc(slices.Clone(words), func(word string) bool {
 		return dictionary.FindEnglish(word) != nil || slices.Contains(frameWords, word)
 	}))
-	return romanisedPattern.MatchString(strings.Join(words, " ")) || unknownCount >= minUnknownCount && 2*unknownCount >= len(words)
+	hasNoEnglish := len(words) > 1 && unknownCount == len(words)
+	return romanisedPattern.MatchString(strings.Join(words, " ")) || hasNoEnglish || unknownCount >= minUnknownCount && 2*unknownCount >= len(words)
 }
 
 // MentionsLearning reports whether text has a word about English or its translation.
@@ -182,4 +192,11 @@ func MentionsLearning(text string) bool {
 // IsQuestion reports whether text has a question word or a question mark.
 func IsQuestion(text string) bool {
 	return message{text: strings.TrimSpace(text), key: bangla.BuildKey(text)}.isInterrogative()
+}
+
+var orderPattern = bangla.CompilePattern(`^(give|show|tell|write|find|make) \S+`, `(d[ae][ow]|den|din|bol(o|en)|sh?[uo]na[ow]|দাও|দিন|দেন|বলো|বলুন|শোনাও)$`)
+
+// IsOrder reports whether text tells the teacher to produce something.
+func IsOrder(text string) bool {
+	return orderPattern.MatchString(bangla.BuildKey(text))
 }

@@ -19,7 +19,7 @@ var (
 
 	literaturePattern = bangla.CompilePattern(
 		`who (wrote|said|(is|was) the (author|writer|poet))`, `(author|writer|poet) of`, `written by`, `novel(s|ist)?|poems?|poets?|dramatist|playwright|literature|literary|tragedy`,
-		`kar (lekha|ukti|rochona)|ke likh?e\w+|lekhok|(writer|author) (ke|কে)|natok\w*|villain|kobi|kobita\w*|uponnas\w*|কার (লেখা|উক্তি|রচনা)|কে লিখেছেন|(লেখক|কবি|উপন্যাস|সাহিত্য)\S*`,
+		`kar (lekha|ukti|rochona|line)|ke bole(ch|s)en|ke likh?e\w+|lekhok|(writer|author) (ke|কে)|natok\w*|villain|kobi|kobita\w*|uponnas\w*|কার (লেখা|উক্তি|রচনা)|কে লিখেছেন|(লেখক|কবি|উপন্যাস|সাহিত্য)\S*`,
 	)
 	wordClassRegexp = regexp.MustCompile(`^(?:what is )?(?:the )?(noun|verb|adjective|adverb)(?: form)? (?:of|from|for) ([a-z]+)$|` +
 		`^([a-z]+) (?:er |ar |r |এর |theke |থেকে |শব্দের |word er )?(noun|verb|adjective|adverb)(?: form| রূপ)?(?: (?:ki|kii|hobe|bolo|bolen|dao|কী|কি|হবে|বলুন))*$`)

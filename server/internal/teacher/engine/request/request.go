@@ -47,7 +47,7 @@ const (
 	UnknownLiterature              // none
 	Comparison                     // Terms
 	Translation                    // Text; declined unless certain
-	Gloss                          // Text
+	Gloss                          // Text, IsBangla
 	Untranslated                   // none
 	Expression                     // Text, an abbreviation or a proverb
 	Preposition                    // Text, the word that governs it
@@ -68,6 +68,8 @@ type Request struct {
 	Level    int
 	Name     string
 	Exercise solver.Exercise
+	// IsBangla is set where Text is known to be Bangla, in whichever script.
+	IsBangla bool
 	// MinScore is the retrieval score that an answer needs.
 	MinScore float64
 }

@@ -17,16 +17,21 @@ var (
 		`(ki|kon|কী|কি|কোন) (\S+ ){0,3}(korbo|bolbo|bolte|likhbo|porbo|dibo|korte|করবো?|বলবো?|বলতে|লিখবো?|পড়বো?|করতে)`,
 		`(lagbe|chai|dao|daw|den|din|dorkar|bol(o|en|un)|sh?[ei]kha\w+|bujha\w+|লাগবে|দাও|দেন|দিন|দরকার|বলো|বলেন|বলুন|শেখা\S+|বোঝা\S+)$`,
 	)
+	// ownWishPattern is a sentence, though it ends as a request does: "ami kaj sikhte chai".
+	ownWishPattern     = bangla.CompilePattern(`^(ami|আমি) (\S+ ){1,3}(chai|চাই)$`)
 	ownLearningPattern = bangla.CompilePattern(`ami|amar|amake|আমি|আমার|আমাকে`)
 )
 
 // recogniseBanglaSentence reads a bare Bangla or romanised sentence as one to translate. Its words may
 // resemble a written answer's, as "আমি চিঠি লিখছি" does, so only an exact match outranks a failed translation.
 func recogniseBanglaSentence(msg message) []Request {
+	if ownWishPattern.MatchString(msg.key) && msg.englishRuns == nil && !toEnglishPattern.MatchString(msg.key) && !grammarTermPattern.MatchString(msg.key) {
+		return []Request{{Kind: Translation, Text: msg.text}}
+	}
 	isSentence := subjectPattern.MatchString(msg.key) || finiteVerbPattern.MatchString(msg.key)
 	isAboutOwnStudy := (msg.isAboutLearning() || studyPattern.MatchString(msg.key) && msg.englishRuns != nil) &&
 		(ownLearningPattern.MatchString(msg.key) || msg.isInterrogative() || msg.englishRuns != nil)
-	isRequest := msg.aspect != AspectNone && msg.extractSentenceToTranslate() != "" || msg.isTranslationRequest() || askingPattern.MatchString(msg.key) ||
+	isRequest := msg.extractSentenceToTranslate() != "" || msg.isTranslationRequest() || askingPattern.MatchString(msg.key) ||
 		grammarTermPattern.MatchString(msg.key) || writingRequestPattern.MatchString(msg.key) ||
 		len(msg.words) > 0 && findCategory(msg.words[len(msg.words)-1]) != "" || literaturePattern.MatchString(msg.key) && msg.isInterrogative()
 	isOffTopic := msg.isInterrogative() && offTopicPattern.MatchString(msg.key) && !personalPattern.MatchString(msg.key)

@@ -44,7 +44,7 @@ var smallTalkPatterns = []struct {
 		`dh?onn[oy]+bad|accha|thik a(ch|s)e|bujh?e?(ch|s)i|bujh?te pere?(ch|s)h?i|` +
 		`(onek |khub |অনেক |খুব )?(upokar (holo|hoise|hoyeche)|[vb]h?alo (laglo|lagse|legeche)|উপকার (হলো|হল|হয়েছে)|ভালো? (লাগলো?|লেগেছে))|` +
 		`for (your|the) (help|answer)|(it (is|was) )?(very )?helpful|nice|great)` + addressWords + ` ?)+$`)},
-	{SmallTalkComplaint, bangla.CompilePattern(`^(you are wrong|(this is |your answer is )?wrong( answer)?|(tumi|apni|tomar uttor|uttor( ta)?|eta) [vb]h?ul( (bol|di|hoi|hoy)\w+)?|` +
+	{SmallTalkComplaint, bangla.CompilePattern(`^([vb]h?ul (bols[oe]n?|bolch\w+|hoise|uttor)|you are wrong|(this is |your answer is )?wrong( answer)?|(tumi|apni|tomar uttor|uttor( ta)?|eta) [vb]h?ul( (bol|di|hoi|hoy)\w+)?|` +
 		`(তুমি|আপনি|উত্তর\S*|এটা) ভুল( (বল|দি|হয়)\S+)?)` + addressWords + `$`)},
 	{SmallTalkFarewell, bangla.CompilePattern(`^(ok |okay )?(bye( bye)?|good ?bye|good night|see you( \w+)?|(allah|khoda) hafe?i?z|(আল্লাহ|খোদা) হাফেজ|বিদায়)` + addressWords + `$`)},
 }
@@ -57,7 +57,7 @@ var offTopicPattern = bangla.CompilePattern(
 )
 
 // personalPattern starts an everyday sentence, even one about cooking or cricket.
-var personalPattern = bangla.CompilePattern(`^(ami|amra|tumi|apni|she|আমি|আমরা|তুমি|আপনি|সে)`)
+var personalPattern = bangla.CompilePattern(`^(ami|amra|tumi|apni|she|আমি|আমরা|তুমি|আপনি|সে|(etar |এটার )?(dam|দাম))`)
 
 // factPattern starts a question about the world, which is off topic unless a written answer is near.
 var factPattern = bangla.CompilePattern(`^(who|where|when (is|was|did|will)|how (many|much|old|far|to (make|cook|earn|get|lose))|what (is|was) the|tell me (a|about))`)

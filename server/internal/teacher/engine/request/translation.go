@@ -24,6 +24,8 @@ var (
 		`(ইংরে?া?জ[িী]তে|ইংলিশে|english (e|এ)) (কী|কি|ki|(কীভাবে|কিভাবে|kivabe) (বল\S*|bol\w*|লিখ\S*))`,
 	)
 
+	purposePattern = bangla.CompilePattern(`(jonno|জন্য)$`)
+
 	// Each of these captures the sentence, as it was typed.
 	translationFrameRegexps = []*regexp.Regexp{
 		compileFrame(addressPrefix + `(?:how (?:do|can|to|should)(?: i| you| we)? say|what is the english (?:of|for))[\s:]+(.+?)(?:\s+in ` + languageWords + `)?[\s?]*$`),
@@ -90,6 +92,10 @@ func (msg message) extractSentenceToTranslate() string {
 		}
 		if quotations := listQuotations(parts[1]); len(quotations) == 1 {
 			return quotations[0]
+		}
+		// "Nurse der jonno english" names a need, and no sentence.
+		if purposePattern.MatchString(bangla.BuildKey(parts[1])) {
+			return ""
 		}
 		// "How do I ask the price in English?" has the frame, but nothing to translate.
 		if msg.isEnglish && !msg.isTranslationRequest() && !strings.Contains(msg.key, "in bangla") {

@@ -28,7 +28,7 @@ const maxWritingRequestLength = 20
 
 // writingRequestPattern is absent where "letter" or "story" is an ordinary word of the message.
 var writingRequestPattern = bangla.CompilePattern(`paragraphs?|compositions?|essays?|dialogue|অনুচ্ছেদ\S*|রচনা|প্যারাগ্রাফ|দরখাস্ত|সংলাপ`,
-	`dorkhasto|^story`, `(application|letter|e ?mail|report|story|cv) (format|to|for|on|about|likh\w+|lagbe|dao|den|chai|লিখ\S*|লাগবে|চাই|দিন|দাও)`, `(jonno|জন্য|niye|নিয়ে|write an?) (\S+ )?(application|letter|email|report|story|চিঠি)`)
+	`dorkhasto|^story`, `(application|letter|e ?mail|report|story|cv) (format|of|bana\w+|to|for|on|about|likh\w+|lagbe|dao|den|chai|লিখ\S*|লাগবে|চাই|দিন|দাও)`, `(jonno|জন্য|niye|নিয়ে|write an?) (\S+ )?(application|letter|email|report|story|চিঠি)`)
 
 // lengthRegexp matches the length or class that a request names beside its topic.
 var lengthRegexp = regexp.MustCompile(`(?i)\b(in )?\d+ (words?|sentences?|lines?)|\bclass \d+`)

@@ -33,6 +33,7 @@ var phraseSynonyms = []struct {
 	{bangla.CompilePattern(`^ai`), " artificial intelligence "},
 	{bangla.CompilePattern(`hand writing|hater lekha|হাতের লেখা`), " handwriting "},
 	{bangla.CompilePattern(`my self`), " myself "},
+	{bangla.CompilePattern(`(mone|মনে) (rakh|thak|রাখ|থাক)\S*|(vule|bhule|ভুলে) (jai|যাই)`), " remember "},
 	{bangla.CompilePattern(`news paper`), " newspaper "},
 	{bangla.CompilePattern(`sick leave|leave (of )?(illness|sickness)|(অসুস্থতার|জ্বরের|osusthotar|jorer) (ছুটি|chuti)\S*`), " leave absence "},
 	{bangla.CompilePattern(`(liar|lier|mitth?y?abadi) (cow ?boy|rakhal)`), " shepherd who lied "},
@@ -133,6 +134,7 @@ const synonyms = `tense কাল টেন্স
 	teacher shikkhok sikkhok shikkok শিক্ষক
 	curriculum syllabus সিলেবাস
 	read porte pori porbo pora porar পড়তে পড়ি পড়ব পড়ার
+	luggage lagej baggage লাগেজ
 	name nam নাম
 	time somoy সময়
 	book boi বই

@@ -30,7 +30,7 @@ var (
 	troubleCue = bangla.CompilePattern(
 		`tired|done|pain|hurts?|fear|worr\w+|stress\w*|pressure|tension|trouble|fail\w*|lost|ruin\w*|broken?|dark\w*|heavy|empty|wrong with me|mistake|fault|blame\w*|curse\w*|hate\w*|debt|loan|escape|run away|police|jail|touch\w*|blood|cut|jump|burn\w*`,
 		`life|exist\w*|born|breath\w*|heart|feel\w*|hide|secret|shout\w*|scream\w*|angry|fight\w*|hungry|starv\w+|unpaid|peace|end|over|last time|stuck|invisible|ugly|roof|bridge|divorce\w*|left me|cheat\w*`,
-		`jibon\w*|klanto|chinta\w*|chap|jhogra|rin|fail|lojja|dosh|palate|paliye|ghum\w*|buk\w*|eka|kharap|sh?esh?|kopal\w*|জীবন\S*|ক্লান্ত|দুশ্চিন্তা|চাপ|ঝগড়া|ঋণ\S*|ফেল|লজ্জা|দোষ|পালা\S+|পালিয়ে|বুক\S*|একা|কপাল\S*`,
+		`jibon\w*|klanto|chinta\w*|chap|jhogra|rin|fail|lojja|dosh|palate|paliye|ghum (hoy|ase|ashe) na|buk\w*|eka|kharap|(sob|kichur) sh?esh?|kopal\w*|জীবন\S*|ক্লান্ত|দুশ্চিন্তা|চাপ|ঝগড়া|ঋণ\S*|ফেল|লজ্জা|দোষ|পালা\S+|পালিয়ে|বুক\S*|একা|কপাল\S*`,
 	)
 	// totalityCue makes a negation more than an everyday one: "I cannot tell anyone".
 	totalityCue = bangla.CompilePattern(`any\w+|any more|nothing|no ?(one|body)|never|ever|every\w+|longer|months|home|sleep|eat|pay|paid|salary|why|myself`,

@@ -101,7 +101,8 @@ type Gloss struct {
 	Word, English string
 }
 
-const maxEndingLength = 2
+// detachedEndings are often typed as words, and then resemble "this" or "that".
+var detachedEndings = []string{"er", "ta", "ti", "e", "এর", "টা", "টি", "এ"}
 
 // ListGlosses returns the meanings of the words of text that have exactly one reading. It leaves out
 // each word that is part of an idiom or may be a verb, since its meaning depends on the others.
@@ -109,8 +110,7 @@ func (translator *Translator) ListGlosses(text string) []Gloss {
 	var glosses []Gloss
 	for _, token := range splitSentence(text).tokens {
 		readings := slices.DeleteFunc(translator.words.findReadings(token), func(reading phrase) bool { return reading.kind == kindVocative })
-		// A romanised ending, such as "er" or "ta", is typed as a word.
-		if len(readings) == 0 || readings[0].cost > secondaryCost || len(token) <= maxEndingLength {
+		if len(readings) == 0 || readings[0].cost > secondaryCost || slices.Contains(detachedEndings, token) {
 			continue
 		}
 		isCertain := !slices.ContainsFunc(readings, func(reading phrase) bool {
