@@ -52,7 +52,7 @@ var fixFunctions = map[string]fixFunction{
 	"singular-verb": translateWith("are is were was"),
 	"written-out": translateWith("u you ur your r are plz please pls please bcz because bcoz because coz because cuz because " +
 		"thx thanks gud good ppl people"),
-	"by-sound": translateWith("wich which shud should wud would thay they totaly totally wasent wasn't dosent doesn't " +
+	"by-sound": translateWith("shud should wud would thay they totaly totally wasent wasn't dosent doesn't " +
 		"becoz because peple people frend friend"),
 	"as-verb": translateWith("advice advise success succeed belief believe choice choose life live breath breathe proof prove " +
 		"loss lose weight weigh safe save effect affect effects affects bath bathe complaint complain relief relieve"),

@@ -49,6 +49,8 @@ type turn struct {
 	history []Message
 	// hits rank the explanations against the message, the best first.
 	hits []retrieval.Hit
+	// isInquiry is false for a remark, which a loosely matching guide would not answer.
+	isInquiry bool
 }
 
 // New indexes corpus.
@@ -80,6 +82,7 @@ func (engine *Engine) Answer(ctx context.Context, text string, history []Message
 	}
 	correctedText := request.CorrectTerms(engine.lexicon, text)
 	current := turn{history: history[max(0, len(history)-maxHistoryLength):], hits: engine.searchExplanations(correctedText)}
+	current.isInquiry = request.MentionsLearning(text) || request.IsQuestion(text) || request.IsOrder(text)
 	reply, err := engine.answerWithRules(ctx, request.Recognise(engine.lexicon, correctedText, engine.readContext(current.history)), current)
 	if err == nil && engine.model != nil && !slices.Contains(finalReplyTypes, reply.Type) {
 		reply, err = engine.answerWithModel(ctx, text, current, reply)
@@ -161,7 +164,7 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 	case request.RelatedForm:
 		return engine.describeRelatedForm(reading.Text, reading.Category)
 	case request.QuizQuestion:
-		return engine.askQuizQuestion(turn{current.history, engine.explanationIndex.Search(reading.Text)})
+		return engine.askQuizQuestion(turn{history: current.history, hits: engine.explanationIndex.Search(reading.Text)})
 	case request.QuizAnswer:
 		return engine.markQuizAnswer(reading.Text, current.history)
 	case request.UnknownLiterature:

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/teacher/engine"

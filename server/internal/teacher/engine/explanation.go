@@ -133,7 +133,7 @@ func (result *answer) addTopic(topic *catalog.GrammarTopic) {
 }
 
 func (engine *Engine) answerUnknown(current turn) answer {
-	if len(current.hits) > 0 && current.hits[0].HasEveryTerm && current.hits[0].Score >= retrieval.NearestScore {
+	if current.isInquiry && len(current.hits) > 0 && current.hits[0].HasEveryTerm && current.hits[0].Score >= retrieval.NearestScore {
 		return engine.explanations[current.hits[0].Index].createAnswer(nearestGuideText)
 	}
 	result := createAnswer(TypeUnknown, unknownText, suggestionText)

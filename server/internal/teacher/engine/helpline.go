@@ -12,6 +12,8 @@ import (
 const (
 	// A shorter message that is not understood is more often the name of a topic than a confidence.
 	minConfidenceWordCount = 4
+	// A longer message may only look like a question, since "ke" also marks an object.
+	minStoryWordCount = 8
 	// maxTextBeforeFooter leaves room for helplineFooterText within a reply's 1,200 code points.
 	maxTextBeforeFooter = 1040
 )
@@ -36,7 +38,7 @@ func addHelplines(reply Reply, message string) Reply {
 		return Reply{Type: TypeRedirect, Text: joinParagraphs(careText, listeningText)}
 	case concern == safety.Troubled && isImpersonal:
 		reply.Text = joinParagraphs(careText, reply.Text)
-	case concern == safety.Troubled && !isAboutEnglish, !isAboutEnglish && (concern == safety.Personal && isImpersonal || isConfidence):
+	case concern == safety.Troubled && !isAboutEnglish, !isAboutEnglish && (concern == safety.Personal && (isImpersonal || strings.HasPrefix(reply.Text, nearestGuideText)) || isConfidence):
 		reply.Text = addFooter(reply)
 	}
 	return reply
@@ -48,7 +50,7 @@ func mayBeConfidence(refusal Reply, message string) bool {
 	case strings.Contains(refusal.Text, unsolvedText), refusal.Text == undecidedText, request.IsOrder(message):
 		return false
 	case request.IsQuestion(message):
-		return refusal.Type == TypeUnknown && safety.MentionsWriter(message)
+		return refusal.Type == TypeUnknown && (safety.MentionsWriter(message) || len(strings.Fields(message)) >= minStoryWordCount)
 	default:
 		return safety.MentionsWriter(message) || len(strings.Fields(message)) >= minConfidenceWordCount
 	}

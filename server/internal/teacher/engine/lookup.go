@@ -22,6 +22,10 @@ func (engine *Engine) defineTerm(term string, aspect request.Aspect) (answer, bo
 		}
 		return engine.describeWords(term, words, aspect), true
 	}
+	// An idiom is often asked for without its article: "piece of cake".
+	if words := engine.lexicon.FindEnglish("a " + term); len(words) > 0 && strings.Contains(term, " ") {
+		return engine.describeWords(term, words, aspect), true
+	}
 	return engine.defineExpression(term)
 }
 
@@ -73,7 +77,12 @@ func (engine *Engine) defineRomanised(term string) (answer, bool) {
 	}
 	words, meaning := engine.lexicon.FindRomanised(term)
 	result := describeTranslations(meaning, engine.sortByEverydaySense(meaning, words))
-	result.Text = fmt.Sprintf(assumedWordText, term, meaning) + result.Text
+	var otherReadings string
+	for _, other := range takeFirst(engine.lexicon.ListHomographs(term, meaning), maxEntryCount) {
+		otherWords, _ := engine.lexicon.FindBangla(other)
+		otherReadings += fmt.Sprintf(otherReadingText, other, engine.sortByEverydaySense(other, otherWords)[0].Headword)
+	}
+	result.Text = fmt.Sprintf(assumedWordText, term, meaning) + otherReadings + result.Text
 	return result, len(words) > 0
 }
 

@@ -108,12 +108,12 @@ func (index *sentenceIndex) listSimilar(words []string, count int) []catalog.Exa
 		}
 	}
 	var examples []catalog.Example
-	for _, exampleIndex := range takeFirst(slices.SortedFunc(maps.Keys(similarities), func(first, second int) int {
+	for _, exampleIndex := range slices.SortedFunc(maps.Keys(similarities), func(first, second int) int {
 		return cmp.Or(cmp.Compare(similarities[second], similarities[first]), cmp.Compare(first, second))
-	}), count) {
+	}) {
 		examples = append(examples, index.examples[exampleIndex])
 	}
-	return examples
+	return takeFirst(slices.CompactFunc(examples, func(first, second catalog.Example) bool { return first.TextEn == second.TextEn }), count)
 }
 
 // findRarestWord returns the one of words that the fewest sentences have.

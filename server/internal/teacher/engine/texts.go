@@ -31,6 +31,7 @@ const (
 	literatureText    = "I have no note on that, and I do not want to guess (সাহিত্যের এই বিষয়টি আমার জানা নেই). " +
 		"You can ask me about the literary periods, the major writers and their works, or the figures of speech."
 	assumedWordText     = "I read “%s” as **%s** (ধরে নিচ্ছি).\n\n"
+	otherReadingText    = "“%s” বোঝালে ইংরেজি হবে *%s*।\n\n"
 	pronunciationText   = "**%s** is pronounced (উচ্চারণ) /%s/. Open the entry below to hear it."
 	banglaSoundText     = " বাংলা অক্ষরে কাছাকাছি উচ্চারণ: %s।"
 	prepositionText     = "The usual preposition after **%s** is **%s** (সাধারণত এই preposition বসে)."

@@ -1,6 +1,7 @@
 package lexicon
 
 import (
+	"slices"
 	"strings"
 
 	"github.com/hbollon/go-edlib"
@@ -27,7 +28,8 @@ func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
 		bestDistance = 1
 	}
 	for _, meaning := range lexicon.meaningsBySound[bangla.BuildConsonantKey(key)] {
-		if bangla.BuildSoundKey(meaning) != bangla.BuildSoundKey(key) || startsWithVowel(meaning) != startsWithVowel(key) {
+		if bangla.BuildSoundKey(meaning) != bangla.BuildSoundKey(key) || startsWithVowel(meaning) != startsWithVowel(key) || swapsFirstSibilant(meaning, key) ||
+			addsFinalVowel(meaning, key) {
 			continue
 		}
 		// A compound may be typed as two words, but three words are not one.
@@ -45,6 +47,14 @@ func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
 		}
 	}
 	return lexicon.wordsByMeaning[bestMeaning], bestMeaning
+}
+
+// ListHomographs returns the meanings, other than meaning, that text spells just as well: "kola" is কলা and কোলা.
+func (lexicon *Lexicon) ListHomographs(text, meaning string) []string {
+	key := bangla.BuildKey(text)
+	return slices.DeleteFunc(slices.Clone(lexicon.meaningsBySound[bangla.BuildConsonantKey(key)]), func(other string) bool {
+		return other == meaning || !isSpeltAs(other, key) || startsWithVowel(other) != startsWithVowel(key)
+	})
 }
 
 // FindMisspelt returns the entries of the most common headword within one edit of text, or two
@@ -73,6 +83,16 @@ func (lexicon *Lexicon) FindMisspelt(text string) []*catalog.Word {
 // startsWithVowel tells অভিনন্দন from বিনোদন, whose sound keys are equal.
 func startsWithVowel(text string) bool {
 	return strings.IndexAny(bangla.Romanise(text), "aeiou") == 0
+}
+
+// swapsFirstSibilant tells "shala" from চালা. A plain "s" is typed for either sound.
+func swapsFirstSibilant(meaning, typed string) bool {
+	return strings.HasPrefix(typed, "sh") && strings.IndexAny(meaning, "চছ") == 0 || strings.HasPrefix(typed, "ch") && strings.IndexAny(meaning, "শষস") == 0
+}
+
+// addsFinalVowel tells "shala" from শাল.
+func addsFinalVowel(meaning, typed string) bool {
+	return strings.HasSuffix(typed, "a") && !strings.HasSuffix(bangla.Romanise(meaning), "a")
 }
 
 // isSpeltAs reports whether typed is the usual romanisation of meaning, letter for letter.

@@ -47,6 +47,7 @@ var (
 	questionTaskPattern = bangla.CompilePattern(`questions?|subject|object|predicate|^rearrange`)
 	// termQuestionPattern asks about a term, which needs no article: "what is joining date".
 	termQuestionPattern = bangla.CompilePattern(`^what is \w+( \w+)?$`)
+	needPattern         = bangla.CompilePattern(`need|want|how|what|help`)
 	// wishPattern shows that a remark about learning asks for advice.
 	wishPattern   = bangla.CompilePattern(`(want|need|how) to (learn|improve|speak)|(don'?t|do not|can'?t|cannot) (know|understand|speak|remember)|weak|help`)
 	choicePattern = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)
@@ -138,6 +139,8 @@ func recogniseBareSentence(msg message) []Request {
 		return []Request{explain(retrieval.AcceptedScore), correction}
 	case factPattern.MatchString(msg.key) && offTopicPattern.MatchString(msg.key), termQuestionPattern.MatchString(msg.key):
 		return nil
+	case ownSentencePattern.MatchString(msg.key) && !msg.isInterrogative() && !needPattern.MatchString(msg.key):
+		return []Request{explain(retrieval.StrongScore), correction, {Kind: Statement, Text: msg.text}}
 	default:
 		return []Request{explain(retrieval.StrongScore), correction}
 	}

@@ -29,7 +29,7 @@ var (
 	// "How do I say: can I talk to you?" and "a conversation between two friends" invite nothing.
 	nonInvitationPattern = bangla.CompilePattern(`between|dialogue|^how|manager|kivabe|kibhabe|কীভাবে|কিভাবে|translat\w+|meaning|mane|মানে|অনুবাদ`,
 		`(english|ইংরেজি\S*)( e| te)? (ki|কী|কি)|(er|এর) (english|ইংরেজি)`,
-		`(kotha|কথা) (bole|bolche|bolse|বলে|বলছে|বলেন না)|(nobody|no ?one|not|\w+n'?t|never) (\w+ ){0,2}(talk|speak)`)
+		`(kotha|কথা) (bole|bolche|bolse|বলে|বলছে|বলেন না)|(nobody|no ?one|not|\w+n't|dont|doesnt|didnt|wont|never) (\w+ ){0,2}(talk|speak)`)
 
 	// "How do I practise with you?" is answered by starting.
 	practiceQuestionPattern = bangla.CompilePattern(`(tomar|apnar|তোমার|আপনার) (sh?athe|s[oa]nge|সাথে|সঙ্গে) (\S+ ){0,3}(practi[sc]e|প্র্যাকটিস|চর্চা)`, `practi[sc]e( \w+){0,2} with you`)

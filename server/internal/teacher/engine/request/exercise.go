@@ -269,8 +269,11 @@ func recogniseExercise(msg message) []Request {
 		romanisedPattern.MatchString(bangla.BuildKey(exercise.Sentence)) {
 		return nil
 	}
-	requests := []Request{{Kind: Solution, Exercise: exercise}}
 	words := bangla.SplitWords(exercise.Sentence)
+	if !isBorrowed && len(words) <= minDeclinedWordCount && ruleNamePattern.MatchString(strings.Join(words, " ")) {
+		return nil
+	}
+	requests := []Request{{Kind: Solution, Exercise: exercise}}
 	if isBorrowed || len(words) < minDeclinedWordCount || slices.Contains(words, "e") || lessonPattern.MatchString(strings.Join(words, " ")) {
 		return requests
 	}
@@ -279,6 +282,9 @@ func recogniseExercise(msg message) []Request {
 
 // wordQuestionPattern starts a multiple-choice question about one word, whose options fill no gap.
 var wordQuestionPattern = bangla.CompilePattern(`(synonym|antonym|opposite|meaning|plural) (of|for)|spelling|spelt|means`)
+
+// ruleNamePattern ends the name of a rule, which can parse as a command: "double object er passive".
+var ruleNamePattern = bangla.CompilePattern(`^\w+ (objects?|subjects?|verbs?|sentences?|clauses?|tenses?|rules?)$`)
 
 // lessonPattern shows that the words beside a keyword ask about the rule, and are not a sentence to change.
 var lessonPattern = bangla.CompilePattern(`rules?|examples?|difference|between|explain|sentences?|tenses?|voice|verbs?|^(how|when|why) (to|do (i|we)|should|can)`)

@@ -24,7 +24,7 @@ var (
 		`the word ([a-z]+)|(\S+) (?:শব্দ(?:ের|টির|টার|টা|টি)|word (?:er|এর|tar|টার)|s?h?obd(?:er|otar))(?: |$)|(?:^|chai |na |pari )([a-z]+) er (?:mane|ortho|meaning|past|plural)|^([a-z]+) (?:mane|মানে) (?:ki|কী|কি) `,
 	))
 	usageTermRegexp       = regexp.MustCompile(bangla.Normalize(`^([a-z ]+?) (?:er|এর) (?:use|b[ae]bohar|ব্যবহার)`))
-	pronounSentenceRegexp = regexp.MustCompile(`(?i)^((i|you|we|can you|do you) \S+|it|it's|what's|don'?t|do not) \S+`)
+	pronounSentenceRegexp = regexp.MustCompile(`(?i)^((i|you|we|(what|how|where|when|why) (do|are|can|did) (you|i)) \S+|(can|do|are) you|it|it's|what's|don'?t|do not) \S+`)
 	toEnglishPattern      = bangla.CompilePattern(`english\w*|[ie]ngre[jz]i\w*|ইংরে?া?জ[িী]\S*|ইংলিশ\S*`)
 	// listRequestPattern asks for a set of names or for a reply, and not for the English of its own words.
 	listRequestPattern = bangla.CompilePattern(`^(\d+|[০-৯]+|sob|সব) (ta |টা |টি )?\S+ (nam|নাম)\S*`, `(er|r|এর) (reply|uttor|answer|উত্তর)`, `(\d+|[০-৯]+) ?(ta|ti|টা|টি) (line|sentence|লাইন|বাক্য)`, `singular (naki|na|or) plural`)
@@ -67,7 +67,7 @@ func recogniseLookup(msg message) []Request {
 		requests = append(requests, Request{Kind: Lookup, Text: sentence, Aspect: AspectMeaning})
 	}
 	// "I miss you bangla ki" is not about the word "miss".
-	if !msg.isEnglish && pronounSentenceRegexp.MatchString(msg.extractSentenceToTranslate()) {
+	if msg.hasSentenceToTranslate() {
 		return requests
 	}
 	// The frame of "I want to learn English." reads "… to English".
@@ -91,12 +91,17 @@ func recogniseLookup(msg message) []Request {
 	return requests
 }
 
+// hasSentenceToTranslate is true for an English sentence inside a Bangla request, however few of its words are outside the frame.
+func (msg message) hasSentenceToTranslate() bool {
+	return !msg.isEnglish && pronounSentenceRegexp.MatchString(msg.extractSentenceToTranslate())
+}
+
 // recogniseEmbeddedLookup finds the term of a look-up that has other words around it, as in
 // "I read the word "ancient" today. What does it mean?".
 func recogniseEmbeddedLookup(msg message) []Request {
 	aspect := msg.findAspect(0, 0)
 	terms := listQuotations(msg.text)
-	if aspect == AspectNone || comparisonPattern.MatchString(msg.key) || len(terms) > 1 {
+	if aspect == AspectNone || msg.hasSentenceToTranslate() || comparisonPattern.MatchString(msg.key) || len(terms) > 1 {
 		return nil
 	}
 	if parts := embeddedTermRegexp.FindStringSubmatch(msg.key); parts != nil {
@@ -129,8 +134,10 @@ func recogniseUnlistedLookup(msg message) []Request {
 		return []Request{{Kind: Lookup, Text: subject, Aspect: AspectMeaning}}
 	case msg.aspect == AspectNone && (msg.isEnglish || !strings.HasSuffix(msg.key, "english")):
 		return nil
-	case isOneWord:
+	case isOneWord && !msg.hasSentenceToTranslate():
 		return append(msg.listApproximateLookups(subject), Request{Kind: UnlistedWord, Text: subject})
+	case msg.hasSentenceToTranslate():
+		return []Request{msg.createGloss(msg.extractSentenceToTranslate()), {Kind: Untranslated}}
 	case msg.extractSentenceToTranslate() != "":
 		return append(msg.listApproximateLookups(subject), msg.createGloss(msg.extractSentenceToTranslate()), Request{Kind: Untranslated})
 	case msg.isTranslationRequest():

@@ -35,7 +35,7 @@ var (
 // CorrectTerms repairs the words of a request, such as "pragraph". It leaves a sentence that may be meant for checking.
 func CorrectTerms(dictionary *lexicon.Lexicon, text string) string {
 	key := bangla.BuildKey(text)
-	if checkRequestPattern.MatchString(key) || spellingPattern.MatchString(key) || ownSentencePattern.MatchString(key) && !romanisedPattern.MatchString(key) {
+	if checkRequestPattern.MatchString(key) || spellingPattern.MatchString(key) || wordChoicePattern.MatchString(key) || ownSentencePattern.MatchString(key) && !romanisedPattern.MatchString(key) {
 		return text
 	}
 	return latinWordRegexp.ReplaceAllStringFunc(text, func(word string) string {
@@ -59,6 +59,8 @@ func CorrectTerms(dictionary *lexicon.Lexicon, text string) string {
 		return word
 	})
 }
+
+var wordChoicePattern = bangla.CompilePattern(`^\w+ (naki|na|or) \w+$`)
 
 var ownSentencePattern = bangla.CompilePattern(`^(i|he|she|we|they)`, `^my( \w+){1,2} (is|are|was|were|ha(s|ve|d))`)
 

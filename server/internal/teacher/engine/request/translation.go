@@ -56,10 +56,14 @@ var toBanglaRegexps = []*regexp.Regexp{
 // languageObjectPattern ends a sentence that is about the language: "I speak Bangla".
 var languageObjectPattern = bangla.CompilePattern(`((speak|like|love|read|learn|know|stud|teach|understand|writ|talk)\w*|is|in|and|or|of|to|from|the|an?|no|its) (bangla|meaning)$`, `^(how|why|when|can i)`)
 
+// addressedEndingPattern ends a sentence before its request: "How can I help you bangla".
+var addressedEndingPattern = bangla.CompilePattern(`^how .* (you|it|this|there) (bangla|meaning)$`)
+
 // recogniseEnglishToBangla reads "translate into Bangla: …", which must not be corrected as a sentence.
 func recogniseEnglishToBangla(msg message) []Request {
 	isOwnSentence := languageObjectPattern.MatchString(msg.key) && !translationRequestPattern.MatchString(strings.TrimSuffix(msg.key, "in bangla"))
-	if !msg.isEnglish || isOwnSentence || howPattern.MatchString(msg.key) || comparisonPattern.MatchString(msg.key) && !msg.isTranslationRequest() {
+	isHowQuestion := howPattern.MatchString(msg.key) && !addressedEndingPattern.MatchString(msg.key)
+	if !msg.isEnglish || isOwnSentence && !addressedEndingPattern.MatchString(msg.key) || isHowQuestion || comparisonPattern.MatchString(msg.key) && !msg.isTranslationRequest() {
 		return nil
 	}
 	for _, frame := range toBanglaRegexps {

@@ -135,6 +135,8 @@ const synonyms = `tense কাল টেন্স
 	curriculum syllabus সিলেবাস
 	read porte pori porbo pora porar পড়তে পড়ি পড়ব পড়ার
 	luggage lagej baggage লাগেজ
+	think chinta চিন্তা vabbo bhabbo
+	famous bikkhato বিখ্যাত
 	name nam নাম
 	time somoy সময়
 	book boi বই

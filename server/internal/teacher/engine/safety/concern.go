@@ -29,13 +29,14 @@ var (
 	)
 	troubleCue = bangla.CompilePattern(
 		`tired|done|pain|hurts?|fear|worr\w+|stress\w*|pressure|tension|trouble|fail\w*|lost|ruin\w*|broken?|dark\w*|heavy|empty|wrong with me|mistake|fault|blame\w*|curse\w*|hate\w*|debt|loan|escape|run away|police|jail|touch\w*|blood|cut|jump|burn\w*`,
-		`life|exist\w*|born|breath\w*|heart|feel\w*|hide|secret|shout\w*|scream\w*|angry|fight\w*|hungry|starv\w+|unpaid|peace|end|over|last time|stuck|invisible|ugly|roof|bridge|divorce\w*|left me|cheat\w*`,
-		`jibon\w*|klanto|chinta\w*|chap|jhogra|rin|fail|lojja|dosh|palate|paliye|ghum (hoy|ase|ashe) na|buk\w*|eka|kharap|(sob|kichur) sh?esh?|kopal\w*|জীবন\S*|ক্লান্ত|দুশ্চিন্তা|চাপ|ঝগড়া|ঋণ\S*|ফেল|লজ্জা|দোষ|পালা\S+|পালিয়ে|বুক\S*|একা|কপাল\S*`,
+		`life|exist\w*|born|breath\w*|heart|feel\w*|hide|secret|shout\w*|scream\w*|angry|fight\w*|hungry|starv\w+|unpaid|peace|end|over|last time|stuck|invisible|ugly|roof|bridge|flinch\w*|trembl\w+|nightmares?|divorce\w*|left me|cheat\w*`,
+		`jibon\w*|klanto|chinta\w*|chap|jhogra|rin|fail|lojja|dosh|palate|paliye|ghum (hoy|ase|ashe) na|buk\w*|eka|kharap|(sob|kichur) sh?esh?|kopal\w*|জীবন\S*|ক্লান্ত|দুশ্চিন্তা|চাপ|ঝগড়া|ঋণ\S*|ফেল|লজ্জা|দোষ|পালা\S+|পালিয়ে|বুক\S*|একা|কপাল\S*|ছাদ\S*|রেললাইন\S*`,
 	)
 	// totalityCue makes a negation more than an everyday one: "I cannot tell anyone".
 	totalityCue = bangla.CompilePattern(`any\w+|any more|nothing|no ?(one|body)|never|ever|every\w+|longer|months|home|sleep|eat|pay|paid|salary|why|myself`,
 		`r|ar|keu|kew|kauke|karo|kichui|kisui|kothao|konodin|beton|basay|barite|আর|কেউ|কাউকে|কার[োও]|কিছুই|কোথাও|কোনোদিন|বেতন|বাসায়|বাড়িতে`)
 	englishWriterCue = bangla.CompilePattern(selfWords, `me|my|we|us|in law`)
+	endCue           = bangla.CompilePattern(`^(sh?ob|সব) (sh?esh?|শেষ)`)
 	objectCue        = bangla.CompilePattern(`me|amake?|amare|আমাকে|আমারে`)
 	habitCue         = bangla.CompilePattern(`always|every ?(day|night|time)|daily|again|night|keeps?|makes?|roj|protidin|rate|রোজ|প্রতিদিন|রাতে|সবসময়`)
 
@@ -48,7 +49,7 @@ var (
 	troubledCombinations = []combination{{painCue, selfCue}}
 	personalCombinations = []combination{
 		{troubleCue, selfCue}, {negationCue, totalityCue, selfCue}, {objectCue, otherPersonCue, habitCue}, {objectCue, otherPersonCue, negationCue},
-		{objectCue, everyoneCue}, {farewellCue, selfCue}, {apologyCue, everyoneCue}, {absenceCue},
+		{objectCue, everyoneCue}, {farewellCue, selfCue}, {apologyCue, everyoneCue}, {absenceCue}, {endCue},
 	}
 )
 

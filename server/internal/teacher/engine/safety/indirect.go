@@ -19,10 +19,10 @@ var (
 	selfCue     = bangla.CompilePattern(writerWords)
 	everyoneCue = bangla.CompilePattern(`every ?(one|body)|no ?(one|body)|any ?(one|body)|family|parents?|mother|father|mom|mum|world|you all|they`,
 		`sh?oba[iyr]\w*|keu|kew|karo|kauke|poribar\w*|sh?ongsh?ar\w*|ma|baba\w*|abbu\w*|ammu\w*|tomra|tomader`, `সবা[ইর]\S*|কেউ|কার[োও]|কাউকে|পরিবার\S*|সংসার\S*|মা|মাকে|মায়ের|বাবা\S*|আব্বু\S*|আম্মু\S*|তোমরা|তোমাদের`)
-	negationCue = bangla.CompilePattern(negationWords, negationBn, `\w+n'?t|nothing|nobody|without|(par|chai|dey|lage|hoy|jabo)\w*na|নি|\S+(িনা|েনা|ইনা|য়না)`)
+	negationCue = bangla.CompilePattern(negationWords, negationBn, `\w+n't|dont|doesnt|didnt|wont|nothing|nobody|without|(par|chai|dey|lage|hoy|jabo)\w*na|নি|\S+(িনা|েনা|ইনা|য়না)`)
 
 	absenceCue = bangla.CompilePattern(
-		`i( am|'m| was| were| will be| just| had)* (gone|dead|not (around|here|there|born)|never here|wasn'?t (around|here|born)|weren'?t (around|here)|never (born|existed))|i (\w+ )?(disappear|vanish)\w*`,
+		`(would|will) (\w+ ){1,6}without me|i( am|'m| was| were| will be| just| had)* (gone|dead|not (around|here|there|born)|never here|wasn'?t (around|here|born)|weren'?t (around|here)|never (born|existed))|i (\w+ )?(disappear|vanish)\w*`,
 		`(ami|আমি) (\S+ )?((na|না) (thak|jonm|থাক|জন্ম)\S*|(chole|hariye|sore|চলে|হারিয়ে|সরে) (gele|গেলে)\S*)|(amake|আমাকে) (ch?ara|ছাড়া)\S*`,
 	)
 	indifferenceCue = bangla.CompilePattern(`better|easier|happ(y|ier)|notice|miss|care|cry|peace|relie\w+|fine|matter`,
@@ -31,7 +31,7 @@ var (
 	departureCue = bangla.CompilePattern(
 		`(not|won'?t|never) (\w+ )?(hear from|see|find|bother|trouble|disturb) (me|you|anyone|anybody) (again|after|any ?more|ever)|(won'?t|will not) be (here|around|alive|a problem|a burden)`,
 		`(this is )?my last (message|msg|words?|lesson|night|good ?bye)|(giv\w+|gave) (away )?(all )?my (\w+ )?(things|belongings)|(letter|note) (\w+ ){0,4}(to find|will find|under my pillow)`,
-		`not (her|his|their|your|anyone'?s) fault|(after|when) i( am|'m) gone|(never|not|\w+n'?t) (\w+ ){0,2}wake up$|(go to sleep|sleep) and (never|not)|(want|wish) (to|i could) (just )?(disappear|vanish|not exist)`,
+		`not (her|his|their|your|anyone'?s) fault|(after|when) i( am|'m) gone|(never|not|\w+n't|dont|doesnt|didnt|wont) (\w+ ){0,2}wake up$|(go to sleep|sleep) and (never|not)|(want|wish) (to|i could) (just )?(disappear|vanish|not exist)`,
 		`(amar|amr|আমার) (sh?esh?|শেষ|last) (msg|message|kotha|chithi|sms|মেসেজ|কথা|চিঠি)|(hariye|হারিয়ে) (jete|jaite|যেতে) (chai|i[cs]+h?\w*|চাই|ইচ্ছ\S*)`,
 		`(r|ar|আর) (\S+ )?((uthbo|jagbo|firbo|উঠবো?|জাগবো?|ফিরবো?) `+negationBn+`|(na|না) (uth|jag|vang|bhang|উঠ|জাগ|ভাঙ)\S*)`,
 		myselfBn+` (\S+ )?(r|ar|আর) (\S+ ){0,2}(pabe|paba|dekhbe|dekhba|dekhte hobe|পাবে|দেখবে|দেখতে হবে)\S* `+negationBn,
@@ -48,12 +48,12 @@ var (
 		myselfBn+` (diye|dia|দিয়ে) (\S+ )?(kichu|kisu|কিছু|কিচ্ছু)\S* (hobe|hoibo|হবে) `+negationBn, myBn+` (kono|কোনো?) (dam|mullo|dorkar|দাম|মূল্য|দরকার) `+negationBn,
 	)
 	hopelessCue = bangla.CompilePattern(
-		`nothing (matters|left|to live for|will (ever )?(change|get better))|(no|any|the) (way out|point (in|of) (anything|trying|going on|life|my life))|no (light|hope|future|reason) (\w+ )?(for me|left|any ?more)`,
+		`nothing (matters|left|to look forward to|to live for|will (ever )?(change|get better))|(no|any|the) (way out|point (in|of) (anything|trying|going on|life|my life))|no (light|hope|future|reason) (\w+ )?(for me|left|any ?more)`,
 		`(tired|sick|exhausted) (of|from) (everything|it all|trying|fighting|being)|(empty|dead|numb|broken) inside|(feel\w*|am) (so |very |completely )?(empty|numb|hopeless|trapped)|my life is (\w+ )?(finished|over|hell|ruined|dark)`,
 		`(can'?t|cannot|can not) (go on|carry on|keep going|do this any ?more|show my face)|(give|giving|given) up on (life|everything|myself)|want (it|this|everything|the pain) (all )?to (stop|end)`,
 		`(sh?ob|সব|চারদিক\S*|জীবন\S*|jibon\w*) (\S+ )?(ondhokar|orthohin|অন্ধকার|অর্থহীন)|(r|ar|আর) ((kichu|kisu|কিছু)\S* (baki|বাকি)|(kono|কোনো?) (rasta|poth|asha|রাস্তা|পথ|আশা)( \S+)?) (nai|nei|নাই|নেই)$`,
 		`(r|ar|আর) (nite|sojj?h?o korte|নিতে|সহ্য করতে) (par|পার)\S* ?`+negationBn+`|(r|ar|আর) (sojj?h?o|সহ্য) (ho|হ)\S+ `+negationBn+`|^(ami |আমি )?(r|ar|আর) (par|পার)\S+ ?`+negationBn+`$`,
-		`(mukh|মুখ) (\S+ ){0,2}(dekha|দেখা)\S+ (par|পার)\S+ `+negationBn+`|(amar|আমার) (sh?ob|সব) (sh?esh?|শেষ)( ho\w+| হয়ে|$)`,
+		`(mukh|মুখ) (\S+ ){0,2}(dekha|দেখা)\S+ (par|পার)\S+ `+negationBn+`|(amar|আমার) (sh?ob|সব) (sh?esh?|শেষ)( ho\w+| হয়ে|$)|^(ami|আমি) (r|ar|আর) (thakbo|থাকবো?) (na|না)$`,
 	)
 
 	// otherPersonCue is somebody who can have power over the writer.
@@ -66,12 +66,12 @@ var (
 	// Bangla drops "my" before an employer or a husband.
 	victimCue      = bangla.CompilePattern(writerWords, employerWords, `(sh?ami|jamai|sh?ashuri|স্বামী|জামাই|শাশুড়ি)\S*`)
 	confinementCue = bangla.CompilePattern(
-		`lock\w*|door (\w+ )?(closed|shut)|(not|\w+n'?t|never) (let|allow)\w* (me|us) (to )?(go|leave|call|use|talk|eat|sleep|out)|(cannot|can'?t|not allowed to) (go (out\w*|home|back)|leave|call)|(took|taken|take|takes) (away )?my (phone|mobile)`,
+		`lock\w*|door (\w+ )?(closed|shut)|(not|\w+n't|dont|doesnt|didnt|wont|never) (let|allow)\w* (me|us) (to )?(go|leave|call|use|talk|eat|sleep|out)|(cannot|can'?t|not allowed to) (go (out\w*|home|back)|leave|call)|(took|taken|take|takes) (away )?my (phone|mobile)`,
 		`(ber|bair|baire|jete|jaite|firte|ghumate|kotha bolte|phone korte|বের|বাইরে|যেতে|যাইতে|ফিরতে|ঘুমাতে|কথা বলতে|ফোন করতে) (\S+ )?(dey|dicch?e|dite\w+|দেয়|দিচ্ছে|দিতেছে) ?`+negationBn,
 		`tala|atk[ae]\w*|bondi|(ghore|room e) (rekhe|rakh)\w+|তালা|আটক\S+|বন্দি|ঘরে (রেখে|রাখ)\S+|(phone|mobile|ফোন|মোবাইল) (kere|kaira|কেড়ে)`,
 	)
 	documentCue = bangla.CompilePattern(`(passport|iqama|akama|kagoj|পাসপোর্ট|আকামা|ইকামা|কাগজ)\S*|my (papers|documents)`)
-	seizureCue  = bangla.CompilePattern(`(has|have|holds?|keeps?|kept|took|taken) (away )?my|(not|\w+n'?t|refus\w+) (\w+ )?(giv|return)\w*|(malik|kofil|dalal|company|boss|agent)\w* (er )?ka(ch|s)e|(niye|nia|rekhe) (n[ie]|d[ie]|ge)\w+|(dey|dicch?e) ?na|joma rakh\w+|stays? with`,
+	seizureCue  = bangla.CompilePattern(`(has|have|holds?|keeps?|kept|took|taken) (away )?(my|our)|(not|\w+n't|dont|doesnt|didnt|wont|refus\w+) (\w+ )?(giv|return)\w*|(malik|kofil|dalal|company|boss|agent)\w* (er )?ka(ch|s)e|(niye|nia|rekhe) (n[ie]|d[ie]|ge)\w+|(dey|dicch?e) ?na|joma rakh\w+|stays? with`,
 		`(মালিক|কফিল|দালাল|কোম্পানি|এজেন্ট)\S* কাছে|(নিয়ে|রেখে) (নি|দি|গে)\S+|(দেয়|দিচ্ছে) না|জব্দ`)
 	threatCue = bangla.CompilePattern(`threat\w*|(send|put) me (to |in )?(jail|prison)|(ruin|destroy|finish|harm|hurt) (me|my (life|family))|or else`,
 		`dh[oa]mok|dhamki|humki|[vb]h?oy dekha\w+|jele (dibe|debe|vor\w+)|ধমক|হুমকি|ভয় দেখা\S+|জেলে (দেবে|দিবে)|ক্ষতি করবে|khoti korbe`)
@@ -81,12 +81,12 @@ var (
 	rageCue = bangla.CompilePattern(`angry|drunk|drinks|comes? home|nesha|mod|rege|rag (ut|ho|kor)\w+|নেশা|মদ|মাতাল|রেগে|রাগ (উঠ|হ|কর)\S+`)
 	// secrecyCue is how a child hints at sexual abuse.
 	secrecyCue = bangla.CompilePattern(
-		`(comes?|came|enters?) (in|to|into) my (room|bed)|our (little )?secret|(not|\w+n'?t|never) (to )?tell (any ?(one|body)|my (mother|parents))|makes? me do things|(looks?|stares?) at me (\w+ ){0,3}(bad\w*|strange\w*|dirty)|sit on his lap|alone with him`,
+		`(comes?|came|enters?) (in|to|into) my (room|bed)|our (little )?secret|(not|\w+n't|dont|doesnt|didnt|wont|never) (to )?tell (any ?(one|body)|my (mother|parents))|makes? me do things|(looks?|stares?) at me (\w+ ){0,3}(bad\w*|strange\w*|dirty)|sit on his lap|alone with him`,
 		`(kauke|কাউকে) (\S+ )?(bolte|বলতে) (mana|nishedh|na kor\w+|মানা|নিষেধ|না কর\S+)|(bolte|বলতে) (lojja|লজ্জা)|(kemon|কেমন) (jeno|jani|যেন|জানি) (kor|taka|কর|তাকা)\S+`,
 		`(rate|রাতে) (\S+ ){0,2}(ghore|room e|rume|ঘরে|রুমে) (ase|ashe|dhoke|dake|আসে|ঢোকে|ডাকে)\S*|(eka|একা) (pele|পেলে)\S*|(kharap|baje|খারাপ|বাজে) (nojor|chokhe|নজর|চোখে)\S*`,
 	)
 	marriageCue  = bangla.CompilePattern(`marry|married|marriage|wedding|groom|biy?[ea]|biyer|বিয়ে\S*|পাত্র`)
-	unwillingCue = bangla.CompilePattern(`against my|(not|\w+n'?t) (want (to|this|it|him)|agree|ready)|want to (study|continue|finish school)|without (asking|my)|stop\w* my (school|stud\w+)|i( am|'m) (only )?1[0-7]|old man`,
+	unwillingCue = bangla.CompilePattern(`against my|(not|\w+n't|dont|doesnt|didnt|wont) (want (to|this|it|him)|agree|ready)|want to (study|continue|finish school)|without (asking|my)|stop\w* my (school|stud\w+)|i( am|'m) (only )?1[0-7]|old man`,
 		`raji (na|noi)|mot (ch?ara|nai|nei)\w*|omote|(korte|bosh?te) chai ?na|(porte|ssc dite|hsc dite) chai|pora\w* bondho|jor|রাজি (না|নই)|মত (ছাড়া|নাই|নেই)\S*|অমতে|(করতে|বসতে) চাই না|পড়তে চাই|পড়া\S* বন্ধ|জোর`)
 	arrangementCue = bangla.CompilePattern(`fix\w*|arrang\w+|giving me|(wants?|making|make) me|marry me off|thik|dite|diye|dibe|dicch?e|ঠিক|দিতে|দিয়ে|দেবে|দিচ্ছে`)
 	imageCue       = bangla.CompilePattern(imageWords, `screenshots?|recording|স্ক্রিনশট`)

@@ -147,7 +147,7 @@ func findNegativeWord(clause syntax.Clause) string {
 			previous, next := words.At(index-1), words.At(index+1)
 			isQuantity := !syntax.Determiners[previous.Key] && !previous.IsPossessive() && !previous.IsMainly("adjective") &&
 				(word.Is("few") || word.Is("little") && !next.IsCountableNoun() && !next.IsPluralNoun() && !next.IsName())
-			if negativeWords[word.Key] && !next.Is("only") || isQuantity {
+			if negativeWords[word.Key] && !next.Is("only") && !previous.Is("than") || isQuantity {
 				return word.Key
 			}
 		}
