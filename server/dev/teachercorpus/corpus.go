@@ -23,5 +23,6 @@ func Load(directory string) (engine.Corpus, error) {
 		Conversations:  catalog.List[catalog.Conversation](content),
 		PhrasePacks:    catalog.List[catalog.PhrasePack](content),
 		TeacherAnswers: catalog.List[catalog.TeacherAnswer](content),
+		BankTopics:     catalog.List[catalog.BankTopic](content),
 	}, nil
 }

@@ -1,10 +1,13 @@
 package catalog
 
+// KindBankTopic names the kind of a BankTopic.
+const KindBankTopic = "bank_topic"
+
 var bankAreas = []string{"language", "literature"}
 
 func init() {
 	register(Kind{
-		Name:         "bank_topic",
+		Name:         KindBankTopic,
 		NewItem:      func() Item { return &BankTopic{} },
 		FilePattern:  "question-bank/*.json",
 		ParseFile:    parseObject,

@@ -76,9 +76,10 @@ func loadCorpus(db *gorm.DB) (engine.Corpus, error) {
 	answers, answersError := content.ListPublished[catalog.TeacherAnswer](db, catalog.KindTeacherAnswer)
 	conversations, conversationsError := content.ListPublished[catalog.Conversation](db, catalog.KindConversation)
 	packs, packsError := content.ListPublished[catalog.PhrasePack](db, catalog.KindPhrasePack)
+	bankTopics, bankError := content.ListPublished[catalog.BankTopic](db, catalog.KindBankTopic)
 	corpus := engine.Corpus{
 		Words: words, Units: units, GrammarTopics: topics, ModelAnswers: models, TeacherAnswers: answers, Conversations: conversations,
-		PhrasePacks: packs,
+		PhrasePacks: packs, BankTopics: bankTopics,
 	}
-	return corpus, errors.Join(wordsError, unitsError, topicsError, modelsError, answersError, conversationsError, packsError)
+	return corpus, errors.Join(wordsError, unitsError, topicsError, modelsError, answersError, conversationsError, packsError, bankError)
 }

@@ -41,6 +41,11 @@ func createCorpus() engine.Corpus {
 		}, {
 			ID: "interviews", Title: "Speaking to a panel", Questions: []string{"What do employers ask?"}, Keywords: []string{"interview"}, Text: "Prepare three answers.",
 		}},
+		BankTopics: []catalog.BankTopic{{
+			ID: "authors", Area: "literature",
+			Notes:     []catalog.RevisionNote{{ID: "more", TitleEn: "Thomas More", BodyBn: "তিনি লাতিনে লিখতেন।"}},
+			Exercises: []catalog.Exercise{{PromptEn: `Who wrote "Utopia"?`, Answer: catalog.Answer{"Thomas More"}}},
+		}},
 		Conversations: []catalog.Conversation{
 			{ID: "about-you", Level: 1, TitleEn: "About you", TitleBn: "পরিচয়", Keywords: []string{"introduction"}, Turns: []catalog.ConversationTurn{
 				{

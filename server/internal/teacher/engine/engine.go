@@ -25,6 +25,7 @@ type Engine struct {
 	translator           *translator.Translator
 	sentences            *sentenceIndex
 	glossary             glossary
+	literature           literatureIndex
 	topicsByID           map[string]*catalog.GrammarTopic
 	explanations         []explanation
 	explanationIndex     *retrieval.Index
@@ -59,6 +60,7 @@ func New(corpus Corpus, options Options) *Engine {
 	engine := &Engine{lexicon: words, solver: solver.New(words), guide: conversation.New(corpus.Conversations), sentences: newSentenceIndex(corpus)}
 	engine.translator = translator.New(engine.sentences.examples)
 	engine.glossary = newGlossary(corpus.TeacherAnswers)
+	engine.literature = newLiteratureIndex(corpus.BankTopics)
 	engine.indexExplanations(corpus)
 	engine.indexQuizQuestions(corpus.GrammarTopics)
 	engine.indexPronunciations(corpus.Units)
@@ -167,6 +169,10 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.askQuizQuestion(turn{history: current.history, hits: engine.explanationIndex.Search(reading.Text)})
 	case request.QuizAnswer:
 		return engine.markQuizAnswer(reading.Text, current.history)
+	case request.Author:
+		return engine.literature.findAuthor(reading.Text)
+	case request.LiteratureNote:
+		return engine.literature.findNote(reading.Text)
 	case request.UnknownLiterature:
 		return createAnswer(TypeUnknown, literatureText), true
 	case request.Comparison:

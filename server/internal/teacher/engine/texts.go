@@ -30,6 +30,7 @@ const (
 	unlistedFormText  = "I am not sure of the %s from **%s**, so I will not guess (এই রূপটি আমার নিশ্চিত জানা নেই)."
 	literatureText    = "I have no note on that, and I do not want to guess (সাহিত্যের এই বিষয়টি আমার জানা নেই). " +
 		"You can ask me about the literary periods, the major writers and their works, or the figures of speech."
+	authorText          = "*%s* was written by (লেখক) **%s**."
 	assumedWordText     = "I read “%s” as **%s** (ধরে নিচ্ছি).\n\n"
 	otherReadingText    = "“%s” বোঝালে ইংরেজি হবে *%s*।\n\n"
 	pronunciationText   = "**%s** is pronounced (উচ্চারণ) /%s/. Open the entry below to hear it."

@@ -42,6 +42,7 @@ type Corpus struct {
 	Conversations  []catalog.Conversation
 	PhrasePacks    []catalog.PhrasePack
 	TeacherAnswers []catalog.TeacherAnswer
+	BankTopics     []catalog.BankTopic
 }
 
 // Options configures the language model. An empty ModelURL disables it.

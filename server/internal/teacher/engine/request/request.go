@@ -44,6 +44,8 @@ const (
 	RelatedForm                    // Text, Category, a part of speech
 	QuizQuestion                   // Text, which may name a topic
 	QuizAnswer                     // Text
+	Author                         // Text, the whole title of a work
+	LiteratureNote                 // Text, the whole title of a note
 	UnknownLiterature              // none
 	Comparison                     // Terms
 	Translation                    // Text; declined unless certain
@@ -93,6 +95,7 @@ var recognisers = []func(message) []Request{
 	recogniseSmallTalk,
 	recogniseIntroduction,
 	recogniseFollowUp,
+	recogniseTitle,
 	recogniseWordClass,
 	recogniseChoice,
 	recogniseClockTime,
