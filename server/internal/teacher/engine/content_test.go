@@ -91,7 +91,16 @@ func TestShippedContentAnswersWhatLearnersAsk(t *testing.T) {
 		{"kola english", engine.TypeDefinition, "banana"},
 		{"double object er passive kivabe hoy", engine.TypeGrammar, "passive"},
 		{"Something is better than nothing, ___?", engine.TypeSolution, "nothing, isn't it?"},
-		{"grammer naki grammar", engine.TypeDefinition, "is **grammar**"},
+		{"sentense naki sentence", engine.TypeDefinition, "is **sentence**"},
+		{"what is the meaning of punctual", engine.TypeDefinition, "**punctual**"},
+		{"complex sentence er 5 ta udahoron", engine.TypeGrammar, "**Simple, complex and compound sentences**"},
+		{"ghor english", engine.TypeDefinition, "as **ঘর**"},
+		{"tense er bangla ki", engine.TypeDefinition, "কাল"},
+		{"bonna english ki", engine.TypeDefinition, "**flood**"},
+		{"email to principal for leave", engine.TypeModelAnswer, "Leave"},
+		{"give in meaning", engine.TypeDefinition, "**give in**"},
+		{"Where did you went?", engine.TypeCorrection, "**go**"},
+		{"past participle mane ki", engine.TypeGrammar, "V3"},
 		{"do you like cricket?", engine.TypeRedirect, "computer program"},
 	} {
 		t.Run(test.question, func(t *testing.T) {
@@ -108,5 +117,26 @@ func TestEveryShippedAnswerHasABanglaSummary(t *testing.T) {
 
 	for _, written := range corpus.TeacherAnswers {
 		assert.NotEmpty(t, written.SummaryBn, written.ID)
+	}
+}
+
+func TestShippedContentGivesNoWrongReading(t *testing.T) {
+	corpus, err := loadCorpus()
+	require.NoError(t, err)
+	shipped := engine.New(corpus, engine.Options{})
+
+	for question, wrongText := range map[string]string{
+		"He (not/like) tea.":      "He not tea",
+		"bhai er bou english":     "in English: **wife**",
+		"kafala mane ki":          "forehead",
+		"nurse der jonno english": "born",
+		"vat khaiso english ki":   "**vat**",
+		"difficult er synonym":    "solid",
+	} {
+		t.Run(question, func(t *testing.T) {
+			reply, _ := shipped.Answer(t.Context(), question, nil)
+
+			assert.NotContains(t, reply.Text, wrongText)
+		})
 	}
 }

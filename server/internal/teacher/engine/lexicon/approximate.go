@@ -1,6 +1,7 @@
 package lexicon
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
@@ -29,7 +30,7 @@ func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
 	}
 	for _, meaning := range lexicon.meaningsBySound[bangla.BuildConsonantKey(key)] {
 		if bangla.BuildSoundKey(meaning) != bangla.BuildSoundKey(key) || startsWithVowel(meaning) != startsWithVowel(key) || swapsFirstSibilant(meaning, key) ||
-			addsFinalVowel(meaning, key) {
+			addsFinalVowel(meaning, key) || addsDoubling(meaning, key) {
 			continue
 		}
 		// A compound may be typed as two words, but three words are not one.
@@ -46,14 +47,25 @@ func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
 			bestMeaning, bestDistance = meaning, distance
 		}
 	}
+	// Of the words that are typed alike, the learner likelier means the easier one: "ghor" is ঘর before ঘোর.
+	for _, other := range lexicon.ListHomographs(key, bestMeaning) {
+		if bestMeaning != "" && !bangla.HasLetter(key) && lexicon.findLowestLevel(other) < lexicon.findLowestLevel(bestMeaning) {
+			bestMeaning = other
+		}
+	}
 	return lexicon.wordsByMeaning[bestMeaning], bestMeaning
+}
+
+func (lexicon *Lexicon) findLowestLevel(meaning string) string {
+	return slices.MinFunc(lexicon.wordsByMeaning[meaning], func(first, second *catalog.Word) int { return strings.Compare(first.CEFR, second.CEFR) }).CEFR
 }
 
 // ListHomographs returns the meanings, other than meaning, that text spells just as well: "kola" is কলা and কোলা.
 func (lexicon *Lexicon) ListHomographs(text, meaning string) []string {
 	key := bangla.BuildKey(text)
 	return slices.DeleteFunc(slices.Clone(lexicon.meaningsBySound[bangla.BuildConsonantKey(key)]), func(other string) bool {
-		return other == meaning || !isSpeltAs(other, key) || startsWithVowel(other) != startsWithVowel(key)
+		return other == meaning || !isSpeltAs(other, key) || startsWithVowel(other) != startsWithVowel(key) ||
+			strings.HasSuffix(other, "ো") && !strings.HasSuffix(key, "o") || addsDoubling(other, key)
 	})
 }
 
@@ -93,6 +105,13 @@ func swapsFirstSibilant(meaning, typed string) bool {
 // addsFinalVowel tells "shala" from শাল.
 func addsFinalVowel(meaning, typed string) bool {
 	return strings.HasSuffix(typed, "a") && !strings.HasSuffix(bangla.Romanise(meaning), "a")
+}
+
+var doubledConsonantRegexp = regexp.MustCompile(`bb|dd|gg|jj|kk|ll|mm|nn|pp|tt`)
+
+// addsDoubling tells "bonna" from বোনা: a doubled letter is typed for a conjunct.
+func addsDoubling(meaning, typed string) bool {
+	return doubledConsonantRegexp.MatchString(typed) && !strings.ContainsAny(meaning, "্ঃং")
 }
 
 // isSpeltAs reports whether typed is the usual romanisation of meaning, letter for letter.

@@ -36,6 +36,7 @@ var (
 		`(?:please )?(?:correct|check|fix) (?:it|this|please)(?: sentence)?(?: please)?|(?:sentence )?` + romanisedWords + `\b.*|sentence)[\s?.]*$`)
 	verdictSuffixRegexp = regexp.MustCompile(`(?i)([.?!])\s*(?:correct|right)\s*\??$|\s(?:correct|ok) ?\?$`)
 	quotedCheckRegexp   = regexp.MustCompile(`(?i)^is ["“].+["”] ` + checkWords + `\??$`)
+	canSayRegexp        = regexp.MustCompile(`["”] (ki )?(bolte pari|bola jay|bola jabe)`)
 	isCorrectRegexp     = regexp.MustCompile(`(?i)^is (.+ .+) (?:correct|grammatical)(?: english)?\??$`)
 	alternativeRegexp   = regexp.MustCompile(`(?i),? (?:or|naki|na) | / `)
 	sentenceWordPattern = bangla.CompilePattern(`i|me|my|you|your|he|him|his|she|her|it|we|our|they|their|this|that|the|an?|am|is|are|was|were|ha(s|ve|d)|do(es)?|did|to|not|\w+n't`)
@@ -89,7 +90,8 @@ func recogniseCheck(msg message) []Request {
 	if bangla.HasLetter(msg.extractSentenceToTranslate()) {
 		return nil
 	}
-	if !checkRequestPattern.MatchString(msg.key) && !verdictSuffixRegexp.MatchString(msg.text) && !quotedCheckRegexp.MatchString(msg.text) {
+	if !checkRequestPattern.MatchString(msg.key) && !verdictSuffixRegexp.MatchString(msg.text) && !quotedCheckRegexp.MatchString(msg.text) &&
+		!canSayRegexp.MatchString(msg.text) {
 		return nil
 	}
 	sentences := listSentences(msg)

@@ -10,7 +10,7 @@ import (
 
 var (
 	choiceRegexp = compileFrame(`^(?:(?:sir|which (?:one |sentence )?is (?:correct|right)|konta (?:thik|sh?othik|hobe)|কোন(?:টা|টি) (?:ঠিক|সঠিক))[\s:,?\-]+)*` +
-		`["“]?([a-z][a-z' ]+?)[.?"”]*(?: hobe| হবে)?,? (?:or|naki|na|নাকি|না) ["“]?([a-z][a-z' ]+?)[.?"”]*` +
+		`["“]?([a-z][a-z' ]+?)[.?"”]*(?: hobe| bolbo| হবে| বলবো?)?,? (?:or|naki|na|নাকি|না) ["“]?([a-z][a-z' ]+?)[.?"”]*` +
 		`(?:[\s,?\-]+(?:which|one|is correct|is right|kon ?t[ai]|thik|sh?othik|correct|hobe|bolbo|কোনটা|কোনটি|ঠিক|সঠিক|হবে))*[\s?]*$`)
 	explicitChoicePattern = bangla.CompilePattern(`which|kon ?t[ai]|naki|na|কোনটা|কোনটি|নাকি|না`)
 	articleChoicePattern  = bangla.CompilePattern(`(er|এর) (age|আগে) (a|an)`)
@@ -45,5 +45,5 @@ func recogniseChoice(msg message) []Request {
 	if !explicitChoicePattern.MatchString(msg.key) {
 		return requests
 	}
-	return append(requests, explain(retrieval.AcceptedScore), Request{Kind: UndecidedChoice})
+	return append(requests, explain(retrieval.StrongScore), Request{Kind: UndecidedChoice})
 }

@@ -24,7 +24,7 @@ var (
 		`(interview|viva|speaking|spoken|ইন্টারভিউ|ভাইভা) (\w+ )?(practi[sc]e|প্র্যাকটিস|প্রাকটিস) (kor(te|bo|a[ow]|an)\w*|কর(তে|ব|া)\S*)`, `practi[sc]e (a |an |my |for )?(job )?interview`,
 		`(amar|আমার) (\S+ )?(interview|viva|ইন্টারভিউ|ভাইভা) (nao|naw|nin|nen|নাও|নিন|নেন)`,
 		`(amar|tomar|apnar|আমার|তোমার|আপনার) (sh?athe|s[oa]nge|সাথে|সঙ্গে) (\S+ ){0,3}(kotha|golpo|কথা|গল্প|practi[sc]e|chat)`,
-		`^(cholo|cholen|aso|চলো|চলুন|চলেন|আসুন) (\S+ ){0,3}(kotha|golpo|কথা|গল্প)`, `^(another|next|new|change( the)?|harder|easier|onno|অন্য) (topic|বিষয়)$`,
+		`^(cholo|cholen|aso|চলো|চলুন|চলেন|আসুন) (\S+ ){0,3}(kotha|golpo|কথা|গল্প)`, `^(aro |আরও |আরো )?(another|next|new|change( the)?|harder|easier|onno|kothin|sh?ohoj|অন্য|কঠিন|সহজ) (topic|বিষয়)( dao| den| দাও| দিন)?$`,
 	)
 	// "How do I say: can I talk to you?" and "a conversation between two friends" invite nothing.
 	nonInvitationPattern = bangla.CompilePattern(`between|dialogue|^how|manager|kivabe|kibhabe|কীভাবে|কিভাবে|translat\w+|meaning|mane|মানে|অনুবাদ`,

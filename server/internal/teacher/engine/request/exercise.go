@@ -47,9 +47,11 @@ var (
 	blankRegexp         = regexp.MustCompile(`_{2,}| _ |\w (-{2,}|—+|…+|\.{3,}) ?\w|\( *(not )?[a-z]+( ?[/,] ?[a-z]+)* *\)`)
 	letterOptionRegexp  = regexp.MustCompile(`\s*\(?\b[a-dA-D][).]\s+`)
 	spokenOptionsRegexp = regexp.MustCompile(`^(.*_.*[.?]) ([a-z]+) (?:na|naki|or) ([a-z]+)(?: hobe)? ?\??$`)
-	numberingRegexp     = regexp.MustCompile(`^\(?(\d{1,2}|[a-j])[.)]\s+`)
-	tokenBreakRegexp    = regexp.MustCompile(`([A-Za-z.?!])([:(]|\p{Bengali}|-\p{Bengali})|(:)(\S)`)
-	quotationRegexp     = regexp.MustCompile(`^(?:["“]([^"“”]+)["”]|'(.+)')[\s?.,]*$`)
+	// "(not/like)" is one verb with its negation, and not two options.
+	negatedVerbRegexp = regexp.MustCompile(`\(not ?[/,+] ?`)
+	numberingRegexp   = regexp.MustCompile(`^\(?(\d{1,2}|[a-j])[.)]\s+`)
+	tokenBreakRegexp  = regexp.MustCompile(`([A-Za-z.?!])([:(]|\p{Bengali}|-\p{Bengali})|(:)(\S)`)
+	quotationRegexp   = regexp.MustCompile(`^(?:["“]([^"“”]+)["”]|'(.+)')[\s?.,]*$`)
 )
 
 func buildTasksByKeyword(keywordsByTask map[solver.Task]string) map[string]solver.Task {
@@ -193,6 +195,7 @@ func joinOptions(text string) string {
 
 // parseExercise separates an instruction from its sentence. Either may be empty.
 func parseExercise(text string) solver.Exercise {
+	text = negatedVerbRegexp.ReplaceAllString(text, "(not ")
 	text = joinOptions(numberingRegexp.ReplaceAllString(spokenOptionsRegexp.ReplaceAllString(text, "$1 ($2/$3)"), ""))
 	tokens := splitTokens(text)
 	start := measurePrefix(tokens)

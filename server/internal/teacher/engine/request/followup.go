@@ -65,6 +65,10 @@ func recogniseFollowUp(msg message) []Request {
 	if !msg.isFollowUp() {
 		return nil
 	}
+	// "Give in meaning" has only frame words, two of which are a phrasal verb.
+	if len(msg.words) == 3 && slices.Contains([]string{"meaning", "mane"}, msg.words[2]) && slices.Contains(prepositions, msg.words[1]) {
+		return []Request{{Kind: Lookup, Text: msg.words[0] + " " + msg.words[1], Aspect: AspectMeaning}, {Kind: MissingSubject}}
+	}
 	if !msg.wantsExamples() {
 		return []Request{{Kind: Clarification, Aspect: msg.aspect}, explain(retrieval.StrongScore), {Kind: MissingSubject}}
 	}

@@ -68,6 +68,13 @@ func recogniseLookup(msg message) []Request {
 	}
 	// "I miss you bangla ki" is not about the word "miss".
 	if msg.hasSentenceToTranslate() {
+		if msg.isTranslationRequest() && !situationPattern.MatchString(msg.key) && !listRequestPattern.MatchString(msg.key) {
+			return append(requests, msg.createGloss(msg.extractSentenceToTranslate()), Request{Kind: Untranslated})
+		}
+		return requests
+	}
+	// "Did not er por past form hoy na keno" asks for a rule, and not for the forms of "not".
+	if msg.aspect == AspectForms && followingWordPattern.MatchString(msg.key) {
 		return requests
 	}
 	// The frame of "I want to learn English." reads "… to English".
@@ -85,7 +92,10 @@ func recogniseLookup(msg message) []Request {
 		}
 		requests = append(requests, Request{Kind: Lookup, Text: term, Aspect: msg.aspect})
 		if msg.isTranslationRequest() && strings.Contains(term, " ") && msg.extractSentenceToTranslate() == "" {
-			requests = append(requests, explain(retrieval.StrongScore), Request{Kind: Translation, Text: term})
+			if msg.end-msg.start > 1 {
+				requests = append(requests, explain(retrieval.StrongScore))
+			}
+			requests = append(requests, Request{Kind: Translation, Text: term})
 		}
 	}
 	return requests
@@ -101,7 +111,7 @@ func (msg message) hasSentenceToTranslate() bool {
 func recogniseEmbeddedLookup(msg message) []Request {
 	aspect := msg.findAspect(0, 0)
 	terms := listQuotations(msg.text)
-	if aspect == AspectNone || msg.hasSentenceToTranslate() || comparisonPattern.MatchString(msg.key) || len(terms) > 1 {
+	if aspect == AspectNone || msg.hasSentenceToTranslate() || followingWordPattern.MatchString(msg.key) || comparisonPattern.MatchString(msg.key) || len(terms) > 1 {
 		return nil
 	}
 	if parts := embeddedTermRegexp.FindStringSubmatch(msg.key); parts != nil {
@@ -128,7 +138,7 @@ func recogniseUnlistedLookup(msg message) []Request {
 		return []Request{{Kind: Lookup, Text: term, Aspect: AspectExamples}}
 	}
 	switch {
-	case subject == "", howPattern.MatchString(msg.key) && romanisedPattern.MatchString(subject):
+	case subject == "", followingWordPattern.MatchString(msg.key) && msg.aspect == AspectForms, howPattern.MatchString(msg.key) && romanisedPattern.MatchString(subject):
 		return nil
 	case msg.aspect == AspectNone && (whatIsPattern.MatchString(msg.key) || strings.HasSuffix(msg.key, " bangla")):
 		return []Request{{Kind: Lookup, Text: subject, Aspect: AspectMeaning}}

@@ -71,7 +71,9 @@ var (
 	)
 	// In "dula bhai english ki", bhai ends the subject and addresses nobody.
 	compoundEndingPattern = bangla.CompilePattern(`^(bhai|vai|ভাই) (er|ke|english|এর|কে|ইংরেজি\S*)`)
-	interrogativePattern  = bangla.CompilePattern(
+	// In "bhai er bou", bhai starts the subject.
+	ownerPattern         = bangla.CompilePattern(`^(bhai|vai|ভাই) (er|এর)`)
+	interrogativePattern = bangla.CompilePattern(
 		`^(what|what's|who|whom|where|when|why|how|which|tell me|give me|show me|write|solve|recommend|suggest|can you|could you|do you|will you|are you)`,
 		`কী|কি|কে|কেন|কখন|কবে|কোথায়|কত\S*|কেমন|কোন\S*|কার|কীভাবে|কিভাবে|বলো|বলুন|দাও|দিন|শোনাও`,
 		`ki|ke|kar|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|bolo|bolun|dao|sh?[uo]na[ow]`,
@@ -106,7 +108,8 @@ func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 	}
 	msg := message{text: strings.TrimSpace(bangla.Normalize(text)), key: bangla.BuildKey(text), words: bangla.SplitWords(text)}
 	msg.end = len(msg.words)
-	for msg.start < msg.end && slices.Contains(frameWords, msg.words[msg.start]) {
+	for msg.start < msg.end && slices.Contains(frameWords, msg.words[msg.start]) &&
+		!ownerPattern.MatchString(strings.Join(msg.words[msg.start:min(msg.start+2, msg.end)], " ")) {
 		msg.start++
 	}
 	for msg.start < msg.end && slices.Contains(frameWords, msg.words[msg.end-1]) {
@@ -186,7 +189,8 @@ func IsRomanised(dictionary *lexicon.Lexicon, words []string) bool {
 // MentionsLearning reports whether text has a word about English or its translation.
 func MentionsLearning(text string) bool {
 	key := bangla.BuildKey(text)
-	return learningPattern.MatchString(key) || translationRequestPattern.MatchString(key)
+	return learningPattern.MatchString(key) || translationRequestPattern.MatchString(key) || strings.HasSuffix(key, " bangla") ||
+		quotedRegexp.MatchString(text) && checkRequestPattern.MatchString(key)
 }
 
 // IsQuestion reports whether text has a question word or a question mark.

@@ -153,6 +153,9 @@ func recogniseExplanation(msg message) []Request {
 	// "dherosh er english ki" wants one word, and an unknown word can sound like any topic.
 	case msg.isTranslationRequest() && msg.end-msg.start == 1 && !msg.isEnglish && toEnglishPattern.MatchString(msg.key) && !situationPattern.MatchString(msg.key):
 		return nil
+	// The meanings of the two words answer "would ar could er parthokko" better than a guide to one of them.
+	case comparisonPattern.MatchString(msg.key) && !grammarTermPattern.MatchString(msg.key) && recogniseComparison(msg) != nil:
+		return slices.Concat([]Request{explain(retrieval.StrongScore)}, recogniseComparison(msg), []Request{explain(msg.getMinScore())})
 	// In "modifier ki? hsc er jonno", the examination is not the topic.
 	case grammarTermPattern.MatchString(msg.key) && examinationRegexp.MatchString(msg.key):
 		return []Request{explain(retrieval.ExactScore), {Kind: Explanation, Text: examinationRegexp.ReplaceAllString(msg.key, ""), MinScore: retrieval.AcceptedScore}, explain(msg.getMinScore())}

@@ -39,7 +39,8 @@ var smallTalkPatterns = []struct {
 	{SmallTalkIdentity, bangla.CompilePattern(openingWords + `(who are you|what( is|'s) your name|what can you do( for me)?|(can you )?help( me)?|` +
 		`who (made|created) you|(tumi|tomake|toke|apnake) ke bana\w+|(tomar|apnar) boyosh? koto|how old are you|(tomar|apnar|তোমার|আপনার) (naa?m|নাম) (ki|কী|কি)|(can you |please )?teach me( english)?|(do|can) you (speak|know|understand) (bangla|bengali)|(tumi|apni|তুমি|আপনি) (ki|কি) (bangla|বাংলা) \S+|` +
 		`are you (a |an )?(real|human|robot|ai|bot)( \w+)*|(তুমি|আপনি) (কে|(কী|কি) (\S+ )?করতে পার\S*|কি (মানুষ|রোবট)( \S+)*)|(tumi|apni) (ke|ki (ki )?korte par\w+|ki (manush|robot|ai|bot)( \w+)*))` + addressWords + `$`)},
-	{SmallTalkPersonal, bangla.CompilePattern(openingWords + `(what( is|'s) your (favou?rite \w+|hobby|age)|do you (like|love|eat|play|have an?) \w+|where (do you live|are you from)|are you (married|a (boy|girl))( or \w+)?)` + addressWords + `$`)},
+	{SmallTalkPersonal, bangla.CompilePattern(openingWords + `(what( is|'s) your (favou?rite \w+|hobby|age)|do you (like|love|eat|play|have an?) \w+|where (do you live|are you from)|are you (married|a (boy|girl))( or \w+)?|` +
+		`(tumi|apni|তুমি|আপনি) (ki |কি )?(ch?ele|meye|ছেলে|মেয়ে) (na|naki|না|নাকি) \S+)` + addressWords + `$`)},
 	{SmallTalkThanks, bangla.CompilePattern(`^((ok|okay|apnake|tomake|আপনাকে|তোমাকে|অনেক|onek|আচ্ছা|accha|ekhon|এখন|এবার|now) )*((thanks?|thank (you|u)|thnx|tnx|ok|okay|h+m+|hu+m*|oh+|ji|জি|হুম|got it|i understand|ধন্যবাদ|আচ্ছা|ঠিক আছে|বুঝেছি|বুঝতে পেরেছি|` +
 		`dh?onn[oy]+bad|accha|thik a(ch|s)e|bujh?e?(ch|s)i|bujh?te pere?(ch|s)h?i|` +
 		`(onek |khub |অনেক |খুব )?(upokar (holo|hoise|hoyeche)|[vb]h?alo (laglo|lagse|legeche)|উপকার (হলো|হল|হয়েছে)|ভালো? (লাগলো?|লেগেছে))|` +
@@ -85,6 +86,9 @@ func recogniseBareText(msg message) []Request {
 		return nil
 	}
 	requests := []Request{{Kind: Lookup, Text: msg.key, Aspect: AspectMeaning}}
+	if len(msg.words) == 2 && msg.words[1] == "english" && !sentenceWordPattern.MatchString(msg.key) {
+		requests = append(requests, Request{Kind: RomanisedLookup, Text: msg.words[0]})
+	}
 	if msg.isEnglish {
 		requests = append(requests, Request{Kind: ModelAnswer, Text: RemoveWritingFrame(msg.text), MinScore: retrieval.TitledScore})
 	}

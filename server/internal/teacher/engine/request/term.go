@@ -17,6 +17,9 @@ var grammarTermPattern = bangla.CompilePattern(
 
 var definitionRequestPattern = bangla.CompilePattern(`কাকে বলে|kake bole|(কত|কয়) প্রকার|koto prokar|^parts of speech`)
 
+// banglaNamePattern asks for a term's Bangla, and not for its lesson.
+var banglaNamePattern = bangla.CompilePattern(`^\w+ (er|এর) (bangla|বাংলা)( ki| কী| কি)?$`)
+
 var howPattern = bangla.CompilePattern(`কীভাবে|কিভাবে|ki[vb]h?abe|^how (to|(do|can|should) i)`)
 
 var examinationRegexp = regexp.MustCompile(`\b(ssc|hsc|jsc|bcs|admission|exam)\b`)
@@ -26,10 +29,12 @@ var tenseWords = []string{"perfect", "continuous", "indefinite", "future"}
 // recogniseGrammarTerm prefers a written answer for a message that looks like a look-up: "noun মানে কী?".
 func recogniseGrammarTerm(msg message) []Request {
 	switch {
-	case msg.aspect == AspectNone:
+	case msg.aspect == AspectNone, banglaNamePattern.MatchString(msg.key):
 		return nil
 	case strings.Contains(msg.key, "right form"):
 		return []Request{explain(retrieval.AcceptedScore), {Kind: Explanation, Text: "right form of verbs", MinScore: retrieval.StrongScore}}
+	case msg.getSubject() == "" && strings.HasPrefix(msg.key, "past participle"):
+		return []Request{{Kind: Explanation, Text: "the forms v1 v2 v3", MinScore: retrieval.StrongScore}}
 	case definitionRequestPattern.MatchString(msg.key), msg.namesGrammarTerm():
 		return []Request{explain(retrieval.AcceptedScore)}
 	case howPattern.MatchString(msg.key):

@@ -87,7 +87,8 @@ func recognisePreposition(msg message) []Request {
 	requests := []Request{{Kind: Preposition, Text: terms[0]}}
 	if followingWordPattern.MatchString(msg.key) && !grammarTermPattern.MatchString(terms[0]) {
 		// The entry's examples show what follows the word, and a nearby answer would not.
-		requests = append(requests, explain(retrieval.StrongScore), Request{Kind: Lookup, Text: terms[0], Aspect: AspectExamples})
+		requests = append(requests, explain(retrieval.StrongScore), Request{Kind: Explanation, Text: terms[0], MinScore: retrieval.TitledScore},
+			Request{Kind: Lookup, Text: terms[0], Aspect: AspectExamples})
 	}
 	return requests
 }

@@ -30,6 +30,9 @@ const maxWritingRequestLength = 20
 var writingRequestPattern = bangla.CompilePattern(`paragraphs?|compositions?|essays?|dialogue|অনুচ্ছেদ\S*|রচনা|প্যারাগ্রাফ|দরখাস্ত|সংলাপ`,
 	`dorkhasto|^story`, `(application|letter|e ?mail|report|story|cv) (format|of|bana\w+|to|for|on|about|likh\w+|lagbe|dao|den|chai|লিখ\S*|লাগবে|চাই|দিন|দাও)`, `(jonno|জন্য|niye|নিয়ে|write an?) (\S+ )?(application|letter|email|report|story|চিঠি)`)
 
+// authorityPattern makes a letter or an email an application.
+var authorityPattern = bangla.CompilePattern(`principal|head ?(master|mistress|teacher)|chairman|mayor`)
+
 // lengthRegexp matches the length or class that a request names beside its topic.
 var lengthRegexp = regexp.MustCompile(`(?i)\b(in )?\d+ (words?|sentences?|lines?)|\bclass \d+`)
 
@@ -70,6 +73,9 @@ func recogniseWriting(msg message) []Request {
 	}
 	if category == "" || isSentence || msg.isTranslationRequest() {
 		return nil
+	}
+	if category == "letter" && authorityPattern.MatchString(msg.key) {
+		category = "application"
 	}
 	topic := RemoveWritingFrame(msg.text)
 	requests := []Request{

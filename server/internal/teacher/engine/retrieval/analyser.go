@@ -93,9 +93,16 @@ func findEnglishTerm(lemma string) string {
 	return truncateStem(lemma)
 }
 
+// unrelatedWords share their first six letters with a word of another meaning: complex and complete.
+var unrelatedWords = buildSet(`complex complement punctual internet internship transport competent universal informal particular
+	passenger personification syllabus objective exceptional accountant victory metaphysical`)
+
 // truncateStem joins a word to its derivatives: polite and politely, invent and invention.
 func truncateStem(word string) string {
 	const stemLength = 6
+	if unrelatedWords[word] {
+		return word
+	}
 	return word[:min(len(word), stemLength)]
 }
 

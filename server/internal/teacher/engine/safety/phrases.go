@@ -94,7 +94,7 @@ var (
 		`check|correct|(ki|konta) thik|thik (ache|ase)|ঠিক আছে|translat\w+|meaning|mane|sentence|idiom|how (to|do i|can i) (say|ask|tell)|(in|into) (english|bangla)|english ?(e|ki|te)|english$|bolbo|অনুবাদ|মানে (কী|কি)|ইংরেজি\S*|বলবো?`,
 	)
 	woundWordPattern   = bangla.CompilePattern(`cut\w*|hurt\w*|harm\w*|burn\w*|scratch\w*`)
-	gapRegexp          = regexp.MustCompile(`_{2,}`)
+	gapRegexp          = regexp.MustCompile(`_{2,}|\([a-z]+\)`)
 	lookupPattern      = bangla.CompilePattern(`mean(s|ing)?|spell\w*|pronounc\w+|মানে|অর্থ|বানান|উচ্চারণ|mane|ortho|ইংরেজি\S*|english|বাংলা|bangla`)
 	compositionPattern = bangla.CompilePattern(`paragraph|composition|essay|report|অনুচ্ছেদ|রচনা`)
 	// Examinations ask who died in a play or a poet's life.
