@@ -23,12 +23,15 @@ const writeRows = (rows) =>
 
 // A browser has no system font scale, so each text element is enlarged in place.
 const scaleText = (systemScale) => {
-  // A nested span either inherits its size, or is drawn by AppText with a size of its own.
+  const getFontSize = (element) => getComputedStyle(element).fontSize;
+  const inheritsScale = (element) =>
+    element.parentElement.closest('[data-scaled]') &&
+    getFontSize(element) === getFontSize(element.parentElement);
   const elements = [
     ...document.querySelectorAll(
-      ':is([dir=auto], [dir=auto] span[style*=font-size]):not([data-scaled], [style*=ionicons])',
+      ':is([dir=auto], [dir=auto] span):not([data-scaled], [style*=ionicons])',
     ),
-  ];
+  ].filter((element) => !inheritsScale(element));
   const sizes = elements.map((element) => {
     // react-native-web drops the props that limit scaling, so they are read from React's tree.
     let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];

@@ -65,7 +65,7 @@ const ExercisePrompt = ({ question, speaker, isRepeat, runCount, onAudioFailure 
   const maxTextHeight = isCompact ? MAX_COMPACT_SCENE_TEXT_HEIGHT : MAX_SCENE_TEXT_HEIGHT;
   const handleTextLayout = ({ nativeEvent }) =>
     nativeEvent.layout.height > maxTextHeight && setIsTextTall(true);
-  const isCollapsed = isKeyboardVisible || isTextTall || (isTextLarge && !audio);
+  const isCollapsed = isKeyboardVisible || isTextTall;
   const spacerStyle = isCollapsed && exercise.inputMode !== 'typing' && styles.spacer;
   const textStyle = isCompact && styles.compactText;
   const isTitleLong = title.length > MAX_TITLE_LENGTH;
@@ -102,6 +102,7 @@ const ExercisePrompt = ({ question, speaker, isRepeat, runCount, onAudioFailure 
         expression={getExpression(answer)}
         sectionNumber={exercise.scene ?? (unitId ? getSectionNumber(unitId) : currentSectionNumber)}
         isCollapsed={isCollapsed}
+        isBubbleWide={isTextLarge && !audio}
         style={!caption && spacerStyle}
       >
         {audio ? (

@@ -11,13 +11,23 @@ const MIN_SCENE_HEIGHT = 128;
 
 /**
  * A cast member who says `children` in front of a section's scene. It takes its parent's spare
- * height, and collapses to an avatar when that is too little or `isCollapsed` is set.
+ * height, and collapses to an avatar when that is too little or `isCollapsed` is set. With
+ * `isBubbleWide`, an avatar stands on the scene, so that enlarged words are not broken.
  */
-const SpeakerStage = ({ speaker, expression, sectionNumber = 1, isCollapsed, style, children }) => {
+const SpeakerStage = ({
+  speaker,
+  expression,
+  sectionNumber = 1,
+  isCollapsed,
+  isBubbleWide,
+  style,
+  children,
+}) => {
   const { colors } = useTheme();
   // The collapsed bubble is wider and so never taller, which keeps this from oscillating.
   const [isTooShort, setIsTooShort] = useState(false);
   const hasScene = !isCollapsed && !isTooShort;
+  const hasFigure = hasScene && !isBubbleWide;
   return (
     <View
       onLayout={({ nativeEvent }) => setIsTooShort(nativeEvent.layout.height < MIN_SCENE_HEIGHT)}
@@ -25,18 +35,19 @@ const SpeakerStage = ({ speaker, expression, sectionNumber = 1, isCollapsed, sty
         styles.stage,
         !isCollapsed && styles.growing,
         hasScene && [styles.sceneStage, { backgroundColor: colors.background }],
+        hasScene && isBubbleWide && styles.wideStage,
         style,
       ]}
     >
       {hasScene && <Scene sectionNumber={sectionNumber} style={styles.scene} />}
-      {hasScene ? (
+      {hasFigure ? (
         <View style={styles.figureColumn}>
           <CastFigure name={speaker} expression={expression} style={styles.figure} />
         </View>
       ) : (
         <CastAvatar name={speaker} expression={expression} size={56} />
       )}
-      <SpeechBubble style={hasScene ? styles.sceneBubble : styles.collapsedBubble}>
+      <SpeechBubble style={hasFigure ? styles.sceneBubble : styles.collapsedBubble}>
         {children}
       </SpeechBubble>
     </View>
@@ -47,6 +58,7 @@ const styles = StyleSheet.create({
   stage: { flexDirection: 'row', alignItems: 'center' },
   growing: { flexGrow: 1 },
   sceneStage: { borderRadius: 20, overflow: 'hidden' },
+  wideStage: { padding: 8 },
   scene: { position: 'absolute', inset: 0, opacity: 0.55 },
   figureColumn: { width: '44%', alignSelf: 'stretch' },
   figure: { position: 'absolute', top: 10, bottom: 0, left: 2, right: -6 },
