@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { requestSignInCode, verifySignInCode } from '../../api/account';
 import { createApiClient } from '../../api/client';
 import { LINK_PROFILES, startThrottlingProxy } from '../../dev/network/throttlingProxy';
@@ -9,6 +11,7 @@ import { createPhone, launchRuntime } from './launchRuntime';
 import { startRealServer } from './realServer';
 
 const EDITOR_EMAIL = 'editor@moyna.test';
+const POLL_INTERVAL_MS = 200;
 const HEADER =
   'headword pos cefr ipa meaning_bn example_1_en example_1_bn example_2_en example_2_bn inflected_forms american_spelling';
 
@@ -35,13 +38,23 @@ const formatRow = ({ examples: [first, second], ...word }) =>
     .map((cell = '') => `"${cell.replaceAll('"', '""')}"`)
     .join();
 
+const waitForImport = async ({ id, stage, preview, error }) => {
+  if (stage === 'failed') throw new Error(`import id=${id} failed: ${error.message}`);
+  if (stage === 'done') return preview;
+  await sleep(POLL_INTERVAL_MS);
+  return waitForImport(await callAsEditor(`/editor/dictionary/import-job?id=${id}`));
+};
+
 const publishWords = async (words) => {
   const file = new Blob([[HEADER.replaceAll(' ', ','), ...words.map(formatRow)].join('\n')]);
-  const sendFile = (previewHash) => {
+  const sendFile = async (previewHash) => {
     const body = new FormData();
     body.append('file', file, 'words.csv');
     body.append('previewHash', previewHash);
-    return callAsEditor('/editor/dictionary/import', { method: 'POST', body });
+    const headers = { Prefer: 'respond-async' };
+    return waitForImport(
+      await callAsEditor('/editor/dictionary/import', { method: 'POST', headers, body }),
+    );
   };
   await sendFile((await sendFile('')).hash);
 };
