@@ -22,10 +22,22 @@ const UNTAUGHT_TEXT_PATTERNS = [
   /✗.*/g,
   /\S*(@|https?:|www\.|\.(com|org|net|bd)\b)\S*/g, // addresses
   /[A-Za-z]*[\d_\u00C0-\u02FF][\w\u00C0-\u02FF]*/g, // 3rd, sch__l, café and IPA
+  /\b(?:a[ab]{2,}|cdcd|efef)\b/g, // rhyme schemes
   /(?<![A-Za-z])-[A-Za-z]+|[A-Za-z]+-(?![A-Za-z\u0980-\u09FF])/g, // affixes
 ];
 const LETTERS_PATTERN = /^(.|[^aeiouy]+)$/;
 const SENTENCE_START_PATTERN = /(^|[.!?:।|\n"“‘(])[^A-Za-z\u0980-\u09FF,]*$/;
+
+const MISSPELT_WORD_PROMPT = 'Which word is misspelt?';
+
+/** Returns `object` without the fields whose English is wrong on purpose. */
+const omitIncorrectFields = (object) => {
+  if (object.promptEn === MISSPELT_WORD_PROMPT) return { ...object, answer: null };
+  // The prompts of a punctuation question lack capitals and apostrophes, which its answers have.
+  if (object.type === 'punctuation')
+    return { ...object, items: object.items.map((item) => ({ ...item, promptEn: null })) };
+  return object;
+};
 
 /** Returns `{ path, text }` for each string in `value` that teaches English. Options may be wrong, so they are left out. */
 export const listTexts = (value, path = []) => {
@@ -39,7 +51,9 @@ export const listTexts = (value, path = []) => {
   }
   if (Array.isArray(value))
     return value.flatMap((element, index) => listTexts(element, [...path, index]));
-  return Object.entries(value ?? {}).flatMap(([key, child]) => listTexts(child, [...path, key]));
+  return Object.entries(omitIncorrectFields(value ?? {})).flatMap(([key, child]) =>
+    listTexts(child, [...path, key]),
+  );
 };
 
 const listTaps = (text) => {

@@ -44,6 +44,7 @@ test.each([
   ['a name', "the book, Rina's pen"],
   ['a marked error', '- ✗ the bok\n- ✓ the book'],
   ['an affix or a letter', 'un- -ful b'],
+  ['a rhyme scheme', 'abab cdcd efef, aabba'],
   ['an exception', 'seperate'],
 ])('%s is not listed', async (_, text) => {
   expect(await findInText(text)).toEqual([]);
@@ -56,4 +57,16 @@ test("an exercise's prompt and answer are checked, and its options are not", () 
     { path: 'exercises.0.promptEn', text: 'He ___.' },
     { path: 'exercises.0.answer.0', text: 'went' },
   ]);
+});
+
+test('the answer to "Which word is misspelt?" is not checked', () => {
+  expect(listTexts({ promptEn: 'Which word is misspelt?', answer: 'wierd' })).toEqual([
+    { path: 'promptEn', text: 'Which word is misspelt?' },
+  ]);
+});
+
+test("a punctuation question's answers are checked, and its unpunctuated prompts are not", () => {
+  const question = { type: 'punctuation', items: [{ promptEn: 'dont', answers: ["Don't"] }] };
+
+  expect(listTexts(question)).toEqual([{ path: 'items.0.answers.0', text: "Don't" }]);
 });
