@@ -14,7 +14,7 @@ import TextButton from '../../src/ui/TextButton';
 import PaperDownloadRow from './hub/PaperDownloadRow';
 import PatternSection from './hub/PatternSection';
 import SkillList from './hub/SkillList';
-import UnlistedSittings from './hub/UnlistedSittings';
+import { UnlistedResults, UnlistedSittings } from './hub/UnlistedPapers';
 import QuickTests from './QuickTests';
 
 const MIN_PREVIEW_SKILL_COUNT = 3;
@@ -67,10 +67,13 @@ const PapersGate = ({ exam, query }) => {
 /** The hub's tab for `exam`, which is `ssc` or `hsc`. */
 const BoardTab = ({ exam }) => {
   const query = usePatterns();
+  const isSettled = Boolean(query.data) || query.isError;
+  const listedPatterns = query.data ?? [];
   return (
     <>
-      {(query.data || query.isError) && <UnlistedSittings patterns={query.data ?? []} />}
+      {isSettled && <UnlistedSittings exam={exam} listedPatterns={listedPatterns} />}
       <PapersGate exam={exam} query={query} />
+      {isSettled && <UnlistedResults exam={exam} listedPatterns={listedPatterns} />}
       <QuickTests examName={exam} />
     </>
   );

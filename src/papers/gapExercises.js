@@ -1,7 +1,7 @@
 import { EMPTY_GAP_OPTION } from '../exercises/types/fill';
 import { maskLetters } from '../exercises/types/recall';
 import { buildGapSentence } from './gapSentences';
-import { buildItemId, hasOneGap, listAllQuestions } from './paperParts';
+import { ARTICLE_OPTIONS, buildItemId, hasOneGap, listAllQuestions } from './paperParts';
 
 const MAX_WRONG_OPTION_COUNT = 3;
 
@@ -10,7 +10,8 @@ export const canBeDrilled = ({ type, isOpen }, item) =>
   type === 'gaps' || (type === 'sentences' && !isOpen && hasOneGap(item));
 
 /** "No word" cannot be typed, so such a gap is a choice among the question's other answers. */
-const listOptions = ({ items }, { answers }) => {
+const listOptions = ({ skill, items }, { answers }) => {
+  if (skill === 'articles') return ARTICLE_OPTIONS;
   if (answers[0] !== EMPTY_GAP_OPTION) return [];
   const wrongOptions = items
     .map((other) => other.answers[0].toLowerCase())
@@ -19,8 +20,9 @@ const listOptions = ({ items }, { answers }) => {
 };
 
 /** Out of its passage or box, a gap allows words that are not listed, so a cue narrows it to one that is. */
-const buildCue = ({ isOpen }, { hintEn, answers: [answer] }) => {
-  if (answer === EMPTY_GAP_OPTION) return hintEn;
+const buildCue = ({ skill, isOpen }, { hintEn, answers: [answer] }) => {
+  // The first letter and length of an article would give it away.
+  if (skill === 'articles' || answer === EMPTY_GAP_OPTION) return hintEn;
   if (hintEn && !isOpen) return hintEn;
   const mask = maskLetters(answer).replace(/_/g, '·');
   return hintEn ? `${hintEn}: ${mask}` : mask;

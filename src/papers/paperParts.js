@@ -1,7 +1,10 @@
-import { GAP_MARKER } from '../exercises/types/fill';
+import { EMPTY_GAP_OPTION, GAP_MARKER } from '../exercises/types/fill';
 import { GENERAL_HINTS } from '../writing/generalHints';
 
 const ITEM_MARKER_PATTERN = /\{([a-z])\}/;
+
+/** The words that a gap of the skill `articles` can take. */
+export const ARTICLE_OPTIONS = ['a', 'an', 'the', EMPTY_GAP_OPTION];
 
 /** Returns the letter that the learner sees: `a` for the item `q3-a`. */
 export const getItemLetter = ({ id }) => id.split('-').at(-1);

@@ -34,6 +34,10 @@ export const usePatterns = () => {
   };
 };
 
+/** `patterns` come from usePatterns. */
+export const isPaperListed = (patterns, paperId) =>
+  patterns.some(({ papers }) => papers.some(({ id }) => id === paperId));
+
 /** Returns a function that gives a paper's download size, or 0 if it is on the phone. */
 export const usePaperByteCounts = () => {
   const getMissingByteCount = useMissingByteCount();

@@ -1,3 +1,4 @@
+import { normalizeTyping } from '../exercises/typing/sameText';
 import { findItem, replaceItems, splitAtItems } from './paperParts';
 
 const WORD_PARTS_PATTERN = /^("?)(.*?)([,.?!;:]?)("?)$/;
@@ -27,7 +28,8 @@ export const listPunctuationLines = (question) => {
 };
 
 const editParts = (word, getChanges) => {
-  const [, openingQuote, letters, stop, closingQuote] = word.match(WORD_PARTS_PATTERN);
+  const [, openingQuote, letters, stop, closingQuote] =
+    normalizeTyping(word).match(WORD_PARTS_PATTERN);
   const parts = { openingQuote, letters, stop, closingQuote };
   return Object.values({ ...parts, ...getChanges(parts) }).join('');
 };

@@ -26,3 +26,7 @@ test('a stop replaces the earlier one, inside the closing quotation mark', () =>
 test('a mark that is pressed again is removed', () => {
   expect(toggleMark('said,', 'stop', ',')).toBe('said');
 });
+
+test('a stop goes inside a curly quotation mark that the keyboard typed', () => {
+  expect(toggleMark('going” ', 'stop', '?')).toBe('going?"');
+});

@@ -85,7 +85,8 @@ const recordOutcomes = (sitting, outcomes) => (dispatch) => {
   return dispatch(
     earnPracticeXp({
       sourceId: `${practiceQuestionId ? 'paperPractice' : 'exam'}/${paperId}`,
-      correct: outcomes.filter(({ status }) => status === 'correct').length,
+      correct: outcomes.filter(({ status, isUncounted }) => status === 'correct' && !isUncounted)
+        .length,
       total: outcomes.length,
     }),
   );

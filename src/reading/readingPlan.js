@@ -21,6 +21,9 @@ export const findNextReading = (summaries, unitId, isRead) => {
 export const buildReadingPlan = ({ id, titleEn, bodyEn, exercises }) => ({
   kind: readingKind.name,
   sourceId: buildReadingSourceId(id),
-  exercises,
+  exercises: exercises.map((exercise) => ({
+    ...exercise,
+    reportTarget: { targetType: 'exercise', targetId: exercise.id },
+  })),
   passage: { titleEn, bodyEn },
 });

@@ -68,6 +68,12 @@ test("a mock has its exam's time", async () => {
   expect(screen.getByRole('timer')).toHaveTextContent(/1:4\d/);
 });
 
+test('a time that is no whole number of minutes is stated exactly', async () => {
+  await openJobTab();
+
+  expect(screen.getByText('3 questions · 1 min 48 s')).toBeOnTheScreen();
+});
+
 test('a wrong answer in a BCS mock loses half a mark, and a skipped one nothing', async () => {
   await sitMock();
 

@@ -65,6 +65,26 @@ describe('self-marking', () => {
     expect(screen.getByText('1 answer has no marks yet')).toBeOnTheScreen();
   });
 
+  test('the review says that an answer was left unmarked, and asks for no marks', async () => {
+    await handInWriting();
+
+    await pressAll(['See the result', 'Count them as zero', /^Paragraph/]);
+
+    expect(screen.getByText('Not marked')).toBeOnTheScreen();
+  });
+
+  test('an answer beyond those that count earns no XP', async () => {
+    await startPaper(10);
+    await typeText('Answer (a)', 'He lives in Barishal.');
+    await typeText('Answer (b)', 'A boat.');
+    await handInPaper();
+
+    for (const keyPoint of ['বরিশাল', 'পূর্ণ বাক্য', 'নৌকা']) await tickKeyPoint(keyPoint);
+    await press('See the result');
+
+    expect(screen.getByText('1 XP')).toBeOnTheScreen();
+  });
+
   test('a written answer opens in the editor for a check', async () => {
     await handInWriting();
 
@@ -120,6 +140,27 @@ describe('the result', () => {
     expect(backend.database.reports).toMatchObject([
       { targetType: 'exam_paper', targetId: 'ssc-1-01#q2-b', answerText: 'catch' },
     ]);
+  });
+
+  test('accepts a gap that was typed with its neighbours, and says that they are not needed', async () => {
+    await startPaper(2);
+    await typeText('Answer (a)', 'land of rivers');
+    await finishPaper();
+
+    await press('Gaps with clues, 1 / 3');
+
+    expect(screen.getByText(/^The question already gives the words/)).toBeOnTheScreen();
+  });
+
+  test('says that a repeated sentence is right, although it earns nothing', async () => {
+    await startPaper(6);
+    await pressAll(['Birds', 'fly', 'in the sky.', 'Next sentence']);
+    await pressAll(['✓ Birds', '✓ fly', '✓ in the sky.']);
+    await finishPaper();
+
+    await press(/^Matching.*1 \/ 2/);
+
+    expect(screen.getByText(/^Your sentence is right, but/)).toBeOnTheScreen();
   });
 
   test('can be shared', async () => {
@@ -197,5 +238,81 @@ describe('practice by type', () => {
 
     expect(screen.getAllByRole('button', { name: 'Close' }).length).toBeGreaterThan(0);
     expect(screen.queryByText('Instruction q2')).toBeNull();
+  });
+});
+
+describe('articles', () => {
+  const startArticles = () => {
+    const content = buildPaperContent();
+    const { questions } = content.examPapers[0];
+    questions[1] = {
+      ...questions[1],
+      skill: 'articles',
+      wordBox: [],
+      textEn: 'He is {a} honest man. He plays {b} chess by {c} Padma.',
+      items: questions[1].items.map((item, index) => ({
+        ...item,
+        answers: [['an', '(nothing)', 'the'][index]],
+      })),
+    };
+    return startPaper(2, { content });
+  };
+
+  test('a gap that needs no word may be left blank', async () => {
+    await startArticles();
+
+    await press('an');
+    await finishPaper();
+
+    expect(findControl('Articles, 2 / 3')).toBeOnTheScreen();
+  });
+
+  test('a wrong one returns in Mistakes without a cue that gives it away', async () => {
+    const { restartApp } = await startArticles();
+    await press('a');
+    await finishPaper();
+    await returnAfter(DAY_MS);
+    await restartApp();
+
+    await pressAll(['Great!', /^Mistakes/, /^Start|^Practi/]);
+
+    expect(screen.getByText('He is ______ honest man.')).toBeOnTheScreen();
+  });
+});
+
+describe('the hub after a sitting', () => {
+  const unpublishFirstPaper = async (backend) => {
+    const content = buildPaperContent();
+    backend.publishContent({ ...content, examPapers: content.examPapers.slice(1) });
+    await returnAfter(2 * DAY_MS);
+  };
+
+  test('advises more practice on a paper under the pass mark', async () => {
+    await finishWithWrongGap();
+
+    await press('Back');
+
+    expect(findControl('Model test 1')).toHaveTextContent(/2 \/ 31.*Practise more/);
+  });
+
+  test('keeps the result of an unpublished paper, without an offer to sit it again', async () => {
+    const { backend } = await finishWithWrongGap();
+    await press('Back');
+    await unpublishFirstPaper(backend);
+
+    await press(/^Model test 1: result/);
+
+    expect(screen.getByLabelText('Total: 2 / 31')).toBeOnTheScreen();
+    expect(screen.queryByText('Sit this paper again')).toBeNull();
+  });
+
+  test('lists an unfinished, unpublished SSC paper under no other exam', async () => {
+    const { backend } = await startPaper();
+    await press('Pause and leave');
+    await unpublishFirstPaper(backend);
+
+    await press('HSC');
+
+    expect(screen.queryByText(/Not finished yet/)).toBeNull();
   });
 });

@@ -263,7 +263,7 @@ describe('saving', () => {
     backend.publishContent({ ...buildPaperContent(), examPapers: [] });
     await returnAfter(2 * DAY_MS);
 
-    await press('Not finished yet');
+    await press(/Not finished yet/);
     await finishPaper();
 
     expect(screen.getByLabelText('Total: 1 / 31')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { buildContent } from '../fakes/content';
 import { press, renderApp, submitChoice, typeText, waitUntilIdle } from '../renderApp';
@@ -66,6 +67,33 @@ describe('a graded reading', () => {
     await finishSentence(services);
 
     expect(screen.getByText('It is red.')).toHaveStyle({ backgroundColor: '#FBDC6A' });
+  });
+
+  test('scrolls to a sentence in the middle of a paragraph that is taller than the screen', async () => {
+    const scrollToIndex = jest.spyOn(FlatList.prototype, 'scrollToIndex');
+    const { services } = await openReading();
+    const layout = { height: READING.bodyEn.length * 100 };
+    fireEvent(screen.getByText(READING.bodyEn), 'layout', { nativeEvent: { layout } });
+    await press('Read aloud');
+
+    await finishSentence(services);
+
+    const [[firstScroll], [secondScroll]] = scrollToIndex.mock.calls;
+    expect(firstScroll.viewOffset - secondScroll.viewOffset).toBeCloseTo(
+      'Mitu has a book. '.length * 100,
+    );
+  });
+
+  test('lets the learner report a question', async () => {
+    const { backend } = await openReading();
+    await press('Answer the questions');
+    await submitChoice('Blue');
+
+    await pressAll(['Report a problem', 'My answer was right']);
+
+    expect(backend.database.reports).toMatchObject([
+      { targetId: 'reading-01-1', answerText: 'Blue' },
+    ]);
   });
 
   test('resumes reading aloud with the interrupted sentence', async () => {

@@ -16,7 +16,7 @@ const COLUMN_COUNT = 2;
 const PREVIEW_ROW_COUNT = 2;
 
 /** The papers of one pattern. Until the learner asks for all, it shows the rows up to the next paper. */
-const PaperGrid = ({ papers }) => {
+const PaperGrid = ({ papers, passMark }) => {
   const { t } = useTranslation();
   const sittings = useSelector(selectSittings);
   const results = useSelector(selectPaperResults);
@@ -38,7 +38,12 @@ const PaperGrid = ({ papers }) => {
       {shownRows.map((row) => (
         <Row key={row[0].paper.id} style={styles.row}>
           {row.map((tile) => (
-            <PaperTile key={tile.paper.id} {...tile} isNext={tile === nextTile} />
+            <PaperTile
+              key={tile.paper.id}
+              {...tile}
+              passMark={passMark}
+              isNext={tile === nextTile}
+            />
           ))}
         </Row>
       ))}

@@ -11,17 +11,19 @@ import Row from '../../../src/ui/Row';
 import Tag from '../../../src/ui/Tag';
 
 /** A paper with its unfinished `sitting` or latest `result`. `isNext` marks the one to sit now. */
-const PaperTile = ({ paper, sitting, result, byteCount, isNext }) => {
+const PaperTile = ({ paper, sitting, result, byteCount, passMark, isNext }) => {
   const { t, formatByteCount, formatClock, formatScore, getPaperTitle } = usePaperLabels();
   const navigation = useNavigation();
   const isFinished = Boolean(result) && !sitting;
+  const total = isFinished && sumScores(result.scores);
+  const hasPassed = isFinished && total.marks >= passMark;
   const color = isNext ? 'onHighlight' : 'text';
 
   const getAction = () => {
     if (sitting?.isHandedIn) return t('papers.continueMarking');
     if (sitting)
       return t('papers.timeLeft', { time: formatClock(sitting.durationMs - sitting.elapsedMs) });
-    if (result) return t('papers.seeResult');
+    if (result) return t(hasPassed ? 'papers.seeResult' : 'papers.verdicts.failed');
     return byteCount > 0
       ? `${t('common.start')} · ${formatByteCount(byteCount)}`
       : t('common.start');
@@ -45,12 +47,12 @@ const PaperTile = ({ paper, sitting, result, byteCount, isNext }) => {
       style={styles.tile}
     >
       <Row isSpread isWrapping gap={2} style={styles.top}>
-        <Picture picture={isFinished ? 'sports-medal' : 'clipboard'} size={34} />
+        <Picture picture={hasPassed ? 'sports-medal' : 'clipboard'} size={34} />
         {isFinished ? (
           <Tag
-            label={formatScore(sumScores(result.scores))}
-            fill="successContainer"
-            color="success"
+            label={formatScore(total)}
+            fill={hasPassed ? 'successContainer' : 'errorContainer'}
+            color={hasPassed ? 'success' : 'error'}
           />
         ) : (
           <Icon

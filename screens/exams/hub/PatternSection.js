@@ -15,7 +15,7 @@ const PatternSection = ({ pattern }) => {
           {describePattern(pattern)}
         </AppText>
       </Column>
-      <PaperGrid papers={pattern.papers} />
+      <PaperGrid papers={pattern.papers} passMark={pattern.passMark} />
     </Column>
   );
 };

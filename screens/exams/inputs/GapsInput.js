@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { EMPTY_GAP_OPTION } from '../../../src/exercises/types/fill';
-import { getItemLetter } from '../../../src/papers/paperParts';
+import { ARTICLE_OPTIONS, getItemLetter } from '../../../src/papers/paperParts';
 import { useAnswer, useInitialAnswer, useSetResponse } from '../../../src/papers/useAnswer';
 import AppText from '../../../src/ui/AppText';
 import { DOUBLE_TAP_MS } from '../../../src/ui/DoubleTapGuard';
@@ -15,8 +15,8 @@ import ResponseField from './ResponseField';
 import WordBox from './WordBox';
 
 const listBoxWords = ({ skill, wordBox = [], items }) => {
-  const allowsNoWord =
-    skill === 'articles' || items.some(({ answers }) => answers.includes(EMPTY_GAP_OPTION));
+  if (skill === 'articles') return ARTICLE_OPTIONS;
+  const allowsNoWord = items.some(({ answers }) => answers.includes(EMPTY_GAP_OPTION));
   return [...new Set([...wordBox, ...(allowsNoWord ? [EMPTY_GAP_OPTION] : [])])];
 };
 
@@ -58,9 +58,7 @@ const GapPanel = ({ question, item, onSelect }) => {
         question={question}
         responseKey={item.id}
         label={t('papers.answerLabel', { letter })}
-        placeholder={t(
-          question.wordBox?.length > 0 ? 'papers.boxPlaceholder' : 'papers.gapPlaceholder',
-        )}
+        placeholder={t(words.length > 0 ? 'papers.boxPlaceholder' : 'papers.gapPlaceholder')}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={handleNext}

@@ -18,8 +18,12 @@ import Row from '../../../src/ui/Row';
 import TextButton from '../../../src/ui/TextButton';
 import { useExclusiveMutation } from '../../../src/ui/useExclusiveMutation';
 
-export const describeJobMock = (t, { questionCount, durationSeconds }) =>
-  t('bank.rules', { questionCount, minuteCount: Math.round(durationSeconds / 60) });
+export const describeJobMock = (t, { questionCount, durationSeconds }) => {
+  const minuteCount = Math.floor(durationSeconds / 60);
+  const secondCount = durationSeconds % 60;
+  const key = secondCount > 0 ? 'bank.rulesWithSeconds' : 'bank.rules';
+  return t(key, { questionCount, minuteCount, secondCount });
+};
 
 /** States a job exam's rules before its clock starts, and first offers the bank if it is not on the phone. */
 const JobMockDialog = ({ pattern, isBankOnPhone, onClose }) => {

@@ -43,7 +43,7 @@ const MockResultView = ({
           />
           <Column isFilling>
             <AppText color="onBannerSecondary">{t('exams.yourScore')}</AppText>
-            <AppText variant="title" color="onBanner">
+            <AppText variant="title" color="onBanner" maxFontSizeMultiplier={1.1}>
               {scoreText}
             </AppText>
             {xp > 0 && (

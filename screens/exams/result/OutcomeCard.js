@@ -103,6 +103,9 @@ const OutcomeCard = ({ paperId, question, outcome, selfMark, onSelfMark }) => {
   const { item, status, response, isExtraChange } = outcome;
   const { icon, color } = STATUS_STYLES[status];
   const [marks, maximum] = [outcome.marks, outcome.maximum].map(roundMarks);
+  // Without `onSelfMark` the marking has ended, and a pending answer has counted as 0.
+  const isAwaitingMarks = status === 'pending' && Boolean(onSelfMark);
+  const labelName = status === 'pending' && !onSelfMark ? 'unmarked' : status;
   const prompt = getPrompt(question, outcome);
   const hasLetter =
     question.items.length > 1 && !['punctuation', 'columns'].includes(question.type);
@@ -114,9 +117,9 @@ const OutcomeCard = ({ paperId, question, outcome, selfMark, onSelfMark }) => {
         <Icon name={icon} color={color} />
         <AppText variant="label" color={color} style={styles.status}>
           {hasLetter && `(${getItemLetter(item)}) `}
-          {t(`papers.outcomes.${status}`)}
+          {t(`papers.outcomes.${labelName}`)}
         </AppText>
-        {status !== 'pending' && !outcome.isSpare && (
+        {!isAwaitingMarks && !outcome.isSpare && (
           <AppText variant="captionBold" color="textSecondary" style={styles.score}>
             {isExtraChange ? formatNumber(marks) : formatScore({ marks, maximum })}
           </AppText>
@@ -153,7 +156,7 @@ const OutcomeCard = ({ paperId, question, outcome, selfMark, onSelfMark }) => {
             {t('papers.uncounted')}
           </AppText>
         )}
-        {Boolean(topicId) && isLoss(outcome) && status !== 'pending' && (
+        {Boolean(topicId) && isLoss(outcome) && !isAwaitingMarks && (
           <TextButton
             icon="book-outline"
             label={t('papers.openRule')}

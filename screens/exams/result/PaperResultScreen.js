@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { usePatterns, useSkillHistory } from '../../../src/papers/paperQueries';
+import { isPaperListed, usePatterns, useSkillHistory } from '../../../src/papers/paperQueries';
 import {
   calculateTrend,
   findWeakSkill,
@@ -36,7 +36,8 @@ const PaperResult = ({ navigation, result, xp }) => {
   const sharing = useSharing();
   const showToast = useToast();
   const sharedViewRef = useRef(null);
-  const pattern = usePatterns().data?.find(({ id }) => id === result.pattern);
+  const patterns = usePatterns().data ?? [];
+  const pattern = patterns.find(({ id }) => id === result.pattern);
   const completedMs = Date.parse(result.completedAt);
   const historyBySkill = useSkillHistory([result.pattern], completedMs);
   const total = sumScores(result.scores);
@@ -106,11 +107,13 @@ const PaperResult = ({ navigation, result, xp }) => {
         <Notice icon="trending-up" message={t('papers.trendNote')} />
       )}
       {!result.answers && <Notice message={t('papers.answersRemoved')} />}
-      <TextButton
-        icon="refresh"
-        label={t('papers.sitAgain')}
-        onPress={() => navigation.popTo('Paper', { paperId: result.paperId })}
-      />
+      {isPaperListed(patterns, result.paperId) && (
+        <TextButton
+          icon="refresh"
+          label={t('papers.sitAgain')}
+          onPress={() => navigation.popTo('Paper', { paperId: result.paperId })}
+        />
+      )}
     </Screen>
   );
 };

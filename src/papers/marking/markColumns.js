@@ -4,13 +4,14 @@ import { buildAppOutcome, calculateItemMaximum } from './outcomes';
 /** `parts` has one text or null for each column. */
 export const joinParts = (parts = []) => parts.filter(Boolean).join(' ');
 
+const isAnswerTo = ({ answers }, sentence) =>
+  answers.some((answer) => isSameText(sentence, answer));
+
 /** Sentences count in any order, and each earns one item's marks at most. */
 export const markColumns = (question, { responses }) => {
   const unusedSentences = question.items.map(({ id }) => joinParts(responses[id])).filter(Boolean);
-  const matchedSentences = question.items.map(({ answers }) => {
-    const index = unusedSentences.findIndex((sentence) =>
-      answers.some((answer) => isSameText(sentence, answer)),
-    );
+  const matchedSentences = question.items.map((item) => {
+    const index = unusedSentences.findIndex((sentence) => isAnswerTo(item, sentence));
     return index >= 0 ? unusedSentences.splice(index, 1)[0] : undefined;
   });
 
@@ -22,12 +23,16 @@ export const markColumns = (question, { responses }) => {
     return index >= 0 ? unusedSentences.splice(index, 1)[0] : undefined;
   });
 
-  return question.items.map((item, index) =>
-    buildAppOutcome({
+  return question.items.map((item, index) => {
+    const response = pairedSentences[index] ?? unusedSentences.shift() ?? '';
+    const isCorrect = Boolean(matchedSentences[index]);
+    const isRepeated = !isCorrect && question.items.some((other) => isAnswerTo(other, response));
+    return buildAppOutcome({
       item,
-      response: pairedSentences[index] ?? unusedSentences.shift() ?? '',
-      isCorrect: Boolean(matchedSentences[index]),
+      response,
+      isCorrect,
+      note: isRepeated ? 'repeated' : undefined,
       maximum: calculateItemMaximum(question),
-    }),
-  );
+    });
+  });
 };

@@ -10,7 +10,11 @@ const markItem = (question, itemId, response) =>
     ({ item }) => item.id === itemId,
   );
 
-const buildGap = (answers) => ({ ...QUESTIONS.gaps, items: [{ id: 'q2-a', answers }] });
+const buildGap = (answers) => ({
+  ...QUESTIONS.gaps,
+  textEn: 'He has been {a} at Savar.',
+  items: [{ id: 'q2-a', answers }],
+});
 
 describe('a gap', () => {
   test.each([
@@ -18,6 +22,11 @@ describe('a gap', () => {
     ['color', 'colour', 'correct'],
     ['doesnt', "doesn't", 'correct'],
     ['x', '(nothing)', 'correct'],
+    ['has been built', 'built', 'correct'],
+    ['Built at Savar.', 'built', 'correct'],
+    ['has built', 'built', 'wrong'],
+    ['been build', 'built', 'wrong'],
+    ['been at', 'built', 'wrong'],
     ['catchs', 'catches', 'wrong'],
     ['happyness', 'happiness', 'wrong'],
     ['teh', 'the', 'wrong'],
@@ -40,11 +49,29 @@ describe('a gap', () => {
 test.each([
   ['q5-a', 'Is it not', 'correct'],
   ['q5-a', "The river is beautiful, isn't it?", 'correct'],
+  ['q5-a', 'beautiful, isn’t it?', 'correct'],
   ['q5-a', 'is it', 'wrong'],
   ['q5-b', 'a beutiful fish was caught by karim', 'correct'],
   ['q5-b', 'A beautiful fish wsa caught by Karim.', 'wrong'],
 ])('sentence %s with "%s" is %s', (itemId, response, status) => {
   expect(markItem(QUESTIONS.sentences, itemId, response).status).toBe(status);
+});
+
+test('a table cell may repeat the words that it already has', () => {
+  const question = { ...QUESTIONS.table, rows: [['Karim', 'near {a}']] };
+
+  expect(markItem(question, 'q4-a', 'Near Barishal').status).toBe('correct');
+});
+
+test.each([
+  ['A beautiful fish was caught by Karim?', 'endMark'],
+  ['A beautiful fish was caught by Karim. ', undefined],
+  ['A beautiful fish was caught by Karim', undefined],
+])('the rewriting "%s" is right with note=%s', (response, note) => {
+  expect(markItem(QUESTIONS.sentences, 'q5-b', response)).toMatchObject({
+    status: 'correct',
+    note,
+  });
 });
 
 describe('matching', () => {
