@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 
 import { launchChromium } from '../../dev/browser/launchChromium';
-import { readUnits } from '../../dev/fixtures/contentFiles';
+import { readJson, readUnits } from '../../dev/fixtures/contentFiles';
 import { exportPreview } from '../../dev/screenshots/exportPreview';
 import { openPreview } from '../../dev/screenshots/openPreview';
+import { ONBOARDED } from '../../dev/screenshots/sampleState';
 import { listIntroductions } from '../../src/player/introductions';
+import { enterPaperKey } from './enterPaperKey';
 import { startRealServer } from './realServer';
 
 const EMAIL = 'rina@example.com';
@@ -72,3 +74,34 @@ test('on screen, a guest finishes a lesson with the server stopped, signs in and
 
   expect(await page.getByText('25 XP', { exact: true }).count()).toBe(2);
 }, 600_000);
+
+test('at 320 points wide, a student sits a published paper offline, and its keys earn 100 marks', async () => {
+  const { questions } = readJson('exam-papers/ssc-2-01.json');
+  const variant = { language: 'bn', theme: 'light', viewport: { width: 320, height: 568 } };
+  const apiPort = new URL(server.apiUrl).port;
+  const preview = await openPreview({ browser, apiPort, variant });
+  const { launch, page, pressKey, setNetwork, t } = preview;
+  await launch(ONBOARDED);
+  await pressKey('features.exams');
+  await page
+    .getByText(t('papers.paperTitle', { number: 1 }), { exact: true })
+    .nth(1)
+    .click();
+  await page.getByText(t('papers.downloadAndStart', { size: '' }).split('(')[0]).click();
+  await page.getByRole('timer').waitFor();
+  await setNetwork('offline');
+
+  for (const question of questions) {
+    await enterPaperKey(preview, question);
+    await pressKey(question === questions.at(-1) ? 'papers.handIn' : 'common.next');
+  }
+  await pressKey('papers.confirmHandIn');
+  const writingQuestions = questions.filter(({ type }) => type === 'writing');
+  for (const question of writingQuestions) {
+    for (const name of question.items[0].keyPoints)
+      await page.getByRole('checkbox', { name, exact: true }).click();
+    await pressKey(question === writingQuestions.at(-1) ? 'papers.seeResult' : 'common.next');
+  }
+
+  expect(await page.getByLabel('মোট নম্বর').getAttribute('aria-label')).toBe('মোট নম্বর: ১০০ / ১০০');
+}, 120_000);
