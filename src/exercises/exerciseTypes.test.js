@@ -121,8 +121,36 @@ test.each([
   expect(grade(exercise, response)).toEqual({ isCorrect: false });
 });
 
-test('a strict exercise ignores a missing space after a comma', () => {
-  expect(checkAnswer(buildTyped('Yes, I am.', { isStrict: true }), 'Yes,I am.')).toBe(true);
+test.each([
+  ['We bought rice,oil and salt.', 'We bought rice, oil and salt.'],
+  ['We bought rice , oil and salt.', 'We bought rice, oil and salt.'],
+  ['We bought rice ,oil and salt.', 'We bought rice, oil and salt.'],
+  ['Sumon said,"I am ready."', 'Sumon said, "I am ready."'],
+  ['Are you new ?', 'Are you new?'],
+])('a strict exercise accepts %j with a note about the spacing', (response, answer) => {
+  expect(grade(buildTyped(answer, { isStrict: true }), response)).toEqual({
+    isCorrect: true,
+    note: 'spacing',
+  });
+});
+
+test('a strict exercise has no note for doubled spaces or curly quotes', () => {
+  expect(grade(buildTyped('He said, "Go."', { isStrict: true }), ' He  said, “Go.” ')).toEqual({
+    isCorrect: true,
+  });
+});
+
+test('a missing space after a comma marks the words on both sides', () => {
+  const { corrections } = describeFeedback(buildTyped('Buy rice, oil now.', { isStrict: true }), {
+    isCorrect: true,
+    note: 'spacing',
+    response: 'Buy rice,oil now.',
+  });
+
+  expect(corrections[0].filter(({ isDifferent }) => isDifferent).map(({ word }) => word)).toEqual([
+    'rice,',
+    'oil',
+  ]);
 });
 
 test('a word-order error marks the word that is out of order', () => {

@@ -57,6 +57,20 @@ test('a typed slip is right, with a note in place of the grammar explanation', a
   expect(screen.queryByText('translate-এর ব্যাখ্যা')).toBeNull();
 });
 
+test('a strict answer without a space after its comma is right, with a note', async () => {
+  await renderExercise({
+    ...EXERCISES.translate,
+    options: [],
+    answer: ['Yes, I am.'],
+    isStrict: true,
+  });
+
+  await typeText('Type your answer in English', 'Yes,I am.');
+  await press('Check');
+
+  expect(screen.getByText(/^The space goes after a punctuation mark/)).toBeOnTheScreen();
+});
+
 test('choosing no word closes the gap in the sentence', async () => {
   await renderExercise({
     ...EXERCISES.fill,

@@ -1,5 +1,5 @@
 import { spellNumbers } from './numbers';
-import { isSameText, normalizeTyping } from './sameText';
+import { isSameText, normalizeCharacters, normalizeTyping } from './sameText';
 import { correctSlips, listWords, restoreApostrophes } from './slips';
 
 /** Returns the note that `response` earns as a form of `answer`, or undefined if it is not one. */
@@ -21,13 +21,20 @@ const findNote = (response, answer, { isStrict, promptText = '', isTested }) => 
   return undefined;
 };
 
+const hasSameSpacing = (response, answer) =>
+  normalizeCharacters(response) === normalizeCharacters(answer);
+
 /**
  * Returns undefined if typed `response` is none of `answers`. Otherwise returns an object, whose
- * `note` is `spelling`, `apostrophe` or `number` where a slip was forgiven. `isTested(word)` names
- * the words of an answer that must be spelt exactly.
+ * `note` is `spelling`, `apostrophe`, `number` or, if `isStrict`, `spacing` where a slip was
+ * forgiven. `isTested(word)` names the words of an answer that must be spelt exactly.
  */
 export const matchTyped = (response, answers, options) => {
-  if (answers.some((answer) => isSameText(response, answer, options.isStrict))) return {};
+  const { isStrict } = options;
+  if (answers.some((answer) => isSameText(response, answer, isStrict))) {
+    const isMisspaced = isStrict && !answers.some((answer) => hasSameSpacing(response, answer));
+    return isMisspaced ? { note: 'spacing' } : {};
+  }
   const note = answers.map((answer) => findNote(response, answer, options)).find(Boolean);
   return note && { note };
 };

@@ -2,16 +2,20 @@ import { convertToAsciiDigits } from '../../../utils/text';
 import { listExpansions } from './contractions';
 import { convertToBritishSpelling } from './spelling';
 
-/** Removes the differences between keyboards, and the spacing around punctuation. */
-export const normalizeTyping = (text) =>
+/** Removes the differences between keyboards, and repeated or outer spaces. */
+export const normalizeCharacters = (text) =>
   convertToAsciiDigits(text.normalize('NFC'))
     .replace(/[\u200B-\u200D\uFEFF]/g, '')
     .replace(/[‘’`´]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/\s+/g, ' ')
-    .replace(/ ([.,!?;:])/g, '$1')
-    .replace(/,(?=[a-z]|"[a-z])/gi, ', ')
     .trim();
+
+/** Like normalizeCharacters, and also corrects the spacing around punctuation. */
+export const normalizeTyping = (text) =>
+  normalizeCharacters(text)
+    .replace(/ ([.,!?;:])/g, '$1')
+    .replace(/,(?=[a-z]|"[a-z])/gi, ', ');
 
 export const removeCaseAndPunctuation = (text) =>
   normalizeTyping(text)
