@@ -35,13 +35,16 @@ export const createApiClient = (baseUrl) => {
   if (!baseUrl) throw new Error('baseUrl is empty; a release build needs MOYNA_API_URL');
   const http = create({ baseURL: baseUrl });
 
-  const send = (options) =>
+  const send = ({ onDownloadProgress, ...options }) =>
     runWithIdleTimeout(({ signal, onProgress }) =>
       http.request({
         ...options,
         signal,
         onUploadProgress: onProgress,
-        onDownloadProgress: onProgress,
+        onDownloadProgress: (event) => {
+          onProgress();
+          onDownloadProgress?.(event);
+        },
       }),
     ).catch((error) => {
       throw convertToApiError(error, options.url);

@@ -8,16 +8,16 @@ export const resolveWithin = (promise, timeoutMs, fallbackValue) =>
 const IDLE_TIMEOUT_MS = 15_000;
 
 /**
- * Runs `transfer({signal, onProgress})`, and aborts the signal once 15 s pass without a call of
- * `onProgress`. A slow transfer therefore continues, and a stalled one ends.
+ * Runs `transfer({signal, onProgress})`, and aborts the signal once `timeoutMs` passes without a
+ * call of `onProgress`. A slow transfer therefore continues, and a stalled one ends.
  */
-export const runWithIdleTimeout = async (transfer) => {
+export const runWithIdleTimeout = async (transfer, timeoutMs = IDLE_TIMEOUT_MS) => {
   const controller = new AbortController();
   let isSettled = false;
   let timer;
   const restartTimer = () => {
     clearTimeout(timer);
-    if (!isSettled) timer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
+    if (!isSettled) timer = setTimeout(() => controller.abort(), timeoutMs);
   };
   restartTimer();
   try {

@@ -4,6 +4,7 @@ import { sumValues } from '../../utils/arrays';
 import { openChunkCache } from './chunkCache';
 import { createChunkTransfer } from './chunkTransfer';
 import { reportChunkChange, reportManifestChange } from './contentSlices';
+import { createProgressMonitor } from './progressMonitor';
 
 const FORMAT_VERSION = 1;
 const NOT_FOUND_STATUS = 404;
@@ -17,7 +18,8 @@ const listReadableChunks = (manifest) => manifest?.chunks.filter(isReadableChunk
 /** Published content, read from the cache and downloaded when absent. */
 export const openContentLibrary = async ({ store, database, crypto, publicClient }) => {
   const cache = openChunkCache({ database, crypto });
-  const fetchChunk = createChunkTransfer({ publicClient, crypto });
+  const { client, waitUntilStalled } = createProgressMonitor(publicClient);
+  const fetchChunk = createChunkTransfer({ publicClient: client, crypto });
   const pendingDownloads = new Map();
   // The next refresh replaces a corrupt manifest.
   let manifest = await database.readJson(MANIFEST_NAME).catch(() => undefined);
@@ -29,7 +31,7 @@ export const openContentLibrary = async ({ store, database, crypto, publicClient
   const isCurrent = ({ id, hash }) => cache.getHash(id) === hash;
 
   const replaceManifest = async () => {
-    const nextManifest = await fetchManifest(publicClient, manifest);
+    const nextManifest = await fetchManifest(client, manifest);
     if (nextManifest.formatVersion !== FORMAT_VERSION) {
       throw new ApiError(
         'update_required',
@@ -100,15 +102,21 @@ export const openContentLibrary = async ({ store, database, crypto, publicClient
     return JSON.parse((await cache.readChunkText(chunkId)) ?? '[]');
   };
 
-  /** Resolves to the items of each chunk that is on the phone or can be downloaded now, and the ids of the rest. */
-  const readAvailableChunks = async (chunkIds) => {
-    const results = await Promise.allSettled(chunkIds.map(readChunk));
-    const isRead = (_, index) => results[index].status === 'fulfilled';
+  /**
+   * Resolves to the items of each chunk that is on the phone or can be downloaded now, and the ids
+   * of the rest. If the caller `hasFallback` on the phone, it does not wait for a stalled download.
+   */
+  const readAvailableChunks = async (chunkIds, { hasFallback = chunkIds.some(isCached) } = {}) => {
+    const results = new Map();
+    const reads = Promise.allSettled(
+      chunkIds.map(async (id) => results.set(id, await readChunk(id))),
+    );
+    await (hasFallback ? waitUntilStalled(reads) : reads);
     return {
       itemsByChunkId: new Map(
-        chunkIds.map((id, index) => [id, results[index].value]).filter(isRead),
+        chunkIds.filter((id) => results.has(id)).map((id) => [id, results.get(id)]),
       ),
-      missingChunkIds: chunkIds.filter((id, index) => !isRead(id, index)),
+      missingChunkIds: chunkIds.filter((id) => !results.has(id)),
     };
   };
 

@@ -9,7 +9,9 @@ export const loadExamPlan =
     const summaries = await content.readChunk(GRAMMAR_INDEX_CHUNK_ID);
     const chunkIds = rankExamTopicIds(examName, summaries).map(buildGrammarChunkId);
     const chosenIds = chunkIds.slice(0, EXAM_TOPIC_COUNT);
-    const { itemsByChunkId, missingChunkIds } = await content.readAvailableChunks(chosenIds);
+    const { itemsByChunkId, missingChunkIds } = await content.readAvailableChunks(chosenIds, {
+      hasFallback: chunkIds.some(content.isCached),
+    });
     const substitutes = await content.readAvailableChunks(
       chunkIds.slice(EXAM_TOPIC_COUNT).filter(content.isCached).slice(0, missingChunkIds.length),
     );

@@ -215,19 +215,35 @@ test('a wrong answer in early practice starts the mistake again', async () => {
   expect(screen.getByText(/returns on 14 January 2027/)).toBeOnTheScreen();
 });
 
-test('a drill plays the mistakes that are on the phone, and says how many are not', async () => {
-  const missingMistake = {
-    ...buildDueMistake('connectors-1')['connectors-1'],
-    chunkId: 'grammar-connectors',
+describe('a drill with one of two mistakes on the phone', () => {
+  const renderMistakes = () => {
+    const missingMistake = {
+      ...buildDueMistake('connectors-1')['connectors-1'],
+      chunkId: 'grammar-connectors',
+    };
+    const mistakes = { 'connectors-1': missingMistake, ...buildDueMistake('u01-l1-2') };
+    return renderFeature('Mistakes, 2 due', { slices: { mistakes } });
   };
-  const mistakes = { 'connectors-1': missingMistake, ...buildDueMistake('u01-l1-2') };
-  const { backend } = await renderFeature('Mistakes, 2 due', { slices: { mistakes } });
-  backend.isReachable = false;
 
-  await press('Start');
+  test('plays that one, and says how many are missing', async () => {
+    const { backend } = await renderMistakes();
+    backend.isReachable = false;
 
-  expect(screen.getByText('Question 2')).toBeOnTheScreen();
-  expect(screen.getByText(/^1 mistake isn't on this phone/)).toBeOnTheScreen();
+    await press('Start');
+
+    expect(screen.getByText('Question 2')).toBeOnTheScreen();
+    expect(screen.getByText(/^1 mistake isn't on this phone/)).toBeOnTheScreen();
+  });
+
+  test('starts within 4 s when the server never answers', async () => {
+    const { backend } = await renderMistakes();
+    backend.intercept = () => new Promise(() => {});
+
+    await press('Start');
+    await advanceTime(4_000);
+
+    expect(screen.getByText('Question 2')).toBeOnTheScreen();
+  });
 });
 
 test('listening questions that were read as text save no listening score', async () => {
