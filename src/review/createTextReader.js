@@ -24,6 +24,7 @@ export const createTextReader = ({ store, content, dictionary }) => {
     .map(({ id }) => id)
     .filter((id) => !content.isCached(id));
   const hasDictionary = listWordChunks(content).length > 0 && missingWordChunkIds.length === 0;
+  const hasCurrentDictionary = hasDictionary && listWordChunks(content).every(content.isCurrent);
 
   const readTexts = async (chunkId) => {
     if (!content.isCached(chunkId)) return [];
@@ -59,6 +60,9 @@ export const createTextReader = ({ store, content, dictionary }) => {
       (await findInDictionary(cardId)) ??
       (isAbsent ? undefined : await findInLists(cardId));
     if (text) return { text: { ...text, source: { ...text.source, cardId } } };
+    // A list holds only published entries, so it cannot have one that the current dictionary lacks.
+    if (isAbsent && hasCurrentDictionary && isWordListChunkId(chunkId))
+      return { missingChunkIds: [] };
     if (isAbsent) return { missingChunkIds: [chunkId] };
     return { missingChunkIds: chunkId ? [] : missingWordChunkIds };
   };

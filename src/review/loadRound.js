@@ -2,6 +2,7 @@ import { shuffleArray } from '../../utils/arrays';
 import { selectBookmarkedIds } from '../bookmarks/bookmarksSlice';
 import { buildUnitChunkId, OUTLINE_CHUNK_ID } from '../course/courseChunks';
 import { selectCurrentUnitId } from '../course/courseSelectors';
+import { isWordChunkId, listOutdatedChunks } from '../dictionary/dictionaryChunks';
 import { buildCardExercise } from './cardExercises';
 import { getLastReviewDay, isNewCard } from './cardSchedule';
 import { isCardActive, selectStudyDay } from './cardsSlice';
@@ -10,7 +11,7 @@ import { buildDailyQueue, ROUND_SIZE } from './dailyQueue';
 import { listPendingUnitChunkIds } from './enrolCards';
 import { dailyReviewKind, wordListKind } from './reviewKinds';
 import { selectTodayEntries } from './reviewSelectors';
-import { postponeCards } from './reviewSlices';
+import { postponeCards, resumeCards } from './reviewSlices';
 import {
   BOOKMARKS_LIST_NAME,
   buildListSourceId,
@@ -75,15 +76,21 @@ const createCollector = (dependencies) => {
     return [...words.values()].slice(0, count);
   };
 
-  const buildRound = async (plan, texts, newWords) => {
-    // A round of one daily word or one phrase still needs wrong options.
-    await reader.readTexts(buildUnitChunkId(selectCurrentUnitId(state)));
-    const pool = reader.listPool();
+  const isUnpublished = (cardId) => unpublishedIds.includes(cardId);
+
+  const postponeUnpublished = () => {
     // Without a manifest, nothing is known to be unpublished.
     if (unpublishedIds.length > 0 && content.listChunks().length > 0)
       store.dispatch(
         postponeCards({ cardIds: unpublishedIds, untilDay: day + UNPUBLISHED_RETRY_DAY_COUNT }),
       );
+  };
+
+  const buildRound = async (plan, texts, newWords) => {
+    // A round of one daily word or one phrase still needs wrong options.
+    await reader.readTexts(buildUnitChunkId(selectCurrentUnitId(state)));
+    const pool = reader.listPool();
+    postponeUnpublished();
     const exercises = [...shuffleArray(texts), ...shuffleArray(newWords)].map((text) =>
       buildCardExercise({ text, card: state.cards[text.source.cardId], pool, day }),
     );
@@ -97,7 +104,18 @@ const createCollector = (dependencies) => {
     };
   };
 
-  return { state, day, reader, missingChunkIds, findTexts, isAbsent, takeNewWords, buildRound };
+  return {
+    state,
+    day,
+    reader,
+    missingChunkIds,
+    findTexts,
+    isAbsent,
+    takeNewWords,
+    isUnpublished,
+    postponeUnpublished,
+    buildRound,
+  };
 };
 
 const readLevel = async ({ store, content }) => {
@@ -160,4 +178,28 @@ export const loadListRound = async (dependencies, listName) => {
   const texts = await collector.findTexts(repeatedIds, LIST_ROUND_SIZE - newWords.length);
   const plan = { kind: wordListKind.name, sourceId: buildListSourceId(listName) };
   return { ...(await collector.buildRound(plan, texts, newWords)), begunCount };
+};
+
+/** Keeps the due count right: postpones the unpublished cards of today's queue, and resumes the republished. */
+export const refreshPostponedCards = async (dependencies) => {
+  const { store, content } = dependencies;
+  // During the dictionary's update, each lookup would index the chunks that have arrived so far.
+  if (listOutdatedChunks(content, isWordChunkId).length > 0) return;
+  const { state, day, findTexts, isUnpublished, postponeUnpublished } =
+    createCollector(dependencies);
+
+  const postponedIds = Object.keys(state.postponedCards).filter((cardId) =>
+    isCardActive(state.cards[cardId]),
+  );
+  const foundIds = (await findTexts(postponedIds)).map(({ source }) => source.cardId);
+
+  let entries = selectTodayEntries(state);
+  for (;;) {
+    const { dueIds } = buildDailyQueue(entries, day);
+    await findTexts(dueIds);
+    if (!dueIds.some(isUnpublished)) break;
+    entries = entries.filter(([cardId]) => !isUnpublished(cardId));
+  }
+  postponeUnpublished();
+  if (foundIds.length > 0) store.dispatch(resumeCards(foundIds));
 };

@@ -21,8 +21,11 @@ export const postponedCardsSlice = defineSlice({
     postponeCards: (state, { payload: { cardIds, untilDay } }) => {
       for (const cardId of cardIds) state[cardId] = untilDay;
     },
+    resumeCards: (state, { payload: cardIds }) => {
+      for (const cardId of cardIds) delete state[cardId];
+    },
   },
 });
 
 export const { markLessonsEnrolled } = enrolledLessonsSlice.actions;
-export const { postponeCards } = postponedCardsSlice.actions;
+export const { postponeCards, resumeCards } = postponedCardsSlice.actions;
