@@ -857,9 +857,10 @@ components:
             description: An Attempt. Any other value is rejected individually.
             nullable: true
             x-go-type: json.RawMessage
+            # The first alternative matches any value, so only the service validates each attempt.
             anyOf:
-              - $ref: '#/components/schemas/Attempt'
               - { nullable: true }
+              - $ref: '#/components/schemas/Attempt'
         cursor: { type: integer, minimum: 0, x-go-type: int64, x-go-type-skip-optional-pointer: true, description: Only totals that changed after it are listed. }
         sentAt: { type: string, format: date-time, description: 'The device''s clock. With it, completedAt is corrected, and attempts must be in the order played.' }
         lastAttemptId: { type: string, format: uuid, description: The latest attempt that was acknowledged to the device. }

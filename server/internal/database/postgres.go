@@ -49,7 +49,7 @@ func OpenPostgres(ctx context.Context, databaseURL string, poolSize int) (*gorm.
 	if err != nil {
 		return nil, err
 	}
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerUTCTimestamps))
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxIdleTime(time.Minute)
@@ -66,13 +66,18 @@ func OpenPostgres(ctx context.Context, databaseURL string, poolSize int) (*gorm.
 	})
 }
 
-func registerUTCTimestamps(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
+func registerCodecs(_ context.Context, connection *pgx.Conn) error {
+	registerUUIDCodec(connection.TypeMap())
+	registerUTCTimestamps(connection.TypeMap())
+	return nil
+}
+
+func registerUTCTimestamps(typeMap *pgtype.Map) {
+	typeMap.RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	return nil
 }
 
 // ClosePostgres closes the pool of db.

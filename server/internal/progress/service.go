@@ -152,12 +152,12 @@ func insertNewAttempts(tx *gorm.DB, userID uuid.UUID, attempts []attempt) ([]att
 			row.ID, userID, string(row.Type), row.LessonID, row.Correct, row.Total, row.calculateXP(), row.DailyGoalXP, row.CompletedAt,
 		}
 	}
-	// GORM's Create cannot report which rows a conflict skipped.
+	// GORM's Create cannot report which rows a conflict skipped, and its Scan would format the SQL for a log.
 	var insertedIDs []uuid.UUID
 	err := tx.Raw(`
 		INSERT INTO attempts (id, user_id, type, lesson_id, correct, total, xp_earned, daily_goal_xp, completed_at)
 		VALUES `+strings.Repeat("?, ", len(rows)-1)+`? ON CONFLICT DO NOTHING RETURNING id`, rows...).
-		Scan(&insertedIDs).Error
+		Find(&insertedIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("insert attempts: %w", err)
 	}
