@@ -118,12 +118,7 @@ func (r *rule) listEdits(sentence *syntax.Sentence, isCandidate []bool, speller 
 		if !isCandidate[r.cases[index].id] {
 			continue
 		}
-		matches := r.cases[index].pattern.listMatches(sentence)
-		for exceptionIndex := 0; exceptionIndex < len(r.exceptions) && len(matches) > 0; exceptionIndex++ {
-			exceptions := r.exceptions[exceptionIndex].listMatches(sentence)
-			matches = slices.DeleteFunc(matches, func(caseMatch match) bool { return slices.ContainsFunc(exceptions, caseMatch.overlaps) })
-		}
-		for _, caseMatch := range matches {
+		for _, caseMatch := range r.listMatches(&r.cases[index], sentence) {
 			next, isBuilt := (&fixer{rule: r, ruleCase: &r.cases[index], sentence: sentence, match: caseMatch, speller: speller}).buildEdit()
 			if isBuilt && !slices.ContainsFunc(edits, func(other edit) bool {
 				return other.Start < next.End &&
@@ -135,4 +130,14 @@ func (r *rule) listEdits(sentence *syntax.Sentence, isCandidate []bool, speller 
 	}
 	slices.SortFunc(edits, func(first, second edit) int { return first.Start - second.Start })
 	return edits
+}
+
+// listMatches returns the matches of one of the rule's cases that no exception overlaps.
+func (r *rule) listMatches(matchedCase *ruleCase, sentence *syntax.Sentence) []match {
+	matches := matchedCase.pattern.listMatches(sentence)
+	for index := 0; index < len(r.exceptions) && len(matches) > 0; index++ {
+		exceptions := r.exceptions[index].listMatches(sentence)
+		matches = slices.DeleteFunc(matches, func(caseMatch match) bool { return slices.ContainsFunc(exceptions, caseMatch.overlaps) })
+	}
+	return matches
 }

@@ -95,7 +95,7 @@ func TestTopicsExist(t *testing.T) {
 
 func TestPatternsUseOnlyDefinedLabels(t *testing.T) {
 	definedNames := syntax.ListLabelNames()
-	for _, tested := range getRules() {
+	for _, tested := range slices.Concat(getRules(), getDoubtRules()) {
 		patterns := slices.Clone(tested.exceptions)
 		for _, testedCase := range tested.cases {
 			patterns = append(patterns, testedCase.pattern)

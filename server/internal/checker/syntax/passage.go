@@ -24,7 +24,7 @@ func AnalyseText(text string) ([]*Sentence, []Span) {
 		sentences[index] = Analyse(text[span.Start:span.End], passage)
 		previous, previousEnd = sentences[index], span.End
 		previous.Passage.IsUnfinished = len(previous.Tokens) > maxSentenceTokenCount ||
-			len(previous.Tokens) == maxSentenceTokenCount && !previous.Has("TERMINATOR")
+			len(previous.Tokens) == maxSentenceTokenCount && (!previous.Has("TERMINATOR") || previous.Has("NO_PUNCTUATION"))
 	}
 	genders := findGenders(sentences)
 	for index, setting := range findSettings(sentences) {

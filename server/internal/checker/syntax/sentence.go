@@ -35,6 +35,7 @@ func Analyse(text string, passage Passage) *Sentence {
 		token.setLabel("ATTACHED", index > 0 && sentence.At(index-1).End == token.Start)
 		token.setLabel("DETACHED", index > 0 && sentence.At(index-1).End != token.Start)
 		token.setLabel("NO_PUNCTUATION", token.Key == "" && !passage.IsUnfinished)
+		token.setLabel("TERMINATOR", token.Is("TERMINATOR", "NO_PUNCTUATION"))
 		token.setLabel("WRONG_GENDER", passage.Gender == "FEMALE" && token.Is("he", "his", "him") ||
 			passage.Gender == "MALE" && token.Is("she", "her"))
 		for label, isSet := range token.labels {

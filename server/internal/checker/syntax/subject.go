@@ -88,13 +88,18 @@ func (sentence *Sentence) extendSubject(subject *Subject) {
 		case token.Is("as") && sentence.At(index+1).Is("well") && sentence.At(index+3).PhraseEnd > 0:
 			subject.End = sentence.At(index + 3).PhraseEnd
 		case token.Is("who", "which", "that", "whom", "SUBJECT_PRONOUN") && !head.Is("@TIME_NOUN") &&
-			!sentence.At(subject.Start).Is("ING_VERB"):
+			!sentence.At(subject.Start).Is("ING_VERB") && !isVocative(head, token):
 			subject.End = sentence.findRelativeEnd(index)
 			return
 		default:
 			return
 		}
 	}
+}
+
+// isVocative is true for "Sir" in "Sir I want leave", where the pronoun starts no relative clause.
+func isVocative(head, next *Token) bool {
+	return head.Is("START") && head.Is("sir", "madam", "PERSON", "NAME") && next.Is("SUBJECT_PRONOUN")
 }
 
 // isList reports whether the comma at index continues to an "and" through noun phrases alone.
