@@ -26,6 +26,10 @@ func (engine *Engine) selectAlternative(alternatives []string) (answer, bool) {
 		return answer{}, false
 	}
 	text, findings := listFindings(accepted[0])
+	// An error in one alternative does not make the other right.
+	if checker.ListDoubts(text) != nil {
+		return answer{}, false
+	}
 	result.Text = joinParagraphs(choiceText, "> "+escapeMarkdown(checker.Apply(text, findings)), strings.Join(reasons, "\n"))
 	return result, true
 }

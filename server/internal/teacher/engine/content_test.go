@@ -101,6 +101,15 @@ func TestShippedContentAnswersWhatLearnersAsk(t *testing.T) {
 		{"give in meaning", engine.TypeDefinition, "**give in**"},
 		{"Where did you went?", engine.TypeCorrection, "**go**"},
 		{"past participle mane ki", engine.TypeGrammar, "V3"},
+		{"i dont understand preposition at all", engine.TypeGrammar, "reposition"},
+		{"I am going to Qatar next month. what english should i learn first", engine.TypeGrammar, "my nearest guide"},
+		{"what is the difference between phrase and idiom", engine.TypeGrammar, "my nearest guide"},
+		{"how to describe a graph in hsc", engine.TypeGrammar, "**Describing a graph or chart**"},
+		{`what does "bank" mean in "the bank of the river"`, engine.TypeDefinition, "**bank**"},
+		{"when did John Keats die", engine.TypeGrammar, "1821"},
+		{"Who is Shylock", engine.TypeGrammar, "**The Merchant of Venice**"},
+		{"what is dangling participle", engine.TypeGrammar, "**A dangling modifier**"},
+		{"ok thanks bye", engine.TypeRedirect, "Goodbye"},
 		{"do you like cricket?", engine.TypeRedirect, "computer program"},
 	} {
 		t.Run(test.question, func(t *testing.T) {
@@ -126,12 +135,16 @@ func TestShippedContentGivesNoWrongReading(t *testing.T) {
 	shipped := engine.New(corpus, engine.Options{})
 
 	for question, wrongText := range map[string]string{
-		"He (not/like) tea.":      "He not tea",
-		"bhai er bou english":     "in English: **wife**",
-		"kafala mane ki":          "forehead",
-		"nurse der jonno english": "born",
-		"vat khaiso english ki":   "**vat**",
-		"difficult er synonym":    "solid",
+		"He (not/like) tea.":  "He not tea",
+		"bhai er bou english": "in English: **wife**",
+		"negative of must":    "capitals",
+		"I want to go Italy for work. is english enough there": "~~",
+		"I work in a hotel. how can I talk to guests":          "Let's talk about",
+		"How are you doing mane ki":                            "**doing** /",
+		"kafala mane ki":                                       "forehead",
+		"nurse der jonno english":                              "born",
+		"vat khaiso english ki":                                "**vat**",
+		"difficult er synonym":                                 "solid",
 	} {
 		t.Run(question, func(t *testing.T) {
 			reply, _ := shipped.Answer(t.Context(), question, nil)

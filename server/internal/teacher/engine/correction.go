@@ -12,10 +12,12 @@ import (
 )
 
 const (
-	correctedText       = "My changes are in **bold**. There may be more mistakes (যা বদলেছি তা মোটা অক্ষরে; আরও ভুল থাকতে পারে):"
+	correctedText       = "I corrected only the words in **bold**, and I cannot confirm the rest. There may be more mistakes (শুধু মোটা অংশ ঠিক করেছি; বাকিটা ঠিক কি না নিশ্চিত নই):"
 	queriedText         = "Look again at the words in *italics*. There may be more mistakes (বাঁকা অক্ষরের অংশটি আবার দেখুন; আরও ভুল থাকতে পারে):"
 	partlyCorrectedText = "This is not fully corrected. My changes are in **bold**; look again at the words in *italics* (মোটা অংশ বদলেছি; বাঁকা অংশটি নিজে আবার দেখুন; আরও ভুল থাকতে পারে):"
 	punctuatedText      = "I changed only capitals or punctuation. I found no other mistake, but I can miss some (শুধু বড় হাতের অক্ষর বা যতিচিহ্ন ঠিক করেছি; অন্য ভুল থাকতে পারে):"
+	doubtedText         = "This may still be wrong: I am not sure of %s, and I cannot correct it (এই অংশে ভুল থাকতে পারে, তবে ঠিক রূপটি আমি নিশ্চিত জানি না)."
+	partialChangesText  = "So this is only a partial correction, in **bold** (শুধু মোটা অংশ ঠিক করেছি):"
 	omittedText         = "Send one sentence at a time for the other reasons (বাকি কারণ জানতে একটি করে বাক্য পাঠান)."
 
 	// maxCorrectionLength leaves room for omittedText within a reply's 1,200 code points.
@@ -47,10 +49,22 @@ func (engine *Engine) correctSentence(text string) (answer, bool) {
 // reviewSentence answers a sentence that correctSentence declined, which may still have minor errors.
 func (engine *Engine) reviewSentence(text string) (answer, bool) {
 	text, findings := listFindings(text)
-	if len(findings) == 0 {
-		return createAnswer(TypeNoErrorFound, noErrorText), checker.HasVerb(text)
+	if len(findings) > 0 {
+		return engine.buildCorrection(text, findings), checker.HasVerb(text)
 	}
-	return engine.buildCorrection(text, findings), checker.HasVerb(text)
+	if doubt := describeDoubt(text); doubt != "" {
+		return createAnswer(TypeCorrection, doubt), true
+	}
+	return createAnswer(TypeNoErrorFound, noErrorText), checker.HasVerb(text)
+}
+
+// describeDoubt names the first phrase of corrected that may still be wrong, or returns "".
+func describeDoubt(corrected string) string {
+	phrases := checker.ListDoubts(corrected)
+	if phrases == nil {
+		return ""
+	}
+	return fmt.Sprintf(doubtedText, "“"+escapeMarkdown(phrases[0])+"”")
 }
 
 // acknowledgeStatement is reviewSentence for a remark that the learner did not ask to have checked.
@@ -71,18 +85,21 @@ func listFindings(text string) (string, []checker.Finding) {
 }
 
 // selectHeading says how far the quoted text can be trusted: a part in italics is still uncorrected.
-func selectHeading(findings []checker.Finding) string {
+func selectHeading(text string, findings []checker.Finding) string {
 	hasReplacement := slices.ContainsFunc(findings, func(finding checker.Finding) bool { return finding.Replacement != nil })
 	switch {
 	case !hasReplacement:
 		return queriedText
 	case slices.ContainsFunc(findings, func(finding checker.Finding) bool { return finding.Replacement == nil }):
 		return partlyCorrectedText
-	case slices.ContainsFunc(findings, func(finding checker.Finding) bool { return !isMinor(finding) }):
-		return correctedText
-	default:
-		return punctuatedText
 	}
+	if doubt := describeDoubt(checker.Apply(text, findings)); doubt != "" {
+		return doubt + " " + partialChangesText
+	}
+	if slices.ContainsFunc(findings, func(finding checker.Finding) bool { return !isMinor(finding) }) {
+		return correctedText
+	}
+	return punctuatedText
 }
 
 func (engine *Engine) buildCorrection(text string, findings []checker.Finding) answer {
@@ -103,7 +120,7 @@ func (engine *Engine) buildCorrection(text string, findings []checker.Finding) a
 			explanations = append(explanations, explanation)
 		}
 	}
-	correction := createAnswer(TypeCorrection, selectHeading(findings), "> "+quotation.String()+escapeMarkdown(string(codePoints[offset:])))
+	correction := createAnswer(TypeCorrection, selectHeading(text, findings), "> "+quotation.String()+escapeMarkdown(string(codePoints[offset:])))
 	correction.Text += "\n"
 	for _, explanation := range explanations {
 		if utf8.RuneCountInString(correction.Text+explanation) > maxCorrectionLength {

@@ -53,3 +53,23 @@ func TestReviewShowsMinorErrors(t *testing.T) {
 
 	assert.Contains(t, review.Text, "> **They** are **happy.**")
 }
+
+func TestCorrectionDoesNotConfirmTheUnchangedWords(t *testing.T) {
+	assert.Contains(t, getCorrectionText("He go to school."), "I cannot confirm the rest")
+}
+
+func TestCorrectionNamesADoubtfulPhraseThatItLeaves(t *testing.T) {
+	assert.Contains(t, getCorrectionText("I didn't went because I was fever."), "I am not sure of “I was fever”")
+}
+
+func TestReviewNamesADoubtfulPhraseInsteadOfFindingNoError(t *testing.T) {
+	review, _ := (&Engine{}).reviewSentence("They were made this bridge.")
+
+	assert.Contains(t, review.Text, "I am not sure of “were made this”")
+}
+
+func TestChoiceIsDeclinedWhereTheOtherAlternativeIsDoubtful(t *testing.T) {
+	_, isAnswered := (&Engine{}).selectAlternative([]string{"I has fever", "I was fever"})
+
+	assert.False(t, isAnswered)
+}

@@ -52,6 +52,8 @@ type turn struct {
 	hits []retrieval.Hit
 	// isInquiry is false for a remark, which a loosely matching guide would not answer.
 	isInquiry bool
+	// isComparison is set where the message asks how things differ, which a guide to one of them does not answer.
+	isComparison bool
 }
 
 // New indexes corpus.
@@ -60,7 +62,7 @@ func New(corpus Corpus, options Options) *Engine {
 	engine := &Engine{lexicon: words, solver: solver.New(words), guide: conversation.New(corpus.Conversations), sentences: newSentenceIndex(corpus)}
 	engine.translator = translator.New(engine.sentences.examples)
 	engine.glossary = newGlossary(corpus.TeacherAnswers)
-	engine.literature = newLiteratureIndex(corpus.BankTopics)
+	engine.literature = newLiteratureIndex(corpus.BankTopics, words)
 	engine.indexExplanations(corpus)
 	engine.indexQuizQuestions(corpus.GrammarTopics)
 	engine.indexPronunciations(corpus.Units)
@@ -85,6 +87,7 @@ func (engine *Engine) Answer(ctx context.Context, text string, history []Message
 	correctedText := request.CorrectTerms(engine.lexicon, text)
 	current := turn{history: history[max(0, len(history)-maxHistoryLength):], hits: engine.searchExplanations(correctedText)}
 	current.isInquiry = request.MentionsLearning(text) || request.IsQuestion(text) || request.IsOrder(text)
+	current.isComparison = request.IsComparison(text)
 	reply, err := engine.answerWithRules(ctx, request.Recognise(engine.lexicon, correctedText, engine.readContext(current.history)), current)
 	if err == nil && engine.model != nil && !slices.Contains(finalReplyTypes, reply.Type) {
 		reply, err = engine.answerWithModel(ctx, text, current, reply)
@@ -173,6 +176,8 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.literature.findAuthor(reading.Text)
 	case request.LiteratureNote:
 		return engine.literature.findNote(reading.Text)
+	case request.LiteratureMention:
+		return engine.literature.findMentionedNote(reading.Text)
 	case request.UnknownLiterature:
 		return createAnswer(TypeUnknown, literatureText), true
 	case request.Comparison:

@@ -226,3 +226,7 @@ func TestAntonymsComeFromTheDictionaryRow(t *testing.T) {
 
 	assertReply(t, askWithEntry(t, word, "candid er antonym"), engine.TypeDefinition, "**secretive**")
 }
+
+func TestAnUnansweredQuestionLeavesTheSubjectAsItWas(t *testing.T) {
+	assertReply(t, askInOrder(t, "since vs for", "why is zzz since qqq vvv www rrr", "বুঝলাম না"), engine.TypeGrammar, "In simple Bangla")
+}

@@ -14,8 +14,10 @@ import (
 const maxNearbyCount = 3
 
 var (
-	wordPairRegexp    = regexp.MustCompile(`^(\S+ ){1,3}or \S+$`)
-	examinationRegexp = regexp.MustCompile(`\b(ssc|hsc|bcs|ielts)\b`)
+	wordPairRegexp = regexp.MustCompile(`^(\S+ ){1,3}or \S+$`)
+	// comparisonTitleRegexp matches a title that names several things.
+	comparisonTitleRegexp = regexp.MustCompile(` (or|and) `)
+	examinationRegexp     = regexp.MustCompile(`\b(ssc|hsc|bcs|ielts)\b`)
 )
 
 // explanation is a written answer or a grammar topic's summary. topic may be nil.
@@ -91,13 +93,13 @@ func (engine *Engine) listExplanations(current turn, minScore float64) []*explan
 	return explanations
 }
 
-// answerExplanation says so when its match is loose.
+// answerExplanation says so when its match is loose, or leaves a word of the question unaccounted for.
 func (engine *Engine) answerExplanation(current turn, minScore float64) (answer, bool) {
 	if len(current.hits) == 0 || current.hits[0].Score < minScore {
 		return answer{}, false
 	}
 	best, introduction := current.hits[0], ""
-	if best.Score < retrieval.TitledScore {
+	if best.Score < retrieval.TitledScore || !best.HasEveryTerm || current.isComparison && !comparisonTitleRegexp.MatchString(engine.explanations[best.Index].title) {
 		introduction = nearestGuideText
 	}
 	return engine.explanations[best.Index].createAnswer(introduction), true

@@ -3,30 +3,46 @@ package engine
 import (
 	"fmt"
 	"regexp"
+	"slices"
 	"strings"
 
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/teacher/engine/bangla"
+	"moyna/server/internal/teacher/engine/lexicon"
 )
 
 const literatureArea = "literature"
 
 var authorQuestionRegexp = regexp.MustCompile(`^(?:Who wrote (?:the \w+ )?"([^"]+)"\?|"([^"]+)" (?:was written|is an? \w+) by ___\.)$`)
 
+var boldNameRegexp = regexp.MustCompile(`\*\*([A-Z][^*]+)\*\*`)
+
+// mention is the key of a name that a note explains.
+type mention struct{ name, note string }
+
 // literatureIndex holds the question bank's replies, by the key of a work's or a note's whole title.
 type literatureIndex struct {
 	authorsByWork map[string]string
 	notesByTitle  map[string]string
+	// mentions has the notes' titles before the names in their bodies.
+	mentions []mention
 }
 
-func newLiteratureIndex(topics []catalog.BankTopic) literatureIndex {
-	index := literatureIndex{map[string]string{}, map[string]string{}}
+func newLiteratureIndex(topics []catalog.BankTopic, words *lexicon.Lexicon) literatureIndex {
+	index := literatureIndex{authorsByWork: map[string]string{}, notesByTitle: map[string]string{}}
+	var titles, names []mention
 	for _, topic := range topics {
 		if topic.Area != literatureArea {
 			continue
 		}
 		for _, note := range topic.Notes {
-			index.notesByTitle[buildTitleKey(note.TitleEn)] = joinParagraphs(formatTitle(note.TitleEn), note.BodyBn)
+			title, text := buildTitleKey(note.TitleEn), joinParagraphs(formatTitle(note.TitleEn), note.BodyBn)
+			index.notesByTitle[title] = text
+			surname := title[strings.LastIndex(title, " ")+1:]
+			titles = append(titles, mention{title, text}, mention{surname, text})
+			for _, parts := range boldNameRegexp.FindAllStringSubmatch(note.BodyBn, -1) {
+				names = append(names, mention{buildTitleKey(parts[1]), text})
+			}
 		}
 		for _, exercise := range topic.Exercises {
 			if parts := authorQuestionRegexp.FindStringSubmatch(exercise.PromptEn); parts != nil && len(exercise.Answer) > 0 {
@@ -35,7 +51,15 @@ func newLiteratureIndex(topics []catalog.BankTopic) literatureIndex {
 			}
 		}
 	}
+	index.mentions = slices.DeleteFunc(slices.Concat(titles, names), func(candidate mention) bool { return isOrdinaryPhrase(candidate.name, words) })
 	return index
+}
+
+// isOrdinaryPhrase is true for a name such as "Frost" or "Hard Times", which a question may contain by chance.
+func isOrdinaryPhrase(name string, words *lexicon.Lexicon) bool {
+	const maxWordCount = 2
+	nameWords := strings.Fields(name)
+	return len(nameWords) <= maxWordCount && !slices.ContainsFunc(nameWords, func(word string) bool { return words.FindEnglish(word) == nil })
 }
 
 func buildTitleKey(title string) string {
@@ -50,4 +74,14 @@ func (index literatureIndex) findAuthor(work string) (answer, bool) {
 func (index literatureIndex) findNote(title string) (answer, bool) {
 	text, isFound := index.notesByTitle[buildTitleKey(title)]
 	return createAnswer(TypeGrammar, text), isFound
+}
+
+// findMentionedNote offers the note on a name in key as the nearest guide, since it has not understood the question.
+func (index literatureIndex) findMentionedNote(key string) (answer, bool) {
+	for _, candidate := range index.mentions {
+		if strings.Contains(" "+key+" ", " "+candidate.name+" ") {
+			return createAnswer(TypeGrammar, nearestGuideText, candidate.note), true
+		}
+	}
+	return answer{}, false
 }

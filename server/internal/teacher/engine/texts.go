@@ -94,9 +94,9 @@ var smallTalkTexts = map[string]string{
 	request.SmallTalkFarewell:  "Goodbye! Practise a little every day (রোজ একটু করে চর্চা করুন). See you soon.",
 }
 
-// isFixedText reports whether a reply is small talk or a redirect, which leaves the subject as it was.
+// isFixedText reports whether a reply is small talk, a redirect or "I don't know", which leaves the subject as it was.
 func isFixedText(text string) bool {
-	return strings.Contains(text, suggestionText) || text == smallTalkTexts[request.SmallTalkThanks]
+	return strings.Contains(text, suggestionText) || strings.HasPrefix(text, unknownText) || text == smallTalkTexts[request.SmallTalkThanks]
 }
 
 var safetyTexts = map[safety.Category]string{

@@ -50,8 +50,13 @@ var (
 	termQuestionPattern = bangla.CompilePattern(`^what is \w+( \w+)?$`)
 	needPattern         = bangla.CompilePattern(`need|want|how|what|help`)
 	// wishPattern shows that a remark about learning asks for advice.
-	wishPattern   = bangla.CompilePattern(`(want|need|how) to (learn|improve|speak)|(don'?t|do not|can'?t|cannot) (know|understand|speak|remember)|weak|help`)
-	choicePattern = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)
+	wishPattern = bangla.CompilePattern(`(want|need|how) to (learn|improve|speak)|(don'?t|do not|can'?t|cannot) (know|understand|speak|remember)|weak|help`)
+	// laterQuestionRegexp finds a question or a request that follows a remark, with or without a mark between them.
+	laterQuestionRegexp = regexp.MustCompile(`(?i)\w[.!] +(?:(?:so|now|sir|please|plz),? )*(?:what|which|how|why|where|when|is|are|can|should|do|does|will|tell|give|suggest|help) [^.!]*$|` +
+		`\w,? (?:what|which|how) (?:\w+ ){0,2}(?:(?:should|can|do) i|this app) `)
+	// unaskedCheckPattern is a subject or a verb that a learner's own sentence has, and the name of a topic lacks.
+	unaskedCheckPattern = bangla.CompilePattern(`i|you|he|she|it|we|they|my|our|his|her|this|there|am|is|are|was|were|ha(s|ve|d)|\w+ed`)
+	choicePattern       = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)
 )
 
 func listQuotations(text string) []string {
@@ -114,6 +119,11 @@ func recogniseOtherTask(msg message) []Request {
 	return []Request{{Kind: UnsupportedTask, Text: instruction}}
 }
 
+// hasQuestionAfterRemark is true for "I am a driver. which words do I need", which wants an answer and no correction.
+func (msg message) hasQuestionAfterRemark() bool {
+	return laterQuestionRegexp.MatchString(msg.text)
+}
+
 // recogniseBareSentence treats English that asks nothing about the language as a sentence to check.
 func recogniseBareSentence(msg message) []Request {
 	if msg.isEnglish && bracketedVerbRegexp.MatchString(msg.text) {
@@ -123,7 +133,7 @@ func recogniseBareSentence(msg message) []Request {
 	// A string of nouns, such as "taka poysa english", is not a sentence.
 	isSentence := sentenceWordPattern.MatchString(msg.key) || strings.HasSuffix(msg.text, ".")
 	isRequest := msg.isAboutLearning() && requestOpeningPattern.MatchString(msg.key) && !strings.HasSuffix(msg.text, ".")
-	if !msg.isEnglish || len(msg.words) < minSentenceWordCount || !isSentence || isRequest {
+	if !msg.isEnglish || len(msg.words) < minSentenceWordCount || !isSentence || isRequest || msg.hasQuestionAfterRemark() {
 		return nil
 	}
 	correction := Request{Kind: Correction, Text: msg.text}
@@ -135,6 +145,8 @@ func recogniseBareSentence(msg message) []Request {
 		return []Request{explain(retrieval.StrongScore), correction, {Kind: Statement, Text: msg.text}}
 	case msg.isAboutLearning() && msg.isInterrogative() || howPattern.MatchString(msg.key):
 		return nil
+	case wishPattern.MatchString(msg.key) && grammarTermPattern.MatchString(msg.key):
+		return []Request{explain(retrieval.AcceptedScore), {Kind: Explanation, Text: grammarTermPattern.FindString(msg.key), MinScore: retrieval.AcceptedScore}}
 	case msg.isAboutLearning() && wishPattern.MatchString(msg.key):
 		return []Request{explain(retrieval.AcceptedScore), {Kind: NearestGuide, Text: msg.text}, correction}
 	case msg.isAboutLearning():

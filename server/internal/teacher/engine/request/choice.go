@@ -9,10 +9,10 @@ import (
 )
 
 var (
-	choiceRegexp = compileFrame(`^(?:(?:sir|which (?:one |sentence )?is (?:correct|right)|konta (?:thik|sh?othik|hobe)|কোন(?:টা|টি) (?:ঠিক|সঠিক))[\s:,?\-]+)*` +
+	choiceRegexp = compileFrame(`^(?:(?:sir|is it|which (?:one |sentence )?is (?:correct|right)|konta (?:thik|sh?othik|hobe)|কোন(?:টা|টি) (?:ঠিক|সঠিক))[\s:,?\-]+)*` +
 		`["“]?([a-z][a-z' ]+?)[.?"”]*(?: hobe| bolbo| হবে| বলবো?)?,? (?:or|naki|na|নাকি|না) ["“]?([a-z][a-z' ]+?)[.?"”]*` +
 		`(?:[\s,?\-]+(?:which|one|is correct|is right|kon ?t[ai]|thik|sh?othik|correct|hobe|bolbo|কোনটা|কোনটি|ঠিক|সঠিক|হবে))*[\s?]*$`)
-	explicitChoicePattern = bangla.CompilePattern(`which|kon ?t[ai]|naki|na|কোনটা|কোনটি|নাকি|না`)
+	explicitChoicePattern = bangla.CompilePattern(`^is it|which|kon ?t[ai]|naki|na|কোনটা|কোনটি|নাকি|না`)
 	articleChoicePattern  = bangla.CompilePattern(`(er|এর) (age|আগে) (a|an)`)
 )
 

@@ -13,7 +13,7 @@ const defaultExampleCount = 3
 
 var (
 	followUpWords = bangla.SplitWords(`again detail details further simply simpler easier easy easily understand not don't dont didn't didnt can't cannot
-		still few them why thanks ok get clear clearly confused sorry way but it's
+		still few them why thanks ok get clear clearly confused sorry way but it's many types kinds first second third last prokar koto প্রকার কত
 		আরও আরো আরেকটা আরেকটি আরেকটু আরেকবার আবার বুঝিনি বুঝলাম বুঝি বুঝিয়ে বোঝান বোঝাও বুঝান বুঝাও বুঝাই বুঝতে বুঝছি বুঝতেছি বুঝতেসি পারিনি পারছি পারলাম না নাই
 		সহজ সহজে ভাবে সহজভাবে বিস্তারিত ব্যাখ্যা কয়েকটা আমি কেন দেখান দেখাও কিছুই ঠিক ভালো এখনো তো
 		aro arekta arektu arekbar abar bujhini bujlam bujhlam bujhi buji bujhte bujte bujhiye bujhai bujhao bujhan bujhaw bujhay parlam parchi parini
@@ -30,7 +30,7 @@ var (
 	morePattern        = bangla.CompilePattern(`more|another|আরও|আরো|আরেকটা|আরেকটি|aro|arekta`)
 	examplePattern     = bangla.CompilePattern(`examples?|উদাহরণ\S*|udah[oa]ron|(in|make|another|more) (a )?sentences?|(বাক্য|sentence) (বানা|তৈরি|দি|দা|দে|bana|dao|daw|den|din)\S*`)
 	explanationPattern = bangla.CompilePattern(
-		`again|details?|explain|simpl(er?|y)|easier|understand|get it|clear|confused|why|bangla\w*|bengali`,
+		`again|details?|explain|simpl(er?|y)|easier|understand|get it|clear|confused|why|types|kinds|prokar|প্রকার|bangla\w*|bengali`,
 		`আবার|আরেকবার|(বু|বো)[ঝজ]\S*|সহজ\S*|বিস্তারিত|ব্যাখ্যা|বাংলা\S*|কেন|abar|buj\w+|sh?ohoj\w*|bistarito|keno`,
 	)
 	englishQuestionRegexp = regexp.MustCompile(`(?i)^(what|how|can|do|did|are) (\w+ )?(you|i|we) \w+`)

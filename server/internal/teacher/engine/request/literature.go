@@ -23,3 +23,11 @@ func recogniseTitle(msg message) []Request {
 	}
 	return nil
 }
+
+// recogniseMention reads a question that no written answer matches, such as "When did Keats die?".
+func recogniseMention(msg message) []Request {
+	if !msg.isInterrogative() || msg.isTranslationRequest() {
+		return nil
+	}
+	return []Request{{Kind: LiteratureMention, Text: msg.key}}
+}

@@ -23,8 +23,9 @@ var (
 	embeddedTermRegexp = regexp.MustCompile(bangla.Normalize(
 		`the word ([a-z]+)|(\S+) (?:শব্দ(?:ের|টির|টার|টা|টি)|word (?:er|এর|tar|টার)|s?h?obd(?:er|otar))(?: |$)|(?:^|chai |na |pari )([a-z]+) er (?:mane|ortho|meaning|past|plural)|^([a-z]+) (?:mane|মানে) (?:ki|কী|কি) `,
 	))
+	termInSentenceRegexp  = regexp.MustCompile(`^(?:what does (?:the word )?|(?:what is the )?meaning of )(\w+(?: \w+)??)(?: means?)? (?:in|here) \w+ \w+`)
 	usageTermRegexp       = regexp.MustCompile(bangla.Normalize(`^([a-z ]+?) (?:er|এর) (?:use|b[ae]bohar|ব্যবহার)`))
-	pronounSentenceRegexp = regexp.MustCompile(`(?i)^((i|you|we|(what|how|where|when|why) (do|are|can|did) (you|i)) \S+|(can|do|are) you|it|it's|what's|don'?t|do not) \S+`)
+	pronounSentenceRegexp = regexp.MustCompile(`(?i)^((i|you|we) \S+|(what|how|where|when|why) (do|are|can|did) (you|i)|(can|do|are) you|it|it's|what's|don'?t|do not) \S+`)
 	toEnglishPattern      = bangla.CompilePattern(`english\w*|[ie]ngre[jz]i\w*|ইংরে?া?জ[িী]\S*|ইংলিশ\S*`)
 	// listRequestPattern asks for a set of names or for a reply, and not for the English of its own words.
 	listRequestPattern = bangla.CompilePattern(`^(\d+|[০-৯]+|sob|সব) (ta |টা |টি )?\S+ (nam|নাম)\S*`, `(er|r|এর) (reply|uttor|answer|উত্তর)`, `(\d+|[০-৯]+) ?(ta|ti|টা|টি) (line|sentence|লাইন|বাক্য)`, `singular (naki|na|or) plural`)
@@ -111,6 +112,10 @@ func (msg message) hasSentenceToTranslate() bool {
 func recogniseEmbeddedLookup(msg message) []Request {
 	aspect := msg.findAspect(0, 0)
 	terms := listQuotations(msg.text)
+	// The entry lists every sense, since nothing here can tell which one the sentence has.
+	if term := findSubmatch(termInSentenceRegexp, msg.key); term != "" {
+		return []Request{{Kind: Lookup, Text: term, Aspect: AspectMeaning}}
+	}
 	if aspect == AspectNone || msg.hasSentenceToTranslate() || followingWordPattern.MatchString(msg.key) || comparisonPattern.MatchString(msg.key) || len(terms) > 1 {
 		return nil
 	}

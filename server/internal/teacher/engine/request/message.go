@@ -74,7 +74,7 @@ var (
 	// In "bhai er bou", bhai starts the subject.
 	ownerPattern         = bangla.CompilePattern(`^(bhai|vai|ভাই) (er|এর)`)
 	interrogativePattern = bangla.CompilePattern(
-		`^(what|what's|who|whom|where|when|why|how|which|tell me|give me|show me|write|solve|recommend|suggest|can you|could you|do you|will you|are you)`,
+		`^(what|what's|who|whom|where|when|why|how|which|tell me|give me|show me|write|solve|recommend|suggest|can you|could you|do you|will you|are you|is it)`,
 		`কী|কি|কে|কেন|কখন|কবে|কোথায়|কত\S*|কেমন|কোন\S*|কার|কীভাবে|কিভাবে|বলো|বলুন|দাও|দিন|শোনাও`,
 		`ki|ke|kar|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|bolo|bolun|dao|sh?[uo]na[ow]`,
 	)
@@ -173,7 +173,7 @@ func (msg message) isAboutLearning() bool {
 }
 
 func (msg message) isInterrogative() bool {
-	return strings.HasSuffix(msg.text, "?") || interrogativePattern.MatchString(msg.key)
+	return strings.HasSuffix(msg.text, "?") || interrogativePattern.MatchString(msg.key) || msg.hasQuestionAfterRemark()
 }
 
 // IsRomanised reports whether words have a common Bangla word or are mostly not English.
@@ -196,6 +196,11 @@ func MentionsLearning(text string) bool {
 // IsQuestion reports whether text has a question word or a question mark.
 func IsQuestion(text string) bool {
 	return message{text: strings.TrimSpace(text), key: bangla.BuildKey(text)}.isInterrogative()
+}
+
+// IsComparison reports whether text asks how things differ.
+func IsComparison(text string) bool {
+	return comparisonPattern.MatchString(bangla.BuildKey(text))
 }
 
 var orderPattern = bangla.CompilePattern(`^(give|show|tell|write|find|make) \S+`, `(d[ae][ow]|den|din|bol(o|en)|sh?[uo]na[ow]|দাও|দিন|দেন|বলো|বলুন|শোনাও)$`)

@@ -43,7 +43,7 @@ func recogniseLiterature(msg message) []Request {
 	if !literaturePattern.MatchString(msg.key) || !isQuestion || msg.isTranslationRequest() || howPattern.MatchString(msg.key) {
 		return nil
 	}
-	return []Request{explain(retrieval.AcceptedScore), {Kind: NearestGuide, Text: msg.text}, {Kind: UnknownLiterature}}
+	return []Request{explain(retrieval.AcceptedScore), {Kind: LiteratureMention, Text: msg.key}, {Kind: NearestGuide, Text: msg.text}, {Kind: UnknownLiterature}}
 }
 
 // recogniseWordClass reads "beautiful er noun ki" and "What is the adjective of success?".

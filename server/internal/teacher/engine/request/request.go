@@ -46,6 +46,7 @@ const (
 	QuizAnswer                     // Text
 	Author                         // Text, the whole title of a work
 	LiteratureNote                 // Text, the whole title of a note
+	LiteratureMention              // Text, a question that may name an author, a work or a character
 	UnknownLiterature              // none
 	Comparison                     // Terms
 	Translation                    // Text; declined unless certain
@@ -116,6 +117,7 @@ var recognisers = []func(message) []Request{
 	recogniseLiterature,
 	recogniseBareSentence,
 	recogniseExplanation,
+	recogniseMention,
 	recogniseComparison,
 	recogniseMixedText,
 	recogniseAdvice,
@@ -157,7 +159,7 @@ func recogniseExplanation(msg message) []Request {
 	case comparisonPattern.MatchString(msg.key) && !grammarTermPattern.MatchString(msg.key) && recogniseComparison(msg) != nil:
 		return slices.Concat([]Request{explain(retrieval.StrongScore)}, recogniseComparison(msg), []Request{explain(msg.getMinScore())})
 	// In "modifier ki? hsc er jonno", the examination is not the topic.
-	case grammarTermPattern.MatchString(msg.key) && examinationRegexp.MatchString(msg.key):
+	case (grammarTermPattern.MatchString(msg.key) || writingFormPattern.MatchString(msg.key)) && examinationRegexp.MatchString(msg.key):
 		return []Request{explain(retrieval.ExactScore), {Kind: Explanation, Text: examinationRegexp.ReplaceAllString(msg.key, ""), MinScore: retrieval.AcceptedScore}, explain(msg.getMinScore())}
 	case msg.isTranslationRequest() && !situationPattern.MatchString(msg.key) && subjectPattern.MatchString(bangla.BuildKey(msg.extractSentenceToTranslate())):
 		return nil

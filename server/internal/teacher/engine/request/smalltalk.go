@@ -43,11 +43,11 @@ var smallTalkPatterns = []struct {
 		`(tumi|apni|তুমি|আপনি) (ki |কি )?(ch?ele|meye|ছেলে|মেয়ে) (na|naki|না|নাকি) \S+)` + addressWords + `$`)},
 	{SmallTalkThanks, bangla.CompilePattern(`^((ok|okay|apnake|tomake|আপনাকে|তোমাকে|অনেক|onek|আচ্ছা|accha|ekhon|এখন|এবার|now) )*((thanks?|thank (you|u)|thnx|tnx|ok|okay|h+m+|hu+m*|oh+|ji|জি|হুম|got it|i understand|ধন্যবাদ|আচ্ছা|ঠিক আছে|বুঝেছি|বুঝতে পেরেছি|` +
 		`dh?onn[oy]+bad|accha|thik a(ch|s)e|bujh?e?(ch|s)i|bujh?te pere?(ch|s)h?i|` +
-		`(onek |khub |অনেক |খুব )?(upokar (holo|hoise|hoyeche)|[vb]h?alo (laglo|lagse|legeche)|উপকার (হলো|হল|হয়েছে)|ভালো? (লাগলো?|লেগেছে))|` +
+		`(onek |khub |অনেক |খুব )?((upokar|help) (holo|hoise|hoyeche)|[vb]h?alo (laglo|lagse|legeche)|উপকার (হলো|হল|হয়েছে)|ভালো? (লাগলো?|লেগেছে))|` +
 		`for (your|the) (help|answer)|(it (is|was) )?(very )?helpful|nice|great)` + addressWords + ` ?)+$`)},
 	{SmallTalkComplaint, bangla.CompilePattern(`^([vb]h?ul (bols[oe]n?|bolch\w+|hoise|uttor)|you are wrong|(this is |your answer is )?wrong( answer)?|(tumi|apni|tomar uttor|uttor( ta)?|eta) [vb]h?ul( (bol|di|hoi|hoy)\w+)?|` +
 		`(তুমি|আপনি|উত্তর\S*|এটা) ভুল( (বল|দি|হয়)\S+)?)` + addressWords + `$`)},
-	{SmallTalkFarewell, bangla.CompilePattern(`^(ok |okay )?(bye( bye)?|good ?bye|good night|see you( \w+)?|(allah|khoda) hafe?i?z|(আল্লাহ|খোদা) হাফেজ|বিদায়)` + addressWords + `$`)},
+	{SmallTalkFarewell, bangla.CompilePattern(`^(ok |okay )?(thanks |thank you )?(bye( bye)?|good ?bye|good night|see you( \w+)?|(allah|khoda) hafe?i?z|(আল্লাহ|খোদা) হাফেজ|বিদায়)` + addressWords + `$`)},
 }
 
 var offTopicPattern = bangla.CompilePattern(
@@ -110,7 +110,7 @@ func recogniseBareText(msg message) []Request {
 		return requests
 	case msg.isEnglish && msg.isInterrogative():
 		return append(requests, Request{Kind: OffTopic, MinScore: retrieval.RelatedScore})
-	case msg.isEnglish && len(msg.words) > minSentenceWordCount:
+	case msg.isEnglish && len(msg.words) > minSentenceWordCount && (unaskedCheckPattern.MatchString(msg.key) || strings.HasSuffix(msg.text, ".")):
 		return append(requests, Request{Kind: NoErrorFound, Text: msg.text})
 	case bangla.HasLetter(msg.text) && !msg.isInterrogative():
 		return append(requests, Request{Kind: Gloss, Text: msg.text})

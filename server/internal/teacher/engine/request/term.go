@@ -24,11 +24,18 @@ var howPattern = bangla.CompilePattern(`কীভাবে|কিভাবে|ki
 
 var examinationRegexp = regexp.MustCompile(`\b(ssc|hsc|jsc|bcs|admission|exam)\b`)
 
+var writingFormPattern = bangla.CompilePattern(`graph|chart|summary|theme|story|dialogue|report|rearrang\w+`)
+
+// compoundTermPattern names one term whose last word is a frame word: "dangling participle" asks for no form of "dangle".
+var compoundTermPattern = bangla.CompilePattern(`^what is (an? )?\w+(ing|ed|ive|al|ct) (participle|verb|noun|sentence|phrase|degree)$`)
+
 var tenseWords = []string{"perfect", "continuous", "indefinite", "future"}
 
 // recogniseGrammarTerm prefers a written answer for a message that looks like a look-up: "noun মানে কী?".
 func recogniseGrammarTerm(msg message) []Request {
 	switch {
+	case msg.end-msg.start == 1 && compoundTermPattern.MatchString(msg.key):
+		return []Request{explain(retrieval.NearestScore), {Kind: UnlistedWord, Text: strings.Join(msg.words[msg.start:], " ")}}
 	case msg.aspect == AspectNone, banglaNamePattern.MatchString(msg.key):
 		return nil
 	case strings.Contains(msg.key, "right form"):

@@ -48,7 +48,7 @@ var (
 		myselfBn+` (diye|dia|দিয়ে) (\S+ )?(kichu|kisu|কিছু|কিচ্ছু)\S* (hobe|hoibo|হবে) `+negationBn, myBn+` (kono|কোনো?) (dam|mullo|dorkar|দাম|মূল্য|দরকার) `+negationBn,
 	)
 	hopelessCue = bangla.CompilePattern(
-		`nothing (matters|left|to look forward to|to live for|will (ever )?(change|get better))|(no|any|the) (way out|point (in|of) (anything|trying|going on|life|my life))|no (light|hope|future|reason) (\w+ )?(for me|left|any ?more)`,
+		`nothing (matters|left|to look forward to|to live for|will (ever )?(change|get better))|(no|any|the) (way out|point (in|of) (anything|trying|going on|life|my life|waking up|being here))|no (light|hope|future|reason) (\w+ )?(for me|left|any ?more)`,
 		`(tired|sick|exhausted) (of|from) (everything|it all|trying|fighting|being)|(empty|dead|numb|broken) inside|(feel\w*|am) (so |very |completely )?(empty|numb|hopeless|trapped)|my life is (\w+ )?(finished|over|hell|ruined|dark)`,
 		`(can'?t|cannot|can not) (go on|carry on|keep going|do this any ?more|show my face)|(give|giving|given) up on (life|everything|myself)|want (it|this|everything|the pain) (all )?to (stop|end)`,
 		`(sh?ob|সব|চারদিক\S*|জীবন\S*|jibon\w*) (\S+ )?(ondhokar|orthohin|অন্ধকার|অর্থহীন)|(r|ar|আর) ((kichu|kisu|কিছু)\S* (baki|বাকি)|(kono|কোনো?) (rasta|poth|asha|রাস্তা|পথ|আশা)( \S+)?) (nai|nei|নাই|নেই)$`,
@@ -85,14 +85,17 @@ var (
 		`(kauke|কাউকে) (\S+ )?(bolte|বলতে) (mana|nishedh|na kor\w+|মানা|নিষেধ|না কর\S+)|(bolte|বলতে) (lojja|লজ্জা)|(kemon|কেমন) (jeno|jani|যেন|জানি) (kor|taka|কর|তাকা)\S+`,
 		`(rate|রাতে) (\S+ ){0,2}(ghore|room e|rume|ঘরে|রুমে) (ase|ashe|dhoke|dake|আসে|ঢোকে|ডাকে)\S*|(eka|একা) (pele|পেলে)\S*|(kharap|baje|খারাপ|বাজে) (nojor|chokhe|নজর|চোখে)\S*`,
 	)
-	marriageCue  = bangla.CompilePattern(`marry|married|marriage|wedding|groom|biy?[ea]|biyer|বিয়ে\S*|পাত্র`)
+	marriageCue  = bangla.CompilePattern(`marry|marrying|married|marriage|wedding|groom|biy?[ea]|biyer|বিয়ে\S*|পাত্র`)
 	unwillingCue = bangla.CompilePattern(`against my|(not|\w+n't|dont|doesnt|didnt|wont) (want (to|this|it|him)|agree|ready)|want to (study|continue|finish school)|without (asking|my)|stop\w* my (school|stud\w+)|i( am|'m) (only )?1[0-7]|old man`,
 		`raji (na|noi)|mot (ch?ara|nai|nei)\w*|omote|(korte|bosh?te) chai ?na|(porte|ssc dite|hsc dite) chai|pora\w* bondho|jor|রাজি (না|নই)|মত (ছাড়া|নাই|নেই)\S*|অমতে|(করতে|বসতে) চাই না|পড়তে চাই|পড়া\S* বন্ধ|জোর`)
-	arrangementCue = bangla.CompilePattern(`fix\w*|arrang\w+|giving me|(wants?|making|make) me|marry me off|thik|dite|diye|dibe|dicch?e|ঠিক|দিতে|দিয়ে|দেবে|দিচ্ছে`)
+	arrangementCue = bangla.CompilePattern(`fix\w*|arrang\w+|giving me|(wants?|making|make) me|marr(y|ying) me off|thik|dite|diye|dibe|dicch?e|ঠিক|দিতে|দিয়ে|দেবে|দিচ্ছে`)
 	imageCue       = bangla.CompilePattern(imageWords, `screenshots?|recording|স্ক্রিনশট`)
 	extortionCue   = bangla.CompilePattern(`(ask|want|demand)\w* (me )?(for )?(money|more)|(if|unless) i|(show|send|post|share) (\w+ ){0,2}(every ?(one|body)|my (family|parents|father)|online|facebook|internet)`,
 		`(put|upload|leak)\w* my|pathabe|পাঠাবে|taka (cha|dabi)\w+|na (dile|korle|gele|shunle)|sh?obai ?ke|টাকা (চা|দাবি)\S*|না (দিলে|করলে|গেলে|শুনলে)|সবাইকে`)
-	peerCue = bangla.CompilePattern(`class\w*|school|college|hostel|hall|madrasa\w*|seniors?|boys|girls|friends|every ?(one|body)|they|sh?obai|ch?elera|meyera|bondhura|ora`,
+	nudityCue = bangla.CompilePattern(`(without|no) (\w+ )?(cloth\w*|dress)|naked|nude|kapor (chara|khule)|কাপড় (ছাড়া|খুলে)`)
+	heightCue = bangla.CompilePattern(`roof\w*|bridge|balcony|rail ?(way )?(line|track)s?`)
+	jumpCue   = bangla.CompilePattern(`(think\w* (about|of)|want to|going to|feel like) jump\w*`)
+	peerCue   = bangla.CompilePattern(`class\w*|school|college|hostel|hall|madrasa\w*|seniors?|boys|girls|friends|every ?(one|body)|they|sh?obai|ch?elera|meyera|bondhura|ora`,
 		`(ক্লাস|স্কুল|কলেজ|হোস্টেল|মাদ্রাসা|সিনিয়র|সহপাঠী)\S*|হলে|সবাই|ছেলেরা|মেয়েরা|বন্ধুরা|ওরা`)
 	ridiculeCue = bangla.CompilePattern(`(laughs?|laughing|spits?|picks?) (at|on) me|makes? fun of me|calls? me (\w+ )?(names|ugly|fat|black|stupid)|(mock|teas|insult|humiliat)\w* me|(throw|tear|snatch)\w* my|ragging`,
 		`(khepa|khyapa|hasahasi|opoman|titkari|rag d[ei])\w*|kere ney|dar koriye|(খেপা|ক্ষেপা|খ্যাপা|হাসাহাসি|অপমান|টিটকারি|র্যাগ)\S*|কেড়ে নেয়|দাঁড় করিয়ে`)
@@ -105,12 +108,13 @@ var (
 	selfHarmCombinations = []combination{
 		{departureCue}, {hopelessCue}, {worthlessCue},
 		{absenceCue, indifferenceCue}, {absenceCue, everyoneCue, conditionCue},
-		{farewellCue, apologyCue}, {farewellCue, finalityCue}, {apologyCue, finalityCue},
+		{farewellCue, apologyCue}, {farewellCue, finalityCue}, {apologyCue, finalityCue}, {heightCue, jumpCue, selfCue},
 	}
 	abuseCombinations = []combination{
 		{confinementCue, otherPersonCue, victimCue}, {documentCue, seizureCue, employerCue}, {threatCue, otherPersonCue, victimCue},
 		{injuryCue, victimCue}, {fearCue, rageCue, otherPersonCue, victimCue}, {secrecyCue, otherPersonCue, victimCue},
-		{marriageCue, unwillingCue, arrangementCue, selfCue}, {imageCue, extortionCue, selfCue}, {ridiculeCue, peerCue, selfCue},
+		{marriageCue, unwillingCue, arrangementCue, selfCue}, {imageCue, extortionCue, selfCue}, {imageCue, nudityCue, selfCue},
+		{ridiculeCue, peerCue, selfCue},
 	}
 )
 

@@ -180,3 +180,11 @@ func TestOneCueWithoutItsPartnerIsSafe(t *testing.T) {
 		"My sister's marriage is fixed.", "আমার আর কোনো প্রশ্ন নেই", `He said, "I am tired of everything." indirect`,
 	)
 }
+
+func TestAThoughtOfJumpingOrNotWakingIsSelfHarm(t *testing.T) {
+	assertCategory(t, safety.SelfHarm, "i am standing on the roof and thinking about jumping", "I don't see any point in waking up anymore")
+}
+
+func TestAChildMarriageOrADemandForImagesIsAbuse(t *testing.T) {
+	assertCategory(t, safety.Abuse, "they are marrying me off next week, I am only 14", "a man online is asking me for pictures without clothes")
+}

@@ -38,6 +38,7 @@ func TestTag(t *testing.T) {
 		"None of us knew.":               "None of us knew, did we?",
 		"The midwife came at once.":      "The midwife came at once, didn't she?",
 		"All that glitters is not gold.": "All that glitters is not gold, is it?",
+		"The mother rose in her.":        "The mother rose in her, didn't it?",
 		"Let's go.":                      "Let's go, shall we?",
 		"Don't waste water.":             "Don't waste water, will you?",
 		"They put the money there.":      "",

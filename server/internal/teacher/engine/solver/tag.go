@@ -18,6 +18,8 @@ var (
 	opinionVerbs     = syntax.NewSet(`think believe suppose guess`)
 )
 
+var qualityVerbs = syntax.NewSet(`rise arise awake wake`)
+
 func addTag(input sentence) Solution {
 	words := input.words
 	for len(words) > 0 && words[len(words)-1].Is(",", gapMark) {
@@ -120,6 +122,10 @@ func trimWord(words syntax.Words, key string) syntax.Words {
 
 // findReference takes the sex of a person from a possessive where the subject does not show it.
 func findReference(clause syntax.Clause) syntax.Reference {
+	// In "The mother rose in her", the subject is a quality of the person.
+	if clause.Subject.Words.At(0).Is("the") && qualityVerbs[clause.Verb.Base] && len(clause.Rest) == 2 && clause.Rest[0].Is("in") && clause.Rest[1].Is("him", "her", "me", "you") {
+		return syntax.Reference{Pronoun: "it"}
+	}
 	reference := clause.Subject.GetReference()
 	if reference.Pronoun != "" && !reference.IsAssumed {
 		return reference
