@@ -44,7 +44,7 @@ func startServerFromFixture(t *testing.T, fixtureName string) *servertest.Server
 
 // forEachFixture runs test on a database as each release left it.
 func forEachFixture(t *testing.T, test func(t *testing.T, server *servertest.Server)) {
-	for _, fixtureName := range []string{"database-00005.sql", "database-00010.sql"} {
+	for _, fixtureName := range []string{"database-00005.sql", "database-00010.sql", "database-00011.sql"} {
 		t.Run(fixtureName, func(t *testing.T) { test(t, startServerFromFixture(t, fixtureName)) })
 	}
 }
