@@ -95,7 +95,7 @@ const ReportGroup = ({ group }) => {
             />
           ))}
         </Stack>
-        {item?.exercise &&
+        {item &&
           answers.map((answer) => <ReportedAnswer key={answer.text} item={item} answer={answer} />)}
         <Button
           variant="outlined"

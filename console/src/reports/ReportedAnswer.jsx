@@ -6,12 +6,13 @@ import { buildItemPath } from '../items/buildItemPath';
 import { formatCount } from '../ui/format';
 import Tag from '../ui/Tag';
 
+/** Only an exercise can accept the answer in one step. A paper's key is edited through the report's link. */
 const ReportedAnswer = ({ item, answer: { text, count } }) => {
   const { mutate, isPending } = useEditorAction(
     'reports/accept-answer',
     'Answer added to the draft. Its reports close when you publish.',
   );
-  const isAccepted = item.exercise.answer.includes(text.trim().normalize());
+  const isAccepted = item.exercise?.answer.includes(text.trim().normalize());
   return (
     <Stack
       direction="row"
@@ -36,7 +37,7 @@ const ReportedAnswer = ({ item, answer: { text, count } }) => {
           Open draft
         </Button>
       )}
-      {!isAccepted && (
+      {item.exercise && !isAccepted && (
         <Button
           variant="contained"
           loading={isPending}

@@ -62,8 +62,12 @@ func convertReportGroup(group editor.ReportGroup) (converted api.ReportGroup, er
 	if item == nil {
 		return converted, nil
 	}
+	title := item.Title
+	if item.Subtitle != "" {
+		title += " · " + item.Subtitle
+	}
 	converted.Item = &api.ReportedItem{
-		Kind: api.ItemKind(item.Kind), ID: item.ID, Title: item.Title + " · " + item.Subtitle, Field: item.Field, HasDraft: item.HasDraft,
+		Kind: api.ItemKind(item.Kind), ID: item.ID, Title: title, Field: item.Field, HasDraft: item.HasDraft,
 	}
 	if item.Exercise != nil {
 		converted.Item.Exercise, err = json.Marshal(item.Exercise)

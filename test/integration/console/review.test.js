@@ -118,3 +118,18 @@ test('an edited export is previewed, then published', async () => {
   const result = await postAsGuest('/word-requests', { word: 'plugh' });
   expect(result).toEqual({ wordId: 'plugh:noun' });
 });
+
+test("a report on a paper's gap shows the learner's answer", async () => {
+  await sendReport({
+    targetType: 'exam_paper',
+    targetId: 'ssc-2-03#q7-a',
+    reason: 'answer_was_right',
+    answerText: 'underneath',
+  });
+
+  const page = await editorConsole.openPage('/reports');
+
+  expect(
+    await page.getByRole('article').filter({ hasText: 'SSC-2, paper 3' }).innerText(),
+  ).toContain('underneath');
+});
