@@ -5,6 +5,7 @@ import { applyReplacements } from './search/normalizeText';
 const compileRules = (rules) =>
   rules.map(([pattern, replacement]) => [new RegExp(pattern, 'g'), replacement]);
 
+const UNRELIABLE_SPELLING_PATTERN = new RegExp(RULES.unreliableSpellingPattern);
 const VOWEL_SOUND_PATTERN = new RegExp(RULES.vowelSoundPattern, 'g');
 const SPELLING_RULES = compileRules(RULES.spellingRules);
 const VOWEL_LETTER_READINGS = RULES.vowelLetterReadings.map(compileRules);
@@ -24,9 +25,10 @@ const addVowelLetters = (ipa, spelling) => {
 
 /**
  * Returns an entry's sound in Bangla script, with each stressed syllable between `**`: "harvest"
- * gives **হার**ভেস্ট. It is empty if `ipa` has a symbol that the rules lack.
+ * gives **হার**ভেস্ট. It is empty where the rules would mislead, as for an abbreviation.
  */
 export const respellInBangla = ({ headword, ipa }) => {
+  if (UNRELIABLE_SPELLING_PATTERN.test(headword)) return '';
   const sounds = ipa.split(' ');
   const spellings = sounds.length > 1 ? headword.split(/[ -]/) : [headword];
   const text = sounds
@@ -36,4 +38,10 @@ export const respellInBangla = ({ headword, ipa }) => {
     .map((sound) => applyReplacements(sound, SOUND_RULES))
     .join(' ');
   return BANGLA_PATTERN.test(text) ? text : '';
+};
+
+/** Returns an entry's sound as the phrasebook writes it: unmarked, with one Bangla word for each English word. Otherwise it is empty. */
+export const respellWordByWord = (word) => {
+  const text = respellInBangla(word).replaceAll('**', '');
+  return text.split(' ').length === word.headword.split(' ').length ? text : '';
 };

@@ -6,17 +6,19 @@ import (
 )
 
 type pronunciationRules struct {
-	VowelSoundPattern   string
-	SpellingRules       [][2]string
-	VowelLetterReadings [][][2]string
-	Steps               []struct{ Rules [][2]string }
+	UnreliableSpellingPattern string
+	VowelSoundPattern         string
+	SpellingRules             [][2]string
+	VowelLetterReadings       [][][2]string
+	Steps                     []struct{ Rules [][2]string }
 }
 
 var (
-	pronunciationData     = mustDecodeData[pronunciationRules]("pronunciation.json")
-	vowelSoundPattern     = regexp.MustCompile(pronunciationData.VowelSoundPattern)
-	groupReferencePattern = regexp.MustCompile(`\$(\d)`)
-	respellingPattern     = regexp.MustCompile(`^[\p{Bengali}\x{200D} *]+$`)
+	pronunciationData         = mustDecodeData[pronunciationRules]("pronunciation.json")
+	unreliableSpellingPattern = regexp.MustCompile(pronunciationData.UnreliableSpellingPattern)
+	vowelSoundPattern         = regexp.MustCompile(pronunciationData.VowelSoundPattern)
+	groupReferencePattern     = regexp.MustCompile(`\$(\d)`)
+	respellingPattern         = regexp.MustCompile(`^[\p{Bengali}\x{200D} *]+$`)
 )
 
 // applyRules compiles each pattern as it goes, since a reply respells only one entry.
@@ -46,8 +48,11 @@ func addVowelLetters(ipa, spelling string) string {
 }
 
 // Respell returns an entry's sound in Bangla script, with each stressed syllable between "**". It is
-// empty if ipa has a symbol that the rules lack.
+// empty where the rules would mislead, as for an abbreviation.
 func Respell(headword, ipa string) string {
+	if unreliableSpellingPattern.MatchString(headword) {
+		return ""
+	}
 	sounds, spellings := strings.Split(ipa, " "), []string{headword}
 	if len(sounds) > 1 {
 		spellings = strings.Split(strings.ReplaceAll(headword, "-", " "), " ")
