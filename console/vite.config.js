@@ -9,7 +9,7 @@ export default defineConfig({
   server: {
     port: 5173,
     strictPort: true,
-    proxy: { '/auth': API_URL, '/editor': API_URL, '/media': API_URL },
+    proxy: { '/auth': API_URL, '/editor': API_URL, '/media': API_URL, '/words': API_URL },
   },
   // The server's Content-Security-Policy allows no data: fonts.
   build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 1800 },

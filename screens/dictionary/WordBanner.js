@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { respellInBangla } from '../../src/dictionary/respellInBangla';
+import { respellInBangla, respellWordByWord } from '../../src/dictionary/respellInBangla';
 import SayItButton from '../../src/speaking/SayItButton';
 import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
@@ -80,6 +80,7 @@ const WordBanner = ({ word }) => {
         <SayItButton
           text={headword}
           meaningBn={meaningBn}
+          pronunciationBn={respellWordByWord(word)}
           audioUrl={audioUrl}
           size={56}
           fill="bannerRaised"

@@ -1,5 +1,3 @@
-import { useContentDownload } from '../../src/content/downloadQueries';
-import { isWordChunkId } from '../../src/dictionary/dictionaryChunks';
 import { useDictionary } from '../../src/dictionary/useDictionary';
 import { useWordLookup } from '../../src/dictionary/useWordLookup';
 import { useLocale } from '../../src/i18n/useLocale';
@@ -7,26 +5,15 @@ import AddToReviewButton from '../../src/review/AddToReviewButton';
 import { buildEntrySource } from '../../src/review/cardSources';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
-import DownloadRow from '../../src/ui/DownloadRow';
+import Notice from '../../src/ui/Notice';
 import Sheet from '../../src/ui/Sheet';
 import Skeleton from '../../src/ui/Skeleton';
 import ContractionCard from './ContractionCard';
 import DictionaryGate from './DictionaryGate';
+import DictionaryOffer from './DictionaryOffer';
 import WordRow from './WordRow';
 
 const NOTED_MATCH_TYPES = ['phrase', 'part', 'misspelt'];
-
-const DictionaryOffer = () => {
-  const { t, formatByteCount } = useLocale();
-  const download = useContentDownload(isWordChunkId);
-  return (
-    <DownloadRow
-      title={t('dictionary.downloadTitle')}
-      hint={t('dictionary.downloadHint', { size: formatByteCount(download.missingByteCount) })}
-      download={download}
-    />
-  );
-};
 
 /** The sheet that opens when a word in an example, explanation or model answer is tapped. */
 const WordMeaningScreen = ({ navigation, route }) => {
@@ -72,12 +59,18 @@ const WordMeaningScreen = ({ navigation, route }) => {
   };
 
   const renderContent = () => {
-    if (!isDictionaryAbsent || (lookup.isError && !lookup.data))
-      return <DictionaryGate>{renderEntries}</DictionaryGate>;
-    if (!lookup.data) return <Skeleton />;
+    if (!isDictionaryAbsent) return <DictionaryGate>{renderEntries}</DictionaryGate>;
+    if (!lookup.data && !lookup.isError) return <Skeleton />;
     return (
       <>
-        {renderEntries(lookup.data.index)}
+        {lookup.data ? (
+          renderEntries(lookup.data.index)
+        ) : (
+          <>
+            <Notice icon="cloud-offline" message={t('dictionary.lookupFailed', { word })} />
+            <Button label={t('common.retry')} onPress={() => lookup.refetch()} />
+          </>
+        )}
         <DictionaryOffer />
       </>
     );

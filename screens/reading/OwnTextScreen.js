@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useDictionary } from '../../src/dictionary/useDictionary';
 import { cleanOwnText, findOwnTextProblem, MAX_OWN_TEXT_LENGTH } from '../../src/reading/ownText';
 import { selectOwnText, setOwnText } from '../../src/reading/ownTextSlice';
 import AppText from '../../src/ui/AppText';
@@ -19,6 +20,7 @@ const OwnTextForm = ({ sharedText, onRead }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const storedText = useSelector(selectOwnText);
+  const isDictionaryAbsent = useDictionary().data === null;
   const [typedText, setTypedText] = useState(sharedText ?? storedText);
   const [isProblemShown, setIsProblemShown] = useState(sharedText !== undefined);
   const text = cleanOwnText(typedText);
@@ -69,6 +71,11 @@ const OwnTextForm = ({ sharedText, onRead }) => {
         inputStyle={styles.input}
         onChangeText={handleChange}
       />
+      {isDictionaryAbsent && (
+        <AppText variant="caption" color="textSecondary">
+          {t('reading.own.lookupNote')}
+        </AppText>
+      )}
     </Screen>
   );
 };

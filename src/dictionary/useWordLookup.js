@@ -6,7 +6,7 @@ import { CONTENT_QUERY_OPTIONS } from '../content/contentQueries';
 import { useDependency } from '../dependencies/useDependency';
 import { buildSmallIndex } from './search';
 import { listExpansions } from './search/contractions';
-import { normalizeApostrophes } from './search/normalizeText';
+import { normalizeApostrophes, normalizeEnglish } from './search/normalizeText';
 
 const MAX_SPELLING_COUNT = 6;
 
@@ -17,7 +17,9 @@ const listSpellings = (text) => {
   const expansionWords = listExpansions(word).flatMap((expansion) =>
     expansion.toLowerCase().split(' '),
   );
-  const spellings = [word, stem, ...expansionWords, stem.replaceAll('-', ''), ...stem.split('-')];
+  // Without accents, dots and hyphens. Without its apostrophe, "he'll" would be another word.
+  const plainStem = !stem.includes("'") && normalizeEnglish(stem).replaceAll(' ', '');
+  const spellings = [word, stem, ...expansionWords, plainStem, ...stem.split('-')];
   return [...new Set(spellings)].filter(Boolean).slice(0, MAX_SPELLING_COUNT);
 };
 

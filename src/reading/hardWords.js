@@ -1,11 +1,22 @@
-import { ENGLISH_WORD_PATTERN } from '../../utils/englishWords';
+import { ENGLISH_WORD_PATTERN, getWordInContext } from '../../utils/englishWords';
+import { isContraction } from '../dictionary/search/contractions';
+import { normalizeApostrophes } from '../dictionary/search/normalizeText';
 import { LEVELS } from '../review/wordLists';
+import { LINK_PATTERN } from './ownText';
 
 const MAX_HARD_WORD_COUNT = 40;
 // Someone who pastes a newspaper knows everyday words, whichever unit they have reached.
 const EVERYDAY_LEVEL_INDEX = LEVELS.indexOf('A2');
 const MIN_WORD_LENGTH = 3;
-const UNCERTAIN_MATCH_TYPES = ['phrase', 'part', 'misspelt'];
+const GUESSED_MATCH_TYPES = ['part', 'misspelt'];
+
+/** A compound without an entry counts as its parts. */
+const splitCompounds = (dictionary, sentence) =>
+  sentence
+    .replace(LINK_PATTERN, '')
+    .replace(/[A-Za-z]+(?:-[A-Za-z]+)+/g, (compound) =>
+      dictionary.findByHeadword(compound).length > 0 ? compound : compound.replaceAll('-', '/'),
+    );
 
 /** Returns each word's first use, as a tap would pass it. A capital inside a sentence marks a name. */
 const listFirstUses = (sentences) => {
@@ -17,12 +28,8 @@ const listFirstUses = (sentences) => {
       const key = text.toLowerCase();
       const isName = index > 1 && text !== key;
       if (isName || text.length < MIN_WORD_LENGTH || usesByKey.has(key)) continue;
-      const joinParts = (start, end) => parts.slice(Math.max(0, start), end).join('');
-      usesByKey.set(key, {
-        text,
-        before: joinParts(index - 2, index),
-        after: joinParts(index + 1, index + 3),
-      });
+      if (!isContraction(normalizeApostrophes(text)))
+        usesByKey.set(key, getWordInContext(parts, index));
     }
   }
   return [...usesByKey.values()];
@@ -30,10 +37,10 @@ const listFirstUses = (sentences) => {
 
 /**
  * Returns the entries of the words in `sentences` whose every entry is above `level`: the hardest
- * ones, in the order of the text.
+ * ones, in the order of the text. A word inside a phrase gives that phrase.
  */
 export const listHardWords = (dictionary, sentences, level) => {
-  const hardUses = listFirstUses(sentences)
+  const hardUses = listFirstUses(sentences.map((sentence) => splitCompounds(dictionary, sentence)))
     .map((use, order) => {
       const levelIndexes = dictionary
         .findByHeadword(use.text)
@@ -48,7 +55,7 @@ export const listHardWords = (dictionary, sentences, level) => {
     .map(({ use }) =>
       dictionary
         .findInContext(use)
-        .entries.find(({ matchType }) => !UNCERTAIN_MATCH_TYPES.includes(matchType)),
+        .entries.find(({ matchType }) => !GUESSED_MATCH_TYPES.includes(matchType)),
     )
     .filter(Boolean);
   return [...new Map(entries.map((entry) => [entry.id, entry])).values()];

@@ -166,6 +166,18 @@ describe("the learner's own text", () => {
     expect(screen.queryByText('বই')).toBeNull();
   });
 
+  test('says that a tapped word goes to the server, without the dictionary', async () => {
+    await pasteText('The river rose.');
+
+    expect(screen.getByText(/goes to our server/)).toBeOnTheScreen();
+  });
+
+  test('mentions no server, with the dictionary', async () => {
+    await pasteText('The river rose.', { isMetered: false });
+
+    expect(screen.queryByText(/goes to our server/)).toBeNull();
+  });
+
   test('is kept, with the reason, when it is too long', async () => {
     await pasteText('a'.repeat(10_001));
 

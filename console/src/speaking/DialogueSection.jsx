@@ -27,7 +27,7 @@ const DialogueSection = () => (
           <TextInput source={`${path}.speaker`} label="Speaker" hint="A role’s name in English" />
           <TextInput source={`${path}.textEn`} label="Line in English" />
           <TextInput source={`${path}.textBn`} label="Line in Bangla" />
-          <PronunciationInput source={`${path}.pronunciationBn`} />
+          <PronunciationInput source={`${path}.pronunciationBn`} englishSource={`${path}.textEn`} />
           <TextInput
             source={`${path}.cueBn`}
             label="Cue in Bangla"

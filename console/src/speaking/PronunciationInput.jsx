@@ -1,7 +1,43 @@
-import TextInput from '../inputs/TextInput';
+import { Button } from '@mui/material';
+import { useMutation } from '@tanstack/react-query';
+import { useNotify } from 'react-admin';
+import { useController, useWatch } from 'react-hook-form';
 
-const PronunciationInput = (props) => (
-  <TextInput label="Sound in Bangla" hint="One Bangla word for each English word" {...props} />
-);
+import { fetchJson } from '../api/client';
+import TextInput from '../inputs/TextInput';
+import { suggestPronunciation } from './suggestPronunciation';
+
+const lookUpWords = (spelling) => fetchJson('/words', { spelling });
+
+/** While it is blank, the field offers the dictionary's sounds for the text in `englishSource`. */
+const PronunciationInput = ({ source, englishSource, ...props }) => {
+  const notify = useNotify();
+  const { field } = useController({ name: source });
+  const textEn = useWatch({ name: englishSource });
+  const suggestion = useMutation({
+    mutationFn: () => suggestPronunciation(textEn, lookUpWords),
+    onSuccess: (text) => field.onChange(text),
+    onError: (error) => notify(error.message, { type: 'error' }),
+  });
+  const suggestButton = !field.value && Boolean(textEn?.trim()) && (
+    <Button
+      loading={suggestion.isPending}
+      sx={{ flexShrink: 0 }}
+      onClick={() => suggestion.mutate()}
+    >
+      Suggest
+    </Button>
+  );
+  return (
+    <TextInput
+      source={source}
+      label="Sound in Bangla"
+      hint="One Bangla word for each English word"
+      disabled={suggestion.isPending}
+      slotProps={{ input: { endAdornment: suggestButton } }}
+      {...props}
+    />
+  );
+};
 
 export default PronunciationInput;

@@ -2,11 +2,14 @@ package catalog
 
 import (
 	"fmt"
+	"regexp"
 	"slices"
 	"strings"
 )
 
 const sceneCount = 8
+
+var latinWordPattern = regexp.MustCompile(`[A-Za-z]+`)
 
 // castNames are the people that the app can draw.
 var castNames = []string{
@@ -119,6 +122,9 @@ func (c checker) checkPicture(svg string) {
 // checkPronunciation requires a Bangla word for each English one, because the app stacks them.
 func (c checker) checkPronunciation(field, pronunciationBn, textEn string) {
 	c.checkBangla(field, pronunciationBn)
+	if word := latinWordPattern.FindString(pronunciationBn); word != "" {
+		c.addProblem(field, "has the English word %q; write its sound in Bangla", word)
+	}
 	expectedCount := len(strings.Fields(textEn))
 	if wordCount := len(strings.Fields(pronunciationBn)); wordCount != expectedCount {
 		c.addProblem(field, "has %d words, expected %d: one for each word of %q", wordCount, expectedCount, textEn)

@@ -35,6 +35,7 @@ func TestPhrasePackProblemNamesItsField(t *testing.T) {
 	changes := map[string]func(pack *catalog.PhrasePack){
 		"phrases":                   func(pack *catalog.PhrasePack) { pack.Phrases = pack.Phrases[:14] },
 		"phrases.0.pronunciationBn": func(pack *catalog.PhrasePack) { pack.Phrases[0].PronunciationBn = "হিয়ার" },
+		"phrases.1.pronunciationBn": func(pack *catalog.PhrasePack) { pack.Phrases[1].PronunciationBn += "chairs" },
 		"dialogue.roles.0.cast":     func(pack *catalog.PhrasePack) { pack.Dialogue.Roles[0].Cast = "pilot" },
 		"dialogue.lines.0.speaker":  func(pack *catalog.PhrasePack) { pack.Dialogue.Lines[0].Speaker = "Pilot" },
 		"dialogue.lines.1.cueBn":    func(pack *catalog.PhrasePack) { pack.Dialogue.Lines[1].CueBn = "" },

@@ -16,3 +16,9 @@ func TestPagesAreInBothLanguages(t *testing.T) {
 		assert.Regexp(t, pattern, string(anonymous.Send("GET", path, nil).RequireStatus(200).Body))
 	}
 }
+
+func TestPrivacyPageDisclosesWordLookups(t *testing.T) {
+	page := servertest.Start(t).ConnectAnonymously().Send("GET", "/privacy", nil).RequireStatus(200).Body
+
+	assert.Contains(t, string(page), "each word that you tap goes to our server")
+}

@@ -28,6 +28,7 @@ const ROWS = [
   ["take one's time", 'idiom', "took one's time"],
   ["I'll", 'modal'],
   ["don't", 'verb'],
+  ['a.m.', 'adverb'],
 ];
 
 let index;
@@ -137,4 +138,8 @@ test("a small index ranks a common word's form above a rare headword", async () 
   ]);
 
   expect(smallIndex.findInContext({ text: 'fell' }).entries[0].headword).toBe('fall');
+});
+
+test('a dotted abbreviation is not the word with the same letters', () => {
+  expect(listIds(tapWord('at 5 [a.m.] today'))).toEqual(['a.m.:adverb']);
 });

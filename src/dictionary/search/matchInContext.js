@@ -5,7 +5,8 @@ import { normalizeEnglish } from './normalizeText';
 import { sortByContext } from './partOfSpeech';
 
 // A phrase does not cross punctuation or a change of script.
-const CLAUSE_BREAK_PATTERN = /[^A-Za-z0-9' \u00A0-]/;
+const CLAUSE_BREAK_PATTERN = /[^A-Za-zÀ-ÖØ-öø-ÿ0-9' \u00A0-]/;
+const ABBREVIATION_PATTERN = /\.|[A-Z].*[A-Z]/;
 
 const splitKeys = (text) => normalizeEnglish(text).split(' ').filter(Boolean);
 
@@ -39,6 +40,11 @@ export const matchInContext = (tables, { text, before, after }) => {
     previousKeys.length,
   );
   const matches = matchWrittenWord(tables, text);
+  // Without their dots, "a.m." and "U.S." are the words "am" and "us".
+  if (text.includes('.'))
+    return matches.filter(({ position }) =>
+      ABBREVIATION_PATTERN.test(tables.entries.headword[position]),
+    );
   if (isContraction(text) || (/'s$/i.test(text) && matches.length > 0))
     return [...phraseMatches, ...matches];
 

@@ -19,7 +19,10 @@ const CardFields = ({ source }) => {
       <InputRow>
         <ChoiceInput source={`${source}.type`} label="Type" />
         <TextInput source={`${source}.textEn`} label="English" />
-        <PronunciationInput source={`${source}.pronunciationBn`} />
+        <PronunciationInput
+          source={`${source}.pronunciationBn`}
+          englishSource={`${source}.textEn`}
+        />
       </InputRow>
       {['letter', 'blend'].includes(type) && (
         <ListInput source={`${source}.parts`} noun="sound">
@@ -36,6 +39,7 @@ const CardFields = ({ source }) => {
           <TextInput source={`${source}.exampleEn`} label="Example word" />
           <PronunciationInput
             source={`${source}.examplePronunciationBn`}
+            englishSource={`${source}.exampleEn`}
             label="Example’s sound in Bangla"
           />
         </InputRow>

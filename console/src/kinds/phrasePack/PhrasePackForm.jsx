@@ -56,7 +56,10 @@ const PhrasePackForm = () => (
           <>
             <TextInput source={`${path}.textEn`} label="English" />
             <TextInput source={`${path}.meaningBn`} label="Meaning in Bangla" />
-            <PronunciationInput source={`${path}.pronunciationBn`} />
+            <PronunciationInput
+              source={`${path}.pronunciationBn`}
+              englishSource={`${path}.textEn`}
+            />
             <TextInput source={`${path}.noteBn`} label="Note in Bangla" hint="Optional" />
           </>
         )}

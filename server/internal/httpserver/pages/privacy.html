@@ -13,6 +13,8 @@
   <p>লিগে অন্য শিক্ষার্থীরা আপনার নাম, অবস্থান ও সপ্তাহের XP দেখে। আপনার ইমেইল তারা দেখে না। অ্যাপ চালু হলে Firebase Crashlytics-এ একটি এলোমেলো আইডি, ফোনের মডেল ও অ্যাপের সংস্করণ যায়। ত্রুটি হলে তার বিবরণও যায়; তাতে আপনার ইমেইল বা লেখা থাকে না।</p>
   <h2>মাইক্রোফোন</h2>
   <p>আপনি মাইকের বোতামে চাপ দিলে তবেই অ্যাপ আপনার কথা রেকর্ড করে। রেকর্ড ফোনেই থাকে, আর পাতা ছাড়লে মুছে যায়। কোন শব্দ শোনা গেল, সেটাও ফোন নিজেই মেলায়; যে ফোন তা পারে না, সেখানে মেলানো হয় না। আপনার কণ্ঠ বা তার লেখা রূপ আমাদের বা অন্য কারও কাছে যায় না। কোন অনুশীলন করলেন আর কয়টি বাক্য বললেন, শুধু সেটুকু অগ্রগতির সঙ্গে থাকে।</p>
+  <h2>অভিধান ও আপনার নিজের লেখা</h2>
+  <p>পড়ার জন্য যে লেখা অ্যাপে বসান বা শেয়ার করেন, তা ফোনেই থাকে। অভিধান নামানো না থাকলে, যে শব্দে চাপ দেন, অর্থ আনতে শুধু সেটি আমাদের সার্ভারে যায়। তার সঙ্গে আশপাশের শব্দ বা আপনার অ্যাকাউন্টের তথ্য যায় না, আর শব্দটি আমরা জমা রাখি না। অভিধান নামানো থাকলে অর্থ ফোনেই খোঁজা হয়।</p>
   <h2>বিজ্ঞাপন</h2>
   <p>বিজ্ঞাপন আসে আমাদের নিজের সার্ভার থেকে। কতবার দেখা ও চাপা হলো, শুধু সেটুকু গোনা হয়; কে দেখল, তা নয়।</p>
   <h2>তথ্য মুছে ফেলা</h2>
@@ -32,6 +34,8 @@
   <p>Other learners see your name, rank and weekly XP in the League. They do not see your email address. At launch the app sends Firebase Crashlytics a random installation id, the phone's model and the app's version. If the app fails, a report goes there too, without your email address or anything you wrote.</p>
   <h2>The microphone</h2>
   <p>The app records only after you tap the microphone button. A recording stays on your phone, and is deleted when you leave the page. The phone itself works out which words were heard; on a phone that cannot, no words are checked. Neither your voice nor its transcript goes to us or to anyone else. Your progress holds only what you practised and how many lines you said.</p>
+  <h2>The dictionary and your own texts</h2>
+  <p>A text that you paste or share for reading stays on your phone. Until you download the dictionary, each word that you tap goes to our server for its meaning. It goes without the words around it and without your account, and we do not store it. With the dictionary, the phone finds meanings itself.</p>
   <h2>Ads</h2>
   <p>Ads come from our own server. We count how often each is seen and tapped, and not by whom.</p>
   <h2>Deleting your data</h2>
