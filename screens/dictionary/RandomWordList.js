@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { clearRecentSearches } from '../../src/dictionary/dictionarySlice';
@@ -24,7 +25,7 @@ const RandomWordList = ({ entries, onSearch }) => {
           <SectionTitle title={t('dictionary.recentSearches')}>
             <TextButton label={t('common.clear')} onPress={() => dispatch(clearRecentSearches())} />
           </SectionTitle>
-          <Row isWrapping>
+          <Row isWrapping style={styles.searches}>
             {recentSearches.map((query) => (
               <Chip key={query} label={query} onPress={() => onSearch(query)} />
             ))}
@@ -43,5 +44,7 @@ const RandomWordList = ({ entries, onSearch }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({ searches: { marginBottom: 8 } });
 
 export default RandomWordList;

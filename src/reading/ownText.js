@@ -6,7 +6,6 @@ export const MAX_OWN_TEXT_LENGTH = 10_000;
 
 const SOFT_HYPHEN_PATTERN = /\u00AD\n?/g;
 // Chrome's PDF viewer copies a hyphen and its line break as U+0002 or U+FFFE.
-// eslint-disable-next-line no-control-regex
 const PDF_HYPHEN_PATTERN = /[\u0002\uFFFE]\n?/g;
 const INVISIBLE_PATTERN = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF\uFFFC]/g;
 const LIGATURE_PATTERN = /[\uFB00-\uFB06]/g;
