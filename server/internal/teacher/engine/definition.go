@@ -6,7 +6,6 @@ import (
 	"strings"
 
 	"moyna/server/internal/catalog"
-	"moyna/server/internal/teacher/engine/bangla"
 	"moyna/server/internal/teacher/engine/lexicon"
 	"moyna/server/internal/teacher/engine/request"
 )
@@ -103,11 +102,7 @@ func (engine *Engine) describeWords(term string, words []*catalog.Word, aspect r
 	var introduction string
 	switch aspect {
 	case request.AspectForms:
-		inflectedWords := slices.DeleteFunc(slices.Clone(words), func(word *catalog.Word) bool { return formatForms(word) == "" })
-		if len(inflectedWords) > 0 {
-			return createWordAnswer("", inflectedWords)
-		}
-		introduction = describeMissingForms(words[0])
+		return describeForms(words)
 	case request.AspectSynonyms:
 		introduction = engine.describeSynonyms(words)
 		if antonyms := listAntonyms(words); antonyms != nil {
@@ -121,25 +116,15 @@ func (engine *Engine) describeWords(term string, words []*catalog.Word, aspect r
 	case request.AspectAntonyms:
 		introduction = describeRelatedWords(headword, "the opposite meaning (বিপরীত শব্দ)", listAntonyms(words))
 	case request.AspectPronunciation:
-		introduction = fmt.Sprintf(pronunciationText, headword, words[0].IPA)
-		if sound := engine.pronunciationsByWord[headword]; sound != "" {
-			introduction += fmt.Sprintf(banglaSoundText, "**"+sound+"**")
-		} else if sound := bangla.Respell(words[0].Headword, words[0].IPA); sound != "" {
-			introduction += fmt.Sprintf(banglaSoundText, sound)
-		}
+		return engine.describePronunciation(term, words)
+	case request.AspectFormPronunciation:
+		return declineFormPronunciation(words)
 	default:
 		if !strings.EqualFold(term, headword) && slices.Contains(words[0].InflectedForms, term) {
 			introduction = fmt.Sprintf("**%s** is a form (রূপ) of **%s**.", term, headword)
 		}
 	}
 	return createWordAnswer(introduction, words)
-}
-
-func describeMissingForms(word *catalog.Word) string {
-	if word.POS == "adjective" {
-		return fmt.Sprintf("**%[1]s** takes no ending. To compare (তুলনা), say **more %[1]s** and **most %[1]s**.", word.Headword)
-	}
-	return fmt.Sprintf("The dictionary lists no other form of **%s**: it does not change (রূপ বদলায় না).", word.Headword)
 }
 
 func describeRelatedWords(headword, relation string, relatedWords []string) string {
@@ -192,18 +177,4 @@ func (engine *Engine) inferSynonyms(words []*catalog.Word) []string {
 		}
 	}
 	return takeFirst(listHeadwords(synonyms), maxSynonymCount)
-}
-
-// indexPronunciations keeps the Bangla-script sound that the course gives a new word.
-func (engine *Engine) indexPronunciations(units []catalog.Unit) {
-	engine.pronunciationsByWord = map[string]string{}
-	for _, unit := range units {
-		for _, lesson := range unit.Lessons {
-			for _, word := range lesson.NewWords {
-				if word.PronunciationBn != "" {
-					engine.pronunciationsByWord[strings.ToLower(word.TextEn)] = word.PronunciationBn
-				}
-			}
-		}
-	}
 }

@@ -195,7 +195,11 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 	case request.Complement:
 		return describeComplement(reading.Text)
 	case request.Number:
-		return createAnswer(TypeTranslation, fmt.Sprintf(translationText, spellNumber(reading.Count)+reading.Text)), true
+		return describeNumber(reading.Count, reading.Text), true
+	case request.UnsupportedNumber:
+		return createAnswer(TypeUnknown, unsupportedNumberText), true
+	case request.PartOfSpeech:
+		return engine.listPartsOfSpeech(reading.Text)
 	case request.Plan:
 		return createPlanAnswer(), true
 	case request.OffTopic:

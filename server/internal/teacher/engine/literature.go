@@ -2,6 +2,7 @@ package engine
 
 import (
 	"fmt"
+	"maps"
 	"regexp"
 	"slices"
 	"strings"
@@ -11,11 +12,18 @@ import (
 	"moyna/server/internal/teacher/engine/lexicon"
 )
 
-const literatureArea = "literature"
+const (
+	literatureArea = "literature"
+	// authorsTopicID is the topic whose notes are each titled with an author, and list that author's works.
+	authorsTopicID = "authors-and-works"
+)
 
 var authorQuestionRegexp = regexp.MustCompile(`^(?:Who wrote (?:the \w+ )?"([^"]+)"\?|"([^"]+)" (?:was written|is an? \w+) by ___\.)$`)
 
 var boldNameRegexp = regexp.MustCompile(`\*\*([A-Z][^*]+)\*\*`)
+
+// workListRegexp matches the bold titles that open a list item, or that follow its label.
+var workListRegexp = regexp.MustCompile(`(?m)^- (?:[^*\n]*: )?(?:\*\*[^*]+\*\*(?:, | ও )?)+`)
 
 // mention is the key of a name that a note explains.
 type mention struct{ name, note string }
@@ -51,8 +59,29 @@ func newLiteratureIndex(topics []catalog.BankTopic, words *lexicon.Lexicon) lite
 			}
 		}
 	}
+	maps.Copy(index.authorsByWork, mapListedWorks(topics))
 	index.mentions = slices.DeleteFunc(slices.Concat(titles, names), func(candidate mention) bool { return isOrdinaryPhrase(candidate.name, words) })
 	return index
+}
+
+// mapListedWorks returns a reply for each work in the authors' notes. A title such as "Ulysses" has several authors.
+func mapListedWorks(topics []catalog.BankTopic) map[string]string {
+	index := slices.IndexFunc(topics, func(topic catalog.BankTopic) bool { return topic.ID == authorsTopicID })
+	if index < 0 {
+		return nil
+	}
+	repliesByWork := map[string]string{}
+	for _, note := range topics[index].Notes {
+		workLists := strings.Join(workListRegexp.FindAllString(note.BodyBn, -1), "\n")
+		for _, parts := range boldNameRegexp.FindAllStringSubmatch(workLists, -1) {
+			key, text := buildTitleKey(parts[1]), authorText
+			if repliesByWork[key] != "" {
+				text = otherAuthorText
+			}
+			repliesByWork[key] = joinParagraphs(repliesByWork[key], fmt.Sprintf(text, parts[1], note.TitleEn))
+		}
+	}
+	return repliesByWork
 }
 
 // isOrdinaryPhrase is true for a name such as "Frost" or "Hard Times", which a question may contain by chance.

@@ -133,3 +133,19 @@ func (engine *Engine) restoreCapital(term string) string {
 	}
 	return term
 }
+
+// listPartsOfSpeech does not choose among the parts of speech of term, since only its sentence decides.
+func (engine *Engine) listPartsOfSpeech(term string) (answer, bool) {
+	words := engine.lexicon.FindEnglish(term)
+	var partsOfSpeech []string
+	for _, word := range words {
+		if !slices.Contains(partsOfSpeech, word.POS) {
+			partsOfSpeech = append(partsOfSpeech, word.POS)
+		}
+	}
+	introduction := fmt.Sprintf(partsOfSpeechText, term, formatBoldList(partsOfSpeech))
+	if len(partsOfSpeech) > 1 {
+		introduction += undecidedPartOfSpeechText
+	}
+	return createWordAnswer(introduction, words), len(words) > 0
+}

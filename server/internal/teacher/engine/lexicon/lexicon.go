@@ -5,6 +5,7 @@ import (
 	"cmp"
 	"regexp"
 	"slices"
+	"strings"
 
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/teacher/engine/bangla"
@@ -79,7 +80,12 @@ func (lexicon *Lexicon) addMeaning(word *catalog.Word, meaning string) {
 
 // ListMeanings returns the key of each of word's Bangla meanings, without bracketed notes.
 func ListMeanings(word *catalog.Word) []string {
-	meanings := separatorRegexp.Split(noteRegexp.ReplaceAllString(word.MeaningBn, ""), -1)
+	text := noteRegexp.ReplaceAllString(word.MeaningBn, "")
+	// The comma of the phrase "না, ধন্যবাদ" separates no meanings.
+	if remainder, isRefusal := strings.CutPrefix(text, "না, "); isRefusal && word.POS == "phrase" {
+		text = "না " + remainder
+	}
+	meanings := separatorRegexp.Split(text, -1)
 	for index, meaning := range meanings {
 		meanings[index] = bangla.BuildKey(meaning)
 	}

@@ -8,8 +8,9 @@ import (
 )
 
 var (
-	workRegexp = regexp.MustCompile(bangla.Normalize(`^(?:who (?:wrote|is the (?:author|writer|poet) of) (?:the (?:poem|novel|play) )?(.+)|` +
+	workRegexp = regexp.MustCompile(bangla.Normalize(`^(?:(?:who wrote|(?:who is the )?(?:author|writer|poet) of) (?:the (?:poem|novel|play) )?(.+)|` +
 		`(.+?) (?:kar lekha|ke likh\w+|er (?:lekhok|writer|author|kobi)(?: ke| k)?|কার লেখা|কে লিখেছেন|এর লেখক(?: কে)?))$`))
+	plotRegexp      = regexp.MustCompile(bangla.Normalize(`^(?:(?:summary|plot) of (.+)|(.+?) (?:er|এর) (?:summary|kahini|plot|কাহিনি|কাহিনী|সারাংশ)(?: \S+){0,2})$`))
 	noteTitleRegexp = regexp.MustCompile(bangla.Normalize(`^(?:(?:who (?:is|was)|tell me about) (.+)|(.+?) (?:ke chilen|somporke|সম্পর্কে|কে ছিলেন)(?: \S+){0,2})$`))
 )
 
@@ -20,6 +21,10 @@ func recogniseTitle(msg message) []Request {
 	}
 	if parts := noteTitleRegexp.FindStringSubmatch(msg.key); parts != nil {
 		return []Request{{Kind: LiteratureNote, Text: strings.Join(parts[1:], "")}}
+	}
+	if parts := plotRegexp.FindStringSubmatch(msg.key); parts != nil {
+		work := strings.Join(parts[1:], "")
+		return []Request{{Kind: LiteratureNote, Text: work}, {Kind: LiteratureMention, Text: work}}
 	}
 	return nil
 }

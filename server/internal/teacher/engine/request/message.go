@@ -19,19 +19,23 @@ const (
 	AspectSynonyms
 	AspectAntonyms
 	AspectPronunciation
+	AspectFormPronunciation
 	AspectExamples
 	AspectMeaning
 )
+
+const soundWords = `(prono?u?nced?|pron\w+tion|উচ্চারণ\S*|uc+h*aron\w*)`
 
 // aspectPatterns is ordered from the most specific aspect to the least.
 var aspectPatterns = []struct {
 	aspect  Aspect
 	pattern *regexp.Regexp
 }{
+	{AspectFormPronunciation, bangla.CompilePattern(`(past|participle|plural|v[23]) (\S+ ){0,2}`+soundWords, soundWords+` (of )?(the )?(past|plural)`)},
 	{AspectForms, bangla.CompilePattern(`past|participle|plural|singular|comparative|superlative|forms?|v[123]|রূপ\S*|বহুবচন|অতীত|পাস্ট|প্লুরাল`)},
 	{AspectSynonyms, bangla.CompilePattern(`synonyms?|similar|(another|other) words?|সমার্থক|প্রতিশব্দ|সিনোনিম|somarthok`)},
 	{AspectAntonyms, bangla.CompilePattern(`antonyms?|opposite|বিপরীত\S*|উল্টো|biporit\w*|ulta`)},
-	{AspectPronunciation, bangla.CompilePattern(`prono?u?nced?|pron\w+tion|উচ্চারণ\S*|uc+h*aron\w*|^(kivabe|kibhabe) (bolbo|porbo|bole|pore)$`)},
+	{AspectPronunciation, bangla.CompilePattern(soundWords, `^(kivabe|kibhabe) (bolbo|porbo|bole|pore)$`)},
 	{AspectExamples, bangla.CompilePattern(
 		`examples?|উদাহরণ\S*|udah[oa]ron|(make|write|give|show|use|in)( \S+){0,3} sentences?|sentences? (with|using|making|বানা\S*|তৈরি|bana\w+)`,
 		`(দিয়ে|diye)( \S+)? (বাক্য|sentence|bakk?y?o)|বাক্যে|বাক্য (রচনা|তৈরি|বানা\S*)`,
@@ -57,7 +61,7 @@ var frameWords = bangla.SplitWords(`what what's whats is are the a an of for doe
 	বুঝিয়ে বোঝান দয়া জানি জানাবেন বলবে পারবেন পারেন দিবেন দেবেন আসলে আচ্ছা ভাই ম্যাম দরকার লাগবে হলো গুলো কোনটি কোনটা লেখে লিখব লিখতে লিখি বাগধারা প্রবাদ প্রবাদটির বাগধারাটির
 	ki kii er ar r ke ta ti e te ei eta etar shobdo shobder sobder shobdotar mane maane ortho orto onubad banan ingreji engreji ingrejite banglay englishe
 	hobe hoy bole bolbo bolte bolun bolo bolen koro korun kore korbo din dao den diye ekta kichu kivabe kibhabe kon uccharon ucharon udahoron bakko
-	জিনিস 3 ৩ ৩টা ৩টি jinis jinish koren kre sob shob banao porbo banaw daw dau deo dio bolo bolen kore koren mam madam apu vaiya bhaiya hoi hbe eita ata aita etar plzz banie baniye biporit somarthok bojhay bujhay vai bhai bolben jante chai bujhiye accha dorkar lagbe gulo tinta likhe jay bola banan korte`)
+	জিনিস 3 ৩ ৩টা ৩টি sobdo koyekta koyta কয়টি কয়টা jinis jinish koren kre sob shob banao porbo banaw daw dau deo dio bolo bolen kore koren mam madam apu vaiya bhaiya hoi hbe eita ata aita etar plzz banie baniye biporit somarthok bojhay bujhay vai bhai bolben jante chai bujhiye accha dorkar lagbe gulo tinta likhe jay bola banan korte`)
 
 var (
 	// learningPattern matches words that make a question one about English, even without an answer.
@@ -67,6 +71,7 @@ var (
 		`confus\w+|say|summary|passage|writing|exams?|toefl|pte|full form|(gerund|participle|infinitive|modal|vowel|conjunction|conditional)s?|paragraph|essay|composition|dialogue|synonyms?|antonyms?|speaking|(ইংরে?া?জ|ইংলিশ|গ্রামার|ব্যাকরণ|শব্দ|বাক্য|উচ্চারণ|বানান|পার্থক্য|নিয়ম|ব্যবহার|অনুচ্ছেদ|রচনা)\S*`,
 		`how (do|can|should|to)( i| we)? (ask|tell|answer|reply|greet|talk|speak|introduce|order|request|describe|write|read|learn|apolog\w+|thank|call)`,
 		`বলব\S*|বলতে হয়|জিজ্ঞ\S*|শিখ\S*|শেখ\S*|bolbo|bolte (hoy|hobe)|jigg?esh?|sh?ikh\w+|interview|viva|rearrang\w+|degree|parts? of speech|shakespeare|uc+h*aron|resume|cv|strengths?|weakness\w*|answer|reply|ইন্টারভিউ\S*|literature|poe(m|t|try)s?|letter|application`,
+		`opposite|feminine|masculine|passive|biporit\w*|somarthok|ortho|বিপরীত\S*|সমার্থক`,
 		`মানে|অর্থ|কাকে বলে|[ie]ngre[jz]i\w*|mane|niy?om|parth?okk?y?o|b[ae]bohar|kake bole`,
 	)
 	// In "dula bhai english ki", bhai ends the subject and addresses nobody.
@@ -86,6 +91,9 @@ var (
 	)
 )
 
+// countedAspectRegexp matches the count in "big er 5 ta synonym", which is no part of the subject.
+var countedAspectRegexp = regexp.MustCompile(`(?i)[\d০-৯]+ ?(?:ta|ti|টা|টি)? (synonym|antonym|opposite|সমার্থক|বিপরীত)`)
+
 // message is what a learner typed. Its subject is words[start:end], what remains inside the frame.
 type message struct {
 	text            string
@@ -103,6 +111,7 @@ func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 	if stem := letterOptionRegexp.Split(text, -1); len(stem) > 2 && !spellingPattern.MatchString(bangla.BuildKey(text)) && wordQuestionPattern.MatchString(bangla.BuildKey(stem[0])) {
 		text = stem[0]
 	}
+	text = countedAspectRegexp.ReplaceAllString(text, "$1")
 	if isBareEnglishRequest(dictionary, bangla.SplitWords(text)) {
 		text += " ki"
 	}

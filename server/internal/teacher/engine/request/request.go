@@ -56,6 +56,8 @@ const (
 	Preposition                    // Text, the word that governs it
 	Complement                     // Text, the verb that governs it
 	Number                         // Count, and Text, its unit
+	UnsupportedNumber              // none
+	PartOfSpeech                   // Text, a word of a given sentence
 	Plan                           // none
 	OffTopic                       // MinScore; declined if a written answer reaches it
 )
@@ -98,6 +100,7 @@ var recognisers = []func(message) []Request{
 	recogniseFollowUp,
 	recogniseTitle,
 	recogniseWordClass,
+	recognisePartOfSpeech,
 	recogniseChoice,
 	recogniseClockTime,
 	recogniseNumber,

@@ -62,3 +62,19 @@ func (msg message) namesGrammarTerm() bool {
 	}
 	return grammarTermPattern.MatchString(text)
 }
+
+// classifiedWordRegexp captures the word whose part of speech is asked.
+var classifiedWordRegexp = regexp.MustCompile(bangla.Normalize(`parts? of speech (?:is|of) (?:the word )?([a-z]+) in |([a-z]+) (?:er |ki |kon |এর |কোন )+parts? of speech`))
+
+// recognisePartOfSpeech reads "what part of speech is fast in He runs fast".
+func recognisePartOfSpeech(msg message) []Request {
+	parts := classifiedWordRegexp.FindStringSubmatch(msg.key)
+	if parts == nil {
+		return nil
+	}
+	word := parts[1] + parts[2]
+	if slices.Contains(frameWords, word) || romanisedPattern.MatchString(word) {
+		return nil
+	}
+	return []Request{{Kind: PartOfSpeech, Text: word}}
+}

@@ -11,10 +11,14 @@ import (
 )
 
 var (
-	numberWords    = bangla.SplitWords(`number songkha sonkha সংখ্যা সংখ্যাটি সংখ্যাটা kothay কথায় read taka টাকা`)
-	numberRegexp   = regexp.MustCompile(`^\d{1,9}$`)
-	digitReplacer  = strings.NewReplacer("০", "0", "১", "1", "২", "2", "৩", "3", "৪", "4", "৫", "5", "৬", "6", "৭", "7", "৮", "8", "৯", "9", ",", "")
-	inWordsPattern = bangla.CompilePattern(`in words?|kothay|কথায়`)
+	numberWords  = bangla.SplitWords(`number songkha sonkha সংখ্যা সংখ্যাটি সংখ্যাটা kothay কথায় read taka টাকা sal সাল year`)
+	digitsRegexp = regexp.MustCompile(`^\d+$`)
+	// A leading zero marks a phone number or a code, which is read digit by digit.
+	numberRegexp = regexp.MustCompile(`^(0|[1-9]\d{0,8})$`)
+	// numberSignRegexp matches the signs that splitting into words drops.
+	numberSignRegexp = regexp.MustCompile(`[%$£€°]|(^|\s)[-−+.]\d`)
+	digitReplacer    = strings.NewReplacer("০", "0", "১", "1", "২", "2", "৩", "3", "৪", "4", "৫", "5", "৬", "6", "৭", "7", "৮", "8", "৯", "9", ",", "")
+	inWordsPattern   = bangla.CompilePattern(`in words?|kothay|কথায়`)
 
 	prepositions               = bangla.SplitWords(`about after at by for from in into of on to with`)
 	prepositionQuestionWords   = bangla.SplitWords(`preposition appropriate ing which comes used or naki na por pore পর পরে sathe সাথে সঙ্গে bose bosbe boshe বসে বসবে নাকি না thik ঠিক sothik konta right keno কেন`)
@@ -29,8 +33,11 @@ func recogniseNumber(msg message) []Request {
 	})
 	isAsked := toEnglishPattern.MatchString(msg.key) || spellingPattern.MatchString(msg.key) || inWordsPattern.MatchString(msg.key)
 	// "3 ta english sentence dao" counts sentences.
-	if !isAsked || len(terms) != 1 || !numberRegexp.MatchString(terms[0]) || countedPattern.MatchString(msg.key) {
+	if !isAsked || len(terms) == 0 || countedPattern.MatchString(msg.key) || slices.ContainsFunc(terms, func(term string) bool { return !digitsRegexp.MatchString(term) }) {
 		return nil
+	}
+	if len(terms) != 1 || !numberRegexp.MatchString(terms[0]) || numberSignRegexp.MatchString(digitReplacer.Replace(msg.text)) {
+		return []Request{{Kind: UnsupportedNumber}}
 	}
 	number, err := strconv.Atoi(terms[0])
 	if err != nil {
@@ -44,6 +51,7 @@ func recogniseNumber(msg message) []Request {
 
 var (
 	currencyPattern = bangla.CompilePattern(`taka|টাকা`)
+	meridiemPattern = bangla.CompilePattern(`a ?m (\S+ )?p ?m`)
 	clockRegexp     = regexp.MustCompile(`^\d{1,2}:\d\d\b`)
 	dateRegexp      = regexp.MustCompile(`^\d{1,2}(st|nd|rd|th)? (jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*( \d{4})? (english|kivabe|kibhabe|ke|in english)`)
 )
@@ -53,6 +61,8 @@ func recogniseClockTime(msg message) []Request {
 	switch {
 	case clockRegexp.MatchString(digitReplacer.Replace(msg.text)):
 		return []Request{{Kind: Explanation, Text: "telling the time", MinScore: retrieval.StrongScore}}
+	case meridiemPattern.MatchString(msg.key) && msg.end-msg.start <= maxComparedTermCount:
+		return []Request{{Kind: Comparison, Terms: []string{"a.m.", "p.m."}}}
 	case dateRegexp.MatchString(msg.key):
 		return []Request{{Kind: Explanation, Text: "saying dates and years", MinScore: retrieval.StrongScore}}
 	default:

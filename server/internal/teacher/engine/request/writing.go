@@ -42,6 +42,13 @@ var ownGuideRegexp = regexp.MustCompile(`cover letter|email|\bcv\b`)
 // topicRequestPattern asks for writing without naming its form.
 var topicRequestPattern = bangla.CompilePattern(`(niye|somporke|নিয়ে|সম্পর্কে) (\S+ ){0,2}(likh|lekh|লিখ|লেখ)\S*`, `^write (\w+ ){0,4}(about|on)`)
 
+// otherFormPattern names a form that has no model answers, and that a paragraph would not replace.
+var otherFormPattern = bangla.CompilePattern(`poems?|songs?|speech|rhymes?|kobita|কবিতা|বক্তৃতা`)
+
+// formComparisonPattern asks how two forms differ, and for no model of either.
+var formComparisonPattern = bangla.CompilePattern(`^\S+( letter)? (ar|o|and|আর|ও) \S+( letter)? ((er|এর) )?(\S+ )?(difference|parth?okk?y?o|পার্থক্য)( \S+)?$`,
+	`difference between (an? )?\w+ and (an? )?(cv|resume|letter|application|essay|paragraph|email|report)$`, `^\w+ vs \w+$`)
+
 var personalSubjectPattern = bangla.CompilePattern(`^(he|she|they|we|my \w+|i (am|have|was|did|wrote|read|got))`)
 
 func findCategory(key string) string {
@@ -65,13 +72,13 @@ func RemoveWritingFrame(text string) string {
 func recogniseWriting(msg message) []Request {
 	category := findCategory(msg.key)
 	isSentence := msg.isEnglish && strings.HasSuffix(msg.text, ".") && personalSubjectPattern.MatchString(msg.key)
-	if category == "" && topicRequestPattern.MatchString(msg.key) {
+	if category == "" && topicRequestPattern.MatchString(msg.key) && !otherFormPattern.MatchString(msg.key) {
 		return []Request{
 			{Kind: ModelAnswer, Text: RemoveWritingFrame(msg.text), Category: "paragraph", MinScore: retrieval.StrongScore},
 			explain(retrieval.StrongScore), {Kind: WritingGuide, Text: "paragraph", Category: "paragraph"},
 		}
 	}
-	if category == "" || isSentence || msg.isTranslationRequest() {
+	if category == "" || isSentence || msg.isTranslationRequest() || formComparisonPattern.MatchString(msg.key) {
 		return nil
 	}
 	if category == "letter" && authorityPattern.MatchString(msg.key) {

@@ -214,3 +214,10 @@ func BenchmarkTranslateAmbiguousSentence(b *testing.B) {
 		subject.Translate("ami ki kal bari ar basay bhalo kore pore ase")
 	}
 }
+
+func TestSentencesOfAMigrantWorker(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"ami deshe jete chai":       "I want to go home.",
+		"amar visa sesh hoye geche": "My visa has expired.",
+	})
+}
