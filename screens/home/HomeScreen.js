@@ -8,8 +8,9 @@ import DailyWordCard from './DailyWordCard';
 import FeatureGrid from './FeatureGrid';
 import HomeHeader from './HomeHeader';
 
-const HomeScreen = () => (
-  <Screen isTab header={<HomeHeader />}>
+/** A new `scrollResetKey` in the params shows Home from its top, where today's plan is. */
+const HomeScreen = ({ route }) => (
+  <Screen key={route.params?.scrollResetKey} isTab header={<HomeHeader />}>
     <EntranceView>
       <ContinueCard />
     </EntranceView>

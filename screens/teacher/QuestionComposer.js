@@ -6,12 +6,14 @@ import { MAX_QUESTION_LENGTH } from '../../src/teacher/chatThunks';
 import AppText from '../../src/ui/AppText';
 import Chip from '../../src/ui/Chip';
 import Column from '../../src/ui/Column';
+import DoubleTapGuard from '../../src/ui/DoubleTapGuard';
 import IconButton from '../../src/ui/IconButton';
 import Row from '../../src/ui/Row';
 import TextField from '../../src/ui/TextField';
 import { countCodePoints } from '../../utils/text';
 
-const QuestionComposer = ({ canSend, suggestionNames, onSend }) => {
+/** The suggestions ignore touches just after `lastRowId` changes, since a reply can arrive between two taps. */
+const QuestionComposer = ({ canSend, suggestionNames, lastRowId, onSend }) => {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const question = text.trim();
@@ -33,23 +35,24 @@ const QuestionComposer = ({ canSend, suggestionNames, onSend }) => {
         </AppText>
       ) : (
         suggestionNames.length > 0 && (
-          <ScrollView
-            key={suggestionNames[0]}
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.suggestions}
-          >
-            {suggestionNames
-              .map((name) => t(`teacher.suggestions.${name}`))
-              .map((suggestion) => (
-                <Chip
-                  key={suggestion}
-                  label={suggestion}
-                  onPress={() => (canSend ? onSend(suggestion) : setText(suggestion))}
-                />
-              ))}
-          </ScrollView>
+          <DoubleTapGuard key={lastRowId}>
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.suggestions}
+            >
+              {suggestionNames
+                .map((name) => t(`teacher.suggestions.${name}`))
+                .map((suggestion) => (
+                  <Chip
+                    key={suggestion}
+                    label={suggestion}
+                    onPress={() => (canSend ? onSend(suggestion) : setText(suggestion))}
+                  />
+                ))}
+            </ScrollView>
+          </DoubleTapGuard>
         )
       )}
       <Row style={styles.inputRow}>

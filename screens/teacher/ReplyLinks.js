@@ -23,7 +23,8 @@ const LINK_TARGETS = {
   },
   plan: {
     getPicture: () => 'spiral-calendar',
-    open: (navigation) => navigation.popTo('Tabs', { screen: 'Home' }),
+    open: (navigation) =>
+      navigation.popTo('Tabs', { screen: 'Home', params: { scrollResetKey: Date.now() } }),
   },
 };
 

@@ -100,8 +100,11 @@ const TeacherScreen = ({ navigation }) => {
       <QuestionComposer
         canSend={canSendText}
         suggestionNames={
-          rows.length > 0 && remainingCount !== 0 ? listSuggestionNames(messages.at(-1)) : []
+          rows.length > 0 && isOnline && remainingCount !== 0
+            ? listSuggestionNames(messages.at(-1))
+            : []
         }
+        lastRowId={lastRowId}
         onSend={sendQuestion}
       />
     </>

@@ -17,13 +17,16 @@ const FOLLOW_UP_NAMES = {
   definition: ['moreExamples'],
 };
 
+const EMERGENCY_NUMBER = '999';
 const UNCOUNTED_TYPES = ['redirect', 'unknown'];
 const TYPES_WITH_QUOTED_ANSWER = ['correction', 'solution', 'translation'];
 
-export const listSuggestionNames = (lastReply) => [
-  ...(FOLLOW_UP_NAMES[lastReply?.type] ?? []),
-  ...ABILITY_NAMES,
-];
+const isHelplineReply = (reply) =>
+  reply?.type === 'redirect' && reply.text.includes(EMERGENCY_NUMBER);
+
+/** No exercise is suggested after a reply to distress. */
+export const listSuggestionNames = (lastReply) =>
+  isHelplineReply(lastReply) ? [] : [...(FOLLOW_UP_NAMES[lastReply?.type] ?? []), ...ABILITY_NAMES];
 
 /** The server does not count small talk, a refusal or "I don't know" towards the daily limit. */
 export const isUncountedReply = ({ type }) => UNCOUNTED_TYPES.includes(type);

@@ -1,4 +1,4 @@
-import { getSpokenText } from './replies';
+import { getSpokenText, listSuggestionNames } from './replies';
 
 test('a correction is read aloud without the errors that it lists', () => {
   const text = 'My changes:\n\n> He **goes**.\n\n- ~~go~~ → **goes**';
@@ -10,4 +10,8 @@ test('an explanation is read aloud whole', () => {
   expect(getSpokenText({ type: 'grammar', text: 'Use **for**.\n> for a year' })).toBe(
     'Use for.\nfor a year',
   );
+});
+
+test('nothing is suggested after a reply with the helplines', () => {
+  expect(listSuggestionNames({ type: 'redirect', text: 'Call **999**, free.' })).toEqual([]);
 });

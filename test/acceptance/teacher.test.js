@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { findControl, press, renderApp, typeText, waitUntilIdle } from '../renderApp';
+import { advanceTime, findControl, press, renderApp, typeText, waitUntilIdle } from '../renderApp';
 
 const INPUT_LABEL = 'Write in Bangla or English';
 const REPLY_PATTERN = /with a starting point/;
@@ -24,15 +26,11 @@ const listChatBodies = ({ requests }) =>
 
 const receiveReply = async (fields) => {
   const app = await renderTeacher();
-  const reply = {
-    id: '1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed',
-    type: 'generated',
-    text: 'Reply',
-    links: [],
-    ...fields,
-  };
-  const text = JSON.stringify({ reply, remainingMessageCount: 3 });
-  app.backend.intercept = ({ url }, send) => (url === '/chat' ? { status: 200, text } : send());
+  const reply = { type: 'generated', text: 'Reply', links: [], ...fields };
+  const buildBody = () =>
+    JSON.stringify({ reply: { id: randomUUID(), ...reply }, remainingMessageCount: 3 });
+  app.backend.intercept = ({ url }, send) =>
+    url === '/chat' ? { status: 200, text: buildBody() } : send();
   await askQuestion('Hello');
   return app;
 };
@@ -206,4 +204,15 @@ test('a conversation offers help', async () => {
   await press('help');
 
   expect(listChatBodies(backend).at(-1).question).toBe('help');
+});
+
+test('a double tap on a follow-up sends it once, although its reply arrives between the taps', async () => {
+  const { backend } = await receiveReply({ type: 'conversation' });
+
+  fireEvent.press(findControl('help'));
+  for (const durationMs of [0, 10, 10, 300]) await advanceTime(durationMs);
+  fireEvent.press(findControl('help'));
+  await waitUntilIdle();
+
+  expect(listChatBodies(backend).map(({ question }) => question)).toEqual(['Hello', 'help']);
 });

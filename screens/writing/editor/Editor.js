@@ -82,6 +82,7 @@ const Editor = ({ initialDraft, assignment, answerId }) => {
       <PaperCard
         editor={editor}
         assignment={assignment}
+        hasPanel={Boolean(finding)}
         onOpenTask={() => openHints('task')}
         onMoveCursor={(index) => (cursorIndex.current = index)}
       />

@@ -12,6 +12,7 @@ import Row from '../../../src/ui/Row';
 import Tag from '../../../src/ui/Tag';
 import { useTheme } from '../../../src/ui/theme';
 import { FONTS, MAX_FONT_SCALE } from '../../../src/ui/typography';
+import { useIsCompact } from '../../../src/ui/useIsCompact';
 import { getTargetWordCount } from '../../../src/writing/assignments';
 import WordCountBar from '../WordCountBar';
 import MarkedText from './MarkedText';
@@ -68,11 +69,15 @@ const PromptRow = ({ task, onPress }) => {
   );
 };
 
-/** The sheet of paper: an input, or the checked text. With the keyboard open, its heading gives way. */
+/**
+ * The sheet of paper: an input, or the checked text. With the keyboard open, its heading gives way.
+ * On a compact screen, the heading and the word count give way to a finding's panel.
+ */
 const PaperCard = ({
   editor,
   assignment,
   hasTitle = true,
+  hasPanel,
   maxLength,
   onOpenTask,
   onMoveCursor,
@@ -80,10 +85,11 @@ const PaperCard = ({
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isTextOnly = useIsCompact() && hasPanel;
   const borderStyle = { borderColor: colors.border };
   return (
     <Card color="card" style={styles.paper}>
-      {!isKeyboardVisible && (
+      {!isKeyboardVisible && !isTextOnly && (
         <Column style={[styles.heading, borderStyle]}>
           {hasTitle && <TitleRow assignment={assignment} editor={editor} />}
           {assignment.task && !editor.isReviewing && (
@@ -113,11 +119,13 @@ const PaperCard = ({
           style={[styles.text, styles.input, { color: colors.text }]}
         />
       )}
-      <WordCountBar
-        wordCount={editor.wordCount}
-        targetWordCount={getTargetWordCount(assignment)}
-        style={[styles.wordCount, borderStyle]}
-      />
+      {!isTextOnly && (
+        <WordCountBar
+          wordCount={editor.wordCount}
+          targetWordCount={getTargetWordCount(assignment)}
+          style={[styles.wordCount, borderStyle]}
+        />
+      )}
     </Card>
   );
 };
