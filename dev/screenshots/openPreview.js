@@ -23,15 +23,16 @@ const writeRows = (rows) =>
 
 // A browser has no system font scale, so each text element is enlarged in place.
 const scaleText = (systemScale) => {
-  const getFontSize = (element) => getComputedStyle(element).fontSize;
-  const inheritsScale = (element) =>
-    element.parentElement.closest('[data-scaled]') &&
-    getFontSize(element) === getFontSize(element.parentElement);
+  // This runs in the page too, so it names no function: tsx would wrap one in a helper.
   const elements = [
     ...document.querySelectorAll(
       ':is([dir=auto], [dir=auto] span):not([data-scaled], [style*=ionicons])',
     ),
-  ].filter((element) => !inheritsScale(element));
+  ].filter(
+    (element) =>
+      !element.parentElement.closest('[data-scaled]') ||
+      getComputedStyle(element).fontSize !== getComputedStyle(element.parentElement).fontSize,
+  );
   const sizes = elements.map((element) => {
     // react-native-web drops the props that limit scaling, so they are read from React's tree.
     let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
