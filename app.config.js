@@ -5,7 +5,7 @@ const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.moyna.english';
 // Both stores refuse an upload whose build number is not higher than the last one.
-const BUILD_NUMBER = 2;
+const BUILD_NUMBER = 3;
 const BRAND_BACKGROUND_COLOR = '#D1E3F1';
 const MICROPHONE_REASON =
   'Moyna records your English so that you can hear it. Recordings never leave your phone.';

@@ -54,10 +54,11 @@ const captureResults = async ({ launch, capture, page, waitForText, t }, name, s
   await capture(name);
 };
 
-const captureWords = async ({ launch, capture, api }, name, unitId, firstType) => {
+const captureWords = async ({ launch, capture, api, page }, name, unitId, firstType) => {
   const unit = readUnit(api, unitId);
   const lesson = unit.lessons.find(({ exercises }) => exercises[0].type === firstType);
   await launch({ ...ONBOARDED, ...buildOpenQuiz(buildLessonPlan(unit, lesson)) });
+  await page.waitForLoadState('networkidle');
   await capture(name);
 };
 
