@@ -31,8 +31,14 @@ export const listSuggestionNames = (lastReply) =>
 /** The server does not count small talk, a refusal or "I don't know" towards the daily limit. */
 export const isUncountedReply = ({ type }) => UNCOUNTED_TYPES.includes(type);
 
-/** Where a reply quotes its answer, only that is read aloud: the rest repeats the learner's errors. */
+/**
+ * Where a reply quotes its answer, only that is read aloud: the rest repeats the learner's errors.
+ * A quotation with struck-through words is only partly corrected, so its heading is read instead.
+ */
 export const getSpokenText = ({ type, text }) => {
   const quotedAnswer = TYPES_WITH_QUOTED_ANSWER.includes(type) && text.match(/^> .*/m)?.[0];
+  if (quotedAnswer && quotedAnswer.includes('~~')) {
+    return buildSpokenText(text.slice(0, text.indexOf(quotedAnswer)));
+  }
   return buildSpokenText(quotedAnswer || text);
 };

@@ -15,3 +15,9 @@ test('an explanation is read aloud whole', () => {
 test('nothing is suggested after a reply with the helplines', () => {
   expect(listSuggestionNames({ type: 'redirect', text: 'Call **999**, free.' })).toEqual([]);
 });
+
+test('a partly corrected sentence is not read aloud', () => {
+  const text = 'Do not copy this yet.\n\n> He ~~go~~ **goes** for play.';
+
+  expect(getSpokenText({ type: 'correction', text })).toBe('Do not copy this yet.');
+});

@@ -95,6 +95,9 @@ func (run *evaluation) scoreQuestions(rows [][]string) score {
 	return result
 }
 
+// correctionMarkRegexp matches struck-through words and emphasis marks.
+var correctionMarkRegexp = regexp.MustCompile(`~~.*?~~ |\*`)
+
 func buildCorrectionKey(sentence string) string {
 	return strings.Join(strings.Fields(strings.Trim(contractionExpander.Replace(bangla.Normalize(sentence)), " .?!")), " ")
 }
@@ -107,7 +110,7 @@ func (run *evaluation) scoreSentences(rows [][]string) score {
 		reply := run.askTeacher(row[0])
 		var correction string
 		if parts := quoteLineRegexp.FindStringSubmatch(reply.Text); parts != nil && reply.Type == engine.TypeCorrection {
-			correction = strings.ReplaceAll(parts[1], "*", "")
+			correction = correctionMarkRegexp.ReplaceAllString(parts[1], "")
 		}
 		isAccepted := slices.ContainsFunc(strings.Split(row[1], " / "), func(accepted string) bool {
 			return buildCorrectionKey(accepted) == buildCorrectionKey(correction)

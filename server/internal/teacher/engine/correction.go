@@ -14,14 +14,18 @@ import (
 const (
 	correctedText       = "I corrected only the words in **bold**, and I cannot confirm the rest. There may be more mistakes (শুধু মোটা অংশ ঠিক করেছি; বাকিটা ঠিক কি না নিশ্চিত নই):"
 	queriedText         = "Look again at the words in *italics*. There may be more mistakes (বাঁকা অক্ষরের অংশটি আবার দেখুন; আরও ভুল থাকতে পারে):"
-	partlyCorrectedText = "This is not fully corrected. My changes are in **bold**; look again at the words in *italics* (মোটা অংশ বদলেছি; বাঁকা অংশটি নিজে আবার দেখুন; আরও ভুল থাকতে পারে):"
+	partlyCorrectedText = "This is your text, not fully corrected. My changes are in **bold**; look again at the words in *italics* before you copy it (মোটা অংশ বদলেছি; বাঁকা অংশটি নিজে আবার দেখুন; আরও ভুল থাকতে পারে):"
+	severalChangesText  = "This is your text with my changes in **bold**. There may be more mistakes in articles, prepositions or word choice, so do not copy it yet: rewrite it and send it again (মোটা অংশ বদলেছি; article, preposition বা শব্দ বাছাইয়ে আরও ভুল থাকতে পারে। নিজে আবার লিখে পাঠান):"
 	punctuatedText      = "I changed only capitals or punctuation. I found no other mistake, but I can miss some (শুধু বড় হাতের অক্ষর বা যতিচিহ্ন ঠিক করেছি; অন্য ভুল থাকতে পারে):"
 	doubtedText         = "This may still be wrong: I am not sure of %s, and I cannot correct it (এই অংশে ভুল থাকতে পারে, তবে ঠিক রূপটি আমি নিশ্চিত জানি না)."
-	partialChangesText  = "So this is only a partial correction, in **bold** (শুধু মোটা অংশ ঠিক করেছি):"
+	partialChangesText  = "So do not copy this yet. It is your text with my changes in **bold** (শুধু মোটা অংশ বদলেছি; পুরোটা ঠিক ধরে নেবেন না):"
 	omittedText         = "Send one sentence at a time for the other reasons (বাকি কারণ জানতে একটি করে বাক্য পাঠান)."
 
 	// maxCorrectionLength leaves room for omittedText within a reply's 1,200 code points.
-	maxCorrectionLength  = 1100
+	maxCorrectionLength = 1100
+	// maxQuotationLength leaves room for the longest heading within maxCorrectionLength.
+	maxQuotationLength   = 700
+	finalMarks           = ".?!"
 	minSentenceWordCount = 3
 	maxTopicCount        = 3
 )
@@ -84,45 +88,80 @@ func listFindings(text string) (string, []checker.Finding) {
 	return text, findings
 }
 
-// selectHeading says how far the quoted text can be trusted: a part in italics is still uncorrected.
-func selectHeading(text string, findings []checker.Finding) string {
-	hasReplacement := slices.ContainsFunc(findings, func(finding checker.Finding) bool { return finding.Replacement != nil })
+func hasReplacement(finding checker.Finding) bool { return finding.Replacement != nil }
+
+func isUncorrected(finding checker.Finding) bool { return finding.Replacement == nil }
+
+// selectHeading says how far the quoted text can be trusted. isPartial is true where an error is
+// likely to remain, so that the quotation must not read as a sentence to copy.
+func selectHeading(text string, findings []checker.Finding) (heading string, isPartial bool) {
+	majorCount := len(slices.DeleteFunc(slices.Clone(findings), isMinor))
+	doubt := describeDoubt(checker.Apply(text, findings))
 	switch {
-	case !hasReplacement:
-		return queriedText
-	case slices.ContainsFunc(findings, func(finding checker.Finding) bool { return finding.Replacement == nil }):
-		return partlyCorrectedText
+	case !slices.ContainsFunc(findings, hasReplacement):
+		return queriedText, true
+	case slices.ContainsFunc(findings, isUncorrected):
+		return partlyCorrectedText, true
+	case doubt != "":
+		return doubt + " " + partialChangesText, true
+	case majorCount > 1:
+		return severalChangesText, true
+	case majorCount == 1:
+		return correctedText, false
+	default:
+		return punctuatedText, false
 	}
-	if doubt := describeDoubt(checker.Apply(text, findings)); doubt != "" {
-		return doubt + " " + partialChangesText
-	}
-	if slices.ContainsFunc(findings, func(finding checker.Finding) bool { return !isMinor(finding) }) {
-		return correctedText
-	}
-	return punctuatedText
 }
 
-func (engine *Engine) buildCorrection(text string, findings []checker.Finding) answer {
-	var quotation strings.Builder
+// changesWords reports whether replacement differs from original in more than capitals and a final mark.
+func changesWords(original, replacement string) bool {
+	return !strings.EqualFold(strings.TrimRight(original, finalMarks), strings.TrimRight(replacement, finalMarks))
+}
+
+// buildQuotation marks each finding in text. With isPartial, replaced words stay, struck through.
+// It ends with an ellipsis before the finding that would exceed maxQuotationLength.
+func buildQuotation(text string, findings []checker.Finding, isPartial bool) string {
+	quotation, codePoints, offset := "> ", []rune(text), 0
+	for _, finding := range findings {
+		original := string(codePoints[finding.Start:finding.End])
+		marked := "*" + escapeMarkdown(original) + "*"
+		if hasReplacement(finding) {
+			marked = "**" + escapeMarkdown(*finding.Replacement) + "**"
+			if isPartial && changesWords(original, *finding.Replacement) {
+				marked = "~~" + escapeMarkdown(original) + "~~ " + marked
+			}
+		}
+		quotation += escapeMarkdown(string(codePoints[offset:finding.Start]))
+		if utf8.RuneCountInString(quotation+marked) > maxQuotationLength {
+			return quotation + "…"
+		}
+		quotation += marked
+		offset = finding.End
+	}
+	return quotation + escapeMarkdown(string(codePoints[offset:]))
+}
+
+func listExplanations(text string, findings []checker.Finding) []string {
 	var explanations []string
-	codePoints, offset := []rune(text), 0
+	codePoints := []rune(text)
 	for _, finding := range findings {
 		original := escapeMarkdown(string(codePoints[finding.Start:finding.End]))
-		marked := "*" + original + "*"
-		change := marked
-		if finding.Replacement != nil {
-			marked = "**" + escapeMarkdown(*finding.Replacement) + "**"
-			change = fmt.Sprintf("~~%s~~ → %s", original, marked)
+		change := "*" + original + "*"
+		if hasReplacement(finding) {
+			change = fmt.Sprintf("~~%s~~ → **%s**", original, escapeMarkdown(*finding.Replacement))
 		}
-		quotation.WriteString(escapeMarkdown(string(codePoints[offset:finding.Start])) + marked)
-		offset = finding.End
 		if explanation := fmt.Sprintf("- %s: %s", change, escapeMarkdown(finding.ReasonBn)); !slices.Contains(explanations, explanation) {
 			explanations = append(explanations, explanation)
 		}
 	}
-	correction := createAnswer(TypeCorrection, selectHeading(text, findings), "> "+quotation.String()+escapeMarkdown(string(codePoints[offset:])))
+	return explanations
+}
+
+func (engine *Engine) buildCorrection(text string, findings []checker.Finding) answer {
+	heading, isPartial := selectHeading(text, findings)
+	correction := createAnswer(TypeCorrection, heading, buildQuotation(text, findings, isPartial))
 	correction.Text += "\n"
-	for _, explanation := range explanations {
+	for _, explanation := range listExplanations(text, findings) {
 		if utf8.RuneCountInString(correction.Text+explanation) > maxCorrectionLength {
 			correction.Text = joinParagraphs(strings.TrimSpace(correction.Text), omittedText)
 			break

@@ -13,9 +13,21 @@ func getCorrectionText(text string) string {
 	return correction.Text
 }
 
-func TestCorrectionMarksEachChange(t *testing.T) {
+func TestCorrectionWithOneChangeQuotesTheCorrectedSentence(t *testing.T) {
+	assert.Contains(t, getCorrectionText("he go to school"), "\n> **He** **goes** to **school.**\n")
+}
+
+func TestCorrectionWithSeveralChangesSaysNotToCopyIt(t *testing.T) {
+	assert.Contains(t, getCorrectionText("He go to school and she have two book."), "do not copy it yet")
+}
+
+func TestCorrectionWithADoubtKeepsTheReplacedWords(t *testing.T) {
+	assert.Contains(t, getCorrectionText("They were made this bridge and he go there."), "~~go~~ **")
+}
+
+func TestCorrectionWithSeveralChangesKeepsTheReplacedWords(t *testing.T) {
 	assert.Contains(t, getCorrectionText("i am read in class nine. My father are a farmar"),
-		"\n> **I** **am** in class nine. My father **is** a **farmer.**\n")
+		"\n> **I** ~~am read~~ **am** in class nine. My father ~~are~~ **is** a ~~farmar~~ **farmer.**\n")
 }
 
 func TestCorrectionExplainsAChangeInBangla(t *testing.T) {
@@ -59,7 +71,7 @@ func TestCorrectionDoesNotConfirmTheUnchangedWords(t *testing.T) {
 }
 
 func TestCorrectionNamesADoubtfulPhraseThatItLeaves(t *testing.T) {
-	assert.Contains(t, getCorrectionText("I didn't went because I was fever."), "I am not sure of “I was fever”")
+	assert.Contains(t, getCorrectionText("He go there because they were made this bridge."), "I am not sure of “were made this”")
 }
 
 func TestReviewNamesADoubtfulPhraseInsteadOfFindingNoError(t *testing.T) {
