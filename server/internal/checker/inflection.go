@@ -51,7 +51,7 @@ var fixFunctions = map[string]fixFunction{
 	"plural-verb":   translateWith("is are was were"),
 	"singular-verb": translateWith("are is were was"),
 	"written-out": translateWith("u you ur your r are plz please pls please bcz because bcoz because coz because cuz because " +
-		"thx thanks gud good ppl people govt government"),
+		"thx thanks gud good ppl people"),
 	"by-sound": translateWith("shud should wud would thay they totaly totally wasent wasn't dosent doesn't " +
 		"becoz because peple people frend friend"),
 	"as-verb": translateWith("advice advise success succeed belief believe choice choose life live breath breathe proof prove " +
