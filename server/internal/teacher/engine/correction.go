@@ -95,15 +95,16 @@ func isUncorrected(finding checker.Finding) bool { return finding.Replacement ==
 // selectHeading says how far the quoted text can be trusted. isPartial is true where an error is
 // likely to remain, so that the quotation must not read as a sentence to copy.
 func selectHeading(text string, findings []checker.Finding) (heading string, isPartial bool) {
-	majorCount := len(slices.DeleteFunc(slices.Clone(findings), isMinor))
-	doubt := describeDoubt(checker.Apply(text, findings))
-	switch {
-	case !slices.ContainsFunc(findings, hasReplacement):
+	if !slices.ContainsFunc(findings, hasReplacement) {
 		return queriedText, true
-	case slices.ContainsFunc(findings, isUncorrected):
+	}
+	if slices.ContainsFunc(findings, isUncorrected) {
 		return partlyCorrectedText, true
-	case doubt != "":
+	}
+	if doubt := describeDoubt(checker.Apply(text, findings)); doubt != "" {
 		return doubt + " " + partialChangesText, true
+	}
+	switch majorCount := len(slices.DeleteFunc(slices.Clone(findings), isMinor)); {
 	case majorCount > 1:
 		return severalChangesText, true
 	case majorCount == 1:
