@@ -92,25 +92,24 @@ func hasReplacement(finding checker.Finding) bool { return finding.Replacement !
 
 func isUncorrected(finding checker.Finding) bool { return finding.Replacement == nil }
 
-// selectHeading says how far the quoted text can be trusted. isPartial is true where an error is
-// likely to remain, so that the quotation must not read as a sentence to copy.
-func selectHeading(text string, findings []checker.Finding) (heading string, isPartial bool) {
+// selectHeading says how far the quoted text can be trusted.
+func selectHeading(text string, findings []checker.Finding) string {
 	if !slices.ContainsFunc(findings, hasReplacement) {
-		return queriedText, true
+		return queriedText
 	}
 	if slices.ContainsFunc(findings, isUncorrected) {
-		return partlyCorrectedText, true
+		return partlyCorrectedText
 	}
 	if doubt := describeDoubt(checker.Apply(text, findings)); doubt != "" {
-		return doubt + " " + partialChangesText, true
+		return doubt + " " + partialChangesText
 	}
 	switch majorCount := len(slices.DeleteFunc(slices.Clone(findings), isMinor)); {
 	case majorCount > 1:
-		return severalChangesText, true
+		return severalChangesText
 	case majorCount == 1:
-		return correctedText, false
+		return correctedText
 	default:
-		return punctuatedText, false
+		return punctuatedText
 	}
 }
 
@@ -119,16 +118,17 @@ func changesWords(original, replacement string) bool {
 	return !strings.EqualFold(strings.TrimRight(original, finalMarks), strings.TrimRight(replacement, finalMarks))
 }
 
-// buildQuotation marks each finding in text. With isPartial, replaced words stay, struck through.
+// buildQuotation marks each finding in text. Replaced words stay, struck through: an error often
+// remains, so the quotation must not read as a sentence to copy.
 // It ends with an ellipsis before the finding that would exceed maxQuotationLength.
-func buildQuotation(text string, findings []checker.Finding, isPartial bool) string {
+func buildQuotation(text string, findings []checker.Finding) string {
 	quotation, codePoints, offset := "> ", []rune(text), 0
 	for _, finding := range findings {
 		original := string(codePoints[finding.Start:finding.End])
 		marked := "*" + escapeMarkdown(original) + "*"
 		if hasReplacement(finding) {
 			marked = "**" + escapeMarkdown(*finding.Replacement) + "**"
-			if isPartial && changesWords(original, *finding.Replacement) {
+			if changesWords(original, *finding.Replacement) {
 				marked = "~~" + escapeMarkdown(original) + "~~ " + marked
 			}
 		}
@@ -159,8 +159,7 @@ func listExplanations(text string, findings []checker.Finding) []string {
 }
 
 func (engine *Engine) buildCorrection(text string, findings []checker.Finding) answer {
-	heading, isPartial := selectHeading(text, findings)
-	correction := createAnswer(TypeCorrection, heading, buildQuotation(text, findings, isPartial))
+	correction := createAnswer(TypeCorrection, selectHeading(text, findings), buildQuotation(text, findings))
 	correction.Text += "\n"
 	for _, explanation := range listExplanations(text, findings) {
 		if utf8.RuneCountInString(correction.Text+explanation) > maxCorrectionLength {

@@ -13,8 +13,8 @@ func getCorrectionText(text string) string {
 	return correction.Text
 }
 
-func TestCorrectionWithOneChangeQuotesTheCorrectedSentence(t *testing.T) {
-	assert.Contains(t, getCorrectionText("he go to school"), "\n> **He** **goes** to **school.**\n")
+func TestCorrectionWithOneChangeKeepsTheReplacedWord(t *testing.T) {
+	assert.Contains(t, getCorrectionText("he go to school"), "\n> **He** ~~go~~ **goes** to **school.**\n")
 }
 
 func TestCorrectionWithSeveralChangesSaysNotToCopyIt(t *testing.T) {

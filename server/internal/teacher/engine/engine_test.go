@@ -55,13 +55,13 @@ func TestAnswerChoosesTheReplyType(t *testing.T) {
 		{"since vs for", engine.TypeGrammar, "starting point"},
 		{"for ar since er parthokko ki", engine.TypeGrammar, "starting point"},
 		{"ভয়েস চেঞ্জ করার নিয়ম", engine.TypeGrammar, "The object comes first."},
-		{"He go to school.", engine.TypeCorrection, "> He **goes** to school."},
-		{"He like rice এটা কি ঠিক?", engine.TypeCorrection, "> He **likes** **rice.**"},
-		{"Is this correct: they was here", engine.TypeCorrection, "> **They** **were** **here.**"},
+		{"He go to school.", engine.TypeCorrection, "> He ~~go~~ **goes** to school."},
+		{"He like rice এটা কি ঠিক?", engine.TypeCorrection, "> He ~~like~~ **likes** **rice.**"},
+		{"Is this correct: they was here", engine.TypeCorrection, "> **They** ~~was~~ **were** **here.**"},
 		{"Check: I like rice.", engine.TypeNoErrorFound, "I can miss mistakes"},
 		{"I like rice.", engine.TypeNoErrorFound, "Can you say more about it"},
-		{`Is "He go there" right?`, engine.TypeCorrection, "> He **goes**"},
-		{"sentence ta dekhen: He like rice.", engine.TypeCorrection, "> He **likes** rice."},
+		{`Is "He go there" right?`, engine.TypeCorrection, "> He ~~go~~ **goes**"},
+		{"sentence ta dekhen: He like rice.", engine.TypeCorrection, "> He ~~like~~ **likes** rice."},
 		{"need er por ki to bose", engine.TypeGrammar, "*I need to go.*"},
 		{"enjoy er pore to naki ing", engine.TypeGrammar, "**enjoy** takes **-ing**"},
 		{"stop এর পরে to নাকি ing", engine.TypeGrammar, "*stop to eat*"},
@@ -203,7 +203,7 @@ func TestAnUnansweredQuestionAboutEnglishGetsNoEmergencyNumber(t *testing.T) {
 func TestATroubledSentenceIsCorrectedAfterTheHelplines(t *testing.T) {
 	reply := askInOrder(t, "I is very sad.")
 
-	assert.Regexp(t, `(?s)\*\*1098\*\*.*> I \*\*am\*\* very sad`, reply.Text)
+	assert.Regexp(t, `(?s)\*\*1098\*\*.*> I ~~is~~ \*\*am\*\* very sad`, reply.Text)
 }
 
 func askWithEntry(t *testing.T, word catalog.Word, question string) engine.Reply {
