@@ -5,7 +5,7 @@ import { ONBOARDED } from './sampleState';
 const EXCHANGES = {
   correction: {
     question: 'My father are a farmar',
-    text: 'I corrected only the words in **bold**, and I cannot confirm the rest. There may be more mistakes (শুধু মোটা অংশ ঠিক করেছি; বাকিটা ঠিক কি না নিশ্চিত নই):\n\n> My father **is** a **farmer.**\n\n- ~~are~~ → **is**: কর্তা “my father” third person singular, অর্থাৎ I ও you ছাড়া অন্য একজন বা একটি। তাই “are” নয়, “is” হবে।\n- ~~farmar~~ → **farmer.**: “farmar” বানানটি ঠিক নয়। ঠিক বানান “farmer”।',
+    text: 'I corrected only the words in **bold**, and I cannot confirm the rest. There may be more mistakes (শুধু মোটা অংশ ঠিক করেছি; বাকিটা ঠিক কি না নিশ্চিত নই):\n\n> My father ~~are~~ **is** a ~~farmar~~ **farmer.**\n\n- ~~are~~ → **is**: কর্তা “my father” third person singular, অর্থাৎ I ও you ছাড়া অন্য একজন বা একটি। তাই “are” নয়, “is” হবে।\n- ~~farmar~~ → **farmer.**: “farmar” বানানটি ঠিক নয়। ঠিক বানান “farmer”।',
     links: [{ type: 'grammar', id: 'subject-verb-agreement', title: 'Subject-Verb Agreement' }],
   },
   solution: {
