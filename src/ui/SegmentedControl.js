@@ -28,7 +28,13 @@ const SegmentedControl = ({ options, selectedValue, onSelect }) => {
             ]}
           >
             {icon && <Icon name={icon} size={18} color={color} />}
-            <AppText variant="label" color={color} isCentered style={styles.label}>
+            <AppText
+              variant="label"
+              color={color}
+              isCentered
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
               {label}
             </AppText>
           </FlatPressable>
