@@ -61,3 +61,10 @@ test.each([
 ])('1234567 is grouped for %s as %s', (language, text) => {
   expect(formatNumber(1234567, language)).toBe(text);
 });
+
+test.each(['ফ্রিজ', 'অপরাহ্ণ', 'বিবেচনাধীন', 'ঐচ্ছিক', 'যতিচিহ্ন'])(
+  'the Bangla interface avoids the unclear word %s',
+  (word) => {
+    expect(JSON.stringify(bn)).not.toContain(word);
+  },
+);
