@@ -13,7 +13,11 @@ const DoubleTapOverlay = ({ routeKey }) => {
   }, [routeKey]);
 
   // Android removes a view that draws nothing unless it is not collapsable.
-  return routeKey !== readyRouteKey && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return (
+    routeKey !== readyRouteKey && (
+      <View testID="double-tap-overlay" collapsable={false} style={StyleSheet.absoluteFill} />
+    )
+  );
 };
 
 export default DoubleTapOverlay;

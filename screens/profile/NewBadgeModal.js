@@ -14,6 +14,7 @@ import Confetti from '../../src/ui/Confetti';
 import Dialog from '../../src/ui/Dialog';
 import EntranceView from '../../src/ui/EntranceView';
 import Row from '../../src/ui/Row';
+import DoubleTapOverlay from '../navigation/DoubleTapOverlay';
 
 const OPEN_DELAY_MS = 400;
 
@@ -62,7 +63,13 @@ const NewBadgeModal = () => {
     return () => clearTimeout(timer);
   }, []);
 
-  return hasNewBadge && hasDelayPassed && !isAdVisible && <NewBadgeDialog />;
+  const isOpen = hasNewBadge && hasDelayPassed && !isAdVisible;
+  return (
+    <>
+      <DoubleTapOverlay routeKey={isOpen ? 'dialog' : 'tab'} />
+      {isOpen && <NewBadgeDialog />}
+    </>
+  );
 };
 
 const styles = StyleSheet.create({

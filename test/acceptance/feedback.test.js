@@ -1,8 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAttempt } from '../../dev/fakes/storedState';
 import { buildContent, EXERCISES } from '../fakes/content';
-import { answerCorrectly, press, renderApp, submitChoice, typeText } from '../renderApp';
+import {
+  advanceTime,
+  answerCorrectly,
+  findControl,
+  press,
+  renderApp,
+  submitChoice,
+  typeText,
+} from '../renderApp';
 import { doubleTap, pressAll, renderExercise } from '../renderQuiz';
 
 const PAIRINGS_WITH_A_MISS = ['fish', 'ভাত', 'fish', 'মাছ', 'rice', 'ভাত', 'egg', 'ডিম'];
@@ -148,6 +156,23 @@ test('new badges join the streak celebration, and no third celebration follows',
   await press('Continue');
 
   expect(screen.queryByText('Great!')).toBeNull();
+});
+
+test('the second tap of a double tap on the badge dialog cannot reach Home', async () => {
+  await startLesson({
+    slices: { progress: { openAttempts: [buildAttempt({ lessonId: 'u01-l2' })] } },
+  });
+  await answerCorrectly(8);
+  await press('Continue');
+  for (const durationMs of [500, 500]) await advanceTime(durationMs);
+
+  fireEvent.press(findControl('Great!'));
+  await advanceTime(400);
+
+  expect(screen.queryByText('Great!')).toBeNull();
+  expect(screen.getByTestId('double-tap-overlay')).toBeOnTheScreen();
+  await advanceTime(100);
+  expect(screen.queryByTestId('double-tap-overlay')).toBeNull();
 });
 
 test('the third day of a streak is a milestone', async () => {
