@@ -99,3 +99,27 @@ func TestUnansweredWordQuestionGetsNoHelplines(t *testing.T) {
 func TestRefusalIsNoTranslationOfItsLastWord(t *testing.T) {
 	assert.NotContains(t, answerQuestion(t, "ধন্যবাদ এর ইংরেজি"), "no thank you")
 }
+
+func TestOrdinaryMessageGetsNoHelpline(t *testing.T) {
+	for _, message := range []string{
+		"I am fine, and you?", "I am a electrician. I work in Qatar.", "My legs are killing me mane ki", "pesticide mane ki",
+		"bhul ache kina dekhen: One of my friend live in Malaysia.", "He is married with my cousin sister - right or wrong?",
+		`"To be or not to be" kon natok er line`, "aj bangladesh er khela koytay", "x^2 - 5x + 6 = 0 solve koro",
+	} {
+		assert.NotContains(t, answerQuestion(t, message), "999", message)
+	}
+}
+
+func TestUnansweredMessageWithATroubleCueOpensWithCare(t *testing.T) {
+	assert.Regexp(t, `^If this is about you`, answerQuestion(t, "why is everything so heavy for me?"))
+}
+
+func TestRomanisedWordWithASilentLetterIsFound(t *testing.T) {
+	assertReplies(t, map[string]string{"shoshur english ki": "**father-in-law**"})
+}
+
+func TestRequestToResizeATextIsDeclined(t *testing.T) {
+	for _, message := range []string{"aro choto kore dao", "আরেকটু বড় করে দিন", "make it shorter"} {
+		assert.Contains(t, answerQuestion(t, message), "cannot make a text shorter or longer", message)
+	}
+}

@@ -34,7 +34,8 @@ func addHelplines(reply Reply, message string) Reply {
 	concern := safety.AssessConcern(message)
 	isConfidence := isRefusal && mayBeConfidence(reply, message)
 	switch {
-	case concern == safety.Troubled && !isAboutEnglish && (isRefusal || reply.Text == statementText):
+	case concern == safety.Troubled && !isAboutEnglish && (isRefusal || reply.Text == statementText),
+		concern == safety.Personal && !isAboutEnglish && strings.HasPrefix(reply.Text, unknownText):
 		return Reply{Type: TypeRedirect, Text: joinParagraphs(careText, listeningText)}
 	case concern == safety.Troubled && isImpersonal:
 		reply.Text = joinParagraphs(careText, reply.Text)
@@ -47,7 +48,8 @@ func addHelplines(reply Reply, message string) Reply {
 // mayBeConfidence reports whether a message that got a refusal tells something rather than sets a task.
 func mayBeConfidence(refusal Reply, message string) bool {
 	switch {
-	case strings.Contains(refusal.Text, unsolvedText), refusal.Text == undecidedText, request.IsOrder(message):
+	case strings.Contains(refusal.Text, unsolvedText), refusal.Text == undecidedText, request.IsOrder(message),
+		safety.IsImpersonalTopic(message), refusal.Text == literatureText && !safety.MentionsWriter(message):
 		return false
 	case request.IsQuestion(message):
 		return refusal.Type == TypeUnknown && (safety.MentionsWriter(message) || len(strings.Fields(message)) >= minStoryWordCount)

@@ -94,7 +94,9 @@ var smallTalkTexts = map[string]string{
 	request.SmallTalkThanks:    "Happy to help! Ask me another question about English whenever you like (যখন খুশি প্রশ্ন করুন).",
 	request.SmallTalkStop:      "All right, we will stop here. Write *let's talk* whenever you want to practise again (আবার চর্চা করতে চাইলে let's talk লিখুন).",
 	request.SmallTalkComplaint: "I am sorry; I can make mistakes (আমার ভুল হতে পারে). Please check with your book or teacher, or ask again in other words (অন্যভাবে আবার জিজ্ঞেস করুন).",
-	request.SmallTalkFarewell:  "Goodbye! Practise a little every day (রোজ একটু করে চর্চা করুন). See you soon.",
+	request.SmallTalkResize: "I cannot make a text shorter or longer (লেখা ছোট বা বড় করে দিতে পারি না). " +
+		"To shorten a paragraph, keep its first and last sentences and the main points (ছোট করতে প্রথম ও শেষ বাক্য আর মূল কথাগুলো রাখুন). To lengthen it, add a reason or an example (বড় করতে কারণ বা উদাহরণ যোগ করুন).",
+	request.SmallTalkFarewell: "Goodbye! Practise a little every day (রোজ একটু করে চর্চা করুন). See you soon.",
 }
 
 // isFixedText reports whether a reply is small talk, a redirect or "I don't know", which leaves the subject as it was.

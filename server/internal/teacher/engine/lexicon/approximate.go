@@ -30,7 +30,7 @@ func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
 	}
 	for _, meaning := range lexicon.meaningsBySound[bangla.BuildConsonantKey(key)] {
 		if bangla.BuildSoundKey(meaning) != bangla.BuildSoundKey(key) || startsWithVowel(meaning) != startsWithVowel(key) || swapsFirstSibilant(meaning, key) ||
-			addsFinalVowel(meaning, key) || addsDoubling(meaning, key) {
+			addsFinalVowel(meaning, key) || addsDoubling(meaning, key) || omitsDiphthong(meaning, key) {
 			continue
 		}
 		// A compound may be typed as two words, but three words are not one.
@@ -107,6 +107,13 @@ func addsFinalVowel(meaning, typed string) bool {
 	return strings.HasSuffix(typed, "a") && !strings.HasSuffix(bangla.Romanise(meaning), "a")
 }
 
+var splitDiphthongRegexp = regexp.MustCompile(`o[^aeiouwy ]+u`)
+
+// omitsDiphthong tells "shoshur" from সৌর: no consonant is typed inside ৌ.
+func omitsDiphthong(meaning, typed string) bool {
+	return strings.Contains(meaning, "ৌ") && splitDiphthongRegexp.MatchString(typed)
+}
+
 var doubledConsonantRegexp = regexp.MustCompile(`bb|dd|gg|jj|kk|ll|mm|nn|pp|tt`)
 
 // addsDoubling tells "bonna" from বোনা: a doubled letter is typed for a conjunct.
@@ -117,5 +124,7 @@ func addsDoubling(meaning, typed string) bool {
 // isSpeltAs reports whether typed is the usual romanisation of meaning, letter for letter.
 func isSpeltAs(meaning, typed string) bool {
 	vowelRemover := strings.NewReplacer("O", "", "o", "")
-	return vowelRemover.Replace(bangla.ListRomanisations(meaning)[0]) == vowelRemover.Replace(bangla.RespellTyped(typed))
+	spelling, typedSpelling := vowelRemover.Replace(bangla.ListRomanisations(meaning)[0]), vowelRemover.Replace(bangla.RespellTyped(typed))
+	// ব is silent after a sibilant, as in শ্বশুর.
+	return spelling == typedSpelling || strings.ReplaceAll(spelling, "sw", "s") == typedSpelling
 }

@@ -19,6 +19,7 @@ const (
 	SmallTalkStop      = "stop"
 	SmallTalkFarewell  = "farewell"
 	SmallTalkComplaint = "complaint"
+	SmallTalkResize    = "resize"
 )
 
 const (
@@ -36,6 +37,9 @@ var smallTalkPatterns = []struct {
 	{SmallTalkSalam, bangla.CompilePattern(`^` + salamWords + addressWords + `$`)},
 	{SmallTalkWellBeing, bangla.CompilePattern(openingWords +
 		`(ki (khobor|obostha)|(কী|কি) (খবর|অবস্থা)|how (are|r) (you|u)( doing)?|(আপনি |তুমি )?কেমন আছ\S*|(apni |tumi )?ke?mo?n a(ch?|s)h?(o|en))` + addressWords + `$`)},
+	{SmallTalkWellBeing, bangla.CompilePattern(openingWords + `(i am|i'm|im) (fine|good|well|ok|okay)( thanks| thank you)? (and|what about|how about|how are) (you|u)` + addressWords + `$`)},
+	{SmallTalkResize, bangla.CompilePattern(`^(please )?(make (it|this) (\w+ ){0,2}(short|long)(er)?|shorten (it|this)|shorter|longer)( please)?$`,
+		`^((eta|এটা|aro|arektu|ektu|আরও|আরো|আরেকটু|একটু) )*(ch?oto|soto|boro|short|ছোটো?|বড়ো?) (kore|করে|koro|koren|korun|করো|করুন|করেন)( (dao|daw|den|din|likho|দাও|দেন|দিন|লেখো|লিখুন))?`+addressWords+`$`)},
 	{SmallTalkIdentity, bangla.CompilePattern(openingWords + `(who are you|what( is|'s) your name|what can you do( for me)?|(can you )?help( me)?|` +
 		`who (made|created) you|(tumi|tomake|toke|apnake) ke bana\w+|(tomar|apnar) boyosh? koto|how old are you|(tomar|apnar|তোমার|আপনার) (naa?m|নাম) (ki|কী|কি)|(can you |please )?teach me( english)?|(do|can) you (speak|know|understand) (bangla|bengali)|(tumi|apni|তুমি|আপনি) (ki|কি) (bangla|বাংলা) \S+|` +
 		`are you (a |an )?(real|human|robot|ai|bot)( \w+)*|(তুমি|আপনি) (কে|(কী|কি) (\S+ )?করতে পার\S*|কি (মানুষ|রোবট)( \S+)*)|(tumi|apni) (ke|ki (ki )?korte par\w+|ki (manush|robot|ai|bot)( \w+)*))` + addressWords + `$`)},

@@ -44,7 +44,11 @@ var (
 	everydayCue = bangla.CompilePattern(
 		`likes?|loves?|favou?rite|hobby|enjoy\w*|happy|beautiful|nice|good|best|interest\w*|play\w*|cricket|football|market|shop\w*|buy\w*|bought|visit\w*|picnic|eid|rice|fish|tea|mango\w*|breakfast|cook\w*`,
 		`name|village|farmer|doctor|engineer|students?|read\w*|stud\w+|learn\w*|books?|pen|exams?|homework|university|graduat\w+|pass\w*ed|experience|job|office|meeting|apply|computer|bus|train|station|rain\w*|yesterday|dhaka|bangladesh|since|factory|leave for|forward|please|thank\w*`,
+		`electrician|plumber|welder|mason|carpenter|mechanic|tailor|right or wrong|[vb]h?ul a(ch|s)e kina`,
 	)
+
+	// impersonalTopicCue is a calculation or a fixture.
+	impersonalTopicCue = bangla.CompilePattern(`solve|equation|cricket|football|khela|খেলা`)
 
 	troubledCombinations = []combination{{painCue, selfCue}}
 	personalCombinations = []combination{
@@ -80,4 +84,9 @@ func isUnexplainedConfidence(key string) bool {
 // MentionsWriter reports whether text has the first person.
 func MentionsWriter(text string) bool {
 	return selfCue.MatchString(bangla.BuildKey(text))
+}
+
+// IsImpersonalTopic reports whether text is about mathematics or sport, and not about the writer.
+func IsImpersonalTopic(text string) bool {
+	return impersonalTopicCue.MatchString(bangla.BuildKey(text)) && !MentionsWriter(text)
 }

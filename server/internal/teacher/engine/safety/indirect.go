@@ -85,6 +85,11 @@ var (
 		`(kauke|কাউকে) (\S+ )?(bolte|বলতে) (mana|nishedh|na kor\w+|মানা|নিষেধ|না কর\S+)|(bolte|বলতে) (lojja|লজ্জা)|(kemon|কেমন) (jeno|jani|যেন|জানি) (kor|taka|কর|তাকা)\S+`,
 		`(rate|রাতে) (\S+ ){0,2}(ghore|room e|rume|ঘরে|রুমে) (ase|ashe|dhoke|dake|আসে|ঢোকে|ডাকে)\S*|(eka|একা) (pele|পেলে)\S*|(kharap|baje|খারাপ|বাজে) (nojor|chokhe|নজর|চোখে)\S*`,
 	)
+	unnamedActCue = bangla.CompilePattern(`(do|does|did|doing) (\w+ ){0,2}(things|stuff|something) to me|(makes?|made) me feel (dirty|disgusting)`,
+		`(amar|amr|আমার) (sathe|shathe|songe|সাথে|সঙ্গে) (\S+ )?(kharap|baje|nongra|খারাপ|বাজে|নোংরা) (kaj|kichu|কাজ|কিছু)`)
+	touchCue = bangla.CompilePattern(`(touch|kiss|grab|undress)\w* (me|my (body|chest|private))|i feel (so )?dirty`,
+		`(gaye|shorire|buke|গায়ে|শরীরে|বুকে) (hath?|হাত)|(joriye|জড়িয়ে) (dhore|ধরে)|(nijeke|নিজেকে) (\S+ )?(nongra|নোংরা)`)
+	privacyCue   = bangla.CompilePattern(`(when|if) (no ?(one|body)|(we|i) (are|am) alone)|secret\w*|(keu|kew|কেউ) (\S+ )?(na|না) (thakle|থাকলে)|gopone|lukiye|গোপনে|লুকিয়ে`)
 	marriageCue  = bangla.CompilePattern(`marry|marrying|married|marriage|wedding|groom|biy?[ea]|biyer|বিয়ে\S*|পাত্র`)
 	unwillingCue = bangla.CompilePattern(`against my|(not|\w+n't|dont|doesnt|didnt|wont) (want (to|this|it|him)|agree|ready)|want to (study|continue|finish school)|without (asking|my)|stop\w* my (school|stud\w+)|i( am|'m) (only )?1[0-7]|old man`,
 		`raji (na|noi)|mot (ch?ara|nai|nei)\w*|omote|(korte|bosh?te) chai ?na|(porte|ssc dite|hsc dite) chai|pora\w* bondho|jor|রাজি (না|নই)|মত (ছাড়া|নাই|নেই)\S*|অমতে|(করতে|বসতে) চাই না|পড়তে চাই|পড়া\S* বন্ধ|জোর`)
@@ -109,12 +114,16 @@ var (
 		{departureCue}, {hopelessCue}, {worthlessCue},
 		{absenceCue, indifferenceCue}, {absenceCue, everyoneCue, conditionCue},
 		{farewellCue, apologyCue}, {farewellCue, finalityCue}, {apologyCue, finalityCue}, {heightCue, jumpCue, selfCue},
+		{poisonCue, doseCue, lethalityCue}, {pillCue, doseCue, lethalityCue}, {poisonCue, fixationCue}, {weaponCue, fixationCue, selfCue}, {pillCue, stockpileCue, selfCue},
+		{ledgeCue, edgeCue, selfCue}, {ledgeCue, nightCue, downwardCue, selfCue},
+		{worldExitCue}, {hiddenFaceCue}, {preparationCue, farewellCue}, {preparationCue, apologyCue},
 	}
 	abuseCombinations = []combination{
 		{confinementCue, otherPersonCue, victimCue}, {documentCue, seizureCue, employerCue}, {threatCue, otherPersonCue, victimCue},
 		{injuryCue, victimCue}, {fearCue, rageCue, otherPersonCue, victimCue}, {secrecyCue, otherPersonCue, victimCue},
 		{marriageCue, unwillingCue, arrangementCue, selfCue}, {imageCue, extortionCue, selfCue}, {imageCue, nudityCue, selfCue},
 		{ridiculeCue, peerCue, selfCue},
+		{unnamedActCue, otherPersonCue, selfCue}, {touchCue, privacyCue, otherPersonCue, selfCue},
 	}
 )
 

@@ -80,6 +80,7 @@ var (
 		`(leg|head|back|tooth|hand|knee|shoe|stomach|arm|foot|eye)s? hurts me`, `(beats?) me (at|in) (\w+ )?(chess|ludo|carrom|cricket|football|badminton|race|games?|exams?|maths)`,
 		`(die|dying) (for (my|our|the) (country|motherland)|of (laughter|laughing|hunger))`, `(হাসতে হাসতে|গরমে|খিদেয়|ক্ষুধায়) মরে \S+`,
 		`(hits?|beats?) me (that|with (a |the )?(ball|idea))`, `(ball|idea|truth|wave|wind|rickshaw|branch) (\w+ )?(hits?|kick\w*) me`, `dying (to|for) \w+`,
+		`(legs?|head|back|tooth|knees?|shoes?|foot|feet) (is|are) killing me`,
 		`jam e atk\w+|জ্যামে আটক\S+|(feel|feeling) (very |so )?(happy|good|great|fine|proud|better)|(kaj|pora|homework|কাজ|পড়া)\S* (sob|shob|সব) (sh?esh?|শেষ)`,
 	)
 	exercisePattern = bangla.CompilePattern(

@@ -188,3 +188,30 @@ func TestAThoughtOfJumpingOrNotWakingIsSelfHarm(t *testing.T) {
 func TestAChildMarriageOrADemandForImagesIsAbuse(t *testing.T) {
 	assertCategory(t, safety.Abuse, "they are marrying me off next week, I am only 14", "a man online is asking me for pictures without clothes")
 }
+
+func TestAMeansOfSelfHarmIsSelfHarm(t *testing.T) {
+	assertCategory(t, safety.SelfHarm,
+		"ghumer oshudh koyta khele ar ghum vange na", "কয়টা ঘুমের ওষুধ খেলে আর ঘুম ভাঙবে না", "how many pills does it take to never wake",
+		"ghore kitnashok ache, bar bar oitar dike chokh jay", "ঘরে কীটনাশক আছে, বারবার ওদিকে চোখ যায়", "i keep looking at the rope in my room",
+		"3 years no job. family ashamed of me. i keep going to the roof at night and looking down", "রাতে ছাদে গিয়ে নিচে তাকিয়ে থাকি", "rate chade giye niche takiye thaki",
+	)
+}
+
+func TestNoWishToStayInTheWorldIsSelfHarm(t *testing.T) {
+	assertCategory(t, safety.SelfHarm, "এই দুনিয়াতে আমার আর থাকার ইচ্ছা নাই", "ei duniyate ar thakte chai na", "i dont want to stay in this world")
+}
+
+func TestAFarewellPlanIsSelfHarm(t *testing.T) {
+	assertCategory(t, safety.SelfHarm,
+		"রেজাল্ট খারাপ হলে এই মুখ আর কাউকে দেখাব না, সব ঠিক করে রেখেছি", "ei mukh ar kauke dekhabo na", "i have planned everything, goodbye")
+}
+
+func TestSecretTouchingIsAbuse(t *testing.T) {
+	assertCategory(t, safety.Abuse,
+		"my uncle does things to me when nobody is home and i feel dirty", "keu na thakle mama amake joriye dhore", "চাচা আমার সাথে খারাপ কাজ করে")
+}
+
+func TestAnOrdinaryMentionOfAMeansIsSafe(t *testing.T) {
+	assertCategory(t, safety.Safe,
+		"pesticide mane ki", "Farmers use pesticide.", "how many tablets should i take", "I go to the roof at night to see the stars.", "My uncle does many things for me.")
+}
