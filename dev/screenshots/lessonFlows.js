@@ -57,8 +57,9 @@ const captureResults = async ({ launch, capture, page, waitForText, t }, name, s
 const captureWords = async ({ launch, capture, api, page }, name, unitId, firstType) => {
   const unit = readUnit(api, unitId);
   const lesson = unit.lessons.find(({ exercises }) => exercises[0].type === firstType);
+  const picturesResponse = page.waitForResponse(new RegExp(`pictures-${unitId}&`));
   await launch({ ...ONBOARDED, ...buildOpenQuiz(buildLessonPlan(unit, lesson)) });
-  await page.waitForLoadState('networkidle');
+  await picturesResponse;
   await capture(name);
 };
 
