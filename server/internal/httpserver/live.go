@@ -28,8 +28,9 @@ const (
 
 // liveRequest is what the upgraded connection needs from its HTTP request.
 type liveRequest struct {
-	caller       account.Identity
-	initialTable league.Table
+	caller account.Identity
+	// initialWeek lives as long as the connection, and takes a third of the memory of its league.Table.
+	initialWeek  api.LeagueWeek
 	sendsChanges bool
 }
 
@@ -43,7 +44,7 @@ func (h handlers) watchLeague() fiber.Handler {
 		if err != nil {
 			return err
 		}
-		c.Locals(liveRequestKey{}, liveRequest{caller: *caller, initialTable: table, sendsChanges: c.Query("format") == "changes"})
+		c.Locals(liveRequestKey{}, liveRequest{caller: *caller, initialWeek: convertLeagueTable(table), sendsChanges: c.Query("format") == "changes"})
 		return upgrade(c)
 	}
 }
@@ -71,29 +72,33 @@ func (h handlers) serveLeagueSocket(connection *websocket.Conn) {
 func pushUpdates(connection *websocket.Conn, request liveRequest, updates <-chan league.Table) error {
 	pingTicker := time.NewTicker(pingInterval)
 	defer pingTicker.Stop()
-	var sentWeek api.LeagueWeek
-	var pauseEnd <-chan time.Time
-	for table, isOpen := request.initialTable, true; isOpen; {
-		if pauseEnd == nil || table.Week.ID != sentWeek.WeekID {
-			if week := convertLeagueTable(table); !reflect.DeepEqual(week, sentWeek) {
-				pause, err := request.pushWeek(connection, sentWeek, week)
-				if err != nil {
-					return err
-				}
+	sentWeek := request.initialWeek
+	pause, err := request.pushWeek(connection, api.LeagueWeek{}, sentWeek)
+	pauseEnd := time.After(pause)
+	var pendingTable *league.Table
+	for err == nil {
+		if pendingTable != nil && (pauseEnd == nil || pendingTable.Week.ID != sentWeek.WeekID) {
+			week := convertLeagueTable(*pendingTable)
+			pendingTable = nil
+			if !reflect.DeepEqual(week, sentWeek) {
+				pause, err = request.pushWeek(connection, sentWeek, week)
 				sentWeek, pauseEnd = week, time.After(pause)
+				continue
 			}
 		}
 		select {
-		case table, isOpen = <-updates:
+		case table, isOpen := <-updates:
+			if !isOpen {
+				return nil
+			}
+			pendingTable = &table
 		case <-pauseEnd:
 			pauseEnd = nil
 		case <-pingTicker.C:
-			if err := writeMessage(connection, websocket.PingMessage, nil); err != nil {
-				return err
-			}
+			err = writeMessage(connection, websocket.PingMessage, nil)
 		}
 	}
-	return nil
+	return err
 }
 
 // pushWeek returns the pause that must follow the push.
