@@ -16,7 +16,7 @@ const (
 	queriedText         = "Look again at the words in *italics*. There may be more mistakes (বাঁকা অক্ষরের অংশটি আবার দেখুন; আরও ভুল থাকতে পারে):"
 	partlyCorrectedText = "This is your text, not fully corrected. My changes are in **bold**; look again at the words in *italics* before you copy it (মোটা অংশ বদলেছি; বাঁকা অংশটি নিজে আবার দেখুন; আরও ভুল থাকতে পারে):"
 	severalChangesText  = "This is your text with my changes in **bold**. There may be more mistakes in articles, prepositions or word choice, so do not copy it yet: rewrite it and send it again (মোটা অংশ বদলেছি; article, preposition বা শব্দ বাছাইয়ে আরও ভুল থাকতে পারে। নিজে আবার লিখে পাঠান):"
-	punctuatedText      = "I changed only capitals or punctuation. I found no other mistake, but I can miss some (শুধু বড় হাতের অক্ষর বা যতিচিহ্ন ঠিক করেছি; অন্য ভুল থাকতে পারে):"
+	punctuatedText      = "I changed only capitals or punctuation. I found no other mistake, but I can miss some (শুধু বড় হাতের অক্ষর বা বিরামচিহ্ন ঠিক করেছি; অন্য ভুল থাকতে পারে):"
 	doubtedText         = "This may still be wrong: I am not sure of %s, and I cannot correct it (এই অংশে ভুল থাকতে পারে, তবে ঠিক রূপটি আমি নিশ্চিত জানি না)."
 	partialChangesText  = "So do not copy this yet. It is your text with my changes in **bold** (শুধু মোটা অংশ বদলেছি; পুরোটা ঠিক ধরে নেবেন না):"
 	omittedText         = "Send one sentence at a time for the other reasons (বাকি কারণ জানতে একটি করে বাক্য পাঠান)."
