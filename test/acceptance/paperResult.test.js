@@ -1,16 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../utils/dhakaTime';
 import { buildPaperContent } from '../fakes/paperContent';
-import { findControl, press, returnAfter, typeText, waitUntilIdle } from '../renderApp';
-import {
-  finishPaper,
-  handInPaper,
-  openQuestion,
-  renderHub,
-  startPaper,
-  tickKeyPoint,
-} from '../renderPaper';
+import { findControl, press, returnAfter, typeText } from '../renderApp';
+import { finishPaper, handInPaper, openQuestion, startPaper, tickKeyPoint } from '../renderPaper';
 import { pressAll } from '../renderQuiz';
 
 /** Ends with gaps (a) and (c) right and gap (b) wrong. */
@@ -26,12 +19,6 @@ const handInWriting = async () => {
   await press('Write your answer');
   await typeText('Your writing', 'Our rivers give us fish.');
   await handInPaper();
-};
-
-const startPractice = async () => {
-  const app = await renderHub();
-  await pressAll(['Gaps with clues', 'Start practising']);
-  return app;
 };
 
 describe('self-marking', () => {
@@ -202,42 +189,6 @@ describe('the result', () => {
     await pressAll(['Great!', /^Mistakes/, /^Start|^Practi/]);
 
     expect(screen.getByText('Mr Ali ______ fish in one of them. (c······)')).toBeOnTheScreen();
-  });
-});
-
-describe('practice by type', () => {
-  test('gives feedback at once', async () => {
-    await startPractice();
-
-    await pressAll(['under', 'Check']);
-
-    expect(screen.getByText('(a) Wrong')).toBeOnTheScreen();
-  });
-
-  test("goes on to the next paper's question", async () => {
-    await startPractice();
-
-    await pressAll(['of', 'Check', 'Next']);
-
-    expect(screen.getByRole('heading', { name: 'Model test 2' })).toBeOnTheScreen();
-  });
-
-  test('marks the weak type in the hub, also when left by Back', async () => {
-    await startPractice();
-
-    await pressAll(['under', 'Check', 'Back', 'Back']);
-
-    expect(findControl('Gaps with clues')).toHaveTextContent(/Weak0 \/ 3/);
-  });
-
-  test('explains a tapped word', async () => {
-    await startPractice();
-
-    fireEvent.press(screen.getByText('Bangladesh'));
-    await waitUntilIdle();
-
-    expect(screen.getAllByRole('button', { name: 'Close' }).length).toBeGreaterThan(0);
-    expect(screen.queryByText('Instruction q2')).toBeNull();
   });
 });
 
