@@ -9,15 +9,20 @@ const QUERIES_BY_NAME = {
 
 const ENTRY_HEADWORDS = ['brave', 'take', 'responsibility'];
 
+async function openDownloadedDictionary({ launch, pressKey, page, t, waitForText }) {
+  await launch(ONBOARDED);
+  await pressKey('tabs.Dictionary');
+  await page
+    .getByRole('button', { name: t('content.download') })
+    .last()
+    .click();
+  await waitForText(t('dictionary.randomWords'));
+}
+
 export const lookupFlows = {
-  lookup: async ({ launch, press, pressKey, capture, type, page, t, waitForText }) => {
-    await launch(ONBOARDED);
-    await pressKey('tabs.Dictionary');
-    await page
-      .getByRole('button', { name: t('content.download') })
-      .last()
-      .click();
-    await waitForText(t('dictionary.randomWords'));
+  lookup: async (driver) => {
+    const { press, capture, type, page } = driver;
+    await openDownloadedDictionary(driver);
     for (const [name, query] of Object.entries(QUERIES_BY_NAME)) {
       await type('dictionary.search', query);
       await capture(`search-${name}`);
@@ -30,14 +35,9 @@ export const lookupFlows = {
       .click();
     await capture('tap-phrase');
   },
-  entry: async ({ launch, press, pressKey, capture, type, page, t, waitForText }) => {
-    await launch(ONBOARDED);
-    await pressKey('tabs.Dictionary');
-    await page
-      .getByRole('button', { name: t('content.download') })
-      .last()
-      .click();
-    await waitForText(t('dictionary.randomWords'));
+  entry: async (driver) => {
+    const { press, pressKey, capture, type, page, t } = driver;
+    await openDownloadedDictionary(driver);
     for (const headword of ENTRY_HEADWORDS) {
       await type('dictionary.search', headword);
       await press(headword);
