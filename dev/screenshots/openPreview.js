@@ -117,6 +117,7 @@ export const openPreview = async ({ browser, api, apiPort, variant, outputDirect
       network.state = state;
       await context.setOffline(state === 'offline');
     },
+    /** Keeps its first match. If the screen that is leaving has the same `name`, wait for the next screen first. */
     press: (name) => findControl(name).click(),
     pressKey: (key, options) => findControl(t(key, options)).click(),
     type: (key, text) =>

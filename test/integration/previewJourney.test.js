@@ -19,7 +19,13 @@ beforeAll(async () => {
   exportPreview({ stdio: 'pipe' });
   [server, browser] = await Promise.all([startRealServer(), launchChromium()]);
 }, 900_000);
+afterEach(() => server.start());
 afterAll(() => Promise.all([browser.close(), server.close()]));
+
+const passIntroduction = async ({ page, press }) => {
+  await page.getByRole('heading', { name: /^New words?$/ }).waitFor();
+  await press('Continue');
+};
 
 const answerExercise = async ({ press }, { type, options, answer }) => {
   const labelsByType = {
@@ -56,7 +62,7 @@ test('on screen, a guest finishes a lesson with the server stopped, signs in and
   await press('Continue');
   for (const [index, exercise] of lesson.exercises.entries()) {
     for (const { exerciseIndex } of introductions)
-      if (exerciseIndex === index) await press('Continue');
+      if (exerciseIndex === index) await passIntroduction(preview);
     await answerExercise(preview, exercise);
   }
   await waitForText('Perfect!');

@@ -30,8 +30,10 @@ const waitUntil = async (description, readValue) => {
   throw new Error(`timed out waiting for ${description}`);
 };
 
+const isRunning = (child) => child?.exitCode === null && child.signalCode === null;
+
 const stopProcess = async (child) => {
-  if (child.exitCode === null && child.kill()) await once(child, 'exit');
+  if (isRunning(child) && child.kill()) await once(child, 'exit');
 };
 
 const replacePath = (url, pathname) => Object.assign(new URL(url), { pathname }).href;
@@ -66,6 +68,7 @@ export const startRealServer = async ({ environment } = {}) => {
   let server;
 
   const start = async () => {
+    if (isRunning(server)) return;
     server = spawn(EXECUTABLE_PATH, {
       cwd: SERVER_DIRECTORY,
       env,
