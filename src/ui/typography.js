@@ -1,9 +1,8 @@
-import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import { NotoSansBengali_400Regular } from '@expo-google-fonts/noto-sans-bengali/400Regular';
 import { NotoSansBengali_700Bold } from '@expo-google-fonts/noto-sans-bengali/700Bold';
 
 export const FONT_ASSETS = {
-  Montserrat_700Bold,
+  Montserrat_700Bold: require('../../assets/fonts/Montserrat-Bold-Latin.ttf'),
   NotoSansBengali_400Regular,
   NotoSansBengali_700Bold,
 };
