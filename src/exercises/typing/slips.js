@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-import knownWords from '../../../assets/knownWords.json';
+import { isDictionaryWord } from './knownWords';
 import { convertToBritishSpelling } from './spelling';
 
 const WORD_PATTERN = /[a-z]+(?:'[a-z]+)?/gi;
@@ -21,7 +21,7 @@ export const listWords = (text) => text.toLowerCase().match(WORD_PATTERN) ?? [];
 
 /** Whether lower-case `word` is a headword or an inflected form, in either spelling. */
 export const isKnownWord = (word) =>
-  knownWords.includes(` ${word} `) || convertToBritishSpelling(word) !== word;
+  isDictionaryWord(word) || convertToBritishSpelling(word) !== word;
 
 export const restoreApostrophes = (text) =>
   BARE_CONTRACTION_PATTERNS.reduce((result, pattern) => result.replace(pattern, "$1'$2"), text);
