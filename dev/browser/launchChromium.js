@@ -4,7 +4,8 @@ import { chromium } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-// Chromium plays this file, a spoken sentence and then silence, in place of a microphone.
+// Chromium loops this file, a spoken sentence and three seconds of silence, in place of a microphone.
+// A recording that starts late hears the next repetition.
 const MICROPHONE_PATH = path.join(__dirname, 'microphone.wav');
 
 /** Launches the browser at CHROMIUM_PATH, or the first one on PATH. */
@@ -21,7 +22,7 @@ export const launchChromium = () => {
       '--disable-background-networking',
       '--disable-quic',
       '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-audio-capture=${MICROPHONE_PATH}%noloop`,
+      `--use-file-for-fake-audio-capture=${MICROPHONE_PATH}`,
     ],
   });
 };
