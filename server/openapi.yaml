@@ -1470,6 +1470,7 @@ components:
         textEn: { type: string }
         textBn: { type: string }
         pronunciationBn: { type: string }
+        stressedPronunciationBn: { $ref: '#/components/schemas/StressedPronunciation' }
         cueBn: { type: string }
     ActedDialogue:
       type: object
@@ -1486,7 +1487,11 @@ components:
         textEn: { type: string }
         meaningBn: { type: string }
         pronunciationBn: { type: string }
+        stressedPronunciationBn: { $ref: '#/components/schemas/StressedPronunciation' }
         noteBn: { type: string }
+    StressedPronunciation:
+      type: string
+      description: pronunciationBn with each stressed syllable between two pairs of asterisks.
     HeardPhrase:
       type: object
       required: [id, meaningBn, wordings]

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import PronunciationText from '../../src/speaking/PronunciationText';
+import { getPronunciation } from '../../src/speaking/speakingChunks';
 import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
@@ -24,7 +26,8 @@ const calculateFontSize = (text, width) => {
 /** A phrase as large as fits without breaking a word, to hold up to the other person. */
 const LargePrintScreen = ({ route }) => {
   const { t } = useTranslation();
-  const { textEn, meaningBn, pronunciationBn, audioUrl } = route.params.line;
+  const { line } = route.params;
+  const { textEn, meaningBn, audioUrl } = line;
   const fontSize = calculateFontSize(textEn, useWindowDimensions().width);
   return (
     <Screen
@@ -33,7 +36,7 @@ const LargePrintScreen = ({ route }) => {
         <Row gap={12}>
           <Column isFilling>
             <AppText variant="label">{meaningBn}</AppText>
-            <AppText color="textSecondary">{pronunciationBn}</AppText>
+            <PronunciationText text={getPronunciation(line)} />
           </Column>
           <SpeakerButton
             text={textEn}

@@ -8,6 +8,8 @@ import Icon from '../../src/ui/Icon';
 import Row from '../../src/ui/Row';
 import { useTheme } from '../../src/ui/theme';
 import { splitWords } from '../../src/speaking/alignTranscript';
+import PronunciationText from '../../src/speaking/PronunciationText';
+import { getPronunciation } from '../../src/speaking/speakingChunks';
 
 const MAX_LARGE_TEXT_LENGTH = 44;
 const MARK_ICONS = {
@@ -35,7 +37,7 @@ const Word = ({ word, pronunciation, mark, variant }) => {
     >
       <AppText variant={variant}>{word}</AppText>
       {Boolean(pronunciation) && (
-        <AppText color={isMissed ? 'textOnTint' : 'textSecondary'}>{pronunciation}</AppText>
+        <PronunciationText text={pronunciation} color={isMissed ? 'textOnTint' : 'textSecondary'} />
       )}
       {mark && <Icon size={24} {...MARK_ICONS[mark]} />}
     </Column>
@@ -43,9 +45,12 @@ const Word = ({ word, pronunciation, mark, variant }) => {
 };
 
 /** A line to say: each word above its Bangla pronunciation and its mark, if there are any, then the meaning. */
-const LineCard = ({ line: { textEn, pronunciationBn = '', meaningBn, noteBn }, marks }) => {
+const LineCard = ({ line, marks }) => {
+  const { textEn, meaningBn, noteBn } = line;
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  const pronunciations = splitWords(pronunciationBn);
+  const pronunciations = splitWords(getPronunciation(line));
+  const hasStress = pronunciations.some((text) => text.includes('**'));
   const variant = textEn.length > MAX_LARGE_TEXT_LENGTH ? 'heading' : 'title';
   return (
     <Card color="card" style={styles.card}>
@@ -60,6 +65,11 @@ const LineCard = ({ line: { textEn, pronunciationBn = '', meaningBn, noteBn }, m
           />
         ))}
       </Row>
+      {hasStress && (
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('sayIt.stressHint')}
+        </AppText>
+      )}
       {Boolean(meaningBn) && (
         <Column gap={2} style={[styles.meaning, { borderColor: colors.border }]}>
           <AppText isCentered>{meaningBn}</AppText>

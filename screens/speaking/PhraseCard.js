@@ -5,7 +5,9 @@ import { StyleSheet } from 'react-native';
 import ReportButton from '../../src/reports/ReportButton';
 import AddToReviewButton from '../../src/review/AddToReviewButton';
 import { buildPhraseSource } from '../../src/review/cardSources';
+import PronunciationText from '../../src/speaking/PronunciationText';
 import SayItButton from '../../src/speaking/SayItButton';
+import { getPronunciation } from '../../src/speaking/speakingChunks';
 import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
@@ -18,7 +20,7 @@ import Row from '../../src/ui/Row';
 const PhraseCard = ({ line, caption, isDone }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, packId, textEn, meaningBn, pronunciationBn, noteBn, audioUrl } = line;
+  const { id, packId, textEn, meaningBn, noteBn, audioUrl } = line;
   return (
     <Card style={styles.card}>
       <Row style={styles.texts}>
@@ -32,7 +34,7 @@ const PhraseCard = ({ line, caption, isDone }) => {
           <AppText variant="heading" color="primary">
             {textEn}
           </AppText>
-          <AppText color="textSecondary">{pronunciationBn}</AppText>
+          <PronunciationText text={getPronunciation(line)} />
           {Boolean(noteBn) && (
             <AppText variant="caption" color="accent">
               {noteBn}

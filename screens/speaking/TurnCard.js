@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import PronunciationText from '../../src/speaking/PronunciationText';
+import { getPronunciation } from '../../src/speaking/speakingChunks';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
@@ -8,7 +10,8 @@ import Tag from '../../src/ui/Tag';
 import { useTheme } from '../../src/ui/theme';
 
 const getPrompt = (line, round) => {
-  if (round === 'read') return { text: line.textEn, details: [line.pronunciationBn, line.textBn] };
+  if (round === 'read')
+    return { text: line.textEn, pronunciation: getPronunciation(line), meaningBn: line.textBn };
   // A line without a cue keeps its Bangla in the last round too.
   if (round === 'situation' && line.cueBn)
     return { instructionKey: 'rolePlay.answerInEnglish', text: line.cueBn };
@@ -19,7 +22,7 @@ const getPrompt = (line, round) => {
 const TurnCard = ({ line, round }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { instructionKey, text, details = [] } = getPrompt(line, round);
+  const { instructionKey, text, pronunciation, meaningBn } = getPrompt(line, round);
   return (
     <Column isCentered>
       <View style={styles.tag}>
@@ -34,11 +37,12 @@ const TurnCard = ({ line, round }) => {
         <AppText variant="heading" isCentered>
           {text}
         </AppText>
-        {details.filter(Boolean).map((detail) => (
-          <AppText key={detail} color="textSecondary" isCentered>
-            {detail}
+        {Boolean(pronunciation) && <PronunciationText text={pronunciation} isCentered />}
+        {Boolean(meaningBn) && (
+          <AppText color="textSecondary" isCentered>
+            {meaningBn}
           </AppText>
-        ))}
+        )}
       </Card>
     </Column>
   );

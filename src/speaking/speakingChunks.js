@@ -20,6 +20,10 @@ export const listClips = (items) =>
     clips.map(({ audioUrl }) => ({ audioUrl, audioByteCount: audioByteCount / clips.length })),
   );
 
+/** Returns the pronunciation of a phrase or line for PronunciationText. */
+export const getPronunciation = (line) =>
+  line.stressedPronunciationBn ?? line.pronunciationBn ?? '';
+
 /** Returns one of a pack's phrases as a line for Say it. */
 export const buildPhraseLine = (pack, phrase) => ({
   ...phrase,

@@ -38,6 +38,15 @@ test('the model and the recording play back to back', async () => {
   ]);
 });
 
+test('a line with a stressed syllable says what the bold means', async () => {
+  await renderSayIt();
+  expect(screen.queryByText('Stress the part in bold')).toBeNull();
+
+  await press('Next');
+
+  expect(screen.getByText('Stress the part in bold')).toBeOnTheScreen();
+});
+
 test('without a recogniser no word is marked', async () => {
   await renderSayIt();
 

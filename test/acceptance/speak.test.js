@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { FONTS } from '../../src/ui/typography';
 import { advanceTime, press, submitChoice, typeText } from '../renderApp';
 import { pressAll } from '../renderQuiz';
 import { listQueuedAttempts, recordLine, renderSpeak } from '../renderSpeaking';
@@ -25,6 +26,13 @@ test("a pack's audio downloads when asked for", async () => {
   await renderSpeak([PACK, /Download the audio/]);
 
   expect(screen.getByText('The audio is on this phone. It works offline.')).toBeOnTheScreen();
+});
+
+test("a phrase's sound has its stressed syllable in bold", async () => {
+  await renderSpeak([PACK]);
+
+  expect(screen.getByText('আই নিড আ হেলমেট')).toHaveStyle({ fontFamily: FONTS.regular });
+  expect(screen.getByText('হেল')).toHaveStyle({ fontFamily: FONTS.bold });
 });
 
 test('a started pack continues at its next phrase after a restart', async () => {

@@ -1,3 +1,4 @@
+import { buildPronunciation } from '../../src/dictionary/respellInBangla';
 import { buildContent } from './content';
 
 const SVG = '<svg viewBox="0 0 1 1"></svg>';
@@ -29,11 +30,11 @@ const buildPack = (id, titleEn, titleBn, phrases) => ({
   titleBn,
   svg: SVG,
   scene: 3,
-  phrases: phrases.map(([textEn, meaningBn, pronunciationBn], index) => ({
+  phrases: phrases.map(([textEn, meaningBn, respelling], index) => ({
     id: `${id}-${index}`,
     textEn,
     meaningBn,
-    pronunciationBn,
+    ...buildPronunciation(respelling),
   })),
   dialogue: DIALOGUE,
   listening: [
@@ -57,7 +58,7 @@ export const buildSpeakingContent = () => ({
   phrasePacks: [
     buildPack('site', 'Site safety', 'সাইটে', [
       ['This vest is too small.', 'এই ভেস্টটা বেশি ছোট।', 'দিস ভেস্ট ইজ টু স্মল'],
-      ['I need a helmet.', 'আমার হেলমেট লাগবে।', 'আই নিড আ হেলমেট'],
+      ['I need a helmet.', 'আমার হেলমেট লাগবে।', 'আই নিড আ **হেল**মেট'],
     ]),
     buildPack('salary', 'Unpaid salary', 'পাওনা টাকা', [
       ['I have not been paid.', 'আমি বেতন পাইনি।', 'আই হ্যাভ নট বিন পেইড'],

@@ -5,7 +5,7 @@ import InputRow from '../inputs/InputRow';
 import ListInput from '../inputs/ListInput';
 import TextInput from '../inputs/TextInput';
 import Section from '../ui/Section';
-import PronunciationInput from './PronunciationInput';
+import StressedPronunciationInput from './StressedPronunciationInput';
 
 const DialogueSection = () => (
   <Section title="Dialogue">
@@ -27,7 +27,7 @@ const DialogueSection = () => (
           <TextInput source={`${path}.speaker`} label="Speaker" hint="A role’s name in English" />
           <TextInput source={`${path}.textEn`} label="Line in English" />
           <TextInput source={`${path}.textBn`} label="Line in Bangla" />
-          <PronunciationInput source={`${path}.pronunciationBn`} englishSource={`${path}.textEn`} />
+          <StressedPronunciationInput path={path} />
           <TextInput
             source={`${path}.cueBn`}
             label="Cue in Bangla"

@@ -3,23 +3,31 @@ import { useMutation } from '@tanstack/react-query';
 import { useNotify } from 'react-admin';
 import { useController, useWatch } from 'react-hook-form';
 
+import { removeStress } from '../../../src/dictionary/respellInBangla';
 import { fetchJson } from '../api/client';
 import TextInput from '../inputs/TextInput';
 import { suggestPronunciation } from './suggestPronunciation';
 
 const lookUpWords = (spelling) => fetchJson('/words', { spelling });
 
-/** While it is blank, the field offers the dictionary's sounds for the text in `englishSource`. */
-const PronunciationInput = ({ source, englishSource, ...props }) => {
+/**
+ * While it is blank or `isOutdated`, the field offers the dictionary's sounds for the text in
+ * `englishSource`. `onValueChange` receives what is typed or suggested, with its stress marks.
+ */
+const PronunciationInput = ({ source, englishSource, isOutdated, onValueChange, ...props }) => {
   const notify = useNotify();
   const { field } = useController({ name: source });
   const textEn = useWatch({ name: englishSource });
+  const changeText = (text) => {
+    field.onChange(removeStress(text));
+    onValueChange?.(text);
+  };
   const suggestion = useMutation({
     mutationFn: () => suggestPronunciation(textEn, lookUpWords),
-    onSuccess: (text) => field.onChange(text),
+    onSuccess: changeText,
     onError: (error) => notify(error.message, { type: 'error' }),
   });
-  const suggestButton = !field.value && Boolean(textEn?.trim()) && (
+  const suggestButton = (!field.value || isOutdated) && Boolean(textEn?.trim()) && (
     <Button
       loading={suggestion.isPending}
       sx={{ flexShrink: 0 }}
@@ -33,6 +41,7 @@ const PronunciationInput = ({ source, englishSource, ...props }) => {
       source={source}
       label="Sound in Bangla"
       hint="One Bangla word for each English word"
+      onChange={({ target }) => changeText(target.value)}
       disabled={suggestion.isPending}
       slotProps={{ input: { endAdornment: suggestButton } }}
       {...props}

@@ -1,18 +1,14 @@
-import { respellWordByWord } from '../../../src/dictionary/respellInBangla';
+import { listRespellings } from '../../../src/dictionary/listRespellings';
 
-const OUTER_PUNCTUATION_PATTERN = /^[^\p{L}\d]+|[^\p{L}\d]+$/gu;
-
-const respellWord = async (text, lookUpWords) => {
-  const spelling = text.replace(OUTER_PUNCTUATION_PATTERN, '').replaceAll('’', "'").toLowerCase();
-  const entries = spelling ? await lookUpWords(spelling) : [];
-  // An entry has only its headword's IPA, and "read" or "live" has more than one.
-  const ownEntries = entries.filter(({ headword }) => headword.toLowerCase() === spelling);
-  const respellings = new Set(ownEntries.map(respellWordByWord));
-  return (respellings.size === 1 && [...respellings][0]) || text;
+const suggestRespelling = async (word, lookUpWords) => {
+  const respellings = await listRespellings(word, lookUpWords);
+  // The first form of "the" is understood before a vowel too.
+  const isCertain = respellings.length === 1 || word.toLowerCase() === 'the';
+  return isCertain ? respellings[0] : word;
 };
 
-/** Respells each word of `textEn` from its dictionary entry. A word without one certain sound stays in English. */
+/** Respells each word of `textEn`, with its stress. A word without one certain sound stays in English. */
 export const suggestPronunciation = async (textEn, lookUpWords) => {
   const words = textEn.trim().split(/\s+/);
-  return (await Promise.all(words.map((word) => respellWord(word, lookUpWords)))).join(' ');
+  return (await Promise.all(words.map((word) => suggestRespelling(word, lookUpWords)))).join(' ');
 };

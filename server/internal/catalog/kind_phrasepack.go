@@ -41,13 +41,15 @@ type PhrasePack struct {
 	Recordings
 }
 
-// Phrase is something that the learner says.
+// Phrase is something that the learner says. Its stress has its own field, because app 1.1.0 shows
+// PronunciationBn as plain text.
 type Phrase struct {
-	ID              string `json:"id"`
-	TextEn          string `json:"textEn"`
-	MeaningBn       string `json:"meaningBn"`
-	PronunciationBn string `json:"pronunciationBn"`
-	NoteBn          string `json:"noteBn,omitempty"`
+	ID                      string `json:"id"`
+	TextEn                  string `json:"textEn"`
+	MeaningBn               string `json:"meaningBn"`
+	PronunciationBn         string `json:"pronunciationBn"`
+	StressedPronunciationBn string `json:"stressedPronunciationBn,omitempty"`
+	NoteBn                  string `json:"noteBn,omitempty"`
 }
 
 // HeardPhrase is something that the other person says, in several wordings. The pack's other
@@ -119,7 +121,7 @@ func (c checker) checkPhrases(phrases []Phrase) (ids []string) {
 		phraseChecker.checkEnglish("textEn", phrase.TextEn)
 		phraseChecker.checkRange("textEn", "word count", len(strings.Fields(phrase.TextEn)), 1, 14)
 		phraseChecker.checkBangla("meaningBn", phrase.MeaningBn)
-		phraseChecker.checkPronunciation("pronunciationBn", phrase.PronunciationBn, phrase.TextEn)
+		phraseChecker.checkStressedPronunciation(phrase.PronunciationBn, phrase.StressedPronunciationBn, phrase.TextEn)
 		phraseChecker.checkOptionalText("noteBn", phrase.NoteBn)
 		ids = append(ids, phrase.ID)
 	}

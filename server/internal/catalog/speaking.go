@@ -9,7 +9,12 @@ import (
 
 const sceneCount = 8
 
-var latinWordPattern = regexp.MustCompile(`[A-Za-z]+`)
+var (
+	latinWordPattern = regexp.MustCompile(`[A-Za-z]+`)
+	// A stress mark after a virama would split a conjunct, and one before a sign would part it from its letter.
+	splitLetterPattern  = regexp.MustCompile(`\x{09CD}\*|\*[\p{M}\x{200C}\x{200D}]`)
+	stressedTextPattern = regexp.MustCompile(`\*\*([^*\s]+)\*\*`)
+)
 
 // castNames are the people that the app can draw.
 var castNames = []string{
@@ -48,8 +53,9 @@ type Role struct {
 // ActedLine is one turn of a Dialogue. CueBn says what the speaker wants, without translating the line.
 type ActedLine struct {
 	DialogueLine
-	PronunciationBn string `json:"pronunciationBn,omitempty"`
-	CueBn           string `json:"cueBn,omitempty"`
+	PronunciationBn         string `json:"pronunciationBn,omitempty"`
+	StressedPronunciationBn string `json:"stressedPronunciationBn,omitempty"`
+	CueBn                   string `json:"cueBn,omitempty"`
 }
 
 // recordedItem is an item with Recordings.
@@ -125,9 +131,26 @@ func (c checker) checkPronunciation(field, pronunciationBn, textEn string) {
 	if word := latinWordPattern.FindString(pronunciationBn); word != "" {
 		c.addProblem(field, "has the English word %q; write its sound in Bangla", word)
 	}
+	if strings.Contains(pronunciationBn, "*") {
+		c.addProblem(field, "has a stray *")
+	}
 	expectedCount := len(strings.Fields(textEn))
 	if wordCount := len(strings.Fields(pronunciationBn)); wordCount != expectedCount {
 		c.addProblem(field, "has %d words, expected %d: one for each word of %q", wordCount, expectedCount, textEn)
+	}
+}
+
+// checkStressedPronunciation also requires stressedBn, if set, to be pronunciationBn with whole letters
+// between "**". Every problem is on "pronunciationBn", because the console edits both fields in that input.
+func (c checker) checkStressedPronunciation(pronunciationBn, stressedBn, textEn string) {
+	const field = "pronunciationBn"
+	switch {
+	case stressedBn != "" && stressedTextPattern.ReplaceAllString(stressedBn, "$1") != pronunciationBn:
+		c.addProblem(field, "%q must be %q with ** before and after each stressed syllable", stressedBn, pronunciationBn)
+	case splitLetterPattern.MatchString(stressedBn):
+		c.addProblem(field, "has ** inside a conjunct or before a vowel sign: %q", stressedBn)
+	default:
+		c.checkPronunciation(field, pronunciationBn, textEn)
 	}
 }
 
@@ -155,8 +178,8 @@ func (c checker) checkDialogue(dialogue Dialogue, needsHelp bool) {
 		lineChecker.checkEnum("speaker", line.Speaker, speakers)
 		lineChecker.checkEnglish("textEn", line.TextEn)
 		lineChecker.checkBangla("textBn", line.TextBn)
-		if needsHelp || line.PronunciationBn != "" {
-			lineChecker.checkPronunciation("pronunciationBn", line.PronunciationBn, line.TextEn)
+		if needsHelp || line.PronunciationBn != "" || line.StressedPronunciationBn != "" {
+			lineChecker.checkStressedPronunciation(line.PronunciationBn, line.StressedPronunciationBn, line.TextEn)
 		}
 		if needsHelp || line.CueBn != "" {
 			lineChecker.checkBangla("cueBn", line.CueBn)

@@ -35,7 +35,6 @@ func TestPhrasePackProblemNamesItsField(t *testing.T) {
 	changes := map[string]func(pack *catalog.PhrasePack){
 		"phrases":                   func(pack *catalog.PhrasePack) { pack.Phrases = pack.Phrases[:14] },
 		"phrases.0.pronunciationBn": func(pack *catalog.PhrasePack) { pack.Phrases[0].PronunciationBn = "হিয়ার" },
-		"phrases.1.pronunciationBn": func(pack *catalog.PhrasePack) { pack.Phrases[1].PronunciationBn += "chairs" },
 		"dialogue.roles.0.cast":     func(pack *catalog.PhrasePack) { pack.Dialogue.Roles[0].Cast = "pilot" },
 		"dialogue.lines.0.speaker":  func(pack *catalog.PhrasePack) { pack.Dialogue.Lines[0].Speaker = "Pilot" },
 		"dialogue.lines.1.cueBn":    func(pack *catalog.PhrasePack) { pack.Dialogue.Lines[1].CueBn = "" },
@@ -52,6 +51,30 @@ func TestPhrasePackProblemNamesItsField(t *testing.T) {
 			problems := pack.Validate()
 			require.Len(t, problems, 1)
 			assert.Equal(t, expectedField, problems[0].Field)
+		})
+	}
+}
+
+func TestPronunciationProblemNamesItsCause(t *testing.T) {
+	cases := map[string]struct{ pronunciationBn, stressedBn, expectedMessage string }{
+		"a missing word":           {"ডক্টর", "**ড**ক্টর", "has 1 words, expected 2"},
+		"an English word":          {"আ doctor", "", `has the English word "doctor"`},
+		"marks in the plain field": {"আ **ড**ক্টর", "", "has a stray *"},
+		"an outdated stress":       {"আ ডক্টর", "আ **টি**চার", "before and after each stressed syllable"},
+		"an unclosed mark":         {"আ ডক্টর", "আ **ডক্টর", "before and after each stressed syllable"},
+		"a split conjunct":         {"আ ডক্টর", "আ **ডক্**টর", "inside a conjunct"},
+		"a split vowel sign":       {"আ ডাক্টর", "আ **ড**াক্টর", "before a vowel sign"},
+	}
+	for name, testCase := range cases {
+		t.Run(name, func(t *testing.T) {
+			pack := readPack(t)
+			phrase := &pack.Phrases[0]
+			phrase.TextEn, phrase.PronunciationBn, phrase.StressedPronunciationBn = "A doctor.", testCase.pronunciationBn, testCase.stressedBn
+
+			problems := pack.Validate()
+
+			require.Len(t, problems, 1)
+			assert.Contains(t, problems[0].Message, testCase.expectedMessage)
 		})
 	}
 }

@@ -10,7 +10,7 @@ import TextInput from '../../inputs/TextInput';
 import TitleInputs from '../../inputs/TitleInputs';
 import ClipsSection from '../../speaking/ClipsSection';
 import DialogueSection from '../../speaking/DialogueSection';
-import PronunciationInput from '../../speaking/PronunciationInput';
+import StressedPronunciationInput from '../../speaking/StressedPronunciationInput';
 import Section from '../../ui/Section';
 import SvgInput from '../pictureSet/SvgInput';
 
@@ -56,10 +56,7 @@ const PhrasePackForm = () => (
           <>
             <TextInput source={`${path}.textEn`} label="English" />
             <TextInput source={`${path}.meaningBn`} label="Meaning in Bangla" />
-            <PronunciationInput
-              source={`${path}.pronunciationBn`}
-              englishSource={`${path}.textEn`}
-            />
+            <StressedPronunciationInput path={path} />
             <TextInput source={`${path}.noteBn`} label="Note in Bangla" hint="Optional" />
           </>
         )}

@@ -1,6 +1,7 @@
 package bangla
 
 import (
+	"encoding/json"
 	"regexp"
 	"strings"
 )
@@ -8,31 +9,48 @@ import (
 type pronunciationRules struct {
 	UnreliableSpellingPattern string
 	VowelSoundPattern         string
-	SpellingRules             [][2]string
-	VowelLetterReadings       [][][2]string
-	Steps                     []struct{ Rules [][2]string }
+	WrittenWords              map[string]string
+	LoanwordRules             []replacementRule
+	SpellingRules             []replacementRule
+	VowelLetterReadings       [][]replacementRule
+	Steps                     []struct{ Rules []replacementRule }
 }
 
 var (
 	pronunciationData         = mustDecodeData[pronunciationRules]("pronunciation.json")
 	unreliableSpellingPattern = regexp.MustCompile(pronunciationData.UnreliableSpellingPattern)
 	vowelSoundPattern         = regexp.MustCompile(pronunciationData.VowelSoundPattern)
-	groupReferencePattern     = regexp.MustCompile(`\$(\d)`)
 	respellingPattern         = regexp.MustCompile(`^[\p{Bengali}\x{200D} *]+$`)
 )
 
-// applyRules compiles each pattern as it goes, since a reply respells only one entry.
-func applyRules(text string, rules [][2]string) string {
+// replacementRule is decoded from [pattern, replacement].
+type replacementRule struct {
+	pattern     *regexp.Regexp
+	replacement string
+}
+
+// UnmarshalJSON implements json.Unmarshaler.
+func (rule *replacementRule) UnmarshalJSON(data []byte) (err error) {
+	var pair [2]string
+	if err := json.Unmarshal(data, &pair); err != nil {
+		return err
+	}
+	// Go would read a letter after $1 as part of the group's name.
+	rule.replacement = regexp.MustCompile(`\$(\d)`).ReplaceAllString(pair[1], "$${$1}")
+	rule.pattern, err = regexp.Compile(pair[0])
+	return err
+}
+
+func applyRules(text string, rules []replacementRule) string {
 	for _, rule := range rules {
-		// Go would read a letter after $1 as part of the group's name.
-		text = regexp.MustCompile(rule[0]).ReplaceAllString(text, groupReferencePattern.ReplaceAllString(rule[1], "$${$1}"))
+		text = rule.pattern.ReplaceAllString(text, rule.replacement)
 	}
 	return text
 }
 
 // addVowelLetters puts after each vowel sound the letter that spells it, as in ə{e}, or {} if the two cannot be paired.
 func addVowelLetters(ipa, spelling string) string {
-	text := applyRules(strings.ToLower(spelling), pronunciationData.SpellingRules)
+	text := applyRules(spelling, pronunciationData.SpellingRules)
 	var letters string
 	for _, rules := range pronunciationData.VowelLetterReadings {
 		if reading := applyRules(text, rules); len(reading) == len(vowelSoundPattern.FindAllString(ipa, -1)) {
@@ -45,6 +63,20 @@ func addVowelLetters(ipa, spelling string) string {
 		letters = letters[len(letter):]
 		return sound + "{" + letter + "}"
 	})
+}
+
+// respellWord first applies the loanword rules, which match "spelling:ipa" and change the IPA to
+// that of the word's usual Bangla spelling.
+func respellWord(spelling, ipa string) string {
+	if text, isWritten := pronunciationData.WrittenWords[spelling]; isWritten {
+		return text
+	}
+	_, sound, _ := strings.Cut(applyRules(spelling+":"+ipa, pronunciationData.LoanwordRules), ":")
+	text := addVowelLetters(sound, spelling)
+	for _, step := range pronunciationData.Steps {
+		text = applyRules(text, step.Rules)
+	}
+	return text
 }
 
 // Respell returns an entry's sound in Bangla script, with each stressed syllable between "**". It is
@@ -61,10 +93,7 @@ func Respell(headword, ipa string) string {
 		spellings = make([]string, len(sounds))
 	}
 	for index := range sounds {
-		sounds[index] = addVowelLetters(sounds[index], spellings[index])
-		for _, step := range pronunciationData.Steps {
-			sounds[index] = applyRules(sounds[index], step.Rules)
-		}
+		sounds[index] = respellWord(strings.ToLower(spellings[index]), sounds[index])
 	}
 	return respellingPattern.FindString(strings.Join(sounds, " "))
 }
