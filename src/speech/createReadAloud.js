@@ -35,7 +35,8 @@ export const createReadAloud = ({ store, apiUrl, speech, audio, mediaCache }) =>
     audio.stopClip();
   };
 
-  const speakText = (text, voiceOptions) => {
+  const speakText = (text, options) => {
+    const { isLocalOnly, ...voiceOptions } = options;
     const playbackId = playbackCount;
 
     const handleVoiceError = ({ identifier }) => {
@@ -44,12 +45,12 @@ export const createReadAloud = ({ store, apiUrl, speech, audio, mediaCache }) =>
       storeVoices(getVoices());
       if (playbackId !== playbackCount) return;
       speech.stop();
-      if (!speakText(text, voiceOptions)) endPlayback(playbackId, false);
+      if (!speakText(text, options)) endPlayback(playbackId, false);
     };
 
     const utterances = splitIntoUtterances(text).map((utterance) => ({
       ...utterance,
-      voice: pickVoice(getVoices(), utterance.language),
+      voice: pickVoice(getVoices(), utterance.language, { isLocalOnly }),
     }));
     const speakableUtterances = utterances.filter(({ voice }) => voice);
     for (const utterance of speakableUtterances) {
@@ -75,7 +76,7 @@ export const createReadAloud = ({ store, apiUrl, speech, audio, mediaCache }) =>
    * or lowers. Resolves to false if there is neither a reachable clip nor a voice.
    * `onEnd({isComplete})` runs once, when playback ends or is stopped.
    */
-  const play = async ({ text, audioUrl, fileUri, rate = 1, pitch, onEnd }) => {
+  const play = async ({ text, audioUrl, fileUri, rate = 1, pitch, isLocalOnly, onEnd }) => {
     stop();
     handlePlaybackEnd = onEnd;
     const playbackId = playbackCount;
@@ -87,7 +88,7 @@ export const createReadAloud = ({ store, apiUrl, speech, audio, mediaCache }) =>
         )
       : fileUri;
     if (playbackId !== playbackCount) return true;
-    if (!uri) return speakText(text, { rate, pitch });
+    if (!uri) return speakText(text, { rate, pitch, isLocalOnly });
     playFile(uri, rate);
     return true;
   };

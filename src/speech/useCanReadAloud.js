@@ -5,7 +5,14 @@ import { pickVoice } from './voices';
 import { selectVoices } from './voicesSlice';
 
 /** A text with any Bangla in it needs a Bangla voice, unless `language` says which part matters. */
-export const useCanReadAloud = ({ text, audioUrl, language = hasBangla(text) ? 'bn' : 'en' }) => {
-  const hasVoice = useSelector((state) => Boolean(pickVoice(selectVoices(state), language)));
+export const useCanReadAloud = ({
+  text,
+  audioUrl,
+  language = hasBangla(text) ? 'bn' : 'en',
+  isLocalOnly,
+}) => {
+  const hasVoice = useSelector((state) =>
+    Boolean(pickVoice(selectVoices(state), language, { isLocalOnly })),
+  );
   return hasVoice || Boolean(audioUrl);
 };

@@ -7,15 +7,20 @@ const normalizeTag = ({ language }) => language.toLowerCase().replace('_', '-');
 // iOS lists novelty and robotic voices, such as Bahh and Zarvox, beside its natural ones.
 const UNNATURAL_VOICE_PATTERN = /^com\.apple\.(eloquence|speech\.synthesis\.voice)/;
 
-/** Prefers the language's main region, then a voice that works offline. Never returns another language's voice. */
-export const pickVoice = (voices, language) => {
+const isLocalVoice = ({ identifier }) => !/network/i.test(identifier);
+
+/**
+ * Prefers the language's main region, then a voice that works offline, which `isLocalOnly` requires.
+ * Never returns another language's voice.
+ */
+export const pickVoice = (voices, language, { isLocalOnly } = {}) => {
   const calculateScore = (voice) =>
-    (normalizeTag(voice) === PREFERRED_TAGS[language] ? 2 : 0) +
-    (/network/i.test(voice.identifier) ? 0 : 1);
+    (normalizeTag(voice) === PREFERRED_TAGS[language] ? 2 : 0) + (isLocalVoice(voice) ? 1 : 0);
   return voices
     .filter(
       (voice) =>
         normalizeTag(voice).split('-')[0] === language &&
+        (isLocalVoice(voice) || !isLocalOnly) &&
         !UNNATURAL_VOICE_PATTERN.test(voice.identifier),
     )
     .sort((first, second) => calculateScore(second) - calculateScore(first))[0];
