@@ -19,6 +19,7 @@ import {
   zPhrasePackChunk,
   zPhrasePackIndexChunk,
   zPictureSetChunk,
+  zPictureSetIndexChunk,
   zReadingChunk,
   zReadingIndexChunk,
   zRolePlayChunk,
@@ -32,6 +33,7 @@ import {
 const CHUNK_SCHEMAS = [
   [/^outline$/, zOutlineChunk],
   [/^unit-/, zUnitChunk],
+  [/^picture-index$/, zPictureSetIndexChunk],
   [/^pictures-/, zPictureSetChunk],
   [/^words-/, zWordChunk],
   [/^wordlist-/, zWordChunk],

@@ -1,7 +1,9 @@
 import { parseResponse } from './client';
 import {
   zDailyWordList,
+  zEntryPicture,
   zExistingWord,
+  zPhraseLookup,
   zWord,
   zWordLookup,
   zWordPatch,
@@ -16,10 +18,19 @@ export const fetchDailyWords = (client, knownDays = []) => {
   return client.request({ url: `/daily-words${query}`, schema: zDailyWordList });
 };
 
-export const lookUpWords = (client, spelling, { includesPhrases = false } = {}) =>
+export const lookUpWords = (client, spelling) =>
+  client.request({ url: `/words?spelling=${encodeURIComponent(spelling)}`, schema: zWordLookup });
+
+export const lookUpPhrases = (client, spelling) =>
   client.request({
-    url: `/words?spelling=${encodeURIComponent(spelling)}&phrases=${includesPhrases}`,
-    schema: zWordLookup,
+    url: `/phrases?spelling=${encodeURIComponent(spelling)}`,
+    schema: zPhraseLookup,
+  });
+
+export const fetchEntryPicture = (client, { unitId, wordId }) =>
+  client.request({
+    url: `/entry-picture?unitId=${unitId}&wordId=${encodeURIComponent(wordId)}`,
+    schema: zEntryPicture,
   });
 
 // The schema's own result is discarded, because a chunk's hash covers unknown fields and their order.

@@ -197,6 +197,7 @@ paths:
                   - $ref: '#/components/schemas/TongueTwisterChunk'
                   - $ref: '#/components/schemas/AdChunk'
                   - $ref: '#/components/schemas/PictureSetChunk'
+                  - $ref: '#/components/schemas/PictureSetIndexChunk'
                   - $ref: '#/components/schemas/PhrasePackChunk'
                   - $ref: '#/components/schemas/PhrasePackIndexChunk'
                   - $ref: '#/components/schemas/RolePlayChunk'
@@ -242,14 +243,38 @@ paths:
           in: query
           required: true
           schema: { type: string, minLength: 1, maxLength: 300, pattern: '^[^\x00]*$' }
-        - name: phrases
-          in: query
-          description: Adds the phrases that begin with a verb among those entries.
-          schema: { type: boolean }
       responses:
         '200':
           description: The entries.
           content: { application/json: { schema: { $ref: '#/components/schemas/WordLookup' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /phrases:
+    get:
+      operationId: lookUpPhrases
+      summary: Up to 80 entries of several words that contain this spelling in any of their forms, the most basic first.
+      security: []
+      parameters:
+        - name: spelling
+          in: query
+          required: true
+          schema: { type: string, minLength: 1, maxLength: 300, pattern: '^[^\x00]*$' }
+      responses:
+        '200':
+          description: The phrases.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PhraseLookup' } } }
+        default: { $ref: '#/components/responses/Failure' }
+  /entry-picture:
+    get:
+      operationId: getEntryPicture
+      summary: One entry's picture, from the unit that the chunk picture-index names for it.
+      security: []
+      parameters:
+        - { name: unitId, in: query, required: true, schema: { type: integer, minimum: 1 } }
+        - { name: wordId, in: query, required: true, schema: { type: string, minLength: 1, maxLength: 300 } }
+      responses:
+        '200':
+          description: The picture.
+          content: { application/json: { schema: { $ref: '#/components/schemas/EntryPicture' } } }
         default: { $ref: '#/components/responses/Failure' }
   /media/{name}:
     get:
@@ -1177,6 +1202,25 @@ components:
         allOf: [$ref: '#/components/schemas/Word']
         x-go-type: catalog.Word
         x-go-type-import: { path: moyna/server/internal/catalog }
+    PhraseSummary:
+      type: object
+      description: What a list shows of a Word, and the spellings by which the app finds it in a sentence.
+      required: [id, headword, pos, cefr, meaningBn, inflectedForms, frequencyBand]
+      properties:
+        id: { type: string }
+        headword: { type: string }
+        pos: { type: string }
+        cefr: { type: string }
+        meaningBn: { type: string }
+        inflectedForms: { type: array, items: { type: string }, description: Only those that contain the requested spelling. }
+        americanSpelling: { type: string }
+        frequencyBand: { type: integer }
+    PhraseLookup: { type: array, items: { $ref: '#/components/schemas/PhraseSummary' } }
+    EntryPicture:
+      type: object
+      required: [svg]
+      properties:
+        svg: { type: string }
     WordChange:
       type: object
       required: [id]
@@ -1438,8 +1482,15 @@ components:
       required: [textEn, svg]
       properties:
         textEn: { type: string }
+        wordId: { type: string, description: The dictionary entry whose first sense the picture shows. }
         picture: { type: string }
         svg: { type: string }
+    PictureSetSummary:
+      type: object
+      required: [id, wordIds]
+      properties:
+        id: { type: integer }
+        wordIds: { type: array, items: { type: string } }
     TongueTwister:
       type: object
       required: [id, lines, level, sound, tipBn]
@@ -1637,6 +1688,7 @@ components:
     ListeningChunk: { type: array, items: { $ref: '#/components/schemas/ListeningItem' } }
     TongueTwisterChunk: { type: array, items: { $ref: '#/components/schemas/TongueTwister' } }
     PictureSetChunk: { type: array, items: { $ref: '#/components/schemas/PictureSet' } }
+    PictureSetIndexChunk: { type: array, items: { $ref: '#/components/schemas/PictureSetSummary' } }
     PhrasePackChunk: { type: array, items: { $ref: '#/components/schemas/PhrasePack' } }
     PhrasePackIndexChunk: { type: array, items: { $ref: '#/components/schemas/PhrasePackSummary' } }
     RolePlayChunk: { type: array, items: { $ref: '#/components/schemas/RolePlay' } }

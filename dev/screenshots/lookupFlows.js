@@ -7,7 +7,7 @@ const QUERIES_BY_NAME = {
   parts: 'red umbrella',
 };
 
-const ENTRY_HEADWORDS = ['brave', 'take', 'responsibility'];
+const ENTRY_HEADWORDS = ['brave', 'take', 'responsibility', 'mango', 'grandmother'];
 
 async function openDownloadedDictionary({ launch, pressKey, page, t, waitForText }) {
   await launch(ONBOARDED);

@@ -32,6 +32,12 @@ export const readingFlows = {
     await type('reading.own.label', NEWS_TEXT);
     await pressKey('reading.own.read');
     await capture('own-text-reader');
+    await page.locator('span', { hasText: /^brunt$/ }).click();
+    await capture('own-text-consent');
+    await pressKey('reading.own.lookup.allow');
+    await waitForText('bear the brunt');
+    await capture('own-text-online');
+    await page.mouse.click(10, 10);
     await pressKey('reading.own.tabs.words');
     await page
       .getByRole('button', { name: t('content.download') })

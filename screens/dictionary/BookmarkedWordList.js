@@ -1,5 +1,5 @@
 import { useContentDownload } from '../../src/content/downloadQueries';
-import { isWordChunkId } from '../../src/dictionary/dictionaryChunks';
+import { isDictionaryChunkId } from '../../src/dictionary/dictionaryChunks';
 import { useLocale } from '../../src/i18n/useLocale';
 import DownloadRow from '../../src/ui/DownloadRow';
 import ItemList from '../../src/ui/ItemList';
@@ -12,7 +12,7 @@ const renderWord = ({ item }) => <WordRow entry={item} />;
 
 const RemainingWordsRow = ({ count }) => {
   const { t, formatByteCount } = useLocale();
-  const download = useContentDownload(isWordChunkId);
+  const download = useContentDownload(isDictionaryChunkId);
   return (
     <DownloadRow
       title={t('bookmarks.needsDictionary', { count })}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useContentDownload } from '../../src/content/downloadQueries';
-import { isWordChunkId } from '../../src/dictionary/dictionaryChunks';
+import { isDictionaryChunkId } from '../../src/dictionary/dictionaryChunks';
 import { useDictionary } from '../../src/dictionary/useDictionary';
 import DownloadView from '../../src/ui/DownloadView';
 import ErrorView from '../../src/ui/ErrorView';
@@ -14,7 +14,7 @@ const DictionaryDownload = () => {
     <ScrollView contentContainerStyle={styles.content}>
       <DownloadView
         title={t('dictionary.downloadTitle')}
-        download={useContentDownload(isWordChunkId)}
+        download={useContentDownload(isDictionaryChunkId)}
       />
     </ScrollView>
   );

@@ -7,10 +7,21 @@ import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
+import PictureTile from '../../src/ui/PictureTile';
 import Row from '../../src/ui/Row';
 import Tag from '../../src/ui/Tag';
 
-const LONG_HEADWORD_LENGTH = 11;
+const PICTURE_SIZE = 76;
+const MAX_DISPLAY_LENGTH = 11;
+const MAX_MEDIUM_LENGTH = 15;
+const PICTURE_WIDTH_IN_LETTERS = 3;
+
+/** Reduces the type of a headword that would otherwise break on a screen 320 points wide. */
+const getHeadwordStyle = (headword, hasPicture) => {
+  const length = headword.length + (hasPicture ? PICTURE_WIDTH_IN_LETTERS : 0);
+  if (length <= MAX_DISPLAY_LENGTH) return null;
+  return hasPicture && length > MAX_MEDIUM_LENGTH ? styles.smallHeadword : styles.mediumHeadword;
+};
 
 // Splitting on the marks puts the stressed syllables at the odd indexes.
 const renderSyllables = (respelling) =>
@@ -24,7 +35,8 @@ const renderSyllables = (respelling) =>
     ),
   );
 
-const WordBanner = ({ word }) => {
+/** A `picture` takes the room of the speaker button, which moves to the second row. */
+const WordBanner = ({ word, picture }) => {
   const { t } = useTranslation();
   const { headword, ipa, pos, cefr, meaningBn, americanSpelling, audioUrl } = word;
   const respelling = respellInBangla(word);
@@ -34,16 +46,27 @@ const WordBanner = ({ word }) => {
     americanSpelling && t('dictionary.americanSpelling', { americanSpelling }),
   ].filter(Boolean);
 
+  const speakerButton = (
+    <SpeakerButton
+      text={headword}
+      audioUrl={audioUrl}
+      size={56}
+      fill="highlight"
+      color="onHighlight"
+    />
+  );
+
   return (
-    <Card color="banner" style={styles.banner}>
-      <Row>
+    <Card color="banner" style={[styles.banner, Boolean(picture) && styles.picturedBanner]}>
+      <Row gap={12}>
+        {Boolean(picture) && <PictureTile picture={picture} tint="yellow" size={PICTURE_SIZE} />}
         <Column isFilling>
           <AppText
             role="heading"
             variant="display"
             maxFontSizeMultiplier={1.1}
             color="onBanner"
-            style={headword.length > LONG_HEADWORD_LENGTH && styles.longHeadword}
+            style={getHeadwordStyle(headword, Boolean(picture))}
           >
             {headword}
           </AppText>
@@ -56,13 +79,7 @@ const WordBanner = ({ word }) => {
             <AppText variant="phonetic" color="onBannerSecondary">{`/${ipa}/`}</AppText>
           </Row>
         </Column>
-        <SpeakerButton
-          text={headword}
-          audioUrl={audioUrl}
-          size={56}
-          fill="highlight"
-          color="onHighlight"
-        />
+        {!picture && speakerButton}
       </Row>
       <Row>
         <Column isFilling gap={6}>
@@ -86,6 +103,7 @@ const WordBanner = ({ word }) => {
           fill="bannerRaised"
           color="onBanner"
         />
+        {Boolean(picture) && speakerButton}
       </Row>
     </Card>
   );
@@ -93,7 +111,9 @@ const WordBanner = ({ word }) => {
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: 16, paddingVertical: 12, borderRadius: 22, gap: 4 },
-  longHeadword: { fontSize: 22, lineHeight: 32 },
+  picturedBanner: { paddingTop: 16, gap: 10 },
+  mediumHeadword: { fontSize: 22, lineHeight: 32 },
+  smallHeadword: { fontSize: 18, lineHeight: 28 },
   sounds: { rowGap: 0 },
 });
 

@@ -34,7 +34,7 @@ const WordEntryScreen = ({ route }) => {
   const { t } = useTranslation();
   const sharing = useSharing();
   const entryState = useWordEntry(route.params);
-  const { index, word, otherEntries } = entryState;
+  const { index, word, picture, phraseIndex, otherEntries } = entryState;
 
   if (!word) {
     return (
@@ -58,10 +58,10 @@ const WordEntryScreen = ({ route }) => {
 
   return (
     <Screen header={header} footer={<AddToReviewButton source={buildEntrySource(word)} />}>
-      <WordBanner word={word} />
+      <WordBanner word={word} picture={picture} />
       <MeaningCard word={word} />
       <LinkedWords word={word} index={index} />
-      {index && <PhraseList word={word} index={index} />}
+      {phraseIndex && <PhraseList word={word} index={phraseIndex} />}
       <WordForms word={word} />
       {otherEntries.length > 0 && <EntryHeading title={t('dictionary.otherUses')} />}
       {otherEntries.map((otherEntry) => (

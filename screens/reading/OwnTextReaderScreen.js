@@ -20,7 +20,7 @@ const OwnTextReader = ({ text }) => {
   const { t } = useTranslation();
   const [tab, setTab] = useState('text');
   const blocks = useMemo(() => buildTextBlocks(text), [text]);
-  const playback = useSentencePlayback(blocks);
+  const playback = useSentencePlayback(blocks, { isLocalOnly: true });
   const hint = (
     <AppText variant="caption" color="textSecondary">
       {t('reading.tapHint')}
@@ -41,7 +41,7 @@ const OwnTextReader = ({ text }) => {
         onSelect={setTab}
       />
       {tab === 'text' ? (
-        <TextReader blocks={blocks} playingIndex={playback.playingIndex} header={hint} />
+        <TextReader isOwnText blocks={blocks} playingIndex={playback.playingIndex} header={hint} />
       ) : (
         <DictionaryGate>
           {(dictionary) => <HardWordList dictionary={dictionary} blocks={blocks} />}

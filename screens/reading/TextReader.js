@@ -20,7 +20,13 @@ const calculateStartFraction = ({ sentences }, sentenceIndex) => {
   return countCharacters(earlierSentences) / countCharacters(sentences);
 };
 
-const TextBlock = memo(function TextBlock({ block, playingIndex, isTranslated, onMeasure }) {
+const TextBlock = memo(function TextBlock({
+  block,
+  playingIndex,
+  isTranslated,
+  isOwnText,
+  onMeasure,
+}) {
   const { colors } = useTheme();
   const textScale = useSelector((state) => state.device.readerTextPercent) / 100;
   const playingStyle = { backgroundColor: colors.highlight, color: colors.onHighlight };
@@ -32,7 +38,7 @@ const TextBlock = memo(function TextBlock({ block, playingIndex, isTranslated, o
       >
         {block.sentences.map(({ index, text }) => (
           <Text key={index} style={index === playingIndex && playingStyle}>
-            <TappableWords text={text} />
+            <TappableWords text={text} isOwnText={isOwnText} />
           </Text>
         ))}
       </AppText>
@@ -46,7 +52,7 @@ const TextBlock = memo(function TextBlock({ block, playingIndex, isTranslated, o
 });
 
 /** Draws the blocks of `buildTextBlocks`, and keeps the sentence `playingIndex` marked and in view. */
-const TextReader = ({ blocks, playingIndex, isTranslated, header, footer }) => {
+const TextReader = ({ blocks, playingIndex, isTranslated, isOwnText, header, footer }) => {
   const listRef = useRef();
   const playingBlockIndex = blocks.findIndex((block) => hasSentence(block, playingIndex));
   const playingBlock = blocks[playingBlockIndex];
@@ -82,6 +88,7 @@ const TextReader = ({ blocks, playingIndex, isTranslated, header, footer }) => {
           block={item}
           playingIndex={index === playingBlockIndex ? playingIndex : null}
           isTranslated={isTranslated}
+          isOwnText={isOwnText}
           onMeasure={handleMeasure}
         />
       )}

@@ -1,5 +1,5 @@
 import { useContentDownload } from '../../src/content/downloadQueries';
-import { isWordChunkId } from '../../src/dictionary/dictionaryChunks';
+import { isDictionaryChunkId, isWordChunkId } from '../../src/dictionary/dictionaryChunks';
 import { useLocale } from '../../src/i18n/useLocale';
 import DownloadRow from '../../src/ui/DownloadRow';
 
@@ -27,7 +27,7 @@ const RoundDownloads = ({ chunkIds }) => (
       isIncluded={(id) => chunkIds.includes(id) && !isWordChunkId(id)}
     />
     {chunkIds.some(isWordChunkId) && (
-      <MissingContentRow name="dictionary" isIncluded={isWordChunkId} />
+      <MissingContentRow name="dictionary" isIncluded={isDictionaryChunkId} />
     )}
   </>
 );

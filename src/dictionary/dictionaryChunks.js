@@ -1,4 +1,9 @@
+import { isPictureChunkId } from '../pictures/pictureChunks';
+
 export const isWordChunkId = (chunkId) => chunkId.startsWith('words-');
+
+/** The dictionary's download includes the pictures of its entries. Search needs only the words. */
+export const isDictionaryChunkId = (chunkId) => isWordChunkId(chunkId) || isPictureChunkId(chunkId);
 
 export const listWordChunks = (content) =>
   content.listChunks().filter(({ id }) => isWordChunkId(id));

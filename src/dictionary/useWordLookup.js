@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { lookUpWords } from '../../api/words';
+import { lookUpPhrases, lookUpWords } from '../../api/words';
 import { HOUR_MS } from '../../utils/dhakaTime';
 import { CONTENT_QUERY_OPTIONS } from '../content/contentQueries';
 import { useDependency } from '../dependencies/useDependency';
@@ -23,26 +23,29 @@ const listSpellings = (text) => {
   return [...new Set(spellings)].filter(Boolean).slice(0, MAX_SPELLING_COUNT);
 };
 
-const fetchEntries = async (publicClient, text, includesPhrases) => {
-  const results = await Promise.all(
-    listSpellings(text).map((spelling, index) =>
-      lookUpWords(publicClient, spelling, { includesPhrases: includesPhrases && index === 0 }),
-    ),
-  );
-  const words = [...new Map(results.flat().map((word) => [word.id, word])).values()];
-  return { words, index: await buildSmallIndex(words) };
+const removeRepeats = (entries) => [...new Map(entries.map((entry) => [entry.id, entry])).values()];
+
+const fetchEntries = async (publicClient, text) => {
+  const spellings = listSpellings(text);
+  const [phrases, ...wordLists] = await Promise.all([
+    lookUpPhrases(publicClient, spellings[0]),
+    ...spellings.map((spelling) => lookUpWords(publicClient, spelling)),
+  ]);
+  const words = removeRepeats(wordLists.flat());
+  // A whole entry comes later, so it replaces its own summary.
+  return { words, index: await buildSmallIndex(removeRepeats([...phrases, ...words])) };
 };
 
 /**
  * Fetches the entries of one word, for a phone without the dictionary. `data` is {words, index}.
- * The words around it are never sent: `includesPhrases` fetches every phrase that a verb begins.
+ * The index also has the phrases that contain the word, so the words around it are never sent.
  */
-export const useWordLookup = (text, { isEnabled, includesPhrases = false }) => {
+export const useWordLookup = (text, { isEnabled }) => {
   const publicClient = useDependency('publicClient');
   return useQuery({
     ...CONTENT_QUERY_OPTIONS,
-    queryKey: ['wordLookup', text.toLowerCase(), includesPhrases],
-    queryFn: () => fetchEntries(publicClient, text, includesPhrases),
+    queryKey: ['wordLookup', text.toLowerCase()],
+    queryFn: () => fetchEntries(publicClient, text),
     staleTime: HOUR_MS,
     enabled: isEnabled,
   });

@@ -6,9 +6,10 @@ const SLOW_RATE = 0.75;
 
 /**
  * Reads the English sentences of `blocks` aloud. A stop keeps the position, so `toggle` resumes with
- * the interrupted sentence. `playingIndex` is a sentence's `index`, or null.
+ * the interrupted sentence. `playingIndex` is a sentence's `index`, or null. `isLocalOnly`
+ * excludes the voices that send their text to a server.
  */
-export const useSentencePlayback = (blocks) => {
+export const useSentencePlayback = (blocks, { isLocalOnly } = {}) => {
   const { playingKey, play, stop } = usePlayback();
   const [lastPosition, setLastPosition] = useState(0);
   const [isSlow, setIsSlow] = useState(false);
@@ -26,7 +27,12 @@ export const useSentencePlayback = (blocks) => {
 
   const playFrom = (startPosition, isSlowRate = isSlow) => {
     const rate = isSlowRate ? SLOW_RATE : 1;
-    const utterances = sentences.map(({ text }, position) => ({ key: position, text, rate }));
+    const utterances = sentences.map(({ text }, position) => ({
+      key: position,
+      text,
+      rate,
+      isLocalOnly,
+    }));
     setHasFinished(false);
     play(utterances.slice(Math.max(0, startPosition)), handleFinish);
   };
@@ -34,6 +40,7 @@ export const useSentencePlayback = (blocks) => {
   return {
     isPlaying,
     isSlow,
+    isLocalOnly,
     hasFinished,
     position: lastPosition,
     sentenceCount: sentences.length,

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import Picture from '../../src/ui/Picture';
 import { buildContent } from '../fakes/content';
-import { press, renderApp } from '../renderApp';
+import { press, renderApp, typeText } from '../renderApp';
 
 const MANGO_SVG = '<svg viewBox="0 0 32 32"><circle r="9" fill="#FCD53F"/></svg>';
 
@@ -38,4 +38,52 @@ test("another unit's picture of the same word is not shown", async () => {
 
   expect(screen.getByText('mango')).toBeOnTheScreen();
   expect(countMangoPictures()).toBe(0);
+});
+
+describe("a dictionary entry's picture", () => {
+  // Unit 9 is beyond the units that download unasked. "courage" is the Word of the Day.
+  const renderWithPicture = (wordId) =>
+    renderCourse([{ id: 9, words: [{ textEn: 'courage', wordId, svg: MANGO_SVG }] }]);
+
+  const downloadDictionary = async () => {
+    await press('Dictionary');
+    await press(/^Download \(/);
+  };
+
+  const openFromSearch = async () => {
+    await typeText('Search in Bangla or English', 'courage');
+    await press(/^courage, noun/);
+  };
+
+  test("is fetched without its unit's other pictures", async () => {
+    const { backend } = await renderWithPicture('courage:noun');
+
+    await press(/courage/);
+
+    expect(countMangoPictures()).toBe(1);
+    expect(backend.requests.filter(({ url }) => url.includes('chunk=pictures-9'))).toEqual([]);
+  });
+
+  test("shows offline after the dictionary's download", async () => {
+    const { setOnline } = await renderWithPicture('courage:noun');
+    await downloadDictionary();
+    await setOnline(false);
+
+    await openFromSearch();
+
+    expect(countMangoPictures()).toBe(1);
+  });
+
+  test.each([
+    ['another part of speech', 'courage:verb'],
+    ['no entry', undefined],
+  ])('is absent if the picture is linked to %s', async (_, wordId) => {
+    await renderWithPicture(wordId);
+    await downloadDictionary();
+
+    await openFromSearch();
+
+    expect(screen.getByRole('heading', { name: 'courage' })).toBeOnTheScreen();
+    expect(countMangoPictures()).toBe(0);
+  });
 });

@@ -115,6 +115,34 @@ describe('without the dictionary', () => {
     expect(screen.getAllByTestId('word-row')[0]).toHaveAccessibleName(/^see off/);
   });
 
+  test('the last word of a phrase offers the phrase first', async () => {
+    await openWithoutDictionary();
+
+    await tapWord('off');
+
+    expect(screen.getAllByTestId('word-row')[0]).toHaveAccessibleName(/^see off/);
+  });
+
+  test('a tap sends no word but the tapped one', async () => {
+    const { backend } = await openWithoutDictionary();
+    const earlierCount = backend.requests.length;
+
+    await tapWord('off');
+
+    expect(backend.requests.slice(earlierCount).map(({ url }) => url)).toEqual([
+      '/phrases?spelling=off',
+      '/words?spelling=off',
+    ]);
+  });
+
+  test('a phrase that contains the word opens its entry', async () => {
+    await openWithoutDictionary();
+
+    await press(/^take courage/);
+
+    expect(screen.getByRole('heading', { name: 'take courage' })).toBeOnTheScreen();
+  });
+
   test("a tapped word's row opens its entry", async () => {
     await openWithoutDictionary();
     await tapWord('saw');

@@ -13,7 +13,7 @@ import {
 } from '../../api/account';
 import { createApiClient } from '../../api/client';
 import { postAttempts, postRecords } from '../../api/progress';
-import { lookUpWords } from '../../api/words';
+import { lookUpPhrases, lookUpWords } from '../../api/words';
 import { buildAttempt } from '../../dev/fakes/storedState';
 import { FIXTURE_CODE } from '../../dev/fixtures/accountRoutes';
 import { DAY_MS, formatTimestamp } from '../../utils/dhakaTime';
@@ -105,7 +105,13 @@ describe.each([
     });
 
     test('an unknown spelling finds nothing', async () => {
-      expect(await lookUpWords(publicClient, 'zzyzx & co', { includesPhrases: true })).toEqual([]);
+      expect(await lookUpWords(publicClient, 'zzyzx & co')).toEqual([]);
+    });
+  });
+
+  describe('GET /phrases', () => {
+    test('an unknown spelling finds nothing', async () => {
+      expect(await lookUpPhrases(publicClient, 'zzyzx & co')).toEqual([]);
     });
   });
 

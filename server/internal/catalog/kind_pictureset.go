@@ -10,7 +10,12 @@ import (
 	"strings"
 )
 
-const maxSVGByteCount = 32 * 1024
+const (
+	// KindPictureSet names the kind of a PictureSet.
+	KindPictureSet = "picture_set"
+
+	maxSVGByteCount = 32 * 1024
+)
 
 // The app draws these with react-native-svg. None loads a resource or runs a script.
 var (
@@ -23,11 +28,12 @@ var (
 
 func init() {
 	register(Kind{
-		Name:         "picture_set",
+		Name:         KindPictureSet,
 		NewItem:      func() Item { return &PictureSet{} },
 		FilePattern:  "pictures/*.json",
 		ParseFile:    parseObject,
 		Collection:   "pictures",
+		IndexChunkID: "picture-index",
 		IDField:      "id",
 		CheckCatalog: findUnknownPictureWords,
 	})
@@ -40,10 +46,17 @@ type PictureSet struct {
 }
 
 // WordPicture belongs to the unit's new word with the same TextEn. Picture names the source of SVG.
+// WordID, if set, names the dictionary entry that shows it, so it must depict that entry's first sense.
 type WordPicture struct {
 	TextEn  string `json:"textEn"`
+	WordID  string `json:"wordId,omitempty"`
 	Picture string `json:"picture,omitempty"`
 	SVG     string `json:"svg"`
+}
+
+type pictureSetSummary struct {
+	ID      int      `json:"id"`
+	WordIDs []string `json:"wordIds"`
 }
 
 // Locate implements Item.
@@ -71,6 +84,11 @@ func (set *PictureSet) DeriveFields(string) error {
 	return nil
 }
 
+// BuildIndexEntry implements IndexedItem.
+func (set PictureSet) BuildIndexEntry() any {
+	return pictureSetSummary{ID: set.ID, WordIDs: set.listWordIDs()}
+}
+
 // Validate returns the picture set's problems.
 func (set PictureSet) Validate() []Problem {
 	c := newChecker()
@@ -81,6 +99,9 @@ func (set PictureSet) Validate() []Problem {
 		wordChecker := c.enterElement("words", index)
 		wordChecker.checkEnglish("textEn", word.TextEn)
 		wordChecker.checkPicture(word.SVG)
+		if word.WordID != "" {
+			wordChecker.checkWordID("wordId", word.WordID)
+		}
 	}
 	return *c.problems
 }
@@ -91,6 +112,16 @@ func (set PictureSet) listTexts() []string {
 		texts[index] = word.TextEn
 	}
 	return texts
+}
+
+func (set PictureSet) listWordIDs() []string {
+	wordIDs := []string{}
+	for _, word := range set.Words {
+		if word.WordID != "" {
+			wordIDs = append(wordIDs, word.WordID)
+		}
+	}
+	return wordIDs
 }
 
 // trimSVG removes what a drawing program writes before the root element.

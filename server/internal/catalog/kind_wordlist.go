@@ -87,7 +87,7 @@ func (c checker) checkWordID(field, wordID string) {
 	}
 }
 
-// findUnknownWordIDs finds the word lists and the units that name an entry which the dictionary lacks.
+// findUnknownWordIDs finds the word lists, units and picture sets that name an entry which the dictionary lacks.
 func findUnknownWordIDs(content Catalog) []Problem {
 	isKnown := map[string]bool{}
 	for _, word := range List[Word](content) {
@@ -108,6 +108,8 @@ func listLinkedWordIDs(item Item) (wordIDs []string) {
 	switch item := item.(type) {
 	case *WordList:
 		return item.WordIDs
+	case *PictureSet:
+		return item.listWordIDs()
 	case *Unit:
 		for _, lesson := range item.Lessons {
 			for _, word := range lesson.NewWords {

@@ -52,3 +52,13 @@ func TestPictureOfAWordThatItsUnitLacksIsRejected(t *testing.T) {
 
 	assert.Equal(t, []catalog.Problem{{Source: "pictures/01.json", Field: "words", Message: `"ball" is not a new word of unit 1`}}, problems)
 }
+
+func TestPictureOfAnEntryThatTheDictionaryLacksIsRejected(t *testing.T) {
+	directory, set := catalogtest.BuildDirectory(), buildPictureSet(circleSVG)
+	set.Words[0].WordID = "ball:verb"
+	directory["pictures/01.json"] = catalogtest.EncodeFile(set)
+
+	_, problems := catalog.Load(directory)
+
+	assert.Contains(t, problems, catalog.Problem{Source: "pictures/01.json", Message: `"ball:verb" is not in the dictionary`})
+}

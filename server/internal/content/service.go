@@ -30,6 +30,9 @@ type Service struct {
 
 	collectionMutex sync.Mutex
 	collections     map[string]cachedCollection
+
+	phraseMutex sync.Mutex
+	phrases     cachedPhrases
 }
 
 type cachedCollection struct {

@@ -3,35 +3,34 @@ package content
 import (
 	"context"
 	"database/sql"
+	"slices"
+	"strconv"
 	"strings"
 
+	"moyna/server/internal/apperror"
 	"moyna/server/internal/catalog"
 )
 
 // LookUpWords returns the published entries that have spelling as their headword, American spelling
-// or inflected form, in any letter case. With includesPhrases, the phrases that begin with a verb
-// among them follow.
-func (service *Service) LookUpWords(ctx context.Context, spelling string, includesPhrases bool) ([]catalog.Word, error) {
-	db := service.DB.WithContext(ctx)
+// or inflected form, in any letter case.
+func (service *Service) LookUpWords(ctx context.Context, spelling string) ([]catalog.Word, error) {
 	// The literal kind lets PostgreSQL use the partial indexes.
-	words, err := ListPublished[catalog.Word](db.Where(`kind = 'word' AND (lower(body ->> 'headword') = @spelling
+	return ListPublished[catalog.Word](service.DB.WithContext(ctx).Where(`kind = 'word' AND (lower(body ->> 'headword') = @spelling
 		OR lower(body ->> 'americanSpelling') = @spelling
 		OR lower(body ->> 'inflectedForms')::jsonb @> jsonb_build_array(CAST(@spelling AS text)))`,
 		sql.Named("spelling", strings.ToLower(spelling))), catalog.KindWord)
-	if err != nil || !includesPhrases {
-		return words, err
+}
+
+// GetEntryPicture returns the picture that the unit's published picture set links to the entry wordID.
+func (service *Service) GetEntryPicture(ctx context.Context, unitID int, wordID string) (catalog.WordPicture, error) {
+	sets, err := ListPublished[catalog.PictureSet](service.DB.WithContext(ctx).Where("id = ?", strconv.Itoa(unitID)), catalog.KindPictureSet)
+	if err != nil {
+		return catalog.WordPicture{}, err
 	}
-	entries := words
-	for _, word := range words {
-		if word.POS != "verb" {
-			continue
+	for _, set := range sets {
+		if index := slices.IndexFunc(set.Words, func(picture catalog.WordPicture) bool { return picture.WordID == wordID }); index >= 0 {
+			return set.Words[index], nil
 		}
-		// An id begins with its headword, and "!" is the character after the space.
-		phrases, err := ListPublished[catalog.Word](db.Where("id > ? AND id < ?", word.Headword+" ", word.Headword+"!"), catalog.KindWord)
-		if err != nil {
-			return nil, err
-		}
-		entries = append(entries, phrases...)
 	}
-	return entries, nil
+	return catalog.WordPicture{}, apperror.New(apperror.NotFound, "unit %d has no picture of word %q", unitID, wordID)
 }

@@ -15,6 +15,11 @@ const PictureSetForm = ({ wasPublished }) => (
             label="Word"
             hint="Exactly as in the unit’s lesson"
           />
+          <TextInput
+            source={`${path}.wordId`}
+            label="Dictionary entry"
+            hint="Such as book:noun. Only if the picture shows that entry’s first meaning."
+          />
           <SvgInput source={`${path}.svg`} />
         </>
       )}
