@@ -65,11 +65,6 @@ const LineCard = ({ line, marks }) => {
           />
         ))}
       </Row>
-      {hasStress && (
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {t('sayIt.stressHint')}
-        </AppText>
-      )}
       {Boolean(meaningBn) && (
         <Column gap={2} style={[styles.meaning, { borderColor: colors.border }]}>
           <AppText isCentered>{meaningBn}</AppText>
@@ -79,6 +74,11 @@ const LineCard = ({ line, marks }) => {
             </AppText>
           )}
         </Column>
+      )}
+      {hasStress && (
+        <AppText variant="caption" color="accent" isCentered>
+          {t('sayIt.stressHint')}
+        </AppText>
       )}
     </Card>
   );
