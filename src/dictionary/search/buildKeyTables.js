@@ -1,7 +1,8 @@
 import { listVerbForms } from './banglaVerbs';
 import { CHEAP_BATCH_SIZE, forEachInBatches } from './batches';
 import { isContraction } from './contractions';
-import { buildLetterSignature, buildSoundKey } from './englishSpelling';
+import { buildSoundKey } from './englishSound';
+import { buildLetterSignature } from './letterSignature';
 import { normalizeBangla, normalizeEnglish } from './normalizeText';
 import { encodeValue, getTier, MEANING_TIERS, SPELLING_TIERS } from './rankedValue';
 import { buildPhoneticKey, listRomanisations } from './romanisation';

@@ -53,11 +53,14 @@ export const measureEditDistance = (typed, target, costs, maxCost = Infinity) =>
   return previousRow[target.length];
 };
 
-/** Converts `{ ab: 0.5 }` to a symmetric `getSubstitutionCost` for the letters a and b. */
+/**
+ * Converts `{ ab: 0.5 }` to a `getSubstitutionCost` in which a typed for b costs 0.5. So does b typed
+ * for a, unless `ba` has its own cost.
+ */
 export const createSubstitutionCosts = (costsByPair, getDefaultCost) => {
   const getIndex = (first, second) => first.charCodeAt(0) * ASCII_SIZE + second.charCodeAt(0);
   const costs = new Float64Array(ASCII_SIZE * ASCII_SIZE).fill(1);
-  const letters = 'abcdefghijklmnopqrstuvwxyzO'.split('');
+  const letters = 'abcdefghijklmnopqrstuvwxyzCO'.split('');
   letters.forEach((first) =>
     letters.forEach((second) => {
       costs[getIndex(first, second)] =

@@ -1,6 +1,6 @@
 import { listNounStems, listVerbStems } from './banglaStems';
 import { listVerbForms, VERB_LEMMAS } from './banglaVerbs';
-import { getPosition, getTier, MEANING_TIERS } from './rankedValue';
+import { encodeValue, getPosition, getTier, MEANING_TIERS } from './rankedValue';
 import { listRomanisations } from './romanisation';
 import { findBanglaBySound } from './romanisedSearch';
 import {
@@ -19,6 +19,8 @@ const ADVERBIAL_POS = ['adverb', 'idiom'];
 const COMMON_NOUN_FACTOR = 8;
 
 const isWholeMeaning = (value) => getTier(value) !== MEANING_TIERS.partOfMeaning;
+
+const markAsPartOfMeaning = (value) => encodeValue(MEANING_TIERS.partOfMeaning, getPosition(value));
 
 // A word's first meaning counts most, but a common word's later meaning beats a rare word's first.
 const getMeaningRank = (value) =>
@@ -40,7 +42,7 @@ export const findMeaningValues = ({ meanings }, text, limit) => {
   if (wholeValues.length === limit) return wholeValues;
   return [
     ...wholeValues,
-    ...selectSmallest(findValuesByPrefix(meanings, `${text} `), limit),
+    ...selectSmallest(findValuesByPrefix(meanings, `${text} `), limit).map(markAsPartOfMeaning),
     ...values.filter((value) => !isWholeMeaning(value)),
   ].slice(0, limit);
 };

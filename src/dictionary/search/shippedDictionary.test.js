@@ -11,6 +11,11 @@ const FIRST_HEADWORDS_BY_QUERY = {
   ofen: 'often',
   onest: 'honest',
   becos: 'because',
+  nolej: 'knowledge',
+  sikret: 'secret',
+  inglish: 'English',
+  frend: 'friend',
+  blak: 'black',
   burned: 'burn',
   goed: 'go',
   ﬁnd: 'find',
@@ -33,6 +38,7 @@ const FIRST_HEADWORDS_BY_QUERY = {
   বানান: 'spelling',
   kheyechi: 'eat',
   pani: 'water',
+  bajare: 'market',
 };
 
 let headwordsByQuery;

@@ -60,11 +60,17 @@ export const findValues = (table, key) => {
   return applyPatch(table, values, findValues, key);
 };
 
-export const findValuesByPrefix = (table, prefix) => {
+/** Returns the indexes, from `start` to before `end`, of the table's own keys that begin with `prefix`. */
+export const findKeyRange = (table, prefix) => {
   const start = findKeyIndex(table, prefix);
   const end = table.keys[start]?.startsWith(prefix)
     ? findKeyIndex(table, prefix + MAX_CODE_UNIT)
     : start;
+  return { start, end };
+};
+
+export const findValuesByPrefix = (table, prefix) => {
+  const { start, end } = findKeyRange(table, prefix);
   const values = table.values.slice(table.offsets[start], table.offsets[end]);
   return applyPatch(table, values, findValuesByPrefix, prefix);
 };
