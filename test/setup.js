@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
@@ -24,6 +25,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 360, height: 4000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 360, height: 80 }),
 }));
+
+// The preset reports version 1000, for which React Navigation loads the deprecated InteractionManager.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 // Hermes has neither, so no code may depend on them.
 delete Intl.PluralRules;
