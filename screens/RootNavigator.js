@@ -15,10 +15,10 @@ import { useLogScreen } from '../src/environment/useLogScreen';
 import { selectProfileId, updateOwner } from '../src/owner/ownerSlice';
 import { useReadAloud } from '../src/speech/useReadAloud';
 import Column from '../src/ui/Column';
+import DoubleTapOverlay from '../src/ui/DoubleTapOverlay';
 import { useTheme } from '../src/ui/theme';
 import { useToast } from '../src/ui/ToastProvider';
 import AdOverlay from './ads/AdOverlay';
-import DoubleTapOverlay from './navigation/DoubleTapOverlay';
 import { ACCOUNT_SCREENS, MAIN_SCREENS, ONBOARDING_SCREENS, SHEET_SCREENS } from './routes';
 
 const Stack = createStackNavigator();
@@ -34,7 +34,7 @@ const renderScreens = (screens) =>
 const renderLayout = ({ state, children }) => (
   <>
     {children}
-    <DoubleTapOverlay routeKey={state.routes[state.index].key} />
+    <DoubleTapOverlay resetKey={state.routes[state.index].key} />
   </>
 );
 

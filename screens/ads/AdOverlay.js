@@ -5,6 +5,7 @@ import ReportButton from '../../src/reports/ReportButton';
 import AppText from '../../src/ui/AppText';
 import Button from '../../src/ui/Button';
 import Column from '../../src/ui/Column';
+import { useDoubleTapOverlay } from '../../src/ui/DoubleTapProvider';
 import IconButton from '../../src/ui/IconButton';
 import Mascot from '../../src/ui/Mascot';
 import PictureTile from '../../src/ui/PictureTile';
@@ -54,6 +55,7 @@ const AdOverlay = ({ campaign, format, onClose, onNavigate }) => {
   const handleClose = () => isClosable && onClose({ isCompleted, isClicked: false });
 
   useBackButton(handleClose);
+  useDoubleTapOverlay();
 
   const handleAction = () => {
     onClose({ isCompleted, isClicked: true });

@@ -31,6 +31,12 @@ const ExitGuard = ({ kind, quizId, isWaitingForHeart, onFinish }) => {
     navigation.dispatch(action);
   };
 
+  // The player stays mounted while it slides away, and so would its dialog, to be pressed again.
+  const handleConfirm = () => {
+    setExitAction(null);
+    handleAbandon(exitAction);
+  };
+
   const handleSuspend = (action) => {
     dispatch(suspendQuiz());
     navigation.dispatch(action);
@@ -53,7 +59,7 @@ const ExitGuard = ({ kind, quizId, isWaitingForHeart, onFinish }) => {
         message={t(getMessageKey(kind))}
         confirmLabel={t('player.exit')}
         cancelLabel={t('player.stay')}
-        onConfirm={() => handleAbandon(exitAction)}
+        onConfirm={handleConfirm}
         onCancel={() => setExitAction(null)}
       />
     )

@@ -17,6 +17,7 @@ import Mascot from '../../src/ui/Mascot';
 import Sheet from '../../src/ui/Sheet';
 import TextButton from '../../src/ui/TextButton';
 import { useToast } from '../../src/ui/ToastProvider';
+import { useExclusiveMutation } from '../../src/ui/useExclusiveMutation';
 import { MINUTE_MS } from '../../utils/dhakaTime';
 import { buildDestinationRoute, DESTINATIONS } from '../navigation/destinations';
 
@@ -37,10 +38,10 @@ const HeartsSheet = ({ hasPausedQuiz, onClose, children }) => {
   const isFull = hearts.count === MAX_HEART_COUNT;
   const refillText = t('hearts.nextHeart', { count: minuteCount });
 
-  const handleWatchAd = async () => {
-    const outcome = await dispatch(showRewardedAd());
-    if (outcome === 'failed') showToast(t('hearts.adFailed'));
-  };
+  const { mutate: watchAd } = useExclusiveMutation({
+    mutationFn: () => dispatch(showRewardedAd()),
+    onSuccess: (outcome) => outcome === 'failed' && showToast(t('hearts.adFailed')),
+  });
 
   const refillOptions = (
     <>
@@ -57,7 +58,7 @@ const HeartsSheet = ({ hasPausedQuiz, onClose, children }) => {
             }
             disabled={rewardCount === 0}
             trailing={null}
-            onPress={handleWatchAd}
+            onPress={() => watchAd()}
           />
           <ListRow
             picture="alarm-clock"

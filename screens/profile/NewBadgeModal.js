@@ -14,7 +14,6 @@ import Confetti from '../../src/ui/Confetti';
 import Dialog from '../../src/ui/Dialog';
 import EntranceView from '../../src/ui/EntranceView';
 import Row from '../../src/ui/Row';
-import DoubleTapOverlay from '../navigation/DoubleTapOverlay';
 
 const OPEN_DELAY_MS = 400;
 
@@ -63,13 +62,7 @@ const NewBadgeModal = () => {
     return () => clearTimeout(timer);
   }, []);
 
-  const isOpen = hasNewBadge && hasDelayPassed && !isAdVisible;
-  return (
-    <>
-      <DoubleTapOverlay routeKey={isOpen ? 'dialog' : 'tab'} />
-      {isOpen && <NewBadgeDialog />}
-    </>
-  );
+  return hasNewBadge && hasDelayPassed && !isAdVisible && <NewBadgeDialog />;
 };
 
 const styles = StyleSheet.create({

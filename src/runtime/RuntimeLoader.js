@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 
 import { DependencyContext } from '../dependencies/useDependency';
 import SettingsThemeProvider from '../settings/SettingsThemeProvider';
+import DoubleTapProvider from '../ui/DoubleTapProvider';
 import ToastProvider from '../ui/ToastProvider';
 import { createRuntime } from './createRuntime';
 import { startBackgroundWork } from './startBackgroundWork';
@@ -56,7 +57,9 @@ const RuntimeLoader = ({ services, i18n, children }) => {
       <Provider store={runtime.store}>
         <QueryClientProvider client={runtime.queryClient}>
           <SettingsThemeProvider>
-            <ToastProvider>{children}</ToastProvider>
+            <ToastProvider>
+              <DoubleTapProvider>{children}</DoubleTapProvider>
+            </ToastProvider>
           </SettingsThemeProvider>
         </QueryClientProvider>
       </Provider>

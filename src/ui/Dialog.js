@@ -2,11 +2,13 @@ import { Modal, ScrollView, StyleSheet } from 'react-native';
 
 import Card from './Card';
 import DoubleTapGuard from './DoubleTapGuard';
+import { useDoubleTapOverlay } from './DoubleTapProvider';
 import { useTheme } from './theme';
 
 /** A centred modal that is open while mounted. */
 const Dialog = ({ onClose, children }) => {
   const { colors } = useTheme();
+  useDoubleTapOverlay();
   return (
     <Modal
       transparent

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDoubleTapOverlay } from './DoubleTapProvider';
 import { SCREEN_MARGIN, useTheme } from './theme';
 import { useBackButton } from './useBackButton';
 
@@ -18,6 +19,7 @@ const Sheet = ({ onClose, children }) => {
   const insets = useSafeAreaInsets();
 
   useBackButton(onClose, useIsFocused());
+  useDoubleTapOverlay();
 
   return (
     <View aria-modal style={StyleSheet.absoluteFill}>

@@ -3,6 +3,7 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
 import { createI18n } from '../i18n/createI18n';
+import DoubleTapProvider from './DoubleTapProvider';
 import Sheet from './Sheet';
 
 // A sheet that stays off screen draws nothing and never reports a change.
@@ -17,7 +18,9 @@ test('a sheet that never appears is closed by a press on its backdrop', async ()
   render(
     <I18nextProvider i18n={createI18n().cloneInstance({ lng: 'en' })}>
       <NavigationContainer>
-        <Sheet onClose={handleClose} />
+        <DoubleTapProvider>
+          <Sheet onClose={handleClose} />
+        </DoubleTapProvider>
       </NavigationContainer>
     </I18nextProvider>,
   );
