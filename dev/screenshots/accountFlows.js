@@ -39,7 +39,7 @@ export const accountFlows = {
     await setNetwork('offline');
     await capture('league-outdated');
     await pressKey('tabs.Profile');
-    await capture('profile');
+    await capture('profile-account');
     for (const [key, name] of [
       ['common.seeAll', 'badges'],
       ['streak.calendar', 'streak'],

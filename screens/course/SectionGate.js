@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   },
   jump: { minHeight: 48, marginTop: 4, paddingHorizontal: 8 },
   narrowScene: { width: '16%' },
-  scene: { width: '36%' },
+  scene: { width: '30%' },
   text: { justifyContent: 'center', padding: 12 },
 });
 

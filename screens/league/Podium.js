@@ -27,7 +27,12 @@ const Podium = ({ entries, onReport }) => {
             {entry && (
               <>
                 <Avatar name={entry.displayName} size={48} fill={color} color="onHighlight" />
-                <AppText variant="captionBold" color="onBanner" numberOfLines={1}>
+                <AppText
+                  variant="captionBold"
+                  color="onBanner"
+                  numberOfLines={1}
+                  style={styles.name}
+                >
                   {entry.displayName || t('league.unnamed')}
                 </AppText>
                 <AppText variant="caption" color="onBannerSecondary">
@@ -59,6 +64,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   entry: { flex: 1, alignItems: 'center' },
+  name: { marginTop: 4 },
   step: { alignSelf: 'stretch', marginTop: 4, borderTopLeftRadius: 12, borderTopRightRadius: 12 },
 });
 

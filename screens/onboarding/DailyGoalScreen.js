@@ -10,6 +10,7 @@ import Header from '../../src/ui/Header';
 import MascotBubble from '../../src/ui/MascotBubble';
 import RadioRow from '../../src/ui/RadioRow';
 import Screen from '../../src/ui/Screen';
+import { useIsCompact } from '../../src/ui/useIsCompact';
 
 const GOAL_TILES = {
   10: { icon: 'leaf', color: 'listening' },
@@ -22,9 +23,11 @@ const DailyGoalScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { dailyGoalXp } = useSelector(selectSettings);
+  const isCompact = useIsCompact();
 
   return (
     <Screen
+      gap={isCompact ? 6 : 12}
       header={<Header title={t('settings.dailyGoal')} />}
       footer={
         <Button label={t('common.continue')} onPress={() => navigation.navigate('AccountChoice')} />

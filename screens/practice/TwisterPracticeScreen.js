@@ -21,6 +21,7 @@ import Screen from '../../src/ui/Screen';
 import SegmentBar from '../../src/ui/SegmentBar';
 import Stepper from '../../src/ui/Stepper';
 import Tag from '../../src/ui/Tag';
+import { useIsCompact } from '../../src/ui/useIsCompact';
 import CountdownRing from './CountdownRing';
 
 const TwisterPracticeScreen = ({ route }) => {
@@ -30,6 +31,7 @@ const TwisterPracticeScreen = ({ route }) => {
   const lineSeconds = useSelector((state) => state.device.twisterLineSeconds);
   const run = useTwisterRun(lines.length, lineSeconds);
   const { status, lineIndex, remainingSeconds, toggleRun, restartRun } = run;
+  const isCompact = useIsCompact();
   useTwisterXp(id, run);
   const header = (
     <Header title={t('twisters.title')}>
@@ -80,7 +82,7 @@ const TwisterPracticeScreen = ({ route }) => {
   return (
     <Screen header={header} footer={speedCard}>
       <SegmentBar segmentCount={lines.length} filledCount={lineIndex + 1} color="selectedBorder" />
-      <Card color="card" style={styles.line}>
+      <Card color="card" style={[styles.line, isCompact && styles.compactLine]}>
         <AppText variant="caption" color="textSecondary">
           {t('twisters.linePosition', { number: lineIndex + 1, total: lines.length })}
         </AppText>
@@ -94,7 +96,7 @@ const TwisterPracticeScreen = ({ route }) => {
           {lines[lineIndex]}
         </AppText>
       </Card>
-      <Column gap={16} isCentered style={styles.controls}>
+      <Column gap={isCompact ? 8 : 16} isCentered style={styles.controls}>
         <CountdownRing remainingSeconds={remainingSeconds} totalSeconds={lineSeconds} />
         <Row gap={24}>
           <IconButton
@@ -122,6 +124,7 @@ const TwisterPracticeScreen = ({ route }) => {
 
 const styles = StyleSheet.create({
   line: { minHeight: 176, alignItems: 'center', justifyContent: 'center' },
+  compactLine: { minHeight: 136 },
   lineText: { fontSize: 24, lineHeight: 36 },
   controls: { flexGrow: 1, justifyContent: 'center' },
   speed: {

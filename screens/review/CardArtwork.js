@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Mascot from '../../src/ui/Mascot';
 import PictureTile from '../../src/ui/PictureTile';
 
-const MIN_SIZE = 56;
+const MIN_SIZE = 44;
 const MAX_SIZE = 168;
 
 /** A word's picture, or else the mascot, in the height that the card's text and the keyboard leave. */

@@ -17,6 +17,7 @@ import Mascot from '../../src/ui/Mascot';
 import Notice from '../../src/ui/Notice';
 import Screen from '../../src/ui/Screen';
 import TextButton from '../../src/ui/TextButton';
+import { useIsCompact } from '../../src/ui/useIsCompact';
 import { getDhakaDate } from '../../utils/dhakaTime';
 import LegalLinks from './LegalLinks';
 
@@ -29,6 +30,7 @@ const SubscriptionScreen = () => {
   const { product, isStoreUnavailable, purchase, manageUrl } = useStoreOffer();
   const restoration = useRestorePurchase();
   const isSubscriber = hasBenefits(status);
+  const isCompact = useIsCompact();
 
   const benefits = [
     { icon: 'infinite', color: 'heart', text: t('subscription.benefitHearts') },
@@ -78,7 +80,7 @@ const SubscriptionScreen = () => {
   return (
     <Screen header={<Header title={t('subscription.title')} />} footer={footer}>
       <Card color="banner" style={styles.banner}>
-        <Mascot pose={isSubscriber ? 'cheer' : 'wave'} size={112} hasDisc />
+        <Mascot pose={isSubscriber ? 'cheer' : 'wave'} size={isCompact ? 64 : 112} hasDisc />
         <AppText variant="heading" color="onBanner" isCentered>
           {t(isSubscriber ? 'subscription.thanks' : 'subscription.headline')}
         </AppText>

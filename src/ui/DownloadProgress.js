@@ -34,6 +34,6 @@ const DownloadProgress = ({ download }) => {
   );
 };
 
-const styles = StyleSheet.create({ controls: { flexShrink: 1, rowGap: 0 } });
+const styles = StyleSheet.create({ controls: { flexShrink: 1, rowGap: 0, columnGap: 24 } });
 
 export default DownloadProgress;

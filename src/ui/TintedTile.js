@@ -19,7 +19,13 @@ const TintedTile = ({ tint, title, subtitle, picture, castName, style, ...props 
       style={[styles.tile, castName && styles.tallTile, style]}
       {...props}
     >
-      <Column style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+      <Column
+        style={[
+          styles.text,
+          castName && styles.textBesideFigure,
+          { flexBasis: MIN_TEXT_WIDTH * fontScale },
+        ]}
+      >
         <AppText variant="label">{title}</AppText>
         {Boolean(subtitle) && (
           <AppText variant="caption" color="textOnTint">
@@ -55,6 +61,8 @@ const styles = StyleSheet.create({
   },
   tallTile: { minHeight: 104 },
   text: { flexGrow: 1, paddingLeft: 12, paddingVertical: 10 },
+  // The figure overlaps the text's column, and its arms reach its own edge.
+  textBesideFigure: { paddingRight: 6 },
   picture: { justifyContent: 'center', paddingRight: 10, paddingLeft: 2 },
   figure: { alignSelf: 'flex-end', marginLeft: -8 },
 });

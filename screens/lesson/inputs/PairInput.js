@@ -98,7 +98,8 @@ const PairInput = ({ exercise, response, answer, onChange }) => {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  cell: { flex: 1, paddingHorizontal: 8, paddingVertical: 4 },
+  // Every tone has a border, so that a matched cell keeps its width.
+  cell: { flex: 1, borderWidth: 2, paddingHorizontal: 8, paddingVertical: 4 },
   tallCell: { minHeight: 60 },
   text: { fontSize: 17 },
 });
