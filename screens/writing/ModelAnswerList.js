@@ -6,10 +6,11 @@ import { getWritingPicture } from '../../src/pictures/topicPictures';
 import ItemList from '../../src/ui/ItemList';
 import ListRow from '../../src/ui/ListRow';
 import MessageView from '../../src/ui/MessageView';
+import Skeleton from '../../src/ui/Skeleton';
 import Tag from '../../src/ui/Tag';
 import { selectDrafts } from '../../src/writing/draftsSlice';
 
-const ModelAnswerList = ({ answers, hasCategoryLabels, header }) => {
+const ModelAnswerList = ({ answers, hasCategoryLabels, header, isLoadingMore }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draftedIds = new Set(useSelector(selectDrafts).map(({ answerId }) => answerId));
@@ -31,11 +32,15 @@ const ModelAnswerList = ({ answers, hasCategoryLabels, header }) => {
       ListHeaderComponent={header}
       renderItem={renderItem}
       ListEmptyComponent={
-        <MessageView
-          pose="search"
-          title={t('writing.noResults')}
-          message={t('writing.noResultsHint')}
-        />
+        isLoadingMore ? (
+          <Skeleton />
+        ) : (
+          <MessageView
+            pose="search"
+            title={t('writing.noResults')}
+            message={t('writing.noResultsHint')}
+          />
+        )
       }
     />
   );

@@ -16,6 +16,7 @@ const TitleSearchResults = ({ text }) => {
         <ModelAnswerList
           hasCategoryLabels
           answers={searchTitles(text)}
+          isLoadingMore={query.isFetching}
           header={<MissingCategoriesNotice query={query} />}
         />
       )}

@@ -94,6 +94,7 @@ describe('with only the paragraphs on the phone and no connection', () => {
     await press(/^Paragraph/);
     await press('Back');
     await app.setOnline(false);
+    return app;
   };
 
   test("Writing's search finds a paragraph", async () => {
@@ -110,6 +111,17 @@ describe('with only the paragraphs on the phone and no connection', () => {
     await typeText('Search titles', 'picnic');
 
     expect(screen.getByText('Not on this phone yet, so not shown here: Letter.')).toBeOnTheScreen();
+  });
+
+  test("Writing's search does not say that no title matches while it fetches the rest", async () => {
+    const { backend, setOnline } = await renderWithParagraphs();
+    backend.intercept = () => new Promise(() => {});
+    await setOnline(true);
+
+    await typeText('Search titles', 'picnic');
+
+    expect(screen.getByLabelText('Loading…')).toBeOnTheScreen();
+    expect(screen.queryByText('No matching title')).toBeNull();
   });
 
   test('Bookmarks lists the bookmarked paragraph', async () => {
