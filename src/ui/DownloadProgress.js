@@ -20,8 +20,8 @@ const DownloadProgress = ({ download }) => {
           {t('content.remaining', { size: formatByteCount(missingByteCount) })}
         </AppText>
         <Row isWrapping style={styles.controls}>
-          {error && <TextButton label={t('common.retry')} onPress={startDownload} />}
-          <TextButton label={t('content.cancelDownload')} onPress={cancelDownload} />
+          {error && <TextButton icon="refresh" label={t('common.retry')} onPress={startDownload} />}
+          <TextButton icon="close" label={t('content.cancelDownload')} onPress={cancelDownload} />
         </Row>
       </Row>
       {error && (
@@ -34,6 +34,6 @@ const DownloadProgress = ({ download }) => {
   );
 };
 
-const styles = StyleSheet.create({ controls: { flexShrink: 1, rowGap: 0, columnGap: 24 } });
+const styles = StyleSheet.create({ controls: { flexShrink: 1, rowGap: 0 } });
 
 export default DownloadProgress;
