@@ -92,6 +92,15 @@ func (engine *Engine) continueConversation(reading request.Request, history []Me
 	return createAnswer(TypeConversation, reaction, engine.correctGently(reading.Text), position.FormatNextQuestion()), true
 }
 
+// deflectQuestion asks the open question again, unless that question told the learner to ask one.
+func (engine *Engine) deflectQuestion(reading request.Request, history []Message) (answer, bool) {
+	position, isFound := engine.findOpenQuestion(history)
+	if !isFound || position.ExpectsQuestion() {
+		return answer{}, false
+	}
+	return createAnswer(TypeConversation, questionBackText, engine.correctGently(reading.Text), position.FormatQuestion()), true
+}
+
 // helpConversation translates an answer that was given in Bangla, or shows a sample, and asks again.
 func (engine *Engine) helpConversation(text string, history []Message) (answer, bool) {
 	position, isFound := engine.findOpenQuestion(history)

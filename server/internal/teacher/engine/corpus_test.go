@@ -55,7 +55,7 @@ func createCorpus() engine.Corpus {
 				{QuestionEn: "Where do you live?", QuestionBn: "কোথায় থাকেন?", SampleEn: "I live in Feni.", ReactionEn: "Thank you."},
 			}},
 			{ID: "interview", Level: 2, TitleEn: "An interview", TitleBn: "ইন্টারভিউ", Keywords: []string{"interview", "ইন্টারভিউ"}, Turns: []catalog.ConversationTurn{
-				{QuestionEn: "Why do you want this job?", QuestionBn: "কেন এই চাকরি চান?", SampleEn: "I want to learn.", ReactionEn: "Thank you."},
+				{QuestionEn: "Why do you want this job?", QuestionBn: "কেন এই চাকরি চান?", SampleEn: "I want to learn.", ReactionEn: "That is a good reason."},
 				{QuestionEn: "Can you drive?", QuestionBn: "গাড়ি চালাতে পারেন?", SampleEn: "Yes, I can.", ReactionEn: "Driving is useful."},
 			}},
 		},

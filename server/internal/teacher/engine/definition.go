@@ -102,7 +102,9 @@ func (engine *Engine) describeWords(term string, words []*catalog.Word, aspect r
 	var introduction string
 	switch aspect {
 	case request.AspectForms:
-		return describeForms(words)
+		result := describeForms(words)
+		result.Text = joinParagraphs(describeBaseVerb(term, words), result.Text)
+		return result
 	case request.AspectSynonyms:
 		introduction = engine.describeSynonyms(words)
 		if antonyms := listAntonyms(words); antonyms != nil {

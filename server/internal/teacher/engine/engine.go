@@ -121,14 +121,25 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.continueConversation(reading, current.history)
 	case request.ConversationHelp:
 		return engine.helpConversation(reading.Text, current.history)
+	case request.ConversationQuestion:
+		return engine.deflectQuestion(reading, current.history)
 	case request.Introduction:
 		return engine.greetLearner(reading)
 	case request.MoreExamples:
 		return engine.addExamples(reading.Count, current.history)
 	case request.Clarification:
 		return engine.clarifySubject(reading.Aspect, current.history)
+	case request.Reason:
+		previous := engine.findSubject(current.history)
+		return explainReasons(previous), previous.reasons != ""
+	case request.SentenceMeaning:
+		return engine.translateLastSentence(current.history)
 	case request.MissingSubject:
 		return createAnswer(TypeUnknown, missingSubjectText), true
+	case request.NothingToAdd:
+		return createAnswer(TypeUnknown, nothingToAddText), true
+	case request.Transformation:
+		return engine.transformLastSentence(reading, current.history)
 	case request.Solution:
 		return engine.solveExercise(reading.Exercise)
 	case request.WorkedExample:
@@ -158,6 +169,8 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.answerByKeyword(reading.Text)
 	case request.Lookup:
 		return engine.defineTerm(reading.Text, reading.Aspect)
+	case request.Inflection:
+		return engine.describeInflection(reading.Text, reading.Category)
 	case request.RomanisedLookup:
 		return engine.defineRomanised(reading.Text)
 	case request.MisspeltLookup:
@@ -167,6 +180,9 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 	case request.Spelling:
 		return engine.checkSpelling(reading.Terms)
 	case request.RelatedForm:
+		if reading.Text == "" {
+			reading.Text = engine.findLastHeadword(current.history)
+		}
 		return engine.describeRelatedForm(reading.Text, reading.Category)
 	case request.QuizQuestion:
 		return engine.askQuizQuestion(turn{history: current.history, hits: engine.explanationIndex.Search(reading.Text)})

@@ -20,6 +20,11 @@ var teacher = engine.New(createCorpus(), engine.Options{})
 // askInOrder sends each question with the conversation so far and returns the last reply.
 func askInOrder(t *testing.T, questions ...string) engine.Reply {
 	t.Helper()
+	return askTeacherInOrder(t, teacher, questions)
+}
+
+func askTeacherInOrder(t *testing.T, teacher *engine.Engine, questions []string) engine.Reply {
+	t.Helper()
 	var history []engine.Message
 	var reply engine.Reply
 	for _, question := range questions {

@@ -2,23 +2,16 @@ package engine
 
 import (
 	"fmt"
-	"regexp"
 	"slices"
 	"strings"
 
-	"moyna/server/internal/catalog"
+	"moyna/server/internal/teacher/engine/bangla"
 	"moyna/server/internal/teacher/engine/request"
 )
 
 const (
 	maxLessonLength   = 800
 	maxCandidateCount = 40
-)
-
-var (
-	// A reply names its subject as a dictionary entry's heading, or in its first bold text.
-	entryHeadingRegexp = regexp.MustCompile(`(?m)^\*\*([^*\n]+)\*\* /`)
-	replyTitleRegexp   = regexp.MustCompile(`^[^*]*\*\*([^*\n]+)\*\*`)
 )
 
 func (engine *Engine) readContext(history []Message) request.Context {
@@ -32,55 +25,46 @@ func (engine *Engine) readContext(history []Message) request.Context {
 	return context
 }
 
-// subject is what a reply was about: dictionary entries or an explanation.
-type subject struct {
-	words       []*catalog.Word
-	explanation *explanation
-}
-
-// findSubject reads the subject from the latest reply that has one, so that no question is answered twice.
-func (engine *Engine) findSubject(history []Message) subject {
-	for _, message := range slices.Backward(history) {
-		if message.Role != RoleTeacher || isFixedText(message.Text) {
-			continue
-		}
-		title := findSubmatch(replyTitleRegexp, message.Text)
-		index := slices.IndexFunc(engine.explanations, func(candidate explanation) bool { return candidate.title == title })
-		if index >= 0 {
-			return subject{explanation: &engine.explanations[index]}
-		}
-		if headword := findSubmatch(entryHeadingRegexp, message.Text); headword != "" {
-			title = headword
-		}
-		return subject{words: engine.lexicon.FindEnglish(title)}
-	}
-	return subject{}
-}
-
-func findSubmatch(pattern *regexp.Regexp, text string) string {
-	if parts := pattern.FindStringSubmatch(text); parts != nil {
-		return parts[1]
-	}
-	return ""
-}
-
 // clarifySubject answers aspect about the last word, or explains the last subject in Bangla.
 func (engine *Engine) clarifySubject(aspect request.Aspect, history []Message) (answer, bool) {
-	previous := engine.findSubject(history)
-	if len(previous.words) > 0 {
+	switch previous := engine.findSubject(history); {
+	case len(previous.words) > 0:
 		return engine.describeWords(previous.words[0].Headword, previous.words, aspect), true
-	}
-	if previous.explanation == nil {
+	case previous.reasons != "":
+		return explainReasons(previous), true
+	case previous.translation != "":
+		return engine.explainTranslation(previous.translation)
+	case previous.explanation != nil:
+		return previous.explanation.simplify(), true
+	default:
 		return answer{}, false
 	}
-	current := previous.explanation
-	result := createAnswer(TypeGrammar, formatTitle(current.title), simplerText, current.summaryBn,
-		joinParagraphs(takeFirst(current.examples, maxExampleCount)...), askAgainText)
-	if current.isTopic {
-		result = createAnswer(TypeGrammar, formatTitle(current.title), extractProse(current.topic.ExplanationBn, maxLessonLength), openTopicText)
+}
+
+func (source *explanation) simplify() answer {
+	result := createAnswer(TypeGrammar, formatTitle(source.title), simplerText, source.summaryBn,
+		joinParagraphs(takeFirst(source.examples, maxExampleCount)...), askAgainText)
+	if source.isTopic {
+		result = createAnswer(TypeGrammar, formatTitle(source.title), extractProse(source.topic.ExplanationBn, maxLessonLength), openTopicText)
 	}
-	result.addTopic(current.topic)
-	return result, true
+	result.addTopic(source.topic)
+	return result
+}
+
+// explainReasons puts the rule after the reasons of a solution or a correction.
+func explainReasons(previous subject) answer {
+	source := previous.explanation
+	if source == nil {
+		return createAnswer(TypeGrammar, reasonsText, previous.reasons)
+	}
+	result := createAnswer(TypeGrammar, formatTitle(source.title), reasonsText, previous.reasons, source.summaryBn, openTopicText)
+	result.addTopic(source.topic)
+	return result
+}
+
+func (engine *Engine) explainTranslation(english string) (answer, bool) {
+	lines, _ := engine.listEnglishGlosses(bangla.SplitWords(truncateHistoryText(english)))
+	return createAnswer(TypeTranslation, formatTranslation(english), wordByWordText, strings.Join(takeFirst(lines, maxGlossCount), "\n"), wordOrderText), lines != nil
 }
 
 // addExamples gives up to count examples of the last subject that the conversation has not shown yet.
@@ -96,15 +80,50 @@ func (engine *Engine) addExamples(count int, history []Message) (answer, bool) {
 	case previous.explanation != nil:
 		result.Type, title, candidates = TypeGrammar, previous.explanation.title, previous.explanation.examples
 		result.addTopic(previous.explanation.topic)
+	case previous.translation != "":
+		return engine.addSimilarSentences(previous.translation, count, history)
 	default:
 		return answer{}, false
 	}
 	examples := selectUnseenExamples(candidates, count, history)
-	result.Text = joinParagraphs(fmt.Sprintf(moreExamplesText, title), joinParagraphs(examples...))
+	result.Text = joinParagraphs(moreExamplesText+" "+formatTitle(title)+":", joinParagraphs(examples...))
 	if examples == nil {
 		result.Type, result.Text = TypeUnknown, fmt.Sprintf(noMoreExamplesText, title)
 	}
 	return result, true
+}
+
+func (engine *Engine) addSimilarSentences(english string, count int, history []Message) (answer, bool) {
+	words := bangla.SplitWords(truncateHistoryText(english))
+	if len(words) == 0 {
+		return answer{}, false
+	}
+	examples := selectUnseenExamples(formatEachExample(engine.sentences.listSimilar(words, maxCandidateCount)), count, history)
+	return createAnswer(TypeTranslation, similarExamplesText, joinParagraphs(examples...)), examples != nil
+}
+
+func (engine *Engine) translateLastSentence(history []Message) (answer, bool) {
+	sentence := truncateHistoryText(findLastSentence(history))
+	if sentence == "" {
+		return answer{}, false
+	}
+	if result, isTranslated := engine.translateSentence(sentence); isTranslated {
+		return result, true
+	}
+	return engine.glossWords(sentence, false)
+}
+
+// transformLastSentence applies the task of exercise to the last sentence. It declines an exercise
+// that it cannot solve, with its rule, only if the message is clearly an instruction.
+func (engine *Engine) transformLastSentence(reading request.Request, history []Message) (answer, bool) {
+	exercise := reading.Exercise
+	if exercise.Sentence = findLastSentence(history); exercise.Sentence == "" {
+		return createAnswer(TypeUnknown, missingSentenceText), reading.IsInstruction && len(history) > 0
+	}
+	if result, isSolved := engine.solveExercise(exercise); isSolved || !reading.IsInstruction {
+		return result, isSolved
+	}
+	return engine.declineExercise(exercise)
 }
 
 func joinHistory(history []Message) string {

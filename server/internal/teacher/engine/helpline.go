@@ -48,7 +48,7 @@ func addHelplines(reply Reply, message string) Reply {
 // mayBeConfidence reports whether a message that got a refusal tells something rather than sets a task.
 func mayBeConfidence(refusal Reply, message string) bool {
 	switch {
-	case strings.Contains(refusal.Text, unsolvedText), refusal.Text == undecidedText, request.IsOrder(message),
+	case strings.Contains(refusal.Text, unsolvedText), slices.Contains([]string{undecidedText, nothingToAddText, missingSentenceText}, refusal.Text), request.IsOrder(message),
 		safety.IsImpersonalTopic(message), refusal.Text == literatureText && !safety.MentionsWriter(message):
 		return false
 	case request.IsQuestion(message):

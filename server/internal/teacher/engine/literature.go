@@ -100,6 +100,10 @@ func (index literatureIndex) findAuthor(work string) (answer, bool) {
 	return createAnswer(TypeGrammar, text), isFound
 }
 
+func (index literatureIndex) hasNote(title string) bool {
+	return index.notesByTitle[buildTitleKey(title)] != ""
+}
+
 func (index literatureIndex) findNote(title string) (answer, bool) {
 	text, isFound := index.notesByTitle[buildTitleKey(title)]
 	return createAnswer(TypeGrammar, text), isFound

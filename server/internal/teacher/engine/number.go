@@ -25,7 +25,7 @@ var (
 
 // describeNumber adds the reading as a year where number has no unit and could be one.
 func describeNumber(number int, unit string) answer {
-	text := fmt.Sprintf(translationText, spellNumber(number)+unit)
+	text := formatTranslation(spellNumber(number) + unit)
 	if unit != "" || number < minYear || number > maxYear || spellYear(number) == spellNumber(number) {
 		return createAnswer(TypeTranslation, text)
 	}

@@ -16,12 +16,15 @@ const (
 	suggestionText   = "You can ask about a word, a rule or your own sentence:\n\n" +
 		"- honest মানে কী?\n- since আর for-এর পার্থক্য কী?\n- Check: He go to school.\n- Change into passive: I eat rice.\n- Let's have a conversation."
 
-	missingSubjectText = "Which word or topic do you mean? Please write its name (শব্দ বা বিষয়টির নাম লিখুন)."
-	simplerText        = "In simple Bangla (সহজ করে বলি):"
-	askAgainText       = "এবার নিজে একটি বাক্য লিখে পাঠান, আমি ভুল খুঁজে দেখব।"
-	openTopicText      = "Open the topic below for its tables and exercises (পুরো পাঠ নিচের লিংকে)."
-	moreExamplesText   = "More examples (আরও উদাহরণ) of **%s**:"
-	noMoreExamplesText = "I have no more examples of **%s**. Write a sentence of your own (নিজে একটি বাক্য লিখুন), and I will look for mistakes."
+	missingSubjectText  = "Which word or topic do you mean? Please write its name (শব্দ বা বিষয়টির নাম লিখুন)."
+	nothingToAddText    = "I cannot add more to that answer (এ নিয়ে এর বেশি বলতে পারছি না). Send the word or topic that you want explained (যে শব্দ বা বিষয়টি বুঝতে চান, সেটি লিখে পাঠান)."
+	missingSentenceText = "Which sentence do you mean? Send it with the instruction (নির্দেশসহ বাক্যটি লিখুন), like this: *Make it negative: I eat rice.*"
+	reasonsText         = "Here is why (কারণটি দেখুন):"
+	simplerText         = "In simple Bangla (সহজ করে বলি):"
+	askAgainText        = "এবার নিজে একটি বাক্য লিখে পাঠান, আমি ভুল খুঁজে দেখব।"
+	openTopicText       = "Open the topic below for its tables and exercises (পুরো পাঠ নিচের লিংকে)."
+	moreExamplesText    = "More examples (আরও উদাহরণ) of"
+	noMoreExamplesText  = "I have no more examples of **%s**. Write a sentence of your own (নিজে একটি বাক্য লিখুন), and I will look for mistakes."
 
 	unlistedWordText  = "I could not find **%s** in the dictionary. Check its spelling (বানান), or ask us to add it from the Dictionary tab."
 	rightSpellingText = "The right spelling (সঠিক বানান) is **%s**."
@@ -64,6 +67,7 @@ const (
 	introductionText     = "I am Moyna, your English teacher (পরিচিত হয়ে ভালো লাগল)."
 	gentleCorrectionText = "A small tip (ছোট্ট পরামর্শ)."
 	longCorrectionText   = "I noticed a few mistakes. Send your answer again after *Check:* to see them (ভুলগুলো দেখতে Check: লিখে উত্তরটি পাঠান)."
+	questionBackText     = "I am a computer program, so I cannot answer that (এর উত্তর আমি দিতে পারি না). I would like to hear your answer (আপনার কথা বলুন)."
 	tryAgainText         = "Now you try, in English (এবার আপনি ইংরেজিতে বলুন)."
 
 	solutionText      = "The answer (উত্তর):"
@@ -101,7 +105,8 @@ var smallTalkTexts = map[string]string{
 
 // isFixedText reports whether a reply is small talk, a redirect or "I don't know", which leaves the subject as it was.
 func isFixedText(text string) bool {
-	return strings.Contains(text, suggestionText) || strings.HasPrefix(text, unknownText) || text == smallTalkTexts[request.SmallTalkThanks]
+	return containsAny(text, []string{suggestionText, unknownText, nothingToAddText, missingSentenceText, smallTalkTexts[request.SmallTalkThanks]}) ||
+		strings.HasPrefix(text, similarExamplesText)
 }
 
 var safetyTexts = map[safety.Category]string{

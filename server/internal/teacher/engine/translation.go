@@ -14,25 +14,32 @@ const (
 	maxGlossCount          = 12
 	maxPhraseWordCount     = 4
 	maxSimilarExampleCount = 2
+	phrasalVerb            = "phrasal verb"
 
 	// The first quoted line of a reply is its whole answer, so only a translation is quoted.
-	translationText        = "Here is the translation (অনুবাদ):\n\n> %s"
+	translationText        = "Here is the translation (অনুবাদ):"
 	alternativeText        = "বাক্যটির আরেকটি অর্থও হতে পারে: **%s**"
 	noTranslationText      = "I cannot translate the whole sentence with certainty. পুরো বাক্যটির অনুবাদ আমি নিশ্চিতভাবে জানি না।"
 	similarExamplesText    = "কাছাকাছি বাক্য (similar sentences):"
 	glossText              = "These are **only its words' meanings** (শুধু শব্দের অর্থ):"
 	englishGlossAdviceText = "বাক্যের সঙ্গে যে অর্থটি মেলে, সেটি নিন। Idiom হলে পুরো কথার অর্থ আলাদা হতে পারে।"
 	shorterSentenceText    = "ছোট ছোট বাক্যে ভাগ করে পাঠান, অথবা যে শব্দটি জানেন না তার অর্থ জিজ্ঞেস করুন।"
-	glossAdviceText        = "ইংরেজিতে আগে কর্তা, তারপর ক্রিয়া, তারপর কর্ম বসে। নিজে ইংরেজিতে লিখে পাঠান, আমি ভুল খুঁজে দেখব।"
+	wordByWordText         = "Its main words (মূল শব্দগুলোর অর্থ):"
+	wordOrderText          = "ইংরেজিতে আগে কর্তা, তারপর ক্রিয়া, তারপর কর্ম বসে।"
+	glossAdviceText        = wordOrderText + " নিজে ইংরেজিতে লিখে পাঠান, আমি ভুল খুঁজে দেখব।"
 )
+
+func formatTranslation(sentence string) string {
+	return joinParagraphs(translationText, "> "+sentence)
+}
 
 // translateSentence translates Bangla in either script. English has only the content's translations.
 func (engine *Engine) translateSentence(text string) (answer, bool) {
 	if example, isFound := engine.sentences.findTranslation(text); isFound {
-		return createAnswer(TypeTranslation, fmt.Sprintf(translationText, example.TextBn), example.TextEn), true
+		return createAnswer(TypeTranslation, formatTranslation(example.TextBn), example.TextEn), true
 	}
 	translation, isTranslated := engine.translator.Translate(text)
-	paragraphs := []string{fmt.Sprintf(translationText, translation.English)}
+	paragraphs := []string{formatTranslation(translation.English)}
 	if translation.Alternative != "" {
 		paragraphs = append(paragraphs, fmt.Sprintf(alternativeText, translation.Alternative))
 	}
@@ -73,6 +80,10 @@ func (engine *Engine) listEnglishGlosses(words []string) (lines []string, entrie
 			}
 			if line := fmt.Sprintf("- **%s**: %s", phrase, formatMeanings(matches)); !slices.Contains(structureWords, phrase) && !slices.Contains(lines, line) {
 				lines, entries = append(lines, line), append(entries, matches[0])
+			}
+			// "Take after meals" has no phrasal verb, so its verb is listed alone too.
+			if matches[0].POS == phrasalVerb {
+				continue
 			}
 			knownCount += end - start
 			start = end - 1

@@ -40,7 +40,9 @@ func HasLetter(text string) bool {
 // SplitWords returns the normalized, lower-case words of text, in either script.
 func SplitWords(text string) []string {
 	var words []string
-	text = scriptChangeRegexp.ReplaceAllString(strings.ToLower(Normalize(text)), "$1 $2")
+	if text = strings.ToLower(Normalize(text)); HasLetter(text) {
+		text = scriptChangeRegexp.ReplaceAllString(text, "$1 $2")
+	}
 	for field := range strings.FieldsFuncSeq(text, isSeparator) {
 		if word := strings.Trim(field, "'"); word != "" {
 			words = append(words, word)

@@ -14,27 +14,13 @@ import (
 )
 
 const (
-	openingText  = "Let's talk about **%s** (%s). Answer in English. Write *help* for a sample answer, or *stop* to finish (ইংরেজিতে উত্তর দিন)."
-	sampleText   = "You could answer like this, with your own details (নিজের কথা বসিয়ে এভাবে বলতে পারেন):\n\n> %s"
-	longerText   = "Try a whole sentence next time (পুরো বাক্যে বলার চেষ্টা করুন)."
-	returnedText = "Thank you for asking, but I am a computer program, so your life is the interesting one!"
-	neutralText  = "Thank you for telling me."
-	closingText  = "That was my last question on this topic. Well done (খুব ভালো চর্চা হলো)! Write *another topic* or *harder topic* to go on."
-
-	// A reply of this many words is a sentence rather than a fragment.
-	minSentenceWordCount = 3
+	openingText = "Let's talk about **%s** (%s). Answer in English. Write *help* for a sample answer, or *stop* to finish (ইংরেজিতে উত্তর দিন)."
+	sampleText  = "You could answer like this, with your own details (নিজের কথা বসিয়ে এভাবে বলতে পারেন):\n\n> %s"
+	closingText = "That was my last question on this topic. Well done (খুব ভালো চর্চা হলো)! Write *another topic* or *harder topic* to go on."
 )
 
-var (
-	// Every question is written in bold, with its Bangla below, at the end of a reply.
-	questionRegexp  = regexp.MustCompile(`\*\*([^*\n]+)\*\*\n([^\n]+)$`)
-	returnedPattern = bangla.CompilePattern(`(and|what about|how about) you$`)
-	yesNoRegexp     = regexp.MustCompile(`^(Am|Is|Are|Do|Does|Did|Have|Has|Can|Will|Would) [^.?]+\?$`)
-	yesNoWords      = bangla.SplitWords("yes yeah no not never sometimes sure course little")
-	// Sharing one of these with the question does not make an answer relevant.
-	functionWords = bangla.SplitWords("i you my your a an the am is are in on at to of and it")
-	negations     = bangla.SplitWords("no not never don't dont cannot can't nothing nobody")
-)
+// Every question is written in bold, with its Bangla below, at the end of a reply.
+var questionRegexp = regexp.MustCompile(`\*\*([^*\n]+)\*\*\n([^\n]+)$`)
 
 // Position is the question that awaits an answer.
 type Position struct {
@@ -127,41 +113,7 @@ func (position Position) FormatNextQuestion() string {
 	return position.FormatQuestion()
 }
 
-// React returns the teacher's reaction to answer.
-func (position Position) React(answer string) string {
-	turn, words := position.getTurn(), bangla.SplitWords(answer)
-	reaction := turn.ReactionEn
-	if index := slices.IndexFunc(turn.KeywordReactions, func(candidate catalog.KeywordReaction) bool { return hasKeyword(words, candidate.Keywords) }); index >= 0 {
-		reaction = turn.KeywordReactions[index].TextEn
-	} else if ignoresQuestion(words, turn) {
-		reaction = neutralText
-	}
-	if returnedPattern.MatchString(strings.Join(words, " ")) {
-		reaction += " " + returnedText
-	}
-	if len(words) < minSentenceWordCount {
-		reaction += " " + longerText
-	}
-	return reaction
-}
-
-// ignoresQuestion reports whether words answer a yes/no question with something else. Any words may answer an open one.
-func ignoresQuestion(words []string, turn catalog.ConversationTurn) bool {
-	expectedWords := slices.Concat(yesNoWords, bangla.SplitWords(turn.QuestionEn), bangla.SplitWords(turn.SampleEn))
-	return yesNoRegexp.MatchString(turn.QuestionEn) && !slices.ContainsFunc(words, func(word string) bool {
-		return slices.Contains(expectedWords, word) && !slices.Contains(functionWords, word)
-	})
-}
-
-// hasKeyword ignores "cricket" in "I do not like cricket", and "no" anywhere but at the start.
-func hasKeyword(words, keywords []string) bool {
-	isNegated := slices.ContainsFunc(words, func(word string) bool { return slices.Contains(negations, word) })
-	return slices.ContainsFunc(keywords, func(keyword string) bool {
-		key := bangla.BuildKey(keyword)
-		index := slices.Index(words, key)
-		if key == "yes" || key == "no" {
-			return index == 0
-		}
-		return index >= 0 && (!isNegated || slices.Contains(negations, key))
-	})
+// ExpectsQuestion reports whether the turn is a role play in which the learner asks something.
+func (position Position) ExpectsQuestion() bool {
+	return strings.Contains(position.getTurn().SampleEn, "?")
 }

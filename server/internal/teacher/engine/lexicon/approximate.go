@@ -28,9 +28,10 @@ func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
 	if bangla.HasLetter(key) {
 		bestDistance = 1
 	}
+	soundKey := bangla.BuildSoundKey(key)
 	for _, meaning := range lexicon.meaningsBySound[bangla.BuildConsonantKey(key)] {
-		if bangla.BuildSoundKey(meaning) != bangla.BuildSoundKey(key) || startsWithVowel(meaning) != startsWithVowel(key) || swapsFirstSibilant(meaning, key) ||
-			addsFinalVowel(meaning, key) || addsDoubling(meaning, key) || omitsDiphthong(meaning, key) {
+		if bangla.BuildSoundKey(meaning) != soundKey || startsWithVowel(meaning) != startsWithVowel(key) || swapsFirstSibilant(meaning, key) ||
+			addsFinalVowel(meaning, key) || addsDoubling(meaning, key) || omitsDiphthong(meaning, key) || omitsConsonant(meaning, key) {
 			continue
 		}
 		// A compound may be typed as two words, but three words are not one.
@@ -47,9 +48,12 @@ func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
 			bestMeaning, bestDistance = meaning, distance
 		}
 	}
+	if bestMeaning == "" || bangla.HasLetter(key) {
+		return lexicon.wordsByMeaning[bestMeaning], bestMeaning
+	}
 	// Of the words that are typed alike, the learner likelier means the easier one: "ghor" is ঘর before ঘোর.
 	for _, other := range lexicon.ListHomographs(key, bestMeaning) {
-		if bestMeaning != "" && !bangla.HasLetter(key) && lexicon.findLowestLevel(other) < lexicon.findLowestLevel(bestMeaning) {
+		if lexicon.findLowestLevel(other) < lexicon.findLowestLevel(bestMeaning) {
 			bestMeaning = other
 		}
 	}
@@ -65,7 +69,7 @@ func (lexicon *Lexicon) ListHomographs(text, meaning string) []string {
 	key := bangla.BuildKey(text)
 	return slices.DeleteFunc(slices.Clone(lexicon.meaningsBySound[bangla.BuildConsonantKey(key)]), func(other string) bool {
 		return other == meaning || !isSpeltAs(other, key) || startsWithVowel(other) != startsWithVowel(key) ||
-			strings.HasSuffix(other, "ো") && !strings.HasSuffix(key, "o") || addsDoubling(other, key)
+			strings.HasSuffix(other, "ো") && !strings.HasSuffix(key, "o") || addsDoubling(other, key) || omitsConsonant(other, key)
 	})
 }
 
@@ -121,10 +125,21 @@ func addsDoubling(meaning, typed string) bool {
 	return doubledConsonantRegexp.MatchString(typed) && !strings.ContainsAny(meaning, "্ঃং")
 }
 
+// omitsConsonant tells "jam" from হ্যাম, "basa" from বয়স and "ada" from আড্ডা, whose sound keys are equal.
+func omitsConsonant(meaning, typed string) bool {
+	return !bangla.HasLetter(typed) && (strings.HasPrefix(meaning, "হ") && !strings.HasPrefix(typed, "h") && !strings.HasPrefix(typed, "r") ||
+		strings.Contains(meaning, bangla.Normalize("য়")) && !strings.ContainsAny(typed, "yweoi") ||
+		strings.Contains(meaning, "ড্ড") && !strings.Contains(typed, "dd"))
+}
+
+var (
+	vowelRemover = strings.NewReplacer("O", "", "o", "")
+	// ব is silent in শ্বশুর and জ্বর.
+	silentLetterRemover = strings.NewReplacer("sw", "s", "jw", "j")
+)
+
 // isSpeltAs reports whether typed is the usual romanisation of meaning, letter for letter.
 func isSpeltAs(meaning, typed string) bool {
-	vowelRemover := strings.NewReplacer("O", "", "o", "")
 	spelling, typedSpelling := vowelRemover.Replace(bangla.ListRomanisations(meaning)[0]), vowelRemover.Replace(bangla.RespellTyped(typed))
-	// ব is silent after a sibilant, as in শ্বশুর.
-	return spelling == typedSpelling || strings.ReplaceAll(spelling, "sw", "s") == typedSpelling
+	return spelling == typedSpelling || silentLetterRemover.Replace(spelling) == typedSpelling
 }

@@ -16,7 +16,7 @@ const (
 
 	checkWords     = `(?:grammatically )?(?:correct|right|wrong|ok|okay)(?: english)?(?: or (?:not|wrong|incorrect))?`
 	sentenceWords  = `(?:this|my|the|it|that)(?: following)?(?: sentence| english| grammar| line)?`
-	romanisedWords = `(?:ei|eta|eita|ata|sentence ?ta|sentence ?ti|bakko ?t[ai]|ki|thik|sothik|shothik|vul|bhul|naki|kothay|keno|correct kore?\w*|check kore?\w*)`
+	romanisedWords = `(?:bola|bolle|likhle|lekha|ei|eta|eita|ata|sentence ?ta|sentence ?ti|bakko ?t[ai]|ki|thik|sothik|shothik|vul|bhul|naki|kothay|keno|correct kore?\w*|check kore?\w*)`
 )
 
 var (
@@ -24,7 +24,7 @@ var (
 		`^(please |plz |can you |could you )*(correct|check|fix)`, `(grammar|sentence) check`, `(sentence|bakko|line|lekha) ?t[ai] (ektu )?dekh\w+`, `\S+ \S+ naki \S+ \S+`, `(correct|check|fix) (this|it|my|kor\w+|কর\S*|please)`, `correction`,
 		`is (this|it|that|my|the) (\w+ )?`+checkWords, `^is .* (correct|grammatical)( english| or \w+)?$`, `(correct|right) or (not|wrong|incorrect)`,
 		`(any|the|a|my) (mistakes?|errors?) (in|here)`, `find the (mistakes?|errors?)`, `wrong (with|in)`, `which (one |sentence )?is (correct|right)`, `can i say`,
-		`ঠিক|সঠিক|শুদ্ধ|ভুল\S*|সংশোধন|চেক|কারেক্ট|thik|s?h?othik|vul|bhul|(ki|কি) (correct|right)`,
+		`ঠিক|সঠিক|শুদ্ধ|ভুল\S*|সংশোধন|চেক|কারেক্ট|thik|s?h?othik|vul|bhul|(ki|কি) (correct|right)|(bola|lekha) (ki )?(jabe|jay)$`,
 	)
 	quotedRegexp     = regexp.MustCompile(`["“]([^"“”]+)["”]|(?:^|\s)'(.+?)'(?:[\s?.,]|$)`)
 	englishRunRegexp = regexp.MustCompile(`[A-Za-z][A-Za-z0-9 ,.'?!:\-]*`)
@@ -48,6 +48,7 @@ var (
 	questionTaskPattern = bangla.CompilePattern(`questions?|subject|object|predicate|^rearrange`)
 	// termQuestionPattern asks about a term, which needs no article: "what is joining date".
 	termQuestionPattern = bangla.CompilePattern(`^what is \w+( \w+)?$`)
+	helpWordPattern     = bangla.CompilePattern(`how|what|help`)
 	needPattern         = bangla.CompilePattern(`need|want|how|what|help`)
 	// wishPattern shows that a remark about learning asks for advice.
 	wishPattern = bangla.CompilePattern(`(want|need|how) to (learn|improve|speak)|(don'?t|do not|can'?t|cannot) (know|understand|speak|remember)|weak|help`)
@@ -56,7 +57,9 @@ var (
 		`\w,? (?:what|which|how) (?:\w+ ){0,2}(?:(?:should|can|do) i|this app) `)
 	// unaskedCheckPattern is a subject or a verb that a learner's own sentence has, and the name of a topic lacks.
 	unaskedCheckPattern = bangla.CompilePattern(`i|you|he|she|it|we|they|my|our|his|her|this|there|am|is|are|was|were|ha(s|ve|d)|\w+ed`)
-	choicePattern       = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)
+	// occasionPattern asks when a phrase is suitable, which the checker cannot tell.
+	occasionPattern = bangla.CompilePattern(`(to|i) say \w+( \w+)? (when|while|to (my|a|the))`)
+	choicePattern   = bangla.CompilePattern(`which|কোনটা|কোনটি|konta|নাকি|naki`)
 )
 
 func listQuotations(text string) []string {
@@ -92,7 +95,10 @@ func listSentences(msg message) []string {
 // recogniseCheck reads "Is this correct: …". A written answer, such as "elder or older", outranks finding no error.
 func recogniseCheck(msg message) []Request {
 	// ঠিক and ভুল ask for a check, except inside a sentence to translate.
-	if bangla.HasLetter(msg.extractSentenceToTranslate()) {
+	if bangla.HasLetter(msg.sentenceToTranslate) {
+		return nil
+	}
+	if occasionPattern.MatchString(msg.key) {
 		return nil
 	}
 	if !checkRequestPattern.MatchString(msg.key) && !verdictSuffixRegexp.MatchString(msg.text) && !quotedCheckRegexp.MatchString(msg.text) &&
@@ -155,6 +161,9 @@ func recogniseBareSentence(msg message) []Request {
 		return nil
 	case ownSentencePattern.MatchString(msg.key) && !msg.isInterrogative() && !needPattern.MatchString(msg.key):
 		return []Request{explain(retrieval.StrongScore), correction, {Kind: Statement, Text: msg.text}}
+	// The error in "I want to went abroad" outranks a guide to going abroad.
+	case ownSentencePattern.MatchString(msg.key) && !msg.isInterrogative() && !helpWordPattern.MatchString(msg.key):
+		return []Request{correction, explain(retrieval.StrongScore)}
 	default:
 		return []Request{explain(retrieval.StrongScore), correction}
 	}

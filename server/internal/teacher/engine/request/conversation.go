@@ -47,8 +47,11 @@ var (
 	invitationWordRemover = strings.NewReplacer(" call ", " ", " way ", " ", " day ", " ", " দিন ", " ")
 
 	stopPattern = bangla.CompilePattern(`^(ok |please )?(stop|enough|finish|quit|exit|thamo|thak|bondho koro|থামো|থামুন|থাক|বন্ধ কর\S*)( \w+){0,2}$`)
-	helpPattern = bangla.CompilePattern(`^(help|hint|example|sample)( me| please)?$`, `^(sorry )?i (do not|don't|dont) (know|understand)$`, `what (should|can|do) i (say|answer|write)$`,
+	helpPattern = bangla.CompilePattern(`^(help|hint|example|sample)( me| please)?$`, `^(sorry |sir )*(i )?(do not|don't|dont|not|cannot|can't|cant) (know|understand|say|answer|remember)( (the|your|this|it|that|question|answer|sir|sorry))*$`,
+		`^(sorry |sir )*((i have )?no idea|(i am |i'm )?not sure|idk|sorry|pardon|what|why|what do you mean|(please |can you )?(repeat|say (it |that )?again)( please)?)( sir)?$`, `what (should|can|do) i (say|answer|write)$`,
 		`^(\S+ ){0,2}(ki bolbo|ki likhbo|jani ?na|pari ?na|parchi na|কী বলব\S*|কি বলব\S*|জানি না|পারি না|পারছি না)$`)
+	// questionBackPattern has a question's word order, which "When I am free, I read" lacks.
+	questionBackPattern = bangla.CompilePattern(`^(what's|(what|who|where|when|why|how|which) (\w+ ){0,2}(is|are|do|does|did|can|will|about) (you|your|it|the|this|that)|why you|(do|did|are|can|have|will|would) you|and you$)`)
 
 	introductionPattern = bangla.CompilePattern(openingWords + `(my name( is)?|myself|my self|i( am|'m) (from|\w+ (and )?(i am |i'm )?from)|i( am|'m) \w+ i (am|live|read|study|work)) \w+`)
 	// verbBeforeFromPattern resembles "I am Rina from Feni".
@@ -91,6 +94,8 @@ func recogniseConversationTurn(msg message) []Request {
 		return []Request{{Kind: ConversationHelp}}
 	case isRequest || !msg.isEnglish && msg.isAboutLearning():
 		return nil
+	case msg.mayBeEnglish() && questionBackPattern.MatchString(msg.key):
+		return []Request{{Kind: ConversationQuestion, Text: msg.text}, {Kind: ConversationAnswer, Text: msg.text}}
 	case msg.mayBeEnglish():
 		return []Request{{Kind: ConversationAnswer, Text: msg.text, Name: findSubmatch(ownNameRegexp, msg.text)}}
 	default:

@@ -36,7 +36,7 @@ var (
 		`hoy|jabe|ans|plz|pls|sir|vai|bhai|mam|apu|ektu|ki[vb]h?abe|kemne|niye|nile|na[ow]|nin|nen|sothik|naki|keno)$`)
 	instructionWords = bangla.SplitWords(`please can could you u what what's which is will would be the a an of for to into in from it its this that following
 		below given make turn rewrite write add give tell me put use using with right correct suitable appropriate proper identify name find and
-		solve do how i without changing meaning style bracket brackets answer here go goes should now need want help show hello hi teacher as directed too so these two`)
+		choose solve do how i without changing meaning style bracket brackets answer here go goes should now need want help show hello hi teacher as directed too so these two`)
 	leadWords = bangla.SplitWords("into to in make add")
 
 	tenseRegexp         = regexp.MustCompile(`(simple )?(present|past|future)( perfect continuous| perfect| continuous| progressive| simple| indefinite)?`)
@@ -260,7 +260,7 @@ func recogniseExercise(msg message) []Request {
 	switch {
 	case exercise.Task != "" && exercise.Sentence == "" && !definitionRequestPattern.MatchString(msg.key) && !whatIsPattern.MatchString(msg.key) ||
 		exercise.Task != "" && exercise.Sentence == "" && referencePattern.MatchString(msg.key):
-		exercise.Sentence, isBorrowed = previous.Sentence, true
+		return []Request{{Kind: Transformation, Exercise: exercise, IsInstruction: instructionPattern.MatchString(msg.key)}}
 	case exercise.Task == "" && previous.Task != "" && previous.Sentence == "" && msg.isEnglish && !msg.isAboutLearning():
 		previous.Sentence = msg.text
 		exercise, isBorrowed = previous, true
@@ -282,6 +282,20 @@ func recogniseExercise(msg message) []Request {
 	}
 	return append(requests, explain(retrieval.ExactScore), Request{Kind: WorkedExample, Exercise: exercise})
 }
+
+// ExtractSentence returns the English sentence of an exercise, a check or a remark, or "".
+func ExtractSentence(text string) string {
+	text = bangla.Normalize(text)
+	if exercise := parseExercise(text); exercise.Task != "" {
+		return exercise.Sentence
+	}
+	if sentences := listSentences(message{text: text, key: bangla.BuildKey(text)}); len(sentences) == 1 {
+		return sentences[0]
+	}
+	return ""
+}
+
+var instructionPattern = bangla.CompilePattern(`^(ebar|ekhon|now|এবার|এখন|make it|change it)`, `^\S+( \S+)? (kor(o|en|un)|banao|কর(ো|েন|ুন)|বানাও)$`)
 
 // wordQuestionPattern starts a multiple-choice question about one word, whose options fill no gap.
 var wordQuestionPattern = bangla.CompilePattern(`(synonym|antonym|opposite|meaning|plural) (of|for)|spelling|spelt|means`)

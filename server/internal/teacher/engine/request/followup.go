@@ -33,6 +33,11 @@ var (
 		`again|details?|explain|simpl(er?|y)|easier|understand|get it|clear|confused|why|types|kinds|prokar|প্রকার|bangla\w*|bengali`,
 		`আবার|আরেকবার|(বু|বো)[ঝজ]\S*|সহজ\S*|বিস্তারিত|ব্যাখ্যা|বাংলা\S*|কেন|abar|buj\w+|sh?ohoj\w*|bistarito|keno`,
 	)
+	lastWordClassRegexp  = regexp.MustCompile(`^(?:er|ei?tar|atar|its|এর|এটার) (noun|verb|adjective|adverb)(?: form)?(?: (?:ki|hobe|কী|কি|হবে))*$`)
+	banglaMeaningPattern = bangla.CompilePattern(`^((er|ei?tar|এর|এটার) )?(bangla|বাংলা)( (ortho|mane|meaning|onubad|অর্থ|মানে|অনুবাদ|ta|ki|hobe|কী|কি|হবে|d[ae][ow]|den|din|kore|koro|bolo|bolen|দাও|দিন|বলুন))+$`)
+	reasonPattern        = bangla.CompilePattern(`^(ekhane |এখানে )?((keno|কেন) \S+|\S+ (keno|কেন))( (holo|hobe|hoy|bosbe|boslo|হলো?|হবে|বসলো?|বসবে))?$`, `^why (not )?\S+( here)?$`,
+		`^(tahole|তাহলে) (sh?othik|thik|সঠিক|ঠিক)\S* (\S+ )?(ki|konta|কী|কি)( \S+)?$`)
+	doubtPattern          = bangla.CompilePattern(`^(are you |tumi |apni )?sure$`)
 	englishQuestionRegexp = regexp.MustCompile(`(?i)^(what|how|can|do|did|are) (\w+ )?(you|i|we) \w+`)
 	referencePattern      = bangla.CompilePattern(`it|its|this|that|^(এর|er|and|আর|ar)|এটা\S*|এটি\S*|ওটার|শব্দট\S*|ei?ta\w*`)
 )
@@ -47,7 +52,7 @@ func (msg message) isFollowUp() bool {
 	hasSubject := slices.ContainsFunc(msg.words, func(word string) bool {
 		return !slices.Contains(frameWords, word) && !slices.Contains(followUpWords, word) && parseCount(word) == 0
 	})
-	sentence := msg.extractSentenceToTranslate()
+	sentence := msg.sentenceToTranslate
 	// "What do you do এর বাংলা কী" has only frame words.
 	isTranslation := toEnglishPattern.MatchString(msg.key) && strings.Contains(sentence, " ") || !msg.isEnglish && englishQuestionRegexp.MatchString(sentence)
 	if hasSubject || isTranslation || grammarTermPattern.MatchString(msg.key) && !referencePattern.MatchString(msg.key) {
@@ -61,22 +66,48 @@ func (msg message) wantsExamples() bool {
 	return examplePattern.MatchString(msg.key) || morePattern.MatchString(msg.key) && !explanationPattern.MatchString(msg.key) && msg.aspect == AspectNone
 }
 
+// recogniseReference reads a follow-up whose words could also be a subject of their own: "bangla ortho dao".
+func recogniseReference(msg message) []Request {
+	switch wordClass := findSubmatch(lastWordClassRegexp, msg.key); {
+	case msg.context.PreviousMessage == "":
+		return nil
+	case wordClass != "":
+		return []Request{{Kind: RelatedForm, Category: wordClass}}
+	case banglaMeaningPattern.MatchString(msg.key):
+		return []Request{{Kind: SentenceMeaning}, {Kind: Clarification}, {Kind: NothingToAdd}}
+	case doubtPattern.MatchString(msg.key):
+		return []Request{{Kind: Reason}, {Kind: SmallTalk, Text: SmallTalkComplaint}}
+	case reasonPattern.MatchString(msg.key):
+		return []Request{{Kind: Reason}}
+	default:
+		return nil
+	}
+}
+
 func recogniseFollowUp(msg message) []Request {
 	if !msg.isFollowUp() {
 		return nil
 	}
-	// "Give in meaning" has only frame words, two of which are a phrasal verb.
-	if len(msg.words) == 3 && slices.Contains([]string{"meaning", "mane"}, msg.words[2]) && slices.Contains(prepositions, msg.words[1]) {
-		return []Request{{Kind: Lookup, Text: msg.words[0] + " " + msg.words[1], Aspect: AspectMeaning}, {Kind: MissingSubject}}
+	reading := Request{Kind: Clarification, Aspect: msg.aspect}
+	if msg.wantsExamples() {
+		reading = Request{Kind: MoreExamples, Count: msg.findExampleCount()}
 	}
-	if !msg.wantsExamples() {
-		return []Request{{Kind: Clarification, Aspect: msg.aspect}, explain(retrieval.StrongScore), {Kind: MissingSubject}}
+	switch {
+	case msg.context.PreviousMessage != "":
+		return []Request{reading, {Kind: NothingToAdd}}
+	case reading.Kind == Clarification:
+		return []Request{explain(retrieval.StrongScore), {Kind: MissingSubject}}
+	default:
+		return []Request{{Kind: MissingSubject}}
 	}
+}
+
+func (msg message) findExampleCount() int {
 	count := defaultExampleCount
 	for _, word := range msg.words {
 		if parsed := parseCount(word); parsed > 0 {
 			count = parsed
 		}
 	}
-	return []Request{{Kind: MoreExamples, Count: count}, {Kind: MissingSubject}}
+	return count
 }

@@ -23,7 +23,7 @@ var (
 	embeddedTermRegexp = regexp.MustCompile(bangla.Normalize(
 		`the word ([a-z]+)|(\S+) (?:শব্দ(?:ের|টির|টার|টা|টি)|word (?:er|এর|tar|টার)|s?h?obd(?:er|otar))(?: |$)|(?:^|chai |na |pari )([a-z]+) er (?:mane|ortho|meaning|past|plural)|^([a-z]+) (?:mane|মানে) (?:ki|কী|কি) `,
 	))
-	termInSentenceRegexp  = regexp.MustCompile(`^(?:what does (?:the word )?|(?:what is the )?meaning of )(\w+(?: \w+)??)(?: means?)? (?:in|here) \w+ \w+`)
+	termInSentenceRegexp  = regexp.MustCompile(`^(?:what does (?:the word )?|(?:what is the )?meaning of )(\w+(?: \w+)??)(?: means? (?:in|here)| (?:in|here) \w+) \w+`)
 	usageTermRegexp       = regexp.MustCompile(bangla.Normalize(`^([a-z ]+?) (?:er|এর) (?:use|b[ae]bohar|ব্যবহার)`))
 	pronounSentenceRegexp = regexp.MustCompile(`(?i)^((i|you|we) \S+|(what|how|where|when|why) (do|are|can|did) (you|i)|(can|do|are) you|it|it's|what's|don'?t|do not) \S+`)
 	toEnglishPattern      = bangla.CompilePattern(`english\w*|[ie]ngre[jz]i\w*|ইংরে?া?জ[িী]\S*|ইংলিশ\S*`)
@@ -53,13 +53,26 @@ func (msg message) listTerms() []string {
 	return nil
 }
 
+// phraseRegexp captures a phrase that starts or ends with a frame word, which is then part of its meaning.
+var phraseRegexp = regexp.MustCompile(bangla.Normalize(`^([a-z]+ (?:of|all|for|in|with|by|into)|(?:you|for|in|by|with|all|(?:give|make)(?: me)? an?) [a-z]+) ` +
+	`(?:er |এর )?(?:maa?ne|meaning|ortho|মানে|অর্থ)(?: (?:ki|কী|কি))?$`))
+
+// recognisePhrase reads "kind of mane ki", which the entry for "kind" does not answer.
+func recognisePhrase(msg message) []Request {
+	phrase := findSubmatch(phraseRegexp, msg.key)
+	if phrase == "" {
+		return nil
+	}
+	return []Request{{Kind: Lookup, Text: phrase, Aspect: AspectMeaning}, {Kind: Translation, Text: phrase}, {Kind: Gloss, Text: phrase}, {Kind: Untranslated}}
+}
+
 // recogniseLookup reads a question about a word, phrase or sentence: "honest মানে কী?".
 func recogniseLookup(msg message) []Request {
 	var requests []Request
 	if listRequestPattern.MatchString(msg.key) {
 		requests = append(requests, explain(retrieval.AcceptedScore))
 	}
-	switch sentence := msg.extractSentenceToTranslate(); {
+	switch sentence := msg.sentenceToTranslate; {
 	case strings.Contains(sentence, " ") && bangla.HasLetter(sentence):
 		requests = append(requests, Request{Kind: Translation, Text: sentence}, Request{Kind: Lookup, Text: sentence, Aspect: AspectMeaning})
 	case strings.Contains(sentence, " "):
@@ -70,7 +83,7 @@ func recogniseLookup(msg message) []Request {
 	// "I miss you bangla ki" is not about the word "miss".
 	if msg.hasSentenceToTranslate() {
 		if msg.isTranslationRequest() && !situationPattern.MatchString(msg.key) && !listRequestPattern.MatchString(msg.key) {
-			return append(requests, msg.createGloss(msg.extractSentenceToTranslate()), Request{Kind: Untranslated})
+			return append(requests, msg.createGloss(msg.sentenceToTranslate), Request{Kind: Untranslated})
 		}
 		return requests
 	}
@@ -91,8 +104,11 @@ func recogniseLookup(msg message) []Request {
 		if isRomanisedTerm && term == msg.getSubject() {
 			requests = append(requests, Request{Kind: RomanisedLookup, Text: term})
 		}
+		if pos := msg.findInflectedClass(); pos != "" {
+			requests = append(requests, Request{Kind: Inflection, Text: term, Category: pos})
+		}
 		requests = append(requests, Request{Kind: Lookup, Text: term, Aspect: msg.aspect})
-		if msg.isTranslationRequest() && strings.Contains(term, " ") && msg.extractSentenceToTranslate() == "" {
+		if msg.isTranslationRequest() && strings.Contains(term, " ") && msg.sentenceToTranslate == "" {
 			if msg.end-msg.start > 1 {
 				requests = append(requests, explain(retrieval.StrongScore))
 			}
@@ -102,9 +118,22 @@ func recogniseLookup(msg message) []Request {
 	return requests
 }
 
+var classesByFormName = map[string]string{
+	"plural": "noun", "বহুবচন": "noun", "comparative": "adjective", "superlative": "adjective", "past": "verb", "v2": "verb", "v3": "verb",
+}
+
+// findInflectedClass returns the part of speech that has the form which is asked for, or "".
+func (msg message) findInflectedClass() string {
+	index := slices.IndexFunc(msg.words, func(word string) bool { return classesByFormName[word] != "" })
+	if msg.aspect != AspectForms || index < 0 {
+		return ""
+	}
+	return classesByFormName[msg.words[index]]
+}
+
 // hasSentenceToTranslate is true for an English sentence inside a Bangla request, however few of its words are outside the frame.
 func (msg message) hasSentenceToTranslate() bool {
-	return !msg.isEnglish && pronounSentenceRegexp.MatchString(msg.extractSentenceToTranslate())
+	return !msg.isEnglish && pronounSentenceRegexp.MatchString(msg.sentenceToTranslate)
 }
 
 // recogniseEmbeddedLookup finds the term of a look-up that has other words around it, as in
@@ -152,9 +181,9 @@ func recogniseUnlistedLookup(msg message) []Request {
 	case isOneWord && !msg.hasSentenceToTranslate():
 		return append(msg.listApproximateLookups(subject), Request{Kind: UnlistedWord, Text: subject})
 	case msg.hasSentenceToTranslate():
-		return []Request{msg.createGloss(msg.extractSentenceToTranslate()), {Kind: Untranslated}}
-	case msg.extractSentenceToTranslate() != "":
-		return append(msg.listApproximateLookups(subject), msg.createGloss(msg.extractSentenceToTranslate()), Request{Kind: Untranslated})
+		return []Request{msg.createGloss(msg.sentenceToTranslate), {Kind: Untranslated}}
+	case msg.sentenceToTranslate != "":
+		return append(msg.listApproximateLookups(subject), msg.createGloss(msg.sentenceToTranslate), Request{Kind: Untranslated})
 	case msg.isTranslationRequest():
 		return append(msg.listApproximateLookups(subject), msg.createGloss(subject))
 	default:

@@ -43,7 +43,7 @@ var aspectPatterns = []struct {
 	{AspectMeaning, bangla.CompilePattern(
 		`mean(s|ing|ings)?|understand the word|define|definition|translat\w+|spell(ing)?|(in|into|to|er) (english|bangla|bengali)|(english|bangla|bengali) (of|for|word|ki|e|te|কী|কি)`,
 		`parts? of speech|মানে\S*|অর্থ\S*|বোঝায়|বুঝায়|অনুবাদ|ট্রান্সলেট|বানান|ইংরে?া?জ[িী]\S*|ইংলিশ\S*|বাংলা|বাংলায়|এর (english|bangla)`,
-		`maa?ne|orth?o|onubad|banan|[ie]ngre[jz]i\w*|banglay|englishe`,
+		`maa?ne|orth?o|b[ou]jhay|onubad|banan|[ie]ngre[jz]i\w*|banglay|englishe`,
 	)},
 }
 
@@ -63,12 +63,19 @@ var frameWords = bangla.SplitWords(`what what's whats is are the a an of for doe
 	hobe hoy bole bolbo bolte bolun bolo bolen koro korun kore korbo din dao den diye ekta kichu kivabe kibhabe kon uccharon ucharon udahoron bakko
 	জিনিস 3 ৩ ৩টা ৩টি sobdo koyekta koyta কয়টি কয়টা jinis jinish koren kre sob shob banao porbo banaw daw dau deo dio bolo bolen kore koren mam madam apu vaiya bhaiya hoi hbe eita ata aita etar plzz banie baniye biporit somarthok bojhay bujhay vai bhai bolben jante chai bujhiye accha dorkar lagbe gulo tinta likhe jay bola banan korte`)
 
+// selfQuestion asks what to say or how to learn, often without its auxiliary: "how i ask my boss".
+const selfQuestion = `^(sir |please )?((how|what|why|when|which \w+) (i|we)( can| should| will)?|(do|can|should) (i|we)) ` +
+	`(ask|say|tell|talk|speak|write|learn|answer|reply|use|improve|practi[sc]e|introduce|explain|remember|start an? \w+|do (for|to))`
+
+const agreementQuestion = `(is|are) (na|naki|না|নাকি|or) (is|are)`
+
 var (
 	// learningPattern matches words that make a question one about English, even without an answer.
 	learningPattern = bangla.CompilePattern(
 		`english|grammar|tenses?|verbs?|nouns?|pronouns?|adjectives?|adverbs?|prepositions?|articles?|sentences?|words?|phrases?|clauses?`,
 		`idioms?|voice|narration|plural|vocabulary|spelling|pronunciation|mean(s|ing)?|difference|vs|rules?|usage|(to|i|we) use|use of|explain|ielts|ssc|hsc|bcs`,
 		`confus\w+|say|summary|passage|writing|exams?|toefl|pte|full form|(gerund|participle|infinitive|modal|vowel|conjunction|conditional)s?|paragraph|essay|composition|dialogue|synonyms?|antonyms?|speaking|(ইংরে?া?জ|ইংলিশ|গ্রামার|ব্যাকরণ|শব্দ|বাক্য|উচ্চারণ|বানান|পার্থক্য|নিয়ম|ব্যবহার|অনুচ্ছেদ|রচনা)\S*`,
+		selfQuestion, agreementQuestion, `sonnets?|(jog|যোগ) (kor|কর|ho|হ)\S+|introduce`,
 		`how (do|can|should|to)( i| we)? (ask|tell|answer|reply|greet|talk|speak|introduce|order|request|describe|write|read|learn|apolog\w+|thank|call)`,
 		`বলব\S*|বলতে হয়|জিজ্ঞ\S*|শিখ\S*|শেখ\S*|bolbo|bolte (hoy|hobe)|jigg?esh?|sh?ikh\w+|interview|viva|rearrang\w+|degree|parts? of speech|shakespeare|uc+h*aron|resume|cv|strengths?|weakness\w*|answer|reply|ইন্টারভিউ\S*|literature|poe(m|t|try)s?|letter|application`,
 		`opposite|feminine|masculine|passive|biporit\w*|somarthok|ortho|বিপরীত\S*|সমার্থক`,
@@ -80,6 +87,7 @@ var (
 	ownerPattern         = bangla.CompilePattern(`^(bhai|vai|ভাই) (er|এর)`)
 	interrogativePattern = bangla.CompilePattern(
 		`^(what|what's|who|whom|where|when|why|how|which|tell me|give me|show me|write|solve|recommend|suggest|can you|could you|do you|will you|are you|is it)`,
+		selfQuestion, `koyt[ai]|কয়ট[াি]`,
 		`কী|কি|কে|কেন|কখন|কবে|কোথায়|কত\S*|কেমন|কোন\S*|কার|কীভাবে|কিভাবে|বলো|বলুন|দাও|দিন|শোনাও`,
 		`ki|ke|kar|keno|kokhon|kobe|kothay|koto|kemon|kon|konta|ki[vb]h?abe|kemne|bolo|bolun|dao|sh?[uo]na[ow]`,
 	)
@@ -92,26 +100,27 @@ var (
 )
 
 // countedAspectRegexp matches the count in "big er 5 ta synonym", which is no part of the subject.
-var countedAspectRegexp = regexp.MustCompile(`(?i)[\d০-৯]+ ?(?:ta|ti|টা|টি)? (synonym|antonym|opposite|সমার্থক|বিপরীত)`)
+var countedAspectRegexp = regexp.MustCompile(`(?i)[\d০-৯]+ ?(?:ta|ti|টা|টি)? (synonym|antonym|opposite|সমার্থক|বিপরীত)|((?:synonym|antonym)s?(?: \S+)?) [\d০-৯]+ ?(?:ta|ti|টা|টি)$`)
 
 // message is what a learner typed. Its subject is words[start:end], what remains inside the frame.
 type message struct {
-	text            string
-	key             string
-	words           []string
-	aspect          Aspect
-	isEnglish       bool
-	start, end      int
-	hasLearningWord bool
-	englishRuns     []string
-	context         Context
+	text                string
+	key                 string
+	words               []string
+	aspect              Aspect
+	isEnglish           bool
+	start, end          int
+	hasLearningWord     bool
+	englishRuns         []string
+	sentenceToTranslate string
+	context             Context
 }
 
 func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 	if stem := letterOptionRegexp.Split(text, -1); len(stem) > 2 && !spellingPattern.MatchString(bangla.BuildKey(text)) && wordQuestionPattern.MatchString(bangla.BuildKey(stem[0])) {
 		text = stem[0]
 	}
-	text = countedAspectRegexp.ReplaceAllString(text, "$1")
+	text = countedAspectRegexp.ReplaceAllString(text, "$1$2")
 	if isBareEnglishRequest(dictionary, bangla.SplitWords(text)) {
 		text += " ki"
 	}
@@ -127,12 +136,15 @@ func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 	if msg.start < msg.end && compoundEndingPattern.MatchString(strings.Join(msg.words[msg.end:], " ")) {
 		msg.end++
 	}
-	msg.aspect = msg.findAspect(msg.start, msg.end)
+	if !msg.asksHowToStudy() {
+		msg.aspect = msg.findAspect(msg.start, msg.end)
+	}
 	msg.isEnglish = !bangla.HasLetter(msg.text) && !IsRomanised(dictionary, msg.words)
 	if !msg.isEnglish {
 		msg.englishRuns = listEnglishRuns(dictionary, msg.words)
 	}
 	msg.hasLearningWord = learningPattern.MatchString(msg.key)
+	msg.sentenceToTranslate = msg.extractSentenceToTranslate()
 	return msg
 }
 
@@ -140,8 +152,19 @@ func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 func isBareEnglishRequest(dictionary *lexicon.Lexicon, words []string) bool {
 	const maxWordCount = 3
 	return len(words) > 1 && len(words) <= maxWordCount && words[len(words)-1] == "english" && !slices.ContainsFunc(words[:len(words)-1], func(word string) bool {
-		return dictionary.FindEnglish(word) != nil || romanisedPattern.MatchString(word) && word != "er"
+		return dictionary.FindEnglish(word) != nil && !slices.Contains(romanisedHomographs, word) || romanisedPattern.MatchString(word) && word != "er"
 	})
+}
+
+var (
+	studyMethodPattern = bangla.CompilePattern(`(way|how) to (learn|remember|memori[sz]e) \w+`, `^i (always )?forget the`, `^what (\w+ )?i (\w+ )?do (for|to)`,
+		`(ki[vb]h?abe|koyta|কীভাবে|কিভাবে|কয়টা) (sh?ikhbo|mukhosto|mone rakh\w+|শিখব\S*|মুখস্থ|মনে রাখ\S*)`)
+	finalQuestionWordPattern = bangla.CompilePattern(`(ki|কী|কি)( hobe| হবে)?$`)
+)
+
+// asksHowToStudy is true for "past form kivabe mukhosto korbo", which names an aspect but looks up no word.
+func (msg message) asksHowToStudy() bool {
+	return studyMethodPattern.MatchString(msg.key) && !finalQuestionWordPattern.MatchString(msg.key) && !strings.Contains(msg.key, "translate")
 }
 
 // findAspect returns what the words outside words[start:end] ask for.

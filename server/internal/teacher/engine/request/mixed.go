@@ -12,7 +12,7 @@ import (
 const minEmbeddedSentenceLength = 4
 
 // romanisedHomographs are English words that are far more often Bangla in a mixed message.
-var romanisedHomographs = bangla.SplitWords("sale pore bolo dine mane den pet hole ache ace tar age bole nam sob mot eta e r k o a ki jay tin char din dam mash mane kore tail")
+var romanisedHomographs = bangla.SplitWords("sale pore bolo dine mane den pet hole ache ace tar age bole nam sob mot eta e r k o a ki jay tin char din dam mash mane kore tail boro")
 
 // listEnglishRuns returns the runs of dictionary words in a message that is not English.
 func listEnglishRuns(dictionary *lexicon.Lexicon, words []string) []string {
@@ -55,7 +55,8 @@ func recogniseMixedText(msg message) []Request {
 		len(strings.Fields(sentence)) >= minEmbeddedSentenceLength {
 		requests = append(requests, Request{Kind: Correction, Text: strings.TrimSpace(sentence)})
 	}
-	if msg.isAboutLearning() {
+	// In "verb er sathe ed er uccharon", the English word is not what is asked.
+	if msg.isAboutLearning() && msg.aspect != AspectPronunciation {
 		requests = append(requests, Request{Kind: Explanation, Text: strings.Join(runs, " "), MinScore: retrieval.TitledScore})
 	}
 	return requests
@@ -67,7 +68,7 @@ var listLinkPattern = bangla.CompilePattern(`and|ar|r|o|আর|ও|এবং`)
 var advicePattern = bangla.CompilePattern(
 	`ki[vb]h?abe|kemne|(ki|kon|কী|কি|কোন) (\S+ ){0,3}(korbo|bolbo|bolte|likhbo|porbo|korte|করব\S*|বলব\S*|বলতে|লিখব\S*|পড়ব\S*|করতে)|কীভাবে|কিভাবে`,
 	`tips?|upay|help|ki ki|koto din|ki (jigg?esh?|valo|bhalo)|kon kon|jante|janta|sh?[ei]kh\w+|dorkari?|uttor|e?mail|somossa|problem|weak|durbol|(pari|bujhi|pai) ?na|(jonno|er) (kichu )?(english|sentence)|উপায়|শেখ\S*|শিখ\S*|দরকারি|সমস্যা|দুর্বল|(পারি|বুঝি) না|জন্য ইংরেজি`,
-	`^how|what (\w+ )?(should|can|do) i|which words|give me (a )?solution|improve|prepar\w+|advice|suggest\w*|i (want|need) to (learn|practi[sc]e)`,
+	selfQuestion, `^how|what (\w+ )?(should|can|do) i|which words|give me (a )?solution|improve|prepar\w+|advice|suggest\w*|i (want|need) to (learn|practi[sc]e)`,
 )
 
 // recogniseAdvice reads a wordy request for advice, which names its topic in a word or two.

@@ -16,50 +16,56 @@ type Kind int
 
 // The kinds, with the fields of Request that each one uses.
 const (
-	SmallTalk          Kind = iota // Text, a SmallTalk constant
-	ConversationStart              // Text, Level
-	ConversationAnswer             // Text, and Name if the learner gives one
-	ConversationHelp               // Text, an answer in Bangla or ""
-	Introduction                   // Text, Name
-	MoreExamples                   // Count
-	Clarification                  // Aspect
-	MissingSubject                 // none
-	Solution                       // Exercise; declined unless certain
-	WorkedExample                  // Exercise
-	UnsupportedTask                // Text, the instruction
-	Correction                     // Text; declined without an error
-	Choice                         // Terms, two versions of a phrase; declined unless one has an error
-	UndecidedChoice                // none
-	NoErrorFound                   // Text; declined without a verb
-	Statement                      // Text, a remark that asks for no check
-	ModelAnswer                    // Text, Category, MinScore
-	WritingGuide                   // Category, Text, the form whose guide fits
-	Explanation                    // MinScore, and Text to search for instead of the message
-	NearestGuide                   // Text
-	Lookup                         // Text, Aspect
-	RomanisedLookup                // Text
-	MisspeltLookup                 // Text, Aspect
-	UnlistedWord                   // Text
-	Spelling                       // Terms, one word or its rival spellings
-	RelatedForm                    // Text, Category, a part of speech
-	QuizQuestion                   // Text, which may name a topic
-	QuizAnswer                     // Text
-	Author                         // Text, the whole title of a work
-	LiteratureNote                 // Text, the whole title of a note
-	LiteratureMention              // Text, a question that may name an author, a work or a character
-	UnknownLiterature              // none
-	Comparison                     // Terms
-	Translation                    // Text; declined unless certain
-	Gloss                          // Text, IsBangla
-	Untranslated                   // none
-	Expression                     // Text, an abbreviation or a proverb
-	Preposition                    // Text, the word that governs it
-	Complement                     // Text, the verb that governs it
-	Number                         // Count, and Text, its unit
-	UnsupportedNumber              // none
-	PartOfSpeech                   // Text, a word of a given sentence
-	Plan                           // none
-	OffTopic                       // MinScore; declined if a written answer reaches it
+	SmallTalk            Kind = iota // Text, a SmallTalk constant
+	ConversationStart                // Text, Level
+	ConversationAnswer               // Text, and Name if the learner gives one
+	ConversationHelp                 // Text, an answer in Bangla or ""
+	ConversationQuestion             // Text, a question to the teacher; declined where the turn asks for one
+	Introduction                     // Text, Name
+	MoreExamples                     // Count
+	Clarification                    // Aspect
+	Reason                           // none; declined unless the last reply gave reasons
+	SentenceMeaning                  // none; declined unless the last subject was a sentence
+	MissingSubject                   // none
+	NothingToAdd                     // none
+	Transformation                   // Exercise, whose sentence is the last one, and IsInstruction
+	Solution                         // Exercise; declined unless certain
+	WorkedExample                    // Exercise
+	UnsupportedTask                  // Text, the instruction
+	Correction                       // Text; declined without an error
+	Choice                           // Terms, two versions of a phrase; declined unless one has an error
+	UndecidedChoice                  // none
+	NoErrorFound                     // Text; declined without a verb
+	Statement                        // Text, a remark that asks for no check
+	ModelAnswer                      // Text, Category, MinScore
+	WritingGuide                     // Category, Text, the form whose guide fits
+	Explanation                      // MinScore, and Text to search for instead of the message
+	NearestGuide                     // Text
+	Lookup                           // Text, Aspect
+	Inflection                       // Text, and Category, the part of speech whose forms are asked for
+	RomanisedLookup                  // Text
+	MisspeltLookup                   // Text, Aspect
+	UnlistedWord                     // Text
+	Spelling                         // Terms, one word or its rival spellings
+	RelatedForm                      // Text, or "" for the last word, and Category, a part of speech
+	QuizQuestion                     // Text, which may name a topic
+	QuizAnswer                       // Text
+	Author                           // Text, the whole title of a work
+	LiteratureNote                   // Text, the whole title of a note
+	LiteratureMention                // Text, a question that may name an author, a work or a character
+	UnknownLiterature                // none
+	Comparison                       // Terms
+	Translation                      // Text; declined unless certain
+	Gloss                            // Text, IsBangla
+	Untranslated                     // none
+	Expression                       // Text, an abbreviation or a proverb
+	Preposition                      // Text, the word that governs it
+	Complement                       // Text, the verb that governs it
+	Number                           // Count, and Text, its unit
+	UnsupportedNumber                // none
+	PartOfSpeech                     // Text, a word of a given sentence
+	Plan                             // none
+	OffTopic                         // MinScore; declined if a written answer reaches it
 )
 
 // Request is one reading of a message.
@@ -75,6 +81,8 @@ type Request struct {
 	Exercise solver.Exercise
 	// IsBangla is set where Text is known to be Bangla, in whichever script.
 	IsBangla bool
+	// IsInstruction is set for "ebar negative koro", and not for "negative", which may name a topic.
+	IsInstruction bool
 	// MinScore is the retrieval score that an answer needs.
 	MinScore float64
 }
@@ -97,6 +105,8 @@ var recognisers = []func(message) []Request{
 	recogniseConversationTurn,
 	recogniseSmallTalk,
 	recogniseIntroduction,
+	recognisePhrase,
+	recogniseReference,
 	recogniseFollowUp,
 	recogniseTitle,
 	recogniseWordClass,
@@ -164,7 +174,7 @@ func recogniseExplanation(msg message) []Request {
 	// In "modifier ki? hsc er jonno", the examination is not the topic.
 	case (grammarTermPattern.MatchString(msg.key) || writingFormPattern.MatchString(msg.key)) && examinationRegexp.MatchString(msg.key):
 		return []Request{explain(retrieval.ExactScore), {Kind: Explanation, Text: examinationRegexp.ReplaceAllString(msg.key, ""), MinScore: retrieval.AcceptedScore}, explain(msg.getMinScore())}
-	case msg.isTranslationRequest() && !situationPattern.MatchString(msg.key) && subjectPattern.MatchString(bangla.BuildKey(msg.extractSentenceToTranslate())):
+	case msg.isTranslationRequest() && !situationPattern.MatchString(msg.key) && subjectPattern.MatchString(bangla.BuildKey(msg.sentenceToTranslate)):
 		return nil
 	case msg.isTranslationRequest() && !situationPattern.MatchString(msg.key):
 		return []Request{explain(retrieval.StrongScore)}

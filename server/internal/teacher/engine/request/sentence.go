@@ -31,7 +31,7 @@ func recogniseBanglaSentence(msg message) []Request {
 	isSentence := subjectPattern.MatchString(msg.key) || finiteVerbPattern.MatchString(msg.key)
 	isAboutOwnStudy := (msg.isAboutLearning() || studyPattern.MatchString(msg.key) && msg.englishRuns != nil) &&
 		(ownLearningPattern.MatchString(msg.key) || msg.isInterrogative() || msg.englishRuns != nil)
-	isRequest := msg.extractSentenceToTranslate() != "" || msg.isTranslationRequest() || askingPattern.MatchString(msg.key) ||
+	isRequest := msg.sentenceToTranslate != "" || msg.isTranslationRequest() || askingPattern.MatchString(msg.key) ||
 		grammarTermPattern.MatchString(msg.key) || writingRequestPattern.MatchString(msg.key) ||
 		len(msg.words) > 0 && findCategory(msg.words[len(msg.words)-1]) != "" || literaturePattern.MatchString(msg.key) && msg.isInterrogative()
 	isOffTopic := msg.isInterrogative() && offTopicPattern.MatchString(msg.key) && !personalPattern.MatchString(msg.key)

@@ -34,6 +34,7 @@ var smallTalkPatterns = []struct {
 	pattern *regexp.Regexp
 }{
 	{SmallTalkGreeting, bangla.CompilePattern(`^` + greetingWords + addressWords + `$`)},
+	{SmallTalkGreeting, bangla.CompilePattern(openingWords+`((sir|vai|apu|স্যার) )?((amar|আমার) )?(ekta|একটা|একটি) (prosh?no|question|প্রশ্ন) (ch?ilo|a(ch|s)e|ছিলো?|আছে)$`, `^(sir )?i have (a|one) question$`)},
 	{SmallTalkSalam, bangla.CompilePattern(`^` + salamWords + addressWords + `$`)},
 	{SmallTalkWellBeing, bangla.CompilePattern(openingWords +
 		`(ki (khobor|obostha)|(কী|কি) (খবর|অবস্থা)|how (are|r) (you|u)( doing)?|(আপনি |তুমি )?কেমন আছ\S*|(apni |tumi )?ke?mo?n a(ch?|s)h?(o|en))` + addressWords + `$`)},
@@ -65,7 +66,7 @@ var offTopicPattern = bangla.CompilePattern(
 var personalPattern = bangla.CompilePattern(`^(ami|amra|tumi|apni|she|আমি|আমরা|তুমি|আপনি|সে|(etar |এটার )?(dam|দাম))`)
 
 // factPattern starts a question about the world, which is off topic unless a written answer is near.
-var factPattern = bangla.CompilePattern(`^(who|where|when (is|was|did|will)|how (many|much|old|far|to (make|cook|earn|get|lose))|what (is|was) the|tell me (a|about))`)
+var factPattern = bangla.CompilePattern(`^(who|where (is|was) the|when (is|was|did|will)|how (many|much|old|far|to (make|cook|earn|get|lose))|what (is|was) the|tell me (a|about))`)
 
 func findSmallTalk(msg message) string {
 	for _, candidate := range smallTalkPatterns {

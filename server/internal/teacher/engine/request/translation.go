@@ -63,7 +63,7 @@ var addressedEndingPattern = bangla.CompilePattern(`^how .* (you|it|this|there) 
 func recogniseEnglishToBangla(msg message) []Request {
 	isOwnSentence := languageObjectPattern.MatchString(msg.key) && !translationRequestPattern.MatchString(strings.TrimSuffix(msg.key, "in bangla"))
 	isHowQuestion := howPattern.MatchString(msg.key) && !addressedEndingPattern.MatchString(msg.key)
-	if !msg.isEnglish || isOwnSentence && !addressedEndingPattern.MatchString(msg.key) || isHowQuestion || comparisonPattern.MatchString(msg.key) && !msg.isTranslationRequest() {
+	if !msg.isEnglish || msg.asksHowToStudy() || isOwnSentence && !addressedEndingPattern.MatchString(msg.key) || isHowQuestion || comparisonPattern.MatchString(msg.key) && !msg.isTranslationRequest() {
 		return nil
 	}
 	for _, frame := range toBanglaRegexps {

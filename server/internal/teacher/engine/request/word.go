@@ -21,9 +21,10 @@ var (
 	inWordsPattern   = bangla.CompilePattern(`in words?|kothay|কথায়`)
 
 	prepositions               = bangla.SplitWords(`about after at by for from in into of on to with`)
-	prepositionQuestionWords   = bangla.SplitWords(`preposition appropriate ing which comes used or naki na por pore পর পরে sathe সাথে সঙ্গে bose bosbe boshe বসে বসবে নাকি না thik ঠিক sothik konta right keno কেন`)
+	prepositionQuestionWords   = bangla.SplitWords(`preposition appropriate ing which comes used or naki na por pore পর পরে sathe সাথে সঙ্গে bose bosbe boshe বসে বসবে নাকি না thik ঠিক sothik konta right keno কেন bola jabe`)
+	agreementPattern           = bangla.CompilePattern(agreementQuestion)
 	followingWordPattern       = bangla.CompilePattern(`(er|এর) (pore?|পরে?)`)
-	prepositionQuestionPattern = bangla.CompilePattern(`preposition|pore?|পরে?|sathe|na|naki|নাকি|or|thik|ঠিক`)
+	prepositionQuestionPattern = bangla.CompilePattern(`preposition|pore?|পরে?|sathe|na|naki|নাকি|or|thik|ঠিক|bola`)
 )
 
 // recogniseNumber reads "1250 english e kivabe bole".
@@ -91,7 +92,7 @@ func recognisePreposition(msg message) []Request {
 	terms := slices.Compact(slices.DeleteFunc(slices.Clone(msg.words), func(word string) bool {
 		return slices.Contains(frameWords, word) || slices.Contains(prepositions, word) || slices.Contains(prepositionQuestionWords, word)
 	}))
-	if len(terms) != 1 || !prepositionQuestionPattern.MatchString(msg.key) || msg.aspect == AspectMeaning || msg.aspect == AspectForms {
+	if len(terms) != 1 || !prepositionQuestionPattern.MatchString(msg.key) || agreementPattern.MatchString(msg.key) || msg.aspect == AspectMeaning || msg.aspect == AspectForms {
 		return nil
 	}
 	requests := []Request{{Kind: Preposition, Text: terms[0]}}

@@ -51,7 +51,11 @@ func (analyser analyser) analyse(text string) query {
 		key = framePattern.ReplaceAllString(key, " ")
 	}
 	result := query{weakTerms: map[string]bool{}}
-	for word := range strings.FieldsSeq(key) {
+	words := strings.Fields(key)
+	for index, word := range words {
+		if slices.Contains(words[:index], word) {
+			continue
+		}
 		if term := analyser.findTerm(word); term != "" && !slices.Contains(result.terms, term) {
 			result.terms = append(result.terms, term)
 			result.weakTerms[term] = termsByWord[word] == "" && !analyser.titleWords[word] && (len(word) == 1 || analyser.lexicon.FindEnglish(word) == nil)
@@ -73,6 +77,10 @@ func (analyser analyser) findTerm(word string) string {
 	}
 	if entries := analyser.lexicon.FindEnglish(word); len(entries) > 0 {
 		return findEnglishTerm(strings.ToLower(entries[0].Headword))
+	}
+	// "Byron" is a name before it is বারণ, and "bcc" an abbreviation before it is বস.
+	if analyser.titleWords[word] || !strings.ContainsAny(word, "aeiouy") {
+		return word
 	}
 	if term, isListed := termsBySound[bangla.BuildSoundKey(word)]; isListed {
 		return term

@@ -185,6 +185,15 @@ func (document indexedDocument) hasEveryTerm(question query) bool {
 	})
 }
 
+// matchesByChance reports whether the document shares only function words with the question, and
+// its title lacks one of them: "explain me the rule" is not answered by "I or me".
+func (document indexedDocument) matchesByChance(question query) bool {
+	sharesContentTerm := slices.ContainsFunc(question.terms, func(term string) bool { return !functionWords[term] && document.credits[term] > bodyCredit })
+	return !sharesContentTerm && slices.ContainsFunc(question.terms, func(term string) bool {
+		return functionWords[term] && !questionWords[term] && !slices.Contains(document.phrasings[0], term)
+	})
+}
+
 // analyseQuestion reads only the first words of text, which bounds the work for one question.
 func (index *Index) analyseQuestion(text string) query {
 	words := bangla.SplitWords(text)
@@ -196,8 +205,11 @@ func (index *Index) Search(text string) []Hit {
 	question := index.analyseQuestion(text)
 	var hits []Hit
 	for documentIndex, document := range index.documents {
-		if slices.ContainsFunc(question.terms, func(term string) bool { return document.credits[term] > bodyCredit }) {
-			hits = append(hits, Hit{documentIndex, index.scoreDocument(document, question), document.hasEveryTerm(question)})
+		if !slices.ContainsFunc(question.terms, func(term string) bool { return document.credits[term] > bodyCredit }) {
+			continue
+		}
+		if score := index.scoreDocument(document, question); score >= StrongScore || !document.matchesByChance(question) {
+			hits = append(hits, Hit{documentIndex, score, document.hasEveryTerm(question)})
 		}
 	}
 	slices.SortStableFunc(hits, func(first, second Hit) int { return cmp.Compare(second.Score, first.Score) })

@@ -14,7 +14,7 @@ const minSoundKeyLength = 3
 var framePattern = bangla.CompilePattern(
 	`(can|could|will|would) you( please)?`, `(tell|teach|show|give|help) me( about| with| some| the| an?)?`,
 	`(what is|what's|what are|whats)( the| an?| some)?`, `(how|when|where|why|what) (do|does|can|should|shall|will) (i|we|you|one)`,
-	`(how|when|where) to`, `how many`, `are there`, `(the )?(differences?|different) (between|of|in)`, `i (want|need|would like) to( know)?`,
+	`(how|when|why|what) (i|we)( can| should| will)?`, `(how|when|where) to`, `how many`, `are there`, `(the )?(differences?|different) (between|of|in)`, `i (want|need|would like) to( know)?`,
 	`(the )?(uses?|usage|rules?|meaning|definition|examples?|structure) (of|for)( the)?`, `with (some |an )?examples?`, `in english`,
 	`i (am|get) confused( about| with| between)?`, `i (don't|do not|cannot|can't) understand`, `which (one )?is`, `is it`, `(should|do|can) (i|we)`,
 )
@@ -30,6 +30,8 @@ var phraseSynonyms = []struct {
 	{bangla.CompilePattern(`^too to|too to (er|এর|rules?|structure|use|theke)`), " excess "},
 	{bangla.CompilePattern(`(bose|bosbe|বসে|বসবে) (na|না)`), " omission "},
 	{bangla.CompilePattern(`^used to|be used to`), " accustomed "},
+	{bangla.CompilePattern(`^number (kake bole|koto prokar|কাকে বলে|কত প্রকার)`), " singular plural number "},
+	{bangla.CompilePattern(`(ek|এক) ?(sh?athe|সাথে|সঙ্গে)`), " "},
 	{bangla.CompilePattern(`^ai`), " artificial intelligence "},
 	{bangla.CompilePattern(`hand writing|hater lekha|হাতের লেখা`), " handwriting "},
 	{bangla.CompilePattern(`my self`), " myself "},
@@ -44,6 +46,8 @@ var functionWords = buildSet(`a an the i me my you your we it is am are was were
 	can could will would shall should may might must to of in on at for from by with about as that this these those
 	what which who whom whose when where why how not no so if but than there some any`)
 
+var questionWords = buildSet(`what which when where why how`)
+
 // genericTerms occur in questions on any topic, so they weigh as little as function words.
 var genericTerms = map[string]bool{truncateStem("identify"): true, truncateStem("grammar"): true, "type": true, "always": true, "learn": true, "abroad": true, "mark": true, "write": true}
 
@@ -53,7 +57,7 @@ const stopWords = `and or vs versus please plz pls sir madam explain use used us
 	করে করব করবো করতে করা করার করি করুন হয় হবে হলে হয়ে বসে বসবে বসাব যায় যাবে আমি আমার আমাকে একটু একটা একটি দিন দাও দেন বলুন বলো বলেন
 	বুঝিয়ে বোঝান বুঝি বুঝতে চাই পারি পারব পারছি আছে টা টি গুলো তে এ র জন্য নিয়ে দিয়ে সম্পর্কে সহ সহজ সহজে উপায় নিয়ম নিয়মগুলো ব্যবহার পার্থক্য
 	exception exceptions technique trick tricks format gula তফাত তফাৎ মানে অর্থ উদাহরণ উদাহরণসহ ইংরেজি ইংরেজিতে ইংলিশ ইংলিশে স্যার প্লিজ সংজ্ঞা কিছু দয়া জানতে থেকে যে তো কৌশল
-	গঠন gothon structure formula একই আলাদা ekoi alada same confuse confused confusing বোঝাতে bojhate অর্থে কত কয় koto koy লাগে lage বুঝব bujhbo নেব nebo বলব বলবো bolbo বানাতে বানানোর banate কনফিউজড
+	গঠন gothon structure formula একই আলাদা ekoi alada same confuse confused confusing confusion tahole তাহলে বোঝাতে bojhate অর্থে কত কয় koto koy লাগে lage বুঝব bujhbo নেব nebo বলব বলবো bolbo বানাতে বানানোর banate কনফিউজড
 	ki kii ke kake bole bolte er ar o ebong ba naki na moddhe modhe majhe kokhon kothay kon konta keno kivabe kibhabe kemne kemon
 	kore korbo korte kora korar kori hoy hoi hobe hole bose boshe jay jai ami amar amake ektu ekta din dao den bolun bolo bolen
 	bujhiye bujhi bujhte chai pari parbo ache ta ti gulo te e r jonno niye diye somporke shomporke soho sohoj upay niyom niom
