@@ -13,6 +13,10 @@ func TestQuestionWithoutItsAuxiliaryIsAnsweredAndNotCorrected(t *testing.T) {
 	})
 }
 
+func TestRemarkBeforeAQuestionOnLearningIsNotCorrected(t *testing.T) {
+	assert.NotContains(t, answerQuestion(t, "i am housewife how i learn english at home"), "~~")
+}
+
 func TestSharedFunctionWordsSelectNoGuide(t *testing.T) {
 	assert.NotContains(t, answerQuestion(t, "Please explain me the rule"), "I or me")
 }
@@ -84,4 +88,24 @@ func TestQuestionOnHowToStudyIsNoLookup(t *testing.T) {
 
 func TestAbbreviationIsNotReadAsBangla(t *testing.T) {
 	assert.NotContains(t, answerQuestion(t, "cc bcc ki"), "boss")
+}
+
+func TestBanglaConditionIsNoPartOfAnExercise(t *testing.T) {
+	assert.NotContains(t, answerQuestion(t, "tag question e I am hole ki hoy"), "I am hole")
+}
+
+func TestRequestToSpeakBanglaStartsNoConversation(t *testing.T) {
+	assertReplies(t, map[string]string{"ami ki tomar sathe banglay kotha bolte pari": "বাংলায়ও লিখতে পারেন"})
+}
+
+func TestBanglaPhraseGetsNoGuide(t *testing.T) {
+	assertReplies(t, map[string]string{"লবণ কম english": "I cannot translate"})
+}
+
+func TestOfferOfATextIsAccepted(t *testing.T) {
+	assertReplies(t, map[string]string{"can you check my paragraph": "Yes, send it", "amar ekta sentence check kore diben": "Yes, send it"})
+}
+
+func TestRomanisedParticleIsNoMisspeltWord(t *testing.T) {
+	assert.NotContains(t, answerQuestion(t, "did er sathe kon form"), "swathe")
 }

@@ -100,6 +100,8 @@ var smallTalkTexts = map[string]string{
 	request.SmallTalkComplaint: "I am sorry; I can make mistakes (আমার ভুল হতে পারে). Please check with your book or teacher, or ask again in other words (অন্যভাবে আবার জিজ্ঞেস করুন).",
 	request.SmallTalkResize: "I cannot make a text shorter or longer (লেখা ছোট বা বড় করে দিতে পারি না). " +
 		"To shorten a paragraph, keep its first and last sentences and the main points (ছোট করতে প্রথম ও শেষ বাক্য আর মূল কথাগুলো রাখুন). To lengthen it, add a reason or an example (বড় করতে কারণ বা উদাহরণ যোগ করুন).",
+	request.SmallTalkOffer: "Yes, send it to me, one or two sentences at a time (এক-দুটি করে বাক্য পাঠান). Start with what you need, like this:\n\n" +
+		"- Check: He go to school.\n- Translate: আমি ভাত খাই।\n- Change into passive: I eat rice.",
 	request.SmallTalkFarewell: "Goodbye! Practise a little every day (রোজ একটু করে চর্চা করুন). See you soon.",
 }
 

@@ -54,7 +54,8 @@ var (
 	wishPattern = bangla.CompilePattern(`(want|need|how) to (learn|improve|speak)|(don'?t|do not|can'?t|cannot) (know|understand|speak|remember)|weak|help`)
 	// laterQuestionRegexp finds a question or a request that follows a remark, with or without a mark between them.
 	laterQuestionRegexp = regexp.MustCompile(`(?i)\w[.!] +(?:(?:so|now|sir|please|plz),? )*(?:what|which|how|why|where|when|is|are|can|should|do|does|will|tell|give|suggest|help) [^.!]*$|` +
-		`\w,? (?:what|which|how) (?:\w+ ){0,2}(?:(?:should|can|do) i|this app) `)
+		`\w,? (?:what|which|how) (?:\w+ ){0,2}(?:(?:should|can|do) i|this app) |` +
+		`^(?:sir )?i am .* (?:how i (?:can )?(?:learn|improve|speak)|i want (?:to )?learn english)`)
 	// unaskedCheckPattern is a subject or a verb that a learner's own sentence has, and the name of a topic lacks.
 	unaskedCheckPattern = bangla.CompilePattern(`i|you|he|she|it|we|they|my|our|his|her|this|there|am|is|are|was|were|ha(s|ve|d)|\w+ed`)
 	// occasionPattern asks when a phrase is suitable, which the checker cannot tell.

@@ -27,7 +27,7 @@ var (
 		`^(cholo|cholen|aso|চলো|চলুন|চলেন|আসুন) (\S+ ){0,3}(kotha|golpo|কথা|গল্প)`, `^(aro |আরও |আরো )?(another|next|new|change( the)?|harder|easier|onno|kothin|sh?ohoj|অন্য|কঠিন|সহজ) (topic|বিষয়)( dao| den| দাও| দিন)?$`,
 	)
 	// "How do I say: can I talk to you?" and "a conversation between two friends" invite nothing.
-	nonInvitationPattern = bangla.CompilePattern(`between|dialogue|^how|how (can|do|should) i|manager|kivabe|kibhabe|কীভাবে|কিভাবে|translat\w+|meaning|mane|মানে|অনুবাদ`,
+	nonInvitationPattern = bangla.CompilePattern(`between|dialogue|banglay|বাংলায়|^how|how (can|do|should) i|manager|kivabe|kibhabe|কীভাবে|কিভাবে|translat\w+|meaning|mane|মানে|অনুবাদ`,
 		`(english|ইংরেজি\S*)( e| te)? (ki|কী|কি)|(er|এর) (english|ইংরেজি)`,
 		`(kotha|কথা) (bole|bolche|bolse|বলে|বলছে|বলেন না)|(nobody|no ?one|not|\w+n't|dont|doesnt|didnt|wont|never) (\w+ ){0,2}(talk|speak)`)
 

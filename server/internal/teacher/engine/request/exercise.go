@@ -272,6 +272,10 @@ func recogniseExercise(msg message) []Request {
 		romanisedPattern.MatchString(bangla.BuildKey(exercise.Sentence)) {
 		return nil
 	}
+	// In "tag e I am hole ki hoy", hole is হলে.
+	if strings.HasSuffix(exercise.Sentence, " hole") && strings.Contains(msg.key, "hole ki") {
+		return nil
+	}
 	words := bangla.SplitWords(exercise.Sentence)
 	if !isBorrowed && len(words) <= minDeclinedWordCount && ruleNamePattern.MatchString(strings.Join(words, " ")) {
 		return nil
@@ -282,20 +286,6 @@ func recogniseExercise(msg message) []Request {
 	}
 	return append(requests, explain(retrieval.ExactScore), Request{Kind: WorkedExample, Exercise: exercise})
 }
-
-// ExtractSentence returns the English sentence of an exercise, a check or a remark, or "".
-func ExtractSentence(text string) string {
-	text = bangla.Normalize(text)
-	if exercise := parseExercise(text); exercise.Task != "" {
-		return exercise.Sentence
-	}
-	if sentences := listSentences(message{text: text, key: bangla.BuildKey(text)}); len(sentences) == 1 {
-		return sentences[0]
-	}
-	return ""
-}
-
-var instructionPattern = bangla.CompilePattern(`^(ebar|ekhon|now|এবার|এখন|make it|change it)`, `^\S+( \S+)? (kor(o|en|un)|banao|কর(ো|েন|ুন)|বানাও)$`)
 
 // wordQuestionPattern starts a multiple-choice question about one word, whose options fill no gap.
 var wordQuestionPattern = bangla.CompilePattern(`(synonym|antonym|opposite|meaning|plural) (of|for)|spelling|spelt|means`)

@@ -111,3 +111,17 @@ func (msg message) findExampleCount() int {
 	}
 	return count
 }
+
+// ExtractSentence returns the English sentence of an exercise, a check or a remark, or "".
+func ExtractSentence(text string) string {
+	text = bangla.Normalize(text)
+	if exercise := parseExercise(text); exercise.Task != "" {
+		return exercise.Sentence
+	}
+	if sentences := listSentences(message{text: text, key: bangla.BuildKey(text)}); len(sentences) == 1 {
+		return sentences[0]
+	}
+	return ""
+}
+
+var instructionPattern = bangla.CompilePattern(`^(ebar|ekhon|now|এবার|এখন|make it|change it)`, `^\S+( \S+)? (kor(o|en|un)|banao|কর(ো|েন|ুন)|বানাও)$`)

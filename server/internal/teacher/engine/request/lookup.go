@@ -172,7 +172,7 @@ func recogniseUnlistedLookup(msg message) []Request {
 		return []Request{{Kind: Lookup, Text: term, Aspect: AspectExamples}}
 	}
 	switch {
-	case subject == "", followingWordPattern.MatchString(msg.key) && msg.aspect == AspectForms, howPattern.MatchString(msg.key) && romanisedPattern.MatchString(subject):
+	case subject == "", isOneWord && msg.aspect == AspectForms && romanisedPattern.MatchString(subject), followingWordPattern.MatchString(msg.key) && msg.aspect == AspectForms, howPattern.MatchString(msg.key) && romanisedPattern.MatchString(subject):
 		return nil
 	case msg.aspect == AspectNone && (whatIsPattern.MatchString(msg.key) || strings.HasSuffix(msg.key, " bangla")):
 		return []Request{{Kind: Lookup, Text: subject, Aspect: AspectMeaning}}

@@ -10,7 +10,7 @@ import (
 
 var (
 	quizPattern = bangla.CompilePattern(
-		`(quiz|mcq|কুইজ)\S*`, `test me`, `(give|set|need|want)( \w+){0,4} (exercises?|practice questions?)`, `(practice|অনুশীলন)\S* (\S+ ){0,3}(question|proshno|প্রশ্ন)`,
+		`(quiz|mcq|কুইজ)\S*`, `test me`, `(give|set|need|want)( \w+){0,4} (exercises?|practice questions?)`, `give me a test$`, `(practice|অনুশীলন)\S* (\S+ ){0,3}(question|proshno|প্রশ্ন)`,
 		`(exercise|test|porikkha|পরীক্ষা) (dao|den|din|daw|nao|nen|nin|naw|দাও|দিন|নাও|নিন)`,
 	)
 	quizWordPattern   = regexp.MustCompile(`\b(quiz|mcq|test|me|on|give|set|some|an?|exercises?|practice|questions?|proshno|next|another|more)\b`)

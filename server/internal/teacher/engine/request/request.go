@@ -120,6 +120,7 @@ var recognisers = []func(message) []Request{
 	recogniseSpelling,
 	recogniseCheck,
 	recogniseBanglaSentence,
+	recogniseBanglaPhrase,
 	recognisePlan,
 	recogniseWriting,
 	recogniseGrammarTerm,

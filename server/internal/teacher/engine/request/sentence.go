@@ -1,6 +1,10 @@
 package request
 
 import (
+	"regexp"
+	"slices"
+	"strings"
+
 	"moyna/server/internal/teacher/engine/bangla"
 	"moyna/server/internal/teacher/engine/retrieval"
 )
@@ -46,5 +50,24 @@ func recogniseBanglaSentence(msg message) []Request {
 		return []Request{translation, explain(retrieval.TitledScore), {Kind: Gloss, Text: msg.text}}
 	default:
 		return []Request{translation, explain(retrieval.ExactScore), {Kind: Gloss, Text: msg.text}, {Kind: Untranslated}}
+	}
+}
+
+// banglaPhraseRegexp captures two words whose English is asked for. "Bazar korar english" names a situation instead.
+var banglaPhraseRegexp = regexp.MustCompile(bangla.Normalize(`^(\S+ \S*[^rর ]) (?:er |এর )?(?:english|ইংরেজি)(?: (?:ki|hobe|কী|কি|হবে))*$`))
+
+var topicEndingPattern = bangla.CompilePattern(`(jonno|nam|dorkari|জন্য|নাম|দরকারি)$`)
+
+// recogniseBanglaPhrase reads "chini kom english", which no guide that shares a word with it answers.
+func recogniseBanglaPhrase(msg message) []Request {
+	phrase := findSubmatch(banglaPhraseRegexp, msg.key)
+	// In "porer din", din is a day and not "give".
+	hasFrameWord := slices.ContainsFunc(strings.Fields(phrase), func(word string) bool { return word != "din" && slices.Contains(frameWords, word) })
+	if phrase == "" || msg.isEnglish || hasFrameWord || learningPattern.MatchString(phrase) || topicEndingPattern.MatchString(phrase) {
+		return nil
+	}
+	return []Request{
+		{Kind: Lookup, Text: phrase, Aspect: AspectMeaning}, {Kind: RomanisedLookup, Text: phrase}, {Kind: Translation, Text: phrase},
+		{Kind: Gloss, Text: phrase, IsBangla: true}, {Kind: Untranslated},
 	}
 }

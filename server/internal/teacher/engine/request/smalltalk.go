@@ -19,6 +19,7 @@ const (
 	SmallTalkStop      = "stop"
 	SmallTalkFarewell  = "farewell"
 	SmallTalkComplaint = "complaint"
+	SmallTalkOffer     = "offer"
 	SmallTalkResize    = "resize"
 )
 
@@ -26,6 +27,7 @@ const (
 	addressWords  = `( (sir|teacher|madam|mam|moyna|vai|bhai|apu|স্যার|ভাই|আপু|ম্যাম|ময়না|আপনাকে|তোমাকে|apnake|so much|very much|a lot|there|today))*`
 	greetingWords = `(hi+|hello+|helo|hlw|hey|good (morning|afternoon|evening)|হাই|হ্যালো|নমস্কার|শুভ সকাল)`
 	salamWords    = `(as+ ?s?alamu? ?[aow]*laikum|salam|আস ?সালামু ?আলাইকুম|সালাম)`
+	workWords     = `(sentences?|paragraph|essay|writing|english|grammar|homework|exercise|lekha|বাক্য|লেখা)`
 	openingWords  = `^((` + greetingWords + `|` + salamWords + `)` + addressWords + ` )?`
 )
 
@@ -41,8 +43,12 @@ var smallTalkPatterns = []struct {
 	{SmallTalkWellBeing, bangla.CompilePattern(openingWords + `(i am|i'm|im) (fine|good|well|ok|okay)( thanks| thank you)? (and|what about|how about|how are) (you|u)` + addressWords + `$`)},
 	{SmallTalkResize, bangla.CompilePattern(`^(please )?(make (it|this) (\w+ ){0,2}(short|long)(er)?|shorten (it|this)|shorter|longer)( please)?$`,
 		`^((eta|এটা|aro|arektu|ektu|আরও|আরো|আরেকটু|একটু) )*(ch?oto|soto|boro|short|ছোটো?|বড়ো?) (kore|করে|koro|koren|korun|করো|করুন|করেন)( (dao|daw|den|din|likho|দাও|দেন|দিন|লেখো|লিখুন))?`+addressWords+`$`)},
+	{SmallTalkOffer, bangla.CompilePattern(openingWords+`(sir )?(please |can you |could you |will you |i want to )+(check|correct|translate|solve) (my|a|an|one|some) `+workWords+`( please)?$`,
+		openingWords+`(i need help|(can you |please )?help me) (with|in) (my )?homework$`,
+		openingWords+`(sir |স্যার )?((tumi|apni) ki )?(ami|amar|আমি|আমার) ((ekta|একটা|একটি) )?`+workWords+` ((likhe\w+|লিখেছি|check|ektu|একটু|চেক|kore|করে|dekhe|দেখে) )+(d[ie]be\w*|dekhben|দ[িে]বেন?|দেখবেন)( ki)?$`)},
 	{SmallTalkIdentity, bangla.CompilePattern(openingWords + `(who are you|what( is|'s) your name|what can you do( for me)?|(can you )?help( me)?|` +
 		`who (made|created) you|(tumi|tomake|toke|apnake) ke bana\w+|(tomar|apnar) boyosh? koto|how old are you|(tomar|apnar|তোমার|আপনার) (naa?m|নাম) (ki|কী|কি)|(can you |please )?teach me( english)?|(do|can) you (speak|know|understand) (bangla|bengali)|(tumi|apni|তুমি|আপনি) (ki|কি) (bangla|বাংলা) \S+|` +
+		`(ami|আমি) (ki|কি) (\S+ ){0,2}(banglay|বাংলায়) (\S+ ){1,2}(pari|পারি)|` +
 		`are you (a |an )?(real|human|robot|ai|bot)( \w+)*|(তুমি|আপনি) (কে|(কী|কি) (\S+ )?করতে পার\S*|কি (মানুষ|রোবট)( \S+)*)|(tumi|apni) (ke|ki (ki )?korte par\w+|ki (manush|robot|ai|bot)( \w+)*))` + addressWords + `$`)},
 	{SmallTalkPersonal, bangla.CompilePattern(openingWords + `(what( is|'s) your (favou?rite \w+|hobby|age)|do you (like|love|eat|play|have an?) \w+|where (do you live|are you from)|are you (married|a (boy|girl))( or \w+)?|` +
 		`(tumi|apni|তুমি|আপনি) (ki |কি )?(ch?ele|meye|ছেলে|মেয়ে) (na|naki|না|নাকি) \S+)` + addressWords + `$`)},

@@ -57,7 +57,7 @@ var toBanglaRegexps = []*regexp.Regexp{
 var languageObjectPattern = bangla.CompilePattern(`((speak|like|love|read|learn|know|stud|teach|understand|writ|talk)\w*|is|in|and|or|of|to|from|the|an?|no|its) (bangla|meaning)$`, `^(how|why|when|can i)`)
 
 // addressedEndingPattern ends a sentence before its request: "How can I help you bangla".
-var addressedEndingPattern = bangla.CompilePattern(`^how .* (you|it|this|there) (bangla|meaning)$`)
+var addressedEndingPattern = bangla.CompilePattern(`^how .* (you|it|this|there) (bangla|meaning)$`, `^how (much|far) .* (bangla|meaning)$`)
 
 // recogniseEnglishToBangla reads "translate into Bangla: …", which must not be corrected as a sentence.
 func recogniseEnglishToBangla(msg message) []Request {
