@@ -13,8 +13,8 @@ func TestQuestionWithoutItsAuxiliaryIsAnsweredAndNotCorrected(t *testing.T) {
 	})
 }
 
-func TestRemarkBeforeAQuestionOnLearningIsNotCorrected(t *testing.T) {
-	assert.NotContains(t, answerQuestion(t, "i am housewife how i learn english at home"), "~~")
+func TestRemarkBeforeAQuestionOnLearningGetsAGuide(t *testing.T) {
+	assertReplies(t, map[string]string{"i am housewife how i learn english at home": "**Where to start**"})
 }
 
 func TestSharedFunctionWordsSelectNoGuide(t *testing.T) {

@@ -68,7 +68,7 @@ var listLinkPattern = bangla.CompilePattern(`and|ar|r|o|আর|ও|এবং`)
 var advicePattern = bangla.CompilePattern(
 	`ki[vb]h?abe|kemne|(ki|kon|কী|কি|কোন) (\S+ ){0,3}(korbo|bolbo|bolte|likhbo|porbo|korte|করব\S*|বলব\S*|বলতে|লিখব\S*|পড়ব\S*|করতে)|কীভাবে|কিভাবে`,
 	`tips?|upay|help|ki ki|koto din|ki (jigg?esh?|valo|bhalo)|kon kon|jante|janta|sh?[ei]kh\w+|dorkari?|uttor|e?mail|somossa|problem|weak|durbol|(pari|bujhi|pai) ?na|(jonno|er) (kichu )?(english|sentence)|উপায়|শেখ\S*|শিখ\S*|দরকারি|সমস্যা|দুর্বল|(পারি|বুঝি) না|জন্য ইংরেজি`,
-	selfQuestion, `^how|what (\w+ )?(should|can|do) i|which words|give me (a )?solution|improve|prepar\w+|advice|suggest\w*|i (want|need) to (learn|practi[sc]e)`,
+	selfQuestion, `^how|how i (can )?learn|what (\w+ )?(should|can|do) i|which words|give me (a )?solution|improve|prepar\w+|advice|suggest\w*|i (want|need) (to )?(learn|practi[sc]e)`,
 )
 
 // recogniseAdvice reads a wordy request for advice, which names its topic in a word or two.
@@ -79,6 +79,9 @@ func recogniseAdvice(msg message) []Request {
 	}
 	if worldlyPattern.MatchString(msg.key) && !msg.isAboutLearning() {
 		return nil
+	}
+	if msg.hasQuestionAfterRemark() && strings.Contains(msg.key, "learn english") {
+		return []Request{{Kind: NearestGuide, Text: msg.text}, explain(retrieval.NearestScore), {Kind: Explanation, Text: "where to start", MinScore: retrieval.StrongScore}}
 	}
 	// The words of a remark before the question lower every score.
 	if msg.hasQuestionAfterRemark() {
