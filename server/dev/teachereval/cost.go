@@ -22,7 +22,7 @@ const (
 var costlyMessages = [][2]string{
 	{"", "I is. "}, {"Check: ", "he go "}, {"", "a "}, {"", "qzxv wkjh "}, {"", "ami kal school e jabo "}, {"", "আমি ভাত খাই "}, {"translate ", "ami jabo "},
 	{"", "since for tense voice noun verb "}, {"", "mane ki "}, {"meaning of ", "honset "}, {"Passive: ", "man of "}, {"", "passive "}, {"", `"a" `},
-	{"", "He ___ (go) "}, {"Narration: ", `he said, "`}, {"", "kivabe bolbo "}, {"", "aro example dao "}, {"paragraph ", "bhalobashar golpo "},
+	{"", "He ___ (go) "}, {"Narration: ", `he said, "`}, {"", "kivabe bolbo "}, {"translate to bangla: ", "the "}, {"", "aro example dao "}, {"paragraph ", "bhalobashar golpo "},
 }
 
 // costlySentences are short enough for the solver to parse.

@@ -21,7 +21,7 @@ var (
 type sentenceIndex struct {
 	examples      []catalog.Example
 	indexByKey    map[string]int
-	indexesByWord map[string][]int
+	indexesByWord map[string][]int32
 }
 
 // ListTranslatedSentences returns the English sentences and phrases of corpus that have a Bangla translation.
@@ -69,7 +69,7 @@ func buildSentenceKey(text string) string {
 
 func newSentenceIndex(corpus Corpus) *sentenceIndex {
 	index := &sentenceIndex{
-		examples: ListTranslatedSentences(corpus), indexByKey: map[string]int{}, indexesByWord: map[string][]int{},
+		examples: ListTranslatedSentences(corpus), indexByKey: map[string]int{}, indexesByWord: map[string][]int32{},
 	}
 	for exampleIndex, example := range index.examples {
 		key := buildSentenceKey(example.TextEn)
@@ -78,7 +78,7 @@ func newSentenceIndex(corpus Corpus) *sentenceIndex {
 		}
 		if strings.HasSuffix(example.TextEn, ".") {
 			for _, word := range bangla.SplitWords(example.TextEn) {
-				index.indexesByWord[word] = append(index.indexesByWord[word], exampleIndex)
+				index.indexesByWord[word] = append(index.indexesByWord[word], int32(exampleIndex))
 			}
 		}
 	}
@@ -97,9 +97,10 @@ func (index *sentenceIndex) findTranslation(text string) (catalog.Example, bool)
 // listSimilar returns the statements that share at least half of their words with words, the nearest first.
 // Each has the rarest of words.
 func (index *sentenceIndex) listSimilar(words []string, count int) []catalog.Example {
-	const minSimilarity = 0.5
-	similarities := map[int]float64{}
-	for _, exampleIndex := range index.indexesByWord[index.findRarestWord(words)] {
+	// maxComparedCount bounds the work where every word is common.
+	const minSimilarity, maxComparedCount = 0.5, 1000
+	similarities := map[int32]float64{}
+	for _, exampleIndex := range takeFirst(index.indexesByWord[index.findRarestWord(words)], maxComparedCount) {
 		exampleWords := bangla.SplitWords(index.examples[exampleIndex].TextEn)
 		length := max(len(words), len(exampleWords))
 		sharedCount := len(slices.DeleteFunc(exampleWords, func(word string) bool { return !slices.Contains(words, word) }))
@@ -108,7 +109,7 @@ func (index *sentenceIndex) listSimilar(words []string, count int) []catalog.Exa
 		}
 	}
 	var examples []catalog.Example
-	for _, exampleIndex := range slices.SortedFunc(maps.Keys(similarities), func(first, second int) int {
+	for _, exampleIndex := range slices.SortedFunc(maps.Keys(similarities), func(first, second int32) int {
 		return cmp.Or(cmp.Compare(similarities[second], similarities[first]), cmp.Compare(first, second))
 	}) {
 		examples = append(examples, index.examples[exampleIndex])
