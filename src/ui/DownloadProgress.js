@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useLocale } from '../i18n/useLocale';
 import AppText from './AppText';
 import Column from './Column';
+import DoubleTapGuard from './DoubleTapGuard';
 import Notice from './Notice';
 import ProgressBar from './ProgressBar';
 import Row from './Row';
@@ -19,10 +20,10 @@ const DownloadProgress = ({ download }) => {
         <AppText variant="caption" color="textSecondary">
           {t('content.remaining', { size: formatByteCount(missingByteCount) })}
         </AppText>
-        <Row isWrapping style={styles.controls}>
+        <DoubleTapGuard style={styles.controls}>
           {error && <TextButton icon="refresh" label={t('common.retry')} onPress={startDownload} />}
           <TextButton icon="close" label={t('content.cancelDownload')} onPress={cancelDownload} />
-        </Row>
+        </DoubleTapGuard>
       </Row>
       {error && (
         <Notice
@@ -34,6 +35,8 @@ const DownloadProgress = ({ download }) => {
   );
 };
 
-const styles = StyleSheet.create({ controls: { flexShrink: 1, rowGap: 0 } });
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 16 },
+});
 
 export default DownloadProgress;

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../utils/dhakaTime';
 import { buildContent } from '../fakes/content';
 import { advanceTime, press, renderApp, typeText, waitUntilIdle } from '../renderApp';
+import { doubleTap } from '../renderQuiz';
 
 const buildBookmarks = (targetType, targetIds) =>
   Object.fromEntries(
@@ -77,6 +78,16 @@ test('a clip download that hangs can be cancelled', async () => {
   await press('Cancel download');
 
   expect(screen.queryByText('Downloading…')).toBeNull();
+});
+
+test('a double tap on Download does not cancel it', async () => {
+  const { backend } = await renderApp();
+  backend.isReachable = false;
+  await press('Dictionary');
+
+  await doubleTap(/^Download/, 'Cancel download');
+
+  expect(screen.getByText('Cancel download')).toBeOnTheScreen();
 });
 
 describe('with only the paragraphs on the phone and no connection', () => {
