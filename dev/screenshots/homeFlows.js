@@ -39,6 +39,13 @@ export const homeFlows = {
     await capture('share-progress');
   },
 
+  newBadge: async ({ launch, capture, waitForText, t }) => {
+    const badge = { badgeId: 'lessons-1', earnedAt: '2027-01-01T00:00:00.000Z', isNew: true };
+    await launch({ ...buildExperiencedLearner(), badges: { [badge.badgeId]: badge } });
+    await waitForText(t('badges.accept'));
+    await capture('badge-earned');
+  },
+
   map: async ({ launch, pressKey, capture, page, t }) => {
     await launch(buildLearnerAtUnit(14));
     await pressKey('tabs.Learn');
