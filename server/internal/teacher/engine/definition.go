@@ -118,7 +118,7 @@ func (engine *Engine) describeWords(term string, words []*catalog.Word, aspect r
 	case request.AspectAntonyms:
 		introduction = describeRelatedWords(headword, "the opposite meaning (বিপরীত শব্দ)", listAntonyms(words))
 	case request.AspectPronunciation:
-		return engine.describePronunciation(term, words)
+		return describePronunciation(term, words)
 	case request.AspectFormPronunciation:
 		return declineFormPronunciation(words)
 	default:

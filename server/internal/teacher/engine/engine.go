@@ -19,21 +19,20 @@ import (
 
 // Engine is immutable after New and safe for concurrent use.
 type Engine struct {
-	lexicon              *lexicon.Lexicon
-	solver               *solver.Solver
-	guide                *conversation.Guide
-	translator           *translator.Translator
-	sentences            *sentenceIndex
-	glossary             glossary
-	literature           literatureIndex
-	topicsByID           map[string]*catalog.GrammarTopic
-	explanations         []explanation
-	explanationIndex     *retrieval.Index
-	modelAnswers         []catalog.ModelAnswer
-	modelAnswerIndex     *retrieval.Index
-	model                *model.Client
-	quizQuestionsByText  map[string]quizQuestion
-	pronunciationsByWord map[string]string
+	lexicon             *lexicon.Lexicon
+	solver              *solver.Solver
+	guide               *conversation.Guide
+	translator          *translator.Translator
+	sentences           *sentenceIndex
+	glossary            glossary
+	literature          literatureIndex
+	topicsByID          map[string]*catalog.GrammarTopic
+	explanations        []explanation
+	explanationIndex    *retrieval.Index
+	modelAnswers        []catalog.ModelAnswer
+	modelAnswerIndex    *retrieval.Index
+	model               *model.Client
+	quizQuestionsByText map[string]quizQuestion
 }
 
 // answer is a reply under construction.
@@ -65,7 +64,6 @@ func New(corpus Corpus, options Options) *Engine {
 	engine.literature = newLiteratureIndex(corpus.BankTopics, words)
 	engine.indexExplanations(corpus)
 	engine.indexQuizQuestions(corpus.GrammarTopics)
-	engine.indexPronunciations(corpus.Units)
 	// Otherwise the first question would wait for the checker's data.
 	checker.Load()
 	engine.indexModelAnswers(corpus.ModelAnswers)

@@ -16,15 +16,13 @@ const (
 )
 
 // describePronunciation declines an inflected term, because an entry has only its headword's sound.
-func (engine *Engine) describePronunciation(term string, words []*catalog.Word) answer {
+func describePronunciation(term string, words []*catalog.Word) answer {
 	word := words[0]
 	if !strings.EqualFold(term, word.Headword) && slices.ContainsFunc(word.InflectedForms, func(form string) bool { return strings.EqualFold(form, term) }) {
 		return declineFormPronunciation(words)
 	}
 	introduction := fmt.Sprintf(pronunciationText, word.Headword, word.IPA)
-	if sound := engine.pronunciationsByWord[word.Headword]; sound != "" {
-		introduction += fmt.Sprintf(banglaSoundText, "**"+sound+"**")
-	} else if sound := bangla.Respell(word.Headword, word.IPA); sound != "" {
+	if sound := bangla.Respell(word.Headword, word.IPA); sound != "" {
 		introduction += fmt.Sprintf(banglaSoundText, sound)
 	}
 	return createWordAnswer(introduction+describeHeteronyms(words), words)
@@ -50,18 +48,4 @@ func declineFormPronunciation(words []*catalog.Word) answer {
 	result := createWordAnswer(fmt.Sprintf(formSoundText, words[0].Headword), takeFirst(words, 1))
 	result.Type = TypeUnknown
 	return result
-}
-
-// indexPronunciations keeps the Bangla-script sound that the course gives a new word.
-func (engine *Engine) indexPronunciations(units []catalog.Unit) {
-	engine.pronunciationsByWord = map[string]string{}
-	for _, unit := range units {
-		for _, lesson := range unit.Lessons {
-			for _, word := range lesson.NewWords {
-				if word.PronunciationBn != "" {
-					engine.pronunciationsByWord[strings.ToLower(word.TextEn)] = word.PronunciationBn
-				}
-			}
-		}
-	}
 }

@@ -1,0 +1,7 @@
+package engine_test
+
+import "testing"
+
+func TestCourseWordIsRespeltAsOnItsEntry(t *testing.T) {
+	assertReplies(t, map[string]string{"how to pronounce water": "**ওয়া**টার"})
+}
