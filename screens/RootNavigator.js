@@ -13,6 +13,7 @@ import { useSelector, useStore } from 'react-redux';
 import { closeAd, selectVisibleAd } from '../src/ads/adSlices';
 import { useLogScreen } from '../src/environment/useLogScreen';
 import { selectProfileId, updateOwner } from '../src/owner/ownerSlice';
+import { usePlayerRouteBuilder } from '../src/player/usePlayerRouteBuilder';
 import { useReadAloud } from '../src/speech/useReadAloud';
 import Column from '../src/ui/Column';
 import DoubleTapOverlay from '../src/ui/DoubleTapOverlay';
@@ -39,15 +40,13 @@ const renderLayout = ({ state, children }) => (
 );
 
 /** Reopens the quiz that was on screen when the app was killed. */
-const buildInitialState = ({ quizzes: { byId, openId } }) => {
-  if (!openId) return undefined;
-  const params = { quizId: openId, kind: byId[openId].kind };
-  return { routes: [{ name: 'Tabs' }, { name: 'Player', params }] };
-};
+const buildInitialState = ({ quizzes: { byId, openId } }, buildPlayerRoute) =>
+  openId ? { routes: [{ name: 'Tabs' }, buildPlayerRoute(byId[openId])] } : undefined;
 
 const ProfileNavigator = () => {
   const { t } = useTranslation();
   const store = useStore();
+  const buildPlayerRoute = usePlayerRouteBuilder();
   const readAloud = useReadAloud();
   const logScreen = useLogScreen();
   const { colors, isDark, isMotionReduced } = useTheme();
@@ -57,7 +56,7 @@ const ProfileNavigator = () => {
   const isOnboarded = useSelector((state) => state.device.isOnboarded);
   const hasSaveFailed = useSelector((state) => state.environment.hasSaveFailed);
   const hasDeletionNotice = useSelector((state) => state.owner.hasDeletionNotice);
-  const [initialState] = useState(() => buildInitialState(store.getState()));
+  const [initialState] = useState(() => buildInitialState(store.getState(), buildPlayerRoute));
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
 
   useEffect(() => {

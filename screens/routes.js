@@ -27,6 +27,7 @@ export const MAIN_SCREENS = {
   GrammarTopic: () => require('./practice/GrammarTopicScreen').default,
   Exams: () => require('./exams/ExamsScreen').default,
   ExamResult: () => require('./exams/quick/ExamResultScreen').default,
+  JobMock: () => require('./exams/job/JobMockScreen').default,
   JobMockResult: () => require('./exams/job/JobMockResultScreen').default,
   BankTopic: () => require('./exams/job/BankTopicScreen').default,
   Readings: () => require('./reading/ReadingsScreen').default,

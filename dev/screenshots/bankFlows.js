@@ -28,12 +28,18 @@ export const bankFlows = {
     await page.getByText(t('bank.start')).waitFor();
     await capture('job-mock-rules');
     await pressKey('bank.start');
-    await capture('job-mock-question');
-    for (let index = 0; index < bcsPattern.questionCount; index += 1) {
-      await page.waitForTimeout(450);
-      await page.getByRole('radio').last().click();
-      await pressKey(index % 4 === 0 ? 'player.skip' : 'common.next');
+    await page.getByRole('timer').waitFor();
+    for (const isSkipped of [false, true, false, false, true]) {
+      if (!isSkipped) await page.getByRole('radio').last().click();
+      await pressKey('common.next');
     }
+    await page.getByRole('radio').last().click();
+    await capture('job-mock-question');
+    await pressKey('papers.allQuestions');
+    await capture('job-mock-questions');
+    await pressKey('papers.handIn');
+    await capture('job-mock-hand-in');
+    await pressKey('papers.confirmHandIn');
     await capture('job-mock-result');
   },
 };

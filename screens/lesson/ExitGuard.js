@@ -46,6 +46,7 @@ const ExitGuard = ({ kind, quizId, isWaitingForHeart, onFinish }) => {
     const quiz = selectQuiz(store.getState(), quizId);
     if (!quiz?.answers.length) return handleAbandon(action);
     if (isWaitingForHeart) return handleSuspend(action);
+    if (kind.isRevisable) return setExitAction(action);
     // Only feedback or repeated questions are left, and neither changes the result.
     if (kind.isDecided(quiz) || listFirstAnswers(quiz).length === calculateScore(quiz).total)
       return onFinish();

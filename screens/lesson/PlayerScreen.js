@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { findDueIntroduction, listIntroductions } from '../../src/player/introductions';
 import { getExercise, isQuizOver } from '../../src/player/quiz';
-import { finishQuiz, selectIsWaitingForHeart } from '../../src/player/quizThunks';
+import { selectIsWaitingForHeart } from '../../src/player/quizThunks';
 import { advanceQuiz, selectQuiz, selectQuizPlan, updateQuiz } from '../../src/player/quizzesSlice';
 import { listSpeakers } from '../../src/player/speakers';
 import { useQuizKind } from '../../src/player/useQuizKind';
@@ -16,13 +16,15 @@ import ExitGuard from './ExitGuard';
 import HeartsSheet from './HeartsSheet';
 import IntroductionStep from './IntroductionStep';
 import PlayerHeader from './PlayerHeader';
+import { useFinishQuiz } from './useFinishQuiz';
 
-/** Plays every kind of quiz that a feature declares. */
+/** Plays a quiz one question after another. */
 const PlayerScreen = ({ navigation, route }) => {
   const { quizId } = route.params;
   const kind = useQuizKind(route.params.kind);
   const dispatch = useDispatch();
   const readAloud = useReadAloud();
+  const handleFinish = useFinishQuiz(kind, quizId);
   const plan = useSelector((state) => selectQuizPlan(state, quizId));
   const quiz = useSelector((state) => selectQuiz(state, quizId));
   const isWaitingForHeart = useSelector(
@@ -39,11 +41,6 @@ const PlayerScreen = ({ navigation, route }) => {
   const position = kind.isFeedbackDeferred ? quiz?.answers.length : quiz?.position;
   const answer = quiz?.answers[position];
   const hasEnded = Boolean(quiz) && !answer && isQuizOver(kind, quiz);
-
-  const handleFinish = async (resultFields) => {
-    const result = await dispatch(finishQuiz(quizId));
-    if (result) navigation.replace(kind.resultsRoute, { result: { ...result, ...resultFields } });
-  };
 
   const handleContinue = () => {
     setIsSheetDismissed(false);

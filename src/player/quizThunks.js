@@ -22,9 +22,11 @@ import {
   selectQuiz,
   selectUnfinishedQuizzes,
   updateDraft,
+  updateQuiz,
 } from './quizzesSlice';
 
 const MAX_UNFINISHED_QUIZ_COUNT = 8;
+const SKIPPED_ANSWER = { response: '', isCorrect: false, durationMs: 0 };
 
 /** Whether the next question needs a heart that the learner lacks. */
 export const selectIsWaitingForHeart = (state, kind, quiz) =>
@@ -102,6 +104,19 @@ export const submitAnswer =
     return answer;
   };
 
+/** Replaces the answer at any `position` of a revisable quiz. An empty `response` skips the question. */
+export const reviseAnswer =
+  ({ quizId, position, response }) =>
+  (dispatch, getState) => {
+    const quiz = selectQuiz(getState(), quizId);
+    if (!quiz) return;
+    const grade = gradeResponse(getExercise(quiz, position), response);
+    const length = Math.max(quiz.answers.length, position + 1);
+    const answers = Array.from({ length }, (_, index) => quiz.answers[index] ?? SKIPPED_ANSWER);
+    answers[position] = { ...SKIPPED_ANSWER, response, ...grade };
+    dispatch(updateQuiz({ quizId, answers }));
+  };
+
 const queueQuizAttempt = ({ attemptType: type }, { id, sourceId }, score) =>
   queueAttempt({ id, type, lessonId: type === 'mistakes_drill' ? null : sourceId, ...score });
 
@@ -151,6 +166,8 @@ export const abandonQuiz =
     persistence.runTransaction(() => {
       if (hasXpPerAnswer(kind) && score.correct > 0)
         xp = dispatch(queueQuizAttempt(kind, quiz, score));
+      const action = kind.onAbandon?.({ quiz, nowMs: Date.now() });
+      if (action) dispatch(action);
       dispatch(removeQuiz(quizId));
     });
     if (xp > 0) syncTask.sendAttempts();

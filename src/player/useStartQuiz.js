@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { useToast } from '../ui/ToastProvider';
 import { startQuiz } from './quizThunks';
+import { usePlayerRouteBuilder } from './usePlayerRouteBuilder';
 
 /** Returns a function that opens the player on a quiz plan. */
 export const useStartQuiz = () => {
@@ -11,9 +12,11 @@ export const useStartQuiz = () => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const showToast = useToast();
+  const buildPlayerRoute = usePlayerRouteBuilder();
   return (plan) => {
-    const { id, kind, answers } = dispatch(startQuiz(plan));
-    if (answers.length > 0) showToast(t('player.resumed'));
-    navigation.navigate('Player', { quizId: id, kind });
+    const quiz = dispatch(startQuiz(plan));
+    if (quiz.answers.length > 0) showToast(t('player.resumed'));
+    const { name, params } = buildPlayerRoute(quiz);
+    navigation.navigate(name, params);
   };
 };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useToggle } from '../useDebouncedPress';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -21,7 +21,7 @@ const PaperGrid = ({ papers, passMark }) => {
   const sittings = useSelector(selectSittings);
   const results = useSelector(selectPaperResults);
   const getByteCount = usePaperByteCounts();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, toggleExpanded] = useToggle(false);
   const tiles = papers.map((paper) => ({
     paper,
     sitting: sittings.find((item) => item.paperId === paper.id && !item.practiceQuestionId),
@@ -54,7 +54,7 @@ const PaperGrid = ({ papers, passMark }) => {
             isExpanded ? t('common.showLess') : t('papers.allPapers', { count: papers.length })
           }
           aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={toggleExpanded}
         />
       )}
     </Column>

@@ -6,9 +6,10 @@ import { EMPTY_GAP_OPTION } from '../../../src/exercises/types/fill';
 import { ARTICLE_OPTIONS, getItemLetter } from '../../../src/papers/paperParts';
 import { useAnswer, useInitialAnswer, useSetResponse } from '../../../src/papers/useAnswer';
 import AppText from '../../../src/ui/AppText';
-import { DOUBLE_TAP_MS } from '../../../src/ui/DoubleTapGuard';
+import DoubleTapGuard from '../../../src/ui/DoubleTapGuard';
 import IconButton from '../../../src/ui/IconButton';
 import { useIsKeyboardVisible } from '../../writing/editor/useIsKeyboardVisible';
+import { useDebouncedPress } from '../useDebouncedPress';
 import GapText from './GapText';
 import QuestionFrame from './QuestionFrame';
 import ResponseField from './ResponseField';
@@ -24,7 +25,6 @@ const GapPanel = ({ question, item, onSelect }) => {
   const { t } = useTranslation();
   const setResponse = useSetResponse(question);
   const inputRef = useRef(null);
-  const lastPress = useRef(null);
   const { items } = question;
   const index = items.indexOf(item);
   const nextEmptyItem = useAnswer(question, ({ responses }) =>
@@ -36,15 +36,12 @@ const GapPanel = ({ question, item, onSelect }) => {
 
   const handleNext = () => (nextItem ? onSelect(nextItem) : Keyboard.dismiss());
 
-  const handleWord = (word) => {
-    const { word: lastWord, timeMs } = lastPress.current ?? {};
-    if (word === lastWord && performance.now() - timeMs < DOUBLE_TAP_MS) return;
-    lastPress.current = { word, timeMs: performance.now() };
+  const handleWord = useDebouncedPress((word) => {
     setResponse(item.id, word);
     // A verb from the box usually needs another form, so it stays open for typing.
     if (question.skill === 'verb-forms') inputRef.current?.focus();
     else if (nextEmptyItem) onSelect(nextEmptyItem);
-  };
+  });
 
   return (
     <>
@@ -64,12 +61,14 @@ const GapPanel = ({ question, item, onSelect }) => {
         onSubmitEditing={handleNext}
         leading={<AppText variant="label" color="primary">{`(${letter})`}</AppText>}
         trailing={
-          <IconButton
-            icon={nextItem ? 'arrow-forward' : 'checkmark'}
-            color="primary"
-            label={t(nextItem ? 'papers.nextGap' : 'common.done')}
-            onPress={handleNext}
-          />
+          <DoubleTapGuard key={item.id}>
+            <IconButton
+              icon={nextItem ? 'arrow-forward' : 'checkmark'}
+              color="primary"
+              label={t(nextItem ? 'papers.nextGap' : 'common.done')}
+              onPress={handleNext}
+            />
+          </DoubleTapGuard>
         }
       />
       {words.length > 0 && <WordBox question={question} words={words} onPress={handleWord} />}

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -11,6 +11,7 @@ import Row from '../../../src/ui/Row';
 import TaskChart from '../../../src/writing/TaskChart';
 import { useIsKeyboardVisible } from '../../writing/editor/useIsKeyboardVisible';
 import PassageText from '../PassageText';
+import { useToggle } from '../useDebouncedPress';
 
 /** Above the keyboard there is room for a chart's figures, but not for its drawing. */
 const describeChart = ({ title, unit, points }) =>
@@ -20,8 +21,8 @@ const describeChart = ({ title, unit, points }) =>
 const PassagePane = ({ passage: { titleEn, textEn, chart }, isTappable }) => {
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const [isOpen, setIsOpen] = useState(true);
-  const [isEnlarged, setIsEnlarged] = useState(false);
+  const [isOpen, toggleOpen] = useToggle(true);
+  const [isEnlarged, toggleEnlarged] = useToggle(false);
   if (isKeyboardVisible && !isOpen) return null;
 
   return (
@@ -34,7 +35,7 @@ const PassagePane = ({ passage: { titleEn, textEn, chart }, isTappable }) => {
           <FlatPressable
             aria-label={t(isOpen ? 'papers.hidePassage' : 'papers.showPassage')}
             aria-expanded={isOpen}
-            onPress={() => setIsOpen(!isOpen)}
+            onPress={toggleOpen}
             style={styles.title}
           >
             <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="primary" />
@@ -47,7 +48,7 @@ const PassagePane = ({ passage: { titleEn, textEn, chart }, isTappable }) => {
               icon={isEnlarged ? 'contract' : 'expand'}
               color="primary"
               label={t(isEnlarged ? 'papers.shrinkPassage' : 'papers.enlargePassage')}
-              onPress={() => setIsEnlarged(!isEnlarged)}
+              onPress={toggleEnlarged}
             />
           )}
         </Row>

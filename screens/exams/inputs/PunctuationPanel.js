@@ -9,6 +9,7 @@ import IconButton from '../../../src/ui/IconButton';
 import RaisedPressable from '../../../src/ui/RaisedPressable';
 import Row from '../../../src/ui/Row';
 import { useIsKeyboardVisible } from '../../writing/editor/useIsKeyboardVisible';
+import { useDebouncedPress } from '../useDebouncedPress';
 import ResponseField from './ResponseField';
 
 const MAX_WORD_LENGTH = 40;
@@ -21,10 +22,10 @@ const buildStopKey = (name, mark) => ({
 
 const KEY_ROWS = [
   [
-    { name: 'capital', symbol: 'Aa', edit: cycleCapitals },
+    { name: 'capital', symbol: 'Aa', edit: cycleCapitals, isCycling: true },
     { name: 'openingQuote', symbol: '“a', edit: (word) => toggleMark(word, 'openingQuote', '"') },
     { name: 'closingQuote', symbol: 'a”', edit: (word) => toggleMark(word, 'closingQuote', '"') },
-    { name: 'apostrophe', symbol: 'a’s', edit: cycleApostrophe },
+    { name: 'apostrophe', symbol: 'a’s', edit: cycleApostrophe, isCycling: true },
     buildStopKey('colon', ':'),
   ],
   [
@@ -50,6 +51,10 @@ const PunctuationPanel = ({ question, word }) => {
     setResponse(word.index, text === word.text ? null : text);
   };
 
+  const applyEdit = (edit) => changeWord(edit(response ?? word.text));
+  // A second tap would remove the mark again, whereas a cycling key is meant to be repeated.
+  const applyEditOnce = useDebouncedPress(applyEdit);
+
   return (
     <>
       <ResponseField
@@ -72,11 +77,11 @@ const PunctuationPanel = ({ question, word }) => {
       {!isKeyboardVisible &&
         KEY_ROWS.map((keys, index) => (
           <Row key={index} gap={6}>
-            {keys.map(({ name, symbol, edit }) => (
+            {keys.map(({ name, symbol, edit, isCycling }) => (
               <RaisedPressable
                 key={name}
                 aria-label={t(`papers.keys.${name}`)}
-                onPress={() => changeWord(edit(response ?? word.text))}
+                onPress={() => (isCycling ? applyEdit(edit) : applyEditOnce(edit))}
                 style={styles.key}
               >
                 <AppText variant="headword" isCentered maxFontSizeMultiplier={1.2}>

@@ -44,7 +44,6 @@ const QuestionFrame = ({
   panel,
   tip,
   isFilling,
-  isScrollEnabled = true,
   children,
 }) => {
   const { scrollArea, scrollProps, contentRef } = useScrollArea();
@@ -61,8 +60,8 @@ const QuestionFrame = ({
       ) : (
         <ScrollView
           {...scrollProps}
+          testID="question-scroll"
           keyboardShouldPersistTaps="handled"
-          scrollEnabled={isScrollEnabled}
           style={styles.scroll}
         >
           <View ref={contentRef} collapsable={false} style={styles.content}>

@@ -1,4 +1,3 @@
-import { useRef, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../../src/i18n/useLocale';
@@ -9,42 +8,30 @@ import Icon from '../../../src/ui/Icon';
 import Row from '../../../src/ui/Row';
 import { MIN_TOUCH_SIZE, useTheme } from '../../../src/ui/theme';
 
-/** A sentence to rearrange. Its handle drags it; `shift` makes room for another that is being dragged. */
+/** A sentence to rearrange. Its handle drags it, and reports the touch's `pageY`. */
 const SentenceRow = ({
   item,
   position,
   isSelected,
   isDragged,
   isDropTarget,
-  shift,
+  translateY,
   onPress,
+  onDragStart,
   onDrag,
   onDrop,
   onLayout,
 }) => {
   const { t, formatNumber } = useLocale();
   const { colors } = useTheme();
-  const [dragDistance] = useState(() => new Animated.Value(0));
-  const startY = useRef(0);
   const isActive = isSelected || isDragged;
   const textColor = isActive ? 'onHighlight' : 'text';
   const letter = getItemLetter(item);
 
   const handleGrant = ({ nativeEvent }) => {
-    startY.current = nativeEvent.pageY;
-    onDrag(0);
+    onDragStart(nativeEvent.pageY);
     // True keeps Android's ScrollView from taking the gesture.
     return true;
-  };
-
-  const handleMove = ({ nativeEvent }) => {
-    dragDistance.setValue(nativeEvent.pageY - startY.current);
-    onDrag(nativeEvent.pageY - startY.current);
-  };
-
-  const handleRelease = () => {
-    dragDistance.setValue(0);
-    onDrop();
   };
 
   return (
@@ -69,10 +56,7 @@ const SentenceRow = ({
           {
             backgroundColor: colors[isActive ? 'highlight' : 'surface'],
             borderColor: colors[isActive ? 'highlightBorder' : 'border'],
-            transform: [
-              { translateY: isDragged ? dragDistance : shift },
-              { rotate: isDragged ? '-1.5deg' : '0deg' },
-            ],
+            transform: [{ translateY }, { rotate: isDragged ? '-1.5deg' : '0deg' }],
           },
         ]}
       >
@@ -94,9 +78,9 @@ const SentenceRow = ({
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
           onResponderGrant={handleGrant}
-          onResponderMove={handleMove}
-          onResponderRelease={handleRelease}
-          onResponderTerminate={handleRelease}
+          onResponderMove={({ nativeEvent }) => onDrag(nativeEvent.pageY)}
+          onResponderRelease={onDrop}
+          onResponderTerminate={onDrop}
         >
           <Icon name="reorder-two" color={isActive ? 'onHighlight' : 'textSecondary'} />
         </View>

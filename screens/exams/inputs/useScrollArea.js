@@ -13,16 +13,21 @@ const calculateOffset = (offset, { top, height, viewportHeight, keptEdge }) => {
 
 export const ScrollContext = createContext(null);
 
-/** Connects a ScrollView, and the View of its content, to the `useReveal` of the controls inside. */
+/** Connects a ScrollView, and the View of its content, to the controls inside that scroll it. */
 export const useScrollArea = () => {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const offsetY = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
+  const [isScrollEnabled, setIsScrollEnabled] = useState(true);
 
   // A new height, as when the keyboard opens, gives a new value, so the selected control is revealed again.
   const scrollArea = useMemo(
     () => ({
+      viewportHeight,
+      getOffset: () => offsetY.current,
+      setOffset: (y) => scrollRef.current?.scrollTo({ y, animated: false }),
+      setIsScrollEnabled,
       reveal: (view, keptEdge) =>
         view?.measureLayout(contentRef.current, (left, top, width, height) => {
           if (viewportHeight === 0) return;
@@ -35,7 +40,8 @@ export const useScrollArea = () => {
 
   const scrollProps = {
     ref: scrollRef,
-    scrollEventThrottle: 100,
+    scrollEnabled: isScrollEnabled,
+    scrollEventThrottle: 16,
     onScroll: ({ nativeEvent }) => (offsetY.current = nativeEvent.contentOffset.y),
     onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
   };

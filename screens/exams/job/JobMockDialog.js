@@ -60,7 +60,7 @@ const JobMockDialog = ({ pattern, isBankOnPhone, onClose }) => {
         </Column>
       </Row>
       <AppText>
-        {t('bank.penalty', { penalty: pattern.wrongAnswerPenalty })} {t('bank.noReturn')}
+        {t('bank.penalty', { penalty: pattern.wrongAnswerPenalty })} {t('bank.anyOrder')}
       </AppText>
       <AppText variant="caption" color="textSecondary">
         {pattern.noteBn}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useToggle } from '../useDebouncedPress';
 import { StyleSheet } from 'react-native';
 
 import ReportButton from '../../../src/reports/ReportButton';
@@ -9,7 +9,7 @@ import ListRow from '../../../src/ui/ListRow';
 import MarkdownText from '../../../src/ui/MarkdownText';
 
 const RevisionNoteCard = ({ topicId, note: { id, titleEn, titleBn, bodyBn } }) => {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, toggleOpen] = useToggle(false);
   return (
     <Card color={isOpen ? 'card' : 'surface'} style={styles.card}>
       <ListRow
@@ -20,7 +20,7 @@ const RevisionNoteCard = ({ topicId, note: { id, titleEn, titleBn, bodyBn } }) =
         trailing={
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={20} color="textSecondary" />
         }
-        onPress={() => setIsOpen(!isOpen)}
+        onPress={toggleOpen}
       />
       {isOpen && (
         <Column style={styles.body}>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useToggle } from '../useDebouncedPress';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
@@ -26,7 +26,7 @@ import OutcomeCard from './OutcomeCard';
 /** The question's passage and its own text, with the key filled in, folded away until asked for. */
 const GivenText = ({ paper, question }) => {
   const { t } = usePaperLabels();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, toggleOpen] = useToggle(false);
   const ownText =
     question.textEn &&
     replaceItems(question, question.textEn, ({ answers: [answer] }) => formatGapAnswer(answer));
@@ -38,7 +38,7 @@ const GivenText = ({ paper, question }) => {
         icon={isOpen ? 'chevron-up' : 'chevron-down'}
         label={t(isOpen ? 'papers.hidePassage' : 'papers.showPassage')}
         aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
+        onPress={toggleOpen}
         style={styles.toggle}
       />
       {isOpen &&

@@ -10,6 +10,7 @@ import RaisedPressable from '../../../src/ui/RaisedPressable';
 import Row from '../../../src/ui/Row';
 import Stepper from '../../../src/ui/Stepper';
 import TextButton from '../../../src/ui/TextButton';
+import { useDebouncedPress } from '../useDebouncedPress';
 
 const VerdictButton = ({ label, icon, tone, color, isSelected, onPress }) => (
   <RaisedPressable
@@ -61,12 +62,12 @@ const KeyPoints = ({ outcome, selfMark, onChange }) => {
   const { item, maximum } = outcome;
   const { marks = 0, keyPointIndexes = [] } = selfMark ?? {};
 
-  const toggleKeyPoint = (index) => {
+  const toggleKeyPoint = useDebouncedPress((index) => {
     const indexes = keyPointIndexes.includes(index)
       ? keyPointIndexes.filter((other) => other !== index)
       : [...keyPointIndexes, index];
     onChange({ marks: suggestMarks(outcome, indexes.length), keyPointIndexes: indexes });
-  };
+  });
 
   const changeMarks = (value) =>
     onChange({ marks: Math.min(maximum, Math.max(0, value)), keyPointIndexes });

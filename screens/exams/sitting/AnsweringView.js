@@ -1,17 +1,22 @@
-import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectSitting, toggleFlag, updateSitting } from '../../../src/papers/sittingSlices';
 import { handInSitting } from '../../../src/papers/sittingThunks';
 import { usePaperLabels } from '../../../src/papers/usePaperLabels';
 import Column from '../../../src/ui/Column';
+import DoubleTapOverlay from '../../../src/ui/DoubleTapOverlay';
 import ButtonRow from '../ButtonRow';
 import QuestionInput from '../inputs/QuestionInput';
-import HandInDialog from './HandInDialog';
-import QuestionListSheet from './QuestionListSheet';
-import QuestionStrip from './QuestionStrip';
+import ExamHeader from '../navigator/ExamHeader';
+import HandInDialog from '../navigator/HandInDialog';
+import QuestionListSheet from '../navigator/QuestionListSheet';
+import QuestionStrip from '../navigator/QuestionStrip';
+import { useQuestionNavigator } from '../navigator/useQuestionNavigator';
+import { useDebouncedPress } from '../useDebouncedPress';
+import HandInNotices from './HandInNotices';
+import QuestionRows from './QuestionRows';
 import SittingClock from './SittingClock';
-import SittingHeader from './SittingHeader';
+import SittingQuestionButton from './SittingQuestionButton';
 
 const AnsweringView = ({ sittingId, paper }) => {
   const { t, getPaperTitle } = usePaperLabels();
@@ -22,14 +27,14 @@ const AnsweringView = ({ sittingId, paper }) => {
   const isFlagged = useSelector((state) =>
     selectSitting(state, sittingId)?.flaggedIds.includes(question.id),
   );
-  const [openModal, setOpenModal] = useState(null);
-  const closeModal = () => setOpenModal(null);
-  const askToHandIn = () => setOpenModal('handIn');
-
-  const openQuestion = (index) => {
-    closeModal();
-    dispatch(updateSitting({ id: sittingId, questionIndex: index }));
-  };
+  const navigator = useQuestionNavigator({
+    questionIndex,
+    questionCount: questions.length,
+    onSelect: (index) => dispatch(updateSitting({ id: sittingId, questionIndex: index })),
+  });
+  const handleFlag = useDebouncedPress((questionId) =>
+    dispatch(toggleFlag({ sittingId, questionId })),
+  );
 
   const footer = (
     <ButtonRow
@@ -38,50 +43,50 @@ const AnsweringView = ({ sittingId, paper }) => {
         icon: isFlagged ? 'bookmark' : 'bookmark-outline',
         tone: isFlagged ? 'orange' : 'plain',
         'aria-selected': isFlagged,
-        onPress: () => dispatch(toggleFlag({ sittingId, questionId: question.id })),
+        onPress: () => handleFlag(question.id),
       }}
-      primary={
-        questionIndex === questions.length - 1
-          ? { label: t('papers.handIn'), tone: 'highlight', onPress: askToHandIn }
-          : { label: t('common.next'), onPress: () => openQuestion(questionIndex + 1) }
-      }
+      primary={navigator.primaryAction}
     />
   );
 
   return (
     <Column isFilling>
-      <SittingHeader
+      <ExamHeader
         title={getPaperTitle(paper)}
         closeLabel={t('papers.pause')}
         trailing={<SittingClock sittingId={sittingId} />}
-        navigator={
-          <QuestionStrip
+      >
+        <QuestionStrip selectedIndex={questionIndex} onOpenList={navigator.openList}>
+          {questions.map((item, index) => (
+            <SittingQuestionButton
+              key={item.id}
+              sittingId={sittingId}
+              question={item}
+              isSelected={index === questionIndex}
+              onPress={() => navigator.openQuestion(index)}
+            />
+          ))}
+        </QuestionStrip>
+      </ExamHeader>
+      <QuestionInput paper={paper} question={question} footer={footer} />
+      {navigator.openModal === 'questions' && (
+        <QuestionListSheet onHandIn={navigator.askToHandIn} onClose={navigator.closeModal}>
+          <QuestionRows
             sittingId={sittingId}
             questions={questions}
-            selectedIndex={questionIndex}
-            onSelect={openQuestion}
-            onOpenList={() => setOpenModal('questions')}
+            onSelect={navigator.openQuestion}
           />
-        }
-      />
-      <QuestionInput paper={paper} question={question} footer={footer} />
-      {openModal === 'questions' && (
-        <QuestionListSheet
-          sittingId={sittingId}
-          questions={questions}
-          onSelect={openQuestion}
-          onHandIn={askToHandIn}
-          onClose={closeModal}
-        />
+        </QuestionListSheet>
       )}
-      {openModal === 'handIn' && (
+      {navigator.openModal === 'handIn' && (
         <HandInDialog
-          sittingId={sittingId}
-          questions={questions}
           onConfirm={() => dispatch(handInSitting(sittingId))}
-          onClose={closeModal}
-        />
+          onClose={navigator.closeModal}
+        >
+          <HandInNotices sittingId={sittingId} questions={questions} />
+        </HandInDialog>
       )}
+      <DoubleTapOverlay resetKey={questionIndex} />
     </Column>
   );
 };

@@ -12,8 +12,8 @@ import Header from '../../../src/ui/Header';
 import Screen from '../../../src/ui/Screen';
 import ButtonRow from '../ButtonRow';
 import QuestionInput from '../inputs/QuestionInput';
+import ExamHeader from '../navigator/ExamHeader';
 import PracticeFeedback from './PracticeFeedback';
-import SittingHeader from './SittingHeader';
 
 const CheckButton = ({ question, onPress }) => {
   const { t } = usePaperLabels();
@@ -35,7 +35,7 @@ const Practice = ({ sittingId, onNext }) => {
   return (
     <SittingContext value={sittingId}>
       <Column isFilling>
-        <SittingHeader title={getPaperTitle(paper)} closeLabel={t('common.close')} />
+        <ExamHeader title={getPaperTitle(paper)} closeLabel={t('common.close')} />
         <QuestionInput
           isPractice
           paper={paper}

@@ -12,9 +12,3 @@ export const selectQuestionStatus = (state, sittingId, question) => {
 /** Returns {isStarted, isDone, isFlagged}. */
 export const useQuestionStatus = (sittingId, question) =>
   useSelector((state) => selectQuestionStatus(state, sittingId, question), shallowEqual);
-
-/** Returns the translation key that names `status`. */
-export const getStatusKey = ({ isStarted, isDone }) => {
-  if (isDone) return 'papers.statuses.done';
-  return isStarted ? 'papers.statuses.started' : 'papers.statuses.empty';
-};

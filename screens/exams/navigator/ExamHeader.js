@@ -9,8 +9,8 @@ import Row from '../../../src/ui/Row';
 import { useTheme } from '../../../src/ui/theme';
 import { useIsKeyboardVisible } from '../../writing/editor/useIsKeyboardVisible';
 
-/** With the keyboard open, the `navigator` gives way, and the first button hides the keyboard. */
-const SittingHeader = ({ title, closeLabel, trailing, navigator }) => {
+/** With the keyboard open, the `children` give way, and the first button hides the keyboard. */
+const ExamHeader = ({ title, closeLabel, trailing, children }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -44,7 +44,7 @@ const SittingHeader = ({ title, closeLabel, trailing, navigator }) => {
         </AppText>
         {trailing}
       </Row>
-      {!isKeyboardVisible && navigator}
+      {!isKeyboardVisible && children}
     </View>
   );
 };
@@ -55,4 +55,4 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
 });
 
-export default SittingHeader;
+export default ExamHeader;
