@@ -1,7 +1,6 @@
-import { useSelector } from 'react-redux';
-
 import { selectJobMockResults } from '../../../src/bank/bankSlices';
 import { calculateJobMockMarks } from '../../../src/bank/jobMockMarks';
+import { useOpenedResult } from '../../../src/exams/useOpenedResult';
 import { useLocale } from '../../../src/i18n/useLocale';
 import { getBankPicture } from '../../../src/pictures/topicPictures';
 import MockResultView from '../quick/MockResultView';
@@ -9,9 +8,7 @@ import MockResultView from '../quick/MockResultView';
 const JobMockResultScreen = ({ navigation, route }) => {
   const { t, getLocalisedField } = useLocale();
   const outcome = route.params.result;
-  const result = useSelector((state) =>
-    selectJobMockResults(state).find(({ id }) => id === outcome.id),
-  );
+  const result = useOpenedResult(selectJobMockResults, outcome.id);
   const marks = calculateJobMockMarks(result);
   return (
     <MockResultView

@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import { selectExamResults } from '../../../src/exams/examResultsSlice';
 import { calculateExamScore, getExamName } from '../../../src/exams/mockExam';
+import { useOpenedResult } from '../../../src/exams/useOpenedResult';
 import { getGrammarPicture } from '../../../src/pictures/topicPictures';
 import MockResultView from './MockResultView';
 
 const ExamResultScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const outcome = route.params.result;
-  const result = useSelector((state) =>
-    selectExamResults(state).find(({ id }) => id === outcome.id),
-  );
+  const result = useOpenedResult(selectExamResults, outcome.id);
   return (
     <MockResultView
       title={t(`exams.titles.${getExamName(result.sourceId)}`)}
