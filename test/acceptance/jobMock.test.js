@@ -26,6 +26,16 @@ test('on mobile data, a mock first offers the bank with its size', async () => {
   expect(findControl(/^Download/)).toHaveTextContent(/1 KB/);
 });
 
+test("a double tap on the bank's download does not close its dialog", async () => {
+  const { backend } = await openJobTab();
+  await press(/^BCS preliminary/);
+  backend.isReachable = false;
+
+  await doubleTap(/^Download/, 'Close');
+
+  expect(screen.getByText('Cancel download')).toBeOnTheScreen();
+});
+
 test("a mock has its exam's time", async () => {
   await startMock();
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { isBankChunkId } from '../../../src/bank/bankChunks';
@@ -11,6 +12,7 @@ import AppText from '../../../src/ui/AppText';
 import Button from '../../../src/ui/Button';
 import Column from '../../../src/ui/Column';
 import Dialog from '../../../src/ui/Dialog';
+import DoubleTapGuard from '../../../src/ui/DoubleTapGuard';
 import DownloadView from '../../../src/ui/DownloadView';
 import Notice from '../../../src/ui/Notice';
 import PictureTile from '../../../src/ui/PictureTile';
@@ -44,7 +46,9 @@ const JobMockDialog = ({ pattern, isBankOnPhone, onClose }) => {
     return (
       <Dialog onClose={onClose}>
         <DownloadView title={t('bank.downloadTitle')} download={download} />
-        <TextButton label={t('common.close')} onPress={onClose} />
+        <DoubleTapGuard key={String(download.isDownloading)}>
+          <TextButton label={t('common.close')} onPress={onClose} />
+        </DoubleTapGuard>
       </Dialog>
     );
   }
@@ -66,10 +70,14 @@ const JobMockDialog = ({ pattern, isBankOnPhone, onClose }) => {
         {pattern.noteBn}
       </AppText>
       {error && <Notice isError icon="cloud-offline" message={describeError(error)} />}
-      <Button label={t('bank.start')} isBusy={isPending} onPress={() => mutate()} />
-      <Button tone="plain" label={t('common.cancel')} isDisabled={isPending} onPress={onClose} />
+      <DoubleTapGuard style={styles.buttons}>
+        <Button label={t('bank.start')} isBusy={isPending} onPress={() => mutate()} />
+        <Button tone="plain" label={t('common.cancel')} isDisabled={isPending} onPress={onClose} />
+      </DoubleTapGuard>
     </Dialog>
   );
 };
+
+const styles = StyleSheet.create({ buttons: { gap: 12 } });
 
 export default JobMockDialog;
