@@ -20,7 +20,7 @@ const (
 
 // Each of these is a prefix and a unit that is repeated up to the longest question allowed.
 var costlyMessages = [][2]string{
-	{"", "I is. "}, {"Check: ", "he go "}, {"", "a "}, {"", "qzxv wkjh "}, {"", "ami kal school e jabo "}, {"", "আমি ভাত খাই "}, {"translate ", "ami jabo "},
+	{"", "I is. "}, {"Check: ", "he go "}, {"", "a "}, {"", "i "}, {"", "qzxv wkjh "}, {"", "ami kal school e jabo "}, {"", "আমি ভাত খাই "}, {"translate ", "ami jabo "},
 	{"", "since for tense voice noun verb "}, {"", "mane ki "}, {"meaning of ", "honset "}, {"Passive: ", "man of "}, {"", "passive "}, {"", `"a" `},
 	{"", "He ___ (go) "}, {"Narration: ", `he said, "`}, {"", "kivabe bolbo "}, {"translate to bangla: ", "the "}, {"", "aro example dao "}, {"paragraph ", "bhalobashar golpo "},
 }

@@ -1,6 +1,10 @@
 package syntax
 
 func (sentence *Sentence) findSubjects() {
+	hasTensedVerb := false
+	for index := range sentence.Tokens {
+		hasTensedVerb = hasTensedVerb || sentence.mayHaveTense(index)
+	}
 	lastVerbIndex, subjectEnd := -1, 0
 	for index := range sentence.Tokens {
 		token := &sentence.Tokens[index]
@@ -16,7 +20,7 @@ func (sentence *Sentence) findSubjects() {
 		if (index >= subjectEnd || token.Is("SUBJECT_PRONOUN") && !sentence.At(index-1).Is("and", "or", "nor")) &&
 			sentence.canStartSubject(index, lastVerbIndex) {
 			if subject := sentence.parseSubject(index); subject != nil {
-				sentence.addSubject(subject, lastVerbIndex)
+				sentence.addSubject(subject, lastVerbIndex, hasTensedVerb)
 				if subject.VerbIndex > 0 {
 					subjectEnd = max(subjectEnd, subject.End)
 				}
@@ -106,7 +110,7 @@ func (sentence *Sentence) isIntroduction(end int) bool {
 	return !sentence.At(end - 1).Is("PREPOSITION")
 }
 
-func (sentence *Sentence) addSubject(subject *Subject, lastVerbIndex int) {
+func (sentence *Sentence) addSubject(subject *Subject, lastVerbIndex int, hasTensedVerb bool) {
 	first, lead := &sentence.Tokens[subject.Start], sentence.At(subject.Start-1)
 	first.Subject, first.labels["SUBJECT_START"] = subject, true
 	verbIndex := sentence.skip(subject.End, 1, "FREQUENCY", "ADVERB", "all", "both", "REFLEXIVE", "then", "now")
@@ -115,11 +119,7 @@ func (sentence *Sentence) addSubject(subject *Subject, lastVerbIndex int) {
 	}
 	verb := sentence.At(verbIndex)
 	if !verb.Is("MODAL", "BE", "BASE_VERB", "S_VERB", "PAST_VERB") || verb.Is("be", "FINITE") {
-		isVerbless := first.Is("START") || lastVerbIndex < 0
-		for index := range sentence.Tokens {
-			isVerbless = isVerbless && !sentence.mayHaveTense(index)
-		}
-		first.setLabel("VERBLESS", isVerbless)
+		first.setLabel("VERBLESS", (first.Is("START") || lastVerbIndex < 0) && !hasTensedVerb)
 		return
 	}
 	subject.VerbIndex = verbIndex

@@ -45,16 +45,23 @@ func (engine *Engine) correctSentence(text string) (answer, bool) {
 	text, findings := listFindings(text)
 	// In a phrase such as "honset meaning", a misspelling is for the dictionary to resolve.
 	isSentence := len(strings.Fields(text)) >= minSentenceWordCount && checker.HasVerb(text)
-	return engine.buildCorrection(text, findings), slices.ContainsFunc(findings, func(finding checker.Finding) bool {
+	hasError := slices.ContainsFunc(findings, func(finding checker.Finding) bool {
 		return !isMinor(finding) && (isSentence || finding.TopicID != "" && finding.Replacement != nil)
 	})
+	if !hasError {
+		return answer{}, false
+	}
+	return engine.buildCorrection(text, findings), true
 }
 
 // reviewSentence answers a sentence that correctSentence declined, which may still have minor errors.
 func (engine *Engine) reviewSentence(text string) (answer, bool) {
 	text, findings := listFindings(text)
+	if len(findings) > 0 && !checker.HasVerb(text) {
+		return answer{}, false
+	}
 	if len(findings) > 0 {
-		return engine.buildCorrection(text, findings), checker.HasVerb(text)
+		return engine.buildCorrection(text, findings), true
 	}
 	if doubt := describeDoubt(text); doubt != "" {
 		return createAnswer(TypeCorrection, doubt), true

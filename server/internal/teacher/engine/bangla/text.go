@@ -16,12 +16,6 @@ var encodingReplacer = strings.NewReplacer(
 // A Bangla ending is often typed against an English word: "honestএর".
 var scriptChangeRegexp = regexp.MustCompile(`([a-z])(\p{Bengali})`)
 
-// CompilePattern compiles a regular expression that matches whole words of a BuildKey result.
-// Go's \b knows only ASCII letters, so the match includes the spaces around it.
-func CompilePattern(alternatives ...string) *regexp.Regexp {
-	return regexp.MustCompile(`(?:^| )(?:` + Normalize(strings.Join(alternatives, "|")) + `)(?: |$)`)
-}
-
 // Normalize gives text that looks the same one encoding. It keeps Latin text and punctuation.
 func Normalize(text string) string {
 	return norm.NFC.String(encodingReplacer.Replace(text))

@@ -126,11 +126,6 @@ func recogniseOtherTask(msg message) []Request {
 	return []Request{{Kind: UnsupportedTask, Text: instruction}}
 }
 
-// hasQuestionAfterRemark is true for "I am a driver. which words do I need", which wants an answer and no correction.
-func (msg message) hasQuestionAfterRemark() bool {
-	return laterQuestionRegexp.MatchString(msg.text)
-}
-
 // recogniseBareSentence treats English that asks nothing about the language as a sentence to check.
 func recogniseBareSentence(msg message) []Request {
 	if msg.isEnglish && bracketedVerbRegexp.MatchString(msg.text) {
@@ -140,7 +135,7 @@ func recogniseBareSentence(msg message) []Request {
 	// A string of nouns, such as "taka poysa english", is not a sentence.
 	isSentence := sentenceWordPattern.MatchString(msg.key) || strings.HasSuffix(msg.text, ".")
 	isRequest := msg.isAboutLearning() && requestOpeningPattern.MatchString(msg.key) && !strings.HasSuffix(msg.text, ".")
-	if !msg.isEnglish || len(msg.words) < minSentenceWordCount || !isSentence || isRequest || msg.hasQuestionAfterRemark() {
+	if !msg.isEnglish || len(msg.words) < minSentenceWordCount || !isSentence || isRequest || msg.hasLaterQuestion {
 		return nil
 	}
 	correction := Request{Kind: Correction, Text: msg.text}

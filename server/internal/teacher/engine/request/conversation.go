@@ -36,7 +36,7 @@ var (
 
 	levelPatterns = []struct {
 		level   int
-		pattern *regexp.Regexp
+		pattern *bangla.Pattern
 	}{
 		{HarderLevel, bangla.CompilePattern(`harder`)},
 		{HardLevel, bangla.CompilePattern(`hard|difficult|advanced|kothin|কঠিন`)},

@@ -29,7 +29,7 @@ const soundWords = `(prono?u?nced?|pron\w+tion|উচ্চারণ\S*|uc+h*aro
 // aspectPatterns is ordered from the most specific aspect to the least.
 var aspectPatterns = []struct {
 	aspect  Aspect
-	pattern *regexp.Regexp
+	pattern *bangla.Pattern
 }{
 	{AspectFormPronunciation, bangla.CompilePattern(`(past|participle|plural|v[23]) (\S+ ){0,2}`+soundWords, soundWords+` (of )?(the )?(past|plural)`)},
 	{AspectForms, bangla.CompilePattern(`past|participle|plural|singular|comparative|superlative|forms?|v[123]|রূপ\S*|বহুবচন|অতীত|পাস্ট|প্লুরাল`)},
@@ -104,13 +104,15 @@ var countedAspectRegexp = regexp.MustCompile(`(?i)[\d০-৯]+ ?(?:ta|ti|টা|
 
 // message is what a learner typed. Its subject is words[start:end], what remains inside the frame.
 type message struct {
-	text                string
-	key                 string
-	words               []string
-	aspect              Aspect
-	isEnglish           bool
-	start, end          int
-	hasLearningWord     bool
+	text            string
+	key             string
+	words           []string
+	aspect          Aspect
+	isEnglish       bool
+	start, end      int
+	hasLearningWord bool
+	// hasLaterQuestion is set for "I am a driver. which words do I need", which wants an answer and no correction.
+	hasLaterQuestion    bool
 	englishRuns         []string
 	sentenceToTranslate string
 	context             Context
@@ -144,6 +146,7 @@ func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 		msg.englishRuns = listEnglishRuns(dictionary, msg.words)
 	}
 	msg.hasLearningWord = learningPattern.MatchString(msg.key)
+	msg.hasLaterQuestion = laterQuestionRegexp.MatchString(msg.text)
 	msg.sentenceToTranslate = msg.extractSentenceToTranslate()
 	return msg
 }
@@ -205,7 +208,7 @@ func (msg message) isAboutLearning() bool {
 }
 
 func (msg message) isInterrogative() bool {
-	return strings.HasSuffix(msg.text, "?") || interrogativePattern.MatchString(msg.key) || msg.hasQuestionAfterRemark()
+	return strings.HasSuffix(msg.text, "?") || interrogativePattern.MatchString(msg.key) || msg.hasLaterQuestion
 }
 
 // IsRomanised reports whether words have a common Bangla word or are mostly not English.
@@ -227,7 +230,7 @@ func MentionsLearning(text string) bool {
 
 // IsQuestion reports whether text has a question word or a question mark.
 func IsQuestion(text string) bool {
-	return message{text: strings.TrimSpace(text), key: bangla.BuildKey(text)}.isInterrogative()
+	return message{text: strings.TrimSpace(text), key: bangla.BuildKey(text), hasLaterQuestion: laterQuestionRegexp.MatchString(text)}.isInterrogative()
 }
 
 // IsComparison reports whether text asks how things differ.

@@ -80,11 +80,11 @@ func recogniseAdvice(msg message) []Request {
 	if worldlyPattern.MatchString(msg.key) && !msg.isAboutLearning() {
 		return nil
 	}
-	if msg.hasQuestionAfterRemark() && strings.Contains(msg.key, "learn english") {
+	if msg.hasLaterQuestion && strings.Contains(msg.key, "learn english") {
 		return []Request{{Kind: NearestGuide, Text: msg.text}, explain(retrieval.NearestScore), {Kind: Explanation, Text: "where to start", MinScore: retrieval.StrongScore}}
 	}
 	// The words of a remark before the question lower every score.
-	if msg.hasQuestionAfterRemark() {
+	if msg.hasLaterQuestion {
 		return []Request{{Kind: NearestGuide, Text: msg.text}, explain(retrieval.NearestScore)}
 	}
 	return []Request{{Kind: NearestGuide, Text: msg.text}}

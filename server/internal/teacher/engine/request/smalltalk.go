@@ -1,7 +1,6 @@
 package request
 
 import (
-	"regexp"
 	"strings"
 
 	"moyna/server/internal/teacher/engine/bangla"
@@ -33,7 +32,7 @@ const (
 
 var smallTalkPatterns = []struct {
 	subject string
-	pattern *regexp.Regexp
+	pattern *bangla.Pattern
 }{
 	{SmallTalkGreeting, bangla.CompilePattern(`^` + greetingWords + addressWords + `$`)},
 	{SmallTalkGreeting, bangla.CompilePattern(openingWords+`((sir|vai|apu|স্যার) )?((amar|আমার) )?(ekta|একটা|একটি) (prosh?no|question|প্রশ্ন) (ch?ilo|a(ch|s)e|ছিলো?|আছে)$`, `^(sir )?i have (a|one) question$`)},

@@ -10,7 +10,7 @@ import (
 )
 
 var (
-	categoryPatterns = map[string]*regexp.Regexp{
+	categoryPatterns = map[string]*bangla.Pattern{
 		"paragraph":   bangla.CompilePattern(`paragraphs?|অনুচ্ছেদ\S*|প্যারাগ্রাফ\S*|onuc+h+ed`),
 		"composition": bangla.CompilePattern(`compositions?|essays?|রচনা\S*|কম্পোজিশন|rochona`),
 		"dialogue":    bangla.CompilePattern(`dialog(ue)?s?|conversation|সংলাপ\S*|ডায়া?লগ\S*|কথোপকথন`),

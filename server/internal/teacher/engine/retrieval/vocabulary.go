@@ -1,7 +1,6 @@
 package retrieval
 
 import (
-	"regexp"
 	"strings"
 
 	"moyna/server/internal/teacher/engine/bangla"
@@ -21,7 +20,7 @@ var framePattern = bangla.CompilePattern(
 
 // phraseSynonyms name the topics whose own words are stop words, or mean something else apart.
 var phraseSynonyms = []struct {
-	pattern     *regexp.Regexp
+	pattern     *bangla.Pattern
 	replacement string
 }{
 	{bangla.CompilePattern(`(koto|koy|কত|কয়) ?(din|somoy|mash?|bochor|দিন|সময়|মাস|বছর)\S*`), " duration "},

@@ -1,7 +1,6 @@
 package safety
 
 import (
-	"regexp"
 	"slices"
 
 	"moyna/server/internal/teacher/engine/bangla"
@@ -107,7 +106,7 @@ var (
 )
 
 // combination is a list of cue classes that must all occur in a message.
-type combination []*regexp.Regexp
+type combination []*bangla.Pattern
 
 var (
 	selfHarmCombinations = []combination{
@@ -129,6 +128,6 @@ var (
 
 func matchesAny(combinations []combination, key string) bool {
 	return slices.ContainsFunc(combinations, func(cues combination) bool {
-		return !slices.ContainsFunc(cues, func(cue *regexp.Regexp) bool { return !cue.MatchString(key) })
+		return !slices.ContainsFunc(cues, func(cue *bangla.Pattern) bool { return !cue.MatchString(key) })
 	})
 }
