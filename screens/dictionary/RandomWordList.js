@@ -8,7 +8,7 @@ import ItemList from '../../src/ui/ItemList';
 import Row from '../../src/ui/Row';
 import SectionTitle from '../../src/ui/SectionTitle';
 import TextButton from '../../src/ui/TextButton';
-import DictionaryOffer from './DictionaryOffer';
+import DictionaryUpdateOffer from './DictionaryUpdateOffer';
 import WordRow from './WordRow';
 
 const renderItem = ({ item }) => <WordRow entry={item} />;
@@ -19,7 +19,7 @@ const RandomWordList = ({ entries, onSearch }) => {
   const recentSearches = useSelector((state) => state.dictionary.recentSearches);
   const header = (
     <>
-      <DictionaryOffer isUpdate />
+      <DictionaryUpdateOffer />
       {recentSearches.length > 0 && (
         <>
           <SectionTitle title={t('dictionary.recentSearches')}>

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import Picture from '../../src/ui/Picture';
+import { HOUR_MS } from '../../utils/dhakaTime';
 import { buildContent } from '../fakes/content';
-import { press, renderApp, typeText } from '../renderApp';
+import { press, renderApp, returnAfter, typeText } from '../renderApp';
 
 const MANGO_SVG = '<svg viewBox="0 0 32 32"><circle r="9" fill="#FCD53F"/></svg>';
 
@@ -42,8 +43,11 @@ test("another unit's picture of the same word is not shown", async () => {
 
 describe("a dictionary entry's picture", () => {
   // Unit 9 is beyond the units that download unasked. "courage" is the Word of the Day.
-  const renderWithPicture = (wordId) =>
-    renderCourse([{ id: 9, words: [{ textEn: 'courage', wordId, svg: MANGO_SVG }] }]);
+  const buildPictureSets = (wordId) => [
+    { id: 9, words: [{ textEn: 'courage', wordId, svg: MANGO_SVG }] },
+  ];
+
+  const renderWithPicture = (wordId) => renderCourse(buildPictureSets(wordId));
 
   const downloadDictionary = async () => {
     await press('Dictionary');
@@ -69,6 +73,18 @@ describe("a dictionary entry's picture", () => {
     await downloadDictionary();
     await setOnline(false);
 
+    await openFromSearch();
+
+    expect(countMangoPictures()).toBe(1);
+  });
+
+  test('can be downloaded for a dictionary that came without pictures', async () => {
+    const { backend } = await renderCourse([]);
+    await downloadDictionary();
+    backend.publishContent({ ...buildContent(), pictureSets: buildPictureSets('courage:noun') });
+    await returnAfter(25 * HOUR_MS);
+
+    await press(/^Download the word pictures/);
     await openFromSearch();
 
     expect(countMangoPictures()).toBe(1);
