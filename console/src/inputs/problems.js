@@ -5,6 +5,7 @@ const FIELD_NAMES = {
   cefr: 'Level',
   pos: 'Part of speech',
   ipa: 'Pronunciation',
+  wordId: 'Dictionary entry',
   audioUrl: 'Recording',
   imageUrl: 'Image',
   linkUrl: 'Link',

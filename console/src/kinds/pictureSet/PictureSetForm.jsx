@@ -1,3 +1,4 @@
+import EntryIdInput from '../../inputs/EntryIdInput';
 import ListInput from '../../inputs/ListInput';
 import NumberInput from '../../inputs/NumberInput';
 import TextInput from '../../inputs/TextInput';
@@ -15,10 +16,9 @@ const PictureSetForm = ({ wasPublished }) => (
             label="Word"
             hint="Exactly as in the unit’s lesson"
           />
-          <TextInput
+          <EntryIdInput
             source={`${path}.wordId`}
-            label="Dictionary entry"
-            hint="Such as book:noun. Only if the picture shows that entry’s first meaning."
+            hint="The picture must show the entry’s first meaning"
           />
           <SvgInput source={`${path}.svg`} />
         </>

@@ -2,6 +2,7 @@ import { Typography } from '@mui/material';
 import { upperFirst } from 'lodash-es';
 
 import ChoiceInput from '../../inputs/ChoiceInput';
+import EntryIdInput from '../../inputs/EntryIdInput';
 import InputRow from '../../inputs/InputRow';
 import ListInput from '../../inputs/ListInput';
 import TextInput from '../../inputs/TextInput';
@@ -19,17 +20,17 @@ const LessonFields = ({ source }) => (
     <Typography variant="h3">New words</Typography>
     <ListInput source={`${source}.newWords`} noun="word" summarize={({ textEn }) => textEn}>
       {(wordSource) => (
-        <InputRow>
-          <TextInput source={`${wordSource}.textEn`} label="English" />
-          <TextInput source={`${wordSource}.meaningBn`} label="Meaning in Bangla" />
-          <TextInput source={`${wordSource}.pronunciationBn`} label="Sound in Bangla" />
-          <TextInput source={`${wordSource}.emoji`} label="Emoji" />
-          <TextInput
-            source={`${wordSource}.wordId`}
-            label="Dictionary entry"
-            hint="Such as book:noun"
-          />
-        </InputRow>
+        <>
+          <InputRow>
+            <TextInput source={`${wordSource}.textEn`} label="English" />
+            <TextInput source={`${wordSource}.meaningBn`} label="Meaning in Bangla" />
+            <TextInput source={`${wordSource}.pronunciationBn`} label="Sound in Bangla" />
+          </InputRow>
+          <InputRow>
+            <TextInput source={`${wordSource}.emoji`} label="Emoji" />
+            <EntryIdInput source={`${wordSource}.wordId`} />
+          </InputRow>
+        </>
       )}
     </ListInput>
     <Typography variant="h3">Dialogue</Typography>
