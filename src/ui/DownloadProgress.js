@@ -9,6 +9,13 @@ import ProgressBar from './ProgressBar';
 import Row from './Row';
 import TextButton from './TextButton';
 
+const SERVER_ERROR_CODES = ['internal', 'unavailable', 'rate_limited', 'server_error'];
+
+const getWaitingKeys = ({ code }) =>
+  SERVER_ERROR_CODES.includes(code)
+    ? ['content.waiting.server']
+    : [`content.waiting.${code}`, 'content.waiting.unknown'];
+
 /** A running download's progress, why it is waiting if it is, and its controls. */
 const DownloadProgress = ({ download }) => {
   const { t, formatByteCount } = useLocale();
@@ -25,12 +32,7 @@ const DownloadProgress = ({ download }) => {
           <TextButton icon="close" label={t('content.cancelDownload')} onPress={cancelDownload} />
         </DoubleTapGuard>
       </Row>
-      {error && (
-        <Notice
-          icon="cloud-offline"
-          message={t([`content.waiting.${error.code}`, 'content.waiting.unknown'])}
-        />
-      )}
+      {error && <Notice icon="cloud-offline" message={t(getWaitingKeys(error))} />}
     </Column>
   );
 };

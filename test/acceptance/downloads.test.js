@@ -69,6 +69,16 @@ test('a dropped connection does not end a download', async () => {
   expectDictionaryReady();
 });
 
+test("a download that the server fails does not blame the phone's storage", async () => {
+  const { backend } = await renderApp();
+  backend.intercept = (request, send) =>
+    isWordChunkRequest(request) ? { status: 502, text: '' } : send();
+
+  await startDictionaryDownload();
+
+  expect(screen.getByText(/^Our server is having trouble/)).toBeOnTheScreen();
+});
+
 test('a clip download that hangs can be cancelled', async () => {
   const { services } = await renderApp();
   services.mediaCache.downloadFile = () => new Promise(() => {});
