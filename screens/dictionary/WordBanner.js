@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { respellInBangla, respellWordByWord } from '../../src/dictionary/respellInBangla';
 import SayItButton from '../../src/speaking/SayItButton';
@@ -10,18 +10,17 @@ import Column from '../../src/ui/Column';
 import PictureTile from '../../src/ui/PictureTile';
 import Row from '../../src/ui/Row';
 import Tag from '../../src/ui/Tag';
+import { SCREEN_MARGIN } from '../../src/ui/theme';
+import { useIsTextLarge } from '../../src/ui/useIsTextLarge';
+import Headword from './Headword';
 
 const PICTURE_SIZE = 76;
-const MAX_DISPLAY_LENGTH = 11;
-const MAX_MEDIUM_LENGTH = 15;
-const PICTURE_WIDTH_IN_LETTERS = 3;
-
-/** Reduces the type of a headword that would otherwise break on a screen 320 points wide. */
-const getHeadwordStyle = (headword, hasPicture) => {
-  const length = headword.length + (hasPicture ? PICTURE_WIDTH_IN_LETTERS : 0);
-  if (length <= MAX_DISPLAY_LENGTH) return null;
-  return hasPicture && length > MAX_MEDIUM_LENGTH ? styles.smallHeadword : styles.mediumHeadword;
-};
+const BUTTON_SIZE = 52;
+const GAP = 12;
+// The screen's margins, and the card's padding and border.
+const CARD_INSET = 2 * (SCREEN_MARGIN + 16);
+const MIN_DETAILS_WIDTH = 136;
+const MAX_SHORT_HEADWORD_LENGTH = 11;
 
 // Splitting on the marks puts the stressed syllables at the odd indexes.
 const renderSyllables = (respelling) =>
@@ -35,9 +34,11 @@ const renderSyllables = (respelling) =>
     ),
   );
 
-/** A `picture` takes the room of the speaker button, which moves to the second row. */
+/** The speaker button gives its place to a `picture` or to large text, and joins the last row. */
 const WordBanner = ({ word, picture }) => {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const { headword, ipa, pos, cefr, meaningBn, americanSpelling, audioUrl } = word;
   const respelling = respellInBangla(word);
   const tagLabels = [
@@ -46,43 +47,51 @@ const WordBanner = ({ word, picture }) => {
     americanSpelling && t('dictionary.americanSpelling', { americanSpelling }),
   ].filter(Boolean);
 
+  const isSpeakerInLastRow = Boolean(picture) || isTextLarge;
+  const pictureWidth = picture ? PICTURE_SIZE + GAP : 0;
+  const speakerWidth = isSpeakerInLastRow ? 0 : BUTTON_SIZE + GAP;
+
   const speakerButton = (
     <SpeakerButton
       text={headword}
       audioUrl={audioUrl}
-      size={56}
+      size={BUTTON_SIZE}
       fill="highlight"
       color="onHighlight"
     />
   );
 
+  const sounds = (
+    <Row isWrapping style={styles.sounds}>
+      {Boolean(respelling) && (
+        <AppText variant="prompt" color="onBanner">
+          {renderSyllables(respelling)}
+        </AppText>
+      )}
+      <AppText variant="phonetic" color="onBannerSecondary">{`/${ipa}/`}</AppText>
+    </Row>
+  );
+
   return (
     <Card color="banner" style={[styles.banner, Boolean(picture) && styles.picturedBanner]}>
-      <Row gap={12}>
+      <Row gap={GAP}>
         {Boolean(picture) && <PictureTile picture={picture} tint="yellow" size={PICTURE_SIZE} />}
         <Column isFilling>
-          <AppText
+          <Headword
             role="heading"
-            variant="display"
-            maxFontSizeMultiplier={1.1}
+            text={headword}
+            fontSize={headword.length > MAX_SHORT_HEADWORD_LENGTH ? 24 : 32}
+            maxFontScale={1.25}
+            inset={CARD_INSET + pictureWidth + speakerWidth}
             color="onBanner"
-            style={getHeadwordStyle(headword, Boolean(picture))}
-          >
-            {headword}
-          </AppText>
-          <Row isWrapping style={styles.sounds}>
-            {Boolean(respelling) && (
-              <AppText variant="prompt" color="onBanner">
-                {renderSyllables(respelling)}
-              </AppText>
-            )}
-            <AppText variant="phonetic" color="onBannerSecondary">{`/${ipa}/`}</AppText>
-          </Row>
+          />
+          {!isTextLarge && sounds}
         </Column>
-        {!picture && speakerButton}
+        {!isSpeakerInLastRow && speakerButton}
       </Row>
-      <Row>
-        <Column isFilling gap={6}>
+      {isTextLarge && sounds}
+      <Row isWrapping gap={6} style={styles.lastRow}>
+        <Column gap={6} style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
           <Row isWrapping gap={6}>
             {tagLabels.map((label) => (
               <Tag key={label} label={label} fill="mascotDisc" color="banner" />
@@ -94,27 +103,29 @@ const WordBanner = ({ word, picture }) => {
             </AppText>
           )}
         </Column>
-        <SayItButton
-          text={headword}
-          meaningBn={meaningBn}
-          pronunciationBn={respellWordByWord(word)}
-          audioUrl={audioUrl}
-          size={56}
-          fill="bannerRaised"
-          color="onBanner"
-        />
-        {Boolean(picture) && speakerButton}
+        <Row gap={6}>
+          <SayItButton
+            text={headword}
+            meaningBn={meaningBn}
+            pronunciationBn={respellWordByWord(word)}
+            audioUrl={audioUrl}
+            size={BUTTON_SIZE}
+            fill="bannerRaised"
+            color="onBanner"
+          />
+          {isSpeakerInLastRow && speakerButton}
+        </Row>
       </Row>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: 16, paddingVertical: 12, borderRadius: 22, gap: 4 },
-  picturedBanner: { paddingTop: 16, gap: 10 },
-  mediumHeadword: { fontSize: 22, lineHeight: 32 },
-  smallHeadword: { fontSize: 18, lineHeight: 28 },
+  banner: { paddingVertical: 12, borderRadius: 22, gap: 4 },
+  picturedBanner: { paddingTop: 14, gap: 10 },
   sounds: { rowGap: 0 },
+  lastRow: { justifyContent: 'flex-end' },
+  details: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default WordBanner;

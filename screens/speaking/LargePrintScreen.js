@@ -7,20 +7,18 @@ import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
 import Card from '../../src/ui/Card';
 import Column from '../../src/ui/Column';
+import { fitFontSize } from '../../src/ui/fitFontSize';
 import Header from '../../src/ui/Header';
 import Row from '../../src/ui/Row';
 import Screen from '../../src/ui/Screen';
 
 const HORIZONTAL_INSET = 68;
-// Montserrat Bold's letters average a little less than this, as a fraction of the font size.
-const LETTER_WIDTH = 0.68;
 const MAX_FONT_SIZE = 56;
 const MAX_SHORT_TEXT_LENGTH = 40;
 
 const calculateFontSize = (text, width) => {
-  const longestWordLength = Math.max(...text.split(' ').map((word) => word.length));
   const maxFontSize = text.length > MAX_SHORT_TEXT_LENGTH ? MAX_FONT_SIZE * 0.75 : MAX_FONT_SIZE;
-  return Math.min(maxFontSize, (width - HORIZONTAL_INSET) / (longestWordLength * LETTER_WIDTH));
+  return fitFontSize(text, { width: width - HORIZONTAL_INSET, maxFontSize });
 };
 
 /** A phrase as large as fits without breaking a word, to hold up to the other person. */

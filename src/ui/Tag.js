@@ -12,7 +12,13 @@ const Tag = ({ label, fill = 'primaryContainer', color = 'primary' }) => (
 );
 
 const styles = StyleSheet.create({
-  tag: { borderRadius: 12, paddingHorizontal: 9, paddingTop: 2, paddingBottom: 1 },
+  tag: {
+    maxWidth: '100%',
+    borderRadius: 12,
+    paddingHorizontal: 9,
+    paddingTop: 2,
+    paddingBottom: 1,
+  },
 });
 
 export default Tag;
