@@ -51,6 +51,7 @@ const WordMeaningScreen = ({ navigation, route }) => {
           <WordRow
             key={entry.id}
             entry={entry}
+            isOwnText={isOwnText}
             action={<AddToReviewButton isIconOnly source={buildEntrySource(entry)} />}
             note={
               NOTED_MATCH_TYPES.includes(entry.matchType) &&
@@ -75,9 +76,10 @@ const WordMeaningScreen = ({ navigation, route }) => {
       return (
         <OnlineLookupConsent word={word} onAllow={() => dispatch(setOnlineLookupAllowed(true))} />
       );
-    if (!lookup.data && !lookup.isError) return <Skeleton />;
+    if (!lookup.data && !lookup.isError) return <Skeleton rowCount={2} />;
+    // The key renews the guard when the entries replace the retry button.
     return (
-      <>
+      <DoubleTapGuard key={lookup.status} style={styles.online}>
         {lookup.data ? (
           renderEntries(lookup.data.index)
         ) : (
@@ -86,23 +88,21 @@ const WordMeaningScreen = ({ navigation, route }) => {
             <Button label={t('common.retry')} onPress={() => lookup.refetch()} />
           </>
         )}
-        <DoubleTapGuard style={styles.options}>
-          <DictionaryOffer />
-          {isOwnText && (
-            <TextButton
-              icon="lock-closed"
-              label={t('reading.own.lookup.stop')}
-              onPress={() => dispatch(setOnlineLookupAllowed(false))}
-            />
-          )}
-        </DoubleTapGuard>
-      </>
+        <DictionaryOffer />
+        {isOwnText && (
+          <TextButton
+            icon="lock-closed"
+            label={t('reading.own.lookup.stop')}
+            onPress={() => dispatch(setOnlineLookupAllowed(false))}
+          />
+        )}
+      </DoubleTapGuard>
     );
   };
 
   return <Sheet onClose={navigation.goBack}>{renderContent()}</Sheet>;
 };
 
-const styles = StyleSheet.create({ options: { gap: 12 } });
+const styles = StyleSheet.create({ online: { gap: 12 } });
 
 export default WordMeaningScreen;

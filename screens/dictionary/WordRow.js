@@ -9,6 +9,10 @@ import Column from '../../src/ui/Column';
 import FlatPressable from '../../src/ui/FlatPressable';
 import Row from '../../src/ui/Row';
 import Tag from '../../src/ui/Tag';
+import Headword from './Headword';
+
+// The screen's margins, the card's padding and border, and two buttons.
+const HEADWORD_INSET = 164;
 
 // Whole words are made bold, because a style change inside a Bangla word can break its conjuncts.
 const renderMeaning = (meaningBn, highlight) =>
@@ -24,12 +28,16 @@ const renderMeaning = (meaningBn, highlight) =>
       )
     : meaningBn;
 
-/** `action` is a further button, which takes the place of the level. */
+/**
+ * `action` is a further button, which takes the place of the level.
+ * `isOwnText` marks a word of the learner's own text.
+ */
 const WordRow = ({
   entry: { id, headword, pos, cefr, meaningBn },
   highlight,
   note,
   action,
+  isOwnText,
   onOpen,
 }) => {
   const navigation = useNavigation();
@@ -49,9 +57,7 @@ const WordRow = ({
       >
         <Column isFilling>
           <Row isWrapping style={styles.title}>
-            <AppText variant="headword" color="primary">
-              {headword}
-            </AppText>
+            <Headword text={headword} fontSize={18} inset={HEADWORD_INSET} color="primary" />
             <AppText variant="caption" color="textSecondary">
               {pos}
             </AppText>
@@ -66,7 +72,7 @@ const WordRow = ({
         {!action && <Tag label={cefr} />}
       </FlatPressable>
       {action}
-      <SpeakerButton text={headword} />
+      <SpeakerButton text={headword} isLocalOnly={isOwnText} />
     </Card>
   );
 };

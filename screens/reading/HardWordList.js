@@ -12,7 +12,11 @@ import MessageView from '../../src/ui/MessageView';
 import WordRow from '../dictionary/WordRow';
 
 const renderItem = ({ item }) => (
-  <WordRow entry={item} action={<AddToReviewButton isIconOnly source={buildEntrySource(item)} />} />
+  <WordRow
+    isOwnText
+    entry={item}
+    action={<AddToReviewButton isIconOnly source={buildEntrySource(item)} />}
+  />
 );
 
 const HardWordList = ({ dictionary, blocks }) => {

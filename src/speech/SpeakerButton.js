@@ -8,16 +8,16 @@ import { useReadAloud } from './useReadAloud';
 const STOPPABLE_TEXT_LENGTH = 200;
 
 /** Renders nothing when the phone has no voice for the text's language and there is no clip. */
-const SpeakerButton = ({ text, audioUrl, language, ...props }) => {
+const SpeakerButton = ({ text, audioUrl, language, isLocalOnly, ...props }) => {
   const { t } = useTranslation();
   const readAloud = useReadAloud();
   const [playingText, setPlayingText] = useState(null);
-  if (!useCanReadAloud({ text, audioUrl, language })) return null;
+  if (!useCanReadAloud({ text, audioUrl, language, isLocalOnly })) return null;
 
   const isStoppable = playingText === text && text.length > STOPPABLE_TEXT_LENGTH;
 
   const handlePlay = () => {
-    readAloud.play({ text, audioUrl, onEnd: () => setPlayingText(null) });
+    readAloud.play({ text, audioUrl, isLocalOnly, onEnd: () => setPlayingText(null) });
     setPlayingText(text);
   };
 

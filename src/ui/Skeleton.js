@@ -7,12 +7,12 @@ import { useTheme } from './theme';
 
 const ROW_WIDTHS = ['70%', '50%', '80%', '60%', '45%', '75%'];
 
-const Skeleton = () => {
+const Skeleton = ({ rowCount }) => {
   const { t } = useTranslation();
   const fill = { backgroundColor: useTheme().colors.border };
   return (
     <Column gap={12} accessible aria-busy aria-label={t('common.loading')}>
-      {ROW_WIDTHS.map((width) => (
+      {ROW_WIDTHS.slice(0, rowCount).map((width) => (
         <Card key={width} style={styles.row}>
           <View style={[styles.tile, fill]} />
           <Column gap={10} isFilling>

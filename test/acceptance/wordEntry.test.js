@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildContent, buildWord } from '../fakes/content';
 import { findControl, press, renderApp, typeText, waitUntilIdle } from '../renderApp';
+import { doubleTap } from '../renderQuiz';
 
 const buildEntry = (headword, pos, meaningBn, fields) =>
   buildWord(headword, meaningBn, { id: `${headword}:${pos}`, pos, ...fields });
@@ -167,6 +168,17 @@ describe('without the dictionary', () => {
     await tapWord('saw');
 
     expect(screen.getByText('The whole dictionary, offline')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Retry does not open the entry that appears under it', async () => {
+    const { backend } = await openWithoutDictionary();
+    backend.isReachable = false;
+    await tapWord('saw');
+    backend.isReachable = true;
+
+    await doubleTap('Retry', 'see, verb, দেখা');
+
+    expect(screen.queryByRole('heading', { name: 'see' })).toBeNull();
   });
 
   test('a tap that failed can be retried', async () => {
