@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { respellInBangla, respellWordByWord } from '../../src/dictionary/respellInBangla';
+import PronunciationText from '../../src/speaking/PronunciationText';
 import SayItButton from '../../src/speaking/SayItButton';
 import SpeakerButton from '../../src/speech/SpeakerButton';
 import AppText from '../../src/ui/AppText';
@@ -21,18 +22,7 @@ const GAP = 12;
 const CARD_INSET = 2 * (SCREEN_MARGIN + 16);
 const MIN_DETAILS_WIDTH = 136;
 const MAX_SHORT_HEADWORD_LENGTH = 11;
-
-// Splitting on the marks puts the stressed syllables at the odd indexes.
-const renderSyllables = (respelling) =>
-  respelling.split('**').map((text, index) =>
-    index % 2 === 0 ? (
-      text
-    ) : (
-      <AppText key={index} variant="heading" color="highlight">
-        {text}
-      </AppText>
-    ),
-  );
+const STRESS_PROPS = { variant: 'heading', color: 'highlight' };
 
 /** The speaker button gives its place to a `picture` or to large text, and joins the last row. */
 const WordBanner = ({ word, picture }) => {
@@ -64,9 +54,12 @@ const WordBanner = ({ word, picture }) => {
   const sounds = (
     <Row isWrapping style={styles.sounds}>
       {Boolean(respelling) && (
-        <AppText variant="prompt" color="onBanner">
-          {renderSyllables(respelling)}
-        </AppText>
+        <PronunciationText
+          text={respelling}
+          variant="prompt"
+          color="onBanner"
+          stressProps={STRESS_PROPS}
+        />
       )}
       <AppText variant="phonetic" color="onBannerSecondary">{`/${ipa}/`}</AppText>
     </Row>
