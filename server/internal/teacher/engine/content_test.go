@@ -45,7 +45,7 @@ func TestShippedContentAnswersWhatLearnersAsk(t *testing.T) {
 		{"what is the full form of CV", engine.TypeDefinition, "curriculum vitae"},
 		{"afraid er pore kon preposition bose", engine.TypeDefinition, "**afraid** is **of**"},
 		{"discuss about ki thik", engine.TypeDefinition, "with no preposition"},
-		{"cover letter for sales executive post", engine.TypeGrammar, "**Writing a CV and cover letter**"},
+		{"cover letter for sales executive post", engine.TypeGrammar, "**A cover letter**"},
 		{"application to headmaster for sick leave", engine.TypeModelAnswer, "For Leave of Absence"},
 		{"amar priyo shikkhok rochona", engine.TypeModelAnswer, "My Favourite Teacher"},
 		{"a dialogue between two friends about mobile phone", engine.TypeModelAnswer, "model dialogue"},

@@ -9,7 +9,7 @@ import (
 func TestQuestionWithoutItsAuxiliaryIsAnsweredAndNotCorrected(t *testing.T) {
 	assertReplies(t, map[string]string{
 		"how i ask my boss for salary":          "**Asking about your pay**",
-		"what i write in email subject for job": "**Writing an email**",
+		"what i write in email subject for job": "**An email that sends your CV**",
 	})
 }
 
