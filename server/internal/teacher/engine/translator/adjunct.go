@@ -96,6 +96,8 @@ func (writer *clauseWriter) formatNounAdjunct(noun phrase) (position int, text s
 	case noun.hasAny("person") && (grammaticalCase == "with" || grammaticalCase == "for"):
 		text = writer.joinPreposition(noun, noun.getValue("postposition"), formatNoun(noun, writer.style))
 		return positionCompany, text, writer.subject == "" && !isCopula && (!main.hasAny("state") || main.verb == "live")
+	case grammaticalCase == "as" && noun.hasAny("job"):
+		return positionManner, "as " + formatNoun(noun, nounStyle{article: articleComplement}), slices.Contains([]string{"work", "join", "come", "go"}, main.verb)
 	case grammaticalCase == "from" && noun.hasAny("place", "spot", "person"):
 		style := writer.style
 		style.article = articleDefinite
@@ -123,11 +125,18 @@ func (writer *clauseWriter) formatTimeNoun(noun phrase) (position int, text stri
 		return positionDuration, "for " + text, slices.Contains(durativeVerbs, writer.getInnermost().verb) || writer.isNegative() || grammaticalCase == "during"
 	case noun.hasAny("span") && grammaticalCase == "before":
 		return positionTime, text + " ago", true
+	case noun.hasAny("span") && grammaticalCase == "for":
+		return positionDuration, "for " + text, writer.getInnermost().hasAny("move") || writer.hasAny("state")
 	case noun.hasAny("span"):
 		return positionTime, "in " + text, (grammaticalCase == "after" || grammaticalCase == "within") && noun.hasAny("counted")
 	case grammaticalCase == "before", grammaticalCase == "after", grammaticalCase == "until":
 		return positionTime, joinWords(noun.getValue("postposition"), text), noun.hasAny("clock", "weekday", "event", "meal", "zero")
-	case noun.hasAny("clock") && grammaticalCase == "within":
+	case grammaticalCase == "from" && isStartOfDuration(noun):
+		return positionDuration, "since " + text, writer.tense == presentPerfect || writer.tense == presentPerfectContinuous
+	case grammaticalCase == "from":
+		hasEnd := writer.hasAdjunct("postposition=until")
+		return positionDuration, "from " + text, hasEnd || writer.tense == future
+	case noun.hasAny("clock", "weekday") && grammaticalCase == "within":
 		return positionTime, "by " + text, true
 	case noun.hasAny("clock"):
 		return positionTime, "at " + text, grammaticalCase == caseLocative || grammaticalCase == "moment"

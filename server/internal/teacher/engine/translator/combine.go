@@ -2,6 +2,7 @@ package translator
 
 import (
 	"cmp"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -11,7 +12,10 @@ import (
 // A compound verb is read as its main verb only where no frame names the pair.
 const auxiliaryCost = 0.3
 
-var auxiliaryLemmas = bangla.SplitWords("ফেলা নেওয়া দেওয়া")
+var (
+	auxiliaryLemmas = bangla.SplitWords("ফেলা নেওয়া দেওয়া")
+	yearRegexp      = regexp.MustCompile(`^(19|20)\d\d$`)
+)
 
 // combinePhrases joins two adjacent phrases into one, if Bangla grammar allows it.
 func combinePhrases(left, right phrase) (phrase, bool) {
@@ -27,6 +31,15 @@ func combinePhrases(left, right phrase) (phrase, bool) {
 	case left.kind == kindNumber && right.kind == kindNumber:
 		combined, isValid = right.withoutTags("multiplier"), right.hasAny("multiplier") && !left.hasAny("counted", "multiplier")
 		combined.english = joinWords(left.english, right.english)
+	case left.kind == kindNumber && right.hasAny("calendarYear"):
+		combined, isValid = right.withoutTags("calendarYear").withTags("month"), yearRegexp.MatchString(left.english)
+		combined.english = left.english
+	case left.english == "some more" && right.hasAny("counted") && right.kind == kindNoun:
+		combined, isValid = right, right.modifiers == "" && !right.hasAny("wh") && right.hasAny("unit", "thing")
+		combined.modifiers = "more"
+		if right.determiner == "a" {
+			combined.determiner = "one"
+		}
 	case left.kind == kindAdverb, left.kind == kindPeriodMarker, left.kind == kindHalfPast:
 		combined, isValid = combineTime(left, right)
 	case left.kind == kindNoun && right.kind == kindConjunct:
@@ -134,6 +147,10 @@ func modifyNoun(left, noun phrase) (phrase, bool) {
 		if left.hasAny("measure") && left.determiner != "" && left.grammaticalCase == caseBare {
 			noun.determiner = formatNoun(left, nounStyle{}) + " of"
 			return pluraliseIfCountable(noun).withTags("quantified"), noun.hasAny("food", "drink", "clothes") && !noun.hasAny("definite")
+		}
+		if left.hasAny("span") && left.hasAny("counted") && left.grammaticalCase == caseGenitive && noun.hasAny("bySpan") {
+			noun.determiner = formatPossessive(left)
+			return noun.withTags("quantified"), !noun.hasAny("definite", "plural")
 		}
 		if left.hasAny("subject") && noun.hasAny("bySubject") && noun.modifiers == "" && (left.grammaticalCase == caseBare || left.grammaticalCase == caseGenitive) {
 			noun.modifiers = left.english

@@ -15,7 +15,7 @@ const (
 const literalCost = -0.05
 
 var (
-	caseNames    = strings.Fields("bare gen obj loc with for from near using about than like beside")
+	caseNames    = strings.Fields("bare gen obj loc with for from near using about than like beside as")
 	articleNames = []string{articleDefinite, articleGeneric}
 )
 

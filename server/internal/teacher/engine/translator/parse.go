@@ -33,6 +33,8 @@ type parse struct {
 	hasQuestionParticle bool
 	// hasWhatDeterminer marks a reading such as "what bicycle", which is too rare to offer.
 	hasWhatDeterminer bool
+	// isUnclearContinuous marks "korsi" read as করছি, and not as করেছি.
+	isUnclearContinuous bool
 }
 
 // chart holds the phrases of each span, as chart[start][end].
@@ -170,7 +172,9 @@ func (words *lexicon) parseSegmentation(phrases []phrase, input sentence) (parse
 	}
 	for _, current := range words.listClauses(verb, others, input.hasQuestionMark) {
 		// Without a comma, মা or স্যার is the subject of any verb that could agree with it.
-		if phrases[0].kind == kindVocative && input.commaIndex == 0 && !phrases[0].hasAny("noSubject") && (!current.isImperative || !verb.hasAny("familiar")) {
+		hasOtherSubject := verb.hasAny("first") || current.subjectNoun.hasAny("first", "second") && current.isSubjectTyped ||
+			current.subjectNoun.determiner == "my" && phrases[0].hasAny("superior") || current.isImperative && verb.hasAny("familiar")
+		if phrases[0].kind == kindVocative && input.commaIndex == 0 && !phrases[0].hasAny("noSubject") && !hasOtherSubject {
 			continue
 		}
 		if english, notes, isValid := writeClause(current); isValid {
@@ -179,15 +183,16 @@ func (words *lexicon) parseSegmentation(phrases []phrase, input sentence) (parse
 				cost -= yesNoVerbBonus
 			}
 			hasWhatDeterminer := slices.ContainsFunc(phrases, func(part phrase) bool { return part.determiner == "what" })
-			return parse{english, notes, cost, current.hasWord("yes-no"), hasWhatDeterminer}, true
+			return parse{english, notes, cost, current.hasWord("yes-no"), hasWhatDeterminer, verb.hasAny("unclear")}, true
 		}
 	}
 	return parse{}, false
 }
 
-// listParses returns the distinct translations of input, the likeliest first.
-func (words *lexicon) listParses(input sentence) []parse {
-	if len(input.tokens) < 2 || len(input.tokens) > maxWordCount || input.hasSeveralClauses {
+// listParses returns the distinct translations of input, the likeliest first. It subtracts its work
+// from remainingSegmentationCount, and returns nothing once that is used up.
+func (words *lexicon) listParses(input sentence, remainingSegmentationCount *int) []parse {
+	if *remainingSegmentationCount <= 0 || len(input.tokens) < 2 || len(input.tokens) > maxWordCount || input.hasSeveralClauses {
 		return nil
 	}
 	spans := words.buildChart(input)
@@ -195,13 +200,12 @@ func (words *lexicon) listParses(input sentence) []parse {
 		return nil
 	}
 	var parses []parse
-	segmentationCount := 0
 	isComplete := spans.visitSegmentations(0, nil, func(phrases []phrase) bool {
 		if candidate, isValid := words.parseSegmentation(phrases, input); isValid {
 			parses = append(parses, candidate)
 		}
-		segmentationCount++
-		return segmentationCount < maxSegmentationCount
+		*remainingSegmentationCount--
+		return *remainingSegmentationCount > 0
 	})
 	if !isComplete {
 		return nil

@@ -32,7 +32,7 @@ type romanisedSpelling struct {
 	romanisation string
 	// needsDoubling tells "ammar", আম্মার, from "amar", আমার. Any conjunct allows it: "porikkha".
 	needsDoubling, allowsDoubling bool
-	reading                       phrase
+	reading                       *phrase
 }
 
 // buildConsonantKey keeps the letters that no allowed difference changes.
@@ -144,9 +144,9 @@ func (words *lexicon) indexRomanisations(spellings []spelling) {
 		for _, romanisation := range romanisations {
 			key := buildConsonantKey(romanisation)
 			hasConjunct := strings.ContainsAny(candidate.text, string(virama)+"ঃং")
-			words.romanisedByKey[key] = append(words.romanisedByKey[key], romanisedSpelling{romanisation, hasGeminate(candidate.text), hasConjunct, candidate.reading})
+			words.romanisedByKey[key] = append(words.romanisedByKey[key], romanisedSpelling{romanisation, hasGeminate(candidate.text), hasConjunct, &spellings[index].reading})
 			if shortened := vowelDropper.Replace(romanisation); shortened != romanisation {
-				words.romanisedByKey[key] = append(words.romanisedByKey[key], romanisedSpelling{shortened, true, true, candidate.reading})
+				words.romanisedByKey[key] = append(words.romanisedByKey[key], romanisedSpelling{shortened, true, true, &spellings[index].reading})
 			}
 		}
 	}
@@ -165,6 +165,15 @@ func isUnclearContinuous(candidate romanisedSpelling, typed string) bool {
 	return strings.HasSuffix(candidate.reading.getValue("tense"), "Continuous") && endingIndex > 1 && !strings.Contains(typed[1:], "c")
 }
 
+// splitUnclearContinuous returns the perfect reading of verb, then its continuous one at a higher cost.
+func splitUnclearContinuous(verb phrase) []phrase {
+	tense := verb.getValue("tense")
+	perfect := verb.withoutTags("tense=" + tense).withTags("tense=" + strings.Replace(tense, "Continuous", "Perfect", 1))
+	continuous := verb.withTags("unclear")
+	continuous.cost += secondaryCost
+	return []phrase{perfect, continuous}
+}
+
 func (words *lexicon) findRomanisedReadings(text string) []phrase {
 	typed := bangla.RespellTyped(text)
 	isDoubled := doubledConsonantRegexp.MatchString(text)
@@ -172,20 +181,25 @@ func (words *lexicon) findRomanisedReadings(text string) []phrase {
 	hasExactVerb := false
 	for _, candidate := range words.romanisedByKey[buildConsonantKey(typed)] {
 		isDoublingWrong := candidate.needsDoubling && !isDoubled || isDoubled && !candidate.allowsDoubling
-		if isDoublingWrong || isUnclearContinuous(candidate, typed) || hasStrayFinalVowel(candidate, typed) {
+		if isDoublingWrong || hasStrayFinalVowel(candidate, typed) {
 			continue
 		}
 		cost := measureRomanisedCost(candidate.romanisation, typed)
 		if cost > maxRomanisedCost {
 			continue
 		}
-		candidate.reading.cost += cost
-		isVerb := candidate.reading.kind == kindVerb
+		reading := *candidate.reading
+		reading.cost += cost
+		variants := []phrase{reading}
+		if isUnclearContinuous(candidate, typed) {
+			variants = splitUnclearContinuous(reading)
+		}
+		isVerb := reading.kind == kindVerb
 		hasExactVerb = hasExactVerb || isVerb && cost == 0
 		if isVerb && cost >= soundChangeCost {
-			changedReadings = append(changedReadings, candidate.reading)
+			changedReadings = append(changedReadings, variants...)
 		} else {
-			readings = append(readings, candidate.reading)
+			readings = append(readings, variants...)
 		}
 	}
 	// "bolo" is বলো, and not ভোলো, even where only ভোলো would complete a sentence.

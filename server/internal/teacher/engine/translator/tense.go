@@ -5,12 +5,17 @@ import (
 	"strings"
 )
 
+// isStartOfDuration is true for "২০১৯ সাল থেকে".
+func isStartOfDuration(adjunct phrase) bool {
+	return adjunct.grammaticalCase == "from" && yearRegexp.MatchString(adjunct.english)
+}
+
 // hasDuration reports whether the clause says how long something has been going on.
 func (current *clause) hasDuration() bool {
 	isOngoing := slices.Contains([]string{"presentContinuous", "negativePerfect"}, current.getBanglaTense()) ||
 		current.isVerbless()
 	return slices.ContainsFunc(current.adjuncts, func(adjunct phrase) bool {
-		return adjunct.hasAny("duration") || adjunct.hasAny("span") && (adjunct.grammaticalCase == "during" || adjunct.grammaticalCase == caseBare && isOngoing)
+		return adjunct.hasAny("duration") || isStartOfDuration(adjunct) || adjunct.hasAny("span") && (adjunct.grammaticalCase == "during" || adjunct.grammaticalCase == caseBare && isOngoing)
 	})
 }
 
@@ -81,7 +86,7 @@ func (current *clause) choosePresentTense(isFuture bool) (englishTense, bool) {
 }
 
 func (current *clause) choosePerfectTense(isPast bool) (englishTense, bool) {
-	isDated := isPast || current.hasAdjunct("clock", "weekday", "month", "early") || slices.ContainsFunc(current.adjuncts, func(adjunct phrase) bool {
+	isDated := isPast || current.hasAdjunct("clock", "weekday", "month", "early") && !slices.ContainsFunc(current.adjuncts, isStartOfDuration) || slices.ContainsFunc(current.adjuncts, func(adjunct phrase) bool {
 		isOpenPeriod := adjunct.hasAny("today", "now", "repeat", "duration") || strings.HasPrefix(adjunct.english, "th") && !adjunct.hasAny("datedPart")
 		return adjunct.hasAny("time") && !isOpenPeriod
 	})

@@ -1,4 +1,4 @@
-// Package translator translates everyday one-clause sentences from Bangla, in its own script or
+// Package translator translates everyday sentences from Bangla, in its own script or
 // romanised, into English. It refuses a sentence unless it can account for every word.
 package translator
 
@@ -12,7 +12,7 @@ import (
 const (
 	// Two translations whose costs differ by less than this are equally likely, so neither is given.
 	tieMargin = 0.015
-	// A reading of কি within this margin of the best one is offered as an alternative.
+	// A reading of কি or of "korsi" within this margin of the best one is offered as an alternative.
 	alternativeMargin = 0.5
 )
 
@@ -51,11 +51,15 @@ func New(examples []catalog.Example) *Translator {
 
 // Translate returns the content's own translation of text, or else the grammar's.
 func (translator *Translator) Translate(text string) (Translation, bool) {
-	input := splitSentence(text)
-	if example, isFound := translator.examples.findExact(input); isFound {
-		return Translation{English: example.TextEn, NotesBn: listNoteTexts(translator.listExampleNotes(example))}, true
+	parser := compoundParser{translator, maxSegmentationCount}
+	return parser.translateText(text)
+}
+
+func (parser *compoundParser) translateClause(input sentence) (Translation, bool) {
+	if example, isFound := parser.examples.findExact(input); isFound {
+		return Translation{English: example.TextEn, NotesBn: listNoteTexts(parser.listExampleNotes(example))}, true
 	}
-	parses := translator.words.listParses(input)
+	parses := parser.words.listParses(input, &parser.remainingSegmentationCount)
 	if len(parses) == 0 {
 		return Translation{}, false
 	}
@@ -63,7 +67,8 @@ func (translator *Translator) Translate(text string) (Translation, bool) {
 	translation := Translation{English: best.english, NotesBn: listNoteTexts(best.notes)}
 	for _, other := range parses[1:] {
 		difference := other.cost - best.cost
-		if other.hasQuestionParticle != best.hasQuestionParticle && !other.hasWhatDeterminer && difference <= alternativeMargin && translation.Alternative == "" {
+		isRival := other.hasQuestionParticle != best.hasQuestionParticle && !other.hasWhatDeterminer || other.isUnclearContinuous != best.isUnclearContinuous
+		if isRival && difference <= alternativeMargin && translation.Alternative == "" {
 			translation.Alternative = other.english
 		} else if difference < tieMargin {
 			return Translation{}, false

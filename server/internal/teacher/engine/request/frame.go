@@ -1,0 +1,119 @@
+package request
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"moyna/server/internal/teacher/engine/bangla"
+)
+
+const (
+	// A longer message is no request around one sentence.
+	maxFramedWordCount = 30
+
+	// listenerWords name who is spoken to, or where: "amar boss ke", "ডাক্তারকে", "interview te".
+	listenerWords = `(?:(?:(?:amar|আমার|taxi|ট্যাক্সি|bus|security|immigration|new|notun) )?(?:\S+ (?:ke|k|re|কে)|(?:boss|sir|malik|kofil|kafil|manager|supervisor|client|doctor|daktar|driver|take|oke)(?:ke|re)?|\p{Bengali}{2,}কে)` +
+		`|(?:interview|viva|airport|immigration|bank|dokan) ?(?:e|te)|ইন্টারভিউতে)`
+	sayWords = `(?:(?:ki|kii|ki[vb]h?abe|ki [vb]h?abe|kemne|ki kore|কী|কি|কীভাবে|কিভাবে|কী করে|কি করে|কেমনে) (?:` + languageWords + ` )?` +
+		`(?:bolbo|bolb|bole|boli|bolte hoy|bolte hobe|bola jay|b[ou]jhabo|janabo|likhbo|jigg?esh? korbo|বলবো?|বলে|বলতে হয়|বলতে হবে|বলা যায়|বোঝাবো?|বুঝাবো?|জানাবো?|লিখবো?|জিজ্ঞেস করবো?)` +
+		`|(?:bolte|janate|বলতে|জানাতে) (?:chai|চাই))`
+	// speechFrame is the whole request, without its sentence: "eta boss ke english e kivabe bolbo".
+	speechFrame = `(?:(?:eta|eita|ata|aita|ei kotha(?: ?ta)?|kotha ?ta|এটা|এটি|এইটা|এই কথা\p{Bengali}*|কথাট[াি]) )?(?:` + languageWords + ` )?(?:` + listenerWords + ` )?(?:(?:eta|এটা) )?(?:` + languageWords + ` )?` +
+		sayWords + `(?: ` + languageWords + `)?`
+	englishFrame = `(?:(?:` + referenceWords + `|ata|atar) )?(?:in )?(?:english|[ie]ngre[jz]i|ইংরে?া?জ[িী]|ইংলিশ)(?:\s?-?(?:te|e|a|তে|ে|এ))?(?: ` + translateWords + `)?(?: ` + askWords + `)*`
+	separator    = `[\s,:;\-–?।."“”']+`
+	closing      = `[\s?.।!]*(?:(?:sir|vai|bhai|please|plz|স্যার|ভাই)[\s?.।!]*)?$`
+)
+
+// spokenSentenceRegexps capture the Bangla sentence that a learner wants to say in English.
+var spokenSentenceRegexps = []*regexp.Regexp{
+	compileFrame(addressPrefix + `(?:(?:ami|আমি) )?` + speechFrame + `(?: (?:je|যে))?` + separator + `(.+?)(?:` + separator + englishFrame + `)?[\s।]*$`),
+	compileFrame(addressPrefix + `(.+?\??)` + separator + speechFrame + closing),
+	compileFrame(addressPrefix + `(.+?\??)` + separator + englishFrame + closing),
+	compileFrame(addressPrefix + `how (?:do |can |to |should )?(?:i )?(?:say|tell|ask)(?: (?:to )?(?:my |the )?(?:boss|manager|supervisor|doctor|client|him|her))?(?: that)?` + separator + `(.+?)(?: in english)?[\s?]*$`),
+}
+
+// recogniseSpokenSentence reads "amar chuti lagbe boss ke ki bolbo". The translator declines any text
+// that is not a sentence, so a guide still answers "boss er sathe kivabe kotha bolbo".
+func recogniseSpokenSentence(msg message) []Request {
+	if msg.isEnglish || len(msg.words) > maxFramedWordCount {
+		return nil
+	}
+	for _, frame := range spokenSentenceRegexps {
+		sentence := strings.Trim(findSubmatch(frame, msg.text), ` "“”',-`)
+		words := bangla.SplitWords(sentence)
+		if len(words) > 1 && !isStudyRemark(msg, sentence) && !slices.Contains(msg.englishRuns, strings.Join(words, " ")) {
+			return []Request{{Kind: Translation, Text: sentence}}
+		}
+	}
+	return nil
+}
+
+// isStudyRemark is true for "ami english pari na kivabe bolbo", which asks how to learn to speak.
+func isStudyRemark(msg message, sentence string) bool {
+	return toEnglishPattern.MatchString(bangla.BuildKey(sentence)) && !toEnglishPattern.MatchString(bangla.BuildKey(strings.Replace(msg.text, sentence, "", 1))) &&
+		!listenerPattern.MatchString(msg.key)
+}
+
+const (
+	// sourceWords end the words that say where the English was met: "sign e lekha", "boss bollo".
+	sourceWords = `(?:(?:le|li)kha(?: (?:ache|ase|chilo|silo|thake|dekhlam))?|likh[es]\w+|bol(?:lo|len|se|sen|che|chen|eche|echen|e|en)|dekhlam|dekhacche|dekhay|(?:sms|message|msg) (?:asche|ashche|aslo|ashlo|esheche|eseche|aise)` +
+		`|লেখা(?: (?:আছে|ছিল|থাকে))?|লিখেছে|বল(?:ল|লো|লেন|ছে|েছে|েছেন|ে|েন)|দেখলাম|দেখাচ্ছে|says|said|told me|written)`
+	// documentWords name a paper or a place whose English has a sense of its own.
+	documentWords = `(?:(?:salary|pay) ?(?:slip|sheet)|(?:job |work )?(?:contract|agreement)(?: paper)?|(?:offer|appointment) letter|(?:job )?circular|visa|passport|form|ticket|airport|sign ?board|sign|notice|site|factory|company|office|job|work|bank)`
+	englishText   = `([a-z0-9][a-z0-9 ,.!?'’/-]*?)`
+	meaningFrame  = `(?:(?:` + referenceWords + `|ata|atar|ei kothar|kotha ?tar) )?(?:(?:(?:bangla|বাংলা)(?:y|য়| te)? )?(?:` + meaningWords + `|` + translateWords + `)|bangla|বাংলা|(?:(?:bolte|বলতে|diye|দিয়ে) )?(?:ki|কী|কি) (?:b[ou]jhay|বোঝায়|বুঝায়)` +
+		`|what (?:does|is) (?:it|this|that)(?: means?)?|what (?:is )?(?:the |its )?meaning)(?: ` + askWords + `)*`
+)
+
+var (
+	listenerPattern = bangla.CompilePattern(listenerWords)
+	// Each of these captures the English that is asked about, without the words on where it was met.
+	quotedEnglishRegexps = []*regexp.Regexp{
+		compileFrame(`^(?:.* )?` + sourceWords + `(?: (?:je|যে))?` + separator + englishText + separator + meaningFrame + closing),
+		compileFrame(`^(?:\S+ ){0,2}?(?:` + documentWords + ` ?(?:e|te|a|এ|তে)|\p{Bengali}+ে)` + separator + englishText + separator + meaningFrame + closing),
+		compileFrame(addressPrefix + `(?:what is|what's|what does|what do|what)?\s*(?:the )?(?:meaning of |mean by |means? )?["“']?` + englishText + `["”']?(?: means?| meaning)? (?:in|on|at) (?:my |the |a |an |our )?` + documentWords + `(?: means?| meaning| ` + meaningFrame + `)?` + closing),
+	}
+	workContextPattern = bangla.CompilePattern(documentWords+`(e|te)?`, `boss|supervisor|foreman|manager|malik|kofil|beton\w*|(বেতন|চুক্তি|কন্ট্রাক্ট|ভিসা|পাসপোর্ট|বস|সুপারভাইজার|কোম্পানি|অফিস|স্যালারি|এয়ারপোর্ট)\S*`)
+	// plainEnglishRegexps capture English that is asked about with no such words.
+	plainEnglishRegexps = []*regexp.Regexp{
+		compileFrame(addressPrefix + `["“']?` + englishText + separator + meaningFrame + closing),
+		compileFrame(addressPrefix + `(?:what is|what's|what does|what)?\s*(?:the )?(?:meaning of |mean by |means? )?["“']?` + englishText + `["”']?(?: means?)?(?: in bangla)?` + closing),
+	}
+	askingOpeningPattern = bangla.CompilePattern(`^(sir |please )?(what|what's|meaning)`, `mean(s|ing)?`)
+)
+
+// recogniseQuotedEnglish reads "contract e lekha probation mane ki" and "what is deduction in salary slip".
+func recogniseQuotedEnglish(msg message) []Request {
+	if len(msg.words) > maxFramedWordCount || msg.isEnglish && !askingOpeningPattern.MatchString(msg.key) {
+		return nil
+	}
+	for _, frame := range quotedEnglishRegexps {
+		if text := findSubmatch(frame, msg.text); text != "" && !romanisedPattern.MatchString(bangla.BuildKey(text)) && !grammarTermPattern.MatchString(bangla.BuildKey(text)) {
+			return msg.listQuotedEnglishRequests(text)
+		}
+	}
+	for _, frame := range plainEnglishRegexps {
+		if text := findSubmatch(frame, msg.text); strings.Contains(text, " ") && !comparisonPattern.MatchString(msg.key) {
+			return []Request{{Kind: WorkplaceEnglish, Text: text}}
+		}
+	}
+	return nil
+}
+
+func (msg message) listQuotedEnglishRequests(text string) []Request {
+	var requests []Request
+	if workContextPattern.MatchString(msg.key) || strings.Contains(text, " ") {
+		requests = append(requests, Request{Kind: WorkplaceEnglish, Text: text})
+	}
+	// "What is your weakness in a job" names a document, but may ask for no meaning.
+	if msg.isEnglish && !msg.isTranslationRequest() && strings.Contains(text, " ") {
+		return requests
+	}
+	requests = append(requests, Request{Kind: Lookup, Text: bangla.BuildKey(text), Aspect: AspectMeaning})
+	if strings.Contains(text, " ") {
+		requests = append(requests, Request{Kind: Translation, Text: text}, Request{Kind: Gloss, Text: text})
+	}
+	return requests
+}
