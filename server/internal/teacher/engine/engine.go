@@ -200,6 +200,8 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.translateSentence(reading.Text)
 	case request.Gloss:
 		return engine.glossWords(reading.Text, reading.IsBangla)
+	case request.WorkplaceEnglish:
+		return engine.explainWorkplaceEnglish(reading.Text)
 	case request.Untranslated:
 		return createAnswer(TypeUnknown, noTranslationText, shorterSentenceText), true
 	case request.Expression:

@@ -26,7 +26,10 @@ func (engine *Engine) defineTerm(term string, aspect request.Aspect) (answer, bo
 	if words := engine.lexicon.FindEnglish("a " + term); len(words) > 0 && strings.Contains(term, " ") {
 		return engine.describeWords(term, words, aspect), true
 	}
-	return engine.defineExpression(term)
+	if result, isListed := engine.defineExpression(term); isListed || aspect != request.AspectMeaning {
+		return result, isListed
+	}
+	return engine.explainWorkplaceEnglish(term)
 }
 
 // defineBangla prefers a listed word to a verb that term only resembles: করলা is a vegetable.

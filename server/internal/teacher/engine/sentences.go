@@ -89,9 +89,29 @@ func newSentenceIndex(corpus Corpus) *sentenceIndex {
 func (index *sentenceIndex) findTranslation(text string) (catalog.Example, bool) {
 	exampleIndex, isFound := index.indexByKey[buildSentenceKey(text)]
 	if !isFound {
-		return catalog.Example{}, false
+		return index.findNearlyIdentical(text)
 	}
 	return index.examples[exampleIndex], true
+}
+
+// listEssentialWords leaves out "the" and "please", which a Bangla translation may or may not show.
+func listEssentialWords(text string) []string {
+	return slices.DeleteFunc(strings.Fields(buildSentenceKey(text)), func(word string) bool { return word == "the" || word == "please" })
+}
+
+// findNearlyIdentical returns the statement that has the essential words of text, in their order.
+func (index *sentenceIndex) findNearlyIdentical(text string) (catalog.Example, bool) {
+	const minWordCount, maxComparedCount = 3, 200
+	words := listEssentialWords(text)
+	if len(words) < minWordCount {
+		return catalog.Example{}, false
+	}
+	for _, exampleIndex := range takeFirst(index.indexesByWord[index.findRarestWord(words)], maxComparedCount) {
+		if example := index.examples[exampleIndex]; slices.Equal(listEssentialWords(example.TextEn), words) {
+			return example, true
+		}
+	}
+	return catalog.Example{}, false
 }
 
 // listSimilar returns the statements that share at least half of their words with words, the nearest first.

@@ -30,9 +30,14 @@ const (
 var spokenSentenceRegexps = []*regexp.Regexp{
 	compileFrame(addressPrefix + `(?:(?:ami|আমি) )?` + speechFrame + `(?: (?:je|যে))?` + separator + `(.+?)(?:` + separator + englishFrame + `)?[\s।]*$`),
 	compileFrame(addressPrefix + `(.+?\??)` + separator + speechFrame + closing),
-	compileFrame(addressPrefix + `(.+?\??)` + separator + englishFrame + closing),
 	compileFrame(addressPrefix + `how (?:do |can |to |should )?(?:i )?(?:say|tell|ask)(?: (?:to )?(?:my |the )?(?:boss|manager|supervisor|doctor|client|him|her))?(?: that)?` + separator + `(.+?)(?: in english)?[\s?]*$`),
 }
+
+var (
+	listenerPattern = bangla.CompilePattern(listenerWords)
+	pointingPattern = bangla.CompilePattern(`eta|eita|ata|aita|kotha\w*|এটা|এটি|এইটা|কথা\S*`, languageWords)
+	publicPattern   = bangla.CompilePattern(`(customer|guest|passenger|interview|viva|airport|immigration|কাস্টমার|ইন্টারভিউ)\S*`)
+)
 
 // recogniseSpokenSentence reads "amar chuti lagbe boss ke ki bolbo". The translator declines any text
 // that is not a sentence, so a guide still answers "boss er sathe kivabe kotha bolbo".
@@ -43,17 +48,19 @@ func recogniseSpokenSentence(msg message) []Request {
 	for _, frame := range spokenSentenceRegexps {
 		sentence := strings.Trim(findSubmatch(frame, msg.text), ` "“”',-`)
 		words := bangla.SplitWords(sentence)
-		if len(words) > 1 && !isStudyRemark(msg, sentence) && !slices.Contains(msg.englishRuns, strings.Join(words, " ")) {
+		if len(words) > 1 && !msg.isBackground(sentence) && !slices.Contains(msg.englishRuns, strings.Join(words, " ")) {
 			return []Request{{Kind: Translation, Text: sentence}}
 		}
 	}
 	return nil
 }
 
-// isStudyRemark is true for "ami english pari na kivabe bolbo", which asks how to learn to speak.
-func isStudyRemark(msg message, sentence string) bool {
-	return toEnglishPattern.MatchString(bangla.BuildKey(sentence)) && !toEnglishPattern.MatchString(bangla.BuildKey(strings.Replace(msg.text, sentence, "", 1))) &&
-		!listenerPattern.MatchString(msg.key)
+// isBackground is true where sentence may only lead up to the question: "kal amar interview ki bolbo",
+// "ami waiter customer ke ki bolbo".
+func (msg message) isBackground(sentence string) bool {
+	frame := bangla.BuildKey(strings.Replace(msg.text, sentence, "", 1))
+	return !strings.HasSuffix(strings.TrimRight(msg.text, ` "”'।`), sentence) && !pointingPattern.MatchString(frame) &&
+		(!listenerPattern.MatchString(frame) || publicPattern.MatchString(frame))
 }
 
 const (
@@ -68,7 +75,6 @@ const (
 )
 
 var (
-	listenerPattern = bangla.CompilePattern(listenerWords)
 	// Each of these captures the English that is asked about, without the words on where it was met.
 	quotedEnglishRegexps = []*regexp.Regexp{
 		compileFrame(`^(?:.* )?` + sourceWords + `(?: (?:je|যে))?` + separator + englishText + separator + meaningFrame + closing),

@@ -57,6 +57,7 @@ const (
 	Comparison                       // Terms
 	Translation                      // Text; declined unless certain
 	Gloss                            // Text, IsBangla
+	WorkplaceEnglish                 // Text; declined unless it is a listed sign, order or term
 	Untranslated                     // none
 	Expression                       // Text, an abbreviation or a proverb
 	Preposition                      // Text, the word that governs it
@@ -105,6 +106,8 @@ var recognisers = []func(message) []Request{
 	recogniseConversationTurn,
 	recogniseSmallTalk,
 	recogniseIntroduction,
+	recogniseSpokenSentence,
+	recogniseQuotedEnglish,
 	recognisePhrase,
 	recogniseReference,
 	recogniseFollowUp,

@@ -39,7 +39,8 @@ func (writer *clauseWriter) formatAdjuncts() (string, bool) {
 		case adjunct.hasAny("time"):
 			position, text = positionTime, writer.frontIfAsked(adjunct, adjunct.english)
 			isValid = (adjunct.english != "later" || !writer.isVerbless()) && (!adjunct.hasAny("start") || writer.tense == future || writer.tense == imperative || writer.hasAny("need")) &&
-				(!adjunct.hasAny("perfectOnly") || writer.tense == presentPerfect && writer.style.isNonAssertive || writer.tense == usedTo)
+				(!adjunct.hasAny("perfectOnly") || writer.tense == presentPerfect && writer.style.isNonAssertive || writer.tense == usedTo ||
+					writer.verb == "work" && (writer.tense == presentPerfect || writer.tense == pastSimple))
 		case adjunct.kind == kindDegree:
 			isValid = writer.isDegreeUsed
 		default:

@@ -9,22 +9,28 @@ import (
 )
 
 const (
-	maxClauseCount       = 3
+	maxPartCount         = 3
 	maxCompoundWordCount = 20
 	minClauseWordCount   = 2
 )
 
 var (
-	markedClauseRegexp = regexp.MustCompile(`[^।?!;.,|]+[।?!;.,|]*`)
+	// A part ends at a mark, but not at the comma after a form of address.
+	markedPartRegexp = regexp.MustCompile(`(?:^[^\s,]+,)?[^।?!;.,|]+[।?!;.,|]*`)
+	conditionRegexp  = regexp.MustCompile(`(le|লে)( na| না)?$`)
 	// connectors holds the English that joins a clause to the one before it.
 	connectors = map[string]string{
 		"কারণ": " because ", "karon": " because ", "কিন্তু": ", but ", "kintu": ", but ", "but": ", but ", "তাই": ", so ", "tai": ", so ",
 		"এবং": " and ", "ebong": " and ", "আর": " and ", "ar": " and ",
 	}
+	// A courtesy is a clause of one word, which needs no mark before it.
+	courtesies = map[string]string{
+		"sorry": "I am sorry.", "দুঃখিত": "I am sorry.", "সরি": "I am sorry.", "ধন্যবাদ": "Thank you.", "dhonnobad": "Thank you.",
+	}
 	// A clause after one of these verbs may be its object: "আমি জানি সে কোথায় থাকে".
 	reportingVerbRegexp = regexp.MustCompile(`\b(know|knew|known|sa(y|ys|id)|tell|tells|told|think|thought|see|saw|seen|heard?|underst(an|oo)d|ask(ed)?|remember|forgot(ten)?)\b`)
 	// Without a mark or a connector, only a clause about the speaker or a request follows another.
-	independentOpeningRegexp = regexp.MustCompile(`^(I|My|We|Please|Can) `)
+	independentOpeningRegexp = regexp.MustCompile(`^(I|My|We|Please|Can|Thank) `)
 	// These words belong to the verb before them.
 	postverbalWords = bangla.SplitWords("না নাই নি কি na nai ni ki")
 	// A lower-case letter replaces the capital of these words after a connector. Any other word may be a name.
@@ -37,58 +43,78 @@ type compoundParser struct {
 	remainingSegmentationCount int
 }
 
-// translateText translates text as one clause, or else as the clauses that its punctuation marks.
+// translateText translates text as one clause, or else as the parts that its punctuation marks.
 func (parser *compoundParser) translateText(text string) (Translation, bool) {
 	input := splitSentence(text)
 	if translation, isTranslated := parser.translateClause(input); isTranslated || len(input.tokens) > maxCompoundWordCount {
 		return translation, isTranslated
 	}
-	parts := markedClauseRegexp.FindAllString(strings.TrimSpace(text), -1)
+	parts := markedPartRegexp.FindAllString(strings.TrimSpace(text), -1)
 	if len(parts) == 1 {
 		return parser.translatePair(input)
 	}
-	if len(parts) > maxClauseCount {
+	if len(parts) == 0 || len(parts) > maxPartCount {
 		return Translation{}, false
 	}
+	return parser.translateParts(parts)
+}
+
+func (parser *compoundParser) translateParts(parts []string) (Translation, bool) {
 	var whole Translation
 	for index, part := range parts {
-		clause, connector := splitSentence(part), ""
+		part, isFollowedByComma := strings.CutSuffix(part, ",")
+		input, connector := splitSentence(part), ""
 		if index > 0 {
-			clause, connector = cutConnector(clause)
-			if connector == "" && strings.HasSuffix(parts[index-1], ",") && mayTakeClause(whole.English) {
-				return Translation{}, false
-			}
+			input, connector = cutConnector(input)
 		}
-		next, isTranslated := parser.translateClause(clause)
-		if isTranslated {
-			whole, isTranslated = joinTranslations(whole, connector, next)
-		}
+		next, isTranslated := parser.translateClauseOrCourtesy(input)
 		if !isTranslated {
+			next, isTranslated = parser.translatePair(input)
+		}
+		if !isTranslated || isFollowedByComma && (mayTakeClause(next.English) || mayBeCondition(input.tokens)) {
+			return Translation{}, false
+		}
+		if whole, isTranslated = joinTranslations(whole, connector, next); !isTranslated {
 			return Translation{}, false
 		}
 	}
-	return whole, len(parts) > 0
+	return whole, true
 }
 
 // translatePair translates two clauses with no mark between them. A Bangla clause ends with its
 // predicate, so the earliest boundary is the right one.
 func (parser *compoundParser) translatePair(input sentence) (Translation, bool) {
-	for boundary := minClauseWordCount; boundary <= min(maxWordCount, len(input.tokens)-minClauseWordCount); boundary++ {
+	if input.hasSeveralClauses {
+		return Translation{}, false
+	}
+	for boundary := input.commaIndex + minClauseWordCount; boundary <= min(maxWordCount, len(input.tokens)-1); boundary++ {
 		rest, connector := cutConnector(sentence{tokens: input.tokens[boundary:], hasQuestionMark: input.hasQuestionMark})
 		// "ভাত খাবে না রুটি খাবে?" offers a choice, and negates nothing.
 		if slices.Contains(postverbalWords, input.tokens[boundary]) || input.hasQuestionMark && slices.Contains(postverbalWords, input.tokens[boundary-1]) {
 			continue
 		}
-		first, isTranslated := parser.translateClause(sentence{tokens: input.tokens[:boundary]})
-		if !isTranslated {
+		first, isTranslated := parser.translateClause(sentence{tokens: input.tokens[:boundary], commaIndex: input.commaIndex})
+		if !isTranslated || mayBeCondition(input.tokens[:boundary]) {
 			continue
 		}
-		second, isTranslated := parser.translateClause(rest)
+		second, isTranslated := parser.translateClauseOrCourtesy(rest)
 		if isTranslated && (connector != "" || !mayTakeClause(first.English) && independentOpeningRegexp.MatchString(second.English)) {
 			return joinTranslations(first, connector, second)
 		}
 	}
 	return Translation{}, false
+}
+
+func (parser *compoundParser) translateClauseOrCourtesy(input sentence) (Translation, bool) {
+	if english, isCourtesy := courtesies[strings.Join(input.tokens, " ")]; isCourtesy {
+		return Translation{English: english}, true
+	}
+	return parser.translateClause(input)
+}
+
+// mayBeCondition is true for "তুমি গেলে", which before another clause is "if you go" and not "you went".
+func mayBeCondition(tokens []string) bool {
+	return conditionRegexp.MatchString(strings.Join(tokens, " "))
 }
 
 // mayTakeClause is true for "I know", and false for "I did not understand".

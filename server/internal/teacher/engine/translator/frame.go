@@ -3,6 +3,8 @@ package translator
 import (
 	"slices"
 	"strings"
+
+	"moyna/server/internal/teacher/engine/bangla"
 )
 
 // These stand for the verbless sentence and for আছে, in place of a Bangla verb.
@@ -15,7 +17,7 @@ const (
 const literalCost = -0.05
 
 var (
-	caseNames    = strings.Fields("bare gen obj loc with for from near using about than like beside as")
+	caseNames    = strings.Fields("bare gen obj loc with for from near using about than like beside as before")
 	articleNames = []string{articleDefinite, articleGeneric}
 )
 
@@ -90,8 +92,18 @@ func (words *lexicon) loadFrames() {
 				if !isLiteralAdded[literal] {
 					isLiteralAdded[literal] = true
 					words.addSpelling(literal, phrase{kind: kindLiteral, lemma: literal, cost: literalCost})
+					words.addEnglishSpellings(literal)
 				}
 			}
+		}
+	}
+}
+
+// addEnglishSpellings lets the English of a noun stand for it in an idiom: "doctor dekhabo".
+func (words *lexicon) addEnglishSpellings(literal string) {
+	for _, candidate := range words.spellingsByKey[spellingFolder.Replace(literal)] {
+		if noun := candidate.reading; bangla.HasLetter(literal) && noun.kind == kindNoun && noun.grammaticalCase == caseBare && isBare(noun) {
+			words.addSpelling(strings.ToLower(noun.english), phrase{kind: kindLiteral, lemma: literal, cost: literalCost + englishSpellingCost})
 		}
 	}
 }

@@ -148,6 +148,11 @@ func (words *lexicon) addVerb(lemma string) {
 			lemmas, tense = []string{lemmaHas, lemmaIs}, "past"
 		case "conditional":
 			continue
+		case "participle":
+			// Speech shortens বাড়িয়ে দিন to বাড়াই দেন.
+			if stem, isCausative := strings.CutSuffix(lemma, "ানো"); isCausative {
+				words.addSpelling(stem+"াই", phrase{tagList: tagList{"tense=participle"}, kind: kindVerb, lemma: lemma})
+			}
 		}
 		for _, formLemma := range lemmas {
 			words.addSpelling(form.Text, phrase{tagList: strings.Fields("tense=" + tense + " " + form.Person), kind: kindVerb, lemma: formLemma})

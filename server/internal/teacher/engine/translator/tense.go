@@ -69,10 +69,10 @@ func (current *clause) choosePresentTense(isFuture bool) (englishTense, bool) {
 		return pastSimple, true
 	case current.hasAny("perfect"):
 		return presentPerfect, true
-	case current.hasDuration() && isState:
+	case current.hasDuration() && (isState || current.isNegative()):
 		return presentPerfect, current.verb != "can"
 	case current.hasDuration():
-		return presentPerfectContinuous, !current.isNegative()
+		return presentPerfectContinuous, true
 	case isContinuous:
 		return presentContinuous, true
 	case current.finiteVerb.lemma == lemmaHas:
@@ -118,7 +118,7 @@ func (current *clause) chooseFutureTense() englishTense {
 		return presentSimple
 	case !current.isQuestion || current.isNegative() || subject != "I" && subject != "we" || !current.finiteVerb.hasAny("first"):
 		return future
-	case current.verb == "get" && current.predicate.predicate != "off [{1}]", current.hasWord("when") && subject == "we":
+	case current.verb == "receive", current.verb == "get" && current.predicate.predicate != "off [{1}]", current.hasWord("when") && subject == "we":
 		return future
 	case current.hasQuestionWord():
 		return should

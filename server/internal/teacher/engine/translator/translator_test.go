@@ -164,7 +164,6 @@ func TestUncertainSentencesAreRefused(t *testing.T) {
 		"dine dubar joyar ase":      "",
 		"আমি আসি":                   "",
 		"ভাত খাও না":                "",
-		"ami kaj korsi":             "",
 		"?!":                        "",
 		strings.Repeat("ki ", 2000): "",
 	})

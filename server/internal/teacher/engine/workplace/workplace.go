@@ -13,15 +13,19 @@ import (
 	"moyna/server/internal/teacher/engine/bangla"
 )
 
-// numberPlaceholder stands for any whole number, in both languages of a line.
-const numberPlaceholder = "#"
+const (
+	// numberPlaceholder stands for any whole number, in both languages of a line.
+	numberPlaceholder = "#"
+	// A sign often joins several lines: "Danger, high voltage. Do not touch."
+	maxJoinedLineCount = 3
+)
 
 //go:embed data/*.txt
 var dataFiles embed.FS
 
 var (
 	// Signs and contracts leave these words out freely, so they are no part of a key.
-	optionalWords = strings.Fields("a an the please kindly your is are")
+	optionalWords  = strings.Fields("a an the please kindly your is are")
 	spellingFolder = strings.NewReplacer("don't", "do not", "dont", "do not", "authorized", "authorised", "license", "licence", "labor ", "labour ", "s' ", "s ", "'s ", "s ")
 	numberRegexp   = regexp.MustCompile(`\d+`)
 	digitReplacer  = strings.NewReplacer(strings.Split("0,০,1,১,2,২,3,৩,4,৪,5,৫,6,৬,7,৭,8,৮,9,৯", ",")...)
@@ -73,9 +77,23 @@ func loadTable(fileName string) map[string]string {
 	return table
 }
 
-func findBangla(table map[string]string, text string) (string, bool) {
+// findInOrder returns the Bangla of key, or of up to count entries of table that make it up.
+func findInOrder(table map[string]string, key string, count int) (string, bool) {
+	if textBn, isFound := table[key]; isFound || count == 1 {
+		return textBn, isFound
+	}
+	for end := strings.LastIndex(key, " "); end > 0; end = strings.LastIndex(key[:end], " ") {
+		if firstBn, isFound := table[key[:end]]; isFound {
+			restBn, isFound := findInOrder(table, key[end+1:], count-1)
+			return firstBn + " " + restBn, isFound
+		}
+	}
+	return "", false
+}
+
+func findBangla(table map[string]string, text string, maxEntryCount int) (string, bool) {
 	key, numbers := buildKey(text)
-	textBn, isFound := table[key]
+	textBn, isFound := findInOrder(table, key, maxEntryCount)
 	if !isFound || separatedNumberRegexp.MatchString(text) {
 		return "", false
 	}
@@ -91,10 +109,10 @@ func TranslateLine(text string) (string, bool) {
 	if opening, _, _ := strings.Cut(bangla.BuildKey(text), " "); opening == "is" || opening == "are" {
 		return "", false
 	}
-	return findBangla(getLines(), text)
+	return findBangla(getLines(), text, maxJoinedLineCount)
 }
 
 // ExplainTerm returns what a word or phrase means at work, which may not be its only sense.
 func ExplainTerm(text string) (string, bool) {
-	return findBangla(getTerms(), text)
+	return findBangla(getTerms(), text, 1)
 }
