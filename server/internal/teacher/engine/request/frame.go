@@ -65,7 +65,7 @@ func (msg message) isBackground(sentence string) bool {
 
 const (
 	// sourceWords end the words that say where the English was met: "sign e lekha", "boss bollo".
-	sourceWords = `(?:(?:le|li)kha(?: (?:ache|ase|chilo|silo|thake|dekhlam))?|likh[es]\w+|bol(?:lo|len|se|sen|che|chen|eche|echen|e|en)|dekhlam|dekhacche|dekhay|(?:sms|message|msg) (?:asche|ashche|aslo|ashlo|esheche|eseche|aise)` +
+	sourceWords = `(?:(?:le|li)kha(?: (?:ache|ase|chilo|silo|thake|dekhlam))?|likh[es]\w+|bol(?:lo|len|se|sen|che|chen|eche|echen|e|en)|dekhlam|dekhacche|dekhay|(?:sms|message|msg) (?:ash?(?:che|lo)|esh?eche|aise)` +
 		`|লেখা(?: (?:আছে|ছিল|থাকে))?|লিখেছে|বল(?:ল|লো|লেন|ছে|েছে|েছেন|ে|েন)|দেখলাম|দেখাচ্ছে|says|said|told me|written)`
 	// documentWords name a paper or a place whose English has a sense of its own.
 	documentWords = `(?:(?:salary|pay) ?(?:slip|sheet)|(?:job |work )?(?:contract|agreement)(?: paper)?|(?:offer|appointment) letter|(?:job )?circular|visa|passport|form|ticket|airport|sign ?board|sign|notice|site|factory|company|office|job|work|bank)`
