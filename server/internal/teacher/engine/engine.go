@@ -188,6 +188,10 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.markQuizAnswer(reading.Text, current.history)
 	case request.Author:
 		return engine.literature.findAuthor(reading.Text)
+	case request.Quotation:
+		return engine.literature.facts.findQuotation(reading.Text)
+	case request.LiteratureFact:
+		return engine.literature.facts.findFact(reading.Text)
 	case request.LiteratureNote:
 		return engine.literature.findNote(reading.Text)
 	case request.LiteratureMention:

@@ -6,12 +6,16 @@ import (
 	"strings"
 
 	"moyna/server/internal/catalog"
+	"moyna/server/internal/teacher/engine/bangla"
 	"moyna/server/internal/teacher/engine/request"
 	"moyna/server/internal/teacher/engine/retrieval"
 	"moyna/server/internal/teacher/engine/solver"
 )
 
-const maxNearbyCount = 3
+const (
+	maxNearbyCount = 3
+	keywordMargin  = 0.1
+)
 
 var (
 	wordPairRegexp = regexp.MustCompile(`^(\S+ ){1,3}or \S+$`)
@@ -74,12 +78,22 @@ func (engine *Engine) searchExplanations(text string) []retrieval.Hit {
 		titled := examinationRegexp.FindAllString(strings.ToLower(engine.explanations[hit.Index].title), -1)
 		return examinations != nil && len(titled) == 1 && !slices.Contains(examinations, titled[0])
 	})
+	if len(hits) > 0 && hits[0].Score < retrieval.TitledScore && !namesBothWords(text, engine.explanations[hits[0].Index].title) {
+		hits[0].IsDirect = false
+	}
 	if request.AsksAboutUsage(text) {
 		return hits
 	}
 	return slices.DeleteFunc(hits, func(hit retrieval.Hit) bool {
 		return hit.Score < retrieval.TitledScore && wordPairRegexp.MatchString(engine.explanations[hit.Index].title)
 	})
+}
+
+// namesBothWords is false if title compares words, as "Know or meet" does, and text has only one of them.
+func namesBothWords(text, title string) bool {
+	words := bangla.SplitWords(text)
+	namedWords := slices.DeleteFunc(bangla.SplitWords(title), func(word string) bool { return word == "or" || !slices.Contains(words, word) })
+	return !wordPairRegexp.MatchString(title) || len(namedWords) > 1
 }
 
 // listExplanations returns the explanations that score minScore or more, the best first.
@@ -93,25 +107,28 @@ func (engine *Engine) listExplanations(current turn, minScore float64) []*explan
 	return explanations
 }
 
-// answerExplanation says so when its match is loose, or leaves a word of the question unaccounted for.
+// answerExplanation says so when its guide is only the nearest one.
 func (engine *Engine) answerExplanation(current turn, minScore float64) (answer, bool) {
 	if len(current.hits) == 0 || current.hits[0].Score < minScore {
 		return answer{}, false
 	}
 	best, introduction := current.hits[0], ""
-	if best.Score < retrieval.TitledScore || !best.HasEveryTerm || current.isComparison && !comparisonTitleRegexp.MatchString(engine.explanations[best.Index].title) {
+	if !best.IsDirect || current.isComparison && !comparisonTitleRegexp.MatchString(engine.explanations[best.Index].title) {
 		introduction = nearestGuideText
 	}
 	return engine.explanations[best.Index].createAnswer(introduction), true
 }
 
-// answerByKeyword says that its guide is only the nearest one.
+// answerByKeyword gives way to a guide that has more of the message: a lost bag at the airport is not about the airport.
 func (engine *Engine) answerByKeyword(text string) (answer, bool) {
-	index := engine.explanationIndex.FindByKeyword(text)
-	if index < 0 {
+	hit, isFound := engine.explanationIndex.FindByKeyword(text)
+	if !isFound {
 		return answer{}, false
 	}
-	return engine.explanations[index].createAnswer(nearestGuideText), true
+	if hits := engine.searchExplanations(text); len(hits) > 0 && hits[0].Score >= max(retrieval.NearestScore, hit.Score+keywordMargin) {
+		hit = hits[0]
+	}
+	return engine.answerExplanation(turn{hits: []retrieval.Hit{hit}, isComparison: request.IsComparison(text)}, 0)
 }
 
 func (source *explanation) createAnswer(introduction string) answer {

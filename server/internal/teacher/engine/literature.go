@@ -10,12 +10,16 @@ import (
 	"moyna/server/internal/catalog"
 	"moyna/server/internal/teacher/engine/bangla"
 	"moyna/server/internal/teacher/engine/lexicon"
+	"moyna/server/internal/teacher/engine/request"
 )
 
 const (
 	literatureArea = "literature"
 	// authorsTopicID is the topic whose notes are each titled with an author, and list that author's works.
-	authorsTopicID = "authors-and-works"
+	authorsTopicID    = "authors-and-works"
+	charactersTopicID = "characters-and-quotations"
+	termsTopicID      = "literary-terms"
+	gapMark           = "___"
 )
 
 var authorQuestionRegexp = regexp.MustCompile(`^(?:Who wrote (?:the \w+ )?"([^"]+)"\?|"([^"]+)" (?:was written|is an? \w+) by ___\.)$`)
@@ -34,17 +38,18 @@ type literatureIndex struct {
 	notesByTitle  map[string]string
 	// mentions has the notes' titles before the names in their bodies.
 	mentions []mention
+	facts    factIndex
 }
 
 func newLiteratureIndex(topics []catalog.BankTopic, words *lexicon.Lexicon) literatureIndex {
-	index := literatureIndex{authorsByWork: map[string]string{}, notesByTitle: map[string]string{}}
+	index := literatureIndex{authorsByWork: map[string]string{}, notesByTitle: map[string]string{}, facts: newFactIndex(topics, words)}
 	var titles, names []mention
 	for _, topic := range topics {
 		if topic.Area != literatureArea {
 			continue
 		}
 		for _, note := range topic.Notes {
-			title, text := buildTitleKey(note.TitleEn), joinParagraphs(formatTitle(note.TitleEn), note.BodyBn)
+			title, text := buildTitleKey(note.TitleEn), formatNote(note)
 			index.notesByTitle[title] = text
 			surname := title[strings.LastIndex(title, " ")+1:]
 			titles = append(titles, mention{title, text}, mention{surname, text})
@@ -55,13 +60,17 @@ func newLiteratureIndex(topics []catalog.BankTopic, words *lexicon.Lexicon) lite
 		for _, exercise := range topic.Exercises {
 			if parts := authorQuestionRegexp.FindStringSubmatch(exercise.PromptEn); parts != nil && len(exercise.Answer) > 0 {
 				work := parts[1] + parts[2]
-				index.authorsByWork[buildTitleKey(work)] = fmt.Sprintf(authorText, work, exercise.Answer[0])
+				index.authorsByWork[request.BuildWorkKey(work)] = fmt.Sprintf(authorText, work, exercise.Answer[0])
 			}
 		}
 	}
 	maps.Copy(index.authorsByWork, mapListedWorks(topics))
 	index.mentions = slices.DeleteFunc(slices.Concat(titles, names), func(candidate mention) bool { return isOrdinaryPhrase(candidate.name, words) })
 	return index
+}
+
+func formatNote(note catalog.RevisionNote) string {
+	return joinParagraphs(formatTitle(note.TitleEn), note.BodyBn)
 }
 
 // mapListedWorks returns a reply for each work in the authors' notes. A title such as "Ulysses" has several authors.
@@ -74,7 +83,7 @@ func mapListedWorks(topics []catalog.BankTopic) map[string]string {
 	for _, note := range topics[index].Notes {
 		workLists := strings.Join(workListRegexp.FindAllString(note.BodyBn, -1), "\n")
 		for _, parts := range boldNameRegexp.FindAllStringSubmatch(workLists, -1) {
-			key, text := buildTitleKey(parts[1]), authorText
+			key, text := request.BuildWorkKey(parts[1]), authorText
 			if repliesByWork[key] != "" {
 				text = otherAuthorText
 			}
@@ -95,9 +104,10 @@ func buildTitleKey(title string) string {
 	return strings.TrimPrefix(strings.TrimPrefix(bangla.BuildKey(title), "the "), "a ")
 }
 
-func (index literatureIndex) findAuthor(work string) (answer, bool) {
-	text, isFound := index.authorsByWork[buildTitleKey(work)]
-	return createAnswer(TypeGrammar, text), isFound
+func (index literatureIndex) findAuthor(question string) (answer, bool) {
+	key := request.BuildWorkKey(question)
+	text, isFound := index.authorsByWork[key]
+	return createAnswer(TypeGrammar, text), isFound && key != ""
 }
 
 func (index literatureIndex) hasNote(title string) bool {

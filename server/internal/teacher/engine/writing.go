@@ -1,6 +1,7 @@
 package engine
 
 import (
+	"cmp"
 	"fmt"
 	"slices"
 	"strings"
@@ -11,62 +12,144 @@ import (
 )
 
 const (
-	otherCategoryFactor = 0.65
-	maxOpeningWordCount = 45
+	relatedCategoryFactor = 0.9
+	otherCategoryFactor   = 0.62
+	maxOpeningWordCount   = 45
+
+	otherFormText = "I have this topic only as a %s, so use its ideas in your own %s (বিষয়টি অন্য ধরনের লেখায় আছে; তথ্যগুলো কাজে লাগান)."
+	otherPostText = "This model is for another post. Keep its layout, and put in your own post and details (কাঠামো ঠিক রেখে নিজের পদ ও তথ্য বসান)."
+	cvOpeningText = "The CV's lines (সিভির ঘরগুলো): %s."
 )
+
+// relatedCategories are the pairs that learners name for each other: a "leave letter" is an application.
+var relatedCategories = map[string]string{"letter": "application", "application": "letter", "paragraph": "composition", "composition": "paragraph"}
 
 func (engine *Engine) indexModelAnswers(modelAnswers []catalog.ModelAnswer) {
 	var documents []retrieval.Document
 	for _, modelAnswer := range modelAnswers {
-		phrasings := []string{request.RemoveWritingFrame(modelAnswer.Title), request.RemoveWritingFrame(modelAnswer.TitleBn)}
-		documents = append(documents, retrieval.Document{Phrasings: phrasings, Body: modelAnswer.BodyEn})
+		names := append([]string{modelAnswer.Title, modelAnswer.TitleBn}, listTopicNames(modelAnswer.Title)...)
+		if _, moral, hasMoral := strings.Cut(modelAnswer.BodyEn, "Moral: "); hasMoral {
+			names = append(names, moral)
+		}
+		document := retrieval.Document{Body: modelAnswer.BodyEn}
+		for _, name := range names {
+			document.Phrasings = append(document.Phrasings, request.RemoveWritingFrame(name))
+		}
+		if task := modelAnswer.Task; task != nil {
+			document.Summary = task.PromptEn + " " + task.PromptBn
+			if modelAnswer.Category == "story" {
+				document.Summary += " " + task.SourceEn
+			}
+		}
+		documents = append(documents, document)
 	}
 	engine.modelAnswers, engine.modelAnswerIndex = modelAnswers, retrieval.New(engine.lexicon, documents)
 }
 
-// findModelAnswer links to the model answer whose title matches, preferring the category asked for.
+// findModelAnswer links to the model answer whose topic the request names, preferring the category asked for.
 func (engine *Engine) findModelAnswer(reading request.Request) (answer, bool) {
 	var best *catalog.ModelAnswer
-	bestScore := reading.MinScore
-	for _, hit := range engine.modelAnswerIndex.Search(reading.Text) {
+	bestHit := retrieval.Hit{Score: reading.MinScore}
+	for _, hit := range engine.modelAnswerIndex.SearchNames(reading.Text) {
 		candidate := &engine.modelAnswers[hit.Index]
-		if reading.Category != "" && candidate.Category != reading.Category {
-			hit.Score *= otherCategoryFactor * hit.Score
-		}
-		if hit.Score > bestScore && !isNarrowerTitle(candidate, reading.Text) && !isUnrequestedForm(candidate, reading.Text) {
-			best, bestScore = candidate, hit.Score
+		hit.Score *= getCategoryFactor(candidate, reading.Category)
+		if hit.Score > bestHit.Score && fitsForm(candidate, reading, hit) && (hit.IsDirect || !isNarrowerTitle(candidate, reading.Text)) {
+			best, bestHit = candidate, hit
 		}
 	}
-	if best == nil {
+	switch {
+	case best == nil:
 		return answer{}, false
+	case !bestHit.IsDirect && reading.Form == request.FormCV:
+		return createModelAnswer(best, otherPostText), true
+	case !bestHit.IsDirect:
+		return createModelAnswer(best, nearestModelText), true
+	case reading.Category != "" && best.Category != reading.Category && best.Category != "application":
+		return createModelAnswer(best, fmt.Sprintf(otherFormText, best.Category, reading.Category)), true
+	default:
+		return createModelAnswer(best, ""), true
 	}
-	result := createAnswer(TypeModelAnswer, fmt.Sprintf(modelAnswerText, best.Category, best.Title, best.TitleBn, extractOpening(best.BodyEn)))
-	if bestScore < retrieval.ExactScore {
-		result.Text = joinParagraphs(nearestModelText, result.Text)
+}
+
+func getCategoryFactor(modelAnswer *catalog.ModelAnswer, category string) float64 {
+	switch {
+	case category == "" || category == modelAnswer.Category:
+		return 1
+	case relatedCategories[category] == modelAnswer.Category:
+		return relatedCategoryFactor
+	default:
+		return otherCategoryFactor
 	}
-	result.Links = []Link{{Type: LinkModel, ID: best.ID, Title: best.Title}}
-	return result, true
+}
+
+func createModelAnswer(modelAnswer *catalog.ModelAnswer, introduction string) answer {
+	text := fmt.Sprintf(modelAnswerText, modelAnswer.Category, modelAnswer.Title, modelAnswer.TitleBn, extractOpening(modelAnswer.BodyEn))
+	result := createAnswer(TypeModelAnswer, introduction, text, describeCV(modelAnswer.CVEn))
+	result.Links = []Link{{Type: LinkModel, ID: modelAnswer.ID, Title: modelAnswer.Title}}
+	return result
+}
+
+// describeCV lists the labels of cv's lines, and returns "" for a model answer without a CV.
+func describeCV(cv string) string {
+	var labels []string
+	for line := range strings.Lines(cv) {
+		if label, _, hasLabel := strings.Cut(line, ":"); hasLabel {
+			labels = append(labels, label)
+		}
+	}
+	if labels == nil {
+		return ""
+	}
+	return fmt.Sprintf(cvOpeningText, strings.Join(labels, ", "))
 }
 
 // isNarrowerTitle reports whether a one-word topic only qualifies the last word of a title: "My School" is not "A School Library".
 func isNarrowerTitle(modelAnswer *catalog.ModelAnswer, topic string) bool {
-	isTitledByTopic := modelAnswer.Category == "paragraph" || modelAnswer.Category == "composition"
 	titleWords := strings.Fields(request.RemoveWritingFrame(modelAnswer.Title))
 	index := slices.Index(titleWords, topic)
-	return isTitledByTopic && index >= 0 && index < len(titleWords)-1
+	return index >= 0 && index < len(titleWords)-1
 }
 
-// isUnrequestedForm is true for "Theme: My Mother's Lamp" when topic asks for no theme.
-func isUnrequestedForm(modelAnswer *catalog.ModelAnswer, topic string) bool {
-	form, _, _ := strings.Cut(strings.ToLower(modelAnswer.Title), ":")
-	return (form == "theme" || form == "summary" || form == "graph" && !strings.Contains(topic, "chart")) && !strings.Contains(topic, form)
+// fitsForm offers a CV, a graph, a summary or a theme to a request for that form, and to no other.
+func fitsForm(modelAnswer *catalog.ModelAnswer, reading request.Request, hit retrieval.Hit) bool {
+	if hasCV := modelAnswer.CVEn != ""; hasCV || reading.Form == request.FormCV {
+		return hasCV && (reading.Form == request.FormCV || reading.Category == "application" && hit.IsDirect && hit.HasEveryTerm)
+	}
+	isOwnForm := slices.Contains([]string{"theme", "summary", "graph"}, modelAnswer.Form)
+	return !isOwnForm || strings.Contains(strings.ReplaceAll(reading.Text, "chart", "graph"), modelAnswer.Form)
 }
 
-// guideWriting explains the category's format, for a topic that has no model answer.
+// findFormSample returns the first model answer of the reading's category and form, or nil.
+func (engine *Engine) findFormSample(reading request.Request) *catalog.ModelAnswer {
+	index := slices.IndexFunc(engine.modelAnswers, func(candidate catalog.ModelAnswer) bool {
+		return candidate.Category == reading.Category && candidate.Form == reading.Form
+	})
+	if index < 0 {
+		return nil
+	}
+	return &engine.modelAnswers[index]
+}
+
+// guideWriting answers a request that no model answer's topic fits. One CV's layout serves every post, and so does
+// any model of a form whose topic is left open. Otherwise it explains the format.
 func (engine *Engine) guideWriting(reading request.Request) (answer, bool) {
-	guide, isFound := engine.answerExplanation(turn{hits: engine.explanationIndex.Search("write " + reading.Text)}, retrieval.AcceptedScore)
-	guide.Text = joinParagraphs(fmt.Sprintf(missingModelText, reading.Text), strings.TrimSpace(strings.TrimPrefix(guide.Text, nearestGuideText)))
-	return guide, isFound
+	sample, hasTopic := engine.findFormSample(reading), engine.modelAnswerIndex.HasTopic(reading.Text)
+	switch {
+	case sample != nil && !hasTopic:
+		return createModelAnswer(sample, ""), true
+	case sample != nil && reading.Form == request.FormCV:
+		return createModelAnswer(sample, otherPostText), true
+	}
+	form := cmp.Or(reading.Form, reading.Category)
+	hits := engine.explanationIndex.Search("write " + form)
+	if len(hits) == 0 || hits[0].Score < retrieval.AcceptedScore {
+		return answer{}, false
+	}
+	result := engine.explanations[hits[0].Index].createAnswer(fmt.Sprintf(missingModelText, form))
+	if sample != nil {
+		result.Links = append(result.Links, Link{Type: LinkModel, ID: sample.ID, Title: sample.Title})
+	}
+	return result, true
 }
 
 // extractOpening returns the start of the longest paragraph, which skips a letter's address lines.

@@ -56,7 +56,7 @@ func recogniseMixedText(msg message) []Request {
 		requests = append(requests, Request{Kind: Correction, Text: strings.TrimSpace(sentence)})
 	}
 	// In "verb er sathe ed er uccharon", the English word is not what is asked.
-	if msg.isAboutLearning() && msg.aspect != AspectPronunciation {
+	if msg.isAboutLearning() && msg.aspect != AspectPronunciation && !situationPattern.MatchString(msg.key) {
 		requests = append(requests, Request{Kind: Explanation, Text: strings.Join(runs, " "), MinScore: retrieval.TitledScore})
 	}
 	return requests

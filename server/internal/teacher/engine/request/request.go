@@ -37,8 +37,8 @@ const (
 	UndecidedChoice                  // none
 	NoErrorFound                     // Text; declined without a verb
 	Statement                        // Text, a remark that asks for no check
-	ModelAnswer                      // Text, Category, MinScore
-	WritingGuide                     // Category, Text, the form whose guide fits
+	ModelAnswer                      // Text, the topic, and Category, Form, MinScore
+	WritingGuide                     // Text, the topic, and Category, Form
 	Explanation                      // MinScore, and Text to search for instead of the message
 	NearestGuide                     // Text
 	Lookup                           // Text, Aspect
@@ -50,7 +50,9 @@ const (
 	RelatedForm                      // Text, or "" for the last word, and Category, a part of speech
 	QuizQuestion                     // Text, which may name a topic
 	QuizAnswer                       // Text
-	Author                           // Text, the whole title of a work
+	Author                           // Text, a question that names only a work
+	Quotation                        // Text, a question that may quote a line
+	LiteratureFact                   // Text
 	LiteratureNote                   // Text, the whole title of a note
 	LiteratureMention                // Text, a question that may name an author, a work or a character
 	UnknownLiterature                // none
@@ -76,6 +78,8 @@ type Request struct {
 	Terms    []string
 	Aspect   Aspect
 	Category string
+	// Form is FormCV, FormEmail or "".
+	Form     string
 	Count    int
 	Level    int
 	Name     string

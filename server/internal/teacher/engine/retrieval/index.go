@@ -21,9 +21,11 @@ const (
 	functionWordFactor  = 0.45
 	unknownTermFactor   = 0.55
 	weakTermFactor      = 0.45
+	contextTermFactor   = 0.15
 	minPhrasingCoverage = 0.65
 	partialMatchFactor  = 0.7
 	missingTermFactor   = 0.85
+	keywordBaseScore    = 0.2
 
 	maxShortQuestionTermCount = 3
 	maxQuestionWordCount      = 32
@@ -48,7 +50,9 @@ type Document struct {
 	Phrasings []string
 	// Keywords are the phrases that FindByKeyword looks for.
 	Keywords []string
-	Body     string
+	// Summary has the words that a question may add to a phrasing and still ask for this document.
+	Summary string
+	Body    string
 }
 
 // Hit is a document's index in the slice given to New, with a Score from 0 to 1.
@@ -57,6 +61,8 @@ type Hit struct {
 	Score float64
 	// HasEveryTerm is set if the document mentions each term that names the question's topic.
 	HasEveryTerm bool
+	// IsDirect is set if the document answers the question, and is not only the nearest one.
+	IsDirect bool
 }
 
 type indexedDocument struct {
@@ -90,7 +96,10 @@ func New(words *lexicon.Lexicon, documents []Document) *Index {
 		for term := range indexed.credits {
 			index.documentCounts[term]++
 		}
-		for _, term := range index.analyser.listTerms(document.Body) {
+		for _, term := range index.analyser.listTerms(document.Summary) {
+			indexed.credits[term] = otherPhrasingCredit
+		}
+		for _, term := range slices.Concat(index.analyser.listTerms(document.Body), slices.Concat(indexed.keywords...)) {
 			indexed.credits[term] = max(indexed.credits[term], bodyCredit)
 		}
 		index.documents = append(index.documents, indexed)
@@ -120,13 +129,30 @@ func (index *Index) measureQuestionCoverage(document indexedDocument, phrasing [
 		if slices.Contains(phrasing, term) {
 			credit = 1
 		}
-		if question.weakTerms[term] && credit < otherPhrasingCredit {
-			weight *= weakTermFactor
+		if credit < otherPhrasingCredit {
+			weight *= question.getMissingFactor(term)
 		}
 		grantedWeight += weight * credit
 		totalWeight += weight
 	}
 	return grantedWeight / totalWeight
+}
+
+// getMissingFactor scales the weight of a term that no phrasing of a document has.
+func (question query) getMissingFactor(term string) float64 {
+	switch {
+	case question.contextTerms[term]:
+		return contextTermFactor
+	case question.weakTerms[term]:
+		return weakTermFactor
+	default:
+		return 1
+	}
+}
+
+// isTopical is false for a term that any question may have.
+func (question query) isTopical(term string) bool {
+	return !question.contextTerms[term] && !functionWords[term] && !genericTerms[term]
 }
 
 // measurePhrasingCoverage returns the share of phrasing's weight that terms cover.
@@ -176,12 +202,16 @@ func (index *Index) scoreDocument(document indexedDocument, question query) floa
 	if len(question.terms) <= maxShortQuestionTermCount && !document.hasEveryTerm(question) {
 		bestScore *= missingTermFactor
 	}
+	// Fear of speaking is not answered by a guide to fear in an interview.
+	if slices.ContainsFunc(title, func(term string) bool { return settingTerms[term] && !slices.Contains(question.terms, term) }) {
+		bestScore *= missingTermFactor
+	}
 	return bestScore * (1 - titleShare + titleShare*titleCoverage)
 }
 
 func (document indexedDocument) hasEveryTerm(question query) bool {
 	return !slices.ContainsFunc(question.terms, func(term string) bool {
-		return document.credits[term] == 0 && !question.weakTerms[term] && !functionWords[term] && !genericTerms[term]
+		return document.credits[term] == 0 && !question.weakTerms[term] && question.isTopical(term)
 	})
 }
 
@@ -209,27 +239,46 @@ func (index *Index) Search(text string) []Hit {
 			continue
 		}
 		if score := index.scoreDocument(document, question); score >= StrongScore || !document.matchesByChance(question) {
-			hits = append(hits, Hit{documentIndex, score, document.hasEveryTerm(question)})
+			hits = append(hits, Hit{documentIndex, score, document.hasEveryTerm(question), index.answersDirectly(document, question, score)})
 		}
 	}
 	slices.SortStableFunc(hits, func(first, second Hit) int { return cmp.Compare(second.Score, first.Score) })
+	if index.isTied(hits, question) {
+		hits[0].IsDirect = false
+	}
 	return hits
 }
 
-// FindByKeyword returns the index of the document whose weightiest keyword text has whole, or -1.
-func (index *Index) FindByKeyword(text string) int {
-	terms := index.analyseQuestion(text).terms
-	bestIndex, bestWeight := -1, 0.0
+// FindByKeyword returns the best of the documents that have a keyword whose every term text has.
+func (index *Index) FindByKeyword(text string) (Hit, bool) {
+	question := index.analyseQuestion(text)
+	var best Hit
+	var bestRank float64
 	for documentIndex, document := range index.documents {
-		for _, keyword := range document.keywords {
-			var weight float64
-			for _, term := range keyword {
-				weight += index.getWeight(term)
-			}
-			if weight > bestWeight && !slices.ContainsFunc(keyword, func(term string) bool { return !slices.Contains(terms, term) }) {
-				bestIndex, bestWeight = documentIndex, weight
-			}
+		keywordWeight := index.measureKeywordWeight(document, question)
+		if keywordWeight == 0 {
+			continue
+		}
+		score := index.scoreDocument(document, question)
+		if rank := keywordWeight * (keywordBaseScore + score); rank > bestRank {
+			best, bestRank = Hit{documentIndex, score, document.hasEveryTerm(question), index.answersDirectly(document, question, score)}, rank
 		}
 	}
-	return bestIndex
+	return best, bestRank > 0
+}
+
+// measureKeywordWeight returns the weight of the document's weightiest keyword that the question has whole.
+func (index *Index) measureKeywordWeight(document indexedDocument, question query) float64 {
+	var bestWeight float64
+	for _, keyword := range document.keywords {
+		if slices.ContainsFunc(keyword, func(term string) bool { return !slices.Contains(question.terms, term) }) {
+			continue
+		}
+		var weight float64
+		for _, term := range keyword {
+			weight += index.getWeight(term)
+		}
+		bestWeight = max(bestWeight, weight)
+	}
+	return bestWeight
 }

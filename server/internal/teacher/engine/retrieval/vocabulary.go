@@ -16,6 +16,8 @@ var framePattern = bangla.CompilePattern(
 	`(how|when|why|what) (i|we)( can| should| will)?`, `(how|when|where) to`, `how many`, `are there`, `(the )?(differences?|different) (between|of|in)`, `i (want|need|would like) to( know)?`,
 	`(the )?(uses?|usage|rules?|meaning|definition|examples?|structure) (of|for)( the)?`, `with (some |an )?examples?`, `in english`,
 	`i (am|get) confused( about| with| between)?`, `i (don't|do not|cannot|can't) understand`, `which (one )?is`, `is it`, `(should|do|can) (i|we)`,
+	`(what|ki) (should i |can i |to )?do$`, `(i am|i'm|im) (an? student( of| in)?|in) class \S+`, `(i am|i'm) (always |very )?confused`, `in real life|real life e`,
+	`(class|ক্লাস|honours|degree|inter|college|school|varsity)( \S+){1,3} (pori|পড়ি)`, `(mathay|মাথায়) (dhuk|dhok|ঢুক|ঢোক)\S*`, `first time`, `english at home`, `(ghore|bashay|basay|barite|ঘরে|বাসায়|বাড়িতে) (bose|boshe|বসে)`, `(আটকে|atke) (যাই|jai)`, `in front of`,
 )
 
 // phraseSynonyms name the topics whose own words are stop words, or mean something else apart.
@@ -26,6 +28,11 @@ var phraseSynonyms = []struct {
 	{bangla.CompilePattern(`(koto|koy|কত|কয়) ?(din|somoy|mash?|bochor|দিন|সময়|মাস|বছর)\S*`), " duration "},
 	{bangla.CompilePattern(`(21(st)?|২১|২১শে|ekush\w*|একুশে) (of )?(february|ফেব্রুয়ারি)`), " international mother language day "},
 	{bangla.CompilePattern(`(bolte|বলতে) (pari|পারি) ?(na|না)`), " speak "},
+	{bangla.CompilePattern(`(english|ইংরেজি\S*|ingreji\w*) (e |te )?(kotha |কথা )?(bolte|বলতে) (gele|গেলে|chai|চাই)`), " speak "},
+	{bangla.CompilePattern(`(kotha|কথা) (bujh|buj|বুঝ)\S* (pari |পারি )?(na|না)`), " listening "},
+	{bangla.CompilePattern(`(porte|likhte|bujhte|পড়তে|লিখতে|বুঝতে) (pari|পারি) (kintu|but|কিন্তু)`), " "},
+	{bangla.CompilePattern(`(boyosh?|বয়স)( \S+)?`), " adult "},
+	{bangla.CompilePattern(`(mara|মারা) (j[ae]|g[ie]|যা|গে|গি)\S*`), " die "},
 	{bangla.CompilePattern(`^too to|too to (er|এর|rules?|structure|use|theke)`), " excess "},
 	{bangla.CompilePattern(`(bose|bosbe|বসে|বসবে) (na|না)`), " omission "},
 	{bangla.CompilePattern(`^used to|be used to`), " accustomed "},
@@ -36,8 +43,7 @@ var phraseSynonyms = []struct {
 	{bangla.CompilePattern(`my self`), " myself "},
 	{bangla.CompilePattern(`(mone|মনে) (rakh|thak|রাখ|থাক)\S*|(vule|bhule|ভুলে) (jai|যাই)`), " remember "},
 	{bangla.CompilePattern(`news paper`), " newspaper "},
-	{bangla.CompilePattern(`sick leave|leave (of )?(illness|sickness)|(অসুস্থতার|জ্বরের|osusthotar|jorer) (ছুটি|chuti)\S*`), " leave absence "},
-	{bangla.CompilePattern(`(liar|lier|mitth?y?abadi) (cow ?boy|rakhal)`), " shepherd who lied "},
+	{bangla.CompilePattern(`room ?mates?`), " room mate "},
 	{bangla.CompilePattern(`(bad|harmful) effects?`), " dangers "},
 }
 
@@ -49,6 +55,17 @@ var questionWords = buildSet(`what which when where why how`)
 
 // genericTerms occur in questions on any topic, so they weigh as little as function words.
 var genericTerms = map[string]bool{truncateStem("identify"): true, truncateStem("grammar"): true, "type": true, "always": true, "learn": true, "abroad": true, "mark": true, "write": true}
+
+// settingTerms confine a title to one occasion.
+var settingTerms = buildSet(truncateStem("interview") + ` ielts ssc hsc bcs`)
+
+// contextWords tell who is asking, when and why. They name the topic only of a document that has them.
+var contextWords = buildSet(`today tomorrow next week month months year years class student teacher school college varsity university honours
+	exam exams question answer interview viva abroad short clear very really always good bad fix politely simple simply quickly fast full marks
+	topic topics suggestion suggestions wrong must they foreign canada australia america europe london japan korea housewife grihini গৃহিণী prothome test alone home people friend new important useful common basic band score sentence sentences word words one all more much need want get make say said
+	kal kalke aj ajke samne agami mash mas bochor soptaho porikkha proshno uttor kaj kajer keu nijer nije notun dorkari somoy taratari druto protidin jiggesh
+	bidesh bideshe saudi dubai malaysia qatar oman kuwait singapore italy
+	কাল আজ সামনে আগামী মাস মাসের বছর পরীক্ষা পরীক্ষায় প্রশ্ন প্রশ্নের উত্তর কাজ কাজের কেউ নিজের নতুন দরকারি সময় দ্রুত প্রতিদিন ইন্টারভিউতে বিদেশে সৌদি দুবাই`)
 
 const stopWords = `and or vs versus please plz pls sir madam explain use used using usage rule rules between difference
 	example examples english mean means meaning define definition tips way ways know easy easily best properly
@@ -65,10 +82,14 @@ const stopWords = `and or vs versus please plz pls sir madam explain use used us
 	bolle boli bolben bolar janan jante jani janina bujhina bujhlam bujhao bujhan bujhay ase achi nai nei ekhon ekdom khub onek aro kisu sob shob
 	amader amra apni tumi apnar tomar eta ei oi je jeno to toh tai abar ektu mam apu vaiya bhaiya hello hi help problem somossa list full bepare bishoye por pore age
 	ek এক shortcut sale kom onno banabo banano banay korar nibo nite gele jonne valo bhalo vabe bhabe sothik thikmoto সঠিক ভালো ভাবে খুব অনেক আরও আরো এখন আপনি তুমি এটা এই দরকার লাগবে পাব পেতে দেব দিব সমস্যা পরে পর আগে
-	করলে বললে বলার ব্যাপারে বিষয়ে সব গেলে জানি ভাই আপু দেবেন দিবেন করবেন`
+	করলে বললে বলার ব্যাপারে বিষয়ে সব গেলে জানি ভাই আপু দেবেন দিবেন করবেন
+	jabo jacchi giye gie sathe shathe kotha parle porle dekhe pawar paoar korar korbe kore korsi somvob sombhob rokom dhoroner dhoron gulor gular der chan chaile
+	hoise hoyse hoyeche geche gese thake thakle jodi kintu accha acha miss maam mem bro dada uchit jabe jeta seta oita ekhane kake kara bola bolbe bolto bujhaiya bujhte
+	shikhan shekhan sekhan dekhan dekhao janaben diyen dile nijeke jete korechi hocche hoche dei uthe dhuke karo kichui asole ashole jinish jinis jhamela hisebe borabor upor assalamualaikum salam different kindly actually basically just also
+	যাব যাবো গিয়ে সাথে সঙ্গে কথা পারলে পাওয়ার সম্ভব রকম ধরনের হয়েছে গেছে যদি কিন্তু আচ্ছা ম্যাম ম্যাডাম ভাইয়া উচিত একদম এখানে বলা শেখান দেখান বলবেন`
 
 // The first word of each line is the term for all of its words.
-const synonyms = `tense কাল টেন্স
+const synonyms = `tense টেন্স
 	present বর্তমান প্রেজেন্ট
 	past অতীত পাস্ট
 	future ভবিষ্যৎ ভবিষ্যত ফিউচার
@@ -108,7 +129,7 @@ const synonyms = `tense কাল টেন্স
 	pronunciation pronounce উচ্চারণ uccharon
 	listening লিসেনিং
 	write লেখা লিখব লিখতে lekha lekhar likhe likhar likha likhi likhbo likhte
-	learn শেখা শিখব শিখতে shikhbo sikhbo shekhar shikhte sikhte sikha shikha shekha sekha sekhar sikhar
+	learn learning শেখা শিখব শিখতে shikhbo sikhbo shekhar shikhte sikhte sikha shikha shekha sekha sekhar sikhar
 	remember memorise memorize মুখস্থ mukhosto
 	fear afraid scared nervous shy ভয় লজ্জা voy bhoy
 	exam examination পরীক্ষা porikkha porikkhar
@@ -123,7 +144,7 @@ const synonyms = `tense কাল টেন্স
 	bcs বিসিএস
 	ielts আইইএলটিএস আইএলটিএস
 	paragraph অনুচ্ছেদ প্যারাগ্রাফ
-	composition essay রচনা rochona
+	composition essay প্রবন্ধ রচনা rochona
 	application দরখাস্ত আবেদন আবেদনপত্র dorkhasto
 	letter চিঠি chithi
 	dialogue সংলাপ ডায়ালগ
@@ -136,7 +157,7 @@ const synonyms = `tense কাল টেন্স
 	favourite favorite priyo প্রিয়
 	teacher shikkhok sikkhok shikkok শিক্ষক
 	curriculum syllabus সিলেবাস
-	read porte pori porbo pora porar পড়তে পড়ি পড়ব পড়ার
+	read reading porte pori porbo pora porar পড়তে পড়ি পড়ব পড়ার
 	luggage lagej baggage লাগেজ
 	think chinta চিন্তা vabbo bhabbo
 	famous bikkhato বিখ্যাত
@@ -160,7 +181,38 @@ const synonyms = `tense কাল টেন্স
 	weak durbol দুর্বল kacha
 	rearrange rearranging সাজানো
 	wrote author writer lekhok লেখক
-	translate translation অনুবাদ onubad`
+	translate translation অনুবাদ onubad
+	work working kaj কাজ
+	feel feeling
+	tomorrow kal kalke
+	month mash mas মাস
+	price dam দাম
+	buy kinte kinbo kena কিনতে কিনব
+	lose lost hariye harale হারিয়ে
+	late deri দেরি
+	child baccha bacca বাচ্চা
+	invite invitation dawat daoat দাওয়াত আমন্ত্রণ নিমন্ত্রণ
+	friend bondhu বন্ধু
+	father baba abba বাবা jonok জনক
+	water pani পানি
+	born birth jonmo জন্ম
+	understand bujhle বুঝলে
+	recruitment nibondhon নিবন্ধন niyog নিয়োগ
+	unity ekota ekotai একতা একতাই
+	tour sofor সফর
+	see dekhte দেখতে
+	daughter meye মেয়ে
+	five 5 ৫
+	die death died mrittu মৃত্যু
+	kill murder murderer killer khuni khun hotta খুন খুনি হত্যা
+	poet kobi কবি
+	poem poetry kobita কবিতা
+	drama natok নাটক
+	novel uponnash uponnas উপন্যাস
+	period era jug যুগ somoykal সময়কাল
+	publish prokash prokashito প্রকাশ প্রকাশিত
+	real asol ashol আসল প্রকৃত
+	nobel নোবেল`
 
 var termsByWord, termsBySound = buildTermMaps()
 

@@ -1,0 +1,39 @@
+package engine_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+)
+
+const nearestGuideWarning = "This is my nearest guide"
+
+// assertDirectReplies checks that each reply has its text, and does not call itself only the nearest guide.
+func assertDirectReplies(t *testing.T, expectedByQuestion map[string]string) {
+	t.Helper()
+	for question, expected := range expectedByQuestion {
+		reply := answerQuestion(t, question)
+		assert.Contains(t, reply, expected, question)
+		assert.NotContains(t, reply, nearestGuideWarning, question)
+	}
+}
+
+func TestPersonalContextDoesNotCountAgainstAGuide(t *testing.T) {
+	assertDirectReplies(t, map[string]string{
+		"sir passive voice ta amar mathay dhuke na ektu sohoj kore bujhan":                 "**Active and passive voice**",
+		"hello teacher i am a student of class 8. please explain present continuous tense": "**Present continuous tense**",
+		"kal amar interview, why should we hire you er answer ta bolen":                    "Why should we hire you?",
+	})
+}
+
+func TestRomanisedNounIsReadWithoutItsEnding(t *testing.T) {
+	assertDirectReplies(t, map[string]string{"amar bacchake kivabe english shekhabo": "**Helping a child with English**"})
+}
+
+func TestGuideToOneOccasionDoesNotAnswerAGeneralQuestion(t *testing.T) {
+	assertDirectReplies(t, map[string]string{"ইংরেজি বলতে গেলে ভয় লাগে, আটকে যাই। কি করব?": "**Overcoming fear and shyness**"})
+}
+
+func TestGuideThatLacksTheSubjectIsOnlyTheNearest(t *testing.T) {
+	assertReplies(t, map[string]string{"airport e telescope niye ki bolbo": nearestGuideWarning})
+}
