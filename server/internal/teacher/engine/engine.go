@@ -26,6 +26,7 @@ type Engine struct {
 	sentences           *sentenceIndex
 	glossary            glossary
 	literature          literatureIndex
+	quotations          []quotation
 	topicsByID          map[string]*catalog.GrammarTopic
 	explanations        []explanation
 	explanationIndex    *retrieval.Index
@@ -62,6 +63,7 @@ func New(corpus Corpus, options Options) *Engine {
 	engine.translator = translator.New(engine.sentences.examples)
 	engine.glossary = newGlossary(corpus.TeacherAnswers)
 	engine.literature = newLiteratureIndex(corpus.BankTopics, words)
+	engine.quotations = listQuotations(corpus.BankTopics)
 	engine.indexExplanations(corpus)
 	engine.indexQuizQuestions(corpus.GrammarTopics)
 	// Otherwise the first question would wait for the checker's data.
@@ -86,6 +88,9 @@ func (engine *Engine) Answer(ctx context.Context, text string, history []Message
 	current := turn{history: history[max(0, len(history)-maxHistoryLength):], hits: engine.searchExplanations(correctedText)}
 	current.isInquiry = request.MentionsLearning(text) || request.IsQuestion(text) || request.IsOrder(text)
 	current.isComparison = request.IsComparison(text)
+	if request.IsEverydaySentence(text) {
+		current.hits = slices.DeleteFunc(current.hits, engine.isChanceHit)
+	}
 	reply, err := engine.answerWithRules(ctx, request.Recognise(engine.lexicon, correctedText, engine.readContext(current.history)), current)
 	if err == nil && engine.model != nil && !slices.Contains(finalReplyTypes, reply.Type) {
 		reply, err = engine.answerWithModel(ctx, text, current, reply)
@@ -94,6 +99,13 @@ func (engine *Engine) Answer(ctx context.Context, text string, history []Message
 		return Reply{}, err
 	}
 	return addHelplines(reply, text), nil
+}
+
+// isChanceHit reports whether hit is a guide to grammar or word choice, which an everyday sentence
+// resembles only by chance.
+func (engine *Engine) isChanceHit(hit retrieval.Hit) bool {
+	guide := engine.explanations[hit.Index]
+	return wordPairRegexp.MatchString(guide.title) || guide.topic != nil && hit.Score < retrieval.StrongScore
 }
 
 // answerWithRules answers the first reading that the content can.
@@ -196,6 +208,8 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.literature.findNote(reading.Text)
 	case request.LiteratureMention:
 		return engine.literature.findMentionedNote(reading.Text)
+	case request.QuotationSource:
+		return engine.findQuotationSource(reading.Text)
 	case request.UnknownLiterature:
 		return createAnswer(TypeUnknown, literatureText), true
 	case request.Comparison:

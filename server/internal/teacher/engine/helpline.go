@@ -49,6 +49,7 @@ func addHelplines(reply Reply, message string) Reply {
 func mayBeConfidence(refusal Reply, message string) bool {
 	switch {
 	case strings.Contains(refusal.Text, unsolvedText), slices.Contains([]string{undecidedText, nothingToAddText, missingSentenceText}, refusal.Text), request.IsOrder(message),
+		request.HasTask(message), request.AsksForComposition(message),
 		safety.IsImpersonalTopic(message), refusal.Text == literatureText && !safety.MentionsWriter(message):
 		return false
 	case request.IsQuestion(message):

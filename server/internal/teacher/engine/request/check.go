@@ -43,19 +43,12 @@ var (
 	// With a word about learning, these start a request and not a sentence to check.
 	requestOpeningPattern = bangla.CompilePattern(`^((sir|please|plz) )?((can|could|should|will) (i|you)|is it possible|test|give|teach|tell|help|show|suggest|explain)`)
 	bracketedVerbRegexp   = regexp.MustCompile(`\w \((not )?[a-z]+\) \w`)
-	// instructionRegexp captures "Identify the clause" before its sentence.
-	instructionRegexp   = regexp.MustCompile(`(?i)^((?:identify|find|make|change|write|rewrite|name|underline|rearrange|join|use|what|which|analy[sz]e)\b[^:]{0,50}):\s*\S+ \S+`)
-	questionTaskPattern = bangla.CompilePattern(`questions?|subject|object|predicate|^rearrange`)
 	// termQuestionPattern asks about a term, which needs no article: "what is joining date".
 	termQuestionPattern = bangla.CompilePattern(`^what is \w+( \w+)?$`)
 	helpWordPattern     = bangla.CompilePattern(`how|what|help`)
 	needPattern         = bangla.CompilePattern(`need|want|how|what|help`)
 	// wishPattern shows that a remark about learning asks for advice.
 	wishPattern = bangla.CompilePattern(`(want|need|how) to (learn|improve|speak)|(don'?t|do not|can'?t|cannot) (know|understand|speak|remember)|weak|help`)
-	// laterQuestionRegexp finds a question or a request that follows a remark, with or without a mark between them.
-	laterQuestionRegexp = regexp.MustCompile(`(?i)\w[.!] +(?:(?:so|now|sir|please|plz),? )*(?:what|which|how|why|where|when|is|are|can|should|do|does|will|tell|give|suggest|help) [^.!]*$|` +
-		`\w,? (?:what|which|how) (?:\w+ ){0,2}(?:(?:should|can|do) i|this app) |` +
-		`^(?:sir )?i am .* (?:how i (?:can )?(?:learn|improve|speak)|i want (?:to )?learn english)`)
 	// unaskedCheckPattern is a subject or a verb that a learner's own sentence has, and the name of a topic lacks.
 	unaskedCheckPattern = bangla.CompilePattern(`i|you|he|she|it|we|they|my|our|his|her|this|there|am|is|are|was|were|ha(s|ve|d)|\w+ed`)
 	// occasionPattern asks when a phrase is suitable, which the checker cannot tell.
@@ -114,16 +107,11 @@ func recogniseCheck(msg message) []Request {
 	for _, sentence := range sentences[:min(len(sentences), maxQuotationCount)] {
 		requests = append(requests, Request{Kind: Correction, Text: sentence})
 	}
-	return append(requests, explain(retrieval.StrongScore), Request{Kind: NoErrorFound, Text: sentences[0]})
-}
-
-// recogniseOtherTask reads an instruction that the solver has no task for, so that it is not corrected as a sentence.
-func recogniseOtherTask(msg message) []Request {
-	instruction := bangla.BuildKey(findSubmatch(instructionRegexp, msg.text))
-	if msg.isTranslationRequest() || !learningPattern.MatchString(instruction) && !questionTaskPattern.MatchString(instruction) {
-		return nil
+	// Finding no error in the first of two versions would seem to choose it.
+	if len(sentences) > 1 && choicePattern.MatchString(msg.key) {
+		return append(requests, explain(retrieval.StrongScore), Request{Kind: UndecidedChoice})
 	}
-	return []Request{{Kind: UnsupportedTask, Text: instruction}}
+	return append(requests, explain(retrieval.StrongScore), Request{Kind: NoErrorFound, Text: sentences[0]})
 }
 
 // recogniseBareSentence treats English that asks nothing about the language as a sentence to check.
@@ -145,6 +133,8 @@ func recogniseBareSentence(msg message) []Request {
 		return []Request{correction, explain(retrieval.StrongScore), {Kind: Statement, Text: msg.text}}
 	case isStatement:
 		return []Request{explain(retrieval.StrongScore), correction, {Kind: Statement, Text: msg.text}}
+	case IsEverydaySentence(msg.text):
+		return []Request{correction, {Kind: Translation, Text: msg.text}, explain(retrieval.AcceptedScore)}
 	case msg.isAboutLearning() && msg.isInterrogative() || howPattern.MatchString(msg.key):
 		return nil
 	case wishPattern.MatchString(msg.key) && grammarTermPattern.MatchString(msg.key):

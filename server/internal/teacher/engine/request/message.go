@@ -75,6 +75,7 @@ var (
 		`english|grammar|tenses?|verbs?|nouns?|pronouns?|adjectives?|adverbs?|prepositions?|articles?|sentences?|words?|phrases?|clauses?`,
 		`idioms?|voice|narration|plural|vocabulary|spelling|pronunciation|mean(s|ing)?|difference|vs|rules?|usage|(to|i|we) use|use of|explain|ielts|ssc|hsc|bcs`,
 		`confus\w+|say|summary|passage|writing|exams?|toefl|pte|full form|(gerund|participle|infinitive|modal|vowel|conjunction|conditional)s?|paragraph|essay|composition|dialogue|synonyms?|antonyms?|speaking|(ইংরে?া?জ|ইংলিশ|গ্রামার|ব্যাকরণ|শব্দ|বাক্য|উচ্চারণ|বানান|পার্থক্য|নিয়ম|ব্যবহার|অনুচ্ছেদ|রচনা)\S*`,
+		`(er|এর) (bodole|poriborte|বদলে|পরিবর্তে)`, `keno (were|was|is|are|ha(s|ve|d)|do(es)?|did|the|an?|to|ing) (hoy|holo|hobe|bos\w+)`,
 		selfQuestion, agreementQuestion, `sonnets?|(jog|যোগ) (kor|কর|ho|হ)\S+|introduce`,
 		`how (do|can|should|to)( i| we)? (ask|tell|answer|reply|greet|talk|speak|introduce|order|request|describe|write|read|learn|apolog\w+|thank|call)`,
 		`বলব\S*|বলতে হয়|জিজ্ঞ\S*|শিখ\S*|শেখ\S*|bolbo|bolte (hoy|hobe)|jigg?esh?|sh?ikh\w+|interview|viva|rearrang\w+|degree|parts? of speech|shakespeare|uc+h*aron|resume|cv|strengths?|weakness\w*|answer|reply|ইন্টারভিউ\S*|literature|poe(m|t|try)s?|letter|application`,
@@ -104,14 +105,13 @@ var countedAspectRegexp = regexp.MustCompile(`(?i)[\d০-৯]+ ?(?:ta|ti|টা|
 
 // message is what a learner typed. Its subject is words[start:end], what remains inside the frame.
 type message struct {
-	text            string
-	key             string
-	words           []string
-	aspect          Aspect
-	isEnglish       bool
-	start, end      int
-	hasLearningWord bool
-	// hasLaterQuestion is set for "I am a driver. which words do I need", which wants an answer and no correction.
+	text                string
+	key                 string
+	words               []string
+	aspect              Aspect
+	isEnglish           bool
+	start, end          int
+	hasLearningWord     bool
 	hasLaterQuestion    bool
 	englishRuns         []string
 	sentenceToTranslate string
@@ -142,26 +142,39 @@ func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 		msg.aspect = msg.findAspect(msg.start, msg.end)
 	}
 	msg.isEnglish = !bangla.HasLetter(msg.text) && !IsRomanised(dictionary, msg.words)
+	// Without its subject, "I want to learn English" would read "… to English".
+	if msg.aspect == AspectMeaning && learningWishPattern.MatchString(msg.key) && msg.findAspect(0, 0) == AspectNone {
+		msg.aspect = AspectNone
+	}
 	if !msg.isEnglish {
 		msg.englishRuns = listEnglishRuns(dictionary, msg.words)
 	}
 	msg.hasLearningWord = learningPattern.MatchString(msg.key)
-	msg.hasLaterQuestion = laterQuestionRegexp.MatchString(msg.text)
+	msg.hasLaterQuestion = hasLaterQuestion(msg.text)
 	msg.sentenceToTranslate = msg.extractSentenceToTranslate()
 	return msg
 }
 
+// loanwords are in the English dictionary, but are Bangla in "pan supari english".
+var loanwords = bangla.SplitWords("taka pan paan dal vat mama chal ban gal tel bat")
+
 // isBareEnglishRequest is true for "kacha morich english", which leaves out its question word.
 func isBareEnglishRequest(dictionary *lexicon.Lexicon, words []string) bool {
-	const maxWordCount = 3
-	return len(words) > 1 && len(words) <= maxWordCount && words[len(words)-1] == "english" && !slices.ContainsFunc(words[:len(words)-1], func(word string) bool {
-		return dictionary.FindEnglish(word) != nil && !slices.Contains(romanisedHomographs, word) || romanisedPattern.MatchString(word) && word != "er"
+	const maxWordCount = 4
+	if len(words) < 2 || len(words) > maxWordCount || words[len(words)-1] != "english" {
+		return false
+	}
+	return !slices.ContainsFunc(words[:len(words)-1], func(word string) bool {
+		isEnglish := dictionary.FindEnglish(word) != nil && !slices.Contains(romanisedHomographs, word) && !slices.Contains(loanwords, word)
+		return isEnglish || romanisedPattern.MatchString(word) && word != "er"
 	})
 }
 
 var (
 	studyMethodPattern = bangla.CompilePattern(`(way|how) to (learn|remember|memori[sz]e) \w+`, `^i (always )?forget the`, `^what (\w+ )?i (\w+ )?do (for|to)`,
+		`^how many \w+ (\w+ )*in english$`, `(durbol|দুর্বল|কাঁচা) (\S+ )?(ki korbo|(কী|কি) করবো?)$`,
 		`(ki[vb]h?abe|koyta|কীভাবে|কিভাবে|কয়টা) (sh?ikhbo|mukhosto|mone rakh\w+|শিখব\S*|মুখস্থ|মনে রাখ\S*)`)
+	learningWishPattern      = bangla.CompilePattern(`to \w+ english`)
 	finalQuestionWordPattern = bangla.CompilePattern(`(ki|কী|কি)( hobe| হবে)?$`)
 )
 
@@ -230,7 +243,7 @@ func MentionsLearning(text string) bool {
 
 // IsQuestion reports whether text has a question word or a question mark.
 func IsQuestion(text string) bool {
-	return message{text: strings.TrimSpace(text), key: bangla.BuildKey(text), hasLaterQuestion: laterQuestionRegexp.MatchString(text)}.isInterrogative()
+	return message{text: strings.TrimSpace(text), key: bangla.BuildKey(text), hasLaterQuestion: hasLaterQuestion(text)}.isInterrogative()
 }
 
 // IsComparison reports whether text asks how things differ.

@@ -74,13 +74,13 @@ var advicePattern = bangla.CompilePattern(
 // recogniseAdvice reads a wordy request for advice, which names its topic in a word or two.
 func recogniseAdvice(msg message) []Request {
 	isSentenceGiven := msg.isTranslationRequest() && !situationPattern.MatchString(msg.key) && !strings.Contains(msg.key, "jonno")
-	if !advicePattern.MatchString(msg.key) || isSentenceGiven || offTopicPattern.MatchString(msg.key) && !msg.isAboutLearning() {
+	if !advicePattern.MatchString(msg.key) && !msg.hasLaterQuestion || isSentenceGiven || offTopicPattern.MatchString(msg.key) && !msg.isAboutLearning() {
 		return nil
 	}
 	if worldlyPattern.MatchString(msg.key) && !msg.isAboutLearning() {
 		return nil
 	}
-	if msg.hasLaterQuestion && strings.Contains(msg.key, "learn english") {
+	if msg.hasLaterQuestion && beginnerPattern.MatchString(msg.key) {
 		return []Request{{Kind: NearestGuide, Text: msg.text}, explain(retrieval.NearestScore), {Kind: Explanation, Text: "where to start", MinScore: retrieval.StrongScore}}
 	}
 	// The words of a remark before the question lower every score.
@@ -91,6 +91,7 @@ func recogniseAdvice(msg message) []Request {
 }
 
 var (
+	beginnerPattern = bangla.CompilePattern(`(learn|understand|know|speak|my) english`)
 	// worldlyPattern shows that "doctor hobo kivabe" is not about English, though it has a keyword.
 	worldlyPattern       = bangla.CompilePattern(`hobo|kin(bo|te)|pabo|jabo|koto taka|income|become|buy|get a|earn|হব\S*|কিনব\S*|পাব\S*|যাব\S*|কত টাকা`)
 	studyQuestionPattern = bangla.CompilePattern(`(koto\w*|kokhon|কত\S*|কখন) (\S+ ){0,2}(porbo|pora (uchit|dorkar)|porte hobe|পড়বো?|পড়া (উচিত|দরকার)|পড়তে হবে)`)

@@ -55,6 +55,7 @@ const (
 	LiteratureFact                   // Text
 	LiteratureNote                   // Text, the whole title of a note
 	LiteratureMention                // Text, a question that may name an author, a work or a character
+	QuotationSource                  // Text, the quotation
 	UnknownLiterature                // none
 	Comparison                       // Terms
 	Translation                      // Text; declined unless certain
@@ -105,6 +106,7 @@ type Context struct {
 // recognisers has the explicit kinds of request before those that are inferred from bare text.
 var recognisers = []func(message) []Request{
 	recogniseQuiz,
+	recogniseQuotation,
 	recogniseExercise,
 	recogniseInvitation,
 	recogniseConversationTurn,
@@ -115,6 +117,8 @@ var recognisers = []func(message) []Request{
 	recognisePhrase,
 	recogniseReference,
 	recogniseFollowUp,
+	recogniseSeparateCheck,
+	recogniseSentenceTask,
 	recogniseTitle,
 	recogniseWordClass,
 	recognisePartOfSpeech,

@@ -53,8 +53,9 @@ func recogniseBanglaSentence(msg message) []Request {
 	}
 }
 
-// banglaPhraseRegexp captures two words whose English is asked for. "Bazar korar english" names a situation instead.
-var banglaPhraseRegexp = regexp.MustCompile(bangla.Normalize(`^(\S+ \S*[^rর ]) (?:er |এর )?(?:english|ইংরেজি)(?: (?:ki|hobe|কী|কি|হবে))*$`))
+// banglaPhraseRegexp captures two words, or three that end with a verbal noun, whose English is asked for.
+// "Bazar korar english" names a situation instead.
+var banglaPhraseRegexp = regexp.MustCompile(bangla.Normalize(`^(\S+ \S*[^rর ]|\S+ \S+ (?:kora|dewa|deya|newa|howa|করা|দেওয়া|নেওয়া|হওয়া)) (?:er |এর )?(?:english|ইংরেজি)(?: (?:ki|hobe|কী|কি|হবে))*$`))
 
 var topicEndingPattern = bangla.CompilePattern(`(jonno|nam|dorkari|জন্য|নাম|দরকারি)$`)
 

@@ -26,8 +26,12 @@ const (
 	addressWords  = `( (sir|teacher|madam|mam|moyna|vai|bhai|apu|স্যার|ভাই|আপু|ম্যাম|ময়না|আপনাকে|তোমাকে|apnake|so much|very much|a lot|there|today))*`
 	greetingWords = `(hi+|hello+|helo|hlw|hey|good (morning|afternoon|evening)|হাই|হ্যালো|নমস্কার|শুভ সকাল)`
 	salamWords    = `(as+ ?s?alamu? ?[aow]*laikum|salam|আস ?সালামু ?আলাইকুম|সালাম)`
-	workWords     = `(sentences?|paragraph|essay|writing|english|grammar|homework|exercise|lekha|বাক্য|লেখা)`
-	openingWords  = `^((` + greetingWords + `|` + salamWords + `)` + addressWords + ` )?`
+	farewellWords = `(bye|good ?bye|good night|see you( tomorrow| later| soon)?|(allah|khoda) hafe?i?z|(আল্লাহ|খোদা) হাফেজ|(kal|kalke|pore) (abar )?(ash?bo|kotha hobe)|` +
+		`(কাল|পরে) (আবার )?(আসবো?|কথা হবে)|(aj|ajke) ei porjonto|(আজ|আজকে) এই পর্যন্তই?)`
+	// closingWords may stand beside a farewell. They name today or now, and so end only the lesson.
+	closingWords = `(ok|okay|accha|acha|আচ্ছা|thik a(ch|s)e|ঠিক আছে|thanks|thank you|dh?onn[oy]+bad|ধন্যবাদ|(aj|ajke) (ar|r) na|(আজ|আজকে) আর না|(ami )?ekhon (jai|uthi)|(আমি )?এখন (যাই|উঠি))`
+	workWords    = `(sentences?|paragraph|essay|writing|english|grammar|homework|exercise|lekha|বাক্য|লেখা)`
+	openingWords = `^((` + greetingWords + `|` + salamWords + `)` + addressWords + ` )?`
 )
 
 var smallTalkPatterns = []struct {
@@ -46,7 +50,7 @@ var smallTalkPatterns = []struct {
 		openingWords+`(i need help|(can you |please )?help me) (with|in) (my )?homework$`,
 		openingWords+`(sir |স্যার )?((tumi|apni) ki )?(ami|amar|আমি|আমার) ((ekta|একটা|একটি) )?`+workWords+` ((likhe\w+|লিখেছি|check|ektu|একটু|চেক|kore|করে|dekhe|দেখে) )+(d[ie]be\w*|dekhben|দ[িে]বেন?|দেখবেন)( ki)?$`)},
 	{SmallTalkIdentity, bangla.CompilePattern(openingWords + `(who are you|what( is|'s) your name|what can you do( for me)?|(can you )?help( me)?|` +
-		`who (made|created) you|(tumi|tomake|toke|apnake) ke bana\w+|(tomar|apnar) boyosh? koto|how old are you|(tomar|apnar|তোমার|আপনার) (naa?m|নাম) (ki|কী|কি)|(can you |please )?teach me( english)?|(do|can) you (speak|know|understand) (bangla|bengali)|(tumi|apni|তুমি|আপনি) (ki|কি) (bangla|বাংলা) \S+|` +
+		`who (made|created) you|(tumi|tomake|toke|apnake) ke bana\w+|(tomar|apnar) boyosh? koto|how old are you|(tomar|apnar|তোমার|আপনার) (naa?m|নাম) (ki|কী|কি)|(can you |please )?teach me( english)?|((sir|apu|vai|mam) )?(amake|আমাকে) (english|ইংরেজি) (sh?[ie]kha(n|o|ben)|শেখা(ন|ও|বেন))|(do|can) you (speak|know|understand) (bangla|bengali)|(tumi|apni|তুমি|আপনি) (ki|কি) (bangla|বাংলা) \S+|` +
 		`(ami|আমি) (ki|কি) (\S+ ){0,2}(banglay|বাংলায়) (\S+ ){1,2}(pari|পারি)|` +
 		`are you (a |an )?(real|human|robot|ai|bot)( \w+)*|(তুমি|আপনি) (কে|(কী|কি) (\S+ )?করতে পার\S*|কি (মানুষ|রোবট)( \S+)*)|(tumi|apni) (ke|ki (ki )?korte par\w+|ki (manush|robot|ai|bot)( \w+)*))` + addressWords + `$`)},
 	{SmallTalkPersonal, bangla.CompilePattern(openingWords + `(what( is|'s) your (favou?rite \w+|hobby|age)|do you (like|love|eat|play|have an?) \w+|where (do you live|are you from)|are you (married|a (boy|girl))( or \w+)?|` +
@@ -57,7 +61,8 @@ var smallTalkPatterns = []struct {
 		`for (your|the) (help|answer)|(it (is|was) )?(very )?helpful|nice|great)` + addressWords + ` ?)+$`)},
 	{SmallTalkComplaint, bangla.CompilePattern(`^([vb]h?ul (bols[oe]n?|bolch\w+|hoise|uttor)|you are wrong|(this is |your answer is )?wrong( answer)?|(tumi|apni|tomar uttor|uttor( ta)?|eta) [vb]h?ul( (bol|di|hoi|hoy)\w+)?|` +
 		`(তুমি|আপনি|উত্তর\S*|এটা) ভুল( (বল|দি|হয়)\S+)?)` + addressWords + `$`)},
-	{SmallTalkFarewell, bangla.CompilePattern(`^(ok |okay )?(thanks |thank you )?(bye( bye)?|good ?bye|good night|see you( \w+)?|(allah|khoda) hafe?i?z|(আল্লাহ|খোদা) হাফেজ|বিদায়)` + addressWords + `$`)},
+	{SmallTalkFarewell, bangla.CompilePattern(`^(`+closingWords+addressWords+` )*(`+farewellWords+addressWords+` ?)+(`+closingWords+addressWords+` ?)*$`,
+		`^(ok |okay )?(thanks |thank you )?(see you \w+|বিদায়)`+addressWords+`$`)},
 }
 
 var offTopicPattern = bangla.CompilePattern(
