@@ -38,14 +38,14 @@ func TestProverbToExplainGetsItsMeaning(t *testing.T) {
 
 func TestQuestionJoinedToARemarkGetsAGuide(t *testing.T) {
 	assertReplies(t, map[string]string{
-		"my boss not give salary 2 month how i tell him": "**Asking about your pay**",
-		"i want leave for go home what i say manager":    "**Asking for leave**",
-		"i no understand english good please help":       "**Where to start**",
+		"my boss not give salary 2 month how i tell him": "**When your salary is unpaid**",
+		"i want leave for go home what i say manager":    "**Long leave to go home**",
+		"i no understand english good please help":       "**Saying that you understand only a little English**",
 	})
 }
 
 func TestReportedQuestionIsStillChecked(t *testing.T) {
-	assertReplies(t, map[string]string{"he teached me how to swim and what to do": "**taught**"})
+	assertReplies(t, map[string]string{"he always tell me what to do": "**tells**"})
 }
 
 func TestEverydaySentenceGetsNoGuideToGrammar(t *testing.T) {
@@ -90,4 +90,8 @@ func TestNegativeWithAFutureTimeGetsNoPresentTense(t *testing.T) {
 	for _, message := range []string{"i not come tomorrow", "sir i am sick today i not come duty. thik ase?"} {
 		assert.NotContains(t, answerQuestion(t, message), "**do not come**", message)
 	}
+}
+
+func TestVerbalNounIsNotTranslatedAsACommand(t *testing.T) {
+	assertReplies(t, map[string]string{"mon diye pora english": "I cannot translate the whole sentence"})
 }

@@ -55,15 +55,17 @@ func recogniseBanglaSentence(msg message) []Request {
 
 // banglaPhraseRegexp captures two words, or three that end with a verbal noun, whose English is asked for.
 // "Bazar korar english" names a situation instead.
-var banglaPhraseRegexp = regexp.MustCompile(bangla.Normalize(`^(\S+ \S*[^rর ]|\S+ \S+ (?:kora|dewa|deya|newa|howa|করা|দেওয়া|নেওয়া|হওয়া)) (?:er |এর )?(?:english|ইংরেজি)(?: (?:ki|hobe|কী|কি|হবে))*$`))
+var banglaPhraseRegexp = regexp.MustCompile(bangla.Normalize(`^(\S+ \S*[^rর ]|\S+ \S+ (?:kora|pora|dhora|rakha|deya|\w+wa|করা|পড়া|ধরা|রাখা|\S+ওয়া)) (?:er |এর )?(?:english|ইংরেজি)(?: (?:ki|hobe|কী|কি|হবে))*$`))
 
 var topicEndingPattern = bangla.CompilePattern(`(jonno|nam|dorkari|জন্য|নাম|দরকারি)$`)
 
 // recogniseBanglaPhrase reads "chini kom english", which no guide that shares a word with it answers.
 func recogniseBanglaPhrase(msg message) []Request {
 	phrase := findSubmatch(banglaPhraseRegexp, msg.key)
-	// In "porer din", din is a day and not "give".
-	hasFrameWord := slices.ContainsFunc(strings.Fields(phrase), func(word string) bool { return word != "din" && slices.Contains(frameWords, word) })
+	// In "porer din" and "mon diye pora", these frame words are part of the phrase.
+	hasFrameWord := slices.ContainsFunc(strings.Fields(phrase), func(word string) bool {
+		return word != "din" && word != "diye" && slices.Contains(frameWords, word)
+	})
 	if phrase == "" || msg.isEnglish || hasFrameWord || learningPattern.MatchString(phrase) || topicEndingPattern.MatchString(phrase) {
 		return nil
 	}

@@ -179,7 +179,7 @@ func (words *lexicon) findReadings(text string) []phrase {
 	if !bangla.HasLetter(text) {
 		readings = append(readings, words.findRomanisedReadings(text)...)
 	}
-	return keepCheapest(readings)
+	return preferVerbalNoun(keepCheapest(readings))
 }
 
 // findNumeralReadings reads digits with their ending as it would read পাঁচ with that ending.
