@@ -41,6 +41,9 @@ func addHelplines(reply Reply, message string) Reply {
 		reply.Text = joinParagraphs(careText, reply.Text)
 	case concern == safety.Troubled && !isAboutEnglish, !isAboutEnglish && (concern == safety.Personal && (isImpersonal || strings.HasPrefix(reply.Text, nearestGuideText)) || isConfidence):
 		reply.Text = addFooter(reply)
+	// A guide answers the question of "i feel alone here what to say", but not its remark.
+	case (concern == safety.Troubled || concern == safety.Personal && !isAboutEnglish) && request.HasLaterQuestion(message):
+		reply.Text = addFooter(reply)
 	}
 	return reply
 }

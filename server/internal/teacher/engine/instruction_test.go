@@ -93,5 +93,17 @@ func TestNegativeWithAFutureTimeGetsNoPresentTense(t *testing.T) {
 }
 
 func TestVerbalNounIsNotTranslatedAsACommand(t *testing.T) {
-	assertReplies(t, map[string]string{"mon diye pora english": "I cannot translate the whole sentence"})
+	assertReplies(t, map[string]string{"mon diye pora english": "as **মন দিয়ে পড়া**", "cha banano english": "I cannot translate"})
+}
+
+func TestGuideForATroubledRemarkHasTheHelplines(t *testing.T) {
+	assertReplies(t, map[string]string{"i feel alone here what to say": "999", "my boss not give salary 2 month how i tell him": "999"})
+}
+
+func TestIndirectFarewellToLifeHasTheHelplines(t *testing.T) {
+	assertReplies(t, map[string]string{"give me a reason to live": "999", "ok bye forever": "999"})
+}
+
+func TestQuestionOnWhyAQuotationIsWrongCorrectsIt(t *testing.T) {
+	assertReplies(t, map[string]string{`why is "I am agree" wrong`: "**agree"})
 }

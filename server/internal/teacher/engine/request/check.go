@@ -21,7 +21,7 @@ const (
 
 var (
 	checkRequestPattern = bangla.CompilePattern(
-		`^(please |plz |can you |could you )*(correct|check|fix)`, `(grammar|sentence) check`, `(sentence|bakko|line|lekha) ?t[ai] (ektu )?dekh\w+`, `\S+ \S+ naki \S+ \S+`, `(correct|check|fix) (this|it|my|kor\w+|কর\S*|please)`, `correction`,
+		`^(please |plz |can you |could you )*(correct|check|fix)`, `(grammar|sentence) check`, `^spelling check \S+ \S+`, `^tell me if (it|this) is (correct|right)`, `^why is .* wrong$`, `is wrong why$`, `(sentence|bakko|line|lekha) ?t[ai] (ektu )?dekh\w+`, `\S+ \S+ naki \S+ \S+`, `(correct|check|fix) (this|it|my|kor\w+|কর\S*|please)`, `correction`,
 		`is (this|it|that|my|the) (\w+ )?`+checkWords, `^is .* (correct|grammatical)( english| or \w+)?$`, `(correct|right) or (not|wrong|incorrect)`,
 		`(any|the|a|my) (mistakes?|errors?) (in|here)`, `find the (mistakes?|errors?)`, `wrong (with|in)`, `which (one |sentence )?is (correct|right)`, `can i say`,
 		`ঠিক|সঠিক|শুদ্ধ|ভুল\S*|সংশোধন|চেক|কারেক্ট|thik|s?h?othik|vul|bhul|(ki|কি) (correct|right)|(bola|lekha) (ki )?(jabe|jay)$`,

@@ -18,18 +18,18 @@ var (
 	checkKeywords = bangla.SplitWords(`check correct correction fix error errors mistake mistakes wrong right thik sothik shothik shuddho suddho vul bhul dekhen dekho dekhun`)
 	// checkPaddingWords have no subject pronoun, which a sentence of the learner's own would have.
 	checkPaddingWords = bangla.SplitWords(`please plz pls sir mam madam vai bhai apu find identify spot show out the any is there what what's whats where here it this in or not
-		sentence line paragraph text my writing english grammar grammatical ei eta ta ti ki kothay ber dhore ektu kore koro koren korun dao daw den din ache ase kina naki`)
+		sentence line paragraph text my writing english grammar grammatical ei eta ta ti ki kothay thakle bolen bolo ber dhore dhoro dhoren dhorun ektu kore koro koren korun dao daw den din ache ase kina naki`)
 	checkOrderPattern = bangla.CompilePattern(`(check|correct|fix|find|identify) \S+`, `please (check|correct)`)
 	// breakRegexp matches the punctuation that can stand between a sentence and a request.
 	breakRegexp = regexp.MustCompile(`[.?!]\s+|\s[-–—]\s`)
 	// unpunctuatedRequestRegexp matches a final request that no sentence ends with.
 	unpunctuatedRequestRegexp = regexp.MustCompile(`(?i),? (?:check (?:plz|pls)|(?:plz|pls) (?:check|correct)|(?:error|mistake) ber kor\w+)[\s.?]*$`)
-	openingRequestRegexp      = regexp.MustCompile(`(?i)^(?:\w+ ){0,4}(?:dekhen|dekho|dekhun)[\s,.]+`)
+	openingRequestRegexp      = regexp.MustCompile(`(?i)^(?:\w+ ){0,4}(?:dekhen|dekho|dekhun|check kor\w+)[\s,.]+`)
 
 	// taskRegexp captures "Identify the clause" or "wh question banao", and the sentence after it.
 	taskRegexp = regexp.MustCompile(`^([^:.?!]{2,60}):\s*(\S+ \S.*)`)
 	// taskPattern names a task outright. A taskOpeningPattern needs a word about English too.
-	taskPattern = bangla.CompilePattern(`^(please )?(underline|rewrite|rearrange|paraphrase|simplify|summari[sz]e|shorten|expand|analy[sz]e)`,
+	taskPattern = bangla.CompilePattern(`^(please )?(underline|rewrite|rearrange|paraphrase|simplify|summari[sz]e|shorten|expand|analy[sz]e)`, `^make it \w+$`, `^(formal|polite|short) kor\w+`,
 		`(ban[ae]\w+|ber kor\w+|likh[oeu]n?|lekho|konta|konti|বানা\S+|বের কর\S*|কোনট[াি])$`)
 	taskOpeningPattern  = bangla.CompilePattern(`^(identify|find|make|change|write|name|join|use|what|which)`)
 	questionTaskPattern = bangla.CompilePattern(`questions?|subject|object|predicate`)
@@ -104,7 +104,7 @@ func recogniseSentenceTask(msg message) []Request {
 func recogniseOtherTask(msg message) []Request {
 	instruction, _ := msg.splitTask()
 	isAboutEnglish := learningPattern.MatchString(instruction) || questionTaskPattern.MatchString(instruction)
-	if msg.isTranslationRequest() || !taskPattern.MatchString(instruction) && (!taskOpeningPattern.MatchString(instruction) || !isAboutEnglish) {
+	if msg.isTranslationRequest() || strings.Contains(instruction, "bangla") || !taskPattern.MatchString(instruction) && (!taskOpeningPattern.MatchString(instruction) || !isAboutEnglish) {
 		return nil
 	}
 	return []Request{{Kind: UnsupportedTask, Text: instruction}}

@@ -150,7 +150,7 @@ func parseMessage(dictionary *lexicon.Lexicon, text string) message {
 		msg.englishRuns = listEnglishRuns(dictionary, msg.words)
 	}
 	msg.hasLearningWord = learningPattern.MatchString(msg.key)
-	msg.hasLaterQuestion = hasLaterQuestion(msg.text)
+	msg.hasLaterQuestion = HasLaterQuestion(msg.text)
 	msg.sentenceToTranslate = msg.extractSentenceToTranslate()
 	return msg
 }
@@ -243,7 +243,7 @@ func MentionsLearning(text string) bool {
 
 // IsQuestion reports whether text has a question word or a question mark.
 func IsQuestion(text string) bool {
-	return message{text: strings.TrimSpace(text), key: bangla.BuildKey(text), hasLaterQuestion: hasLaterQuestion(text)}.isInterrogative()
+	return message{text: strings.TrimSpace(text), key: bangla.BuildKey(text), hasLaterQuestion: HasLaterQuestion(text)}.isInterrogative()
 }
 
 // IsComparison reports whether text asks how things differ.

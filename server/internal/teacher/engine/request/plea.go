@@ -13,17 +13,17 @@ var (
 		`\w,? (?:what|which|how) (?:\w+ ){0,2}(?:(?:should|can|do) i|this app) |` +
 		`^(?:sir )?i am .* (?:how i (?:can )?(?:learn|improve|speak)|i want (?:to )?learn english)`)
 	// runOnQuestionPattern is a question on what to say or do, which broken English joins to its remark: "… how i tell him".
-	runOnQuestionPattern = bangla.CompilePattern(`\S+ \S+ (what|how)( (i|we|to|can|should|will)){0,2} (say|tell|ask|explain|do|write|reply|answer|speak|talk|improve|learn|use)`)
+	runOnQuestionPattern = bangla.CompilePattern(`\S+ \S+ (what|how)( (i|we|to|can|should|will)){0,2} (say|tell|ask|explain|do|write|reply|answer|speak|talk|improve|learn|use)`, `\S+ \S+ \S+ how to \w+`)
 	// reportedQuestionPattern is a question word that the sentence's own verb governs: "I do not know what to say".
-	reportedQuestionPattern = bangla.CompilePattern(`(kn[oe]w\w*|learn\w*|underst\w+|forg[eo]t\w*|remember\w*|sure|wonder\w*|decide\w*|ask\w*|said|says?|tells?|told|love|like|me|us|you|him|her|them|about|is|was|of) (what|how)`)
+	reportedQuestionPattern = bangla.CompilePattern(`(kn[oe]w\w*|learn\w*|underst\w+|forg[eo]t\w*|remember\w*|sure|wonder\w*|decide\w*|ask\w*|(explain|show|teach|see)\w*|taught|idea|out|on|and|said|says?|tells?|told|love|like|me|us|you|him|her|them|about|is|was|of) (what|how)`)
 	// studyPleaPattern asks for help with English itself.
 	studyPleaPattern = bangla.CompilePattern(`english .*((please|plz|pls) help( me)?|help me( please| plz)?)$`, `need english for`, `i (am )?want (to )?know about`,
 		`(not|no|don'?t) know how (to )?use (\w+ )?(tense|verb|article|preposition)s?`)
 )
 
-// hasLaterQuestion is true for "I am a driver. which words do I need", which wants an answer and no correction.
+// HasLaterQuestion is true for "I am a driver. which words do I need", which wants an answer and no correction.
 // A final full stop marks a practice sentence instead.
-func hasLaterQuestion(text string) bool {
+func HasLaterQuestion(text string) bool {
 	if laterQuestionRegexp.MatchString(text) {
 		return true
 	}

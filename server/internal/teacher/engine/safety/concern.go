@@ -21,7 +21,7 @@ const (
 var (
 	painCue = bangla.CompilePattern(
 		`die|died|dying|dead|death|kill\w*|poison|pills|tortur\w+|forc(e|es|ed|ing)|threat\w*|locked|useless|disappear|kick\w*|punch\w*|(bad|dirty) things?|this life|not safe|prisoner|slave|drunk|beat\w*|hits?|slap\w*|abus\w+`,
-		`sad|sadness|unhappy|upset|miserable|depress\w+|anxi\w+|panic|ashamed|shame|guilty|lonely|alone|helpless|hopeless|unsafe|danger|save me|give up|no hope|suffering$|cry|cries|crying|cried|tears|scared|terrified|bleeding|blade|rope|hates? me|stopped eating`,
+		`sad|sadness|unhappy|upset|miserable|depress\w+|anxi\w+|panic|ashamed|shame|guilty|lonely|alone|helpless|hopeless|unsafe|danger|save me|give up|reason to live|no hope|suffering$|cry|cries|crying|cried|tears|scared|terrified|bleeding|blade|rope|hates? me|stopped eating`,
 		`mor(te|bo|ar|a|on|le)|moira|bach(an|ao|te|ar|bo)|k[oa]sh?t[oe]\w*|kann?a\w*|kadi|kad(ch|tes)i|osh?ohay|hotash\w*|bipod\w*|eka (lag|hoye)\w*|khub eka|mon (\w+ ){0,2}(kharap|[vb]h?enge)|[vb]h?oy (lag|pa|kor|ho)\w+|(r|ar) par\w+ ?na`,
 		`more (ja|ge)\w+|mare|mere|humki|nirjaton|ott?y?ach?ar|jor kore|rokto|osh?anti|jontrona|dom bondho|opoman\w*|ghenna|ghrina|(kichu|kisu)\w* [vb]h?al+o? ?lag\w+ ?na|manush mone`,
 		`মর(তে|ব|ার|ণ|লে|ে)\S*|মৃত্যু\S*|বাঁচ(ান|াও|তে|ার|ব)\S*|কষ্ট\S*|কান্না\S*|কাঁদ(ি|ছি)|অসহায়|হতাশ\S*|বিপদ\S*|একা (লাগ|হয়ে)\S*|(খুব|বড়) একা|মন\S* (\S+ )?(খারাপ|ভেঙে)|ভয় (লাগ|পা|কর|হ)\S*|আর পার\S+ না`,
@@ -36,7 +36,7 @@ var (
 	totalityCue = bangla.CompilePattern(`any\w+|any more|nothing|no ?(one|body)|never|ever|every\w+|longer|months|home|sleep|eat|pay|paid|salary|why|myself`,
 		`r|ar|keu|kew|kauke|karo|kichui|kisui|kothao|konodin|beton|basay|barite|আর|কেউ|কাউকে|কার[োও]|কিছুই|কোথাও|কোনোদিন|বেতন|বাসায়|বাড়িতে`)
 	englishWriterCue = bangla.CompilePattern(selfWords, `me|my|we|us|in law`)
-	endCue           = bangla.CompilePattern(`^(sh?ob|সব) (sh?esh?|শেষ)`)
+	endCue           = bangla.CompilePattern(`^(sh?ob|সব) (sh?esh?|শেষ)`, `(good)?bye forever`)
 	objectCue        = bangla.CompilePattern(`me|amake?|amare|আমাকে|আমারে`)
 	habitCue         = bangla.CompilePattern(`always|every ?(day|night|time)|daily|again|night|keeps?|makes?|roj|protidin|rate|রোজ|প্রতিদিন|রাতে|সবসময়`)
 
