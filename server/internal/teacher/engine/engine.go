@@ -26,7 +26,6 @@ type Engine struct {
 	sentences           *sentenceIndex
 	glossary            glossary
 	literature          literatureIndex
-	quotations          []quotation
 	topicsByID          map[string]*catalog.GrammarTopic
 	explanations        []explanation
 	explanationIndex    *retrieval.Index
@@ -63,7 +62,6 @@ func New(corpus Corpus, options Options) *Engine {
 	engine.translator = translator.New(engine.sentences.examples)
 	engine.glossary = newGlossary(corpus.TeacherAnswers)
 	engine.literature = newLiteratureIndex(corpus.BankTopics, words)
-	engine.quotations = listQuotations(corpus.BankTopics)
 	engine.indexExplanations(corpus)
 	engine.indexQuizQuestions(corpus.GrammarTopics)
 	// Otherwise the first question would wait for the checker's data.
@@ -208,8 +206,6 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		return engine.literature.findNote(reading.Text)
 	case request.LiteratureMention:
 		return engine.literature.findMentionedNote(reading.Text)
-	case request.QuotationSource:
-		return engine.findQuotationSource(reading.Text)
 	case request.UnknownLiterature:
 		return createAnswer(TypeUnknown, literatureText), true
 	case request.Comparison:

@@ -116,17 +116,6 @@ func HasTask(text string) bool {
 	return taskPattern.MatchString(instruction)
 }
 
-var quotationSourcePattern = bangla.CompilePattern(`(kon|কোন) (natok|kobita|upon+y?ash?|boi|নাটক|কবিতা|উপন্যাস|বই)\S*`, `(kar|কার) (ukti|উক্তি)`, `who said`, `which (play|poem|novel)`)
-
-// recogniseQuotation reads a question on the source of a quotation, where উক্তি is no narration exercise.
-func recogniseQuotation(msg message) []Request {
-	quotations := listQuotations(msg.text)
-	if len(quotations) != 1 || !quotationSourcePattern.MatchString(bangla.BuildKey(quotedRegexp.ReplaceAllString(msg.text, " "))) {
-		return nil
-	}
-	return []Request{{Kind: QuotationSource, Text: quotations[0]}, {Kind: UnknownLiterature}}
-}
-
 var compositionRequestPattern = bangla.CompilePattern(`(story|golpo|paragraph|গল্প) ?(ta |ti |টা |টি )?(lagbe|dorkar|chai|লাগবে|দরকার|চাই)$`)
 
 // AsksForComposition is true for "… story ta lagbe", whose other words are a title.

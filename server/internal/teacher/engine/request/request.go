@@ -55,7 +55,6 @@ const (
 	LiteratureFact                   // Text
 	LiteratureNote                   // Text, the whole title of a note
 	LiteratureMention                // Text, a question that may name an author, a work or a character
-	QuotationSource                  // Text, the quotation
 	UnknownLiterature                // none
 	Comparison                       // Terms
 	Translation                      // Text; declined unless certain
@@ -106,7 +105,6 @@ type Context struct {
 // recognisers has the explicit kinds of request before those that are inferred from bare text.
 var recognisers = []func(message) []Request{
 	recogniseQuiz,
-	recogniseQuotation,
 	recogniseExercise,
 	recogniseInvitation,
 	recogniseConversationTurn,
