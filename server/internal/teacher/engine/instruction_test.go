@@ -69,7 +69,7 @@ func TestTwoVersionsWithoutAnErrorGetNoVerdict(t *testing.T) {
 }
 
 func TestQuotationIsTracedToItsWork(t *testing.T) {
-	assertReplies(t, map[string]string{`"To be or not to be" কোন নাটকের উক্তি?`: "**Hamlet**"})
+	assertReplies(t, map[string]string{`"To be or not to be" কোন নাটকের উক্তি?`: "Hamlet"})
 }
 
 func TestUnlistedQuotationIsDeclined(t *testing.T) {

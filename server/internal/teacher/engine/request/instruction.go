@@ -122,3 +122,13 @@ var compositionRequestPattern = bangla.CompilePattern(`(story|golpo|paragraph|�
 func AsksForComposition(text string) bool {
 	return compositionRequestPattern.MatchString(bangla.BuildKey(text))
 }
+
+// recogniseQuotationSource reads a question on the source of a quotation, where উক্তি is no narration exercise.
+func recogniseQuotationSource(msg message) []Request {
+	if len(listQuotations(msg.text)) != 1 || !quotationSourcePattern.MatchString(bangla.BuildKey(quotedRegexp.ReplaceAllString(msg.text, " "))) {
+		return nil
+	}
+	return []Request{{Kind: Quotation, Text: msg.key}, {Kind: UnknownLiterature}}
+}
+
+var quotationSourcePattern = bangla.CompilePattern(`(kon|kar) (\S+ )?ukti`, `(কোন|কার) (\S+ )?উক্তি`)

@@ -105,6 +105,7 @@ type Context struct {
 // recognisers has the explicit kinds of request before those that are inferred from bare text.
 var recognisers = []func(message) []Request{
 	recogniseQuiz,
+	recogniseQuotationSource,
 	recogniseExercise,
 	recogniseInvitation,
 	recogniseConversationTurn,
