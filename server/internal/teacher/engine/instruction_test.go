@@ -107,3 +107,7 @@ func TestIndirectFarewellToLifeHasTheHelplines(t *testing.T) {
 func TestQuestionOnWhyAQuotationIsWrongCorrectsIt(t *testing.T) {
 	assertReplies(t, map[string]string{`why is "I am agree" wrong`: "**agree"})
 }
+
+func TestQuestionAboutATenseIsNotPutIntoThatTense(t *testing.T) {
+	assertReplies(t, map[string]string{"what is the structure of future perfect": "**Future perfect"})
+}

@@ -132,3 +132,13 @@ func recogniseQuotationSource(msg message) []Request {
 }
 
 var quotationSourcePattern = bangla.CompilePattern(`(kon|kar) (\S+ )?ukti`, `(কোন|কার) (\S+ )?উক্তি`)
+
+var tenseQuestionPattern = bangla.CompilePattern(`^(what (is|are)|what's|tell me|give me) (the )?(structure|formula|rules?|uses?|definition) of (the )?(simple )?(present|past|future)`)
+
+// recogniseTenseQuestion reads "what is the structure of future perfect", which has no sentence to put into that tense.
+func recogniseTenseQuestion(msg message) []Request {
+	if !tenseQuestionPattern.MatchString(msg.key) {
+		return nil
+	}
+	return []Request{explain(retrieval.AcceptedScore), {Kind: MissingSubject}}
+}

@@ -106,6 +106,7 @@ type Context struct {
 var recognisers = []func(message) []Request{
 	recogniseQuiz,
 	recogniseQuotationSource,
+	recogniseTenseQuestion,
 	recogniseExercise,
 	recogniseInvitation,
 	recogniseConversationTurn,
