@@ -61,7 +61,7 @@ func TestShippedContentAnswersWhatLearnersAsk(t *testing.T) {
 		{"he go na he goes", engine.TypeCorrection, "choose this one (দুটির মধ্যে এটি নিন):\n\n> He goes."},
 		{"I am good at english or I am good in english", engine.TypeCorrection, "> I am good at English.\n"},
 		{"comitee or committee", engine.TypeDefinition, "is **committee**"},
-		{"punctuation koro: where are you going said rahim", engine.TypeUnknown, "cannot solve"},
+		{"punctuation koro: where are you going said rahim", engine.TypeSolution, `"Where are you going?" said Rahim.`},
 		{"Identify the clause: I know where he lives.", engine.TypeUnknown, "cannot solve"},
 		{"Neither Rahim nor his friends (be) present.", engine.TypeUnknown, "cannot solve"},
 		{"She has been ill ___ Monday. since na for?", engine.TypeSolution, "> She has been ill since Monday."},

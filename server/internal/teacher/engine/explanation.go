@@ -9,7 +9,6 @@ import (
 	"moyna/server/internal/teacher/engine/bangla"
 	"moyna/server/internal/teacher/engine/request"
 	"moyna/server/internal/teacher/engine/retrieval"
-	"moyna/server/internal/teacher/engine/solver"
 )
 
 const (
@@ -46,7 +45,7 @@ func convertWrittenAnswer(written catalog.TeacherAnswer, topic *catalog.GrammarT
 // convertTopic takes the opening of a topic's Bangla lesson as its summary.
 func convertTopic(topic *catalog.GrammarTopic) explanation {
 	result := explanation{title: topic.TitleEn, text: topic.SummaryEn, summaryBn: extractProse(topic.ExplanationBn, 0), topic: topic, isTopic: true}
-	for _, exercise := range listWorkedExamples(topic, solver.Exercise{}) {
+	for _, exercise := range listWorkedExamples(topic) {
 		result.examples = append(result.examples, formatWorkedExample(exercise))
 	}
 	result.examples = append(result.examples, formatEachExample(listQuotedExamples(topic.ExplanationBn))...)

@@ -2,6 +2,7 @@ package engine
 
 import (
 	"fmt"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -14,7 +15,10 @@ import (
 
 // solveExercise puts the whole answer on the reply's first quoted line.
 func (engine *Engine) solveExercise(exercise solver.Exercise) (answer, bool) {
-	solution, isSolved := engine.solver.Solve(exercise)
+	solution, isSolved := engine.findArrangement(exercise)
+	if !isSolved {
+		solution, isSolved = engine.solver.Solve(exercise)
+	}
 	if !isSolved {
 		solution, isSolved = selectOption(exercise)
 	}
@@ -42,12 +46,12 @@ func (engine *Engine) declineExercise(exercise solver.Exercise) (answer, bool) {
 	if topic != nil {
 		rule, _, _ := strings.Cut(topic.SummaryEn, "\n\n>")
 		result.Text = joinParagraphs(result.Text, extractProse(topic.ExplanationBn, 0), rule)
-		if examples := listWorkedExamples(topic, exercise); len(examples) > 0 {
-			result.Text = joinParagraphs(result.Text, workedExampleText, formatWorkedExample(examples[0]))
+		if example, isFound := findWorkedExample(topic, exercise); isFound {
+			result.Text = joinParagraphs(result.Text, workedExampleText, formatWorkedExample(example))
 		}
 	}
 	result.addTopic(topic)
-	return result, checker.HasVerb(strings.NewReplacer("(", "", ")", "").Replace(exercise.Sentence))
+	return result, strings.Contains(exercise.Sentence, "__") || checker.HasVerb(strings.NewReplacer("(", "", ")", "", "/", " ").Replace(exercise.Sentence))
 }
 
 // declineTask gives the guide that is nearest to an instruction which the solver cannot follow.
@@ -61,26 +65,41 @@ func (engine *Engine) declineTask(instruction string) answer {
 	return result
 }
 
-// listWorkedExamples returns topic's exercises that show a sentence and its answer, the nearest to exercise first.
-func listWorkedExamples(topic *catalog.GrammarTopic, exercise solver.Exercise) []catalog.Exercise {
-	examples := slices.DeleteFunc(slices.Clone(topic.Exercises), func(example catalog.Exercise) bool {
-		isTransformation := len(example.Answer) > 0 && strings.Count(example.Answer[0], " ") > 1 && !bangla.HasLetter(example.Answer[0])
-		return example.PromptEn == "" || len(example.Answer) == 0 || !isTransformation && strings.Count(example.PromptEn, "___") != 1
-	})
-	words := bangla.SplitWords(exercise.Sentence)
-	scores := map[string]int{}
-	for _, example := range examples {
-		for _, word := range bangla.SplitWords(example.PromptEn) {
-			if slices.Contains(words, word) {
-				scores[example.ID]++
-			}
+// listWorkedExamples returns topic's exercises whose answer fills the prompt's gap, or rewrites the prompt.
+func listWorkedExamples(topic *catalog.GrammarTopic) []catalog.Exercise {
+	return slices.DeleteFunc(slices.Clone(topic.Exercises), func(example catalog.Exercise) bool {
+		if example.PromptEn == "" || len(example.Answer) == 0 || bangla.HasLetter(example.Answer[0]) {
+			return true
 		}
+		// The answer of a multiple-choice question may name the missing word's class or mark: "Noun", "Colon (:)".
+		if gapCount := strings.Count(example.PromptEn, "___"); gapCount > 0 {
+			return gapCount > 1 || example.Type != catalog.TypeFill
+		}
+		return !wholeSentenceRegexp.MatchString(example.Answer[0])
+	})
+}
+
+var (
+	wholeSentenceRegexp = regexp.MustCompile(`^["“]?[A-Z].* .*[.?!]["”]?$`)
+	// Sharing one of these does not make two exercises alike.
+	commonWords = bangla.SplitWords("a an the i you he she it we they me him her us them my your his our their this that is are am was were has have had do does did to of in on at for and not")
+)
+
+// findWorkedExample returns the example of the same task, or the one that shares the most uncommon words with exercise.
+func findWorkedExample(topic *catalog.GrammarTopic, exercise solver.Exercise) (nearest catalog.Exercise, isFound bool) {
+	words := slices.DeleteFunc(bangla.SplitWords(exercise.Sentence), func(word string) bool { return slices.Contains(commonWords, word) })
+	bestScore := 0
+	for _, example := range listWorkedExamples(topic) {
+		score := len(slices.DeleteFunc(bangla.SplitWords(example.PromptEn), func(word string) bool { return !slices.Contains(words, word) }))
 		if exercise.Task != "" && strings.Contains(strings.ToLower(example.PromptBn), string(exercise.Task)) {
-			scores[example.ID] += sameTaskBonus
+			score += sameTaskBonus
+		}
+		if score > bestScore {
+			nearest, bestScore = example, score
 		}
 	}
-	slices.SortStableFunc(examples, func(first, second catalog.Exercise) int { return scores[second.ID] - scores[first.ID] })
-	return examples
+	// The gaps of the topic "cloze" have no rule in common, so one shared word is a coincidence.
+	return nearest, bestScore > 1 || bestScore == 1 && topic.ID != "cloze"
 }
 
 // sameTaskBonus is what an example gains, in shared words, when its instruction names the same task.

@@ -19,11 +19,11 @@ var (
 		solver.Narration: "narration naration narrative speech ন্যারেশন উক্তি", solver.Negative: "negative নেগেটিভ",
 		solver.Affirmative: "affirmative", solver.Interrogative: "interrogative introgative interogative ইন্টারোগেটিভ",
 		solver.Question: "question প্রশ্ন প্রশ্নবোধক proshno", solver.Assertive: "assertive", solver.Exclamatory: "exclamatory exclamation",
-		solver.Imperative: "imperative", solver.Positive: "positive", solver.Comparative: "comparative", solver.Superlative: "superlative",
+		solver.WhQuestion: "wh", solver.Imperative: "imperative", solver.Positive: "positive", solver.Comparative: "comparative", solver.Superlative: "superlative",
 		solver.Degree: "degree ডিগ্রি", solver.ChangeTense: "present past future", solver.NameTense: "tense টেন্স",
 		solver.Simple: "simple join combine সিম্পল", solver.Complex: "complex কমপ্লেক্স", solver.Compound: "compound কম্পাউন্ড",
 		solver.Article: "article articles আর্টিকেল", solver.Preposition: "preposition prepositions prepo প্রিপজিশন",
-		solver.Punctuation: "punctuation punctuate", solver.Continuation: "complete completing", solver.VerbForm: "verb verbs", solver.Gap: "fill blank blanks gap gaps শূন্যস্থান শূন্যস্থানে",
+		solver.Punctuation: "punctuation punctuate", solver.Continuation: "complete completing সম্পূর্ণ", solver.VerbForm: "verb verbs", solver.Gap: "fill blank blanks gap gaps শূন্যস্থান শূন্যস্থানে",
 	})
 	// A keyword of these tasks only qualifies another: "passive voice", "tag question", "past simple".
 	genericTasks = []solver.Task{solver.Voice, solver.Narration, solver.Degree, solver.Question, solver.NameTense, solver.Gap, solver.VerbForm}
@@ -36,17 +36,15 @@ var (
 		`hoy|jabe|ans|plz|pls|sir|vai|bhai|mam|apu|ektu|ki[vb]h?abe|kemne|niye|nile|na[ow]|nin|nen|sothik|naki|keno)$`)
 	instructionWords = bangla.SplitWords(`please can could you u what what's which is will would be the a an of for to into in from it its this that following
 		below given make turn rewrite write add give tell me put use using with right correct suitable appropriate proper identify name find and
-		choose solve do how i without changing meaning style bracket brackets answer here go goes should now need want help show hello hi teacher as directed too so these two`)
+		choose option capital letters marks solve do how i without changing meaning style bracket brackets answer here go goes should now need want help show hello hi teacher as directed too so these two`)
 	leadWords = bangla.SplitWords("into to in make add")
 
-	tenseRegexp         = regexp.MustCompile(`(simple )?(present|past|future)( perfect continuous| perfect| continuous| progressive| simple| indefinite)?`)
-	keepMeaningRegexp   = bangla.CompilePattern(`meaning|affirmative|transform\w*|অর্থ`)
-	tagGapRegexp        = regexp.MustCompile(`, *(_+|-{2,}|[—–…]+|\.{3,}) *\??$`)
-	finalGapRegexp      = regexp.MustCompile(`(_{2,}|-{2,}|[—…]|\.{3,}) *\.?$`)
-	continuationRegexp  = regexp.MustCompile(`(?i)^(if|unless|though|although|had|as|since|when|no sooner)\b[^,]*,?[^,a-z]*$|\b(lest|that|if|because|time|than)[^a-z]*$`)
-	blankRegexp         = regexp.MustCompile(`_{2,}| _ |\w (-{2,}|—+|…+|\.{3,}) ?\w|\( *(not )?[a-z]+( ?[/,] ?[a-z]+)* *\)`)
-	letterOptionRegexp  = regexp.MustCompile(`\s*\(?\b[a-dA-D][).]\s+`)
-	spokenOptionsRegexp = regexp.MustCompile(`^(.*_.*[.?]) ([a-z]+) (?:na|naki|or) ([a-z]+)(?: hobe)? ?\??$`)
+	tenseRegexp        = regexp.MustCompile(`(simple )?(present|past|future)( perfect continuous| perfect| continuous| progressive| simple| indefinite)?`)
+	keepMeaningRegexp  = bangla.CompilePattern(`meaning|affirmative|transform\w*|অর্থ`)
+	tagGapRegexp       = regexp.MustCompile(`, *(_+|-{2,}|[—–…]+|\.{3,}) *\??$`)
+	finalGapRegexp     = regexp.MustCompile(`(_{2,}|-{2,}|[—…]|\.{3,}) *\.?$`)
+	continuationRegexp = regexp.MustCompile(`(?i)^(if|unless|though|although|had|were|as|since|when|no sooner)\b[^,]*,?[^,a-z]*$|\b(lest|that|if|though|because|time|than|wish)[^a-z]*$|time (we|you)[^a-z]*$|^(scarcely|hardly) had\b|\btoo \w+( to)?[^a-z]*$`)
+	blankRegexp        = regexp.MustCompile(`_{2,}| _ |\w (-{2,}|—+|…+|\.{3,}) ?\w|^\([A-Z][a-z]+\) is |\( *(not )?[a-z]+( ?[/,] ?[a-z]+)* *\)`)
 	// "(not/like)" is one verb with its negation, and not two options.
 	negatedVerbRegexp = regexp.MustCompile(`\(not ?[/,+] ?`)
 	numberingRegexp   = regexp.MustCompile(`^\(?(\d{1,2}|[a-j])[.)]\s+`)
@@ -185,18 +183,18 @@ func findTense(key string) string {
 	return parts[2] + strings.NewReplacer("simple", "indefinite", "progressive", "continuous").Replace(parts[3])
 }
 
-// joinOptions rewrites "… a) to b) than" as "… (to/than)".
-func joinOptions(text string) string {
-	if parts := letterOptionRegexp.Split(text, -1); len(parts) > 2 && parts[0] != "" {
-		return parts[0] + " (" + strings.Join(parts[1:], "/") + ")"
-	}
-	return text
-}
-
 // parseExercise separates an instruction from its sentence. Either may be empty.
 func parseExercise(text string) solver.Exercise {
+	if exercise, isCued := parseCuedExercise(text); isCued {
+		return exercise
+	}
+	return splitExercise(text)
+}
+
+// splitExercise finds the instruction by its keywords, at either end of text.
+func splitExercise(text string) solver.Exercise {
 	text = negatedVerbRegexp.ReplaceAllString(text, "(not ")
-	text = joinOptions(numberingRegexp.ReplaceAllString(spokenOptionsRegexp.ReplaceAllString(text, "$1 ($2/$3)"), ""))
+	text = joinOptions(numberingRegexp.ReplaceAllString(text, ""))
 	tokens := splitTokens(text)
 	start := measurePrefix(tokens)
 	end := start + findSuffix(tokens[start:])
@@ -237,6 +235,8 @@ func inferTask(exercise solver.Exercise, instructionKey string) solver.Exercise 
 	hasBlank := blankRegexp.MatchString(exercise.Sentence)
 	isGapTask := slices.Contains([]solver.Task{solver.Gap, solver.Article, solver.Preposition, solver.VerbForm}, exercise.Task)
 	switch {
+	case exercise.Task == solver.Continuation && solver.HasGap(exercise.Sentence) && !finalGapRegexp.MatchString(exercise.Sentence):
+		exercise.Task = solver.Gap
 	case exercise.Task == solver.Continuation && !solver.HasGap(exercise.Sentence) && !continuationRegexp.MatchString(exercise.Sentence):
 		exercise.Task = ""
 	case exercise.Task != solver.Tag && continuationRegexp.MatchString(exercise.Sentence) && (exercise.Task == solver.Continuation || finalGapRegexp.MatchString(exercise.Sentence)):
@@ -281,6 +281,9 @@ func recogniseExercise(msg message) []Request {
 		return nil
 	}
 	requests := []Request{{Kind: Solution, Exercise: exercise}}
+	if exercise.Task == solver.WordClass {
+		return append(requests, Request{Kind: PartOfSpeech, Text: exercise.Cue})
+	}
 	if isBorrowed || len(words) < minDeclinedWordCount || slices.Contains(words, "e") || lessonPattern.MatchString(strings.Join(words, " ")) {
 		return requests
 	}

@@ -28,6 +28,9 @@ var (
 
 func (solver *Solver) selectArticleForGap(blank gap) filling {
 	previous, next := blank.getPrevious(), blank.after.At(0)
+	if next.Is("more", "sooner", "higher", "harder") && (len(blank.before) == 0 && blank.after.Has(",") || blank.before.At(0).Is("the") && previous.Is(",")) {
+		return filling{"the", "“যত … তত” বোঝাতে দুটি comparative-এর আগেই the বসে।"}
+	}
 	if next.IsFunctionWord() && !next.Is("most", "more") || syntax.Determiners[previous.Key] && !previous.Is("such", "many", "all") || previous.IsPossessive() {
 		return filling{}
 	}
@@ -51,7 +54,7 @@ func (solver *Solver) selectArticleForGap(blank gap) filling {
 		syntax.ObjectPronouns[previous.Key] && twoObjectVerbs[blank.before.At(len(blank.before)-2).GetVerb().Base] && len(remainder) == 0
 	article := solver.selectArticle(next.Text)
 	isCountable := phrase.Head.IsCountableNoun() || len(phrase.Words) > 1 && phrase.Head.Is("man")
-	if !isIndefinite || article == "" || !isCountable && !isAbbreviation {
+	if !isIndefinite || article == "" || mayNeedOtherWord(blank, phrase, verb) || !isCountable && !isAbbreviation {
 		return filling{}
 	}
 	sound := "consonant"
@@ -59,6 +62,14 @@ func (solver *Solver) selectArticleForGap(blank gap) filling {
 		sound = "vowel"
 	}
 	return filling{article, fmt.Sprintf("অনির্দিষ্ট একটি ব্যক্তি বা জিনিস বোঝাচ্ছে, আর **%s**-এর উচ্চারণ শুরু হয় %s ধ্বনি দিয়ে। বানান নয়, উচ্চারণই a বা an ঠিক করে।", next.Text, sound)}
+}
+
+// mayNeedOtherWord reports "is ___ old", "have ___ stop" and "What is ___ name", whose gap is probably for no article.
+func mayNeedOtherWord(blank gap, phrase syntax.Phrase, verb string) bool {
+	head, isAlone := phrase.Head, len(phrase.Words) == 1
+	isDescription := verb == "be" && isAlone && !head.IsName() && (!phrase.IsPerson() || head.IsMainly("adjective") || peopleClasses[head.Key] || head.Is("old", "young")) && (head.CanBe("adjective") || head.CanBe("adverb") || head.Is("repair", "fresher"))
+	isInfinitive := verb == "have" && isAlone && head.IsBaseVerb() && !head.IsMainly("noun") && syntax.Prepositions[blank.after.At(1).Key]
+	return isDescription || isInfinitive || blank.before.StartsWith("what is") && len(blank.before) == 2 || blank.after.Has("past", "o'clock") && blank.after[0].Is("half", "quarter")
 }
 
 func selectDefiniteArticle(blank gap, phrase syntax.Phrase, remainder syntax.Words) filling {
@@ -71,6 +82,8 @@ func selectDefiniteArticle(blank gap, phrase syntax.Phrase, remainder syntax.Wor
 		return filling{"the", "যা একটিই আছে (সূর্য, চাঁদ, পৃথিবী, দিক), তার আগে the বসে।"}
 	case namesWithThe[next.Key] && next.IsName():
 		return filling{"the", "নদী, সাগর, পর্বতমালা, ধর্মগ্রন্থ, পত্রিকা ও কিছু বিশেষ নামের আগে the বসে।"}
+	case next.IsName() && second.Is("of") && previous.Is("is", "was", "called") && blank.after.At(2).IsName() && next.Text[1:] == next.Key[1:] && !next.CanBe("adjective"):
+		return filling{"the", "বিখ্যাত কারও বা কোনো স্থানের সঙ্গে তুলনা বোঝালে সেই নামের আগে the বসে।"}
 	case peopleClasses[next.Key] && (len(blank.after) == 1 && !previous.Is("is", "are", "am", "was", "were") || second.Is("are", "should", "have")):
 		return filling{"the", "Adjective দিয়ে পুরো একটি শ্রেণির মানুষ বোঝালে আগে the বসে।"}
 	case instruments[next.Key] && previous.GetVerb().Base == "play":

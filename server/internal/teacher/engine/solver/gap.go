@@ -1,6 +1,7 @@
 package solver
 
 import (
+	"cmp"
 	"regexp"
 	"slices"
 	"strings"
@@ -50,31 +51,19 @@ func (solver *Solver) fillGap(input sentence) Solution {
 	if strings.Count(text, gapMark) != 1 || strings.Contains(text, "(") {
 		return Solution{}
 	}
-	blank := gap{solver.parser.SplitSentence(before), solver.parser.Split(after), solver.parser.Split(hint)}
-	options := optionRegexp.Split(hint, -1)
-	var result filling
-	switch {
-	case len(options) == 1 && hint != "":
-		result = solver.selectVerbForm(blank)
-	case len(options) == 2 && agreementPairs[min(options[0], options[1])+" "+max(options[0], options[1])]:
-		result = selectAgreeingVerb(blank, options)
-	case hint == "" && len(blank.before) > 1 && blank.before.At(len(blank.before)-2).Is("lest") && blank.after.At(0).GetVerb().Base == blank.after.At(0).Key:
-		result = filling{"should", "**lest**-এর পরে should + verb-এর মূল রূপ বসে।"}
-	case input.Task == Article:
-		result = solver.selectArticleForGap(blank)
-	case input.Task == Preposition:
-		result = selectPreposition(blank)
-	default:
-		if result = selectPreposition(blank); result.reason == "" {
-			result = solver.selectArticleForGap(blank)
+	blank := gap{solver.splitBeforeGap(before), solver.parser.Split(after), solver.parser.Split(hint)}
+	if syntax.QuestionWords[blank.before.At(0).Key] && strings.HasSuffix(after, "?") && len(blank.hint) == 1 {
+		if solution := inflectQuestion(blank); solution.Answer != "" {
+			return solution
 		}
 	}
-	if result.reason == "" || len(options) > 1 && !slices.Contains(options, result.text) {
+	result := solver.selectFilling(input.Task, blank, optionRegexp.Split(strings.TrimSpace(hint), -1))
+	if result.reason == "" {
 		return Solution{}
 	}
 	answer := spaceRegexp.ReplaceAllString(syntax.BuildSentence("", before, result.text, after), "$1")
 	if !strings.ContainsAny(answer[len(answer)-1:], ".?!") {
-		answer += "."
+		answer += selectFinalMark(blank.before)
 	}
 	step := "শূন্যস্থানে বসবে **" + result.text + "**।"
 	if result.text == "" {
@@ -83,20 +72,98 @@ func (solver *Solver) fillGap(input sentence) Solution {
 	return createSolution(answer, step, result.reason)
 }
 
-var agreementPairs = syntax.NewSet(`are_is was_were has_have do_does`)
+// inflectQuestion adds the auxiliary that "Where he (live)?" lacks.
+func inflectQuestion(blank gap) Solution {
+	subject, isParsed := syntax.ParsePhrase(blank.before[1:])
+	clause := syntax.Clause{Subject: subject, Verb: blank.hint[0].GetVerb(), Rest: blank.after}
+	if !isParsed || !subject.IsPersonalPronoun() || !blank.hint[0].IsBaseVerb() || blank.hint[0].Is("be") || hasSecondClause(blank.after) {
+		return Solution{}
+	}
+	reason := applyTimeRule(&clause, blank.after)
+	if reason == "" {
+		return Solution{}
+	}
+	return createSolution(syntax.BuildSentence("?", blank.before[0].Text, clause.RenderQuestion()), "প্রশ্নে wh-word-এর পরে ও subject-এর আগে auxiliary verb বসে।", reason)
+}
 
-// selectAgreeingVerb declines "bread and butter" and "ten miles", whose number depends on their sense.
-func selectAgreeingVerb(blank gap, options []string) filling {
-	subject, isParsed := syntax.ParsePhrase(blank.before)
-	if !isParsed || subject.IsNumberOpen || subject.Pronoun == "I" || blank.before.Has("and", "than") || blank.before[0].IsNumber() && !blank.before[0].Is("one") || subject.Head.IsName() {
-		return filling{}
+func selectFinalMark(opening syntax.Words) string {
+	if syntax.Auxiliaries[opening.At(0).Key] && opening.At(1).Is("i", "you", "he", "she", "we", "they") && !opening.At(0).Is("had", "were") {
+		return "?"
 	}
-	number := "singular"
-	if subject.IsPlural {
-		number = "plural"
+	return "."
+}
+
+// splitBeforeGap treats the word after "Look!" as a sentence's first, whose capital proves no name.
+func (solver *Solver) splitBeforeGap(text string) syntax.Words {
+	interjection, sentence, _ := strings.Cut(text, "!")
+	return slices.Concat(solver.parser.SplitSentence(interjection), solver.parser.SplitSentence(sentence))
+}
+
+func isGapTask(task Task) bool {
+	return slices.Contains([]Task{Article, Preposition, VerbForm, Gap}, task)
+}
+
+// selectFilling takes the text in brackets as options, of which one is a verb to inflect and none is [""].
+func (solver *Solver) selectFilling(task Task, blank gap, options []string) filling {
+	if len(options) == 1 && options[0] != "" {
+		return solver.selectVerbForm(blank)
 	}
-	index := slices.IndexFunc(options, func(option string) bool { return strings.HasSuffix(option, "s") != subject.IsPlural })
-	return filling{options[index], "Subject **" + subject.Words.String() + "** " + number + ", তাই verb-ও " + number + "।"}
+	candidates := []filling{selectPairedWord(blank)}
+	if blank.before.At(len(blank.before)-2).Is("lest") && blank.after.At(0).IsBaseVerb() {
+		candidates = append(candidates, filling{"should", "**lest**-এর পরে should + verb-এর মূল রূপ বসে।"})
+	}
+	if task != Article {
+		candidates = append(candidates, selectPreposition(blank))
+	}
+	if task != Preposition {
+		candidates = append(candidates, solver.selectArticleForGap(blank))
+	}
+	if len(options) > 1 {
+		candidates = append(candidates, solver.selectVerbOption(blank, options), selectAgreeingVerb(blank, options), selectQuantifier(blank, options), selectRelativePronoun(blank, options))
+	}
+	for _, candidate := range candidates {
+		if candidate.reason != "" && (len(options) == 1 || slices.Contains(options, candidate.text) || candidate.text == "" && hasEmptyOption(options)) {
+			return candidate
+		}
+	}
+	return filling{}
+}
+
+var emptyOptions = syntax.NewSet(`no_article no_preposition no_word zero_article none nothing x ×`)
+
+// hasEmptyOption reports an option that stands for leaving the gap empty.
+func hasEmptyOption(options []string) bool {
+	return slices.ContainsFunc(options, func(option string) bool { return emptyOptions[strings.ToLower(option)] })
+}
+
+const maxGapCount = 5
+
+var sentenceRegexp = regexp.MustCompile(`[^.?!]+[.?!]?`)
+
+// fillGaps fills several gaps from left to right, each from the words up to the next, and declines unless it fills all.
+func (solver *Solver) fillGaps(exercise Exercise) Solution {
+	if strings.Contains(exercise.Sentence, "(") || strings.Count(exercise.Sentence, gapMark) > maxGapCount {
+		return Solution{}
+	}
+	var answers, steps []string
+	for _, text := range sentenceRegexp.FindAllString(exercise.Sentence, -1) {
+		parts := strings.Split(text, gapMark)
+		filled := parts[0]
+		for _, after := range parts[1:] {
+			result := solver.selectFilling(exercise.Task, gap{before: solver.parser.SplitSentence(filled), after: solver.parser.Split(after)}, []string{""})
+			if result.reason == "" {
+				return Solution{}
+			}
+			filled = syntax.Join(filled, result.text, after)
+			steps = append(steps, "**"+cmp.Or(result.text, "×")+"**: "+result.reason)
+		}
+		answers = append(answers, syntax.BuildSentence("", filled))
+	}
+	answer := syntax.Join(answers...)
+	if !strings.ContainsAny(answer[len(answer)-1:], ".?!") {
+		answer += "."
+	}
+	return createSolution(answer, steps...)
 }
 
 func (blank gap) getPrevious() syntax.Word {
@@ -135,7 +202,7 @@ func ListCompletions(exercise Exercise) []Completion {
 		parts = bracketRegexp.Split(exercise.Sentence, -1)
 	}
 	options := optionRegexp.Split(strings.TrimSpace(brackets[0][1]), -1)
-	if len(parts) != 2 || len(options) < 2 || len(options) > maxOptionCount {
+	if len(parts) != 2 || len(options) < 2 || len(options) > maxOptionCount || hasEmptyOption(options) {
 		return nil
 	}
 	var completions []Completion

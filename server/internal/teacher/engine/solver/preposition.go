@@ -19,21 +19,30 @@ var (
 		famous:for notorious:for eligible:for fit:for suitable:for qualified:for eager:for responsible:for renowned:for late:for ready:for
 		satisfied:with pleased:with acquainted:with endowed:with filled:with crowded:with content:with infested:with popular:with
 		absent:from different:from free:from exempt:from derived:from dependent:on based:on keen:on bent:on surprised:at astonished:at
-		shocked:at amazed:at worried:about curious:about`)
+		shocked:at amazed:at worried:about curious:about indebted:to entitled:to susceptible:to vulnerable:to immune:to hostile:to
+		detrimental:to beneficial:to relevant:to subordinate:to adjacent:to confined:to attached:to destined:for zealous:for greedy:for
+		bereft:of destitute:of suspicious:of mindful:of oblivious:of characteristic:of convinced:of hopeful:of short:of lacking:in
+		engrossed:in versed:in adept:at compatible:with consistent:with associated:with blessed:with burdened:with beset:with fraught:with
+		obsessed:with distinct:from aloof:from intent:on`)
 	verbPrepositions = syntax.NewMap(`depend:on rely:on insist:on concentrate:on listen:to belong:to object:to adhere:to yield:to contribute:to
 		reply:to respond:to refer:to consist:of dispose:of boast:of approve:of beware:of repent:of suffer:from refrain:from abstain:from
 		recover:from desist:from believe:in succeed:in participate:in excel:in indulge:in persist:in abide:by comply:with cope:with
-		sympathise:with long:for wait:for hanker:after laugh:at stare:at aim:at knock:at`)
+		sympathise:with long:for wait:for hanker:after laugh:at stare:at aim:at knock:at differ:from abound:in specialise:in persevere:in conform:to
+		succumb:to resort:to cling:to accede:to allude:to amount:to consent:to aspire:to coincide:with
+		deviate:from hinge:on embark:on encroach:on focus:on yearn:for atone:for glance:at sneer:at dispense:with compensate:for`)
 	// These verbs have an object before their preposition.
 	objectPrepositions = syntax.NewMap(`prefer:to prevent:from prohibit:from protect:from save:from accuse:of deprive:of rob:of remind:of
-		congratulate:on provide:with thank:for blame:for translate:into`)
+		congratulate:on provide:with thank:for blame:for translate:into debar:from dissuade:from suspect:of assure:of convince:of compensate:for praise:for`)
 	verbsWithoutPreposition = syntax.NewSet(`discuss resemble reach marry obey`)
 	fixedPhrases            = syntax.NewMap(`take_care:of takes_care:of took_care:of take_part:in took_part:in takes_part:in look_forward:to
 		looking_forward:to looks_forward:to get_rid:of got_rid:of in_spite:of in_front:of instead:of according:to owing:to take_pride:in
-		takes_pride:in look_down:upon looks_down:upon looked_down:upon put_up:with key:to interest:in faith:in respect:for thirst:for`)
+		takes_pride:in look_down:upon looks_down:upon looked_down:upon put_up:with key:to interest:in faith:in respect:for thirst:for
+		appetite:for passion:for aptitude:for affection:for craving:for fondness:for greed:for lust:for remedy:for substitute:for zeal:for
+		taste:for desire:for pity:for confidence:in aversion:to access:to obstacle:to hindrance:to heir:to slave:to attention:to
+		antidote:to alternative:to dependence:on influence:on emphasis:on lack:of by_dint:of in_lieu:of in_favour:of on_behalf:of
+		by_virtue:of for_the_sake:of in_accordance:with fed_up:with keep_pace:with`)
 
 	subjects         = syntax.NewSet(`english mathematics maths math bangla physics chemistry science grammar football cricket chess sports`)
-	diseases         = syntax.NewSet(`cholera cancer malaria fever dengue typhoid diarrhoea pneumonia hunger`)
 	weekdays         = syntax.NewSet(`monday tuesday wednesday thursday friday saturday sunday`)
 	monthsAndSeasons = syntax.NewSet(`january february march april may june july august september october november december summer winter spring autumn`)
 	clockRegexp      = regexp.MustCompile(`^(\S+ (o'clock|[ap]\.?m\.?)|\d+:\d\d|noon|night|midnight|dawn)( |$)`)
@@ -44,13 +53,17 @@ var (
 
 func selectPreposition(blank gap) filling {
 	next := blank.after.At(0)
-	if len(blank.before) == 0 || len(blank.after) == 0 || syntax.Prepositions[next.Key] || syntax.Subordinators[next.Key] && !next.Is("that", "what") {
+	if len(blank.before) == 0 || len(blank.after) == 0 || syntax.Prepositions[next.Key] || next.Is("i", "he", "she", "we", "they") ||
+		blank.before.StartsWith("how long") && len(blank.before) == 2 || syntax.Subordinators[next.Key] && !next.Is("that", "what") {
 		return filling{}
 	}
 	if result := selectPrepositionOfTime(blank); result.reason != "" {
 		return result
 	}
 	if result := selectPrepositionByNoun(blank); result.reason != "" {
+		return result
+	}
+	if result := selectCollocation(blank); result.reason != "" {
 		return result
 	}
 	// "Afraid ___ go" needs "to", and "a famous ___ singer" no preposition at all.
@@ -66,8 +79,8 @@ func selectDependentPreposition(before syntax.Words) filling {
 		return filling{preposition, fmt.Sprintf("**%s**-এর appropriate preposition হলো **%s**; দুটি একসঙ্গে মনে রাখুন।", word, preposition)}
 	}
 	previous := before[len(before)-1]
-	for _, key := range []string{before.From(max(0, len(before)-2)).GetKey(), previous.Key} {
-		if preposition := fixedPhrases[key]; preposition != "" {
+	for _, key := range []string{before.From(max(0, len(before)-3)).GetKey(), before.From(max(0, len(before)-2)).GetKey(), previous.Key} {
+		if preposition := fixedPhrases[key]; preposition != "" && !isVerbUse(before) {
 			return describe(key, preposition)
 		}
 	}
@@ -95,6 +108,12 @@ func selectDependentPreposition(before syntax.Words) filling {
 	return filling{}
 }
 
+// isVerbUse tells "They lack ___" from "a lack ___".
+func isVerbUse(before syntax.Words) bool {
+	last, previous := before.At(len(before)-1), before.At(len(before)-2)
+	return last.IsBaseVerb() && (previous.Is("i", "you", "we", "they", "to", "not") || syntax.Modals[previous.Key] || previous.IsPluralNoun())
+}
+
 // FindPreposition returns the preposition that word usually takes, or "" for a verb that takes none.
 func (solver *Solver) FindPreposition(word string) (preposition string, isKnown bool) {
 	verb := solver.parser.Split(word).At(0).GetVerb().Base
@@ -110,10 +129,8 @@ func selectPrepositionByNoun(blank gap) filling {
 		return filling{"at", "কোনো কাজে দক্ষ বা অদক্ষ বোঝাতে **good at** ও **bad at** হয়।"}
 	case previous.Is("good", "bad") && blank.after.Has("health"):
 		return filling{"for", "উপকারী বা ক্ষতিকর বোঝাতে **good for** ও **bad for** হয়।"}
-	case verb == "die" && diseases[next.Key]:
-		return filling{"of", "রোগে মারা যাওয়া বোঝাতে **die of** হয়।"}
-	case (verb == "agree" || previous.Is("angry")) && next.Is("me", "you", "him", "us", "them") || previous.Is("angry") && blank.after.GetKey() == "her":
-		return filling{"with", fmt.Sprintf("ব্যক্তির আগে **%s with** হয়।", previous.Key)}
+	case verb == "die" && next.Is("a", "an") && blank.after.Has("accident"):
+		return filling{"in", "দুর্ঘটনায় মারা যাওয়া বোঝাতে **die in an accident** হয়; রোগে হলে die of।"}
 	case previous.Is("grateful", "thankful") && next.Is("me", "you", "him", "us", "them", "allah", "god"):
 		return filling{"to", "যাঁর প্রতি কৃতজ্ঞতা, তাঁর আগে **to** বসে; কারণের আগে for।"}
 	case previous.Is("blind") && blank.after.Has("eye"):
@@ -124,6 +141,20 @@ func selectPrepositionByNoun(blank gap) filling {
 		return filling{"on", "হেঁটে যাওয়া বোঝাতে **on foot** হয়।"}
 	case hasMotion && vehicles[next.Key] && !blank.after.At(1).IsNoun():
 		return filling{"by", "যানবাহনে যাওয়া বোঝাতে **by + যানবাহন** হয়।"}
+	case blank.before.Has("born") && yearRegexp.MatchString(previous.Key) && next.IsPlace():
+		return filling{"in", "দেশ বা শহরের নামের আগে **in** বসে।"}
+	case verb == "look" && blank.after.Has("lost", "missing", "job"):
+		return filling{"for", "খোঁজা বোঝাতে **look for** হয়।"}
+	case blank.after.GetKey() == "a knife" && blank.before.Has("cut", "cuts"):
+		return filling{"with", "যে যন্ত্র দিয়ে কাজ করা হয়, তার আগে **with** বসে।"}
+	case blank.before.Has("agree", "agreed", "agrees") && blank.before.At(len(blank.before)-2).Is("with") && blank.after.Has("point", "matter", "issue"):
+		return filling{"on", "ব্যক্তির আগে **agree with**, আর বিষয়ের আগে **on** বসে।"}
+	case verb == "consist" && blank.before.Has("happiness", "beauty", "greatness", "success"):
+		return filling{"in", "কোনো কিছুর মধ্যে নিহিত থাকা বোঝাতে **consist in** হয়; উপাদান বোঝাতে consist of।"}
+	case verb == "enter" && blank.after.Has("room", "classroom", "house", "class", "hall"):
+		return filling{"", "কোনো স্থানে ঢোকা বোঝালে **enter**-এর পরে preposition বসে না।"}
+	case previous.IsPlace() && blank.before.At(len(blank.before)-2).GetVerb().Base == "leave" && next.IsPlace():
+		return filling{"for", "কোথাও যাওয়ার উদ্দেশ্যে রওনা হওয়া বোঝাতে **leave … for** হয়।"}
 	case verb == "go" && (next.Is("school", "college", "bed") || next.IsPlace()):
 		return filling{"to", "গন্তব্য বোঝাতে **to** বসে।"}
 	case (verb == "live" || previous.Is("born")) && next.IsPlace():
@@ -144,7 +175,7 @@ func selectPrepositionOfTime(blank gap) filling {
 		return filling{"since", "Perfect tense-এ কাজ শুরুর সময়টির আগে **since** বসে।"}
 	case isPerfect && durationRegexp.MatchString(key):
 		return filling{"for", "কতক্ষণ বা কত দিন ধরে, তা বোঝাতে **for** বসে।"}
-	case blank.before.Has("from", "has", "have", "had", "must", "submit", "wait", "waited", "open", "closed", "finish", "stay") || blank.after.Has("to") || adjectivePrepositions[blank.getPrevious().Key] != "":
+	case blank.before.Has("from", "has", "have", "had", "must", "submit", "wait", "waited", "open", "closed", "finish", "stay") || blank.after.Has("to", "latest", "off") || weekdays[blank.getPrevious().Key] || adjectivePrepositions[blank.getPrevious().Key] != "":
 		return filling{}
 	case clockRegexp.MatchString(key):
 		return filling{"at", "ঘড়ির সময় এবং noon, night, dawn-এর আগে **at** বসে।"}

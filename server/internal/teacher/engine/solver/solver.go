@@ -43,10 +43,15 @@ const (
 	Preposition   Task = "preposition"
 	VerbForm      Task = "verb-form"
 	Gap           Task = "gap"
-	// Continuation has many right answers, so it is always declined.
+	WhQuestion    Task = "wh-question"
+	Connective    Task = "connective"
+	NameStructure Task = "name-structure"
+	WordClass     Task = "word-class"
+	// Arrangement has its pieces in Sentence, separated by slashes.
+	Arrangement Task = "arrangement"
+	// Continuation has many right answers, and the solution says so.
 	Continuation Task = "continuation"
-	// Punctuation depends on who says what, so it is always declined.
-	Punctuation Task = "punctuation"
+	Punctuation  Task = "punctuation"
 )
 
 // Exercise is one sentence with its instruction.
@@ -55,6 +60,8 @@ type Exercise struct {
 	Sentence string
 	// Tense is the target of ChangeTense, such as "past perfect" or "future".
 	Tense string
+	// Cue is the word that the instruction names: "where" for WhQuestion, "so that" for Connective, or WordClass's word.
+	Cue string
 	// KeepsMeaning forbids a plain negation, as the boards' transformations do.
 	KeepsMeaning bool
 }
@@ -86,15 +93,20 @@ const maxWordCount = 32
 var (
 	// A full stop inside the text ends a sentence, unless it follows a title or an initial.
 	sentenceBreakRegexp = regexp.MustCompile(`(\w{4,}|\b[a-z]{2,})[.?!]["”]? +["“]?[A-Za-z]`)
-	interjectionRegexp  = regexp.MustCompile(`(?i)\b(alas|hurrah|hurray|bravo)!`)
+	interjectionRegexp  = regexp.MustCompile(`(?i)\b(look|listen|alas|hurrah|hurray|bravo)!`)
 )
 
 // Solve reports false where it is not certain of the answer.
 func (solver *Solver) Solve(exercise Exercise) (Solution, bool) {
+	exercise.Sentence = joinSentences(exercise)
 	exercise.Sentence = gapRegexp.ReplaceAllString(strings.TrimSpace(exercise.Sentence), " "+gapMark+" ")
 	input := sentence{exercise, solver.parser.SplitSentence(exercise.Sentence)}
 	hasSeveralSentences := sentenceBreakRegexp.MatchString(interjectionRegexp.ReplaceAllString(exercise.Sentence, ""))
 	isSpeech := exercise.Task == Indirect || exercise.Task == Narration
+	if isGapTask(exercise.Task) && strings.Count(exercise.Sentence, gapMark) > 1 && len(input.words) <= maxWordCount {
+		solution := solver.fillGaps(exercise)
+		return solution, solution.Answer != ""
+	}
 	if len(input.words) < 2 || len(input.words) > maxWordCount || input.words.Has(";") || hasSeveralSentences && !isSpeech {
 		return Solution{}, false
 	}
@@ -141,8 +153,20 @@ func (solver *Solver) solveTask(input sentence) Solution {
 		return solver.changeStructure(input)
 	case Article, Preposition, VerbForm, Gap:
 		return solver.fillGap(input)
-	case Continuation, Punctuation:
-		return Solution{}
+	case WhQuestion:
+		return solver.makeWhQuestion(input)
+	case Connective:
+		return solver.applyConnective(input)
+	case NameStructure:
+		return nameStructure(input)
+	case WordClass:
+		return classifyWord(input)
+	case Arrangement:
+		return solver.arrangeWords(input)
+	case Continuation:
+		return solver.completeSentence(input)
+	case Punctuation:
+		return solver.punctuate(input)
 	default:
 		panic(fmt.Sprintf("task=%q has no solver", input.Task))
 	}

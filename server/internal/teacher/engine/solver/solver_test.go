@@ -139,7 +139,7 @@ func TestGap(t *testing.T) {
 		"It (rain) since morning.":                    "It has been raining since morning.",
 		"The school (establish) in 1990.":             "The school was established in 1990.",
 		"Neither of the boys ___ present. (was/were)": "Neither of the boys was present.",
-		"Bread and butter ___ my breakfast. (is/are)": "",
+		"The poet and singer ___ here. (is/are)":      "",
 		"The cat is ___ the table.":                   "",
 		"He is senior ___ me. (than/from)":            "",
 		"He (go) to school.":                          "",

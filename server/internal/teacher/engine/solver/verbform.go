@@ -9,18 +9,21 @@ import (
 )
 
 var (
-	gerundTriggerRegexp = regexp.MustCompile(`\b(with a view to|look(s|ed|ing)? forward to|(am|is|are|was|were|get|got) (used|accustomed|addicted) to|` +
+	gerundTriggerRegexp = regexp.MustCompile(`\b(with a view to|look(s|ed|ing)? forward to|(am|is|are|was|were|get|got) (used|accustomed|addicted|committed|devoted|opposed) to|` +
 		`(cannot|could not) help|mind|worth|enjoy(s|ed)?|avoid(s|ed)?|finish(es|ed)?|busy|no use|without|of|in|for|by|from|at|on|about|after|before|^while)$`)
 	baseTriggerRegexp = regexp.MustCompile(`\b(had better|would rather|cannot but|could not but|(do|does|did|need) not|^please|` +
 		`(let|make|makes|made) (me|him|her|us|them|you)|^(did|does|do) (i|you|he|she|it|we|they))$`)
 	perceptionRegexp = regexp.MustCompile(`\b(saw|heard|found|watched|noticed) (me|him|her|us|them)$`)
 	causativeRegexp  = regexp.MustCompile(`^\w+ (will )?(got|get|gets|had|have|has) (the|my|his|her|our|their|your) \w+$`)
 	habitRegexp      = regexp.MustCompile(`\b(always|usually|often|sometimes|regularly|daily|generally|every ?(day|morning|evening|night|week|month|year))\b`)
+	sincePastRegexp  = regexp.MustCompile(`^it is .* since$|\b(has|have) passed since$`)
+	deadlineRegexp   = regexp.MustCompile(`\bby (next|tomorrow)\b`)
 	nowRegexp        = regexp.MustCompile(`\b(now|at (this|the) moment|at present)\b`)
 	sinceRegexp      = regexp.MustCompile(`\b(since|for (an?|\d+|two|three|four|five|six|ten|many|a long) (minute|hour|day|week|month|year|time)s?)\b`)
 
 	// These describe what is done to a thing, so a thing that is their subject needs the passive.
 	actionVerbs   = syntax.NewSet(`build write establish make do speak steal invent discover publish hold found complete repair sell post send eat solve take give`)
+	lastingVerbs  = syntax.NewSet(`work live fly like love know teach want belong`)
 	durativeVerbs = syntax.NewSet(`rain live work read study wait suffer play sleep learn teach`)
 )
 
@@ -33,14 +36,18 @@ func (solver *Solver) selectVerbForm(blank gap) filling {
 	if clause.Verb = hint.At(0).GetVerb(); hint.At(0).Is("be") {
 		clause.Verb = syntax.Be
 	}
-	if len(hint) != 1 || !hint[0].IsBaseVerb() {
+	if len(hint) != 1 || !hint[0].IsBaseVerb() && (clause.Verb.Base == "" || !baseTriggerRegexp.MatchString(blank.before.GetKey())) {
 		return filling{}
 	}
 	if result := selectNonFiniteForm(blank, clause.Verb); result.reason != "" && len(blank.hint) == 1 {
 		return result
 	}
+	if isSingleAmount(blank.before) && clause.Verb == syntax.Be && blank.after.At(0).Is("a", "not", "too", "enough", "my", "his", "her", "our") && !syntax.HasPastTime(blank.after) {
+		return filling{"is", singleAmountRule}
+	}
 	subject, start, isFound := findSubjectBeforeGap(blank.before)
-	if !isFound {
+	// In "How old ___ you?", the subject follows the gap. "Reading stories" may be one activity.
+	if !isFound || start == 1 && blank.before[0].Is("how", "what", "which", "whose") || subject.IsPlural && subject.Words[0].IsGerund() {
 		return filling{}
 	}
 	clause.Subject = subject
@@ -49,6 +56,9 @@ func (solver *Solver) selectVerbForm(blank gap) filling {
 		return filling{}
 	}
 	reason := solver.applyClauseRule(&clause, blank.before[:start], blank.after)
+	if reason == "" && start == 1 && blank.before[0].Is("look", "listen") && !stateVerbs[clause.Verb.Base] {
+		clause.IsContinuous, reason = true, "**Look!** বা **Listen!** বোঝায় যে কাজটি এখন ঘটছে, তাই present continuous হয়।"
+	}
 	if reason == "" && start <= syntax.MeasureTime(blank.before)+1 && !hasSecondClause(blank.after) {
 		reason = applyTimeRule(&clause, slices.Concat(blank.before, clause.Adverbs, blank.after))
 	}
@@ -71,6 +81,8 @@ func selectNonFiniteForm(blank gap, verb syntax.Verb) filling {
 		previous = blank.before.At(len(blank.before) - 2)
 	}
 	switch {
+	case len(blank.before) == 0 && blank.after.At(0).Is("is"):
+		return filling{verb.Gerund, "Verb বাক্যের subject হলে তার সঙ্গে -ing যোগ হয় (gerund)।"}
 	case gerundTriggerRegexp.MatchString(key):
 		return filling{verb.Gerund, fmt.Sprintf("**%s**-এর পরে verb-এর সঙ্গে -ing যোগ হয়।", gerundTriggerRegexp.FindString(key))}
 	case baseTriggerRegexp.MatchString(key):
@@ -79,6 +91,8 @@ func selectNonFiniteForm(blank gap, verb syntax.Verb) filling {
 		return filling{verb.Gerund, "কাউকে কিছু করতে দেখা বা শোনা বোঝালে object-এর পরের verb-এ -ing বসে; মূল রূপও চলে।"}
 	case causativeRegexp.MatchString(key) && blank.after.At(0).Is("by", "", "yesterday", "last", "tomorrow") && !syntax.IntransitiveVerbs[verb.Base]:
 		return filling{verb.Participle, "অন্যকে দিয়ে কাজ করানো বোঝাতে **have/get + জিনিস + past participle** হয়।"}
+	case previous.Is("would", "could") && (blank.before.Has("had") || blank.after.Has("had")):
+		return filling{}
 	case previous.Is("having"), previous.Is("be") && blank.after.At(0).Is("by", "") && !syntax.IntransitiveVerbs[verb.Base], blank.before.StartsWith("no sooner had") && !blank.before.Has("than"):
 		return filling{verb.Participle, "এই গঠনে verb-এর past participle বসে।"}
 	case !syntax.Modals[previous.Key] && !previous.Is("has", "have", "had", "to"):
@@ -112,7 +126,7 @@ func findSubjectBeforeGap(before syntax.Words) (subject syntax.Phrase, start int
 	}
 	for start := range before {
 		previous := before.At(start - 1)
-		isClauseStart := start == 0 || start == syntax.MeasureTime(before) || syntax.Subordinators[previous.Key] || previous.Is(",", "wish", "time", "before", "after", "since")
+		isClauseStart := start == 0 || start == syntax.MeasureTime(before) || syntax.Subordinators[previous.Key] || start == 1 && previous.Is("look", "listen") || previous.Is(",", "until", "till", "wish", "time", "before", "after", "since")
 		if subject, isParsed := syntax.ParsePhrase(before[start:]); isParsed && isClauseStart && syntax.MeasureTime(before[start:]) == 0 && !subject.IsNumberOpen {
 			return subject, start, true
 		}
@@ -121,8 +135,10 @@ func findSubjectBeforeGap(before syntax.Words) (subject syntax.Phrase, start int
 }
 
 func findVoice(subject syntax.Phrase, verb syntax.Verb, after syntax.Words) (isPassive, isKnown bool) {
-	hasObject := len(after) > 0 && !startsAdverbial(after, 0)
+	hasObject := len(after) > 0 && !startsAdverbial(after, 0) && (!after.StartsWith("more than") || !after.Has("ago"))
 	switch {
+	case !subject.IsAnimate() && complementVerbs[verb.Base] && after.At(0).IsParticiple():
+		return false, false
 	case hasObject || syntax.IntransitiveVerbs[verb.Base] || intransitiveUses[verb.Base]:
 		return false, true
 	case subject.IsAnimate():
@@ -133,7 +149,7 @@ func findVoice(subject syntax.Phrase, verb syntax.Verb, after syntax.Words) (isP
 }
 
 var (
-	intransitiveUses = syntax.NewSet(`move set boil freeze start begin stop leave ring fly run blow return melt`)
+	intransitiveUses = syntax.NewSet(`move set boil freeze start begin stop leave ring fly run blow return melt rain`)
 	passiveUses      = syntax.NewSet(`bear punish arrest kill elect invite praise respect injure hang appoint reward admit catch love`)
 )
 
@@ -151,17 +167,23 @@ func (solver *Solver) applyClauseRule(clause *syntax.Clause, opening, after synt
 	case key == "it is high time" || key == "it is time", last.Is("wish") && (clause.Verb == syntax.Be || stateVerbs[clause.Verb.Base]):
 		clause.IsPast = true
 		return "**It is high time** ও **wish**-এর পরে verb-এর past form বসে; be হলে were।"
+	case last.Is("since") && sincePastRegexp.MatchString(key):
+		clause.IsPast = true
+		return "**since**-এর আগে present বা present perfect থাকলে পরে past indefinite হয়।"
+	case (opening.StartsWith("scarcely had") || opening.StartsWith("hardly had")) && last.Is("when"):
+		clause.IsPast = true
+		return "**Scarcely had … when**-এর পরের অংশ past indefinite হয়।"
 	case opening.StartsWith("no sooner had") && last.Is("than"):
 		clause.IsPast = true
 		return "**No sooner had … than**-এর পরের অংশ past indefinite হয়।"
 	case len(opening) > 2 && opening[len(opening)-2].Is("as") && last.Is("if", "though"):
 		first, isParsed := syntax.ParseStatement(opening[:len(opening)-2])
 		clause.IsPast, clause.IsPerfect = true, first.IsPast
-		return selectReason(isParsed, "**as if**-এর আগে present থাকলে পরে past (be হলে were), আর past থাকলে পরে past perfect হয়।")
+		return selectReason(isParsed, asIfRule)
 	case len(opening) > 2 && opening[len(opening)-2].Is("so") && last.Is("that"):
 		first, isParsed := syntax.ParseStatement(opening[:len(opening)-2])
 		clause.Modal = selectAbilityModal(first.IsPast)
-		return selectReason(isParsed, "**so that**-এর আগে present থাকলে পরে can বা may, আর past থাকলে could বা might বসে।")
+		return selectReason(isParsed, soThatRule)
 	case opening.At(0).Is("if") && last.Is(","):
 		condition, isParsed := syntax.ParseStatement(opening[1 : len(opening)-1])
 		clause.Modal, clause.IsPerfect = "will", condition.IsPast && condition.IsPerfect
@@ -178,11 +200,18 @@ func (solver *Solver) applyClauseRule(clause *syntax.Clause, opening, after synt
 		clause.IsPast, clause.IsPerfect = result.Modal == "would", result.IsPerfect
 		return selectReason(isParsed && (result.Modal == "would" || result.Modal == "will" || result.Modal == "shall"), conditionalRule)
 	default:
-		return applySequenceRule(clause, opening, after)
+		if opening.Has("before", "after") || after.Has("before", "after") {
+			return applySequenceRule(clause, opening, after)
+		}
+		return applySubordinateRule(clause, opening, after)
 	}
 }
 
-const conditionalRule = "If-অংশে present থাকলে অন্য অংশে will, past থাকলে would, আর past perfect থাকলে would have + past participle।"
+const (
+	conditionalRule = "If-অংশে present থাকলে অন্য অংশে will, past থাকলে would, আর past perfect থাকলে would have + past participle।"
+	asIfRule        = "**as if**-এর আগে present থাকলে পরে past (be হলে were), আর past থাকলে পরে past perfect হয়।"
+	soThatRule      = "**so that**-এর আগে present থাকলে পরে can বা may, আর past থাকলে could বা might বসে।"
+)
 
 func applySequenceRule(clause *syntax.Clause, opening, after syntax.Words) string {
 	const rule = "অতীতের দুটি কাজের মধ্যে আগেরটি past perfect, পরেরটি past indefinite।"
@@ -198,6 +227,13 @@ func applySequenceRule(clause *syntax.Clause, opening, after syntax.Words) strin
 		return selectReason(clause.IsPast, rule)
 	}
 	return ""
+}
+
+// hasPastEvent reports a participle, a year or a title such as "poet", any of which may place a sentence in the past.
+func hasPastEvent(words syntax.Words) bool {
+	return slices.ContainsFunc(words, func(word syntax.Word) bool {
+		return word.IsParticiple() && !word.IsBaseVerb() || yearRegexp.MatchString(word.Key) || word.Is("poet", "king", "emperor", "scientist", "writer", "leader", "war", "dramatist", "novelist")
+	})
 }
 
 func selectReason(isCertain bool, reason string) string {
@@ -219,6 +255,9 @@ func applyTimeRule(clause *syntax.Clause, words syntax.Words) string {
 		return "অতীতের সময় (yesterday, ago, last, পুরোনো সাল) বলা থাকলে past indefinite হয়।"
 	case futureTimeRegexp.MatchString(key):
 		clause.Modal = "will"
+		if clause.IsPerfect = deadlineRegexp.MatchString(key); clause.IsPerfect {
+			return selectReason(clause.Verb != syntax.Be, "**by + ভবিষ্যৎ সময়** থাকলে future perfect হয়।")
+		}
 		return selectReason(!words.Has("by"), "**tomorrow** বা **next** থাকলে future indefinite হয়।")
 	case words.Has("just", "already", "yet", "recently", "lately"):
 		clause.IsPerfect = true
@@ -232,6 +271,8 @@ func applyTimeRule(clause *syntax.Clause, words syntax.Words) string {
 		return "চিরন্তন সত্য বোঝালে present indefinite হয়।"
 	case words.At(0).Is("one", "each", "neither", "either") && words.At(1).Is("of") && clause.Verb == syntax.Be:
 		return "**One of**, **each of**, **either of** ও **neither of**-এর পরে singular verb বসে।"
+	case (clause.Verb == syntax.Be || lastingVerbs[clause.Verb.Base]) && !clause.IsPassive && !words.Has("born", "once", "then", "when", "that", "and", "by", "for", "today") && !hasPastEvent(words):
+		return "বাক্যে সময় বলা নেই, তাই সাধারণ সত্য ধরে subject অনুযায়ী present indefinite হলো। অতীতের ঘটনার বর্ণনায় থাকলে past form হবে।"
 	default:
 		return ""
 	}

@@ -76,6 +76,11 @@ func (word Word) GetLemma(pos string) string {
 	return word.Key
 }
 
+// IsListed reports whether the dictionary has the word.
+func (word Word) IsListed() bool {
+	return len(word.entries) > 0
+}
+
 // IsName reports whether the word is capitalised inside a sentence.
 func (word Word) IsName() bool {
 	return word.Text != "" && word.Key != "i" && unicode.IsUpper([]rune(word.Text)[0])
@@ -143,7 +148,7 @@ func (word Word) GetNounForms() (singular, plural string) {
 func (word Word) StartsWithVowelSound() (isVowel, isKnown bool) {
 	first, _, _ := strings.Cut(word.Key, "-")
 	if letters := strings.ReplaceAll(word.Text, ".", ""); len(letters) > 1 && letters[:2] == strings.ToUpper(letters[:2]) && word.IsName() {
-		return strings.Contains("AEFHILMNORSX", letters[:1]), len(letters) <= maxSpeltAbbreviationLength
+		return strings.Contains("AEFHILMNORSX", letters[:1]), len(letters) <= maxSpeltAbbreviationLength || !strings.ContainsAny(letters[1:], "AEIOU")
 	}
 	if len(word.entries) == 0 {
 		return false, first == "one" || first != "" && strings.Contains("bcdfgjklmnpqrstvwyz", first[:1])
@@ -151,7 +156,7 @@ func (word Word) StartsWithVowelSound() (isVowel, isKnown bool) {
 	return strings.IndexAny(strings.TrimLeft(word.entries[0].IPA, "ˈˌ"), "aeiouæɑɒɔəɛɜɪʊʌɚɝ") == 0, true
 }
 
-// A longer abbreviation may be read as a word, as NASA is.
+// A longer abbreviation with a vowel may be read as a word, as NASA is.
 const maxSpeltAbbreviationLength = 3
 
 // Verb holds the forms of one verb.
