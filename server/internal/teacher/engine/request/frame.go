@@ -16,8 +16,8 @@ const (
 	listenerWords = `(?:(?:(?:amar|আমার|taxi|ট্যাক্সি|bus|security|immigration|new|notun) )?(?:\S+ (?:ke|k|re|কে)|(?:boss|sir|malik|kofil|kafil|manager|supervisor|client|doctor|daktar|driver|take|oke)(?:ke|re)?|\p{Bengali}{2,}কে)` +
 		`|(?:interview|viva|airport|immigration|bank|dokan) ?(?:e|te)|ইন্টারভিউতে)`
 	sayWords = `(?:(?:ki|kii|ki[vb]h?abe|ki [vb]h?abe|kemne|ki kore|কী|কি|কীভাবে|কিভাবে|কী করে|কি করে|কেমনে) (?:` + languageWords + ` )?` +
-		`(?:bolbo|bolb|bole|boli|bolte hoy|bolte hobe|bola jay|b[ou]jhabo|janabo|likhbo|jigg?esh? korbo|বলবো?|বলে|বলতে হয়|বলতে হবে|বলা যায়|বোঝাবো?|বুঝাবো?|জানাবো?|লিখবো?|জিজ্ঞেস করবো?)` +
-		`|(?:bolte|janate|বলতে|জানাতে) (?:chai|চাই))`
+		`(?:bolbo|bolb|bole|boli|koi|komu|bolmu|bolte hoy|bolte hobe|bola jay|b[ou]jhabo|janabo|likhbo|jigg?esh? korbo|বলবো?|বলে|বলতে হয়|বলতে হবে|বলা যায়|বোঝাবো?|বুঝাবো?|জানাবো?|লিখবো?|জিজ্ঞেস করবো?)` +
+		`|(?:bolte|janate|বলতে|জানাতে) (?:chai|hobe|চাই|হবে)|bolbo je|বলবো? যে)`
 	// speechFrame is the whole request, without its sentence: "eta boss ke english e kivabe bolbo".
 	speechFrame = `(?:(?:eta|eita|ata|aita|ei kotha(?: ?ta)?|kotha ?ta|এটা|এটি|এইটা|এই কথা\p{Bengali}*|কথাট[াি]) )?(?:` + languageWords + ` )?(?:` + listenerWords + ` )?(?:(?:eta|এটা) )?(?:` + languageWords + ` )?` +
 		sayWords + `(?: ` + languageWords + `)?`
@@ -66,9 +66,9 @@ func (msg message) isBackground(sentence string) bool {
 const (
 	// sourceWords end the words that say where the English was met: "sign e lekha", "boss bollo".
 	sourceWords = `(?:(?:le|li)kha(?: (?:ache|ase|chilo|silo|thake|dekhlam))?|likh[es]\w+|bol(?:lo|len|se|sen|che|chen|eche|echen|e|en)|dekhlam|dekhacche|dekhay|(?:sms|message|msg) (?:ash?(?:che|lo)|esh?eche|aise)` +
-		`|লেখা(?: (?:আছে|ছিল|থাকে))?|লিখেছে|বল(?:ল|লো|লেন|ছে|েছে|েছেন|ে|েন)|দেখলাম|দেখাচ্ছে|says|said|told me|written)`
+		`|লেখা(?: (?:আছে|ছিল|থাকে))?|লিখেছে|বল(?:ল|লো|লেন|ছে|েছে|েছেন|ে|েন)|দেখলাম|দেখাচ্ছে|says?|said|told me|written)`
 	// documentWords name a paper or a place whose English has a sense of its own.
-	documentWords = `(?:(?:salary|pay) ?(?:slip|sheet)|(?:job |work )?(?:contract|agreement)(?: paper)?|(?:offer|appointment) letter|(?:job )?circular|visa|passport|form|ticket|airport|sign ?board|sign|notice|site|factory|company|office|job|work|bank)`
+	documentWords = `(?:(?:salary|pay) ?(?:slip|sheet)|(?:job |work )?(?:contract|agreement)(?: paper)?|(?:offer|appointment) letter|(?:job )?circular|visa|passport|form|ticket|airport|sign ?board|sign|notice|site|factory|company|office|job|work|duty|bank)`
 	englishText   = `([a-z0-9][a-z0-9 ,.!?'’/-]*?)`
 	meaningFrame  = `(?:(?:` + referenceWords + `|ata|atar|ei kothar|kotha ?tar) )?(?:(?:(?:bangla|বাংলা)(?:y|য়| te)? )?(?:` + meaningWords + `|` + translateWords + `)|bangla|বাংলা|(?:(?:bolte|বলতে|diye|দিয়ে) )?(?:ki|কী|কি) (?:b[ou]jhay|বোঝায়|বুঝায়)` +
 		`|what (?:does|is) (?:it|this|that)(?: means?)?|what (?:is )?(?:the |its )?meaning)(?: ` + askWords + `)*`
@@ -78,7 +78,8 @@ var (
 	// Each of these captures the English that is asked about, without the words on where it was met.
 	quotedEnglishRegexps = []*regexp.Regexp{
 		compileFrame(`^(?:.* )?` + sourceWords + `(?: (?:je|যে))?` + separator + englishText + separator + meaningFrame + closing),
-		compileFrame(`^(?:\S+ ){0,2}?(?:` + documentWords + ` ?(?:e|te|a|এ|তে)|\p{Bengali}+ে)` + separator + englishText + separator + meaningFrame + closing),
+		compileFrame(`^(?:\S+ ){0,2}?(?:` + documentWords + ` ?(?:e|te|a|এ|তে)|\p{Bengali}+ে)` + separator + englishText + `(?: (?:le|li)kha(?: ache| ase)?| লেখা(?: আছে)?)?` + separator + meaningFrame + closing),
+		compileFrame(`^(?:\S+ ){1,3}(?:(?:le|li)kha|লেখা)(?: (?:ache|ase|আছে))?` + separator + englishText + `["”']?` + closing),
 		compileFrame(addressPrefix + `(?:what is|what's|what does|what do|what)?\s*(?:the )?(?:meaning of |mean by |means? )?["“']?` + englishText + `["”']?(?: means?| meaning)? (?:in|on|at) (?:my |the |a |an |our )?` + documentWords + `(?: means?| meaning| ` + meaningFrame + `)?` + closing),
 	}
 	workContextPattern = bangla.CompilePattern(documentWords+`(e|te)?`, `boss|supervisor|foreman|manager|malik|kofil|beton\w*|(বেতন|চুক্তি|কন্ট্রাক্ট|ভিসা|পাসপোর্ট|বস|সুপারভাইজার|কোম্পানি|অফিস|স্যালারি|এয়ারপোর্ট)\S*`)
@@ -87,7 +88,7 @@ var (
 		compileFrame(addressPrefix + `["“']?` + englishText + separator + meaningFrame + closing),
 		compileFrame(addressPrefix + `(?:what is|what's|what does|what)?\s*(?:the )?(?:meaning of |mean by |means? )?["“']?` + englishText + `["”']?(?: means?)?(?: in bangla)?` + closing),
 	}
-	askingOpeningPattern = bangla.CompilePattern(`^(sir |please )?(what|what's|meaning)`, `mean(s|ing)?`)
+	askingOpeningPattern = bangla.CompilePattern(`^(sir |please )?(what|what's|meaning)`, `mean(s|ing)?`, `(le|li)kha`)
 )
 
 // recogniseQuotedEnglish reads "contract e lekha probation mane ki" and "what is deduction in salary slip".
