@@ -17,7 +17,7 @@ const (
 
 var (
 	skillVerbs    = strings.Fields("sing play cook speak swim draw dance write know sleep read teach drive understand work")
-	durativeVerbs = strings.Fields("be have live play practise rain read rest run sit sleep stand stay study talk walk watch wait work")
+	durativeVerbs = strings.Fields("be have live play practise rain read rest run sit sleep stand stay study talk teach walk watch wait work")
 	eventVerbs    = strings.Fields("be buy cook dance eat have make meet see sell sing sleep speak talk wear")
 	sourceVerbs   = strings.Fields("bring buy call learn send take withdraw")
 	voiceVerbs    = strings.Fields("speak talk say read laugh cry sing tell call")

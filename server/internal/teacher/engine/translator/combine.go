@@ -100,6 +100,8 @@ func combineTime(left, right phrase) (phrase, bool) {
 	case left.hasAny("clockPart") && right.hasAny("clock"):
 		right.english = joinWords(strings.TrimSuffix(right.english, " o'clock"), left.english)
 		return right, true
+	case left.english == "next" && left.kind == kindPeriodMarker && right.hasAny("period") && right.grammaticalCase == "within":
+		return createEntry(kindAdverb, "by next "+right.english, tagList{"time"}), right.determiner == ""
 	case left.kind == kindPeriodMarker && right.hasAny("period") && right.determiner == "":
 		isAdverbial := right.grammaticalCase == caseBare || right.grammaticalCase == caseLocative
 		return createEntry(kindAdverb, joinWords(left.english, right.english), tagList{"time"}), isAdverbial
@@ -255,8 +257,11 @@ func attachPossessor(possessor, noun phrase) (phrase, bool) {
 	if possessor.hasAny("food", "drink") {
 		style.article = articleGeneric
 	}
-	isRelational := noun.hasAny("relational")
-	noun.english = joinWords(formatNoun(noun, nounStyle{article: articleDefinite}), cmp.Or(noun.getValue("of"), "of"), formatNoun(possessor, style))
+	isRelational, preposition := noun.hasAny("relational"), cmp.Or(noun.getValue("of"), "of")
+	if possessor.hasAny("place") && !possessor.hasAny("name") && noun.hasAny("device") && noun.hasAny("the") {
+		isRelational, preposition = true, cmp.Or(possessor.getValue("prep"), "in")
+	}
+	noun.english = joinWords(formatNoun(noun, nounStyle{article: articleDefinite}), preposition, formatNoun(possessor, style))
 	noun.modifiers = ""
 	return noun.withTags("fixed"), isRelational
 }

@@ -31,10 +31,15 @@ var (
 	reportingVerbRegexp = regexp.MustCompile(`\b(know|knew|known|sa(y|ys|id)|tell|tells|told|think|thought|see|saw|seen|heard?|underst(an|oo)d|ask(ed)?|remember|forgot(ten)?)\b`)
 	// Without a mark or a connector, only a clause about the speaker or a request follows another.
 	independentOpeningRegexp = regexp.MustCompile(`^(I|My|We|Please|Can|Thank) `)
+	requestOpeningRegexp     = regexp.MustCompile(`^(Will|Can) (you|I) `)
+	// সে is "he" only until another clause shows that it is a woman.
+	womanRegexp = regexp.MustCompile(`(?i)\b(she|mother|grandmother|sister|wife|daughter|aunt|girl|woman|housewife)\b`)
+	// These words end a clause that has no verb.
+	predicateLiterals = bangla.SplitWords("দরকার প্রয়োজন শেষ বাকি খারাপ ব্যথা")
 	// These words belong to the verb before them.
 	postverbalWords = bangla.SplitWords("না নাই নি কি na nai ni ki")
 	// A lower-case letter replaces the capital of these words after a connector. Any other word may be a name.
-	commonOpeningRegexp = regexp.MustCompile(`^(My|We|Our|You|Your|He|His|She|Her|They|Their|It|The|There|This|That|A|An|Please|Do|Nobody|Everyone) `)
+	commonOpeningRegexp = regexp.MustCompile(`^(My|We|Our|You|Your|He|His|She|Her|They|Their|It|The|There|This|That|These|Those|A|An|Please|Do|Nobody|Everyone) `)
 )
 
 // compoundParser translates the clauses of one text, which share a limit on their work.
@@ -67,11 +72,14 @@ func (parser *compoundParser) translateParts(parts []string) (Translation, bool)
 		if index > 0 {
 			input, connector = cutConnector(input)
 		}
+		if connector == " and " && !strings.HasSuffix(parts[index-1], ",") {
+			return Translation{}, false
+		}
 		next, isTranslated := parser.translateClauseOrCourtesy(input)
 		if !isTranslated {
 			next, isTranslated = parser.translatePair(input)
 		}
-		if !isTranslated || isFollowedByComma && (mayTakeClause(next.English) || mayBeCondition(input.tokens)) {
+		if !isTranslated || isFollowedByComma && (mayTakeClause(next.English) || mayBeIndirectQuestion(next.English) || mayBeCondition(input.tokens)) {
 			return Translation{}, false
 		}
 		if whole, isTranslated = joinTranslations(whole, connector, next); !isTranslated {
@@ -93,8 +101,11 @@ func (parser *compoundParser) translatePair(input sentence) (Translation, bool) 
 		if slices.Contains(postverbalWords, input.tokens[boundary]) || input.hasQuestionMark && slices.Contains(postverbalWords, input.tokens[boundary-1]) {
 			continue
 		}
+		if !parser.mayEndClause(input.tokens[boundary-1]) && !parser.startsWithPronoun(rest) {
+			continue
+		}
 		first, isTranslated := parser.translateClause(sentence{tokens: input.tokens[:boundary], commaIndex: input.commaIndex})
-		if !isTranslated || mayBeCondition(input.tokens[:boundary]) {
+		if !isTranslated || mayBeCondition(input.tokens[:boundary]) || mayBeIndirectQuestion(first.English) {
 			continue
 		}
 		second, isTranslated := parser.translateClauseOrCourtesy(rest)
@@ -110,6 +121,25 @@ func (parser *compoundParser) translateClauseOrCourtesy(input sentence) (Transla
 		return Translation{English: english}, true
 	}
 	return parser.translateClause(input)
+}
+
+// mayEndClause is false for a noun that may belong to the next word: "আমি একজন নারী ডাক্তার দেখাব".
+func (parser *compoundParser) mayEndClause(token string) bool {
+	return slices.Contains(postverbalWords, token) || slices.ContainsFunc(parser.words.readSpan([]string{token}), func(reading phrase) bool {
+		isPredicateLiteral := reading.kind == kindLiteral && slices.Contains(predicateLiterals, reading.lemma)
+		return reading.isFiniteVerb() || reading.hasAny("passing", "illness") || isPredicateLiteral
+	})
+}
+
+func (parser *compoundParser) startsWithPronoun(input sentence) bool {
+	return len(input.tokens) > 0 && slices.ContainsFunc(parser.words.findReadings(input.tokens[0]), func(reading phrase) bool {
+		return reading.hasAny("pronoun") && (reading.grammaticalCase == caseBare || reading.hasAny("first"))
+	})
+}
+
+// mayBeIndirectQuestion is true for any question but a request: "তাঁর বয়স কত, আমি জানি না".
+func mayBeIndirectQuestion(english string) bool {
+	return strings.HasSuffix(english, "?") && !requestOpeningRegexp.MatchString(english)
 }
 
 // mayBeCondition is true for "তুমি গেলে", which before another clause is "if you go" and not "you went".
@@ -130,10 +160,13 @@ func cutConnector(input sentence) (rest sentence, connector string) {
 	return input, connector
 }
 
-// joinTranslations fails where a connector would join a question, or "আর" may mean "any more".
+// joinTranslations fails where a connector would join a question, আর may mean "any more", or "he" may be wrong.
 func joinTranslations(first Translation, connector string, second Translation) (Translation, bool) {
 	hasQuestion := strings.Contains(first.English+second.English, "?")
 	if connector != "" && (hasQuestion || connector == " and " && strings.Contains(second.English, "not ")) {
+		return Translation{}, false
+	}
+	if slices.Contains(second.NotesBn, noteTexts["noteGender"]) && womanRegexp.MatchString(first.English) {
 		return Translation{}, false
 	}
 	joined := Translation{English: joinEnglish(first.English, connector, second.English), NotesBn: first.NotesBn}

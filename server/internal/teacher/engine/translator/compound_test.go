@@ -26,12 +26,21 @@ func TestClausesWithoutAConnectorBecomeSentences(t *testing.T) {
 
 func TestDependentClausesAreRefused(t *testing.T) {
 	assertTranslations(t, map[string]string{
-		"tumi gele ami jabo":   "",
-		"তুমি এলে, আমি যাব":    "",
-		"se bollo ami jabo na": "",
+		"tumi gele ami jabo":          "",
+		"তুমি এলে, আমি যাব":           "",
+		"তাঁর বয়স কত, আমি জানি না":   "",
+		"se bollo ami jabo na":        "",
 		"আমি জানি না, সে কোথায় থাকে": "",
 		"তুমি ভাত খাবে না রুটি খাবে?": "",
 	})
+}
+
+func TestNounIsNotSplitFromTheNextWord(t *testing.T) {
+	assertTranslations(t, map[string]string{"আমি একজন নারী ডাক্তার দেখাতে চাই": "", "ষোলো নম্বর বাসে উঠুন": ""})
+}
+
+func TestWomanOfAnEarlierClauseIsNotCalledHe(t *testing.T) {
+	assertTranslations(t, map[string]string{"আমার মা একজন নার্স। তিনি রাতে কাজ করেন।": ""})
 }
 
 func TestOneUnknownClauseRefusesTheWholeText(t *testing.T) {
