@@ -37,13 +37,14 @@ type quotation struct {
 // factIndex answers from the literature exercises and notes. Each reply states its fact in full, so that a
 // learner sees which question it answers.
 type factIndex struct {
+	words      *lexicon.Lexicon
 	replies    []string
 	names      *retrieval.Index
 	quotations []quotation
 }
 
 func newFactIndex(topics []catalog.BankTopic, words *lexicon.Lexicon) factIndex {
-	var index factIndex
+	index := factIndex{words: words}
 	var documents []retrieval.Document
 	add := func(reply, quotingText string, document retrieval.Document) {
 		for _, parts := range quotationRegexp.FindAllStringSubmatch(quotingText, -1) {
@@ -61,7 +62,9 @@ func newFactIndex(topics []catalog.BankTopic, words *lexicon.Lexicon) factIndex 
 	index.quotations = nil
 	for _, topic := range topics {
 		for _, exercise := range topic.Exercises {
-			if len(exercise.Answer) == 0 || optionPromptRegexp.MatchString(exercise.PromptEn) {
+			// findAuthor answers these, and only for a whole title.
+			isAuthorQuestion := topic.ID == authorsTopicID && authorQuestionRegexp.MatchString(exercise.PromptEn)
+			if len(exercise.Answer) == 0 || optionPromptRegexp.MatchString(exercise.PromptEn) || isAuthorQuestion {
 				continue
 			}
 			// The other topics quote titles, and examples of a term whose author they do not give.
@@ -106,7 +109,12 @@ func formatFact(exercise catalog.Exercise) string {
 
 // findFact answers only a question whose every word the fact or the note accounts for.
 func (index factIndex) findFact(question string) (answer, bool) {
-	for _, hit := range index.names.SearchNames(request.RemoveLiteratureFrame(question)) {
+	subject := request.RemoveLiteratureFrame(question)
+	// "Friday kobe" is not about Robinson Crusoe.
+	if index.words.FindEnglish(subject) != nil && !request.MentionsLiterature(question) {
+		return answer{}, false
+	}
+	for _, hit := range index.names.SearchNames(subject) {
 		if hit.IsDirect && hit.HasEveryTerm {
 			return createAnswer(TypeGrammar, index.replies[hit.Index]), true
 		}

@@ -18,6 +18,7 @@ func TestQuotationIsPlaced(t *testing.T) {
 	assertDirectReplies(t, map[string]string{
 		"miles to go before i sleep kon kobitar line":        "**Stopping by Woods on a Snowy Evening**",
 		"who said cowards die many times before their death": "**Julius Caesar**",
+		`"To be or not to be" কোন নাটকের উক্তি?`:             "Hamlet",
 		"child is the father of man kar ukti":                "**Wordsworth**",
 	})
 }
@@ -40,4 +41,13 @@ func TestUnlistedQuotationIsNotAttributed(t *testing.T) {
 
 func TestFactIsNotGivenForAQuestionThatItOnlyResembles(t *testing.T) {
 	assert.NotContains(t, answerQuestion(t, "who is the father of bangla poetry"), "Who is called the father")
+}
+
+func TestOrdinaryWordIsNotReadAsACharacter(t *testing.T) {
+	assert.NotContains(t, answerQuestion(t, "friday kobe"), "Robinson Crusoe")
+}
+
+func TestTitleIsNotTakenForALongerOne(t *testing.T) {
+	assert.NotContains(t, answerQuestion(t, "Daffodils kar lekha"), "by (লেখক) **Herrick**")
+	assertDirectReplies(t, map[string]string{"who wrote To Daffodils": "**Herrick**"})
 }

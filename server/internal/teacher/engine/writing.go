@@ -31,7 +31,7 @@ func (engine *Engine) indexModelAnswers(modelAnswers []catalog.ModelAnswer) {
 		if _, moral, hasMoral := strings.Cut(modelAnswer.BodyEn, "Moral: "); hasMoral {
 			names = append(names, moral)
 		}
-		document := retrieval.Document{Body: modelAnswer.BodyEn}
+		var document retrieval.Document
 		for _, name := range names {
 			document.Phrasings = append(document.Phrasings, request.RemoveWritingFrame(name))
 		}
@@ -115,8 +115,7 @@ func fitsForm(modelAnswer *catalog.ModelAnswer, reading request.Request, hit ret
 	if hasCV := modelAnswer.CVEn != ""; hasCV || reading.Form == request.FormCV {
 		return hasCV && (reading.Form == request.FormCV || reading.Category == "application" && hit.IsDirect && hit.HasEveryTerm)
 	}
-	isOwnForm := slices.Contains([]string{"theme", "summary", "graph"}, modelAnswer.Form)
-	return !isOwnForm || strings.Contains(strings.ReplaceAll(reading.Text, "chart", "graph"), modelAnswer.Form)
+	return modelAnswer.Form == reading.Form || !request.IsSourceForm(modelAnswer.Form) && !request.IsSourceForm(reading.Form)
 }
 
 // findFormSample returns the first model answer of the reading's category and form, or nil.

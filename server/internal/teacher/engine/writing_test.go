@@ -64,3 +64,7 @@ func TestUnlistedTopicGetsNoUnrelatedModelAnswer(t *testing.T) {
 func TestEmployeesLeaveRequestGetsNoPupilsApplication(t *testing.T) {
 	assertReplies(t, map[string]string{"boss ke sick leave er email likhte chai": "**An email asking for leave**"})
 }
+
+func TestRequestForASampleOfAFormGetsOne(t *testing.T) {
+	assertModelAnswers(t, map[string]string{"pie chart describe er sample dao": "Graph: Visitors to a Public Library"})
+}

@@ -78,7 +78,7 @@ type Request struct {
 	Terms    []string
 	Aspect   Aspect
 	Category string
-	// Form is FormCV, FormEmail or "".
+	// Form is a Form constant, or "".
 	Form     string
 	Count    int
 	Level    int
@@ -105,6 +105,7 @@ type Context struct {
 // recognisers has the explicit kinds of request before those that are inferred from bare text.
 var recognisers = []func(message) []Request{
 	recogniseQuiz,
+	recogniseQuotation,
 	recogniseQuotationSource,
 	recogniseTenseQuestion,
 	recogniseExercise,

@@ -22,15 +22,18 @@ var (
 	writingFrameWords = bangla.SplitWords(`write writing need want give show me i a an the on about for to of my your completing complete model sample kache kase jonno diye ke er চেয়ে কাছে জন্য
 		dao den din daw ekta ta ইংরেজিতে ইংরেজি english words word sir please plz দিন দেন দাও একটি একটা
 		headmaster headmistress principal between two friends cover niye নিয়ে please short class e mail লিখে লিখুন লেখো লেখ লিখব লিখতে লেখা লেখার চাই লাগবে দরকার দেখান দেখাও উপর ওপর বিষয়ে likhe lekho likhbo lagbe dorkar upor ssc hsc
-		you him her his them their friend's bangla ortho বাংলা অর্থসহ line lines suppose are now reporter setting up jawar post position moral title easy simple format example demo fresher freshers with and ekti likhte likhun lekha lekhar likhben banao banate toiri
+		you him her his them their friend's importance important konta graph chart pie bar describe summary theme answer nomuna গ্রাফ সারাংশ মূলভাব bangla ortho বাংলা অর্থসহ line lines suppose are now reporter setting up jawar post position moral title easy simple format example demo fresher freshers with and ekti likhte likhun lekha lekhar likhben banao banate toiri
 		sohoj vasha vashay kore ektu mam apu vai kalke kal exam amar amake amader proti nikot prodhan shikkhok shikkhoker cheye chaiya janiye soho poder pode moddhe
 		প্রধান শিক্ষকের অধ্যক্ষের অধ্যক্ষ নিকট বরাবর দিয়ে জানিয়ে মধ্যে পদের পদে সহজ ভাষায় নমুনা সম্পর্কে আমার আমাদের`)
 )
 
 // The forms that have a layout of their own within their category. The values are those of catalog.ModelAnswer.Form.
 const (
-	FormCV    = "cv"
-	FormEmail = "email"
+	FormCV      = "cv"
+	FormEmail   = "email"
+	FormGraph   = "graph"
+	FormSummary = "summary"
+	FormTheme   = "theme"
 )
 
 const (
@@ -51,8 +54,12 @@ var authorityPattern = bangla.CompilePattern(`principal|head ?(master|mistress|t
 var lengthRegexp = regexp.MustCompile(`(?i)\b(in )?\d+ (words?|sentences?|lines?)|\bclass \d+`)
 
 var (
-	cvPattern    = bangla.CompilePattern(`cv|resume|bio ?data|cover letter|সিভি|জীবনবৃত্তান্ত\S*|বায়োডাটা`, `(job|chakrir|চাকরির) (er )?(jonno |জন্য )?(application|abedon|dorkhasto|আবেদন\S*|দরখাস্ত)`, `post of|poder|পদের|পদে`)
-	emailPattern = bangla.CompilePattern(`e? ?mail|ই ?মেইল|মেইল`)
+	cvPattern      = bangla.CompilePattern(`cv|resume|bio ?data|cover letter|সিভি|জীবনবৃত্তান্ত\S*|বায়োডাটা`, `(job|chakrir|চাকরির) (er )?(jonno |জন্য )?(application|abedon|dorkhasto|আবেদন\S*|দরখাস্ত)`, `post of|poder|পদের|পদে`)
+	emailPattern   = bangla.CompilePattern(`e? ?mail|ই ?মেইল|মেইল`)
+	graphPattern   = bangla.CompilePattern(`graphs?|(pie|bar) chart|গ্রাফ\S*`)
+	summaryPattern = bangla.CompilePattern(`summary|সারাংশ\S*`)
+	themePattern   = bangla.CompilePattern(`theme|মূলভাব\S*`)
+	samplePattern  = bangla.CompilePattern(`model|sample|demo|example|nomuna|নমুনা`)
 	// methodPattern asks how a form is written, which a guide answers before any model.
 	methodPattern = bangla.CompilePattern(`ki[vb]h?abe|kemne|কীভাবে|কিভাবে|how|niy?om\w*|নিয়ম\S*|rules?|tips?|structure|ki ki|what|which|kake bole|কাকে বলে|ki|কী|কি`)
 
@@ -93,12 +100,23 @@ func RemoveWritingFrame(text string) string {
 	}), " ")
 }
 
+// IsSourceForm reports whether a model answer of form is about a given chart or text, and not about its title's topic.
+func IsSourceForm(form string) bool {
+	return form == FormGraph || form == FormSummary || form == FormTheme
+}
+
 func findForm(key string) string {
 	switch {
 	case cvPattern.MatchString(key):
 		return FormCV
 	case emailPattern.MatchString(key):
 		return FormEmail
+	case graphPattern.MatchString(key):
+		return FormGraph
+	case summaryPattern.MatchString(key):
+		return FormSummary
+	case themePattern.MatchString(key):
+		return FormTheme
 	default:
 		return ""
 	}
@@ -126,13 +144,19 @@ func recogniseWriting(msg message) []Request {
 			explain(retrieval.StrongScore), {Kind: WritingGuide, Text: topic, Category: "paragraph"},
 		}
 	}
+	form := findForm(msg.key)
+	if IsSourceForm(form) && samplePattern.MatchString(msg.key) && !methodPattern.MatchString(msg.key) {
+		return []Request{
+			{Kind: ModelAnswer, Text: topic, Category: "paragraph", Form: form, MinScore: retrieval.AcceptedScore},
+			{Kind: WritingGuide, Text: topic, Category: "paragraph", Form: form},
+		}
+	}
 	if category == "" || isSentence || formComparisonPattern.MatchString(msg.key) {
 		return nil
 	}
 	if category == "letter" && authorityPattern.MatchString(msg.key) {
 		category = "application"
 	}
-	form := findForm(msg.key)
 	if form == FormCV {
 		category = "application"
 	}

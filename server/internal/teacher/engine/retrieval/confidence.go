@@ -4,7 +4,9 @@ import "slices"
 
 const (
 	// minDirectScore is the lowest score at which a document that the question names is its answer.
-	minDirectScore = 0.6
+	minDirectScore = 0.58
+	// A question that has no term of the title needs minUntitledScore.
+	minUntitledScore = 0.74
 	// A document within tieMargin of the best is as likely to be the one meant.
 	tieMargin     = 0.03
 	minNamedShare = 0.5
@@ -20,7 +22,13 @@ func (index *Index) answersDirectly(document indexedDocument, question query, sc
 		return true
 	}
 	missingCount, sharedCount := document.countTopicalTerms(question)
-	return sharedCount >= missingCount && missingCount <= 1 && (sharedCount > 0 || document.hasTitleTerm(question)) && index.isNamed(document, question)
+	if missingCount > 1 || missingCount == 1 && sharedCount <= 1 {
+		return false
+	}
+	if !document.hasTitleTerm(question) && (sharedCount == 0 || score < minUntitledScore) {
+		return false
+	}
+	return index.isNamed(document, question)
 }
 
 func (document indexedDocument) hasTitleTerm(question query) bool {
@@ -30,14 +38,23 @@ func (document indexedDocument) hasTitleTerm(question query) bool {
 // isTied reports whether the question fits the second of hits as well as the first, whose title it names only in part:
 // "ielts exam" chooses neither "IELTS speaking" nor "IELTS writing".
 func (index *Index) isTied(hits []Hit, question query) bool {
-	return len(hits) > 1 && hits[0].Score < StrongScore && hits[0].Score-hits[1].Score < tieMargin &&
-		slices.ContainsFunc(index.documents[hits[0].Index].phrasings[0], func(term string) bool { return question.isTopical(term) && !slices.Contains(question.terms, term) })
+	if len(hits) < 2 || hits[0].Score-hits[1].Score >= tieMargin {
+		return false
+	}
+	best := index.documents[hits[0].Index]
+	if !best.hasTitleTerm(question) {
+		return hits[0].Score == hits[1].Score || hits[0].Score < StrongScore
+	}
+	return hits[0].Score < StrongScore && slices.ContainsFunc(best.phrasings[0], func(term string) bool { return question.isTopical(term) && !slices.Contains(question.terms, term) })
 }
 
 // countTopicalTerms counts the question's topical terms that the document lacks, and those that its phrasings have.
+// A function word or a context term counts as shared only in the title.
 func (document indexedDocument) countTopicalTerms(question query) (missingCount, sharedCount int) {
 	for _, term := range question.terms {
 		switch {
+		case !genericTerms[term] && slices.Contains(document.phrasings[0], term):
+			sharedCount++
 		case !question.isTopical(term):
 		case document.credits[term] == 0:
 			missingCount++
@@ -48,9 +65,10 @@ func (document indexedDocument) countTopicalTerms(question query) (missingCount,
 	return missingCount, sharedCount
 }
 
-// isNamed reports whether the question has a keyword, half of the title, or most of another phrasing.
+// isNamed reports whether the question has only terms of the title, half of the title, a keyword, or most of another phrasing.
 func (index *Index) isNamed(document indexedDocument, question query) bool {
-	return index.measureKeywordWeight(document, question) > 0 || index.measurePhrasingCoverage(document.phrasings[0], question.terms) >= minNamedShare ||
+	return index.measurePhrasingCoverage(question.terms, document.phrasings[0]) == 1 ||
+		index.measureKeywordWeight(document, question) > 0 || index.measurePhrasingCoverage(document.phrasings[0], question.terms) >= minNamedShare ||
 		slices.ContainsFunc(document.phrasings, func(phrasing []string) bool {
 			return index.measurePhrasingCoverage(phrasing, question.terms) >= minPhrasingCoverage
 		})

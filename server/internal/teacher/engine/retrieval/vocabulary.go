@@ -17,7 +17,7 @@ var framePattern = bangla.CompilePattern(
 	`(the )?(uses?|usage|rules?|meaning|definition|examples?|structure) (of|for)( the)?`, `with (some |an )?examples?`, `in english`,
 	`i (am|get) confused( about| with| between)?`, `i (don't|do not|cannot|can't) understand`, `which (one )?is`, `is it`, `(should|do|can) (i|we)`,
 	`(what|ki) (should i |can i |to )?do$`, `(i am|i'm|im) (an? student( of| in)?|in) class \S+`, `(i am|i'm) (always |very )?confused`, `in real life|real life e`,
-	`(class|ক্লাস|honours|degree|inter|college|school|varsity)( \S+){1,3} (pori|পড়ি)`, `(mathay|মাথায়) (dhuk|dhok|ঢুক|ঢোক)\S*`, `first time`, `english at home`, `(ghore|bashay|basay|barite|ঘরে|বাসায়|বাড়িতে) (bose|boshe|বসে)`, `(আটকে|atke) (যাই|jai)`, `in front of`,
+	`(class|ক্লাস|honours|degree|inter|college|school|varsity)( \S+){1,3} (pori|পড়ি)`, `(mathay|মাথায়) (dhuk|dhok|ঢুক|ঢোক)\S*`, `first time`, `\S+ (শ্রেণি|শ্রেণী|ক্লাস)\S* পড়ি`, `who is (known|called|regarded)( as)?( the)?`, `(i am|i'm) a student`, `english at home`, `(ghore|bashay|basay|barite|ঘরে|বাসায়|বাড়িতে) (bose|boshe|বসে)`, `(আটকে|atke) (যাই|jai)`, `in front of`,
 )
 
 // phraseSynonyms name the topics whose own words are stop words, or mean something else apart.
@@ -27,11 +27,11 @@ var phraseSynonyms = []struct {
 }{
 	{bangla.CompilePattern(`(koto|koy|কত|কয়) ?(din|somoy|mash?|bochor|দিন|সময়|মাস|বছর)\S*`), " duration "},
 	{bangla.CompilePattern(`(21(st)?|২১|২১শে|ekush\w*|একুশে) (of )?(february|ফেব্রুয়ারি)`), " international mother language day "},
-	{bangla.CompilePattern(`(bolte|বলতে) (pari|পারি) ?(na|না)`), " speak "},
+	{bangla.CompilePattern(`(bolte|বলতে) ((chai|চাই) (kintu|but|কিন্তু) )?(pari|পারি) ?(na|না)`), " speak "},
 	{bangla.CompilePattern(`(english|ইংরেজি\S*|ingreji\w*) (e |te )?(kotha |কথা )?(bolte|বলতে) (gele|গেলে|chai|চাই)`), " speak "},
 	{bangla.CompilePattern(`(kotha|কথা) (bujh|buj|বুঝ)\S* (pari |পারি )?(na|না)`), " listening "},
 	{bangla.CompilePattern(`(porte|likhte|bujhte|পড়তে|লিখতে|বুঝতে) (pari|পারি) (kintu|but|কিন্তু)`), " "},
-	{bangla.CompilePattern(`(boyosh?|বয়স)( \S+)?`), " adult "},
+	{bangla.CompilePattern(`(boyosh?|বয়স)\S*( [\d০-৯]+)?`), " adult "},
 	{bangla.CompilePattern(`(mara|মারা) (j[ae]|g[ie]|যা|গে|গি)\S*`), " die "},
 	{bangla.CompilePattern(`^too to|too to (er|এর|rules?|structure|use|theke)`), " excess "},
 	{bangla.CompilePattern(`(bose|bosbe|বসে|বসবে) (na|না)`), " omission "},
@@ -62,7 +62,8 @@ var settingTerms = buildSet(truncateStem("interview") + ` ielts ssc hsc bcs`)
 // contextWords tell who is asking, when and why. They name the topic only of a document that has them.
 var contextWords = buildSet(`today tomorrow next week month months year years class student teacher school college varsity university honours
 	exam exams question answer interview viva abroad short clear very really always good bad fix politely simple simply quickly fast full marks
-	topic topics suggestion suggestions wrong must they foreign canada australia america europe london japan korea housewife grihini গৃহিণী prothome test alone home people friend new important useful common basic band score sentence sentences word words one all more much need want get make say said
+	topic topics suggestion suggestions wrong must they foreign canada australia america europe london japan korea into without put ssc hsc mistake mistakes vul bhul ভুল remember office colleague gram gramer গ্রামের chele ছেলে kono
+	private company hr cover housewife grihini গৃহিণী prothome test alone home people friend new important useful common basic band score sentence sentences word words one all more much need want get make say said
 	kal kalke aj ajke samne agami mash mas bochor soptaho porikkha proshno uttor kaj kajer keu nijer nije notun dorkari somoy taratari druto protidin jiggesh
 	bidesh bideshe saudi dubai malaysia qatar oman kuwait singapore italy
 	কাল আজ সামনে আগামী মাস মাসের বছর পরীক্ষা পরীক্ষায় প্রশ্ন প্রশ্নের উত্তর কাজ কাজের কেউ নিজের নতুন দরকারি সময় দ্রুত প্রতিদিন ইন্টারভিউতে বিদেশে সৌদি দুবাই`)
@@ -81,11 +82,11 @@ const stopWords = `and or vs versus please plz pls sir madam explain use used us
 	koren korle korlam korchi korben korish kori koi kothai kemon hoile hbe hoye hoyeche pete pabo pai pari paro parben lagbe dorkar dibo debo dite daw deo dio diben
 	bolle boli bolben bolar janan jante jani janina bujhina bujhlam bujhao bujhan bujhay ase achi nai nei ekhon ekdom khub onek aro kisu sob shob
 	amader amra apni tumi apnar tomar eta ei oi je jeno to toh tai abar ektu mam apu vaiya bhaiya hello hi help problem somossa list full bepare bishoye por pore age
-	ek এক shortcut sale kom onno banabo banano banay korar nibo nite gele jonne valo bhalo vabe bhabe sothik thikmoto সঠিক ভালো ভাবে খুব অনেক আরও আরো এখন আপনি তুমি এটা এই দরকার লাগবে পাব পেতে দেব দিব সমস্যা পরে পর আগে
+	ek এক shortcut sale onno banabo banano banay korar nibo nite gele jonne valo bhalo vabe bhabe sothik thikmoto সঠিক ভালো ভাবে খুব অনেক আরও আরো এখন আপনি তুমি এটা এই দরকার লাগবে পাব পেতে দেব দিব সমস্যা পরে পর আগে
 	করলে বললে বলার ব্যাপারে বিষয়ে সব গেলে জানি ভাই আপু দেবেন দিবেন করবেন
 	jabo jacchi giye gie sathe shathe kotha parle porle dekhe pawar paoar korar korbe kore korsi somvob sombhob rokom dhoroner dhoron gulor gular der chan chaile
 	hoise hoyse hoyeche geche gese thake thakle jodi kintu accha acha miss maam mem bro dada uchit jabe jeta seta oita ekhane kake kara bola bolbe bolto bujhaiya bujhte
-	shikhan shekhan sekhan dekhan dekhao janaben diyen dile nijeke jete korechi hocche hoche dei uthe dhuke karo kichui asole ashole jinish jinis jhamela hisebe borabor upor assalamualaikum salam different kindly actually basically just also
+	shikhan shekhan sekhan dekhan dekhao janaben diyen dile nijeke bollo bolse asci aschi aschen baki chilo ছিল কোথা parina jete korechi hocche hoche dei uthe dhuke karo kichui asole ashole jinish jinis jhamela hisebe borabor upor assalamualaikum salam different kindly actually basically just also
 	যাব যাবো গিয়ে সাথে সঙ্গে কথা পারলে পাওয়ার সম্ভব রকম ধরনের হয়েছে গেছে যদি কিন্তু আচ্ছা ম্যাম ম্যাডাম ভাইয়া উচিত একদম এখানে বলা শেখান দেখান বলবেন`
 
 // The first word of each line is the term for all of its words.
@@ -116,7 +117,7 @@ const synonyms = `tense টেন্স
 	vowel স্বরবর্ণ
 	consonant ব্যঞ্জনবর্ণ
 	punctuation বিরামচিহ্ন যতিচিহ্ন
-	grammar ব্যাকরণ গ্রামার
+	grammar bekoron bakoron ব্যাকরণ গ্রামার
 	type types kind kinds প্রকার প্রকারভেদ prokar
 	change convert transform transformation পরিবর্তন রূপান্তর চেঞ্জ
 	identify recognise চেনা চিনব চিনবো chenar chinbo
@@ -178,7 +179,7 @@ const synonyms = `tense টেন্স
 	answer reply uttor উত্তর জবাব
 	start begin shuru suru শুরু
 	job chakri chakrir চাকরি
-	weak durbol দুর্বল kacha
+	weak durbol দুর্বল kacha কাঁচা
 	rearrange rearranging সাজানো
 	wrote author writer lekhok লেখক
 	translate translation অনুবাদ onubad
@@ -195,6 +196,7 @@ const synonyms = `tense টেন্স
 	friend bondhu বন্ধু
 	father baba abba বাবা jonok জনক
 	water pani পানি
+	pass pash পাশ পাস
 	born birth jonmo জন্ম
 	understand bujhle বুঝলে
 	recruitment nibondhon নিবন্ধন niyog নিয়োগ
