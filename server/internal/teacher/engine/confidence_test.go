@@ -37,3 +37,7 @@ func TestGuideToOneOccasionDoesNotAnswerAGeneralQuestion(t *testing.T) {
 func TestGuideThatLacksTheSubjectIsOnlyTheNearest(t *testing.T) {
 	assertReplies(t, map[string]string{"airport e telescope niye ki bolbo": nearestGuideWarning})
 }
+
+func TestStatementThatResemblesAGuideIsCorrected(t *testing.T) {
+	assertReplies(t, map[string]string{"I am work in a bank": "~~", "I have a interview tomorrow": "**an**"})
+}

@@ -146,7 +146,7 @@ func recogniseBareSentence(msg message) []Request {
 	case factPattern.MatchString(msg.key) && offTopicPattern.MatchString(msg.key), termQuestionPattern.MatchString(msg.key):
 		return nil
 	case ownSentencePattern.MatchString(msg.key) && !msg.isInterrogative() && !needPattern.MatchString(msg.key):
-		return []Request{explain(retrieval.StrongScore), correction, {Kind: Statement, Text: msg.text}}
+		return []Request{correction, explain(retrieval.StrongScore), {Kind: Statement, Text: msg.text}}
 	// The error in "I want to went abroad" outranks a guide to going abroad.
 	case ownSentencePattern.MatchString(msg.key) && !msg.isInterrogative() && !helpWordPattern.MatchString(msg.key):
 		return []Request{correction, explain(retrieval.StrongScore)}

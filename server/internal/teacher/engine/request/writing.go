@@ -22,7 +22,7 @@ var (
 	writingFrameWords = bangla.SplitWords(`write writing need want give show me i a an the on about for to of my your completing complete model sample kache kase jonno diye ke er চেয়ে কাছে জন্য
 		dao den din daw ekta ta ইংরেজিতে ইংরেজি english words word sir please plz দিন দেন দাও একটি একটা
 		headmaster headmistress principal between two friends cover niye নিয়ে please short class e mail লিখে লিখুন লেখো লেখ লিখব লিখতে লেখা লেখার চাই লাগবে দরকার দেখান দেখাও উপর ওপর বিষয়ে likhe lekho likhbo lagbe dorkar upor ssc hsc
-		you him her his them their friend's importance important konta graph chart pie bar describe summary theme answer nomuna গ্রাফ সারাংশ মূলভাব bangla ortho বাংলা অর্থসহ line lines suppose are now reporter setting up jawar post position moral title easy simple format example demo fresher freshers with and ekti likhte likhun lekha lekhar likhben banao banate toiri
+		you him her his them their friend's importance important graph chart pie bar describe summary theme answer nomuna গ্রাফ সারাংশ মূলভাব bangla ortho বাংলা অর্থসহ line lines suppose are now reporter setting up jawar post position moral title easy simple format example demo fresher freshers with and ekti likhte likhun lekha lekhar likhben banao banate toiri
 		sohoj vasha vashay kore ektu mam apu vai kalke kal exam amar amake amader proti nikot prodhan shikkhok shikkhoker cheye chaiya janiye soho poder pode moddhe
 		প্রধান শিক্ষকের অধ্যক্ষের অধ্যক্ষ নিকট বরাবর দিয়ে জানিয়ে মধ্যে পদের পদে সহজ ভাষায় নমুনা সম্পর্কে আমার আমাদের`)
 )
@@ -61,7 +61,7 @@ var (
 	themePattern   = bangla.CompilePattern(`theme|মূলভাব\S*`)
 	samplePattern  = bangla.CompilePattern(`model|sample|demo|example|nomuna|নমুনা`)
 	// methodPattern asks how a form is written, which a guide answers before any model.
-	methodPattern = bangla.CompilePattern(`ki[vb]h?abe|kemne|কীভাবে|কিভাবে|how|niy?om\w*|নিয়ম\S*|rules?|tips?|structure|ki ki|what|which|kake bole|কাকে বলে|ki|কী|কি`)
+	methodPattern = bangla.CompilePattern(`ki[vb]h?abe|kemne|কীভাবে|কিভাবে|how|niy?om\w*|নিয়ম\S*|rules?|tips?|structure|ki ki|kon\w*|কোন\S*|what|which|kake bole|কাকে বলে|ki|কী|কি`)
 
 	leavePattern       = bangla.CompilePattern(`leave|s?c?h?utir?|ছুটি\S*|day off`)
 	workplacePattern   = bangla.CompilePattern(`boss|office|manager|hr|company|supervisor|casual|annual|বস\S*|অফিস\S*`)

@@ -85,6 +85,16 @@ func (analyser analyser) analyse(text string) query {
 	return result
 }
 
+var (
+	subjectRegexp = regexp.MustCompile(`^(i|my|he|she|it|the|we|they|our|his|her|this) `)
+	askingPattern = bangla.CompilePattern(`how|what|which|why|please|plz|help|explain|tips?|english|ki\w*|kemne`)
+)
+
+func isStatement(text string) bool {
+	key := bangla.BuildKey(text)
+	return subjectRegexp.MatchString(key) && !askingPattern.MatchString(key)
+}
+
 func isNumber(word string) bool {
 	return !strings.ContainsFunc(word, func(character rune) bool { return !unicode.IsDigit(character) })
 }

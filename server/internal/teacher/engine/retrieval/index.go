@@ -233,6 +233,10 @@ func (index *Index) analyseQuestion(text string) query {
 // Search returns the documents whose phrasings share a term with text, the best first.
 func (index *Index) Search(text string) []Hit {
 	question := index.analyseQuestion(text)
+	// Every word of a statement counts, so that "I have a interview tomorrow" is corrected and gets no guide.
+	if isStatement(text) {
+		question.contextTerms = nil
+	}
 	var hits []Hit
 	for documentIndex, document := range index.documents {
 		if !slices.ContainsFunc(question.terms, func(term string) bool { return document.credits[term] > bodyCredit }) {
