@@ -88,6 +88,7 @@ var (
 		compileFrame(addressPrefix + `["“']?` + englishText + separator + meaningFrame + closing),
 		compileFrame(addressPrefix + `(?:what is|what's|what does|what)?\s*(?:the )?(?:meaning of |mean by |means? )?["“']?` + englishText + `["”']?(?: means?)?(?: in bangla)?` + closing),
 	}
+	paperEndingPattern   = bangla.CompilePattern(`^what is \S+ \S+ (in|on) (my |the )?((salary |pay )?slip|payslip|contract|offer letter)$`)
 	askingOpeningPattern = bangla.CompilePattern(`^(sir |please )?(what|what's|meaning)`, `mean(s|ing)?`, `(le|li)kha`)
 )
 
@@ -114,8 +115,8 @@ func (msg message) listQuotedEnglishRequests(text string) []Request {
 	if workContextPattern.MatchString(msg.key) || strings.Contains(text, " ") {
 		requests = append(requests, Request{Kind: WorkplaceEnglish, Text: text})
 	}
-	// "What is your weakness in a job" names a document, but may ask for no meaning.
-	if msg.isEnglish && !msg.isTranslationRequest() && strings.Contains(text, " ") {
+	// "What is your weakness in a job" has the frame, but asks for no meaning.
+	if msg.isEnglish && !msg.isTranslationRequest() && strings.Contains(text, " ") && !paperEndingPattern.MatchString(msg.key) {
 		return requests
 	}
 	requests = append(requests, Request{Kind: Lookup, Text: bangla.BuildKey(text), Aspect: AspectMeaning})

@@ -36,10 +36,13 @@ func (writer *clauseWriter) formatAdjuncts() (string, bool) {
 			position, text, isValid = writer.formatNounAdjunct(adjunct)
 		case adjunct.hasAny("manner"):
 			text, isValid = writer.formatManner(adjunct)
+		case adjunct.hasAny("perfectOnly") && writer.tense == usedTo:
+			// "Used to" already says "before".
+			isValid = true
 		case adjunct.hasAny("time"):
 			position, text = positionTime, writer.frontIfAsked(adjunct, adjunct.english)
 			isValid = (adjunct.english != "later" || !writer.isVerbless()) && (!adjunct.hasAny("start") || writer.tense == future || writer.tense == imperative || writer.hasAny("need")) &&
-				(!adjunct.hasAny("perfectOnly") || writer.tense == presentPerfect && writer.style.isNonAssertive || writer.tense == usedTo ||
+				(!adjunct.hasAny("perfectOnly") || writer.tense == presentPerfect && writer.style.isNonAssertive ||
 					writer.verb == "work" && (writer.tense == presentPerfect || writer.tense == pastSimple))
 		case adjunct.kind == kindDegree:
 			isValid = writer.isDegreeUsed

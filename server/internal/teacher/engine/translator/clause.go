@@ -94,16 +94,22 @@ func (words *lexicon) listClauses(verb phrase, phrases []phrase, hasQuestionMark
 		return noun.kind == kindNoun && noun.grammaticalCase == caseBare && noun.hasAny("person", "animal") && agreesWith(noun, verb) &&
 			(noun.hasAny("second") || !verb.hasAny("tense=imperative", "tense=futureImperative"))
 	})
+	withoutSubject := phrases
+	if subjectIndex >= 0 {
+		withoutSubject = slices.Delete(slices.Clone(phrases), subjectIndex, subjectIndex+1)
+	}
 	for _, pattern := range words.framesByLemma[verb.lemma] {
-		current := clause{finiteVerb: verb, hasQuestionMark: hasQuestionMark}
 		candidates := phrases
-		if pattern.subject == "" && subjectIndex >= 0 {
-			current.subjectNoun, current.isSubjectTyped = phrases[subjectIndex], true
-			candidates = slices.Delete(slices.Clone(phrases), subjectIndex, subjectIndex+1)
+		if pattern.subject == "" {
+			candidates = withoutSubject
 		}
 		slots, rest, isBound := bindFrame(pattern, candidates)
 		if !isBound {
 			continue
+		}
+		current := clause{finiteVerb: verb, hasQuestionMark: hasQuestionMark}
+		if pattern.subject == "" && subjectIndex >= 0 {
+			current.subjectNoun, current.isSubjectTyped = phrases[subjectIndex], true
 		}
 		current.predicate, current.adjuncts = predicate{frame: pattern, slots: slots}, rest
 		for _, completed := range words.bindInnerVerb(current) {

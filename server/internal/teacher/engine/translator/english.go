@@ -19,7 +19,7 @@ var irregularVerbs = parseIrregularVerbs(`be:was:been bite:bit:bitten hang:hung 
 var (
 	doublingVerbs     = strings.Fields("cancel chat cut drop forget get hit let plan put quarrel run set sit stop swim travel win")
 	consonantYRegexp  = regexp.MustCompile(`[^aeiou]y$`)
-	vowelSoundRegexp  = regexp.MustCompile(`\ba ([aeioAEIO]|u[^nst]|un[^i]|hour|honest)`)
+	vowelSoundRegexp  = regexp.MustCompile(`\ba ([aeioAEIO]|u[^nst]|un[^i]|hour|honest|NGO|SSC|HSC)`)
 	negativeShortener = strings.NewReplacer("cannot", "can't", "will not", "won't", "am not", "aren't", " not", "n't")
 )
 

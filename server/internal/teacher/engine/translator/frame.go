@@ -179,7 +179,8 @@ type filledSlot struct {
 
 // bindFrame gives each element the first phrase that it accepts, and returns the phrases left over.
 func bindFrame(pattern *frame, phrases []phrase) (slots []filledSlot, rest []phrase, isBound bool) {
-	for _, item := range pattern.elements {
+	// The last element is usually a literal, which rules a frame out at the least cost.
+	for _, item := range slices.Backward(pattern.elements) {
 		if !item.isOptional && !slices.ContainsFunc(phrases, item.accepts) {
 			return nil, nil, false
 		}

@@ -12,7 +12,7 @@ const (
 	// A spelling has at most this many words: "দিনে তিন বেলা".
 	maxSpellingWordCount = 3
 	// Past this many ways to split a sentence, it is refused, which bounds the time of a request.
-	maxSegmentationCount = 800
+	maxSegmentationCount = 400
 	phraseCost           = 1.0
 	earlyWhatCost        = 0.25
 	yesNoVerbBonus       = 0.25
@@ -192,7 +192,7 @@ func (words *lexicon) parseSegmentation(phrases []phrase, input sentence) (parse
 // listParses returns the distinct translations of input, the likeliest first. It subtracts its work
 // from remainingSegmentationCount, and returns nothing once that is used up.
 func (words *lexicon) listParses(input sentence, remainingSegmentationCount *int) []parse {
-	if *remainingSegmentationCount <= 0 || len(input.tokens) < 2 || len(input.tokens) > maxWordCount || input.hasSeveralClauses {
+	if *remainingSegmentationCount <= 0 || len(input.tokens) < 2 || len(input.tokens) > maxWordCount || input.hasSeveralClauses || input.hasRepeatedWord() {
 		return nil
 	}
 	spans := words.buildChart(input)

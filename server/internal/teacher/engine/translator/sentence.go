@@ -38,3 +38,15 @@ func (input sentence) allowsPhrase(candidate phrase, start, end int) bool {
 	}
 	return candidate.kind != kindVocative || start == 0 && candidate.english != "No" && candidate.english != "Yes"
 }
+
+// hasRepeatedWord is true if a word occurs more than twice. No clause does that, and it multiplies the readings.
+func (input sentence) hasRepeatedWord() bool {
+	const maxCount = 2
+	counts := map[string]int{}
+	for _, token := range input.tokens {
+		if counts[token]++; counts[token] > maxCount {
+			return true
+		}
+	}
+	return false
+}

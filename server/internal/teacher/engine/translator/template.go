@@ -68,7 +68,8 @@ func (writer *clauseWriter) formatNounSlot(slot filledSlot, option string) strin
 		writer.isWrong = true
 	}
 	style.article = slot.article
-	if style.article == articleGeneric && !slices.Contains([]string{"present", "pastHabitual"}, writer.getBanglaTense()) {
+	// Nobody dislikes food as such, so a bare খাবার is "the food".
+	if style.article == articleGeneric && (noun.english == "food" && isBare(noun) && noun.modifiers == "" || !slices.Contains([]string{"present", "pastHabitual"}, writer.getBanglaTense())) {
 		style.article = articleDefinite
 	}
 	switch {

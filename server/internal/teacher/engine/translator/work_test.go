@@ -41,3 +41,7 @@ func TestFormOfAddressNeedsNoCommaBeforeAnotherSubject(t *testing.T) {
 func TestEnglishNounStandsInAnIdiom(t *testing.T) {
 	assertTranslations(t, map[string]string{"ami doctor dekhabo": "I will see a doctor."})
 }
+
+func TestAbbreviationTakesTheArticleOfItsSound(t *testing.T) {
+	assertTranslations(t, map[string]string{"আমি আগে একটি এনজিওতে কাজ করতাম": "I used to work at an NGO."})
+}
