@@ -158,7 +158,7 @@ func Recognise(dictionary *lexicon.Lexicon, text string, context Context) []Requ
 	msg.context = context
 	var requests []Request
 	for _, recognise := range recognisers {
-		requests = slices.Concat(requests, recognise(msg))
+		requests = slices.Concat(requests, removeRepeatedTranslations(recognise(msg), requests))
 	}
 	return requests
 }

@@ -2,6 +2,7 @@ package request
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 
 	"moyna/server/internal/teacher/engine/bangla"
@@ -108,4 +109,11 @@ func (msg message) extractSentenceToTranslate() string {
 		return strings.Trim(parts[1], ` "“”',-`)
 	}
 	return ""
+}
+
+// removeRepeatedTranslations drops each translation that earlier asks for too, since a refusal is costly.
+func removeRepeatedTranslations(requests, earlier []Request) []Request {
+	return slices.DeleteFunc(requests, func(reading Request) bool {
+		return reading.Kind == Translation && slices.ContainsFunc(earlier, func(other Request) bool { return other.Kind == Translation && other.Text == reading.Text })
+	})
 }
