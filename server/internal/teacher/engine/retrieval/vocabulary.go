@@ -42,6 +42,7 @@ var phraseSynonyms = []struct {
 	{bangla.CompilePattern(`hand writing|hater lekha|হাতের লেখা`), " handwriting "},
 	{bangla.CompilePattern(`my self`), " myself "},
 	{bangla.CompilePattern(`(mone|মনে) (rakh|thak|রাখ|থাক)\S*|(vule|bhule|ভুলে) (jai|যাই)`), " remember "},
+	{bangla.CompilePattern(`kar l[ei]kha|ke likh\w+|কার লেখা|কে লিখেছেন`), " who wrote "},
 	{bangla.CompilePattern(`news paper`), " newspaper "},
 	{bangla.CompilePattern(`room ?mates?`), " room mate "},
 	{bangla.CompilePattern(`(bad|harmful) effects?`), " dangers "},
