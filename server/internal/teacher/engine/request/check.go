@@ -141,6 +141,9 @@ func recogniseBareSentence(msg message) []Request {
 		return []Request{explain(retrieval.AcceptedScore), {Kind: Explanation, Text: grammarTermPattern.FindString(msg.key), MinScore: retrieval.AcceptedScore}}
 	case msg.isAboutLearning() && wishPattern.MatchString(msg.key):
 		return []Request{explain(retrieval.AcceptedScore), {Kind: NearestGuide, Text: msg.text}, correction}
+	// "I have a interview tomorrow" has a word about learning, but asks for nothing.
+	case msg.isAboutLearning() && ownSentencePattern.MatchString(msg.key) && !needPattern.MatchString(msg.key) && !skillPattern.MatchString(msg.key):
+		return []Request{correction, explain(retrieval.AcceptedScore)}
 	case msg.isAboutLearning():
 		return []Request{explain(retrieval.AcceptedScore), correction}
 	case factPattern.MatchString(msg.key) && offTopicPattern.MatchString(msg.key), termQuestionPattern.MatchString(msg.key):
@@ -154,3 +157,6 @@ func recogniseBareSentence(msg message) []Request {
 		return []Request{explain(retrieval.StrongScore), correction}
 	}
 }
+
+// skillPattern makes a learner's remark a request for advice: "i am feel shy to speak english".
+var skillPattern = bangla.CompilePattern(`english|grammar|speak\w*|pronunciation|spelling|vocabulary|tenses?|words?|ielts|confus\w+|nervous|afraid`)
