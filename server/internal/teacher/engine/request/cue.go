@@ -18,7 +18,7 @@ const (
 var (
 	questionCueRegexp = compileCuePattern(`(?:wh[ \-]?)?question (?:with|using|by|starting with) ` + questionWordExpression + `|` +
 		questionWordExpression + ` (?:diye|দিয়ে) (?:wh[ \-]?)?(?:question|proshno|প্রশ্ন)`)
-	connectiveCueRegexp = compileCuePattern(`\b(?:using|use|(?:begin|start|rewrite|join) with) ` + connectiveExpression + `|` + connectiveExpression + ` (?:diye|use kore|দিয়ে)`)
+	connectiveCueRegexp = compileCuePattern(`(?:\busing|(?:^|\B ?)\buse|\b(?:begin|start|rewrite|join) with) ` + connectiveExpression + `|` + connectiveExpression + ` (?:diye|use kore|দিয়ে)`)
 	structureNameRegexp = compileCuePattern(`(?:is (?:it|this) )?(?:simple|complex|compound)(?:(?:,? (?:or|na|naki|না|নাকি) |[,/] ?| )(?:simple|complex|compound)){2}|` +
 		`(?:is (?:it|this) )?(?:simple|complex|compound) (?:or|na|naki|না|নাকি) (?:simple|complex|compound)`)
 	classQuestionRegexp = compileCuePattern(wordClassExpression)

@@ -29,6 +29,14 @@ func TestParseExerciseReadsTheCue(t *testing.T) {
 	}
 }
 
+func TestTextBeforeAColonIsNoPartOfAGapSentence(t *testing.T) {
+	assert.Equal(t, "He is ___ hero.", parseExercise("Find the correct one: He is ___ hero.").Sentence)
+}
+
+func TestUseAsAVerbIsNoInstruction(t *testing.T) {
+	assert.Empty(t, parseExercise("I use though a lot").Task)
+}
+
 func TestArrangeAsAVerbIsNoInstruction(t *testing.T) {
 	assert.Empty(t, parseExercise("Please arrange the meeting: Monday is fine").Task)
 }

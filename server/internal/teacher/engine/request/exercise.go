@@ -33,7 +33,7 @@ var (
 	// edgeWords belong to an instruction even where they touch the sentence.
 	edgeWordRegexp = regexp.MustCompile(`^(form|forms|sentence|sentences|perfect|continuous|indefinite|progressive|questions|qus|change|convert|transform|` +
 		`rupantor|poriborton|kor\w*|kro|bana\w*|hobe|hbe|ki|kii|kon|er|ar|e|a?te|ke|ta|ti|ei|eta\w*|eita\w*|at[a]r?|etir|ekhane|ekhon|ebar|bos\w*|d[ae][ow]|din|den|dib\w+|bol\w+|likh\w+|lekho|theke|` +
-		`hoy|jabe|ans|plz|pls|sir|vai|bhai|mam|apu|ektu|ki[vb]h?abe|kemne|niye|nile|na[ow]|nin|nen|sothik|naki|keno)$`)
+		`hoy|jabe|ans|plz|pls|sir|vai|bhai|mam|apu|ektu|ki[vb]h?abe|kemne|niye|nile|na[ow]|nin|nen|sothik|naki|keno|diye)$`)
 	instructionWords = bangla.SplitWords(`please can could you u what what's which is will would be the a an of for to into in from it its this that following
 		below given make turn rewrite write add give tell me put use using with right correct suitable appropriate proper identify name find and
 		choose option capital letters marks solve do how i without changing meaning style bracket brackets answer here go goes should now need want help show hello hi teacher as directed too so these two`)
@@ -197,6 +197,11 @@ func splitExercise(text string) solver.Exercise {
 	text = joinOptions(numberingRegexp.ReplaceAllString(text, ""))
 	tokens := splitTokens(text)
 	start := measurePrefix(tokens)
+	// Whatever stands before "…:" introduces a sentence that has a gap.
+	if colon := slices.IndexFunc(tokens, func(current token) bool { return strings.HasSuffix(current.text, ":") }); colon >= start &&
+		!strings.Contains(joinTokens(tokens[:colon+1]), "_") && strings.Contains(joinTokens(tokens[colon+1:]), "_") {
+		start = colon + 1
+	}
 	end := start + findSuffix(tokens[start:])
 	// After "Add a tag:", an English word that the sentence runs into is its own: "… instead of change."
 	if start > 0 && end > start && end < len(tokens) && strings.HasSuffix(tokens[start-1].text, ":") && !tokens[end-1].endsPart() && tokens[end].isOwnWord() {

@@ -9,9 +9,10 @@ import (
 const optionExpression = `(?:[a-z']+ ){0,3}[a-z']+`
 
 var (
-	typedGapRegexp     = regexp.MustCompile(`_|-{2,}|[—…]|\.{3,}`)
-	letterOptionRegexp = regexp.MustCompile(`[\s,]*(?:\(?\b(?:[a-dA-D]|i{1,3}|iv)\)\s*|(?:^|\s)[a-dA-D]\.\s+|\(?[কখগঘ][).]\s*)`)
-	optionLabelRegexp  = regexp.MustCompile(`(?i)\s*\boptions? ?[:\-]? *$`)
+	typedGapRegexp       = regexp.MustCompile(`_|-{2,}|[—…]| \.{3,} [a-z ]+\.`)
+	unspacedOptionRegexp = regexp.MustCompile(` ([a-d])\.([a-z]{2})`)
+	letterOptionRegexp   = regexp.MustCompile(`[\s,]*(?:\(?\b(?:[a-dA-D]|i{1,3}|iv)\)\s*|(?:^|\s)[a-dA-D]\.\s+|\(?[কখগঘ][).]\s*)`)
+	optionLabelRegexp    = regexp.MustCompile(`(?i)\s*\boptions? ?[:\-]? *$`)
 	// Only after the sentence's final mark can an option have several words.
 	listedOptionsRegexp = regexp.MustCompile(`^(.*[\w ][.?!]) +(?:(?i:options?) ?:? *)?(` + optionExpression + `(?:(?: ?[/,] ?| (?:na|naki|or|না|নাকি) )` + optionExpression + `)+)(.*)$`)
 	slashOptionsRegexp  = regexp.MustCompile(`^(.*?) ([a-z']+(?: ?/ ?[a-z']+)+|[a-z']+ (?:na|naki|নাকি) [a-z']+)(.*)$`)
@@ -20,7 +21,7 @@ var (
 
 // joinOptions rewrites the options after a gap, "a) to b) than" or "to/than", as "(to/than)".
 func joinOptions(text string) string {
-	if parts := letterOptionRegexp.Split(text, -1); len(parts) > 2 && parts[0] != "" {
+	if parts := letterOptionRegexp.Split(unspacedOptionRegexp.ReplaceAllString(text, " $1) $2"), -1); len(parts) > 2 && parts[0] != "" {
 		return appendOptions(optionLabelRegexp.ReplaceAllString(parts[0], ""), parts[1:], "")
 	}
 	for _, pattern := range []*regexp.Regexp{listedOptionsRegexp, slashOptionsRegexp} {

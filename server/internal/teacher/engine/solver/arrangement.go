@@ -13,7 +13,7 @@ const ArrangementRule = "ইংরেজি বাক্যের ক্রম: 
 
 // movableWords have several positions, of which the search knows only some.
 var movableWords = syntax.NewSet(`only almost now first just also even still all both that there round before after about number so too find finds found keep keeps
-	exactly really nearly simply probably certainly actually suddenly finally`)
+	may one off who whom back asked formerly extremely fairly no said ought better most ever since some exactly really nearly simply probably certainly actually suddenly finally`)
 
 // arrangeWords declines where two grammatical orders are equally usual.
 func (solver *Solver) arrangeWords(input sentence) Solution {
@@ -66,6 +66,8 @@ func isPlausible(clause syntax.Clause, words syntax.Words) bool {
 	first := clause.Rest.At(0)
 	hasObject := len(clause.Rest) > 0 && !startsAdverbial(clause.Rest, 0) && !first.Is("home") && (first.IsNoun() || first.IsFunctionWord())
 	switch {
+	case clause.IsPassive, !canTakeRest(clause), !hasUsualAdverbials(clause):
+		return false
 	case clause.Verb == syntax.Be:
 		isRoleFirst := clause.Subject.Words.At(0).Is("a", "an") || first.IsName() && len(clause.Rest) == 1 && clause.Subject.Words.At(0).Is("the") || syntax.ObjectPronouns[first.Key] && !first.Is("her")
 		if slices.ContainsFunc(clause.Rest[:min(2, len(clause.Rest))], func(word syntax.Word) bool { return word.IsMainly("verb") && word.IsBaseVerb() }) && !first.Is("to") {
@@ -74,12 +76,60 @@ func isPlausible(clause syntax.Clause, words syntax.Words) bool {
 		if syntax.QuestionWords[words[0].Key] {
 			return len(clause.Rest) == 0 || words[0].Is("why") || startsAdverbial(clause.Rest, 0)
 		}
+		// "Bags are strong jute" and "He is honest extremely" misplace a modifier.
+		last := clause.Rest.At(len(clause.Rest) - 1)
+		if strings.HasSuffix(last.Key, "ly") && last.IsMainly("adverb") || len(clause.Rest) == 2 && first.IsMainly("adjective") && last.IsNoun() && !last.IsPluralNoun() && clause.Subject.IsPlural {
+			return false
+		}
+		if clause.Subject.IsPlural && len(clause.Rest) == 1 && last.IsMainly("noun") && !last.IsPluralNoun() {
+			return false
+		}
 		return !isRoleFirst && len(clause.Rest) > 0
-	case syntax.IntransitiveVerbs[clause.Verb.Base] && clause.Verb.Base != "have" && clause.Verb.Base != "get", clause.IsPassive:
+	case syntax.IntransitiveVerbs[clause.Verb.Base] && clause.Verb.Base != "have" && clause.Verb.Base != "get":
 		return !hasObject
 	default:
-		return hasObject || clause.Subject.IsAnimate() && !slices.ContainsFunc(clause.Rest, func(word syntax.Word) bool { return word.Is("of") })
+		isComplete := hasObject || optionalObjectVerbs[clause.Verb.Base] || startsInfinitive(clause.Rest) || syntax.QuestionWords[words[0].Key]
+		return isComplete && clause.Subject.IsAnimate()
 	}
+}
+
+var (
+	optionalObjectVerbs = syntax.NewSet(`play read write sing run fly study eat cook speak get wake return drive`)
+	intentionVerbs      = syntax.NewSet(`want like love try wish need hope`)
+)
+
+// hasUsualAdverbials accepts an infinitive after a few verbs, a verb's own preposition, and adverbials of place, time or manner.
+func hasUsualAdverbials(clause syntax.Clause) bool {
+	for index, part := range splitRest(clause.Rest) {
+		word, _, _ := findQuestionWord(clause, part, index == 0)
+		switch first := part[0]; {
+		case startsInfinitive(part):
+			return index == 0 && intentionVerbs[clause.Verb.Base]
+		case first.Is("to") && word == "where" && !syntax.IntransitiveVerbs[clause.Verb.Base], first.Is("with") && clause.Verb == syntax.Be:
+			return false
+		case syntax.Prepositions[first.Key] && word == "":
+			isGoverned := verbPrepositions[clause.Verb.Base] == first.Key || prepositionalVerbs[clause.Verb.Base+" "+first.Key]
+			if !isGoverned && (!first.Is("with") || !part[len(part)-1].IsPluralNoun() && !syntax.ObjectPronouns[part[len(part)-1].Key]) {
+				return false
+			}
+		}
+	}
+	return true
+}
+
+// canTakeRest checks that the verb takes the two objects or the adjective after it, and that "best" follows "the".
+func canTakeRest(clause syntax.Clause) bool {
+	parts := splitRest(clause.Rest)
+	if len(parts) == 0 || startsAdverbial(parts[0], 0) {
+		return !clause.Rest.Has("best")
+	}
+	first := parts[0]
+	if index := first.Index(syntax.NewSet("best")); index == 0 || clause.Subject.Words.At(0).Is("this") && len(clause.Subject.Words) > 1 && len(first) == 1 && first[0].IsMainly("noun") {
+		return false
+	}
+	_, isPhrase := syntax.ParsePhrase(first)
+	isDescription := !slices.ContainsFunc(first, func(word syntax.Word) bool { return word.Is("a", "an", "the") })
+	return isPhrase || twoObjectVerbs[clause.Verb.Base] || copulas[clause.Verb.Base] && isDescription
 }
 
 var (
@@ -100,13 +150,12 @@ func computePenalty(clause syntax.Clause, words syntax.Words) int {
 		!isBe && (!subject.IsAnimate() || !words.Has(subject.Head.Key)),
 		!isBe && placeNouns[subject.Head.Key],
 		placeNouns[verb.Key] && !verb.Is("work"),
+		isBe && clause.Rest.Has("name"),
 		isBe && classNouns[subject.Head.Key],
 		isBe && hasAdjective(subject.Words),
 		isBe && clause.Rest.At(0).Is("a", "an") && kinNouns[clause.Rest.At(len(clause.Rest)-1).Key],
 		isBe && slices.ContainsFunc(words, syntax.Word.IsGerund),
 		!isBe && !clause.IsContinuous && slices.ContainsFunc(words, syntax.Word.IsGerund),
-		clause.Rest.Has("to") && clause.Rest.Has("want", "like", "try", "wish", "need"),
-		syntax.NewSet("want try wish need")[clause.Verb.Base] && clause.Rest.Has("to") && !clause.Rest[0].Is("to") && !syntax.ObjectPronouns[clause.Rest[0].Key],
 	} {
 		if isUnusual {
 			penalty++

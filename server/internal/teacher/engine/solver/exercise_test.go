@@ -118,6 +118,7 @@ func TestArrangementNeedsOneUsualOrder(t *testing.T) {
 		"old/are/how/you":                  "How old are you?",
 		"cat/the/dog/chased/the":           "",
 		"is/there/bill/no":                 "",
+		"file/the/by/was/clerk/lost/the":   "",
 		"go/he/school/to":                  "",
 	})
 }

@@ -33,6 +33,7 @@ var pairs = []pair{
 	createPair(`\b(would|had) rather \w+( \w+)? _ (beg|steal|lie|tell|surrender|go|stay|take|borrow)\b`, "than", "**would rather … than** দিয়ে দুটি কাজের একটিকে বেছে নেওয়া বোঝায়।"),
 	createPair(`\b(is|are|was|were|am|runs?|not) as \w+ _ \S`, "as", "সমান বোঝাতে **as + adjective + as** হয়।"),
 	createPair(`\bbetween (\w+|the \w+) _ (\w+|the \w+)$`, "and", "**between**-এর জোড়া হলো **and**।"),
+	createPair(`\b(is|was|are|were) (poor _ (honest|happy)|rich _ (unhappy|dishonest)|old _ (strong|active))$`, "but", "বিপরীত দুটি ভাব যুক্ত করতে **but** বসে।"),
 	createPair(`\bwhether .+ _ not$`, "or", "**whether … or not** একটি বাঁধা জোড়া।"),
 	createPair(`^(walk|run|read|study|work|hurry|go|he|she|we|they|i)\b.* _ (i|you|he|she|we|they) should (miss|fail|fall|be late)\b`, "lest", "“পাছে এমন হয়” বোঝাতে **lest + subject + should** বসে।"),
 }

@@ -52,7 +52,7 @@ func isSingleClause(clause syntax.Clause) bool {
 	}
 	words := slices.Concat(clause.Subject.Words, rest)
 	hasAuxiliary := rest.Index(syntax.Auxiliaries) >= 0
-	return !hasAuxiliary && !hasSecondClause(rest) && !rest.Has("and", "almost") && words.Index(syntax.Subordinators) < 0 && !clause.Adverbs.Has("all")
+	return !hasAuxiliary && !hasSecondClause(rest) && !rest.Has("and", "or", "almost") && (clause.Verb != syntax.Be || !rest.Has("daily")) && words.Index(syntax.Subordinators) < 0 && !clause.Adverbs.Has("all")
 }
 
 func askAboutSubject(clause syntax.Clause) []whQuestion {
@@ -60,6 +60,10 @@ func askAboutSubject(clause syntax.Clause) []whQuestion {
 	// A thing's verb may be misread: "Habits formed at this age last long".
 	if !subject.IsPerson() && len(clause.ListVerbs()) == 1 && clause.IsPast || subject.Head.Is("it", "this", "that", "name") || subject.Head.IsName() && !subject.IsPerson() && !subject.Head.IsPlace() || findNegativeWord(clause) != "" && !clause.IsNegative ||
 		!subject.IsPerson() && (subject.IsAnimate() || clause.Verb == syntax.Be) {
+		return nil
+	}
+	// An unlisted name may be a place: "Mahasthangarh is an ancient city".
+	if role, isPhrase := syntax.ParsePhrase(clause.Rest); clause.Verb == syntax.Be && isPhrase && !role.IsPerson() {
 		return nil
 	}
 	if !subject.IsPerson() {

@@ -8,8 +8,8 @@ import (
 // These bound the search, which returns nothing if it reaches one of them.
 const (
 	maxOrderedWordCount = 10
-	maxStepCount        = 200_000
-	maxOrderCount       = 60
+	maxStepCount        = 100_000
+	maxOrderCount       = 40
 )
 
 // role is a set of the positions that a word can take in a sentence.
@@ -52,7 +52,7 @@ func findRoles(word Word) role {
 		subjectRole:      word.Is("i", "you", "he", "she", "it", "we", "they", "this", "that", "everybody", "everyone"),
 		objectRole:       ObjectPronouns[word.Key],
 		determinerRole:   Determiners[word.Key] && !word.Is("every") || word.IsPossessive() || word.IsNumber(),
-		adjectiveRole:    isOpen && word.CanBe("adjective") && (!word.IsMainly("noun") && !word.IsMainly("verb") || word.IsName()) && !word.Is("everyday", "well"),
+		adjectiveRole:    isOpen && word.CanBe("adjective") && (!word.IsMainly("noun") && !word.IsMainly("verb") || word.IsName()) && !word.Is("everyday", "daily", "well"),
 		nounRole:         isNoun,
 		bareNounRole:     isNoun && (!word.IsCountableNoun() || word.Is("football", "cricket", "water", "bus", "train", "health")),
 		auxiliaryRole:    Auxiliaries[word.Key] || word.Is("be", "been"),
