@@ -56,7 +56,7 @@ func parseCuedExercise(text string) (solver.Exercise, bool) {
 // replaceCue puts a plain keyword in place of the cue, so that splitExercise finds the sentence.
 func replaceCue(text string, pattern *regexp.Regexp, task solver.Task) (solver.Exercise, bool) {
 	cue := strings.Join(pattern.FindStringSubmatch(text)[1:], "")
-	exercise := splitExercise(pattern.ReplaceAllString(text, "transform interrogative"))
+	exercise := splitExercise(pattern.ReplaceAllString(text, " transform interrogative"))
 	return solver.Exercise{Task: task, Sentence: exercise.Sentence, Cue: bangla.BuildKey(cue)}, exercise.Task != "" && exercise.Sentence != ""
 }
 

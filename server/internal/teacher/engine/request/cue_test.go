@@ -20,10 +20,11 @@ func TestParseExerciseReadsOptionsAfterTheSentence(t *testing.T) {
 
 func TestParseExerciseReadsTheCue(t *testing.T) {
 	for text, expected := range map[string]solver.Exercise{
-		"where diye question banao: I live here":       {Task: solver.WhQuestion, Cue: "where", Sentence: "I live here"},
-		"He is too weak to walk. so that diye koro":    {Task: solver.Connective, Cue: "so that", Sentence: "He is too weak to walk."},
-		"He runs fast. এখানে fast কোন parts of speech": {Task: solver.WordClass, Cue: "fast", Sentence: "He runs fast"},
-		"is / he / ill সাজিয়ে লিখুন":                  {Task: solver.Arrangement, Sentence: "is / he / ill"},
+		"He is so weak that he cannot walk. use too to": {Task: solver.Connective, Cue: "too to", Sentence: "He is so weak that he cannot walk."},
+		"where diye question banao: I live here":        {Task: solver.WhQuestion, Cue: "where", Sentence: "I live here"},
+		"He is too weak to walk. so that diye koro":     {Task: solver.Connective, Cue: "so that", Sentence: "He is too weak to walk."},
+		"He runs fast. এখানে fast কোন parts of speech":  {Task: solver.WordClass, Cue: "fast", Sentence: "He runs fast"},
+		"is / he / ill সাজিয়ে লিখুন":                   {Task: solver.Arrangement, Sentence: "is / he / ill"},
 	} {
 		assert.Equal(t, expected, parseExercise(bangla.Normalize(text)), text)
 	}
