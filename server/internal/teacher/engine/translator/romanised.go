@@ -175,6 +175,10 @@ func splitUnclearContinuous(verb phrase) []phrase {
 }
 
 func (words *lexicon) findRomanisedReadings(text string) []phrase {
+	// "sorry" would otherwise be read as সূর্য.
+	if courtesies[text] != "" {
+		return nil
+	}
 	typed := bangla.RespellTyped(text)
 	isDoubled := doubledConsonantRegexp.MatchString(text)
 	var readings, changedReadings []phrase

@@ -10,10 +10,18 @@ func isStartOfDuration(adjunct phrase) bool {
 	return adjunct.grammaticalCase == "from" && yearRegexp.MatchString(adjunct.english)
 }
 
+// isLongAbsence is true for "চার মাস বেতন পাই না". With hours, the same form states a habit: "আট ঘণ্টা ঘুমাই না".
+func (current *clause) isLongAbsence() bool {
+	hasShortSpan := slices.ContainsFunc(current.adjuncts, func(adjunct phrase) bool {
+		return strings.Contains(adjunct.english, "hour") || strings.Contains(adjunct.english, "minute")
+	})
+	return current.getBanglaTense() == "present" && current.isNegative() && !current.hasAdjunct("habit") && !hasShortSpan
+}
+
 // hasDuration reports whether the clause says how long something has been going on.
 func (current *clause) hasDuration() bool {
 	isOngoing := slices.Contains([]string{"presentContinuous", "negativePerfect"}, current.getBanglaTense()) ||
-		current.isVerbless()
+		current.isVerbless() || current.isLongAbsence()
 	return slices.ContainsFunc(current.adjuncts, func(adjunct phrase) bool {
 		return adjunct.hasAny("duration") || isStartOfDuration(adjunct) || adjunct.hasAny("span") && (adjunct.grammaticalCase == "during" || adjunct.grammaticalCase == caseBare && isOngoing)
 	})

@@ -45,3 +45,18 @@ func TestEnglishNounStandsInAnIdiom(t *testing.T) {
 func TestAbbreviationTakesTheArticleOfItsSound(t *testing.T) {
 	assertTranslations(t, map[string]string{"আমি আগে একটি এনজিওতে কাজ করতাম": "I used to work at an NGO."})
 }
+
+func TestNegativePresentOverDaysOrMonthsIsPerfect(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"চার মাস বেতন পাই না":   "I have not got my salary for four months.",
+		"আমি আট ঘণ্টা ঘুমাই না": "I do not sleep for eight hours.",
+	})
+}
+
+func TestSorryIsNotReadAsABanglaWord(t *testing.T) {
+	assertTranslations(t, map[string]string{"sorry vul kore pathaisi": ""})
+}
+
+func TestAdverbThatMayMeanEarlierIsDeclined(t *testing.T) {
+	assertTranslations(t, map[string]string{"office theke aj agei ber hote chai": ""})
+}
