@@ -60,3 +60,7 @@ func TestSorryIsNotReadAsABanglaWord(t *testing.T) {
 func TestAdverbThatMayMeanEarlierIsDeclined(t *testing.T) {
 	assertTranslations(t, map[string]string{"office theke aj agei ber hote chai": ""})
 }
+
+func TestEnglishWordDateMeansTheDayInAQuestionOnIt(t *testing.T) {
+	assertTranslations(t, map[string]string{"ajker date koto": "What is today's date?"})
+}

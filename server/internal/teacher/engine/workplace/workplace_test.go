@@ -53,3 +53,7 @@ func TestContractLineTakesListedParts(t *testing.T) {
 		"Your passport must be valid for six months":    "পাসপোর্টের মেয়াদ অন্তত ৬ মাস থাকতে হবে।",
 	})
 }
+
+func TestDateIsNotReadAsAClockTime(t *testing.T) {
+	assertLines(t, map[string]string{"Salary will be paid by the 10th": ""})
+}
