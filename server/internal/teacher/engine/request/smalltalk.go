@@ -73,7 +73,7 @@ var offTopicPattern = bangla.CompilePattern(
 )
 
 // personalPattern starts an everyday sentence, even one about cooking or cricket.
-var personalPattern = bangla.CompilePattern(`^(ami|amra|tumi|apni|she|আমি|আমরা|তুমি|আপনি|সে|(etar |এটার )?(dam|দাম))`)
+var personalPattern = bangla.CompilePattern(`^(ami|amra|tumi|apni|she|আমি|আমরা|তুমি|আপনি|সে|(etar |এটার |(ei|oi|এই|ওই) \S+ )?(dam|দাম))`)
 
 // factPattern starts a question about the world, which is off topic unless a written answer is near.
 var factPattern = bangla.CompilePattern(`^(who|where (is|was) the|when (is|was|did|will)|how (many|much|old|far|to (make|cook|earn|get|lose))|what (is|was) the|tell me (a|about))`)
