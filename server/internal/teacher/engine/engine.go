@@ -172,9 +172,9 @@ func (engine *Engine) answerRequest(reading request.Request, current turn) (answ
 		if reading.Text != "" {
 			current.hits = engine.explanationIndex.Search(reading.Text)
 		}
-		return engine.answerExplanation(current, reading.MinScore)
+		return engine.answerExplanation(current, reading)
 	case request.NearestGuide:
-		return engine.answerByKeyword(reading.Text)
+		return engine.answerByKeyword(reading)
 	case request.Lookup:
 		return engine.defineTerm(reading.Text, reading.Aspect)
 	case request.Inflection:

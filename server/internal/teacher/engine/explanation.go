@@ -107,27 +107,27 @@ func (engine *Engine) listExplanations(current turn, minScore float64) []*explan
 }
 
 // answerExplanation says so when its guide is only the nearest one.
-func (engine *Engine) answerExplanation(current turn, minScore float64) (answer, bool) {
-	if len(current.hits) == 0 || current.hits[0].Score < minScore {
+func (engine *Engine) answerExplanation(current turn, reading request.Request) (answer, bool) {
+	if len(current.hits) == 0 || current.hits[0].Score < reading.MinScore {
 		return answer{}, false
 	}
 	best, introduction := current.hits[0], ""
-	if !best.IsDirect || current.isComparison && !comparisonTitleRegexp.MatchString(engine.explanations[best.Index].title) {
+	if !best.IsDirect || reading.IsUnrequested || current.isComparison && !comparisonTitleRegexp.MatchString(engine.explanations[best.Index].title) {
 		introduction = nearestGuideText
 	}
 	return engine.explanations[best.Index].createAnswer(introduction), true
 }
 
 // answerByKeyword gives way to a guide that has more of the message: a lost bag at the airport is not about the airport.
-func (engine *Engine) answerByKeyword(text string) (answer, bool) {
-	hit, isFound := engine.explanationIndex.FindByKeyword(text)
+func (engine *Engine) answerByKeyword(reading request.Request) (answer, bool) {
+	hit, isFound := engine.explanationIndex.FindByKeyword(reading.Text)
 	if !isFound {
 		return answer{}, false
 	}
-	if hits := engine.searchExplanations(text); len(hits) > 0 && hits[0].Score >= max(retrieval.NearestScore, hit.Score+keywordMargin) {
+	if hits := engine.searchExplanations(reading.Text); len(hits) > 0 && hits[0].Score >= max(retrieval.NearestScore, hit.Score+keywordMargin) {
 		hit = hits[0]
 	}
-	return engine.answerExplanation(turn{hits: []retrieval.Hit{hit}, isComparison: request.IsComparison(text)}, 0)
+	return engine.answerExplanation(turn{hits: []retrieval.Hit{hit}, isComparison: request.IsComparison(reading.Text)}, reading)
 }
 
 func (source *explanation) createAnswer(introduction string) answer {

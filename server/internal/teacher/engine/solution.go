@@ -16,6 +16,10 @@ import (
 // solveExercise puts the whole answer on the reply's first quoted line.
 func (engine *Engine) solveExercise(exercise solver.Exercise) (answer, bool) {
 	solution, isSolved := engine.findArrangement(exercise)
+	heading := solutionText
+	if !isSolved && exercise.Task == solver.Arrangement {
+		heading = possibleOrderText
+	}
 	if !isSolved {
 		solution, isSolved = engine.solver.Solve(exercise)
 	}
@@ -27,7 +31,7 @@ func (engine *Engine) solveExercise(exercise solver.Exercise) (answer, bool) {
 	for index, step := range solution.Steps {
 		steps[index] = "- " + step
 	}
-	result := createAnswer(TypeSolution, formatTopicTitle(topic), solutionText, "> "+solution.Answer, strings.Join(steps, "\n"))
+	result := createAnswer(TypeSolution, formatTopicTitle(topic), heading, "> "+solution.Answer, strings.Join(steps, "\n"))
 	result.addTopic(topic)
 	return result, isSolved
 }

@@ -73,7 +73,7 @@ func (engine *Engine) readSubject(reply string) subject {
 	switch {
 	case containsAny(reply, completeHeadings) || containsAny(reply, partialHeadings):
 		return subject{explanation: engine.findCorrectionTopic(reply), reasons: extractReasons(reply)}
-	case strings.Contains(reply, solutionText):
+	case containsAny(reply, []string{solutionText, possibleOrderText}):
 		return subject{explanation: titled, reasons: extractReasons(reply)}
 	case strings.Contains(reply, translationText):
 		return subject{translation: extractEnglish(reply)}
@@ -139,7 +139,7 @@ func findLastSentence(history []Message) string {
 			return markRemover.Replace(replacementRegexp.ReplaceAllString(findSubmatch(quotedLineRegexp, reply), "$2"))
 		case strings.Contains(reply, translationText):
 			return extractEnglish(reply)
-		case !containsAny(reply, []string{solutionText, unsolvedText, noErrorText, statementText}):
+		case !containsAny(reply, []string{solutionText, possibleOrderText, unsolvedText, noErrorText, statementText}):
 			return ""
 		}
 		sentence := request.ExtractSentence(message)

@@ -71,6 +71,7 @@ const (
 	tryAgainText         = "Now you try, in English (এবার আপনি ইংরেজিতে বলুন)."
 
 	solutionText      = "The answer (উত্তর):"
+	possibleOrderText = "One possible answer; another order may be the expected one (একটি সম্ভাব্য উত্তর; অন্যভাবেও সাজানো হতে পারে):"
 	unsolvedText      = "I cannot solve this one with certainty, so I will not guess (এটি নিশ্চিতভাবে করতে পারছি না, তাই নিয়মটি দিচ্ছি)."
 	workedExampleText = "A similar one, solved (কাছাকাছি একটি উদাহরণ):"
 

@@ -62,7 +62,8 @@ func (engine *Engine) findModelAnswer(reading request.Request) (answer, bool) {
 		return answer{}, false
 	case !bestHit.IsDirect && reading.Form == request.FormCV:
 		return createModelAnswer(best, otherPostText), true
-	case !bestHit.IsDirect:
+	// The extra term of a letter or an application may only name its recipient.
+	case !bestHit.IsDirect, !bestHit.HasEveryTerm && best.Category != "letter" && best.Category != "application":
 		return createModelAnswer(best, nearestModelText), true
 	case reading.Category != "" && best.Category != reading.Category && best.Category != "application":
 		return createModelAnswer(best, fmt.Sprintf(otherFormText, best.Category, reading.Category)), true

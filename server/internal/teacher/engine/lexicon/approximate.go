@@ -25,7 +25,8 @@ func (lexicon *Lexicon) FindRomanised(text string) ([]*catalog.Word, string) {
 	}
 	// A Bangla-script misspelling sounds the same. A romanisation may add a vowel to each consonant.
 	bestMeaning, bestDistance := "", len(key)/2+1
-	if bangla.HasLetter(key) {
+	// An English word must spell the Bangla exactly: "hat" is হাত, but "joke" is not যাকে.
+	if bangla.HasLetter(key) || lexicon.FindEnglish(key) != nil {
 		bestDistance = 1
 	}
 	soundKey := bangla.BuildSoundKey(key)

@@ -76,6 +76,7 @@ var (
 		`idioms?|voice|narration|plural|vocabulary|spelling|pronunciation|mean(s|ing)?|difference|vs|rules?|usage|(to|i|we) use|use of|explain|ielts|ssc|hsc|bcs`,
 		`confus\w+|say|summary|passage|writing|exams?|toefl|pte|full form|(gerund|participle|infinitive|modal|vowel|conjunction|conditional)s?|paragraph|essay|composition|dialogue|synonyms?|antonyms?|speaking|(ইংরে?া?জ|ইংলিশ|গ্রামার|ব্যাকরণ|শব্দ|বাক্য|উচ্চারণ|বানান|পার্থক্য|নিয়ম|ব্যবহার|অনুচ্ছেদ|রচনা)\S*`,
 		`(er|এর) (bodole|poriborte|বদলে|পরিবর্তে)`, `keno (were|was|is|are|ha(s|ve|d)|do(es)?|did|the|an?|to|ing) (hoy|holo|hobe|bos\w+)`,
+		`(ekhane|এখানে) (were|was|is|are|ha(s|ve|d)|do(es)?|did|the|an|ing|will|would) (\S+ ){0,2}(keno|কেন)`,
 		selfQuestion, agreementQuestion, `sonnets?|(jog|যোগ) (kor|কর|ho|হ)\S+|introduce`,
 		`how (do|can|should|to)( i| we)? (ask|tell|answer|reply|greet|talk|speak|introduce|order|request|describe|write|read|learn|apolog\w+|thank|call)`,
 		`বলব\S*|বলতে হয়|জিজ্ঞ\S*|শিখ\S*|শেখ\S*|bolbo|bolte (hoy|hobe)|jigg?esh?|sh?ikh\w+|interview|viva|rearrang\w+|degree|parts? of speech|shakespeare|uc+h*aron|resume|cv|strengths?|weakness\w*|answer|reply|ইন্টারভিউ\S*|literature|poe(m|t|try)s?|letter|application`,

@@ -88,6 +88,8 @@ type Request struct {
 	IsBangla bool
 	// IsInstruction is set for "ebar negative koro", and not for "negative", which may name a topic.
 	IsInstruction bool
+	// IsUnrequested is set where the message asks for no guide, so that a guide is only the nearest one.
+	IsUnrequested bool
 	// MinScore is the retrieval score that an answer needs.
 	MinScore float64
 }
@@ -136,6 +138,7 @@ var recognisers = []func(message) []Request{
 	recognisePlan,
 	recogniseWriting,
 	recogniseGrammarTerm,
+	recogniseRecitation,
 	recogniseLookup,
 	recogniseEmbeddedLookup,
 	recogniseEnglishToBangla,
@@ -160,7 +163,7 @@ func Recognise(dictionary *lexicon.Lexicon, text string, context Context) []Requ
 	for _, recognise := range recognisers {
 		requests = slices.Concat(requests, removeRepeatedTranslations(recognise(msg), requests))
 	}
-	return requests
+	return msg.adjustReadings(requests)
 }
 
 func explain(minScore float64) Request {

@@ -47,8 +47,9 @@ var (
 		`electrician|plumber|welder|mason|carpenter|mechanic|tailor|right or wrong|[vb]h?ul a(ch|s)e kina`,
 	)
 
-	// impersonalTopicCue is a calculation or a fixture.
-	impersonalTopicCue = bangla.CompilePattern(`solve|equation|cricket|football|khela|খেলা`)
+	// impersonalTopicCue is a calculation, a fixture or literature.
+	impersonalTopicCue = bangla.CompilePattern(`solve|equation|cricket|football|khela|খেলা`,
+		`shakespeare\w*|tragedies|comedies|sonnets?|novel(s|ists?)|poets?|dramatists?|uponn?y?as\w*|(শেক্সপ|শেকসপ|উপন্যাস|ঔপন্যাসিক|সনেট|সাহিত্য|নাট্যকার|মহাকাব্য)\S*`)
 
 	troubledCombinations = []combination{{painCue, selfCue}}
 	personalCombinations = []combination{
@@ -86,7 +87,7 @@ func MentionsWriter(text string) bool {
 	return selfCue.MatchString(bangla.BuildKey(text))
 }
 
-// IsImpersonalTopic reports whether text is about mathematics or sport, and not about the writer.
+// IsImpersonalTopic reports whether text is an exercise or about mathematics, sport or literature, and not about the writer.
 func IsImpersonalTopic(text string) bool {
-	return impersonalTopicCue.MatchString(bangla.BuildKey(text)) && !MentionsWriter(text)
+	return (impersonalTopicCue.MatchString(bangla.BuildKey(text)) || gapRegexp.MatchString(text)) && !MentionsWriter(text)
 }
