@@ -41,3 +41,22 @@ func TestGuideThatLacksTheSubjectIsOnlyTheNearest(t *testing.T) {
 func TestStatementThatResemblesAGuideIsCorrected(t *testing.T) {
 	assertReplies(t, map[string]string{"I am work in a bank": "~~", "I have a interview tomorrow": "**an**"})
 }
+
+func TestSpecificGuideOutranksItsTopic(t *testing.T) {
+	assertDirectReplies(t, map[string]string{"dangling modifier বুঝিয়ে বলুন": "**A dangling modifier**"})
+}
+
+func TestPhraseOfFunctionWordsNamesItsGuide(t *testing.T) {
+	assertDirectReplies(t, map[string]string{
+		"as if er por verb er kon form hoy":       "**As if and as though**",
+		"keu how is it going bolle ki uttor dibo": "**Answering “How are you?”**",
+	})
+}
+
+func TestGuideThatOnlyMentionsTheSubjectIsOnlyTheNearest(t *testing.T) {
+	assertReplies(t, map[string]string{"bcs preli er jonno english literature kon kon writer porbo": nearestGuideWarning})
+}
+
+func TestPassageGuideIsOnlyTheNearestForUnknownWords(t *testing.T) {
+	assertReplies(t, map[string]string{"unseen passage er word meaning na janle ki korbo": nearestGuideWarning})
+}

@@ -9,6 +9,7 @@ import (
 	"unicode/utf8"
 
 	"moyna/server/internal/checker"
+	"moyna/server/internal/teacher/engine/solver"
 )
 
 const (
@@ -32,6 +33,8 @@ const (
 
 var (
 	markdownMarkRegexp = regexp.MustCompile("[\\\\*_~`<>\\[\\]#|&]")
+	// unquotedQuestionRegexp matches a question that runs into its reporting clause: "where do you live said the man".
+	unquotedQuestionRegexp = regexp.MustCompile(`(?i)^(what|where|when|why|how|who) (do|does|did|am|is|are|was|were|can|will) (\w+ )+said (the|my|his|her) (\w+ )?\w+$`)
 	// Chat messages often lack these without being meant for correction.
 	minorRuleIDs = []string{"capital-start", "capital-i", "capital-name", "capital-in-name", "full-stop", "question-mark", "unknown-word", "doubtful-spelling"}
 )
@@ -57,6 +60,14 @@ func (engine *Engine) correctSentence(text string) (answer, bool) {
 // reviewSentence answers a sentence that correctSentence declined, which may still have minor errors.
 func (engine *Engine) reviewSentence(text string) (answer, bool) {
 	text, findings := listFindings(text)
+	// The checker would put the question mark after the reporting clause.
+	if unquotedQuestionRegexp.MatchString(text) {
+		exercise := solver.Exercise{Task: solver.Punctuation, Sentence: text}
+		if result, isSolved := engine.solveExercise(exercise); isSolved {
+			return result, true
+		}
+		return engine.declineExercise(exercise)
+	}
 	if len(findings) > 0 && !checker.HasVerb(text) {
 		return answer{}, false
 	}

@@ -36,3 +36,10 @@ func TestShippedContentAnswersTheTextInsideAFrame(t *testing.T) {
 		})
 	}
 }
+
+func TestEnglishBeforeItsSourceIsTranslated(t *testing.T) {
+	assertReplies(t, map[string]string{
+		"Authorised personnel only lekha board er mane ki":   "শুধু অনুমতি",
+		"Authorised personnel only লেখা সাইনবোর্ডের মানে কী": "শুধু অনুমতি",
+	})
+}

@@ -111,3 +111,25 @@ func TestQuestionOnWhyAQuotationIsWrongCorrectsIt(t *testing.T) {
 func TestQuestionAboutATenseIsNotPutIntoThatTense(t *testing.T) {
 	assertReplies(t, map[string]string{"what is the structure of future perfect": "**Future perfect"})
 }
+
+func TestCheckOfUnquotedSpeechAddsQuotationMarks(t *testing.T) {
+	assertReplies(t, map[string]string{
+		"punctuation thik koro: where do you live said the old man": `> "Where do you live?" said the old man.`,
+		"check: where do you live said the old man":                 `> "Where do you live?" said the old man.`,
+	})
+}
+
+func TestCheckOfUnsolvableSpeechIsDeclined(t *testing.T) {
+	assertReplies(t, map[string]string{"check: where do you live said the tall man": "I cannot solve this one"})
+}
+
+func TestTrailingCheckRequestIsNotCorrected(t *testing.T) {
+	assertReplies(t, map[string]string{
+		"I am working in Qatar since 5 years is correct?": "**for** 5 **years.**\n",
+		"He go to school is it correct?":                  "**goes** to **school.**\n",
+	})
+}
+
+func TestRomanisedRequestIsNotSpellChecked(t *testing.T) {
+	assertDirectReplies(t, map[string]string{"rearrange e sob somoy vul hoy kono tips ase?": "**Rearranging sentences**"})
+}

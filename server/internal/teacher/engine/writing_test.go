@@ -27,9 +27,9 @@ func TestModelAnswerIsFoundAmongTheWordsOfARequest(t *testing.T) {
 
 func TestModelAnswerIsFoundByAnotherNameOfItsTopic(t *testing.T) {
 	assertModelAnswers(t, map[string]string{
-		"report on eve teasing":                  "Street Harassment of Girls",
-		"application for stipend from poor fund": "For a Full Free Studentship",
-		"complaint letter about load shedding":   "Complaint: Frequent Power Cuts",
+		"report on eve teasing":                "Street Harassment of Girls",
+		"application for stipend":              "For a Full Free Studentship",
+		"complaint letter about load shedding": "Complaint: Frequent Power Cuts",
 	})
 }
 
@@ -67,4 +67,8 @@ func TestEmployeesLeaveRequestGetsNoPupilsApplication(t *testing.T) {
 
 func TestRequestForASampleOfAFormGetsOne(t *testing.T) {
 	assertModelAnswers(t, map[string]string{"pie chart describe er sample dao": "Graph: Visitors to a Public Library"})
+}
+
+func TestPoorFundApplicationIsNotAStudentshipApplication(t *testing.T) {
+	assertReplies(t, map[string]string{"poor fund theke sahajjo cheye application": "I have no model application on that topic"})
 }

@@ -34,7 +34,7 @@ var (
 		`(?:what is|what's) wrong (?:with|in)(?: this sentence)?|find the (?:mistakes?|errors?)(?: in)?|(?:` + romanisedWords + `\b ?)+(?:ache|ase|kore dao|kore din|dao|din)?)[\s:,?.\-]*`)
 	requestSuffixes = regexp.MustCompile(`(?i)[\s,\-]*\b(?:is ` + sentenceWords + ` ` + checkWords + `|is (?:correct|right|wrong)(?: or \w+)?|(?:correct|right) or \w+|` +
 		`(?:please )?(?:correct|check|fix) (?:it|this|please)(?: sentence)?(?: please)?|(?:sentence )?` + romanisedWords + `\b.*|sentence)[\s?.]*$`)
-	verdictSuffixRegexp = regexp.MustCompile(`(?i)([.?!])\s*(?:correct|right)\s*\??$|\s(?:correct|ok) ?\?$`)
+	verdictSuffixRegexp = regexp.MustCompile(`(?i)([.?!])\s*(?:correct|right)\s*\??$|\s(?:is (?:it |this |that )?)?(?:grammatically )?(?:correct|ok) ?\?$`)
 	quotedCheckRegexp   = regexp.MustCompile(`(?i)^is ["“].+["”] ` + checkWords + `\??$`)
 	canSayRegexp        = regexp.MustCompile(`["”] (ki )?(bolte pari|bola jay|bola jabe)`)
 	isCorrectRegexp     = regexp.MustCompile(`(?i)^is (.+ .+) (?:correct|grammatical)(?: english)?\??$`)
@@ -82,8 +82,17 @@ func listSentences(msg message) []string {
 		}
 	}
 	return slices.DeleteFunc(sentences, func(sentence string) bool {
-		return bangla.HasLetter(sentence) || romanisedPattern.MatchString(bangla.BuildKey(sentence)) || len(strings.Fields(sentence)) < minSentenceWordCount
+		return isBanglaText(sentence) || len(strings.Fields(sentence)) < minSentenceWordCount
 	})
+}
+
+// banglaParticlePattern has romanised words that could also be typing errors in an English sentence.
+var banglaParticlePattern = bangla.CompilePattern(`e|te|r|ar|sh?ob|(sh?ob)?sh?omoy|kono|besh?i|khali|prai|bar ?bar|gele|bolte|porte`)
+
+// isBanglaText is true for either script, and for "rearrange e sob somoy", which has no English function word.
+func isBanglaText(text string) bool {
+	key := bangla.BuildKey(text)
+	return bangla.HasLetter(text) || romanisedPattern.MatchString(key) || banglaParticlePattern.MatchString(key) && !sentenceWordPattern.MatchString(key)
 }
 
 // recogniseCheck reads "Is this correct: …". A written answer, such as "elder or older", outranks finding no error.

@@ -69,14 +69,18 @@ const (
 		`|লেখা(?: (?:আছে|ছিল|থাকে))?|লিখেছে|বল(?:ল|লো|লেন|ছে|েছে|েছেন|ে|েন)|দেখলাম|দেখাচ্ছে|says?|said|told me|written)`
 	// documentWords name a paper or a place whose English has a sense of its own.
 	documentWords = `(?:(?:salary|pay) ?(?:slip|sheet)|(?:job |work )?(?:contract|agreement)(?: paper)?|(?:offer|appointment) letter|(?:job )?circular|visa|passport|form|ticket|airport|sign ?board|sign|notice|site|factory|company|office|job|work|duty|bank)`
-	englishText   = `([a-z0-9][a-z0-9 ,.!?'’/-]*?)`
-	meaningFrame  = `(?:(?:` + referenceWords + `|ata|atar|ei kothar|kotha ?tar) )?(?:(?:(?:bangla|বাংলা)(?:y|য়| te)? )?(?:` + meaningWords + `|` + translateWords + `)|bangla|বাংলা|(?:(?:bolte|বলতে|diye|দিয়ে) )?(?:ki|কী|কি) (?:b[ou]jhay|বোঝায়|বুঝায়)` +
+	// surfaceWords name what the English is written on.
+	surfaceWords = `(?:(?:sign ?)?board|sign|notice|poster|sticker|label|banner|kagoj|(?:সাইন ?)?বোর্ড|নোটিশ|কাগজ)(?:er|ের| ?tar|টার)?`
+	englishText  = `([a-z0-9][a-z0-9 ,.!?'’/-]*?)`
+	meaningFrame = `(?:(?:` + referenceWords + `|ata|atar|ei kothar|kotha ?tar) )?(?:(?:(?:bangla|বাংলা)(?:y|য়| te)? )?(?:` + meaningWords + `|` + translateWords + `)|bangla|বাংলা|(?:(?:bolte|বলতে|diye|দিয়ে) )?(?:ki|কী|কি) (?:b[ou]jhay|বোঝায়|বুঝায়)` +
 		`|what (?:does|is) (?:it|this|that)(?: means?)?|what (?:is )?(?:the |its )?meaning)(?: ` + askWords + `)*`
 )
 
 var (
 	// Each of these captures the English that is asked about, without the words on where it was met.
 	quotedEnglishRegexps = []*regexp.Regexp{
+		// In "no entry lekha board er mane ki", the English precedes its source. Its last word is no case ending.
+		compileFrame(addressPrefix + `["“']?([a-z0-9][a-z0-9 ,.!'’/-]*?[a-z0-9]{3})` + separator + `(?:(?:le|li)kha|লেখা) ` + surfaceWords + separator + meaningFrame + closing),
 		compileFrame(`^(?:.* )?` + sourceWords + `(?: (?:je|যে))?` + separator + englishText + separator + meaningFrame + closing),
 		compileFrame(`^(?:\S+ ){0,2}?(?:` + documentWords + ` ?(?:e|te|a|এ|তে)|\p{Bengali}+ে)` + separator + englishText + `(?: (?:le|li)kha(?: ache| ase)?| লেখা(?: আছে)?)?` + separator + meaningFrame + closing),
 		compileFrame(`^(?:\S+ ){1,3}(?:(?:le|li)kha|লেখা)(?: (?:ache|ase|আছে))?` + separator + englishText + `["”']?` + closing),

@@ -7,6 +7,7 @@ import (
 
 	"moyna/server/internal/teacher/engine/bangla"
 	"moyna/server/internal/teacher/engine/retrieval"
+	"moyna/server/internal/teacher/engine/solver"
 )
 
 // This file separates an instruction from its sentence, so that the instruction is never corrected.
@@ -35,6 +36,9 @@ var (
 	questionTaskPattern = bangla.CompilePattern(`questions?|subject|object|predicate`)
 	explainPattern      = bangla.CompilePattern(`^(please )?explain( this| it)?( line| sentence)?$`)
 	formTaskPattern     = bangla.CompilePattern(`^(make it )?(plural|singular)( kor\w+| কর\S*)?$`)
+
+	punctuationTaskPattern = bangla.CompilePattern(`punctuat\w+|(বিরাম|যতি) ?চিহ্ন\S*`)
+	reportingVerbPattern   = bangla.CompilePattern(`said|says|asked|replied|cried|shouted`)
 )
 
 func isCheckRequest(text string) bool {
@@ -90,6 +94,10 @@ func recogniseSentenceTask(msg message) []Request {
 	switch instruction, sentence := msg.splitTask(); {
 	case formTaskPattern.MatchString(instruction) && sentenceWordPattern.MatchString(bangla.BuildKey(sentence)):
 		return []Request{{Kind: UnsupportedTask, Text: "singular plural number"}}
+	// The checker adds no quotation marks, so it would leave the speech unpunctuated.
+	case punctuationTaskPattern.MatchString(instruction) && reportingVerbPattern.MatchString(bangla.BuildKey(sentence)):
+		exercise := solver.Exercise{Task: solver.Punctuation, Sentence: sentence}
+		return []Request{{Kind: Solution, Exercise: exercise}, {Kind: WorkedExample, Exercise: exercise}}
 	case explainPattern.MatchString(instruction) && !MentionsLearning(sentence):
 		return []Request{
 			{Kind: Lookup, Text: bangla.BuildKey(sentence), Aspect: AspectMeaning}, {Kind: Translation, Text: sentence},

@@ -55,6 +55,10 @@ func recogniseMixedText(msg message) []Request {
 		len(strings.Fields(sentence)) >= minEmbeddedSentenceLength {
 		requests = append(requests, Request{Kind: Correction, Text: strings.TrimSpace(sentence)})
 	}
+	// "As if er por verb er kon form hoy" is about its first words.
+	if strings.HasPrefix(msg.key, runs[0]+" ") && followingWordPattern.MatchString(msg.key) && strings.Contains(runs[0], " ") {
+		requests = append(requests, Request{Kind: Explanation, Text: runs[0], MinScore: retrieval.TitledScore})
+	}
 	// In "verb er sathe ed er uccharon", the English word is not what is asked.
 	if msg.isAboutLearning() && msg.aspect != AspectPronunciation && !situationPattern.MatchString(msg.key) {
 		requests = append(requests, Request{Kind: Explanation, Text: strings.Join(runs, " "), MinScore: retrieval.TitledScore})

@@ -25,10 +25,21 @@ func (index *Index) answersDirectly(document indexedDocument, question query, sc
 	if missingCount > 1 || missingCount == 1 && sharedCount <= 1 {
 		return false
 	}
+	if score < StrongScore && document.hasPassingMention(question) {
+		return false
+	}
 	if !document.hasTitleTerm(question) && (sharedCount == 0 || score < minUntitledScore) {
 		return false
 	}
 	return index.isNamed(document, question)
+}
+
+// hasPassingMention reports whether one of the question's topical terms is only in the document's body.
+func (document indexedDocument) hasPassingMention(question query) bool {
+	return slices.ContainsFunc(question.terms, func(term string) bool {
+		isKeyword := slices.ContainsFunc(document.keywords, func(keyword []string) bool { return slices.Contains(keyword, term) })
+		return question.isTopical(term) && !question.weakTerms[term] && document.credits[term] == bodyCredit && !isKeyword
+	})
 }
 
 func (document indexedDocument) hasTitleTerm(question query) bool {
@@ -46,6 +57,18 @@ func (index *Index) isTied(hits []Hit, question query) bool {
 		return hits[0].Score == hits[1].Score || hits[0].Score < StrongScore
 	}
 	return hits[0].Score < StrongScore && slices.ContainsFunc(best.phrasings[0], func(term string) bool { return question.isTopical(term) && !slices.Contains(question.terms, term) })
+}
+
+// isSecondMoreSpecific reports whether the second of hits ties with the first, and its title has every term of the
+// question while the first's lacks one: "dangling modifier" asks for "A dangling modifier", and not for "Modifiers".
+func (index *Index) isSecondMoreSpecific(hits []Hit, question query) bool {
+	if len(hits) < 2 || hits[1].Score < ExactScore || hits[0].Score-hits[1].Score >= tieMargin {
+		return false
+	}
+	hasWholeQuestion := func(hit Hit) bool {
+		return index.measurePhrasingCoverage(question.terms, index.documents[hit.Index].phrasings[0]) == 1
+	}
+	return hasWholeQuestion(hits[1]) && !hasWholeQuestion(hits[0])
 }
 
 // countTopicalTerms counts the question's topical terms that the document lacks, and those that its phrasings have.

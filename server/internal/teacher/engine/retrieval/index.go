@@ -247,6 +247,9 @@ func (index *Index) Search(text string) []Hit {
 		}
 	}
 	slices.SortStableFunc(hits, func(first, second Hit) int { return cmp.Compare(second.Score, first.Score) })
+	if index.isSecondMoreSpecific(hits, question) {
+		hits[0], hits[1] = hits[1], hits[0]
+	}
 	if index.isTied(hits, question) {
 		hits[0].IsDirect = false
 	}

@@ -157,3 +157,10 @@ func TestPunctuationOfOneSentence(t *testing.T) {
 		"he lives in the usa":                      "",
 	})
 }
+
+func TestPunctuationOfSpeakerWithAdjective(t *testing.T) {
+	assertAnswers(t, solver.Exercise{Task: solver.Punctuation}, map[string]string{
+		"where do you live said the old man":   `"Where do you live?" said the old man.`,
+		"the old man said to the boy i am ill": `The old man said to the boy, "I am ill."`,
+	})
+}

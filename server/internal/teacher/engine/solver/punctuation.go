@@ -10,11 +10,14 @@ import (
 const (
 	capitalRule   = "বাক্যের প্রথম অক্ষর, নাম (proper noun) ও **I** বড় হাতের হয়।"
 	quotationRule = "বক্তার নিজের কথা inverted comma-র ভেতরে বসে এবং বড় হাতের অক্ষরে শুরু হয়।"
+
+	// speakerWords match "rina", "her mother" and "the old man".
+	speakerWords = `(?:(?:the|my|his|her) (?:(?:old|young|little|poor|rich|blind|wise|kind|new|elder|younger|head|class) )?)?\S+`
 )
 
 var (
-	leadingReporterRegexp  = compileSentencePattern(`((?:the |my )?\S+) (?:said|says)( to (?:the |my |his )?\S+)? (.+)`)
-	trailingReporterRegexp = compileSentencePattern(`(.+?) ((?:said|asked) (?:the |my |his |her )?\S+|(?:the |my |his |her )?\S+ said)`)
+	leadingReporterRegexp  = compileSentencePattern(`(` + speakerWords + `) (?:said|says)( to ` + speakerWords + `)? (.+)`)
+	trailingReporterRegexp = compileSentencePattern(`(.+?) ((?:said|asked) ` + speakerWords + `|` + speakerWords + ` said)`)
 	finalMarkRules         = map[string]string{".": "বিবৃতি বা আদেশের শেষে full stop বসে।", "?": "প্রশ্নের শেষে প্রশ্নবোধক চিহ্ন বসে।", "!": "বিস্ময় বোঝালে শেষে বিস্ময়চিহ্ন বসে।"}
 	exclamationRegexp      = compileSentencePattern(`(what an? .+|how \w+ (the|this|that|you|he|she|it)\b.*) (is|are|was|were)`)
 )

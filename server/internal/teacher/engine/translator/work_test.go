@@ -64,3 +64,11 @@ func TestAdverbThatMayMeanEarlierIsDeclined(t *testing.T) {
 func TestEnglishWordDateMeansTheDayInAQuestionOnIt(t *testing.T) {
 	assertTranslations(t, map[string]string{"ajker date koto": "What is today's date?"})
 }
+
+func TestGivenWageBelongsToItsRecipient(t *testing.T) {
+	assertTranslations(t, map[string]string{
+		"overtime er taka kobe diben": "When will you give me my overtime pay?",
+		"bonus kobe diben":            "When will you give me my bonus?",
+		"ami tomake bonus dibo":       "I will give you your bonus.",
+	})
+}

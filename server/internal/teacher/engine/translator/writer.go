@@ -1,6 +1,7 @@
 package translator
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 )
@@ -195,11 +196,30 @@ func writeClause(current *clause) (english string, notes []string, isValid bool)
 	return writer.finishClause(english), writer.listNotes(), true
 }
 
+// givenWageRegexp captures the verb, the recipient and the wage of "give me @ overtime pay".
+var givenWageRegexp = regexp.MustCompile(`\b(give[sn]?|gave|giving) ((?:\w+ ){1,3})` + ownerPlaceholder + ` (bonus|overtime pay|(?:unpaid )?salary)`)
+
+// assignWageOwner makes a wage that is given the recipient's, and not the subject's.
+func assignWageOwner(english string) string {
+	parts := givenWageRegexp.FindStringSubmatch(english)
+	if parts == nil {
+		return english
+	}
+	verb, recipient, wage, determiner := parts[1], strings.TrimSpace(parts[2]), parts[3], "the"
+	for _, forms := range pronouns {
+		if forms.object == recipient {
+			determiner = forms.possessive
+		}
+	}
+	return strings.Replace(english, parts[0], joinWords(verb, recipient, determiner, wage), 1)
+}
+
 func (writer *clauseWriter) finishClause(english string) string {
 	pronoun := writer.getSubjectPronoun()
 	if pronoun == "she" {
 		english = strings.ReplaceAll(english, " his ", " her ")
 	}
+	english = assignWageOwner(english)
 	possessive := pronouns[pronoun].possessive
 	if possessive == "" || pronoun == "it" {
 		possessive = "the"
